@@ -1,0 +1,38 @@
+import { z } from "zod";
+
+import { idField } from "../input/fields";
+import { UFS } from "../input/uf";
+import { EQUIPMENT } from "../rules/equipment";
+import { PERIODS } from "../rules/periods";
+
+/** Every response carries the server's clock in this header, as an ISO 8601 instant. */
+export const SERVER_TIME_HEADER = "x-server-time";
+
+export const MAX_PAGE_SIZE = 100;
+
+// Response schemas select and document fields. Formats are annotations: the server wrote the values.
+export const idSchema = z.string().meta({ format: "uuid" });
+export const dateSchema = z.string().meta({ format: "date" });
+export const instantSchema = z.string().meta({ format: "date-time" });
+export const centsSchema = z.int();
+export const ufSchema = z.enum(UFS);
+export const periodSchema = z.enum(PERIODS);
+export const equipmentSchema = z.enum(EQUIPMENT);
+
+export const idParamsSchema = z.object({ id: idField });
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(500).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(20),
+});
+
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}

@@ -1,0 +1,12 @@
+import { authEndpoints } from "./auth";
+import { healthEndpoints } from "./health";
+import { userEndpoints } from "./users";
+
+/** Every call of the API, by operation name. */
+export const endpoints = {
+  ...authEndpoints,
+  ...healthEndpoints,
+  ...userEndpoints,
+};
+
+export type Endpoints = typeof endpoints;

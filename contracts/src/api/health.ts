@@ -1,0 +1,14 @@
+import { z } from "zod";
+
+import type { EndpointTable } from "./endpoint";
+
+export const healthEndpoints = {
+  checkHealth: {
+    method: "get",
+    path: "/health",
+    summary: "Answer 200 while the database is reachable",
+    access: "public",
+    status: 200,
+    response: z.object({ status: z.literal("ok") }),
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,57 @@
+import { z } from "zod";
+
+import { FIELD_ERROR_CODES } from "../input/fieldErrors";
+
+/** The HTTP status of each problem code. The app has a translation for each code. */
+export const PROBLEM_STATUS = {
+  malformed_request: 400,
+  validation_failed: 422,
+  payload_too_large: 413,
+  not_found: 404,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+
+  unauthenticated: 401,
+  invalid_credentials: 401,
+  invalid_refresh_token: 401,
+  reauthentication_required: 401,
+  role_required: 403,
+  email_taken: 409,
+  has_confirmed_bookings: 409,
+
+  publish_blocked: 422,
+
+  slot_unavailable: 409,
+
+  wrong_party: 403,
+  own_office: 403,
+  office_unavailable: 409,
+  price_changed: 409,
+  refund_changed: 409,
+  invalid_transition: 409,
+  too_many_unpaid_checkouts: 429,
+  idempotency_key_reused: 422,
+  payment_provider_unavailable: 503,
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_STATUS;
+
+/** RFC 9457. `detail` is for developers; the app shows its translation of `code`. */
+export const problemSchema = z.object({
+  status: z.int(),
+  title: z.string(),
+  code: z.enum(Object.keys(PROBLEM_STATUS) as ProblemCode[]),
+  detail: z.string(),
+  errors: z
+    .array(
+      z.object({
+        field: z.string(),
+        code: z.enum(FIELD_ERROR_CODES),
+        limit: z.number().optional(),
+      }),
+    )
+    .optional(),
+});
+
+export type Problem = z.output<typeof problemSchema>;

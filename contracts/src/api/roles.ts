@@ -1,0 +1,3 @@
+export const ROLES = ["dentist", "advertiser"] as const;
+
+export type Role = (typeof ROLES)[number];

@@ -1,0 +1,28 @@
+import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from "../rules/pricing";
+import type { ParseResult } from "./fieldErrors";
+import { normalizeText } from "./text";
+
+// Each pattern captures the reais and the centavos.
+const AMOUNT_PATTERNS = [
+  /^(\d+)(?:[.,](\d{0,2}))?$/, // 200, 199,9 and 200.00
+  /^(\d{1,3}(?:\.\d{3})+)(?:,(\d{0,2}))?$/, // 1.200 and 1.200,00
+  /^(\d{1,3}(?:,\d{3})+)\.(\d{1,2})$/, // 1,200.00
+];
+
+// 1,200 is R$1.20 in Portuguese and R$1,200 in English.
+const AMBIGUOUS_AMOUNT_PATTERN = /^\d{1,3},\d{3}$/;
+
+/** Reads a period price typed in reais, and returns cents. */
+export function parsePrice(text: string): ParseResult<number> {
+  const amount = normalizeText(text).replace(/^(r?\$|brl)|(reais|brl)$|\s/gi, "");
+  if (AMBIGUOUS_AMOUNT_PATTERN.test(amount)) return { success: false, code: "price_ambiguous" };
+
+  const match = AMOUNT_PATTERNS.map((pattern) => pattern.exec(amount)).find(Boolean);
+  if (!match) return { success: false, code: "price_invalid" };
+
+  const [, reais = "", centavos = ""] = match;
+  const cents = Number(reais.replace(/\D/g, "")) * 100 + Number(centavos.padEnd(2, "0"));
+  return cents >= MIN_PRICE_CENTS && cents <= MAX_PRICE_CENTS
+    ? { success: true, value: cents }
+    : { success: false, code: "price_out_of_range" };
+}

@@ -1,0 +1,25 @@
+import dayjs from "dayjs";
+import utc from "dayjs/plugin/utc.js";
+
+// Calendar dates are `YYYY-MM-DD` strings. Arithmetic in UTC makes the host's time zone irrelevant.
+dayjs.extend(utc);
+
+export function addDays(date: string, dayCount: number): string {
+  return dayjs.utc(date).add(dayCount, "day").format("YYYY-MM-DD");
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return dayjs.utc(endDate).diff(dayjs.utc(startDate), "day");
+}
+
+/** Both ends are included. */
+export function listDates(startDate: string, endDate: string): string[] {
+  const length = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length }, (_, index) => addDays(startDate, index));
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function getIsoWeekday(date: string): number {
+  return dayjs.utc(date).day() || 7;
+}

@@ -1,0 +1,77 @@
+import expoConfig from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import typescriptEslint from "typescript-eslint";
+
+const APP_FILES = ["mobile/**", "dev/mobile/**", "dev/preview/**"];
+const HERMES_MESSAGE = "Hermes does not support this, and Jest does not notice.";
+
+export default defineConfig(
+  globalIgnores(["**/.expo/", "**/dist/", ".cache/", "**/ios/", "**/android/", "**/*-env.d.ts"]),
+  { ignores: APP_FILES, extends: [typescriptEslint.configs.recommended] },
+  {
+    files: APP_FILES,
+    extends: [expoConfig],
+    // The type checker covers these, and they parse every imported library.
+    rules: Object.fromEntries(
+      [
+        "no-unresolved",
+        "namespace",
+        "named",
+        "default",
+        "export",
+        "no-named-as-default",
+        "no-named-as-default-member",
+      ].map((rule) => [`import/${rule}`, "off"]),
+    ),
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      eqeqeq: "error",
+      "no-nested-ternary": "error",
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: ["test/**"],
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  {
+    files: ["server/**/*.ts", "dev/server/**/*.ts"],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/await-thenable": "error",
+    },
+  },
+  {
+    // Jest's mock factories and CommonJS configuration files load modules with require().
+    files: ["test/**"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
+    files: ["mobile/**/*.{ts,tsx}", "contracts/**/*.ts"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...[
+          "toSorted",
+          "groupBy",
+          "formatToParts",
+          "tz",
+          "RelativeTimeFormat",
+          "ListFormat",
+          "Segmenter",
+        ].map((property) => ({ property, message: HERMES_MESSAGE })),
+      ],
+    },
+  },
+);
