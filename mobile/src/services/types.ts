@@ -21,7 +21,7 @@ export interface Services {
   shareRemoteFile(request: ShareRequest): Promise<TransferResponse>;
   /** Deletes shared downloads and picked media from the cache. Call it on sign-out. */
   clearCachedFiles(): void;
-  /** Skips an event that the calendar already has, so a second call adds no duplicate. */
+  /** Has write-only access on iOS, so it cannot detect an event that was added before. */
   addCalendarEvents(events: CalendarEvent[]): Promise<CalendarResult>;
 }
 
@@ -100,13 +100,13 @@ export interface MapViewHandle {
 
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
-  /** The map fills its parent unless this sets a size. */
+  /** Defaults to `flex: 1`. */
   style?: StyleProp<ViewStyle>;
   accessibilityLabel: string;
   initialRegion: MapRegion;
   isDark: boolean;
   markers?: MapMarker[];
-  /** A draggable pin. */
+  /** A pin that the user drags after a long press. */
   pin?: Coordinates | null;
   onMarkerPress?: (markerId: string) => void;
   onMapPress?: (coordinates: Coordinates) => void;
@@ -132,6 +132,7 @@ export type MediaPickResult =
 /** Photos come back as compressed JPEG, whatever their original format. */
 export interface MediaPicker {
   captureWithCamera(kind: PickedMedia["kind"]): Promise<MediaPickResult>;
+  /** The file browser of older Android versions can return more than `selectionLimit` items. */
   pickFromLibrary(selectionLimit: number): Promise<MediaPickResult>;
 }
 

@@ -1,0 +1,19 @@
+import { addCalendarEvents } from "./calendar";
+import { clearCachedFiles, shareRemoteFile, uploadFile } from "./files";
+import { location } from "./location";
+import { MapView } from "./map/MapView";
+import { mediaPicker } from "./mediaPicker";
+import { tokenStorage } from "./tokenStorage";
+import type { Services } from "./types";
+
+/** The services that need no server address, push credentials or associated domain. */
+export const deviceServices: Omit<Services, "apiUrl" | "pushGateway" | "passkeys"> = {
+  tokenStorage,
+  location,
+  MapView,
+  mediaPicker,
+  uploadFile,
+  shareRemoteFile,
+  clearCachedFiles,
+  addCalendarEvents,
+};

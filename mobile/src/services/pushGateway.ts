@@ -1,0 +1,67 @@
+import { ROLES } from "@meumocho/contracts";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { z } from "zod";
+
+import type { PushGateway, PushMessage } from "./types";
+
+// Must equal `defaultChannel` in the Expo configuration.
+const ANDROID_CHANNEL_ID = "default";
+
+const pushDataSchema = z.object({
+  bookingId: z.uuid().nullable().catch(null),
+  role: z.enum(ROLES).nullable().catch(null),
+});
+
+function parseMessage({ request }: Notifications.Notification, wasTapped: boolean): PushMessage {
+  // On iOS `content.data` holds only the payload's `body` key. Top-level keys are in the trigger.
+  const apnsPayload = request.trigger && "payload" in request.trigger && request.trigger.payload;
+  return { wasTapped, ...pushDataSchema.parse({ ...apnsPayload, ...request.content.data }) };
+}
+
+async function register(): Promise<string> {
+  if (Platform.OS === "android") {
+    // Android 13 shows the permission prompt only once a channel exists.
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+      name: "Meu Mocho",
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+  const permission = await Notifications.requestPermissionsAsync();
+  if (!permission.granted) throw new Error(`Notification permission is ${permission.status}`);
+  const token = await Notifications.getDevicePushTokenAsync();
+  return token.data;
+}
+
+function onMessage(callback: (message: PushMessage) => void): () => void {
+  function handleTap(response: Notifications.NotificationResponse): void {
+    // The library retains the last tap, which the next subscriber would receive again.
+    Notifications.clearLastNotificationResponse();
+    callback(parseMessage(response.notification, true));
+  }
+
+  // Without a handler, a message that arrives in the foreground is not displayed.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  const tapSubscription = Notifications.addNotificationResponseReceivedListener(handleTap);
+  const arrivalSubscription = Notifications.addNotificationReceivedListener((notification) =>
+    callback(parseMessage(notification, false)),
+  );
+
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleTap(launchResponse);
+
+  return () => {
+    tapSubscription.remove();
+    arrivalSubscription.remove();
+  };
+}
+
+export const pushGateway: PushGateway = { register, onMessage };
