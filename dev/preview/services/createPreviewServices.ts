@@ -1,0 +1,38 @@
+import type { CalendarEvent, CalendarResult, Services, TokenStorage } from "@/services/types";
+
+import { createFakePushGateway } from "../../mobile/fakes/createFakePushGateway";
+import { downloadBlob, shareRemoteFile, uploadFile } from "./files";
+import { location } from "./location";
+import { FakeMapView } from "./map/FakeMapView";
+import { mediaPicker } from "./mediaPicker";
+import { passkeys } from "./passkeys";
+
+const REFRESH_TOKEN_KEY = "refreshToken";
+
+const tokenStorage: TokenStorage = {
+  getRefreshToken: async () => localStorage.getItem(REFRESH_TOKEN_KEY),
+  setRefreshToken: async (refreshToken) => localStorage.setItem(REFRESH_TOKEN_KEY, refreshToken),
+  clearRefreshToken: async () => localStorage.removeItem(REFRESH_TOKEN_KEY),
+};
+
+async function downloadCalendarEvents(events: CalendarEvent[]): Promise<CalendarResult> {
+  downloadBlob(new Blob([JSON.stringify(events, null, 2)]), "calendar-events.json");
+  return "added";
+}
+
+export function createPreviewServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    tokenStorage,
+    pushGateway: createFakePushGateway(),
+    passkeys,
+    location,
+    MapView: FakeMapView,
+    mediaPicker,
+    uploadFile,
+    shareRemoteFile,
+    // The browser services write no files.
+    clearCachedFiles: () => {},
+    addCalendarEvents: downloadCalendarEvents,
+  };
+}
