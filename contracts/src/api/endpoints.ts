@@ -1,11 +1,13 @@
 import { authEndpoints } from "./auth";
 import { healthEndpoints } from "./health";
+import { paymentEndpoints } from "./payments";
 import { userEndpoints } from "./users";
 
 /** Every call of the API, by operation name. */
 export const endpoints = {
   ...authEndpoints,
   ...healthEndpoints,
+  ...paymentEndpoints,
   ...userEndpoints,
 };
 

@@ -1,0 +1,73 @@
+export const PAYMENT_METHODS = ["pix", "card"] as const;
+
+export const BOOKING_STATUSES = [
+  "pending_payment",
+  "requested",
+  "confirmed",
+  "declined",
+  "cancelled",
+  "completed",
+  "expired",
+] as const;
+
+export const BOOKING_STATUS_REASONS = [
+  "hold_expired",
+  "payment_unavailable",
+  "slot_unavailable",
+  "payment_after_expiry",
+  "owner_declined",
+  "response_timeout",
+  "dentist_cancelled",
+  "owner_cancelled",
+  "external_refund",
+] as const;
+
+/** The entries of a booking's timeline. */
+export const BOOKING_EVENT_TYPES = [
+  "created",
+  "payment_succeeded",
+  "payment_unavailable",
+  "late_payment_received",
+  "hold_expired",
+  "owner_accepted",
+  "owner_declined",
+  "response_timeout",
+  "dentist_cancelled",
+  "owner_cancelled",
+  "external_refund",
+  "completed",
+  "refund_succeeded",
+  "refund_failed",
+  "refund_settled_manually",
+] as const;
+
+export const REFUND_STATUSES = ["pending", "succeeded", "manual_action_required"] as const;
+
+/** The state of the owner's share. */
+export const PAYOUT_STATUSES = [
+  "paid",
+  "reversal_pending",
+  "partially_reversed",
+  "reversed",
+] as const;
+
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+export type BookingStatus = (typeof BOOKING_STATUSES)[number];
+export type BookingStatusReason = (typeof BOOKING_STATUS_REASONS)[number];
+export type BookingEventType = (typeof BOOKING_EVENT_TYPES)[number];
+export type RefundStatus = (typeof REFUND_STATUSES)[number];
+export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
+
+/** A booking in one of these holds its slots and can still change status. */
+export const ACTIVE_BOOKING_STATUSES: readonly BookingStatus[] = [
+  "pending_payment",
+  "requested",
+  "confirmed",
+];
+
+export const HOLD_MINUTES: Record<PaymentMethod, number> = { pix: 30, card: 10 };
+export const RESPONSE_WINDOW_HOURS = 24;
+/** A dentist who cancels more than this long before the first slot gets the subtotal back. */
+export const REFUND_NOTICE_HOURS = 48;
+export const REVIEW_WINDOW_DAYS = 30;
+export const MAX_UNPAID_CHECKOUTS = 3;

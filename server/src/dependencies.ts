@@ -1,0 +1,38 @@
+import type { Pool } from "pg";
+import type { Logger } from "pino";
+
+import type { Clock } from "./adapters/clock";
+import type { Mailer } from "./adapters/mailer";
+import type { Config } from "./config";
+import { createDatabase, createPool, type Database } from "./db/database";
+import { startJobQueue, type JobQueue } from "./jobs/jobQueue";
+import type { PaymentGateway } from "./modules/payments/paymentGateway";
+
+/** Everything outside the process, apart from the database. An entry point chooses them. */
+export interface Adapters {
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  paymentGateway: PaymentGateway;
+}
+
+export interface Dependencies extends Adapters {
+  config: Config;
+  db: Database;
+  /** The pool under `db`, for libraries that take a pg client. */
+  pool: Pool;
+  jobQueue: JobQueue;
+}
+
+/** The database must be migrated. */
+export async function openDependencies(config: Config, adapters: Adapters): Promise<Dependencies> {
+  const pool = createPool(config.DATABASE_URL, adapters.logger);
+  const jobQueue = await startJobQueue(pool, adapters.logger);
+  return { ...adapters, config, db: createDatabase(pool), pool, jobQueue };
+}
+
+export async function closeDependencies({ jobQueue, mailer, pool }: Dependencies): Promise<void> {
+  await jobQueue.stop();
+  mailer.close();
+  await pool.end();
+}

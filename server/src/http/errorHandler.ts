@@ -1,0 +1,28 @@
+import type { ErrorRequestHandler } from "express";
+
+import { ProblemError } from "./problem";
+
+export const MAX_JSON_BODY_SIZE = "100kb";
+
+function toProblemError(error: Error & { status?: number }): ProblemError {
+  if (error instanceof ProblemError) return error;
+  // Express and its body parsers mark the client's errors with a status. Their messages can quote
+  // the body, so they are not passed on.
+  if (error.status === 413) {
+    return new ProblemError("payload_too_large", `The request body exceeds ${MAX_JSON_BODY_SIZE}`);
+  }
+  if (error.status === 400 || error.status === 415) {
+    return new ProblemError("malformed_request", "The request URL or JSON body cannot be decoded");
+  }
+  return new ProblemError("internal_error", "The request failed; see the server log");
+}
+
+export const handleError: ErrorRequestHandler = (error, request, response, _next) => {
+  const { problem } = toProblemError(error);
+  if (problem.status >= 500) request.log.error({ error }, "request failed");
+  if (response.headersSent) {
+    response.destroy();
+    return;
+  }
+  response.status(problem.status).type("application/problem+json").json(problem);
+};

@@ -1,0 +1,35 @@
+import type { Page } from "@meumocho/contracts";
+import { z } from "zod";
+
+import { createValidationError } from "./problem";
+
+/** A cursor is the last item's sort key. It comes from the client, so `keySchema` must be strict. */
+export function decodeCursor<Key>(
+  cursor: string | undefined,
+  keySchema: z.ZodType<Key>,
+): Key | undefined {
+  if (!cursor) return undefined;
+  try {
+    return keySchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
+  } catch {
+    throw createValidationError([{ field: "cursor", code: "invalid" }]);
+  }
+}
+
+/** `items` must come from a query for `limit + 1` rows: the extra one shows that a next page exists. */
+export function toPage<Item>(
+  items: Item[],
+  limit: number,
+  getKey: (item: Item) => unknown,
+): Page<Item> {
+  const lastItem = items.length > limit ? items[limit - 1] : undefined;
+  return {
+    items: items.slice(0, limit),
+    nextCursor: lastItem
+      ? Buffer.from(JSON.stringify(getKey(lastItem))).toString("base64url")
+      : null,
+  };
+}
+
+/** The key of a list that is ordered by an instant, then by id. */
+export const instantKeySchema = z.tuple([z.iso.datetime().startsWith("2"), z.guid()]);

@@ -1,0 +1,98 @@
+import { createHmac, hash, randomBytes, randomUUID } from "node:crypto";
+
+import type { Session, TokenPair } from "@meumocho/contracts";
+
+import type { Database } from "../../db/database";
+import type { Dependencies } from "../../dependencies";
+import { ProblemError } from "../../http/problem";
+import { addMilliseconds, DAY_MS } from "../../time/durations";
+import { toUser, type UserRow } from "../users/userRows";
+import { signAccessToken } from "./accessTokens";
+
+/** Counted from the last refresh. */
+const SESSION_LIFETIME_MS = 180 * DAY_MS;
+
+function hashToken(token: string): string {
+  return hash("sha256", token, "base64url");
+}
+
+/** A refresh token is `<family key>.<secret>`. Rotation replaces the secret only. */
+function getFamilyKey(refreshToken: string): string {
+  return refreshToken.split(".", 1).join();
+}
+
+/** Deterministic, so that a retry after a lost response receives the same token again. */
+function deriveNextRefreshToken(authSecret: string, refreshToken: string): string {
+  const secret = createHmac("sha256", authSecret)
+    .update(`refresh:${refreshToken}`)
+    .digest("base64url");
+  return `${getFamilyKey(refreshToken)}.${secret}`;
+}
+
+export async function createSession(
+  dependencies: Dependencies,
+  db: Database,
+  userRow: UserRow,
+): Promise<Session> {
+  const now = dependencies.clock.now();
+  const sessionId = randomUUID();
+  const familyKey = randomBytes(16).toString("base64url");
+  const refreshToken = `${familyKey}.${randomBytes(32).toString("base64url")}`;
+  await db
+    .insertInto("sessions")
+    .values({
+      id: sessionId,
+      userId: userRow.id,
+      familyKeyHash: hashToken(familyKey),
+      refreshTokenHash: hashToken(refreshToken),
+      authenticatedAt: now,
+      expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
+    })
+    .execute();
+  const accessToken = await signAccessToken(dependencies, {
+    authSubject: userRow.authSubject,
+    sessionId,
+  });
+  return { accessToken, refreshToken, user: toUser(userRow) };
+}
+
+/**
+ * Accepts the session's current token, or the one before it, which is what a client holds after a
+ * lost response. An older token is a replay, and revokes the session.
+ */
+export async function refreshSession(
+  dependencies: Dependencies,
+  refreshToken: string,
+): Promise<TokenPair> {
+  const { clock, config, db } = dependencies;
+  const nextRefreshToken = deriveNextRefreshToken(config.AUTH_SECRET, refreshToken);
+  const claims = await db
+    .updateTable("sessions")
+    .from("users")
+    .set({
+      refreshTokenHash: hashToken(nextRefreshToken),
+      expiresAt: addMilliseconds(clock.now(), SESSION_LIFETIME_MS),
+    })
+    .whereRef("users.id", "=", "sessions.userId")
+    .where("users.deletedAt", "is", null)
+    .where("familyKeyHash", "=", hashToken(getFamilyKey(refreshToken)))
+    .where("refreshTokenHash", "in", [hashToken(refreshToken), hashToken(nextRefreshToken)])
+    .where("expiresAt", ">", clock.now())
+    .returning(["sessions.id as sessionId", "users.authSubject"])
+    .executeTakeFirst();
+  if (!claims) {
+    await revokeSession(db, refreshToken);
+    throw new ProblemError("invalid_refresh_token", "refreshToken is unknown, expired or replayed");
+  }
+  return {
+    accessToken: await signAccessToken(dependencies, claims),
+    refreshToken: nextRefreshToken,
+  };
+}
+
+export async function revokeSession(db: Database, refreshToken: string): Promise<void> {
+  await db
+    .deleteFrom("sessions")
+    .where("familyKeyHash", "=", hashToken(getFamilyKey(refreshToken)))
+    .execute();
+}

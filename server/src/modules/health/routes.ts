@@ -1,0 +1,11 @@
+import { endpoints } from "@meumocho/contracts";
+import { sql } from "kysely";
+
+import { defineRoute } from "../../http/route";
+
+export const healthRoutes = [
+  defineRoute(endpoints.checkHealth, async ({ db }) => {
+    await sql`select 1`.execute(db);
+    return { status: "ok" as const };
+  }),
+];

@@ -1,0 +1,22 @@
+import { endpoints } from "@meumocho/contracts";
+
+import { defineRoute } from "../../http/route";
+import { createPayoutLink, syncPayoutAccount } from "./payoutAccounts";
+import { renderReturnPage } from "./returnPage";
+
+export const paymentRoutes = [
+  defineRoute(endpoints.createPayoutLink, (dependencies, { user, origin }) =>
+    createPayoutLink(dependencies, user, origin),
+  ),
+  defineRoute(endpoints.syncPayoutAccount, async (dependencies, { user }) => {
+    if (user.payoutAccountId === null) return user;
+    const status = await syncPayoutAccount(dependencies, user.payoutAccountId);
+    return { ...user, payoutAccountStatus: status, payoutVerified: status === "verified" };
+  }),
+  defineRoute(endpoints.returnToBooking, async (_dependencies, { params, request, response }) => {
+    response.send(renderReturnPage(request, `bookings/${params.id}`));
+  }),
+  defineRoute(endpoints.returnToPayout, async (_dependencies, { request, response }) => {
+    response.send(renderReturnPage(request, "payout"));
+  }),
+];

@@ -1,0 +1,14 @@
+import type { Route } from "./http/route";
+import { authRoutes } from "./modules/auth/routes";
+import { healthRoutes } from "./modules/health/routes";
+import { paymentRoutes } from "./modules/payments/routes";
+import { reconciliationRoutes } from "./modules/reconciliation/routes";
+import { userRoutes } from "./modules/users/routes";
+
+export const routes: Route[] = [
+  ...authRoutes,
+  ...healthRoutes,
+  ...paymentRoutes,
+  ...reconciliationRoutes,
+  ...userRoutes,
+];

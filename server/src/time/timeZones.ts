@@ -1,0 +1,17 @@
+import { tzOffset } from "@date-fns/tz";
+
+import { addMilliseconds, MINUTE_MS } from "./durations";
+
+/** The calendar date that `instant` falls on in `timeZone`. */
+export function toLocalDate(instant: Date, timeZone: string): string {
+  const wallClock = addMilliseconds(instant, tzOffset(timeZone, instant) * MINUTE_MS);
+  return wallClock.toISOString().slice(0, 10);
+}
+
+/** The instant at which clocks in `timeZone` show `time` (HH:mm) on `date`. */
+export function toInstant(date: string, time: string, timeZone: string): Date {
+  const wallClock = new Date(`${date}T${time}:00Z`);
+  // The second pass matters only next to a change of offset, should daylight saving time return.
+  const estimate = addMilliseconds(wallClock, -tzOffset(timeZone, wallClock) * MINUTE_MS);
+  return addMilliseconds(wallClock, -tzOffset(timeZone, estimate) * MINUTE_MS);
+}
