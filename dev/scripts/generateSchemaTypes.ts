@@ -1,0 +1,54 @@
+// Regenerates server/src/db/schema.ts from the migrations, in a temporary database.
+import { migrateDatabase } from "@meumocho/server/db/migrate";
+import { createLogger } from "@meumocho/server/logger";
+import { Cli } from "kysely-codegen";
+
+import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from "../server/databases";
+
+/** Text columns that hold a narrower type. Capitalised names are exports of the contracts. */
+const COLUMN_TYPES = {
+  "booking_events.type": "BookingEventType",
+  "booking_slots.period": "Period",
+  "bookings.equipment": "Equipment[]",
+  "bookings.status": "Generated<BookingStatus>",
+  "bookings.status_reason": "BookingStatusReason | null",
+  "bookings.uf": "Uf",
+  "media.kind": '"photo" | "video"',
+  "offices.equipment": "Generated<Equipment[]>",
+  "offices.status": 'Generated<"draft" | "published" | "paused">',
+  "offices.uf": "Uf | null",
+  "payments.method": "PaymentMethod",
+  "payments.status": 'Generated<"pending" | "succeeded" | "cancelled">',
+  "period_prices.period": "Period",
+  "refunds.status": "RefundStatus",
+  "slot_occupancies.period": "BasePeriod",
+  "users.cro_uf": "Uf | null",
+  "users.language": "Language",
+  "users.payout_account_status": "PayoutAccountStatus | null",
+  "users.roles": "Generated<Role[]>",
+};
+
+const contractTypeNames =
+  Object.values(COLUMN_TYPES)
+    .join()
+    .match(/\b(?!Generated)[A-Z]\w+/g) ?? [];
+const databaseName = `meumocho_codegen_${process.pid}`;
+
+await createDatabaseIfMissing(databaseName);
+try {
+  await migrateDatabase(getDatabaseUrl(databaseName), createLogger("warn"));
+  await new Cli().generate({
+    url: getDatabaseUrl(databaseName),
+    dialect: "postgres",
+    outFile: "server/src/db/schema.ts",
+    includePattern: "public.!(migrations)",
+    camelCase: true,
+    typeMapping: { date: "string", int8: "number", numeric: "number", timestamptz: "Date" },
+    overrides: { columns: COLUMN_TYPES },
+    customImports: Object.fromEntries(
+      contractTypeNames.map((name) => [name, "@meumocho/contracts"]),
+    ),
+  });
+} finally {
+  await dropDatabase(databaseName);
+}

@@ -1,0 +1,71 @@
+import { SERVER_TIME_HEADER } from "@meumocho/contracts";
+import type { Clock } from "@meumocho/server/adapters/clock";
+import { createSmtpMailer } from "@meumocho/server/adapters/mailer";
+import { createApp } from "@meumocho/server/app";
+import { configSchema, readSettings } from "@meumocho/server/config";
+import { createPool } from "@meumocho/server/db/database";
+import { closeDependencies, openDependencies } from "@meumocho/server/dependencies";
+import { startHttpServer } from "@meumocho/server/httpServer";
+import { createJobRunner } from "@meumocho/server/jobs/jobRunner";
+import cors from "cors";
+import express from "express";
+import type { Logger } from "pino";
+
+import { createFakePaymentGateway } from "../../test/fakes/paymentProvider/gateway";
+import { openFakeProvider } from "../../test/fakes/paymentProvider/state";
+import { openFakeClock } from "./fakeClock";
+import { startFakeSmtpServer } from "./fakeSmtpServer";
+import { createDevRouter } from "./routes/devRouter";
+import type { DevServer } from "./types";
+
+const DEV_SETTINGS = {
+  AUTH_SECRET: "this secret signs tokens in development only",
+};
+
+interface DevServerOptions {
+  /** Environment variables. `DATABASE_URL` must name a migrated database. */
+  settings: NodeJS.ProcessEnv;
+  mediaDirectory: string;
+  baseClock: Clock;
+  logger: Logger;
+}
+
+/** The real application with fakes handed in, and the /dev routes. The caller starts the jobs. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { baseClock, logger, settings } = options;
+  const config = readSettings(configSchema, { ...DEV_SETTINGS, ...settings });
+
+  // The fakes stand for other machines, so they do not take the application's connections.
+  const fakesPool = createPool(config.DATABASE_URL, logger);
+  const clock = await openFakeClock(fakesPool, baseClock);
+  const provider = await openFakeProvider(fakesPool, clock);
+  const smtpServer = await startFakeSmtpServer();
+  const dependencies = await openDependencies(config, {
+    clock,
+    logger,
+    mailer: createSmtpMailer(smtpServer.url, "Meu Mocho <avisos@meumocho.invalid>"),
+    paymentGateway: createFakePaymentGateway(provider),
+  });
+  const jobRunner = createJobRunner(dependencies);
+
+  const app = express();
+  const httpServer = await startHttpServer(app, config.PORT);
+  const devServer: DevServer = {
+    url: `http://127.0.0.1:${httpServer.port}`,
+    clock,
+    dependencies,
+    jobRunner,
+    provider,
+    smtpServer,
+    async stop() {
+      await Promise.all([httpServer.stop(), jobRunner.stop()]);
+      await closeDependencies(dependencies);
+      await Promise.all([smtpServer.stop(), clock.close(), fakesPool.end()]);
+    },
+  };
+  // The browser preview runs on another port. Phones need no CORS.
+  app.use(cors({ exposedHeaders: [SERVER_TIME_HEADER] }));
+  app.use("/dev", createDevRouter(devServer));
+  app.use(createApp(dependencies));
+  return devServer;
+}

@@ -1,0 +1,99 @@
+import { describe, expect, it } from "vitest";
+
+import { setPayoutAccountStatus } from "../../fakes/paymentProvider/payoutAccounts";
+import { setProviderBehaviour } from "../../fakes/paymentProvider/state";
+import { getSuccessBody } from "../../support/factories/apiClient";
+import { createAdvertiser, createOwner } from "../../support/factories/users";
+import { setUpTestServer } from "../../support/server/testServer";
+
+const server = setUpTestServer();
+
+async function createOnboardingPath(advertiser) {
+  const { url } = await getSuccessBody(advertiser.post("/me/payout-link"));
+  return new URL(url).pathname;
+}
+
+describe("payout onboarding", () => {
+  it("stores a pending account when the first link is created", async () => {
+    const advertiser = await createAdvertiser(server);
+
+    await advertiser.post("/me/payout-link");
+
+    expect((await advertiser.get("/me")).body).toMatchObject({
+      payoutAccountStatus: "pending",
+      payoutVerified: false,
+    });
+  });
+
+  it("verifies the account when the hosted page is completed", async () => {
+    const advertiser = await createAdvertiser(server);
+
+    await advertiser.post(await createOnboardingPath(advertiser), { status: "verified" });
+
+    expect((await advertiser.get("/me")).body.payoutVerified).toBe(true);
+  });
+
+  it("leads from the hosted page back to meumocho://payout", async () => {
+    const advertiser = await createAdvertiser(server);
+    const redirect = await advertiser.post(await createOnboardingPath(advertiser), {
+      status: "verified",
+    });
+
+    const page = await advertiser.get(new URL(redirect.headers.location).pathname);
+
+    expect(page.text).toContain('href="meumocho://payout"');
+  });
+
+  it("creates a working link after the previous one was used", async () => {
+    const advertiser = await createAdvertiser(server);
+    await advertiser.post(await createOnboardingPath(advertiser), { status: "pending" });
+
+    await advertiser.post(await createOnboardingPath(advertiser), { status: "verified" });
+
+    expect((await advertiser.get("/me")).body.payoutVerified).toBe(true);
+  });
+
+  it.each([0, 1])(
+    "verifies the stored account through link %i of two concurrent first links",
+    async (index) => {
+      const advertiser = await createAdvertiser(server);
+      const paths = await Promise.all([
+        createOnboardingPath(advertiser),
+        createOnboardingPath(advertiser),
+      ]);
+
+      await advertiser.post(paths[index], { status: "verified" });
+
+      expect((await advertiser.get("/me")).body.payoutVerified).toBe(true);
+    },
+  );
+
+  it("records a withdrawn verification on its webhook", async () => {
+    const owner = await createOwner(server);
+
+    await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);
+
+    expect((await owner.get("/me")).body).toMatchObject({
+      payoutAccountStatus: "restricted",
+      payoutVerified: false,
+    });
+  });
+
+  it("re-reads the account on request when the webhook is lost", async () => {
+    const owner = await createOwner(server);
+    await setPayoutAccountStatus(server.provider, owner.user.payoutAccountId, "restricted");
+
+    const response = await owner.post("/me/payout-account/sync");
+
+    expect(response.body.payoutAccountStatus).toBe("restricted");
+  });
+
+  it("returns 503 during a provider outage", async () => {
+    const advertiser = await createAdvertiser(server);
+    await setProviderBehaviour(server.provider, { isAvailable: false });
+
+    const response = await advertiser.post("/me/payout-link");
+
+    expect(response.body).toMatchObject({ status: 503, code: "payment_provider_unavailable" });
+  });
+});

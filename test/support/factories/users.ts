@@ -1,0 +1,50 @@
+import { createApiClient, getSuccessBody } from "./apiClient";
+
+export const PASSWORD = "correct horse battery";
+
+let userCount = 0;
+
+export function buildSignUpBody(overrides = {}) {
+  userCount += 1;
+  return {
+    fullName: "Ana Souza",
+    email: `user${userCount}@example.com`,
+    phone: "+5511987654321",
+    password: PASSWORD,
+    ...overrides,
+  };
+}
+
+/** Returns a signed-in API client that also has `id`, `user` and `session`. */
+export async function createUser(server, { roles, ...overrides } = {}) {
+  const session = await getSuccessBody(
+    createApiClient(server).post("/auth/signup", buildSignUpBody(overrides)),
+  );
+  const client = createApiClient(server, session);
+  if (roles) session.user = await getSuccessBody(client.patch("/me", { roles }));
+  return { ...client, id: session.user.id, user: session.user, session };
+}
+
+export function createDentist(server, overrides = {}) {
+  return createUser(server, { roles: ["dentist"], cro: "123456", croUf: "SP", ...overrides });
+}
+
+/** An advertiser without a payout account. */
+export function createAdvertiser(server, overrides = {}) {
+  return createUser(server, {
+    roles: ["advertiser"],
+    fullName: "Carlos Lima",
+    phone: "+5511912345678",
+    ...overrides,
+  });
+}
+
+/** An advertiser with a verified payout account. */
+export async function createOwner(server, overrides = {}) {
+  const owner = await createAdvertiser(server, overrides);
+  await getSuccessBody(owner.post("/me/payout-link"));
+  const { payoutAccountId } = await getSuccessBody(owner.get("/me"));
+  await getSuccessBody(owner.post(`/dev/payout-accounts/${payoutAccountId}/verify`));
+  owner.session.user = await getSuccessBody(owner.get("/me"));
+  return { ...owner, user: owner.session.user };
+}

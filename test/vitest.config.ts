@@ -1,0 +1,16 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    root: import.meta.dirname,
+    include: ["contracts/**/*.test.ts", "server/**/*.test.ts"],
+    globalSetup: "support/server/globalSetup.ts",
+    // Each file has its own server and database, so workers can keep their loaded modules.
+    isolate: false,
+    // Keeps the connection count under PostgreSQL's default limit of 100.
+    maxWorkers: 4,
+    restoreMocks: true,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
