@@ -1,1 +1,1 @@
-export { Stack as default } from "expo-router";
+export { RootNavigator as default } from "@/components/navigation/RootNavigator";

@@ -1,8 +1,13 @@
 import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import type { Services } from "@/services/types";
 
+import { ApiProvider } from "./ApiProvider";
+import { LanguageProvider } from "./LanguageProvider";
 import { ServicesContext } from "./ServicesContext";
+import { ThemeProvider } from "./ThemeProvider";
 
 interface AppProvidersProps {
   services: Services;
@@ -10,5 +15,17 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
-  return <ServicesContext value={services}>{children}</ServicesContext>;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ServicesContext value={services}>
+          <ApiProvider>
+            <LanguageProvider>
+              <ThemeProvider>{children}</ThemeProvider>
+            </LanguageProvider>
+          </ApiProvider>
+        </ServicesContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
 }

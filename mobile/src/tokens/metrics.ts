@@ -9,5 +9,5 @@ export const TYPE_SCALE = {
 
 export const RADII = { none: 0, control: 4, card: 8, sheet: 16, full: 9999 };
 
-/** Tailwind's `4` and `6`, for third-party components that take no class name. */
-export const SPACING = { page: 16, section: 24 };
+/** Tailwind's `3`, `4` and `6`, for third-party components that take no class name. */
+export const SPACING = { item: 12, page: 16, section: 24 };

@@ -1,0 +1,47 @@
+import { QueryClient } from "@tanstack/react-query";
+
+import type { Services } from "@/services/types";
+import { clearAccountStorage } from "@/stores/persistedStore";
+
+import { createApi, type Api } from "./apiFunctions";
+import { createFileTransfer, type FileTransfer } from "./fileTransfer";
+import { createHttpClient } from "./httpClient";
+import { createQueryPersistence, type QueryPersistence } from "./queryPersistence";
+import { createSessionManager, type SessionManager } from "./sessionManager";
+
+export interface ApiClient {
+  api: Api;
+  fileTransfer: FileTransfer;
+  sessionManager: SessionManager;
+  queryClient: QueryClient;
+  queryPersistence: QueryPersistence;
+}
+
+export function createApiClient(services: Services): ApiClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // A failure shows Retry at once. Reconnecting and returning to the foreground refetch too.
+      queries: { retry: false },
+      // By default a write made offline would be queued, and sent when the user no longer expects it.
+      mutations: { networkMode: "always" },
+    },
+  });
+  const queryPersistence = createQueryPersistence(queryClient);
+  const httpClient = createHttpClient(services);
+  const sessionManager = createSessionManager({
+    httpClient,
+    tokenStorage: services.tokenStorage,
+    async clearAccountData() {
+      await Promise.all([clearAccountStorage(), queryPersistence.clearCache()]);
+      services.clearCachedFiles();
+    },
+  });
+
+  return {
+    api: createApi(httpClient, sessionManager),
+    fileTransfer: createFileTransfer(services, httpClient, sessionManager),
+    sessionManager,
+    queryClient,
+    queryPersistence,
+  };
+}

@@ -1,0 +1,70 @@
+import { SERVER_TIME_HEADER, type Endpoint, type EndpointResponse } from "@meumocho/contracts";
+import axios, { AxiosError, isAxiosError } from "axios";
+
+import type { Services } from "@/services/types";
+
+import { ApiError, createResponseError } from "./ApiError";
+import { synchronizeServerClock } from "./serverClock";
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+export interface HttpRequest {
+  params?: unknown;
+  query?: unknown;
+  headers?: Record<string, string | undefined>;
+  body?: unknown;
+  signal?: AbortSignal;
+}
+
+export interface HttpClient {
+  buildUrl(endpoint: Endpoint, request: Pick<HttpRequest, "params" | "query">): string;
+  /** Sends one request, without authorization. Rejects with an ApiError. */
+  sendRequest<Declaration extends Endpoint>(
+    endpoint: Declaration,
+    request: HttpRequest,
+  ): Promise<EndpointResponse<Declaration>>;
+}
+
+function throwTransportError(error: unknown): never {
+  if (!isAxiosError(error)) throw error;
+  if (error.code === AxiosError.ERR_CANCELED) throw new ApiError("cancelled");
+  throw new ApiError(error.code === AxiosError.ETIMEDOUT ? "timeout" : "network");
+}
+
+export function createHttpClient({ apiUrl, httpAdapter }: Services): HttpClient {
+  const instance = axios.create({
+    adapter: httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    validateStatus: () => true,
+  });
+
+  const buildUrl: HttpClient["buildUrl"] = (endpoint, { params, query }) => {
+    let path = endpoint.path;
+    for (const [name, value] of Object.entries(params ?? {})) {
+      path = path.replace(`:${name}`, encodeURIComponent(String(value)));
+    }
+    return instance.getUri({ url: apiUrl + path, params: query });
+  };
+
+  const sendRequest: HttpClient["sendRequest"] = async (endpoint, request) => {
+    const response = await instance
+      .request({
+        method: endpoint.method,
+        url: buildUrl(endpoint, request),
+        headers: request.headers,
+        data: request.body,
+        signal: request.signal,
+      })
+      .catch(throwTransportError);
+
+    const serverInstant: string | undefined = response.headers[SERVER_TIME_HEADER];
+    if (serverInstant) synchronizeServerClock(serverInstant);
+    if (response.status >= 300) throw createResponseError(response.status, response.data);
+    // A Wi-Fi login page answers 200 to any request, and must not be cached as data.
+    if (!serverInstant) throw new ApiError("network");
+    return response.status === 204 ? undefined : response.data;
+  };
+
+  return { buildUrl, sendRequest };
+}

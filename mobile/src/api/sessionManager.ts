@@ -1,0 +1,125 @@
+import { endpoints, type Session } from "@meumocho/contracts";
+
+import type { TokenStorage } from "@/services/types";
+import { finishReauthentication, requestReauthentication } from "@/stores/reauthenticationStore";
+import { setSessionUser } from "@/stores/sessionStore";
+
+import { ApiError, hasErrorCode } from "./ApiError";
+import type { HttpClient } from "./httpClient";
+
+type AuthorizedCall<Result> = (headers: { authorization: string }) => Promise<Result>;
+
+export interface SessionManager {
+  /** Takes the response of any sign-in or sign-up endpoint. The navigator follows by itself. */
+  startSession(session: Session): Promise<void>;
+  /** Works offline: the server is told in the background. */
+  signOut(): Promise<void>;
+  /** Runs `call` with the access token, and again after a token refresh or a password check. */
+  runAuthorized<Result>(call: AuthorizedCall<Result>): Promise<Result>;
+}
+
+/** Replaced on sign-out, so a call can tell by identity that its session has ended. */
+interface SessionTokens {
+  accessToken?: string;
+  pendingRefresh?: Promise<void>;
+}
+
+interface SessionDependencies {
+  httpClient: HttpClient;
+  tokenStorage: TokenStorage;
+  clearAccountData(): Promise<void>;
+}
+
+export function createSessionManager({
+  httpClient,
+  tokenStorage,
+  clearAccountData,
+}: SessionDependencies): SessionManager {
+  let activeTokens: SessionTokens = {};
+
+  function assertActive(tokens: SessionTokens): void {
+    if (tokens !== activeTokens) throw new ApiError("cancelled");
+  }
+
+  async function startSession({ accessToken, refreshToken, user }: Session): Promise<void> {
+    activeTokens = { accessToken };
+    await tokenStorage.setRefreshToken(refreshToken);
+    setSessionUser(user);
+  }
+
+  async function endSession(): Promise<void> {
+    activeTokens = {};
+    finishReauthentication(false);
+    await Promise.all([tokenStorage.clearRefreshToken(), clearAccountData()]);
+  }
+
+  async function signOut(): Promise<void> {
+    const refreshToken = await tokenStorage.getRefreshToken();
+    await endSession();
+    if (refreshToken === null) return;
+    // If this fails, the session expires on the server, and its only token is already deleted.
+    httpClient.sendRequest(endpoints.logOut, { body: { refreshToken } }).catch(() => undefined);
+  }
+
+  async function exchangeRefreshToken(tokens: SessionTokens): Promise<void> {
+    try {
+      const refreshToken = await tokenStorage.getRefreshToken();
+      if (refreshToken === null) throw new ApiError("invalid_refresh_token");
+      const tokenPair = await httpClient.sendRequest(endpoints.refreshSession, {
+        body: { refreshToken },
+      });
+      assertActive(tokens);
+      await tokenStorage.setRefreshToken(tokenPair.refreshToken);
+      tokens.accessToken = tokenPair.accessToken;
+    } catch (error) {
+      assertActive(tokens);
+      // Only a refusal signs out. After a timeout or a 5xx the token may still be valid.
+      if (hasErrorCode(error, "invalid_refresh_token")) await endSession();
+      throw error;
+    }
+  }
+
+  /** Concurrent callers share one exchange, because a refresh token rotates on use. */
+  function refreshTokens(tokens: SessionTokens): Promise<void> {
+    tokens.pendingRefresh ??= exchangeRefreshToken(tokens).finally(() => {
+      tokens.pendingRefresh = undefined;
+    });
+    return tokens.pendingRefresh;
+  }
+
+  /** Discards the outcome of a call that outlives its session. */
+  function runOnce<Result>(tokens: SessionTokens, call: AuthorizedCall<Result>): Promise<Result> {
+    assertActive(tokens);
+    const headers = { authorization: `Bearer ${tokens.accessToken}` };
+    return call(headers).finally(() => assertActive(tokens));
+  }
+
+  async function runWithRefresh<Result>(
+    tokens: SessionTokens,
+    call: AuthorizedCall<Result>,
+  ): Promise<Result> {
+    if (tokens.accessToken === undefined) await refreshTokens(tokens);
+    const sentAccessToken = tokens.accessToken;
+    try {
+      return await runOnce(tokens, call);
+    } catch (error) {
+      if (!hasErrorCode(error, "unauthenticated")) throw error;
+      if (tokens.accessToken === sentAccessToken) await refreshTokens(tokens);
+      return runOnce(tokens, call);
+    }
+  }
+
+  async function runAuthorized<Result>(call: AuthorizedCall<Result>): Promise<Result> {
+    const tokens = activeTokens;
+    try {
+      return await runWithRefresh(tokens, call);
+    } catch (error) {
+      if (!hasErrorCode(error, "reauthentication_required")) throw error;
+      const isConfirmed = await requestReauthentication();
+      if (!isConfirmed) throw error;
+      return runWithRefresh(tokens, call);
+    }
+  }
+
+  return { startSession, signOut, runAuthorized };
+}

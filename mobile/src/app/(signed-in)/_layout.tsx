@@ -1,0 +1,1 @@
+export { SignedInNavigator as default } from "@/components/navigation/SignedInNavigator";

@@ -1,0 +1,1 @@
+export { AdvertiserTabs as default } from "@/components/navigation/AdvertiserTabs";

@@ -1,0 +1,1 @@
+export { AdvertiserBookingsScreen as default } from "@/components/bookings/AdvertiserBookingsScreen";

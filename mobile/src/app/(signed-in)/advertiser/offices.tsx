@@ -1,0 +1,1 @@
+export { MyOfficesScreen as default } from "@/components/editor/MyOfficesScreen";

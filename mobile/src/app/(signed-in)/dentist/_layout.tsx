@@ -1,0 +1,1 @@
+export { DentistTabs as default } from "@/components/navigation/DentistTabs";

@@ -1,0 +1,1 @@
+export { DentistBookingsScreen as default } from "@/components/bookings/DentistBookingsScreen";

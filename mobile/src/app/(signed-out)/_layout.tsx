@@ -1,0 +1,1 @@
+export { SignedOutNavigator as default } from "@/components/navigation/SignedOutNavigator";

@@ -1,0 +1,1 @@
+export { RoleChoiceScreen as default } from "@/components/auth/RoleChoiceScreen";

@@ -1,0 +1,58 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { DefaultTheme, Stack, ThemeProvider, type Theme } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { ReauthenticationDialog } from "@/components/auth/ReauthenticationDialog";
+import { useTheme } from "@/hooks/ui/useTheme";
+import { useIsReauthenticating } from "@/stores/reauthenticationStore";
+import { useActiveRole, useIsSignedIn } from "@/stores/sessionStore";
+
+import { OfflineBannerFrame } from "./OfflineBannerFrame";
+
+function useNavigationTheme(): Theme {
+  const { colors, isDark } = useTheme();
+  return {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors["brand-text"],
+      background: colors.page,
+      card: colors.card,
+      text: colors.foreground,
+      border: colors.divider,
+      notification: colors["brand-fill"],
+    },
+  };
+}
+
+/** When a guard turns false, its screens leave the history and the first allowed screen opens. */
+export function RootNavigator(): ReactNode {
+  const navigationTheme = useNavigationTheme();
+  const isSignedIn = useIsSignedIn();
+  const hasRole = useActiveRole() !== null;
+  const isReauthenticating = useIsReauthenticating();
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <View aria-hidden={isReauthenticating} collapsable={false} className="flex-1">
+        <BottomSheetModalProvider>
+          <OfflineBannerFrame>
+            <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
+              <Stack.Protected guard={!isSignedIn}>
+                <Stack.Screen name="(signed-out)" />
+              </Stack.Protected>
+              <Stack.Protected guard={isSignedIn && !hasRole}>
+                <Stack.Screen name="role-choice" />
+              </Stack.Protected>
+              <Stack.Protected guard={hasRole}>
+                <Stack.Screen name="(signed-in)" />
+              </Stack.Protected>
+            </Stack>
+          </OfflineBannerFrame>
+        </BottomSheetModalProvider>
+      </View>
+      {isReauthenticating && <ReauthenticationDialog />}
+    </ThemeProvider>
+  );
+}

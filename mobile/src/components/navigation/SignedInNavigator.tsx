@@ -1,0 +1,22 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+
+import { useUserSynchronization } from "@/hooks/account/useUserSynchronization";
+import { useActiveRole } from "@/stores/sessionStore";
+
+/** The active role's tabs. Any other route file in the group is a stack screen above them. */
+export function SignedInNavigator(): ReactNode {
+  const role = useActiveRole();
+  useUserSynchronization();
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={role === "dentist"}>
+        <Stack.Screen name="dentist" options={{ animation: "fade" }} />
+      </Stack.Protected>
+      <Stack.Protected guard={role === "advertiser"}>
+        <Stack.Screen name="advertiser" options={{ animation: "fade" }} />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+
+import { useSinglePress } from "@/hooks/ui/useSinglePress";
+import { useTheme } from "@/hooks/ui/useTheme";
+
+import { Icon } from "./Icon";
+import { ROW_CLASSES, RowLabel, type RowLabelProps } from "./RowLabel";
+import { Touchable } from "./Touchable";
+
+interface ActionRowProps extends RowLabelProps {
+  onPress(): unknown;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ActionRow({
+  onPress,
+  isLoading = false,
+  isDisabled = false,
+  ...labelProps
+}: ActionRowProps): ReactNode {
+  const { colors } = useTheme();
+  const handlePress = useSinglePress(onPress);
+
+  return (
+    <Touchable
+      aria-label={labelProps.label}
+      aria-valuetext={labelProps.valueText}
+      aria-busy={isLoading}
+      accessibilityHint={labelProps.description}
+      disabled={isDisabled || isLoading}
+      onPress={handlePress}
+      className={ROW_CLASSES}
+    >
+      <RowLabel {...labelProps} />
+      {isLoading && <ActivityIndicator aria-hidden color={colors.brand} />}
+      {!isLoading && !labelProps.isDestructive && (
+        <Icon name="chevronRight" size={16} color="muted" />
+      )}
+    </Touchable>
+  );
+}

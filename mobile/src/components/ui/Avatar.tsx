@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "./Text";
+
+/** Of the first and the last name. Many dentists type "Dr." or "Dra." before theirs. */
+function getInitials(fullName: string): string {
+  const [firstName = "", ...otherNames] = fullName.replace(/^dra?\.? /i, "").split(" ");
+  const lastName = otherNames.pop() ?? "";
+  return [firstName, lastName].map((name) => [...name][0]?.toUpperCase()).join("");
+}
+
+export function Avatar({ fullName }: { fullName: string }): ReactNode {
+  return (
+    <View aria-hidden className="size-12 items-center justify-center rounded-full bg-brand-tint">
+      <Text variant="heading" color="brand-text" allowFontScaling={false}>
+        {getInitials(fullName)}
+      </Text>
+    </View>
+  );
+}

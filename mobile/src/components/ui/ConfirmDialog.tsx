@@ -1,0 +1,83 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, View } from "react-native";
+
+import { useIsReauthenticating } from "@/stores/reauthenticationStore";
+
+import { Button } from "./Button";
+import { DialogFrame } from "./DialogFrame";
+import { ErrorNotice } from "./ErrorNotice";
+import { ThemeScope } from "./ThemeScope";
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  /** The consequence of confirming, with the amount if money moves. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  tone?: "brand" | "danger";
+  /** While true, the dialog cannot be dismissed. */
+  isLoading?: boolean;
+  error?: unknown;
+  requiresNetwork?: boolean;
+  onConfirm(): unknown;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  tone,
+  isLoading,
+  error,
+  requiresNetwork,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactNode {
+  const { t } = useTranslation();
+  // The confirmed action may ask for the password, and a Modal would cover that prompt.
+  const isReauthenticating = useIsReauthenticating();
+
+  function handleDismiss(): void {
+    if (!isLoading) onCancel();
+  }
+
+  return (
+    <Modal
+      visible={isOpen && !isReauthenticating}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={handleDismiss}
+    >
+      <ThemeScope>
+        <DialogFrame title={title} message={message} onDismiss={handleDismiss}>
+          {children}
+          <ErrorNotice error={error} />
+          <View className="gap-2 pt-1">
+            <Button
+              label={confirmLabel}
+              tone={tone}
+              isLoading={isLoading}
+              requiresNetwork={requiresNetwork}
+              onPress={onConfirm}
+            />
+            <Button
+              label={cancelLabel ?? t("actions.cancel")}
+              variant="ghost"
+              isDisabled={isLoading}
+              onPress={onCancel}
+            />
+          </View>
+        </DialogFrame>
+      </ThemeScope>
+    </Modal>
+  );
+}

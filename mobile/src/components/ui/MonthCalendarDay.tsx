@@ -1,0 +1,87 @@
+import { createContext, use, type ReactNode } from "react";
+import { View } from "react-native";
+import type { DateData } from "react-native-calendars";
+
+import { playSelectionHaptic } from "@/helpers/ui/haptics";
+import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+import { useTheme } from "@/hooks/ui/useTheme";
+import type { ColorName } from "@/tokens/colors";
+
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface DayAppearance {
+  /** A filled circle. */
+  isSelected?: boolean;
+  /** A tinted circle, such as inside a selected range. */
+  isHighlighted?: boolean;
+  isDisabled?: boolean;
+  /** Up to four dots under the number. */
+  dotColors?: ColorName[];
+  /** What the dots and the tint mean. Screen readers read it after the date. */
+  description?: string;
+}
+
+interface DayContextValue {
+  getDayAppearance(date: string): DayAppearance;
+  onDayPress(date: string): void;
+}
+
+// react-native-calendars passes only its own props to a day component.
+export const DayContext = createContext<DayContextValue | null>(null);
+
+export function MonthCalendarDay({ date }: { date?: DateData }): ReactNode {
+  const { colors } = useTheme();
+  const { formatDate } = useFormatter();
+  const calendar = use(DayContext);
+  if (!calendar || !date) return null;
+
+  const {
+    isSelected = false,
+    isHighlighted,
+    isDisabled,
+    dotColors = [],
+    description,
+  } = calendar.getDayAppearance(date.dateString);
+  const unselectedColor = isHighlighted ? "brand-text" : "foreground";
+
+  return (
+    <Touchable
+      aria-label={formatDate(date.dateString, "full")}
+      aria-valuetext={description}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={() => {
+        playSelectionHaptic();
+        calendar.onDayPress(date.dateString);
+      }}
+      className="w-full min-w-0 items-center gap-0.5"
+    >
+      <View
+        className={mergeClassNames(
+          "size-9 items-center justify-center overflow-hidden rounded-full",
+          isHighlighted && "bg-brand-tint",
+          isSelected && "bg-brand-fill",
+        )}
+      >
+        <Text
+          color={isSelected ? "on-fill" : unselectedColor}
+          maxFontSizeMultiplier={1.3}
+          className={isDisabled ? "font-normal" : "font-medium"}
+        >
+          {date.day}
+        </Text>
+      </View>
+      <View className="h-1.5 flex-row gap-0.5">
+        {dotColors.map((color, index) => (
+          <View
+            key={index}
+            className="size-1.5 rounded-full"
+            style={{ backgroundColor: colors[color] }}
+          />
+        ))}
+      </View>
+    </Touchable>
+  );
+}

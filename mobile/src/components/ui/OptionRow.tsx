@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { playSelectionHaptic } from "@/helpers/ui/haptics";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface OptionRowProps {
+  role: "radio" | "checkbox";
+  label: string;
+  description?: string;
+  isChecked: boolean;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+export function OptionRow({
+  role,
+  label,
+  description,
+  isChecked,
+  isDisabled,
+  onPress,
+}: OptionRowProps): ReactNode {
+  function handlePress(): void {
+    playSelectionHaptic();
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isChecked}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={handlePress}
+      className="flex-row items-center gap-3 py-3"
+    >
+      <Icon
+        name={isChecked ? `${role}On` : `${role}Off`}
+        size={22}
+        color={isChecked ? "brand-text" : "outline"}
+      />
+      <View className="flex-1">
+        <Text>{label}</Text>
+        {description !== undefined && (
+          <Text variant="label" color="muted">
+            {description}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}

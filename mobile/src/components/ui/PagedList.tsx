@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from "react";
+import { FlatList } from "react-native";
+
+import { useIsOnline } from "@/hooks/api/useIsOnline";
+import type { PagedQuery } from "@/hooks/api/usePagedQuery";
+import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
+import { useScrollContentStyle } from "@/hooks/ui/useScrollContentStyle";
+import { SPACING } from "@/tokens/metrics";
+
+import { ErrorNotice } from "./ErrorNotice";
+import { QueryFallback } from "./QueryState";
+import { SkeletonList } from "./Skeleton";
+
+interface PagedListProps<Item> {
+  query: PagedQuery<unknown>;
+  /** `query.data`, or rows derived from it. */
+  items: readonly Item[] | undefined;
+  renderItem(item: Item): ReactElement;
+  /** Names the list for screen readers. */
+  label: string;
+  emptyState: ReactElement;
+  /** Scrolls with the items. */
+  header?: ReactElement;
+  itemSkeleton?: ReactNode;
+}
+
+/** The body of a list screen, with every state of its query, pull to refresh and endless paging. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  items,
+  renderItem,
+  label,
+  emptyState,
+  header,
+  itemSkeleton,
+}: PagedListProps<Item>): ReactNode {
+  const { data, error, hasNextPage, isFetching, isFetchNextPageError, isRefetchError } = query;
+  const isOnline = useIsOnline();
+  const contentStyle = useScrollContentStyle(SPACING.item);
+  const refreshControl = useRefreshControl(query.refetch);
+
+  async function handleEndReached(): Promise<void> {
+    if (!hasNextPage || isFetchNextPageError || query.isFetchingNextPage) return;
+    // A query runs one fetch at a time, and FlatList reports each end only once.
+    if (isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (!hasNextPage || !isOnline) return null;
+    if (isFetchNextPageError && !isFetching)
+      return <ErrorNotice error={error} onRetry={query.fetchNextPage} />;
+    return <SkeletonList count={1} item={itemSkeleton} />;
+  }
+
+  return (
+    <>
+      {isRefetchError && isOnline && (
+        <ErrorNotice error={error} onRetry={query.refetch} className="mx-4 my-2" />
+      )}
+      <FlatList
+        aria-label={label}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => renderItem(item)}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          data ? (
+            emptyState
+          ) : (
+            <QueryFallback query={query} skeleton={<SkeletonList item={itemSkeleton} />} />
+          )
+        }
+        ListFooterComponent={renderFooter()}
+        onEndReached={handleEndReached}
+        refreshControl={refreshControl}
+        contentContainerStyle={contentStyle}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    </>
+  );
+}

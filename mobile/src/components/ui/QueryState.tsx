@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { hasErrorCode, isRetryable } from "@/api/ApiError";
+import { useIsOnline } from "@/hooks/api/useIsOnline";
+import { useErrorMessages } from "@/hooks/ui/useErrorMessages";
+
+import { EmptyState } from "./EmptyState";
+import { ErrorNotice } from "./ErrorNotice";
+import { SkeletonList } from "./Skeleton";
+
+interface Query<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch(): Promise<unknown>;
+}
+
+interface QueryFallbackProps {
+  query: Query<unknown>;
+  skeleton: ReactNode;
+}
+
+/** What a query shows while it has no data: the offline state, the error or the skeleton. */
+export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
+  const { t } = useTranslation();
+  const { getErrorMessage } = useErrorMessages();
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="offline"
+        tone="neutral"
+        title={t("states.offlineTitle")}
+        message={t("states.offlineMessage")}
+      />
+    );
+  }
+  if (!query.error) return skeleton;
+
+  const retryAction = { label: t("actions.retry"), onPress: query.refetch };
+  return (
+    <EmptyState
+      icon="error"
+      tone="danger"
+      title={t("states.errorTitle")}
+      message={getErrorMessage(query.error)}
+      action={isRetryable(query.error) ? retryAction : undefined}
+    />
+  );
+}
+
+interface QueryStateProps<Data> {
+  query: Query<Data>;
+  skeleton?: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** Renders a query's data. After a failed refetch it stays, under the error, unless it is gone. */
+export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactNode {
+  const isOnline = useIsOnline();
+  const { data, error, refetch } = query;
+
+  if (data === undefined || hasErrorCode(error, "not_found")) {
+    return <QueryFallback query={query} skeleton={skeleton ?? <SkeletonList className="p-4" />} />;
+  }
+  return (
+    <>
+      {isOnline && <ErrorNotice error={error} onRetry={refetch} className="mx-4 my-2" />}
+      {children(data)}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { Image, type ImageContentFit } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
+
+import { Icon } from "./Icon";
+
+interface RemoteImageProps {
+  /** Null shows a photo icon. */
+  url: string | null;
+  /** Base64. Shown while the image loads, and if it cannot be loaded. */
+  thumbhash?: string | null;
+  /** Leave it out when the text beside the image says the same. */
+  label?: string;
+  contentFit?: ImageContentFit;
+  /** Gives the size and the corners. */
+  className: string;
+}
+
+export function RemoteImage({
+  url,
+  thumbhash,
+  label,
+  contentFit = "cover",
+  className,
+}: RemoteImageProps): ReactNode {
+  return (
+    <View
+      className={mergeClassNames(
+        "items-center justify-center overflow-hidden bg-neutral-tint",
+        className,
+      )}
+    >
+      {url === null ? (
+        <Icon name="photo" size={28} color="outline" />
+      ) : (
+        <Image
+          source={{ uri: url }}
+          recyclingKey={url}
+          placeholder={thumbhash ? { thumbhash } : undefined}
+          contentFit={contentFit}
+          placeholderContentFit={contentFit}
+          transition={150}
+          accessible={label !== undefined}
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}

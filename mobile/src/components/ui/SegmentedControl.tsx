@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { playSelectionHaptic } from "@/helpers/ui/haptics";
+import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
+
+import { CountBadge } from "./CountBadge";
+import type { Option } from "./OptionSheet";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface SegmentedControlProps<Value extends string> {
+  options: readonly (Option<Value> & { badgeCount?: number })[];
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  className,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <View
+      role="tablist"
+      className={mergeClassNames("flex-row rounded-card bg-neutral-tint px-0.5", className)}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => {
+              playSelectionHaptic();
+              onChange(option.value);
+            }}
+            className="shrink grow px-0.5 py-1"
+          >
+            <View
+              className={mergeClassNames(
+                "grow flex-row items-center justify-center gap-1.5 rounded-control border px-1.5",
+                isSelected ? "border-divider bg-card" : "border-transparent",
+              )}
+            >
+              <Text
+                variant="label"
+                color={isSelected ? "brand-text" : "muted"}
+                className="shrink text-center font-semibold"
+              >
+                {option.label}
+              </Text>
+              <CountBadge count={option.badgeCount ?? 0} />
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

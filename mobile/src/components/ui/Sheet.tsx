@@ -1,0 +1,136 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { createContext, useEffect, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
+import { useTheme } from "@/hooks/ui/useTheme";
+import { SPACING } from "@/tokens/metrics";
+
+import { ActionBar } from "./ActionBar";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+const FULL_HEIGHT_SNAP_POINTS = ["100%"];
+const ANIMATION = { duration: 250 };
+/** Clears the tallest status bar. The top inset cannot tell: it is 0 under the offline banner. */
+const TOP_MARGIN = 72;
+
+export const IsInsideSheetContext = createContext(false);
+
+interface SheetContentProps {
+  title: string;
+  /** Called for the close button, a swipe down, a tap outside and Android's back button. */
+  onClose(): void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+interface SheetProps extends SheetContentProps {
+  isOpen: boolean;
+  /** For content whose height keeps changing, such as type-ahead results. */
+  isFullHeight?: boolean;
+}
+
+/**
+ * A modal bottom sheet, as tall as its scrolling content. The content renders in a portal above the
+ * navigator, so it sees no context of the screen, and a text field's state belongs inside it.
+ */
+export function Sheet({ isOpen, isFullHeight = false, ...contentProps }: SheetProps): ReactNode {
+  const { onClose } = contentProps;
+  const { colors } = useTheme();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // Dismissing a modal that is not presented would stop it from opening again.
+  const isPresentedRef = useRef(false);
+
+  useHardwareBack(isOpen, onClose);
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // By default VoiceOver treats the whole sheet as one element.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleIndicatorStyle={{ backgroundColor: colors.outline }}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      topInset={TOP_MARGIN}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      onDismiss={handleDismiss}
+    >
+      <IsInsideSheetContext value>
+        <SheetContent {...contentProps} />
+      </IsInsideSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} className="rounded-t-sheet bg-card" />;
+}
+
+// The sheet takes its height from the scroll content, so that includes the header and the footer's room.
+function SheetContent({ title, onClose, footer, children }: SheetContentProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = SPACING.page + (footer ? footerHeight : insets.bottom);
+
+  return (
+    <View aria-modal onAccessibilityEscape={onClose} className="flex-1">
+      <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+        <View>
+          <View className="flex-row items-center bg-card pb-1 pl-4 pr-1.5">
+            <Text role="heading" variant="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t("actions.close")} color="muted" onPress={onClose} />
+          </View>
+        </View>
+        <View className="gap-4 px-4" style={{ paddingBottom }}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      {footer && (
+        <View className="absolute inset-x-0 bottom-0">
+          <ActionBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </ActionBar>
+        </View>
+      )}
+    </View>
+  );
+}

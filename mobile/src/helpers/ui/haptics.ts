@@ -1,0 +1,10 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
+
+export function playSelectionHaptic(): void {
+  void selectionAsync();
+}
+
+/** For a commit that succeeded, such as a payment or a publication. */
+export function playSuccessHaptic(): void {
+  void notificationAsync(NotificationFeedbackType.Success);
+}

@@ -1,0 +1,29 @@
+import type { Page } from "@meumocho/contracts";
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+
+type PagedQueryOptions<Item> = Omit<
+  UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, string | undefined>,
+  "initialPageParam" | "getNextPageParam" | "select"
+>;
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
+/** Reads a list endpoint. `queryFn` gets the cursor as `pageParam`, and `data` is the loaded items. */
+export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuery<Item> {
+  return useInfiniteQuery({
+    ...options,
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+  });
+}

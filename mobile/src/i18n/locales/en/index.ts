@@ -1,0 +1,31 @@
+import account from "./account.json";
+import auth from "./auth.json";
+import bookings from "./bookings.json";
+import calendar from "./calendar.json";
+import checkout from "./checkout.json";
+import common from "./common.json";
+import earnings from "./earnings.json";
+import editor from "./editor.json";
+import errors from "./errors.json";
+import moderation from "./moderation.json";
+import notifications from "./notifications.json";
+import office from "./office.json";
+import profile from "./profile.json";
+import search from "./search.json";
+
+export const en = {
+  account,
+  auth,
+  bookings,
+  calendar,
+  checkout,
+  common,
+  earnings,
+  editor,
+  errors,
+  moderation,
+  notifications,
+  office,
+  profile,
+  search,
+};

@@ -1,0 +1,16 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { I18nextProvider } from "react-i18next";
+
+import { useLanguage } from "@/hooks/ui/useLanguage";
+import { createI18n } from "@/i18n";
+
+export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
+  const language = useLanguage();
+  const [i18n] = useState(() => createI18n(language));
+
+  useEffect(() => {
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+  }, [i18n, language]);
+
+  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+}

@@ -1,0 +1,76 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create, type StoreApi, type UseBoundStore } from "zustand";
+import { createJSONStorage, persist, type StateStorage } from "zustand/middleware";
+
+const STORE_KEY_PREFIX = "store:";
+const DEVICE_KEY_PREFIX = `${STORE_KEY_PREFIX}device:`;
+const ACCOUNT_KEY_PREFIX = `${STORE_KEY_PREFIX}account:`;
+
+type Store<State> = UseBoundStore<StoreApi<State>>;
+
+// A copy of AsyncStorage in memory. Route modules load lazily, and with it a store that is created
+// after launch has its saved state on the first render.
+let savedValues = new Map<string, string | null>();
+const rehydrateFunctions: (() => unknown)[] = [];
+
+const storage: StateStorage = {
+  getItem: (key) => savedValues.get(key) ?? null,
+  setItem(key, value) {
+    savedValues.set(key, value);
+    return AsyncStorage.setItem(key, value);
+  },
+  removeItem(key) {
+    savedValues.delete(key);
+    return AsyncStorage.removeItem(key);
+  },
+};
+
+function createPersistedStore<State extends object>(
+  key: string,
+  initialState: State,
+): Store<State> {
+  const store = create<State>()(
+    persist(() => initialState, {
+      name: key,
+      storage: createJSONStorage(() => storage),
+      merge: (savedState) => ({ ...initialState, ...(savedState as Partial<State> | undefined) }),
+    }),
+  );
+  rehydrateFunctions.push(store.persist.rehydrate);
+  return store;
+}
+
+/** JSON state that survives a restart, and returns to `initialState` on sign-out. */
+export function createAccountStore<State extends object>(
+  name: string,
+  initialState: State,
+): Store<State> {
+  return createPersistedStore(ACCOUNT_KEY_PREFIX + name, initialState);
+}
+
+/** JSON state that survives a sign-out too, so it must say nothing about an account. */
+export function createDeviceStore<State extends object>(
+  name: string,
+  initialState: State,
+): Store<State> {
+  return createPersistedStore(DEVICE_KEY_PREFIX + name, initialState);
+}
+
+function replaceSavedValues(entries: Iterable<readonly [string, string | null]>): void {
+  savedValues = new Map(entries);
+  for (const rehydrate of rehydrateFunctions) rehydrate();
+}
+
+export async function restoreStores(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  const storeKeys = keys.filter((key) => key.startsWith(STORE_KEY_PREFIX));
+  replaceSavedValues(await AsyncStorage.multiGet(storeKeys));
+}
+
+/** Resets every account store, and deletes every AsyncStorage key except the device stores'. */
+export async function clearAccountStorage(): Promise<void> {
+  replaceSavedValues([...savedValues].filter(([key]) => key.startsWith(DEVICE_KEY_PREFIX)));
+  const keys = await AsyncStorage.getAllKeys();
+  const accountKeys = keys.filter((key) => !key.startsWith(DEVICE_KEY_PREFIX));
+  await Promise.all(accountKeys.map((key) => AsyncStorage.removeItem(key)));
+}
