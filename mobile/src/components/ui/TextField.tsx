@@ -11,6 +11,7 @@ import { TYPE_SCALE } from "@/tokens/metrics";
 import { FIELD_BOX_CLASSES, FieldFrame, type FieldProps } from "./FieldFrame";
 import { Icon } from "./Icon";
 import { IsInsideSheetContext } from "./Sheet";
+import { Text } from "./Text";
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 

@@ -1,0 +1,12 @@
+import type { ExpoConfig } from "expo/config";
+
+const config: ExpoConfig = {
+  name: "Meu Mocho",
+  slug: "meumocho-preview",
+  scheme: "meumocho",
+  platforms: ["web"],
+  web: { output: "single" },
+  experiments: { reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,21 @@
+import "@expo/metro-runtime";
+import "./preview.css";
+
+import { registerRootComponent } from "expo";
+import type { ReactNode } from "react";
+import { TextInput } from "react-native";
+
+import { AppRoot } from "@/AppRoot";
+
+import { createPreviewServices } from "./services/createPreviewServices";
+
+// BottomSheetTextInput calls this function, which react-native-web has only under its former name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+const services = createPreviewServices(process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:3000");
+
+function PreviewApp(): ReactNode {
+  return <AppRoot services={services} />;
+}
+
+registerRootComponent(PreviewApp);
