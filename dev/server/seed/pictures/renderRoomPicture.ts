@@ -76,5 +76,8 @@ export async function renderRoomPicture({
 }: RoomPictureOptions): Promise<Buffer> {
   const layout = getCyclicItem(LAYOUTS[room], styleIndex);
   const svg = createRoomSvg(layout, getViewCamera(layout.camera, viewIndex), getStyle(styleIndex));
-  return sharp(Buffer.from(svg)).jpeg({ quality: 88 }).toBuffer();
+  return sharp(Buffer.from(svg))
+    .removeAlpha()
+    .jpeg({ quality: 88, optimiseCoding: false })
+    .toBuffer();
 }

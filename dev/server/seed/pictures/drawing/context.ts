@@ -44,9 +44,9 @@ export function transformContext(
   { pitch = 0, roll = 0, yaw = 0, scale = 1 }: Transform = {},
 ): Context {
   const toWorld = ([x, y, z]: Vector): Vector => {
-    [y, z] = rotatePoint([y, z], pitch);
-    [x, y] = rotatePoint([x, y], roll);
-    [z, x] = rotatePoint([z, x], yaw);
+    if (pitch !== 0) [y, z] = rotatePoint([y, z], pitch);
+    if (roll !== 0) [x, y] = rotatePoint([x, y], roll);
+    if (yaw !== 0) [z, x] = rotatePoint([z, x], yaw);
     return parent.toWorld([origin[0] + x * scale, origin[1] + y * scale, origin[2] + z * scale]);
   };
   return { ...parent, toWorld };

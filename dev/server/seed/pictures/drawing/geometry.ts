@@ -13,7 +13,6 @@ export function getNoise(seed: number): number {
 }
 
 export function rotatePoint([x, y]: Point, degrees: number): Point {
-  if (degrees === 0) return [x, y];
   const sine = Math.sin((degrees * Math.PI) / 180);
   const cosine = Math.cos((degrees * Math.PI) / 180);
   return [x * cosine - y * sine, x * sine + y * cosine];
@@ -32,6 +31,17 @@ export function createRectangle(
     [right, top],
     [left, top],
   ];
+}
+
+export function createCircle(
+  [centreX, centreY]: Point,
+  radius: number,
+  vertexCount: number,
+): Point[] {
+  return createRange(vertexCount).map((index) => {
+    const [x, y] = rotatePoint([radius, 0], (index * 360) / vertexCount);
+    return [centreX + x, centreY + y];
+  });
 }
 
 /** Centred on the origin. */

@@ -1,4 +1,5 @@
 import { LAMPLIGHT, SHADOW, WHITE } from "./colors";
+import type { Point } from "./geometry";
 
 /** Translucent overlays that soften light and shadow; SVG blur filters render far more slowly. */
 export const GRADIENTS = {
@@ -13,32 +14,34 @@ export const GRADIENTS = {
   glow: "url(#glow)",
 };
 
-function formatStop(offset: number, color: string, opacity: number): string {
-  return `<stop offset="${offset}" stop-color="${color}" stop-opacity="${opacity}"/>`;
+/** Each stop is [offset, opacity]. */
+function formatStops(color: string, ...stops: Point[]): string {
+  return stops
+    .map(
+      ([offset, opacity]) =>
+        `<stop offset="${offset}" stop-color="${color}" stop-opacity="${opacity}"/>`,
+    )
+    .join("");
 }
 
+// Vertical gradients end before offset 1, because perspective slants the edge of the filled area.
 export const GRADIENT_DEFINITIONS = `
   <linearGradient id="curvature">
-    ${formatStop(0, SHADOW, 0.1)}${formatStop(0.28, SHADOW, 0.02)}
-    ${formatStop(0.7, SHADOW, 0.13)}${formatStop(1, SHADOW, 0.3)}
+    ${formatStops(SHADOW, [0, 0.1], [0.28, 0.02], [0.7, 0.13], [1, 0.3])}
   </linearGradient>
-  <linearGradient id="sheen" x2="0.7" y2="1">
-    ${formatStop(0, WHITE, 0.3)}${formatStop(1, WHITE, 0)}
-  </linearGradient>
+  <linearGradient id="sheen" x2="0.7" y2="1">${formatStops(WHITE, [0, 0.3], [1, 0])}</linearGradient>
   <linearGradient id="leftShade">
-    ${formatStop(0, SHADOW, 0.13)}${formatStop(0.35, SHADOW, 0.05)}${formatStop(1, SHADOW, 0)}
+    ${formatStops(SHADOW, [0, 0.13], [0.35, 0.05], [1, 0])}
   </linearGradient>
   <linearGradient id="rightShade" href="#leftShade" x1="1" x2="0"/>
   <linearGradient id="dropShadow" x2="0" y2="1">
-    ${formatStop(0, SHADOW, 0.2)}${formatStop(1, SHADOW, 0)}
+    ${formatStops(SHADOW, [0, 0.2], [0.8, 0])}
   </linearGradient>
   <linearGradient id="downlight" x2="0" y2="1">
-    ${formatStop(0, LAMPLIGHT, 0.75)}${formatStop(0.45, LAMPLIGHT, 0.24)}${formatStop(1, LAMPLIGHT, 0)}
+    ${formatStops(LAMPLIGHT, [0, 0.75], [0.35, 0.22], [0.75, 0])}
   </linearGradient>
-  <linearGradient id="beam" href="#downlight" y1="1" y2="0"/>
+  <linearGradient id="beam" href="#downlight" y1="1" y2="-0.3"/>
   <radialGradient id="contactShadow">
-    ${formatStop(0, SHADOW, 0.38)}${formatStop(0.5, SHADOW, 0.18)}${formatStop(1, SHADOW, 0)}
+    ${formatStops(SHADOW, [0, 0.26], [0.5, 0.16], [1, 0])}
   </radialGradient>
-  <radialGradient id="glow">
-    ${formatStop(0, LAMPLIGHT, 0.85)}${formatStop(0.4, LAMPLIGHT, 0.3)}${formatStop(1, LAMPLIGHT, 0)}
-  </radialGradient>`;
+  <radialGradient id="glow">${formatStops(LAMPLIGHT, [0, 0.85], [0.4, 0.3], [1, 0])}</radialGradient>`;

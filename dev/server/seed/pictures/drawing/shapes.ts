@@ -4,6 +4,7 @@ import { type Context, toPixel, transformContext } from "./context";
 import { createRectangle, type Point, type Vector } from "./geometry";
 import { GRADIENTS } from "./gradients";
 
+/** Rounds to quarter pixels, which keeps the SVG short and quick to parse. */
 function formatPixels(pixels: Point[]): string {
   return pixels.map(([x, y]) => `${Math.round(x * 4) / 4} ${Math.round(y * 4) / 4}`).join(" ");
 }

@@ -30,7 +30,7 @@ function drawCabinetFront(front: Context, width: number, drawerCount: number, co
   const height = 0.74 / drawerCount;
   for (const index of createRange(drawerCount)) {
     const bottom = 0.11 + index * height;
-    fillRectangle(front, [0, bottom, width - 0.014, height - 0.014], color);
+    fillRectangle(front, [0, bottom, width - 0.009, height - 0.009], color);
     fillRectangle(front, [0, bottom + height - 0.075, 0.18, 0.014], darkenColor(color, 0.55));
   }
 }
@@ -53,6 +53,7 @@ export function createCounter(moduleCount: number, items: Placement[]): Placemen
         darkenColor(cabinet, 0.04),
       );
     }
+    fillRectangle(front, [0, 0.83, width, 0.03], SHADOW, 0.14);
     drawBox(context, [0, COUNTER_HEIGHT - 0.04, 0.29], [width + 0.04, 0.04, 0.58], ENAMEL);
     fillRectangle(context, [0, COUNTER_HEIGHT, width + 0.04, 0.08], darkenColor(ENAMEL, 0.08));
     drawPlacements(transformContext(context, [0, COUNTER_HEIGHT, 0.29]), items);

@@ -43,6 +43,7 @@ export function drawClock(context: Context): void {
 /** Hangs from the ceiling above its origin. */
 export function drawPendantLamp(context: Context): void {
   drawTube(context, 0.008, GRAPHITE, [0, ROOM_HEIGHT, 0], [0, 2.15, 0]);
+  drawCylinder(context, [0, ROOM_HEIGHT - 0.03, 0], [0.1, 0.03], GRAPHITE);
   drawDisc(context, [0, 1.95, 0], 0.36, GRADIENTS.glow);
   drawDisc(context, [0, 2, 0], 0.05, WHITE);
   drawCylinder(context, [0, 2, 0], [0.32, 0.17], context.style.accent, PROFILES.dome);

@@ -56,7 +56,7 @@ function drawTerrazzo(floor: Context): void {
   const { tile, featureWall, upholstery } = floor.style;
   fillRectangle(floor, [0, 0, ROOM_WIDTH, ROOM_DEPTH], tile);
   [featureWall, upholstery, WHITE].forEach((color, colorIndex) => {
-    const chips = createRange(220).map((index) => {
+    const chips = createRange(170).map((index) => {
       const seed = index * 3 + colorIndex;
       return createRange(5).map((corner): Point => {
         const [x, y] = rotatePoint([0.012 + getNoise(seed + corner) * 0.03, 0], corner * 72);

@@ -6,12 +6,7 @@ import {
   type Placement,
   transformContext,
 } from "../drawing/context";
-import {
-  createRange,
-  createRectangle,
-  createRoundedRectangle,
-  rotatePoint,
-} from "../drawing/geometry";
+import { createCircle, createRange, createRectangle, rotatePoint } from "../drawing/geometry";
 import { GRADIENTS } from "../drawing/gradients";
 import {
   drawContactShadow,
@@ -116,7 +111,7 @@ export function drawCoffeeTable(context: Context): void {
 
 export function drawRug(context: Context): void {
   const { wall, featureWall } = context.style;
-  const outline = createRoundedRectangle(2, 1.7, 0.8);
+  const outline = createCircle([0, 0], 0.9, 72);
   [mixColors(wall, featureWall, 0.55), wall, mixColors(wall, featureWall, 0.3)].forEach(
     (color, ringIndex) => {
       fillOutlines(

@@ -1,9 +1,9 @@
 import { LAMPLIGHT, mixColors, SHADOW, WHITE } from "../drawing/colors";
 import type { Context } from "../drawing/context";
 import {
+  createCircle,
   createRange,
   createRectangle,
-  createRoundedRectangle,
   getNoise,
   type Point,
 } from "../drawing/geometry";
@@ -100,10 +100,7 @@ function drawTrees(context: Context, height: number): void {
     const crowns = createRange(30).map((index) => {
       const radius = 0.08 + getNoise(index + layerIndex * 40) * 0.09;
       const centreY = canopyHeight + Math.abs(Math.sin(index * 0.6 + layerIndex * 2)) * 0.13 - 0.03;
-      return createRoundedRectangle(radius * 2, radius * 2, radius).map(([x, y]): Point => [
-        x + index * 0.135 - 2,
-        y + centreY,
-      ]);
+      return createCircle([index * 0.135 - 2, centreY], radius, 20);
     });
     fillOutlines(
       context,
@@ -117,7 +114,7 @@ export function drawScenery(context: Context): void {
   const { scenery } = context.style;
   if (scenery === "sunset") {
     drawSky(context, "#c99fd0", "#ffd998");
-    drawDisc(context, [0.3, 1.88, 0], 0.15, LAMPLIGHT);
+    drawDisc(context, [-0.55, 1.9, 0], 0.13, LAMPLIGHT);
     return drawSkyline(context, ["#dba6ad", "#a481a8", "#6a5f92"], "#ffe2a0");
   }
   drawSky(context, "#86c8f0", "#f0f9f8");

@@ -2,7 +2,7 @@ import { darkenColor, ENAMEL, lightenColor, mixColors, SHADOW, WHITE } from "../
 import { type Context, transformContext } from "../drawing/context";
 import { createRange, createRectangle, getNoise, type Point } from "../drawing/geometry";
 import { GRADIENTS } from "../drawing/gradients";
-import { drawDisc, fillOutlines, fillRectangle } from "../drawing/shapes";
+import { drawDecal, drawDisc, fillOutlines, fillRectangle } from "../drawing/shapes";
 
 // The world origin is on the floor, at the centre of the back wall.
 export const ROOM_WIDTH = 4.6;
@@ -12,6 +12,7 @@ export const LEFT_WALL_X = -ROOM_WIDTH / 2;
 export const RIGHT_WALL_X = ROOM_WIDTH / 2;
 
 const WAINSCOT_HEIGHT = 1.25;
+const SPOTLIGHT_OFFSETS = [-1.3, 0, 1.3];
 
 /** Draws evenly spaced vertical grooves, upwards from the context's origin. */
 export function drawGrooves(context: Context, [width, height]: Point, spacing: number): void {
@@ -77,7 +78,13 @@ function drawBackWall(wall: Context): void {
   if (wallFinish === "tiles") drawWallTiles(wall);
   if (wallFinish === "mural") drawMural(wall);
   drawTrim(wall, ROOM_WIDTH);
-  fillRectangle(wall, [0, ROOM_HEIGHT - 0.55, ROOM_WIDTH, 0.55], GRADIENTS.downlight, 0.65);
+  for (const x of SPOTLIGHT_OFFSETS) {
+    drawDecal(
+      wall,
+      [x, ROOM_HEIGHT - 0.08, 0],
+      `<path d="M-.5 -.8Q0 .8 .5 -.8Z" fill="${GRADIENTS.beam}" fill-opacity=".5"/>`,
+    );
+  }
 }
 
 function drawCeiling(context: Context): void {
@@ -87,9 +94,9 @@ function drawCeiling(context: Context): void {
     [0, -0.02, ROOM_WIDTH + 0.02, ROOM_DEPTH],
     darkenColor(context.style.wall, 0.07),
   );
-  for (const x of [-1.3, 0, 1.3]) {
-    drawDisc(ceiling, [x, 0.7, 0], 0.35, GRADIENTS.glow);
-    drawDisc(ceiling, [x, 0.7, 0], 0.1, WHITE);
+  for (const x of SPOTLIGHT_OFFSETS) {
+    drawDisc(ceiling, [x, 0.45, 0], 0.35, GRADIENTS.glow);
+    drawDisc(ceiling, [x, 0.45, 0], 0.1, WHITE);
   }
 }
 
@@ -105,8 +112,10 @@ export function drawWalls(context: Context): void {
       mixColors(context.style.wall, context.style.featureWall, 0.16),
     );
     drawTrim(wall, ROOM_DEPTH);
-    const cornerShade = side < 0 ? GRADIENTS.leftShade : GRADIENTS.rightShade;
-    fillRectangle(context, [side * (RIGHT_WALL_X - 0.4), 0, 0.8, ROOM_HEIGHT], cornerShade);
+    const sideWallShade = side < 0 ? GRADIENTS.rightShade : GRADIENTS.leftShade;
+    fillRectangle(wall, [-side * (ROOM_DEPTH / 2 - 0.5), 0, 1, ROOM_HEIGHT], sideWallShade);
+    const backWallShade = side < 0 ? GRADIENTS.leftShade : GRADIENTS.rightShade;
+    fillRectangle(context, [side * (RIGHT_WALL_X - 0.4), 0, 0.8, ROOM_HEIGHT], backWallShade);
   }
   drawCeiling(context);
 }

@@ -20,7 +20,7 @@ const SOFA_UNDER_WINDOW: Layout = {
   camera: { target: [-0.6, 1.08, 1.6], azimuth: 26, distance: 4.6, height: 1.55, scale: 262 },
   fixtures: [
     placeOnLeftWall(drawWindowWithBlind, 1.6),
-    placeOnBackWall(drawToothSign, -0.1, 1.9),
+    placeOnBackWall(drawToothSign, 0.1, 1.9),
     placeOnSurface(drawRug, -1.05, 2.35),
   ],
   cabinets: [],

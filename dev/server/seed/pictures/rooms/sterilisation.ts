@@ -22,15 +22,16 @@ const drawFullBench = createCounter(6, [
   placeOnSurface(drawSharpsContainer, 1.32, 0),
 ]);
 
-const drawWashingBench = createCounter(4, [
-  placeOnSurface(drawSink, -0.2, 0),
+const drawWashingBench = createCounter(3, [
+  placeOnSurface(drawSink, -0.15, 0),
   placeOnSurface(drawUltrasonicCleaner, 0.5, 0),
 ]);
 
-const drawPackingBench = createCounter(4, [
-  placeOnSurface(drawPouchSealer, -0.65, 0.03),
-  placeOnSurface(drawAutoclave, 0.05, 0),
-  placeOnSurface(drawInstrumentTray, 0.72, 0.08),
+const drawPackingBench = createCounter(5, [
+  placeOnSurface(drawSharpsContainer, -0.9, -0.1),
+  placeOnSurface(drawPouchSealer, -0.42, 0.03),
+  placeOnSurface(drawAutoclave, 0.36, 0),
+  placeOnSurface(drawInstrumentTray, 0.98, 0.08),
 ]);
 
 const STRAIGHT_BENCH: Layout = {
@@ -46,15 +47,14 @@ const STRAIGHT_BENCH: Layout = {
 const CORNER_BENCH: Layout = {
   camera: { target: [-1.25, 1.22, 0.7], azimuth: 36, distance: 3.5, height: 1.68, scale: 340 },
   fixtures: [
-    placeOnLeftWall(drawWindowWithBlind, 1.35, 0.12),
+    placeOnLeftWall(drawWindowWithBlind, 1.4, 0.12),
     placeOnBackWall(drawPouchRail, -1.65, 1.62),
   ],
-  cabinets: [placeOnBackWall(createWallCabinets(4), -0.7)],
-  furniture: [
-    placeOnLeftWall(drawWashingBench, 1.02),
-    placeOnBackWall(drawPackingBench, -0.7),
-    placeOnSurface(drawPedalBin, -2, 2.3, 70),
+  cabinets: [
+    placeOnBackWall(createWallCabinets(5), -1.03),
+    placeOnBackWall(drawPackingBench, -1.03),
   ],
+  furniture: [placeOnLeftWall(drawWashingBench, 1.35), placeOnSurface(drawPedalBin, -2, 2.3, 70)],
 };
 
 const OPEN_SHELVES: Layout = {

@@ -49,8 +49,8 @@ const MICROSCOPE_CORNER: Layout = {
   cabinets: [placeOnBackWall(drawLongCounter, -0.1), placeOnBackWall(drawShelves, -1.2, 1.6)],
   furniture: [
     placeOnSurface(drawDentalChair, -0.5, 1.85, 4),
-    placeOnSurface(drawMicroscope, -1.9, 2.65, 40),
-    placeOnSurface(drawStool, -1.15, 2.55, 100),
+    placeOnSurface(drawMicroscope, -1.93, 2.8, 40),
+    placeOnSurface(drawStool, -1.3, 2.6, 100),
   ],
 };
 
@@ -107,7 +107,7 @@ const XRAY_WALL: Layout = {
 };
 
 const CLOSE_UP: Layout = {
-  camera: { target: [0.2, 1.25, 1.4], azimuth: -6, distance: 3.2, height: 1.5, scale: 410 },
+  camera: { target: [0.15, 1.2, 1.4], azimuth: -6, distance: 3.4, height: 1.4, scale: 375 },
   fixtures: [placeOnBackWall(drawWindowWithBlind, 1.25), placeOnBackWall(drawPrints, -1, 1.85)],
   cabinets: [],
   furniture: [
@@ -118,7 +118,7 @@ const CLOSE_UP: Layout = {
 };
 
 const CONSULTATION_CORNER: Layout = {
-  camera: { target: [0.05, 1.08, 1.5], azimuth: -7, distance: 5, height: 1.5, scale: 260 },
+  camera: { target: [0, 1.04, 1.5], azimuth: -7, distance: 5, height: 1.5, scale: 260 },
   fixtures: [
     placeOnBackWall(drawWindowWithBlind, 1.2),
     placeOnBackWall(drawToothSign, -1.15, 1.85),
@@ -126,8 +126,8 @@ const CONSULTATION_CORNER: Layout = {
   ],
   cabinets: [],
   furniture: [
-    placeOnSurface(drawDentalChair, 0.7, 1.6, -14),
-    placeOnSurface(drawStool, -0.5, 1.7, -50),
+    placeOnSurface(drawDentalChair, 0.55, 1.55, -46),
+    placeOnSurface(drawStool, -0.55, 1.7, 25),
     placeOnSurface(drawArmchair, -1.5, 1.15, 30),
     placeOnSurface(drawPalm, -1.95, 0.35),
   ],
