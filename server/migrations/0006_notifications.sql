@@ -1,0 +1,42 @@
+-- A row holds no text: it is rendered when read or delivered, in the user's current language.
+create table notifications (
+  id uuid primary key default gen_random_uuid(),
+  -- Orders the inbox, because one transaction can write several rows at the same instant.
+  sequence_number bigint not null generated always as identity,
+  user_id uuid not null references users,
+  booking_id uuid not null references bookings,
+  -- The recipient's role in the booking.
+  role text not null check (role in ('dentist', 'advertiser')),
+  type text not null,
+  -- Above 1 when the row stands for several dates of a series.
+  booking_count integer not null check (booking_count > 0),
+  created_at timestamptz not null,
+  read_at timestamptz
+);
+
+create index on notifications (user_id, sequence_number);
+create index on notifications (user_id) where read_at is null;
+
+-- A device belongs to its session, so sign-out and revocation unregister it.
+create table devices (
+  session_id uuid primary key references sessions on delete cascade,
+  user_id uuid not null references users,
+  push_id text not null unique,
+  platform text not null,
+  registered_at timestamptz not null
+);
+
+create index on devices (user_id);
+
+-- A row is deleted by the transaction that turns it into a notification.
+create table reminders (
+  id uuid primary key default gen_random_uuid(),
+  booking_id uuid not null references bookings,
+  type text not null,
+  due_at timestamptz not null,
+  -- After an outage, a reminder past this instant is dropped, because its text is no longer true.
+  expires_at timestamptz not null,
+  unique (booking_id, type, due_at)
+);
+
+create index on reminders (due_at);
