@@ -3,6 +3,7 @@ export * from "./api/common";
 export * from "./api/endpoint";
 export * from "./api/endpoints";
 export * from "./api/health";
+export * from "./api/notifications";
 export * from "./api/payments";
 export * from "./api/problem";
 export * from "./api/roles";
