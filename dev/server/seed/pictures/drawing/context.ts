@@ -2,7 +2,7 @@ import type { Style } from "../styles";
 import { type Camera, projectPoint, toCameraSpace } from "./camera";
 import { type Point, rotatePoint, type Vector } from "./geometry";
 
-export interface Canvas {
+interface Canvas {
   /** SVG elements, back to front. */
   elements: string[];
   /** Path data that is composited between the floor and `elements`. */
@@ -66,7 +66,7 @@ export function toPixel(context: Context, position: Vector): Point {
   return projectPoint(context.camera, context.toWorld(position));
 }
 
-export function getCameraDistance(context: Context, position: Vector): number {
+function getCameraDistance(context: Context, position: Vector): number {
   return Math.hypot(...toCameraSpace(context.camera, context.toWorld(position)));
 }
 
