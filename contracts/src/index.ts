@@ -1,4 +1,5 @@
 export * from "./api/auth";
+export * from "./api/availability";
 export * from "./api/common";
 export * from "./api/endpoint";
 export * from "./api/endpoints";
@@ -26,3 +27,4 @@ export * from "./rules/mediaLimits";
 export * from "./rules/money";
 export * from "./rules/periods";
 export * from "./rules/pricing";
+export * from "./rules/schedule";

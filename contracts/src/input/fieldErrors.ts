@@ -38,6 +38,8 @@ export const FIELD_ERROR_CODES = [
   "payout_required",
 
   "date_out_of_range",
+  "end_before_start",
+  "duplicate",
   "slots_overlap",
   "slot_unavailable",
 ] as const;

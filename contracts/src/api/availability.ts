@@ -1,0 +1,150 @@
+import { z } from "zod";
+
+import { addFieldError } from "../input/fieldErrors";
+import { dateField } from "../input/fields";
+import { BASE_PERIODS, PERIODS } from "../rules/periods";
+import { ISO_WEEKDAYS } from "../rules/schedule";
+import { dateSchema, idParamsSchema, idSchema, periodSchema } from "./common";
+import type { EndpointTable } from "./endpoint";
+
+/** The most dates that one call reads or blocks. */
+export const MAX_DATES_PER_REQUEST = 366;
+
+export const CALENDAR_STATES = ["free", "blocked", "closed", "held", "booked"] as const;
+
+const basePeriodSchema = z.enum(BASE_PERIODS);
+const periodListField = z.array(periodSchema).max(PERIODS.length);
+
+export function refuseReversedDateRange(
+  { date, endDate }: { date?: string | null; endDate?: string | null },
+  context: z.RefinementCtx,
+): void {
+  if (date && endDate && endDate < date) addFieldError(context, "end_before_start", ["endDate"]);
+}
+
+/** Two entries with the same `key` could contradict each other. */
+function refuseDuplicates<Key extends string>(
+  key: Key,
+): (entries: Record<Key, unknown>[], context: z.RefinementCtx) => void {
+  return (entries, context) => {
+    const seenValues = new Set();
+    entries.forEach((entry, index) => {
+      if (seenValues.has(entry[key])) addFieldError(context, "duplicate", [index, key]);
+      seenValues.add(entry[key]);
+    });
+  };
+}
+
+const availabilityQuerySchema = z
+  .object({
+    date: dateField.optional().describe("Defaults to the first date of the booking window"),
+    endDate: dateField.optional().describe("Defaults to the last date of the booking window"),
+  })
+  .superRefine(refuseReversedDateRange);
+
+const availabilitySchema = z.object({
+  firstDate: dateSchema.describe("The first date of the booking window: the office's tomorrow"),
+  lastDate: dateSchema.describe("The last date of the booking window"),
+  days: z.array(z.object({ date: dateSchema, availablePeriods: z.array(periodSchema) })),
+});
+
+const blocksBodySchema = z.object({
+  days: z
+    .array(z.object({ date: dateField, periods: periodListField }))
+    .max(MAX_DATES_PER_REQUEST)
+    .superRefine(refuseDuplicates("date")),
+});
+
+const blocksSchema = z.object({
+  days: z.array(z.object({ date: dateSchema, periods: z.array(basePeriodSchema) })),
+});
+
+const scheduleBodySchema = z.object({
+  weekdays: z
+    .array(z.object({ weekday: z.int().min(1).max(7), periods: periodListField }))
+    .max(ISO_WEEKDAYS.length)
+    .superRefine(refuseDuplicates("weekday")),
+  closedOnHolidays: z.boolean(),
+});
+
+export const scheduleSchema = z.object({
+  weekdays: z.array(z.object({ weekday: z.int(), periods: z.array(basePeriodSchema) })),
+  closedOnHolidays: z.boolean(),
+});
+
+const calendarPeriodSchema = z.object({
+  period: basePeriodSchema,
+  state: z.enum(CALENDAR_STATES).describe("`closed` by the schedule, a holiday or a missing price"),
+  bookingId: idSchema.nullable().describe("Null unless the state is `booked`"),
+  dentistName: z.string().nullable().describe("Null unless the state is `booked`"),
+});
+
+const calendarDaySchema = z.object({
+  date: dateSchema,
+  holidayName: z.string().nullable().describe("In Portuguese, also if the office stays open"),
+  periods: z.array(calendarPeriodSchema),
+});
+
+const calendarSchema = z.object({
+  month: z.string(),
+  today: dateSchema.describe("In the office's time zone"),
+  days: z.array(calendarDaySchema),
+});
+
+export type AvailabilityQuery = z.output<typeof availabilityQuerySchema>;
+export type Availability = z.output<typeof availabilitySchema>;
+export type BlocksBody = z.output<typeof blocksBodySchema>;
+export type Blocks = z.output<typeof blocksSchema>;
+export type CalendarState = (typeof CALENDAR_STATES)[number];
+export type CalendarPeriod = z.output<typeof calendarPeriodSchema>;
+export type CalendarDay = z.output<typeof calendarDaySchema>;
+export type OfficeCalendar = z.output<typeof calendarSchema>;
+
+export const availabilityEndpoints = {
+  getAvailability: {
+    method: "get",
+    path: "/offices/:id/availability",
+    summary: "List the periods that can be booked on each date",
+    access: "user",
+    params: idParamsSchema,
+    query: availabilityQuerySchema,
+    status: 200,
+    response: availabilitySchema,
+  },
+  replaceBlocks: {
+    method: "put",
+    path: "/offices/:id/blocks",
+    summary: "Replace the blocked periods of the listed dates",
+    access: "advertiser",
+    params: idParamsSchema,
+    body: blocksBodySchema,
+    status: 200,
+    response: blocksSchema,
+  },
+  replaceSchedule: {
+    method: "put",
+    path: "/offices/:id/schedule",
+    summary: "Replace the weekly schedule; existing bookings stay",
+    access: "advertiser",
+    params: idParamsSchema,
+    body: scheduleBodySchema,
+    status: 200,
+    response: scheduleSchema,
+  },
+  getOfficeCalendar: {
+    method: "get",
+    path: "/offices/:id/calendar",
+    summary: "Get the state of each period of a month, as the owner",
+    access: "advertiser",
+    params: idParamsSchema,
+    query: z.object({
+      month: z
+        .string()
+        .regex(/^2[01]\d\d-(0[1-9]|1[0-2])$/)
+        .optional()
+        .describe("YYYY-MM; defaults to the current month in the office's time zone"),
+    }),
+    status: 200,
+    response: calendarSchema,
+  },
+} as const satisfies EndpointTable;

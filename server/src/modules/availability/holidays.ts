@@ -1,0 +1,29 @@
+import { getHolidays } from "@brazilian-utils/brazilian-utils";
+
+const holidayNamesByYear = new Map<number, Map<string, string>>();
+
+/** The library returns midnight in the host's time zone. */
+function toCalendarDate(localMidnight: Date): string {
+  const utcMidnight = Date.UTC(
+    localMidnight.getFullYear(),
+    localMidnight.getMonth(),
+    localMidnight.getDate(),
+  );
+  return new Date(utcMidnight).toISOString().slice(0, 10);
+}
+
+function buildHolidayNames(year: number): Map<string, string> {
+  const holidays = getHolidays(year).filter((holiday) => holiday.type === "national");
+  return new Map(holidays.map((holiday) => [toCalendarDate(holiday.date), holiday.name]));
+}
+
+/**
+ * National holidays are the nine of federal law, and Good Friday. Carnival and Corpus Christi are
+ * optional days off (pontos facultativos): an owner who closes then blocks those dates.
+ */
+export function getHolidayName(date: string): string | null {
+  const year = Number(date.slice(0, 4));
+  const holidayNames = holidayNamesByYear.get(year) ?? buildHolidayNames(year);
+  holidayNamesByYear.set(year, holidayNames);
+  return holidayNames.get(date) ?? null;
+}
