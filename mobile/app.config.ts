@@ -1,19 +1,12 @@
-import type { ExpoConfig } from "expo/config";
+// Expo transpiles only this file. The hook lets it import other TypeScript files.
+import "tsx/cjs";
 
-const APPLICATION_ID = "br.com.meumocho.app";
+import { createExpoConfig } from "./config/createExpoConfig";
 
-const config: ExpoConfig = {
-  name: "Meu Mocho",
-  slug: "meumocho",
-  scheme: "meumocho",
-  version: "0.1.0",
-  orientation: "portrait",
-  userInterfaceStyle: "automatic",
-  platforms: ["ios", "android"],
-  ios: { bundleIdentifier: APPLICATION_ID },
-  android: { package: APPLICATION_ID },
-  plugins: ["expo-router"],
-  experiments: { typedRoutes: true, reactCompiler: true },
-};
-
-export default config;
+export default createExpoConfig({
+  assetsDirectory: "./assets",
+  iosMapsKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+  androidMapsKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+  passkeyDomain: process.env.PASSKEY_DOMAIN,
+  googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+});
