@@ -1,0 +1,101 @@
+// expo-file-system runs on the in-memory mock that it ships for jest-expo.
+import { File, Paths, UploadType } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import { clearCachedFiles, shareRemoteFile, uploadFile } from "@/services/files";
+
+jest.mock("expo/fetch", () => ({ fetch: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+const { fetch } = jest.requireMock("expo/fetch");
+
+const REQUEST = { url: "http://localhost/file", headers: { Authorization: "Bearer token" } };
+const UPLOAD = { ...REQUEST, fileUri: "file:///room.jpg", mimeType: "image/jpeg" };
+const STATEMENT = { ...REQUEST, fileName: "statement.csv", mimeType: "text/csv" };
+
+async function shareStatement(content: string) {
+  fetch.mockResolvedValue({
+    status: 200,
+    bytes: async () => Uint8Array.from(Buffer.from(content)),
+  });
+  await shareRemoteFile(STATEMENT);
+  return new File(jest.mocked(shareAsync).mock.lastCall![0]);
+}
+
+describe("uploadFile", () => {
+  const RESULT = { status: 413, body: "{}", headers: {} };
+  const upload = jest.spyOn(File.prototype, "upload").mockResolvedValue(RESULT);
+
+  it("sends the multipart field `file` with the headers and the abort signal", async () => {
+    const { signal } = new AbortController();
+
+    await uploadFile({ ...UPLOAD, signal });
+
+    expect(upload).toHaveBeenCalledWith(
+      "http://localhost/file",
+      expect.objectContaining({
+        uploadType: UploadType.MULTIPART,
+        fieldName: "file",
+        headers: { Authorization: "Bearer token" },
+        signal,
+      }),
+    );
+  });
+
+  it("resolves with the status and body of a 413", async () => {
+    expect(await uploadFile(UPLOAD)).toEqual({ status: 413, body: "{}" });
+  });
+
+  it("reports 250 of 1,000 bytes as 0.25", async () => {
+    const onProgress = jest.fn();
+    upload.mockImplementationOnce(async (_url, options) => {
+      options?.onProgress?.({ bytesSent: 250, totalBytes: 1000 });
+      return RESULT;
+    });
+
+    await uploadFile({ ...UPLOAD, onProgress });
+
+    expect(onProgress).toHaveBeenCalledWith(0.25);
+  });
+});
+
+describe("shareRemoteFile", () => {
+  it("shares the download under the given file name", async () => {
+    const sharedFile = await shareStatement("a;b");
+
+    expect([sharedFile.name, await sharedFile.text()]).toEqual(["statement.csv", "a;b"]);
+  });
+
+  it("replaces an earlier download of the same name", async () => {
+    await shareStatement("first version");
+
+    const sharedFile = await shareStatement("second");
+
+    expect(await sharedFile.text()).toBe("second");
+  });
+
+  it("returns a 401 without opening the share sheet", async () => {
+    fetch.mockResolvedValue({ status: 401, text: async () => "{}" });
+
+    expect(await shareRemoteFile(STATEMENT)).toEqual({ status: 401, body: "{}" });
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe("clearCachedFiles", () => {
+  it("deletes a shared download", async () => {
+    const sharedFile = await shareStatement("a;b");
+
+    clearCachedFiles();
+
+    expect(sharedFile.exists).toBe(false);
+  });
+
+  it.each(["ImagePicker", "ImageManipulator"])("deletes the photos in %s", (directoryName) => {
+    const photo = new File(Paths.cache, directoryName, "room.jpg");
+    photo.create({ intermediates: true });
+
+    clearCachedFiles();
+
+    expect(photo.exists).toBe(false);
+  });
+});

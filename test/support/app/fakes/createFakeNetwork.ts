@@ -1,0 +1,92 @@
+import {
+  type AxiosAdapter,
+  AxiosError,
+  type AxiosResponse,
+  type AxiosStatic,
+  type InternalAxiosRequestConfig,
+} from "axios";
+
+import { getIsConnected } from "../mocks/netInfo";
+
+// Jest resolves axios's React Native build, whose XMLHttpRequest is a mock that sends nothing.
+const nodeAxios: AxiosStatic = require("axios/dist/node/axios.cjs");
+const sendOverHttp = nodeAxios.getAdapter("http");
+
+/** A number is an HTTP status. With `lost_response` the server does process the request. */
+export type RequestFailure = number | "network" | "timeout" | "lost_response";
+
+/** Matched against the method and the path without its query, such as `POST /bookings`. */
+type RequestPattern = string | RegExp;
+
+interface Interception {
+  pattern: RequestPattern;
+  send: AxiosAdapter;
+}
+
+function sendRequest(config: InternalAxiosRequestConfig) {
+  return sendOverHttp({ ...config, proxy: false });
+}
+
+async function simulateFailure(
+  config: InternalAxiosRequestConfig,
+  failure: RequestFailure,
+): Promise<AxiosResponse> {
+  if (typeof failure === "number") {
+    return { status: failure, statusText: "", headers: {}, data: "", config };
+  }
+  if (failure === "lost_response") await sendRequest(config);
+  const code = failure === "network" ? AxiosError.ERR_NETWORK : AxiosError.ETIMEDOUT;
+  throw new AxiosError(`Simulated failure: ${failure}`, code, config);
+}
+
+/** Real HTTP to the test server, with failures and delays that a test chooses. */
+export function createFakeNetwork() {
+  const requests: string[] = [];
+  const interceptions = new Set<Interception>();
+  const pendingResponses = new Set<Promise<AxiosResponse>>();
+
+  function routeRequest(config: InternalAxiosRequestConfig) {
+    const request = `${config.method?.toUpperCase()} ${new URL(config.url!).pathname}`;
+    requests.push(request);
+    if (!getIsConnected()) return simulateFailure(config, "network");
+    const interception = [...interceptions].find(({ pattern }) =>
+      typeof pattern === "string" ? pattern === request : pattern.test(request),
+    );
+    return interception ? interception.send(config) : sendRequest(config);
+  }
+
+  const httpAdapter: AxiosAdapter = (config) =>
+    new Promise((resolve) => {
+      const response = routeRequest(config);
+      pendingResponses.add(response);
+      const deliverResponse = () => {
+        if (pendingResponses.delete(response)) resolve(response);
+      };
+      response.then(deliverResponse, deliverResponse);
+    });
+
+  function addInterception(interception: Interception) {
+    interceptions.add(interception);
+    return () => void interceptions.delete(interception);
+  }
+
+  return {
+    httpAdapter,
+    /** Every request that the app attempted, oldest first, such as `POST /bookings`. */
+    requests,
+    /** Fails the matching requests, uploads included, until the returned function is called. */
+    failRequests(pattern: RequestPattern, failure: RequestFailure = 500) {
+      return addInterception({ pattern, send: (config) => simulateFailure(config, failure) });
+    },
+    /** Keeps the matching requests pending until the returned function is called. */
+    pauseRequests(pattern: RequestPattern) {
+      let resume: () => void;
+      const resumed = new Promise<void>((resolve) => (resume = resolve));
+      addInterception({ pattern, send: (config) => resumed.then(() => sendRequest(config)) });
+      return () => resume();
+    },
+    getPendingCount: () => pendingResponses.size,
+    /** A terminated app never receives the responses to its requests in flight. */
+    discardPendingResponses: () => pendingResponses.clear(),
+  };
+}

@@ -1,0 +1,10 @@
+export { waitUntilIdle } from "./appProcess";
+export {
+  firePushMessage,
+  goOffline,
+  goOnline,
+  renderApp,
+  restartApp,
+  returnToForeground,
+} from "./renderApp";
+export { setUpAppTests } from "./setUpAppTests";

@@ -1,0 +1,52 @@
+// Runs before each Jest file. Replaces the native modules that screens use directly.
+import "react-native-gesture-handler/jestSetup";
+
+import { configure } from "@testing-library/react-native";
+
+// A wait ends as soon as its condition holds, so only a failing test takes this long.
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock("@gorhom/bottom-sheet", () => require("./mocks/bottomSheet").bottomSheetMock);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () => require("./mocks/netInfo"));
+jest.mock("expo-crypto", () => {
+  const { randomBytes, randomUUID } = require("node:crypto");
+  return { randomUUID, getRandomBytes: (count: number) => Uint8Array.from(randomBytes(count)) };
+});
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  addEventListener: () => ({ remove: () => {} }),
+  createURL: (path: string) => `meumocho://${path}`,
+  openSettings: jest.fn(async () => {}),
+  openURL: jest.fn(async () => true),
+}));
+jest.mock("expo-localization", () => require("./mocks/localization"));
+jest.mock("expo-symbols", () => ({ SymbolView: "SymbolView" }));
+jest.mock("expo-web-browser", () => ({
+  ...jest.requireActual("expo-web-browser"),
+  openAuthSessionAsync: jest.fn(async () => ({ type: "dismiss" })),
+  openBrowserAsync: jest.fn(async () => ({ type: "dismiss" })),
+}));
+jest.mock("expo-video", () => require("./mocks/video"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+
+// With the default throttle, one app's last write could land in the storage of the next test.
+jest.mock("@tanstack/query-async-storage-persister", () => {
+  const actual = jest.requireActual("@tanstack/query-async-storage-persister");
+  return {
+    createAsyncStoragePersister: (options: object) =>
+      actual.createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+  };
+});
+jest.mock("zustand/vanilla", () => require("./mocks/zustand"));
