@@ -1,5 +1,6 @@
 import type { Route } from "./http/route";
 import { authRoutes } from "./modules/auth/routes";
+import { availabilityRoutes } from "./modules/availability/routes";
 import { healthRoutes } from "./modules/health/routes";
 import { paymentRoutes } from "./modules/payments/routes";
 import { reconciliationRoutes } from "./modules/reconciliation/routes";
@@ -7,6 +8,7 @@ import { userRoutes } from "./modules/users/routes";
 
 export const routes: Route[] = [
   ...authRoutes,
+  ...availabilityRoutes,
   ...healthRoutes,
   ...paymentRoutes,
   ...reconciliationRoutes,

@@ -10,6 +10,9 @@ import type { EndpointTable } from "./endpoint";
 /** The most dates that one call reads or blocks. */
 export const MAX_DATES_PER_REQUEST = 366;
 
+/** An owner can block dates from today to this many days after it. */
+export const BLOCKING_WINDOW_DAYS = 730;
+
 export const CALENDAR_STATES = ["free", "blocked", "closed", "held", "booked"] as const;
 
 const basePeriodSchema = z.enum(BASE_PERIODS);

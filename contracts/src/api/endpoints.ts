@@ -1,4 +1,5 @@
 import { authEndpoints } from "./auth";
+import { availabilityEndpoints } from "./availability";
 import { healthEndpoints } from "./health";
 import { paymentEndpoints } from "./payments";
 import { userEndpoints } from "./users";
@@ -6,6 +7,7 @@ import { userEndpoints } from "./users";
 /** Every call of the API, by operation name. */
 export const endpoints = {
   ...authEndpoints,
+  ...availabilityEndpoints,
   ...healthEndpoints,
   ...paymentEndpoints,
   ...userEndpoints,

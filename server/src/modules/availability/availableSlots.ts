@@ -1,8 +1,18 @@
-import type { Slot } from "@meumocho/contracts";
-import { sql, type RawBuilder } from "kysely";
+import { PERIODS, type Period, type Slot } from "@meumocho/contracts";
+import { sql, type RawBuilder, type SqlBool } from "kysely";
 
 import type { Database } from "../../db/database";
 import { getHolidayName } from "./holidays";
+
+/** True if the weekly schedule closes any base period of `prices.period` on `weekday`. */
+function isClosedBySchedule(weekday: RawBuilder<number>): RawBuilder<SqlBool> {
+  const prefix = sql`${weekday}::text`;
+  return sql`offices.closed_weekly_periods && case prices.period
+    when 'full_day'
+      then array[${prefix} || ':morning', ${prefix} || ':afternoon', ${prefix} || ':evening']
+    else array[${prefix} || ':' || prices.period]
+  end`;
+}
 
 /**
  * The one definition of availability, for both calendars, search and booking: a slot has a price,
@@ -12,17 +22,12 @@ import { getHolidayName } from "./holidays";
  */
 export function selectAvailableSlots(dates: string[]): RawBuilder<Slot> {
   const holidays = dates.filter((date) => getHolidayName(date) !== null);
-  const weekday = sql`date_part('isodow', days.date)::integer::text`;
-  return sql<Slot>`(
+  return sql`(
     select days.date, prices.period
     from unnest(${dates}::date[]) as days (date)
     join period_prices as prices on prices.office_id = offices.id
     where not (offices.closed_on_holidays and days.date = any (${holidays}::date[]))
-      and not offices.closed_weekly_periods && case prices.period
-        when 'full_day'
-          then array[${weekday} || ':morning', ${weekday} || ':afternoon', ${weekday} || ':evening']
-        else array[${weekday} || ':' || prices.period]
-      end
+      and not ${isClosedBySchedule(sql`date_part('isodow', days.date)::integer`)}
       and not exists (
         select from slot_occupancies as occupancies
         where occupancies.office_id = offices.id
@@ -32,17 +37,34 @@ export function selectAvailableSlots(dates: string[]): RawBuilder<Slot> {
   )`;
 }
 
-export function listAvailableSlots(
+/** A subquery of the periods that the `offices` row has priced, once per weekday that is open. */
+export function selectScheduledPeriods(): RawBuilder<{ period: Period }> {
+  return sql`(
+    select prices.period
+    from generate_series(1, 7) as weekday
+    join period_prices as prices on prices.office_id = offices.id
+    where not ${isClosedBySchedule(sql`weekday`)}
+  )`;
+}
+
+/** The office's available periods on each of `dates`, in the order of `PERIODS`. */
+export async function getAvailablePeriodsByDate(
   db: Database,
   officeId: string,
   dates: string[],
-): Promise<Slot[]> {
-  return db
+): Promise<Map<string, Period[]>> {
+  // One row per period: 4 rows decode much faster than the 720 slots of a booking window.
+  const rows = await db
     .selectFrom("offices")
     .crossJoinLateral(selectAvailableSlots(dates).as("slots"))
-    .select(["slots.date", "slots.period"])
+    .select(["slots.period", sql<string[]>`json_agg(slots.date)`.as("dates")])
     .where("offices.id", "=", officeId)
+    .groupBy("slots.period")
     .execute();
+  const datesByPeriod = new Map(rows.map((row) => [row.period, new Set(row.dates)]));
+  return new Map(
+    dates.map((date) => [date, PERIODS.filter((period) => datesByPeriod.get(period)?.has(date))]),
+  );
 }
 
 /** The elements of `slots` that are unpriced, occupied, or closed by the schedule or a holiday. */
@@ -51,10 +73,7 @@ export async function findUnavailableSlots(
   officeId: string,
   slots: readonly Slot[],
 ): Promise<Slot[]> {
-  const dates = [...new Set(slots.map((slot) => slot.date))];
-  const availableSlots = await listAvailableSlots(db, officeId, dates);
-  return slots.filter(
-    ({ date, period }) =>
-      !availableSlots.some((slot) => slot.date === date && slot.period === period),
-  );
+  const dates = slots.map((slot) => slot.date);
+  const periodsByDate = await getAvailablePeriodsByDate(db, officeId, dates);
+  return slots.filter(({ date, period }) => !periodsByDate.get(date)?.includes(period));
 }

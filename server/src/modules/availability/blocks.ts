@@ -1,0 +1,97 @@
+import {
+  addDays,
+  areSlotsOverlapping,
+  BASE_PERIODS,
+  BLOCKING_WINDOW_DAYS,
+  getBasePeriods,
+  type Blocks,
+  type BlocksBody,
+  type FieldError,
+} from "@meumocho/contracts";
+
+import type { Transaction } from "../../db/database";
+import { lockOwnOffice } from "../../db/locks";
+import type { Dependencies } from "../../dependencies";
+import { createValidationError, ProblemError } from "../../http/problem";
+import { toLocalDate } from "../../time/timeZones";
+import { DEFAULT_TIME_ZONE } from "./bookingWindow";
+
+function refuseDatesOutOfRange(days: BlocksBody["days"], today: string): void {
+  const lastDate = addDays(today, BLOCKING_WINDOW_DAYS);
+  const errors = days.flatMap(({ date }, index): FieldError[] =>
+    date < today || date > lastDate
+      ? [{ field: `days.${index}.date`, code: "date_out_of_range" }]
+      : [],
+  );
+  if (errors.length > 0) throw createValidationError(errors);
+}
+
+async function refuseBookedSlots(
+  transaction: Transaction,
+  officeId: string,
+  days: BlocksBody["days"],
+): Promise<void> {
+  const dates = days.map((day) => day.date);
+  const bookedSlots = await transaction
+    .selectFrom("slotOccupancies")
+    .select(["date", "period"])
+    .where("officeId", "=", officeId)
+    .where("date", "in", dates)
+    .where("bookingId", "is not", null)
+    .execute();
+
+  const errors: FieldError[] = [];
+  for (const [dayIndex, { date, periods }] of days.entries()) {
+    for (const [periodIndex, period] of periods.entries()) {
+      if (bookedSlots.some((slot) => areSlotsOverlapping(slot, { date, period }))) {
+        errors.push({ field: `days.${dayIndex}.periods.${periodIndex}`, code: "slot_unavailable" });
+      }
+    }
+  }
+  if (errors.length > 0) {
+    const detail = `${errors.length} of the periods to block are held or booked`;
+    throw new ProblemError("slot_unavailable", detail, { errors });
+  }
+}
+
+async function writeBlocks(
+  transaction: Transaction,
+  officeId: string,
+  days: Blocks["days"],
+): Promise<void> {
+  const dates = days.map((day) => day.date);
+  await transaction
+    .deleteFrom("slotOccupancies")
+    .where("officeId", "=", officeId)
+    .where("date", "in", dates)
+    .where("bookingId", "is", null)
+    .execute();
+
+  const rows = days.flatMap(({ date, periods }) =>
+    periods.map((period) => ({ officeId, date, period })),
+  );
+  if (rows.length > 0) await transaction.insertInto("slotOccupancies").values(rows).execute();
+}
+
+/** Replaces the blocks of the listed dates, all or nothing. */
+export function replaceBlocks(
+  { clock, db }: Dependencies,
+  ownerId: string,
+  officeId: string,
+  { days }: BlocksBody,
+): Promise<Blocks> {
+  return db.transaction().execute(async (transaction) => {
+    const office = await lockOwnOffice(transaction, ownerId, officeId);
+    if (days.length === 0) return { days: [] };
+
+    refuseDatesOutOfRange(days, toLocalDate(clock.now(), office.timeZone ?? DEFAULT_TIME_ZONE));
+    await refuseBookedSlots(transaction, officeId, days);
+
+    const blockedDays = days.map(({ date, periods }) => ({
+      date,
+      periods: BASE_PERIODS.filter((period) => periods.flatMap(getBasePeriods).includes(period)),
+    }));
+    await writeBlocks(transaction, officeId, blockedDays);
+    return { days: blockedDays };
+  });
+}

@@ -1,0 +1,46 @@
+import {
+  countDaysBetween,
+  listDates,
+  MAX_DATES_PER_REQUEST,
+  type Availability,
+  type AvailabilityQuery,
+} from "@meumocho/contracts";
+
+import type { Dependencies } from "../../dependencies";
+import { createNotFoundError, createValidationError } from "../../http/problem";
+import { getAvailablePeriodsByDate } from "./availableSlots";
+import { DEFAULT_TIME_ZONE, getBookingWindow, listDatesInWindow } from "./bookingWindow";
+
+/** The dentist's calendar. The owner previews it as if the office were published. */
+export async function getAvailability(
+  { clock, db }: Dependencies,
+  viewerId: string,
+  officeId: string,
+  query: AvailabilityQuery,
+): Promise<Availability> {
+  const office = await db
+    .selectFrom("offices")
+    .innerJoin("users", "users.id", "offices.ownerId")
+    .select(["offices.ownerId", "offices.status", "offices.timeZone", "users.payoutAccountStatus"])
+    .where("offices.id", "=", officeId)
+    .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
+  const isOwner = office.ownerId === viewerId;
+  if (office.status === "draft" && !isOwner) throw createNotFoundError("office", officeId);
+
+  const window = getBookingWindow(clock.now(), office.timeZone ?? DEFAULT_TIME_ZONE);
+  const { date: startDate = window.firstDate, endDate = window.lastDate } = query;
+  if (countDaysBetween(startDate, endDate) >= MAX_DATES_PER_REQUEST) {
+    throw createValidationError([
+      { field: "endDate", code: "date_out_of_range", limit: MAX_DATES_PER_REQUEST },
+    ]);
+  }
+
+  const isBookable = office.status === "published" && office.payoutAccountStatus === "verified";
+  const bookableDates = isBookable || isOwner ? listDatesInWindow(window, startDate, endDate) : [];
+  const periodsByDate = await getAvailablePeriodsByDate(db, officeId, bookableDates);
+  const days = listDates(startDate, endDate).map((date) => ({
+    date,
+    availablePeriods: periodsByDate.get(date) ?? [],
+  }));
+  return { ...window, days };
+}

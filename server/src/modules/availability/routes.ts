@@ -1,0 +1,22 @@
+import { endpoints } from "@meumocho/contracts";
+
+import { defineRoute } from "../../http/route";
+import { replaceBlocks } from "./blocks";
+import { getAvailability } from "./getAvailability";
+import { getOfficeCalendar } from "./officeCalendar";
+import { replaceSchedule } from "./schedule";
+
+export const availabilityRoutes = [
+  defineRoute(endpoints.getAvailability, (dependencies, { user, params, query }) =>
+    getAvailability(dependencies, user.id, params.id, query),
+  ),
+  defineRoute(endpoints.replaceBlocks, (dependencies, { user, params, body }) =>
+    replaceBlocks(dependencies, user.id, params.id, body),
+  ),
+  defineRoute(endpoints.replaceSchedule, (dependencies, { user, params, body }) =>
+    replaceSchedule(dependencies, user.id, params.id, body),
+  ),
+  defineRoute(endpoints.getOfficeCalendar, (dependencies, { user, params, query }) =>
+    getOfficeCalendar(dependencies, user.id, params.id, query.month),
+  ),
+];
