@@ -1,0 +1,21 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+import { chromium, type Browser } from "playwright-core";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromiumOnPath(): string | undefined {
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  return EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  ).find(existsSync);
+}
+
+export function launchChromium(): Promise<Browser> {
+  const executablePath = process.env.CHROMIUM_PATH || findChromiumOnPath();
+  if (!executablePath)
+    throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
+  // Playwright's handler exits the process before the caller can clean up.
+  return chromium.launch({ executablePath, handleSIGINT: false });
+}

@@ -1,0 +1,100 @@
+import path from "node:path";
+
+import type { Language } from "@meumocho/contracts";
+import type { Browser, Page } from "playwright-core";
+
+import { createI18n } from "../../../mobile/src/i18n";
+import { TEST_LOGINS } from "../../server/testLogins";
+import type { Scene, SceneContext } from "./scene";
+import type { ServerUrls } from "./servers";
+
+const OUTPUT_DIRECTORY = "screenshots";
+const ANIMATION_DURATION_MS = 600;
+const ACTION_TIMEOUT_MS = 20_000;
+/** The first load waits for Metro to build the bundle. */
+const LOAD_TIMEOUT_MS = 300_000;
+
+export interface Variant {
+  theme: "light" | "dark";
+  language: Language;
+  viewport: { width: number; height: number };
+}
+
+function getOutputPath(scene: Scene, name: string, { theme, language, viewport }: Variant): string {
+  return path.join(
+    OUTPUT_DIRECTORY,
+    `${scene.name}.${name}.${theme}.${language}.${viewport.width}.png`,
+  );
+}
+
+function createSceneContext(
+  page: Page,
+  scene: Scene,
+  variant: Variant,
+  apiUrl: string,
+): SceneContext {
+  return {
+    page,
+    apiUrl,
+    t: createI18n(variant.language).t,
+    // Sheets and dialogs come last in the document, after the screen that they cover.
+    pressControl: (name, role = "button") =>
+      page.getByRole(role, { name, exact: true }).last().click(),
+    fillField: (name, text) => page.getByRole("textbox", { name, exact: true }).last().fill(text),
+    async saveScreenshot(name) {
+      await page.locator("[aria-busy=true]:visible").first().waitFor({ state: "hidden" });
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      const outputPath = getOutputPath(scene, name, variant);
+      await page.screenshot({ path: outputPath });
+      console.log(outputPath);
+    },
+  };
+}
+
+async function signIn(
+  { page, t, fillField, pressControl }: SceneContext,
+  login: keyof typeof TEST_LOGINS,
+): Promise<void> {
+  await fillField(t("auth:fields.email"), TEST_LOGINS[login].email);
+  await fillField(t("auth:fields.password"), TEST_LOGINS[login].password);
+  await pressControl(t("auth:signIn.submit"));
+  await page.getByRole("tab", { name: t("tabs.profile") }).waitFor();
+}
+
+/** Returns false if the scene fails, after saving a screenshot named `failure`. */
+export async function runScene(
+  browser: Browser,
+  urls: ServerUrls,
+  scene: Scene,
+  variant: Variant,
+): Promise<boolean> {
+  const page = await browser.newPage({
+    baseURL: urls.previewUrl,
+    colorScheme: variant.theme,
+    locale: variant.language,
+    timezoneId: "America/Sao_Paulo",
+    viewport: variant.viewport,
+    deviceScaleFactor: 2,
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
+  page.on("pageerror", (error) => console.error(`${scene.name}: ${error.message}`));
+  page.on("console", (message) => {
+    if (message.type() === "error") console.error(`${scene.name}: ${message.text()}`);
+  });
+
+  try {
+    const context = createSceneContext(page, scene, variant, urls.apiUrl);
+    await page.goto("/");
+    if (scene.login) await signIn(context, scene.login);
+    await scene.run(context);
+    return true;
+  } catch (error) {
+    const outputPath = getOutputPath(scene, "failure", variant);
+    console.error(`Scene ${scene.name} failed: see ${outputPath}\n`, error);
+    await page.screenshot({ path: outputPath });
+    return false;
+  } finally {
+    await page.close();
+  }
+}
