@@ -18,6 +18,7 @@ function superviseChild(child: ChildProcess): ChildProcess {
 }
 
 function startExpo(): void {
+  const [projectDirectory, ...expoOptions] = process.argv.slice(2);
   const expoCli = createRequire(import.meta.url).resolve("expo/bin/cli");
   const env = {
     // The project uses no Expo account or service, and starts without internet.
@@ -28,7 +29,9 @@ function startExpo(): void {
     ...process.env,
   };
   superviseChild(
-    spawn(process.execPath, [expoCli, "start", ...process.argv.slice(2)], {
+    spawn(process.execPath, [expoCli, "start", ...expoOptions], {
+      // NativeWind reads its configuration from the working directory.
+      cwd: projectDirectory,
       env,
       stdio: "inherit",
     }),
