@@ -1,5 +1,6 @@
 import { SERVER_TIME_HEADER } from "@meumocho/contracts";
 import type { Clock } from "@meumocho/server/adapters/clock";
+import { createDiskMediaStorage } from "@meumocho/server/adapters/diskMediaStorage";
 import { createSmtpMailer } from "@meumocho/server/adapters/mailer";
 import { createApp } from "@meumocho/server/app";
 import { configSchema, readSettings } from "@meumocho/server/config";
@@ -44,6 +45,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock,
     logger,
     mailer: createSmtpMailer(smtpServer.url, "Meu Mocho <avisos@meumocho.invalid>"),
+    mediaStorage: createDiskMediaStorage(options.mediaDirectory),
     paymentGateway: createFakePaymentGateway(provider),
   });
   const jobRunner = createJobRunner(dependencies);

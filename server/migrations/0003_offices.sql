@@ -50,8 +50,22 @@ create table media (
   id uuid primary key default gen_random_uuid(),
   office_id uuid not null references offices,
   kind text not null check (kind in ('photo', 'video')),
+  -- Not unique: a duplicated office shares its files with the original.
   file_id uuid not null,
   position integer not null check (position between 0 and 19),
+  width integer not null,
+  height integer not null,
+  thumbhash text,
   duration_sec integer check (duration_sec <= 60),
+  -- The client's Idempotency-Key.
+  idempotency_key text,
   unique (office_id, position) deferrable initially deferred
+);
+
+create index on media (file_id);
+
+-- Uploads in flight, and those whose process was killed. Their files have no media record.
+create table pending_uploads (
+  file_id uuid primary key default gen_random_uuid(),
+  created_at timestamptz not null
 );

@@ -3,6 +3,7 @@ import type { Logger } from "pino";
 
 import type { Clock } from "./adapters/clock";
 import type { Mailer } from "./adapters/mailer";
+import type { MediaStorage } from "./adapters/mediaStorage";
 import type { Config } from "./config";
 import { createDatabase, createPool, type Database } from "./db/database";
 import { startJobQueue, type JobQueue } from "./jobs/jobQueue";
@@ -13,6 +14,7 @@ export interface Adapters {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  mediaStorage: MediaStorage;
   paymentGateway: PaymentGateway;
 }
 

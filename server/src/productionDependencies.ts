@@ -3,6 +3,7 @@ import { pathToFileURL } from "node:url";
 import { z } from "zod";
 
 import { systemClock } from "./adapters/clock";
+import { createDiskMediaStorage } from "./adapters/diskMediaStorage";
 import { createSmtpMailer } from "./adapters/mailer";
 import { configSchema, readSettings } from "./config";
 import { migrateDatabase } from "./db/migrate";
@@ -13,6 +14,7 @@ import type { PaymentGateway } from "./modules/payments/paymentGateway";
 const productionConfigSchema = configSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
+  MEDIA_DIRECTORY: z.string().default(".media"),
   PAYMENT_GATEWAY_MODULE: z.string(),
 });
 
@@ -30,6 +32,7 @@ export async function openProductionDependencies(): Promise<Dependencies> {
     clock: systemClock,
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
     paymentGateway: await importAdapter<PaymentGateway>(config.PAYMENT_GATEWAY_MODULE),
   };
   await migrateDatabase(config.DATABASE_URL, logger);

@@ -1,6 +1,8 @@
 import { authEndpoints } from "./auth";
 import { availabilityEndpoints } from "./availability";
 import { healthEndpoints } from "./health";
+import { mediaEndpoints } from "./media";
+import { officeEndpoints } from "./offices";
 import { paymentEndpoints } from "./payments";
 import { userEndpoints } from "./users";
 
@@ -9,6 +11,8 @@ export const endpoints = {
   ...authEndpoints,
   ...availabilityEndpoints,
   ...healthEndpoints,
+  ...mediaEndpoints,
+  ...officeEndpoints,
   ...paymentEndpoints,
   ...userEndpoints,
 };

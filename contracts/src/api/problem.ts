@@ -21,6 +21,15 @@ export const PROBLEM_STATUS = {
   has_confirmed_bookings: 409,
 
   publish_blocked: 422,
+  office_limit_reached: 422,
+  office_status_conflict: 409,
+  office_suspended: 409,
+  address_locked: 409,
+  media_limit_reached: 422,
+  file_too_large: 413,
+  photo_too_large: 413,
+  video_too_long: 413,
+  range_not_satisfiable: 416,
 
   slot_unavailable: 409,
 

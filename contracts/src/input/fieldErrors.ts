@@ -31,6 +31,7 @@ export const FIELD_ERROR_CODES = [
   "price_invalid",
   "price_ambiguous",
   "price_out_of_range",
+  "file_unsupported",
 
   "photos_required",
   "price_required",

@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const MAX_MEDIA_PER_OFFICE = 20;
 export const MAX_PHOTO_BYTES = 20 * MEGABYTE;

@@ -1,0 +1,210 @@
+import { z } from "zod";
+
+import { addFieldError } from "../input/fieldErrors";
+import { allowBlank, cepField, createLineField, createTextField, ufField } from "../input/fields";
+import { EQUIPMENT } from "../rules/equipment";
+import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from "../rules/pricing";
+import { PUBLISH_CHECKS } from "../rules/publishChecks";
+import { scheduleSchema } from "./availability";
+import {
+  centsSchema,
+  createPageSchema,
+  equipmentSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  periodSchema,
+  ufSchema,
+} from "./common";
+import type { EndpointTable } from "./endpoint";
+import { mediaSchema } from "./media";
+
+export const MAX_OFFICES_PER_OWNER = 200;
+
+export const MAX_OFFICE_TEXT_LENGTHS = {
+  title: 80,
+  description: 4000,
+  rules: 2000,
+  arrivalInstructions: 1000,
+} as const;
+
+const officeStatusSchema = z.enum(["draft", "published", "paused"]);
+
+export type OfficeStatus = z.output<typeof officeStatusSchema>;
+
+const periodPriceSchema = z.object({ period: periodSchema, priceCents: centsSchema });
+
+export type PeriodPrice = z.output<typeof periodPriceSchema>;
+
+function validatePrices(prices: PeriodPrice[], context: z.RefinementCtx): void {
+  prices.forEach(({ period, priceCents }, index) => {
+    if (priceCents < MIN_PRICE_CENTS || priceCents > MAX_PRICE_CENTS) {
+      addFieldError(context, "price_out_of_range", [index, "priceCents"]);
+    }
+    if (prices.findIndex((price) => price.period === period) < index) {
+      addFieldError(context, "duplicate", [index, "period"]);
+    }
+  });
+}
+
+/** The editable fields. Null or blank text clears a field, and `prices` replaces every price. */
+export const officeFields = {
+  title: createLineField(MAX_OFFICE_TEXT_LENGTHS.title).min(1),
+  description: allowBlank(createTextField(MAX_OFFICE_TEXT_LENGTHS.description)),
+  rules: allowBlank(createTextField(MAX_OFFICE_TEXT_LENGTHS.rules)),
+  arrivalInstructions: allowBlank(createTextField(MAX_OFFICE_TEXT_LENGTHS.arrivalInstructions)),
+  street: allowBlank(createLineField(200)),
+  number: allowBlank(createLineField(30)),
+  complement: allowBlank(createLineField(120)),
+  neighbourhood: allowBlank(createLineField(120)),
+  city: allowBlank(createLineField(120)),
+  uf: allowBlank(ufField),
+  cep: allowBlank(cepField),
+  lat: z.number().min(-90).max(90).nullable(),
+  lng: z.number().min(-180).max(180).nullable(),
+  equipment: z
+    .array(equipmentSchema)
+    .transform((equipment) => EQUIPMENT.filter((item) => equipment.includes(item))),
+  prices: z.array(periodPriceSchema).superRefine(validatePrices),
+};
+
+/** `lat` and `lng` are both numbers, both null or both absent. */
+function requireCoordinatePair(
+  { lat, lng }: { lat?: number | null; lng?: number | null },
+  context: z.RefinementCtx,
+): void {
+  if (typeof lat === typeof lng) return;
+  const isLatMissing = lat === undefined || typeof lng === "number";
+  addFieldError(context, "required", [isLatMissing ? "lat" : "lng"]);
+}
+
+const optionalFieldsSchema = z.object(officeFields).partial();
+
+const newOfficeSchema = optionalFieldsSchema
+  .extend({ title: officeFields.title })
+  .superRefine(requireCoordinatePair);
+
+const officeChangesSchema = optionalFieldsSchema
+  .extend({ status: officeStatusSchema.optional() })
+  .superRefine(requireCoordinatePair);
+
+export type NewOffice = z.output<typeof newOfficeSchema>;
+export type OfficeChanges = z.output<typeof officeChangesSchema>;
+
+const officeBaseSchema = z.object({
+  id: idSchema,
+  status: officeStatusSchema,
+  title: z.string(),
+  neighbourhood: z.string().nullable(),
+  city: z.string().nullable(),
+  uf: ufSchema.nullable(),
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.int(),
+  /** The office is published, and its owner's payout account is verified. */
+  isBookable: z.boolean(),
+  createdAt: instantSchema,
+});
+
+const publishChecksSchema = z.array(z.enum(PUBLISH_CHECKS));
+
+const officeSchema = officeBaseSchema.extend({
+  ownerId: idSchema,
+  description: z.string().nullable(),
+  rules: z.string().nullable(),
+  equipment: z.array(equipmentSchema),
+  prices: z.array(periodPriceSchema),
+  media: z.array(mediaSchema),
+  isFavourite: z.boolean(),
+  timeZone: z.string().nullable(),
+  approximateLat: z.number().nullable(),
+  approximateLng: z.number().nullable(),
+
+  // For the owner, and for a dentist with a confirmed or completed booking, as it was booked.
+  // Anyone else gets nulls, and the approximate point as `lat` and `lng`.
+  street: z.string().nullable(),
+  number: z.string().nullable(),
+  complement: z.string().nullable(),
+  cep: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  /** The address shown is that of the viewer's booking, and the office has another one now. */
+  hasMoved: z.boolean(),
+  /** For the owner, and for a dentist while their booking is confirmed. */
+  arrivalInstructions: z.string().nullable(),
+
+  // Null for anyone but the owner.
+  schedule: scheduleSchema.nullable(),
+  unmetPublishChecks: publishChecksSchema.nullable(),
+  isSuspended: z.boolean().nullable(),
+});
+
+export type Office = z.output<typeof officeSchema>;
+
+const ownOfficeSchema = officeBaseSchema.extend({
+  coverUrl: z.string().nullable(),
+  coverThumbhash: z.string().nullable(),
+  lowestPriceCents: centsSchema.nullable(),
+  unmetPublishChecks: publishChecksSchema,
+  isSuspended: z.boolean(),
+});
+
+export type OwnOffice = z.output<typeof ownOfficeSchema>;
+
+export const officeEndpoints = {
+  listOwnOffices: {
+    method: "get",
+    path: "/me/offices",
+    summary: "List the user's own offices, newest first",
+    access: "advertiser",
+    query: pageQuerySchema,
+    status: 200,
+    response: createPageSchema(ownOfficeSchema),
+  },
+  getOffice: {
+    method: "get",
+    path: "/offices/:id",
+    summary: "Read an office with its prices and media",
+    access: "user",
+    params: idParamsSchema,
+    status: 200,
+    response: officeSchema,
+  },
+  createOffice: {
+    method: "post",
+    path: "/offices",
+    summary: "Create a draft",
+    access: "advertiser",
+    body: newOfficeSchema,
+    status: 201,
+    response: officeSchema,
+  },
+  updateOffice: {
+    method: "patch",
+    path: "/offices/:id",
+    summary: "Edit, publish, pause or resume an office",
+    access: "advertiser",
+    params: idParamsSchema,
+    body: officeChangesSchema,
+    status: 200,
+    response: officeSchema,
+  },
+  deleteOffice: {
+    method: "delete",
+    path: "/offices/:id",
+    summary: "Delete a draft",
+    access: "advertiser",
+    params: idParamsSchema,
+    status: 204,
+  },
+  duplicateOffice: {
+    method: "post",
+    path: "/offices/:id/duplicate",
+    summary: "Copy an office with its prices, schedule and media into a new draft",
+    access: "advertiser",
+    params: idParamsSchema,
+    body: z.object({ title: officeFields.title.optional() }),
+    status: 201,
+    response: officeSchema,
+  },
+} as const satisfies EndpointTable;

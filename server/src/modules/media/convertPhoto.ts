@@ -1,0 +1,87 @@
+import { stat, writeFile } from "node:fs/promises";
+
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, MEGABYTE } from "@meumocho/contracts";
+import sharp, { type Sharp } from "sharp";
+import { rgbaToThumbHash } from "thumbhash";
+
+import { createFileLimitError, rethrowDecodingError, type ConvertedFile } from "./convertedFile";
+
+const MAX_DISPLAY_SIDE = 1600;
+const MAX_THUMBHASH_SIDE = 100;
+
+/** Keeps the 20 thumbnails of a search page under 550 kB. */
+const MAX_THUMBNAIL_BYTES = 27_000;
+
+/** Tried in order until the result fits `MAX_THUMBNAIL_BYTES`. */
+const THUMBNAIL_ENCODINGS = [
+  { width: 800, height: 600, quality: 70 },
+  { width: 720, height: 540, quality: 55 },
+  { width: 640, height: 480, quality: 45 },
+  { width: 520, height: 390, quality: 40 },
+  { width: 400, height: 300, quality: 35 },
+  { width: 240, height: 180, quality: 30 },
+];
+
+// Each file is read once, so libvips's cache would only hold memory and file descriptors.
+sharp.cache(false);
+
+/** Decodes to upright sRGB pixels at display size. Raw pixels carry no metadata. */
+async function decodePhoto(sourcePath: string): Promise<Sharp> {
+  const { width, height } = await sharp(sourcePath, { limitInputPixels: false }).metadata();
+  if (width * height > MAX_PHOTO_PIXELS) {
+    throw createFileLimitError("photo_too_large", MAX_PHOTO_PIXELS / 1_000_000, "megapixels");
+  }
+  // Some phone cameras write JPEGs that decode with warnings, which sharp refuses by default.
+  const { data, info } = await sharp(sourcePath, { autoOrient: true, failOn: "error" })
+    .resize(MAX_DISPLAY_SIDE, MAX_DISPLAY_SIDE, { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+}
+
+/** Cropped to a landscape card, so that no bytes go to parts that a list does not show. */
+async function encodeThumbnail(photo: Sharp): Promise<Buffer> {
+  let thumbnail: Buffer = Buffer.alloc(0);
+  for (const { width, height, quality } of THUMBNAIL_ENCODINGS) {
+    thumbnail = await photo
+      .clone()
+      .resize(width, height, { withoutEnlargement: true })
+      .webp({ quality })
+      .toBuffer();
+    if (thumbnail.length <= MAX_THUMBNAIL_BYTES) break;
+  }
+  return thumbnail;
+}
+
+async function encodeThumbhash(photo: Sharp): Promise<string> {
+  const { data, info } = await photo
+    .clone()
+    .resize(MAX_THUMBHASH_SIDE, MAX_THUMBHASH_SIDE, { fit: "inside", withoutEnlargement: true })
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString("base64");
+}
+
+/** Writes the outputs beside `sourcePath`. */
+export async function convertPhoto(sourcePath: string): Promise<ConvertedFile> {
+  if ((await stat(sourcePath)).size > MAX_PHOTO_BYTES) {
+    throw createFileLimitError("photo_too_large", MAX_PHOTO_BYTES / MEGABYTE, "MB");
+  }
+  const photo = await decodePhoto(sourcePath).catch(rethrowDecodingError);
+  const { width, height } = await photo.metadata();
+  const thumbhash = await encodeThumbhash(photo);
+
+  const photoPath = `${sourcePath}.jpg`;
+  const thumbnailPath = `${sourcePath}.webp`;
+  await writeFile(photoPath, await photo.clone().jpeg({ progressive: true }).toBuffer());
+  await writeFile(thumbnailPath, await encodeThumbnail(photo));
+  return {
+    attributes: { kind: "photo", width, height, thumbhash, durationSec: null },
+    outputs: [
+      { variant: "photo", path: photoPath },
+      { variant: "thumbnail", path: thumbnailPath },
+    ],
+  };
+}

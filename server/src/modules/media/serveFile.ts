@@ -1,0 +1,58 @@
+import { pipeline } from "node:stream/promises";
+
+import type { Request, Response } from "express";
+
+import type { ByteRange } from "../../adapters/mediaStorage";
+import type { Dependencies } from "../../dependencies";
+import { createNotFoundError, ProblemError } from "../../http/problem";
+import { getContentType } from "./fileKeys";
+import { callStorage } from "./storageCall";
+
+/** Returns undefined for the whole file, which RFC 9110 allows for malformed or multiple ranges. */
+function parseByteRange(request: Request, response: Response, size: number): ByteRange | undefined {
+  const ranges = request.range(size, { combine: true });
+  if (ranges === -1) {
+    response.set("content-range", `bytes */${size}`);
+    throw new ProblemError(
+      "range_not_satisfiable",
+      `The range is outside the file's ${size} bytes`,
+    );
+  }
+  return Array.isArray(ranges) && ranges.type === "bytes" && ranges.length === 1
+    ? ranges[0]
+    : undefined;
+}
+
+export async function serveFile(
+  { logger, mediaStorage }: Dependencies,
+  key: string,
+  request: Request,
+  response: Response,
+): Promise<void> {
+  const contentType = getContentType(key);
+  if (!contentType) throw createNotFoundError("file", key);
+  const size = await callStorage(logger, () => mediaStorage.getFileSize(key));
+  if (size === null) throw createNotFoundError("file", key);
+
+  const range = parseByteRange(request, response, size);
+  // Opened before the headers are set, so that no error response is marked as cacheable.
+  const content = await callStorage(logger, () => mediaStorage.openFile(key, range));
+  response.set({
+    "accept-ranges": "bytes",
+    "cache-control": "public, max-age=31536000, immutable",
+    "content-length": range ? range.end - range.start + 1 : size,
+    "content-type": contentType,
+    "cross-origin-resource-policy": "cross-origin",
+  });
+  if (range) response.status(206).set("content-range", `bytes ${range.start}-${range.end}/${size}`);
+
+  if (request.method === "HEAD") {
+    content.destroy();
+    response.end();
+    return;
+  }
+  await pipeline(content, response).catch((error) => {
+    // A video player closes the connection whenever it seeks.
+    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+  });
+}

@@ -1,0 +1,104 @@
+import { MAX_OFFICES_PER_OWNER, type NewOffice, type PeriodPrice } from "@meumocho/contracts";
+import type { Insertable } from "kysely";
+
+import type { Transaction } from "../../db/database";
+import { lockOwnOffice, lockUser } from "../../db/locks";
+import type { Offices } from "../../db/schema";
+import type { Dependencies } from "../../dependencies";
+import { ProblemError } from "../../http/problem";
+import { copyOfficeMedia, deleteOfficeMedia } from "../media/editMedia";
+import { applyAddressChanges, EMPTY_ADDRESS } from "./address";
+import { replacePrices } from "./prices";
+
+/** The caller holds the owner's lock, which makes the count exact. Returns the office's id. */
+async function insertDraft(
+  transaction: Transaction,
+  values: Insertable<Offices>,
+  prices: PeriodPrice[],
+): Promise<string> {
+  const { officeCount } = await transaction
+    .selectFrom("offices")
+    .select(({ fn }) => fn.countAll<number>().as("officeCount"))
+    .where("ownerId", "=", values.ownerId)
+    .executeTakeFirstOrThrow();
+  if (officeCount >= MAX_OFFICES_PER_OWNER) {
+    throw new ProblemError(
+      "office_limit_reached",
+      `An owner has at most ${MAX_OFFICES_PER_OWNER} offices`,
+    );
+  }
+  const { id } = await transaction
+    .insertInto("offices")
+    .values(values)
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  await replacePrices(transaction, id, prices);
+  return id;
+}
+
+/** Returns the draft's id. */
+export function createDraft(
+  { clock, db }: Dependencies,
+  ownerId: string,
+  { prices = [], ...fields }: NewOffice,
+): Promise<string> {
+  const address = applyAddressChanges(EMPTY_ADDRESS, fields);
+  const values = { ...fields, ...address, ownerId, createdAt: clock.now() };
+  return db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, ownerId);
+    return insertDraft(transaction, values, prices);
+  });
+}
+
+/** Returns the draft's id. Blocks, bookings and ratings stay with the original. */
+export function duplicateOffice(
+  { clock, db }: Dependencies,
+  ownerId: string,
+  officeId: string,
+  title: string | undefined,
+): Promise<string> {
+  return db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, ownerId);
+    const original = await lockOwnOffice(transaction, ownerId, officeId);
+    // The owner could otherwise publish the same listing again.
+    if (original.suspendedAt !== null) {
+      throw new ProblemError("office_suspended", "A suspended office cannot be duplicated");
+    }
+    const prices = await transaction
+      .selectFrom("periodPrices")
+      .select(["period", "priceCents"])
+      .where("officeId", "=", officeId)
+      .execute();
+    const values = {
+      ...applyAddressChanges(original, {}),
+      ownerId,
+      title: title ?? original.title,
+      description: original.description,
+      rules: original.rules,
+      arrivalInstructions: original.arrivalInstructions,
+      equipment: original.equipment,
+      closedWeeklyPeriods: original.closedWeeklyPeriods,
+      closedOnHolidays: original.closedOnHolidays,
+      createdAt: clock.now(),
+    };
+    const draftId = await insertDraft(transaction, values, prices);
+    await copyOfficeMedia(transaction, officeId, draftId);
+    return draftId;
+  });
+}
+
+/** An office never returns to `draft`, so a draft has no bookings. */
+export function deleteDraft(
+  { db, jobQueue }: Dependencies,
+  ownerId: string,
+  officeId: string,
+): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    const { status } = await lockOwnOffice(transaction, ownerId, officeId);
+    if (status !== "draft") {
+      throw new ProblemError("office_status_conflict", `A ${status} office cannot be deleted`);
+    }
+    await deleteOfficeMedia(jobQueue, transaction, officeId);
+    await transaction.deleteFrom("offices").where("id", "=", officeId).execute();
+  });
+}

@@ -1,0 +1,36 @@
+import type { OwnOffice, Page, PageQuery } from "@meumocho/contracts";
+import { sql } from "kysely";
+
+import type { Dependencies } from "../../dependencies";
+import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
+import { selectCover, toCoverFields } from "../media/cover";
+import { computeOfficeFields, selectOffices } from "./officeRows";
+
+export async function listOwnOffices(
+  { db }: Dependencies,
+  ownerId: string,
+  { cursor, limit }: PageQuery,
+  origin: string,
+): Promise<Page<OwnOffice>> {
+  let query = selectOffices(db)
+    .select(({ ref }) => selectCover(ref("offices.id")).as("cover"))
+    .where("offices.ownerId", "=", ownerId)
+    .orderBy("offices.createdAt", "desc")
+    .orderBy("offices.id", "desc")
+    .limit(limit + 1);
+  const lastKey = decodeCursor(cursor, instantKeySchema);
+  if (lastKey) {
+    query = query.where(sql<boolean>`(offices.created_at, offices.id) < (${sql.join(lastKey)})`);
+  }
+
+  const offices = (await query.execute()).map((row): OwnOffice => {
+    const amounts = row.prices.map((price) => price.priceCents);
+    return {
+      ...row,
+      ...computeOfficeFields(row),
+      ...toCoverFields(row.cover, origin),
+      lowestPriceCents: amounts.length === 0 ? null : Math.min(...amounts),
+    };
+  });
+  return toPage(offices, limit, (office) => [office.createdAt, office.id]);
+}

@@ -1,0 +1,58 @@
+import {
+  listUnmetPublishChecks,
+  PERIODS,
+  type OwnOffice,
+  type PayoutAccountStatus,
+  type PeriodPrice,
+} from "@meumocho/contracts";
+import { sql, type SelectQueryBuilder } from "kysely";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
+
+import type { Database } from "../../db/database";
+import type { OfficeRow } from "../../db/locks";
+import type { DB } from "../../db/schema";
+
+interface ExtendedOfficeRow extends OfficeRow {
+  payoutAccountStatus: PayoutAccountStatus | null;
+  photoCount: number;
+  prices: PeriodPrice[];
+}
+
+/** Offices with their prices and the other inputs of the publish checks. */
+export function selectOffices(
+  db: Database,
+): SelectQueryBuilder<DB, "offices" | "users", ExtendedOfficeRow> {
+  return db
+    .selectFrom("offices")
+    .innerJoin("users", "users.id", "offices.ownerId")
+    .selectAll("offices")
+    .select(({ selectFrom }) => [
+      "users.payoutAccountStatus",
+      sql<number>`(select count(*) from media where office_id = offices.id and kind = 'photo')`.as(
+        "photoCount",
+      ),
+      jsonArrayFrom(
+        selectFrom("periodPrices")
+          .select(["period", "priceCents"])
+          .whereRef("officeId", "=", "offices.id")
+          .orderBy(sql`array_position(${PERIODS}::text[], period)`),
+      ).as("prices"),
+    ]);
+}
+
+type ComputedFields = Pick<
+  OwnOffice,
+  "createdAt" | "isBookable" | "isSuspended" | "ratingAvg" | "unmetPublishChecks"
+>;
+
+export function computeOfficeFields(row: ExtendedOfficeRow): ComputedFields {
+  const payoutVerified = row.payoutAccountStatus === "verified";
+  const priceCount = row.prices.length;
+  return {
+    createdAt: row.createdAt.toISOString(),
+    isBookable: row.status === "published" && payoutVerified,
+    isSuspended: row.suspendedAt !== null,
+    ratingAvg: row.ratingCount === 0 ? null : row.ratingSum / row.ratingCount,
+    unmetPublishChecks: listUnmetPublishChecks({ ...row, priceCount, payoutVerified }),
+  };
+}

@@ -1,0 +1,108 @@
+import {
+  ACTIVE_BOOKING_STATUSES,
+  type OfficeChanges,
+  type OfficeStatus,
+  type PublishCheck,
+} from "@meumocho/contracts";
+
+import type { Transaction } from "../../db/database";
+import { lockOwnOffice, lockUser, type OfficeRow } from "../../db/locks";
+import type { Dependencies } from "../../dependencies";
+import { ProblemError } from "../../http/problem";
+import { applyAddressChanges, isSameAddress, type Address } from "./address";
+import { computeOfficeFields, selectOffices } from "./officeRows";
+import { replacePrices } from "./prices";
+
+const NEXT_STATUS: Record<OfficeStatus, OfficeStatus> = {
+  draft: "published",
+  published: "paused",
+  paused: "published",
+};
+
+const PUBLISH_CHECK_FIELDS: Record<PublishCheck, string> = {
+  photos_required: "media",
+  price_required: "prices",
+  location_required: "address",
+  payout_required: "payoutAccount",
+};
+
+function requireValidStatusChange(office: OfficeRow, status: OfficeStatus): void {
+  if (status !== NEXT_STATUS[office.status]) {
+    throw new ProblemError(
+      "office_status_conflict",
+      `The status cannot change from "${office.status}" to "${status}"`,
+    );
+  }
+  if (office.suspendedAt !== null) {
+    throw new ProblemError("office_suspended", "A suspended office cannot be published");
+  }
+}
+
+async function requireNoActiveBookings(
+  transaction: Transaction,
+  officeId: string,
+  now: Date,
+): Promise<void> {
+  const activeBooking = await transaction
+    .selectFrom("bookings")
+    .select("id")
+    .where("officeId", "=", officeId)
+    .where("status", "in", ACTIVE_BOOKING_STATUSES)
+    .where("endsAt", ">", now)
+    .limit(1)
+    .executeTakeFirst();
+  if (activeBooking) {
+    throw new ProblemError(
+      "address_locked",
+      "The address cannot change while the office has active future bookings",
+    );
+  }
+}
+
+/** Checks the stored prices and media, together with an `address` that is not stored yet. */
+async function requirePublishChecks(
+  transaction: Transaction,
+  officeId: string,
+  address: Address,
+): Promise<void> {
+  const row = await selectOffices(transaction)
+    .where("offices.id", "=", officeId)
+    .executeTakeFirstOrThrow();
+  const { unmetPublishChecks } = computeOfficeFields({ ...row, ...address });
+  // An edit does not cause a lost verification, so the owner of a published office can still edit.
+  const codes = unmetPublishChecks.filter(
+    (code) => code !== "payout_required" || row.status !== "published",
+  );
+  if (codes.length === 0) return;
+  throw new ProblemError("publish_blocked", `Unmet publish checks: ${codes.join(", ")}`, {
+    errors: codes.map((code) => ({ field: PUBLISH_CHECK_FIELDS[code], code })),
+  });
+}
+
+export function updateOffice(
+  { clock, db }: Dependencies,
+  ownerId: string,
+  officeId: string,
+  { prices, ...changes }: OfficeChanges,
+): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, ownerId);
+    const office = await lockOwnOffice(transaction, ownerId, officeId);
+
+    const status = changes.status ?? office.status;
+    if (status !== office.status) requireValidStatusChange(office, status);
+
+    const address = applyAddressChanges(office, changes);
+    if (!isSameAddress(address, office)) {
+      await requireNoActiveBookings(transaction, officeId, clock.now());
+    }
+
+    if (prices) await replacePrices(transaction, officeId, prices);
+    if (status === "published") await requirePublishChecks(transaction, officeId, address);
+    await transaction
+      .updateTable("offices")
+      .set({ ...changes, ...address })
+      .where("id", "=", officeId)
+      .execute();
+  });
+}
