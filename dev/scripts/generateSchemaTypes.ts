@@ -24,6 +24,7 @@ const COLUMN_TYPES = {
   "period_prices.period": "Period",
   "refunds.status": "RefundStatus",
   "reminders.type": "ReminderType",
+  "reports.reason": "ReportReason",
   "reports.resolution": '"dismissed" | "review_hidden" | "office_suspended" | null',
   "slot_occupancies.period": "BasePeriod",
   "users.cro_uf": "Uf | null",

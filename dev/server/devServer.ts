@@ -15,6 +15,7 @@ import type { Logger } from "pino";
 import { createFakePaymentGateway } from "../../test/fakes/paymentProvider/gateway";
 import { openFakeProvider } from "../../test/fakes/paymentProvider/state";
 import { openFakeClock } from "./fakeClock";
+import { createFakePushSender } from "./fakePushSender";
 import { startFakeSmtpServer } from "./fakeSmtpServer";
 import { createDevRouter } from "./routes/devRouter";
 import type { DevServer } from "./types";
@@ -40,6 +41,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const fakesPool = createPool(config.DATABASE_URL, logger);
   const clock = await openFakeClock(fakesPool, baseClock);
   const provider = await openFakeProvider(fakesPool, clock);
+  const pushSender = createFakePushSender();
   const smtpServer = await startFakeSmtpServer();
   const dependencies = await openDependencies(config, {
     clock,
@@ -47,6 +49,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     mailer: createSmtpMailer(smtpServer.url, "Meu Mocho <avisos@meumocho.invalid>"),
     mediaStorage: createDiskMediaStorage(options.mediaDirectory),
     paymentGateway: createFakePaymentGateway(provider),
+    pushSender,
   });
   const jobRunner = createJobRunner(dependencies);
 
@@ -58,6 +61,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     dependencies,
     jobRunner,
     provider,
+    pushSender,
     smtpServer,
     async stop() {
       await Promise.all([httpServer.stop(), jobRunner.stop()]);

@@ -3,6 +3,7 @@ import type { JobRunner } from "@meumocho/server/jobs/jobRunner";
 
 import type { FakeProvider } from "../../test/fakes/paymentProvider/state";
 import type { FakeClock } from "./fakeClock";
+import type { FakePushSender } from "./fakePushSender";
 import type { FakeSmtpServer } from "./fakeSmtpServer";
 
 export interface DevServer {
@@ -11,6 +12,7 @@ export interface DevServer {
   dependencies: Dependencies;
   jobRunner: JobRunner;
   provider: FakeProvider;
+  pushSender: FakePushSender;
   smtpServer: FakeSmtpServer;
   stop(): Promise<void>;
 }

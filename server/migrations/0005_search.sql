@@ -34,6 +34,10 @@ create index on favourites (office_id);
 create table user_blocks (
   blocker_id uuid not null references users,
   blocked_id uuid not null references users,
+  -- Names the block in the API, which does not reveal blocked_id.
+  id uuid not null default gen_random_uuid(),
+  -- The title that the blocker saw. Null for the author of a review.
+  office_title text,
   created_at timestamptz not null,
   primary key (blocker_id, blocked_id),
   check (blocker_id <> blocked_id)

@@ -10,6 +10,8 @@ create table notifications (
   type text not null,
   -- Above 1 when the row stands for several dates of a series.
   booking_count integer not null check (booking_count > 0),
+  -- The start of the booked day that a booking_reminder is about.
+  slot_starts_at timestamptz,
   created_at timestamptz not null,
   read_at timestamptz
 );
@@ -34,8 +36,8 @@ create table reminders (
   booking_id uuid not null references bookings,
   type text not null,
   due_at timestamptz not null,
-  -- After an outage, a reminder past this instant is dropped, because its text is no longer true.
-  expires_at timestamptz not null,
+  slot_starts_at timestamptz,
+  check ((type = 'booking_reminder') = (slot_starts_at is not null)),
   unique (booking_id, type, due_at)
 );
 

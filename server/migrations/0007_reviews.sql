@@ -28,7 +28,7 @@ create table reports (
 );
 
 -- One open report per reporter and target.
-create unique index on reports (reporter_id, coalesce(review_id, office_id))
+create unique index on reports (reporter_id, office_id, review_id) nulls not distinct
   where resolved_at is null;
 create index on reports (office_id);
 create index on reports (reporter_id);

@@ -4,6 +4,7 @@ import type { Logger } from "pino";
 import type { Clock } from "./adapters/clock";
 import type { Mailer } from "./adapters/mailer";
 import type { MediaStorage } from "./adapters/mediaStorage";
+import type { PushSender } from "./adapters/pushSender";
 import type { Config } from "./config";
 import { createDatabase, createPool, type Database } from "./db/database";
 import { startJobQueue, type JobQueue } from "./jobs/jobQueue";
@@ -16,6 +17,8 @@ export interface Adapters {
   mailer: Mailer;
   mediaStorage: MediaStorage;
   paymentGateway: PaymentGateway;
+  /** Null when the deployment sends no push messages. */
+  pushSender: PushSender | null;
 }
 
 export interface Dependencies extends Adapters {

@@ -5,6 +5,7 @@ import { z } from "zod";
 import { systemClock } from "./adapters/clock";
 import { createDiskMediaStorage } from "./adapters/diskMediaStorage";
 import { createSmtpMailer } from "./adapters/mailer";
+import type { PushSender } from "./adapters/pushSender";
 import { configSchema, readSettings } from "./config";
 import { migrateDatabase } from "./db/migrate";
 import { openDependencies, type Dependencies } from "./dependencies";
@@ -16,6 +17,7 @@ const productionConfigSchema = configSchema.extend({
   MAIL_FROM: z.string(),
   MEDIA_DIRECTORY: z.string().default(".media"),
   PAYMENT_GATEWAY_MODULE: z.string(),
+  PUSH_SENDER_MODULE: z.string().optional(),
 });
 
 /** An adapter module's default export is the adapter. */
@@ -34,6 +36,9 @@ export async function openProductionDependencies(): Promise<Dependencies> {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
     paymentGateway: await importAdapter<PaymentGateway>(config.PAYMENT_GATEWAY_MODULE),
+    pushSender: config.PUSH_SENDER_MODULE
+      ? await importAdapter<PushSender>(config.PUSH_SENDER_MODULE)
+      : null,
   };
   await migrateDatabase(config.DATABASE_URL, logger);
   return openDependencies(config, adapters);

@@ -1,20 +1,28 @@
 import type { Route } from "./http/route";
 import { authRoutes } from "./modules/auth/routes";
 import { availabilityRoutes } from "./modules/availability/routes";
+import { diagnosticRoutes } from "./modules/diagnostics/routes";
 import { healthRoutes } from "./modules/health/routes";
 import { mediaRoutes } from "./modules/media/routes";
 import { officeRoutes } from "./modules/offices/routes";
+import { moderationRoutes } from "./modules/moderation/routes";
+import { notificationRoutes } from "./modules/notifications/routes";
 import { paymentRoutes } from "./modules/payments/routes";
 import { reconciliationRoutes } from "./modules/reconciliation/routes";
+import { reviewRoutes } from "./modules/reviews/routes";
 import { userRoutes } from "./modules/users/routes";
 
 export const routes: Route[] = [
   ...authRoutes,
   ...availabilityRoutes,
+  ...diagnosticRoutes,
   ...healthRoutes,
   ...mediaRoutes,
   ...officeRoutes,
+  ...moderationRoutes,
+  ...notificationRoutes,
   ...paymentRoutes,
   ...reconciliationRoutes,
+  ...reviewRoutes,
   ...userRoutes,
 ];

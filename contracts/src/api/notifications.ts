@@ -1,3 +1,16 @@
+import { z } from "zod";
+
+import { createLineField } from "../input/fields";
+import {
+  createPageSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from "./common";
+import type { EndpointTable } from "./endpoint";
+import { ROLES } from "./roles";
+
 const REMINDER_TYPES = ["response_reminder", "booking_reminder", "review_reminder"] as const;
 
 export const NOTIFICATION_TYPES = [
@@ -21,3 +34,74 @@ export const NOTIFICATION_TYPES = [
 
 export type ReminderType = (typeof REMINDER_TYPES)[number];
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+const notificationSchema = z.object({
+  id: idSchema,
+  type: z.enum(NOTIFICATION_TYPES),
+  bookingId: idSchema,
+  /** The user's role in that booking. */
+  role: z.enum(ROLES),
+  /** `title` and `body` are in the user's current language. */
+  title: z.string(),
+  body: z.string(),
+  readAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+
+const badgesSchema = z.object({
+  unreadNotificationCount: z.int(),
+  /** Requests that await the user's answer as an owner. A series counts once. */
+  pendingRequestCount: z.int(),
+});
+
+const deviceSchema = z.object({
+  pushId: createLineField(512).min(1),
+  platform: createLineField(20).min(1),
+});
+
+export type InboxNotification = z.output<typeof notificationSchema>;
+export type Badges = z.output<typeof badgesSchema>;
+export type Device = z.output<typeof deviceSchema>;
+
+export const notificationEndpoints = {
+  listNotifications: {
+    method: "get",
+    path: "/notifications",
+    summary: "List the user's notifications for both roles, newest first",
+    access: "user",
+    query: pageQuerySchema,
+    status: 200,
+    response: createPageSchema(notificationSchema),
+  },
+  markNotificationRead: {
+    method: "post",
+    path: "/notifications/:id/read",
+    summary: "Mark one notification as read",
+    access: "user",
+    params: idParamsSchema,
+    status: 204,
+  },
+  markAllNotificationsRead: {
+    method: "post",
+    path: "/notifications/read",
+    summary: "Mark every notification as read",
+    access: "user",
+    status: 204,
+  },
+  getBadges: {
+    method: "get",
+    path: "/me/badges",
+    summary: "Count unread notifications and requests that await an answer",
+    access: "user",
+    status: 200,
+    response: badgesSchema,
+  },
+  registerDevice: {
+    method: "post",
+    path: "/devices",
+    summary: "Register the phone for push messages until its session ends",
+    access: "user",
+    body: deviceSchema,
+    status: 204,
+  },
+} as const satisfies EndpointTable;

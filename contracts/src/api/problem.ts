@@ -42,6 +42,11 @@ export const PROBLEM_STATUS = {
   too_many_unpaid_checkouts: 429,
   idempotency_key_reused: 422,
   payment_provider_unavailable: 503,
+
+  booking_not_completed: 409,
+  already_reviewed: 409,
+  review_window_closed: 409,
+  own_content: 403,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

@@ -28,7 +28,7 @@ const translateError: ErrorRequestHandler = (error, request, _response, next) =>
 };
 
 export function createDevRouter(devServer: DevServer): Router {
-  const { clock, dependencies, jobRunner, smtpServer } = devServer;
+  const { clock, dependencies, jobRunner, pushSender, smtpServer } = devServer;
   const router = Router();
   router.use(createRequestLogger(dependencies.logger), express.json(), express.urlencoded());
 
@@ -45,6 +45,10 @@ export function createDevRouter(devServer: DevServer): Router {
 
   router.get("/emails", (_request, response) => {
     response.json(smtpServer.emails);
+  });
+
+  router.get("/pushes", (_request, response) => {
+    response.json(pushSender.messages);
   });
 
   router.put("/smtp-server", (request, response) => {

@@ -1,8 +1,14 @@
 import { deleteUnusedFilesJob } from "../modules/media/fileDeletion";
 import { cleanUpAbandonedUploadsJob } from "../modules/media/pendingUploads";
+import { notificationEmailJob, notificationPushJob } from "../modules/notifications/deliveryJobs";
+import { reminderJob } from "../modules/notifications/reminderJob";
 import type { PollingJob, QueueJob } from "./types";
 
 /** A job comes after the jobs that can make its rows due. */
-export const pollingJobs: PollingJob[] = [cleanUpAbandonedUploadsJob];
+export const pollingJobs: PollingJob[] = [reminderJob, cleanUpAbandonedUploadsJob];
 
-export const queueJobs: QueueJob[] = [deleteUnusedFilesJob];
+export const queueJobs: QueueJob[] = [
+  notificationEmailJob,
+  notificationPushJob,
+  deleteUnusedFilesJob,
+];

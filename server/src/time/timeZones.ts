@@ -2,10 +2,19 @@ import { tzOffset } from "@date-fns/tz";
 
 import { addMilliseconds, MINUTE_MS } from "./durations";
 
+/** ISO 8601, as clocks in `timeZone` show it. */
+function toWallClock(instant: Date, timeZone: string): string {
+  return addMilliseconds(instant, tzOffset(timeZone, instant) * MINUTE_MS).toISOString();
+}
+
 /** The calendar date that `instant` falls on in `timeZone`. */
 export function toLocalDate(instant: Date, timeZone: string): string {
-  const wallClock = addMilliseconds(instant, tzOffset(timeZone, instant) * MINUTE_MS);
-  return wallClock.toISOString().slice(0, 10);
+  return toWallClock(instant, timeZone).slice(0, 10);
+}
+
+/** The time (HH:mm) that clocks in `timeZone` show at `instant`. */
+export function toLocalTime(instant: Date, timeZone: string): string {
+  return toWallClock(instant, timeZone).slice(11, 16);
 }
 
 /** The instant at which clocks in `timeZone` show `time` (HH:mm) on `date`. */

@@ -41,6 +41,7 @@ export async function resetTestServer(server: TestServer) {
   });
   server.smtpServer.setAvailable(true);
   server.smtpServer.emails.length = 0;
+  server.pushSender.messages.length = 0;
   server.logLines.length = 0;
 }
 

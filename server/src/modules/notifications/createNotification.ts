@@ -1,7 +1,14 @@
 import type { NotificationType, Role } from "@meumocho/contracts";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
+import { enqueueJob } from "../../jobs/jobQueue";
+import { notificationEmailJob, notificationPushJob } from "./deliveryJobs";
+import { scheduleReminders } from "./reminderSchedule";
+
+/** Bounds the work that one user's devices add to the other party's transaction. */
+const MAX_PUSH_DEVICES = 10;
 
 export interface NewNotification {
   type: NotificationType;
@@ -11,15 +18,37 @@ export interface NewNotification {
   bookingId: string;
   /** Above 1 when the notification stands for several dates of a series. */
   bookingCount: number;
+  /** The start of the booked day that a `booking_reminder` is about. */
+  slotStartsAt?: Date;
 }
 
+/**
+ * Stores a notification, enqueues its delivery and schedules the reminders that follow it.
+ * Call it after the bookings' new status is written.
+ */
 export async function createNotification(
-  dependencies: Dependencies,
+  { clock, jobQueue, pushSender }: Dependencies,
   transaction: Transaction,
   notification: NewNotification,
 ): Promise<void> {
-  await transaction
+  const now = clock.now();
+  const newestDevices = transaction
+    .selectFrom("devices")
+    .select("sessionId")
+    .where("devices.userId", "=", notification.userId)
+    .orderBy("registeredAt", "desc")
+    .limit(MAX_PUSH_DEVICES);
+  const { notificationId, devices } = await transaction
     .insertInto("notifications")
-    .values({ ...notification, createdAt: dependencies.clock.now() })
-    .execute();
+    .values({ ...notification, createdAt: now })
+    .returning(["id as notificationId", jsonArrayFrom(newestDevices).as("devices")])
+    .executeTakeFirstOrThrow();
+
+  await enqueueJob(jobQueue, transaction, notificationEmailJob, { notificationId });
+  if (pushSender) {
+    for (const { sessionId } of devices) {
+      await enqueueJob(jobQueue, transaction, notificationPushJob, { notificationId, sessionId });
+    }
+  }
+  await scheduleReminders(transaction, notification.type, notification.bookingId, now);
 }

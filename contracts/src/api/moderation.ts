@@ -1,0 +1,96 @@
+import { z } from "zod";
+
+import { allowBlank, createTextField } from "../input/fields";
+import {
+  createPageSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from "./common";
+import type { EndpointTable } from "./endpoint";
+
+export const REPORT_REASONS = [
+  "offensive",
+  "misleading",
+  "fraud",
+  "personal_data",
+  "spam",
+  "other",
+] as const;
+
+export const MAX_REPORT_LENGTH = 1000;
+
+export const reportInputSchema = z.object({
+  reason: z.enum(REPORT_REASONS),
+  text: allowBlank(createTextField(MAX_REPORT_LENGTH)).optional(),
+});
+
+/** Describes the blocked user only by what the blocker had seen. */
+const userBlockSchema = z.object({
+  /** The block's own id, not the user's. */
+  id: idSchema,
+  /** Set when the user was blocked as the owner of this office. */
+  officeTitle: z.string().nullable(),
+  /** Set when the user was blocked as the author of a review, unless the account is deleted. */
+  authorName: z.string().nullable(),
+  createdAt: instantSchema,
+});
+
+export type ReportReason = (typeof REPORT_REASONS)[number];
+export type ReportInput = z.output<typeof reportInputSchema>;
+export type UserBlock = z.output<typeof userBlockSchema>;
+
+export const moderationEndpoints = {
+  reportOffice: {
+    method: "post",
+    path: "/offices/:id/report",
+    summary: "Report an office to the operator",
+    access: "user",
+    params: idParamsSchema,
+    body: reportInputSchema,
+    status: 204,
+  },
+  reportReview: {
+    method: "post",
+    path: "/reviews/:id/report",
+    summary: "Report a review to the operator",
+    access: "user",
+    params: idParamsSchema,
+    body: reportInputSchema,
+    status: 204,
+  },
+  blockOfficeOwner: {
+    method: "post",
+    path: "/offices/:id/block-owner",
+    summary: "Hide the offices and reviews of an office's owner from the user",
+    access: "user",
+    params: idParamsSchema,
+    status: 204,
+  },
+  blockReviewAuthor: {
+    method: "post",
+    path: "/reviews/:id/block-author",
+    summary: "Hide the offices and reviews of a review's author from the user",
+    access: "user",
+    params: idParamsSchema,
+    status: 204,
+  },
+  listUserBlocks: {
+    method: "get",
+    path: "/me/user-blocks",
+    summary: "List the user's blocks of other users, newest first",
+    access: "user",
+    query: pageQuerySchema,
+    status: 200,
+    response: createPageSchema(userBlockSchema),
+  },
+  deleteUserBlock: {
+    method: "delete",
+    path: "/me/user-blocks/:id",
+    summary: "Unblock a user",
+    access: "user",
+    params: idParamsSchema,
+    status: 204,
+  },
+} as const satisfies EndpointTable;

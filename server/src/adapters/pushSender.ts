@@ -1,0 +1,19 @@
+import type { Role } from "@meumocho/contracts";
+
+export interface PushMessage {
+  /** The native token: APNs when `platform` is "ios", FCM when it is "android". */
+  pushId: string;
+  platform: string;
+  title: string;
+  body: string;
+  /** The app opens this booking, in this role, when the message is tapped. */
+  data: { bookingId: string; role: Role };
+}
+
+export interface PushSender {
+  /**
+   * Resolves to "unregistered" if the push service no longer knows `pushId`, which deletes the
+   * device. A rejection is retried.
+   */
+  send(message: PushMessage): Promise<"sent" | "unregistered">;
+}

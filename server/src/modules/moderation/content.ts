@@ -1,0 +1,50 @@
+import type { Database } from "../../db/database";
+import { createNotFoundError, ProblemError } from "../../http/problem";
+import { getVisibleOffice } from "../reviews/visibleOffice";
+
+export interface ContentReference {
+  kind: "office" | "review";
+  id: string;
+}
+
+interface Content {
+  authorId: string;
+  officeId: string;
+  /** Only a review has it. */
+  reviewId?: string;
+  /** Only an office has it. */
+  officeTitle?: string;
+}
+
+async function getVisibleContent(
+  db: Database,
+  userId: string,
+  { kind, id }: ContentReference,
+): Promise<Content> {
+  if (kind === "office") {
+    const { ownerId, title } = await getVisibleOffice(db, userId, id);
+    return { authorId: ownerId, officeId: id, officeTitle: title };
+  }
+  return db
+    .selectFrom("reviews")
+    .select(["authorId", "officeId", "id as reviewId"])
+    .where("id", "=", id)
+    .where("hiddenAt", "is", null)
+    .executeTakeFirstOrThrow(() => createNotFoundError("review", id));
+}
+
+/** An office or a review that the user can see and that another user wrote. */
+export async function getOtherUserContent(
+  db: Database,
+  userId: string,
+  reference: ContentReference,
+): Promise<Content> {
+  const content = await getVisibleContent(db, userId, reference);
+  if (content.authorId === userId) {
+    throw new ProblemError(
+      "own_content",
+      `The caller is the author of ${reference.kind} ${reference.id}`,
+    );
+  }
+  return content;
+}

@@ -1,0 +1,24 @@
+import type { ReportInput } from "@meumocho/contracts";
+
+import type { Dependencies } from "../../dependencies";
+import { getOtherUserContent, type ContentReference } from "./content";
+
+/** A repeated report updates the reporter's open one, and keeps its text unless it brings a new one. */
+export async function createReport(
+  { clock, db }: Dependencies,
+  reporterId: string,
+  reference: ContentReference,
+  { reason, text }: ReportInput,
+): Promise<void> {
+  const { officeId, reviewId } = await getOtherUserContent(db, reporterId, reference);
+  await db
+    .insertInto("reports")
+    .values({ reporterId, officeId, reviewId, reason, text, createdAt: clock.now() })
+    .onConflict((conflict) =>
+      conflict
+        .columns(["reporterId", "officeId", "reviewId"])
+        .where("resolvedAt", "is", null)
+        .doUpdateSet({ reason, text: text ?? undefined }),
+    )
+    .execute();
+}

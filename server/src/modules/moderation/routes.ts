@@ -1,0 +1,26 @@
+import { endpoints } from "@meumocho/contracts";
+
+import { defineRoute } from "../../http/route";
+import { createReport } from "./createReport";
+import { blockAuthor, deleteUserBlock, listUserBlocks } from "./userBlocks";
+
+export const moderationRoutes = [
+  defineRoute(endpoints.reportOffice, (dependencies, { user, params, body }) =>
+    createReport(dependencies, user.id, { kind: "office", id: params.id }, body),
+  ),
+  defineRoute(endpoints.reportReview, (dependencies, { user, params, body }) =>
+    createReport(dependencies, user.id, { kind: "review", id: params.id }, body),
+  ),
+  defineRoute(endpoints.blockOfficeOwner, (dependencies, { user, params }) =>
+    blockAuthor(dependencies, user.id, { kind: "office", id: params.id }),
+  ),
+  defineRoute(endpoints.blockReviewAuthor, (dependencies, { user, params }) =>
+    blockAuthor(dependencies, user.id, { kind: "review", id: params.id }),
+  ),
+  defineRoute(endpoints.listUserBlocks, (dependencies, { user, query }) =>
+    listUserBlocks(dependencies, user.id, query),
+  ),
+  defineRoute(endpoints.deleteUserBlock, (dependencies, { user, params }) =>
+    deleteUserBlock(dependencies, user.id, params.id),
+  ),
+];

@@ -1,0 +1,47 @@
+import pTimeout from "p-timeout";
+
+import type { QueueJob } from "../../jobs/types";
+import { selectNotifications } from "./notificationQueries";
+import { renderNotification, renderNotificationEmail } from "./renderNotification";
+
+// Each job sends one message, so that its retry repeats no other. It reads the recipient's
+// settings when it runs, because a retry can come days later.
+
+const PUSH_TIMEOUT_MS = 10_000;
+
+export const notificationEmailJob: QueueJob<{ notificationId: string }> = {
+  name: "send-notification-email",
+  async process({ db, mailer }, { notificationId }) {
+    const row = await selectNotifications(db)
+      .select("users.email")
+      .where("notifications.id", "=", notificationId)
+      .where("users.isEmailEnabled", "=", true)
+      .where("users.emailConfirmedAt", "is not", null)
+      .where("users.deletedAt", "is", null)
+      .executeTakeFirst();
+    if (row) await mailer.send({ to: row.email, ...renderNotificationEmail(row) });
+  },
+};
+
+export const notificationPushJob: QueueJob<{ notificationId: string; sessionId: string }> = {
+  name: "send-notification-push",
+  async process({ clock, db, pushSender }, { notificationId, sessionId }) {
+    const row = await selectNotifications(db)
+      .innerJoin("devices", "devices.userId", "users.id")
+      .innerJoin("sessions", "sessions.id", "devices.sessionId")
+      .select(["devices.pushId", "devices.platform"])
+      .where("notifications.id", "=", notificationId)
+      .where("sessions.id", "=", sessionId)
+      .where("sessions.expiresAt", ">", clock.now())
+      .where("users.isPushEnabled", "=", true)
+      .executeTakeFirst();
+    if (!row || !pushSender) return;
+
+    const { pushId, platform, bookingId, role } = row;
+    const message = { pushId, platform, ...renderNotification(row), data: { bookingId, role } };
+    const result = await pTimeout(pushSender.send(message), { milliseconds: PUSH_TIMEOUT_MS });
+    if (result === "unregistered") {
+      await db.deleteFrom("devices").where("pushId", "=", pushId).execute();
+    }
+  },
+};

@@ -1,0 +1,80 @@
+import type { Badges, InboxNotification, Page, PageQuery } from "@meumocho/contracts";
+import { z } from "zod";
+
+import type { Dependencies } from "../../dependencies";
+import { decodeCursor, toPage } from "../../http/paging";
+import { createNotFoundError } from "../../http/problem";
+import { selectNotifications } from "./notificationQueries";
+import { renderNotification } from "./renderNotification";
+
+const sequenceNumberSchema = z.int().positive();
+
+export async function listNotifications(
+  { db }: Dependencies,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<InboxNotification>> {
+  const lastSequenceNumber = decodeCursor(cursor, sequenceNumberSchema);
+  let query = selectNotifications(db)
+    .select(["sequenceNumber", "readAt", "notifications.createdAt"])
+    .where("notifications.userId", "=", userId)
+    .orderBy("sequenceNumber", "desc")
+    .limit(limit + 1);
+  if (lastSequenceNumber) query = query.where("sequenceNumber", "<", lastSequenceNumber);
+
+  const page = toPage(await query.execute(), limit, (row) => row.sequenceNumber);
+  const items = page.items.map((row) => ({
+    id: row.id,
+    type: row.type,
+    bookingId: row.bookingId,
+    role: row.role,
+    ...renderNotification(row),
+    readAt: row.readAt?.toISOString() ?? null,
+    createdAt: row.createdAt.toISOString(),
+  }));
+  return { ...page, items };
+}
+
+export async function markNotificationRead(
+  { clock, db }: Dependencies,
+  userId: string,
+  notificationId: string,
+): Promise<void> {
+  await db
+    .updateTable("notifications")
+    .set(({ fn, val }) => ({ readAt: fn.coalesce("readAt", val(clock.now())) }))
+    .where("id", "=", notificationId)
+    .where("userId", "=", userId)
+    .returning("id")
+    .executeTakeFirstOrThrow(() => createNotFoundError("notification", notificationId));
+}
+
+export async function markAllNotificationsRead(
+  { clock, db }: Dependencies,
+  userId: string,
+): Promise<void> {
+  await db
+    .updateTable("notifications")
+    .set({ readAt: clock.now() })
+    .where("userId", "=", userId)
+    .where("readAt", "is", null)
+    .execute();
+}
+
+export function getBadges({ clock, db }: Dependencies, userId: string): Promise<Badges> {
+  const unreadNotifications = db
+    .selectFrom("notifications")
+    .select(({ fn }) => fn.countAll<number>().as("unreadNotificationCount"))
+    .where("userId", "=", userId)
+    .where("readAt", "is", null);
+  const pendingRequests = db
+    .selectFrom("bookings")
+    .select(({ fn }) => fn.count<number>("paymentId").distinct().as("pendingRequestCount"))
+    .where("ownerId", "=", userId)
+    .where("status", "=", "requested")
+    .where("responseDeadlineAt", ">", clock.now());
+  return db
+    .selectFrom([unreadNotifications.as("unread"), pendingRequests.as("pending")])
+    .selectAll()
+    .executeTakeFirstOrThrow();
+}

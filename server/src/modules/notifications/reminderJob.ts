@@ -1,0 +1,158 @@
+import { REVIEW_WINDOW_DAYS, type BookingStatus, type ReminderType } from "@meumocho/contracts";
+
+import type { Transaction } from "../../db/database";
+import { lockOffice } from "../../db/locks";
+import type { Dependencies } from "../../dependencies";
+import type { PollingJob } from "../../jobs/types";
+import { addMilliseconds, DAY_MS } from "../../time/durations";
+import { createNotification } from "./createNotification";
+
+const BATCH_SIZE = 1000;
+
+/** A reminder with the current state of its booking. */
+interface DueReminder {
+  type: ReminderType;
+  bookingId: string;
+  slotStartsAt: Date | null;
+  paymentId: string;
+  dentistId: string;
+  ownerId: string;
+  status: BookingStatus;
+  endsAt: Date;
+}
+
+type ReminderSender = (
+  dependencies: Dependencies,
+  transaction: Transaction,
+  reminder: DueReminder,
+) => Promise<void>;
+
+const sendResponseReminder: ReminderSender = async (dependencies, transaction, reminder) => {
+  const openRequests = await transaction
+    .selectFrom("bookings")
+    .select("id")
+    .where("paymentId", "=", reminder.paymentId)
+    .where("status", "=", "requested")
+    .where("responseDeadlineAt", ">", dependencies.clock.now())
+    .orderBy("startsAt")
+    .execute();
+  if (!openRequests[0]) return;
+
+  await createNotification(dependencies, transaction, {
+    type: "response_reminder",
+    userId: reminder.ownerId,
+    role: "advertiser",
+    bookingId: openRequests[0].id,
+    bookingCount: openRequests.length,
+  });
+};
+
+const sendBookingReminder: ReminderSender = async (dependencies, transaction, reminder) => {
+  const { bookingId, dentistId, slotStartsAt, status } = reminder;
+  if (status !== "confirmed" || !slotStartsAt || slotStartsAt <= dependencies.clock.now()) return;
+
+  await createNotification(dependencies, transaction, {
+    type: "booking_reminder",
+    userId: dentistId,
+    role: "dentist",
+    bookingId,
+    bookingCount: 1,
+    slotStartsAt,
+  });
+};
+
+const sendReviewReminder: ReminderSender = async (dependencies, transaction, reminder) => {
+  const { bookingId, dentistId, endsAt, paymentId, status } = reminder;
+  const reviewDeadlineAt = addMilliseconds(endsAt, REVIEW_WINDOW_DAYS * DAY_MS);
+  // The reminder falls due after the last slot, but the completion job can be behind.
+  const isCompleted = status === "completed" || status === "confirmed";
+  if (!isCompleted || reviewDeadlineAt <= dependencies.clock.now()) return;
+
+  // A dentist who rents the same chair every week is asked once.
+  const seriesIds = transaction
+    .selectFrom("bookings")
+    .select("id")
+    .where("paymentId", "=", paymentId);
+  await transaction
+    .deleteFrom("reminders")
+    .where("type", "=", "review_reminder")
+    .where("bookingId", "in", seriesIds)
+    .execute();
+  const review = await transaction
+    .selectFrom("reviews")
+    .select("id")
+    .where("bookingId", "in", seriesIds)
+    .executeTakeFirst();
+  if (review) return;
+
+  await createNotification(dependencies, transaction, {
+    type: "review_reminder",
+    userId: dentistId,
+    role: "dentist",
+    bookingId,
+    bookingCount: 1,
+  });
+};
+
+/** Each sender does nothing if its reminder no longer applies. */
+const REMINDER_SENDERS: Record<ReminderType, ReminderSender> = {
+  response_reminder: sendResponseReminder,
+  booking_reminder: sendBookingReminder,
+  review_reminder: sendReviewReminder,
+};
+
+/** Deletes the reminder under its office's lock. Of several instances, only one gets the row. */
+async function claimReminder(
+  transaction: Transaction,
+  reminderId: string,
+): Promise<DueReminder | undefined> {
+  const booking = await transaction
+    .selectFrom("reminders")
+    .innerJoin("bookings", "bookings.id", "reminders.bookingId")
+    .select("officeId")
+    .where("reminders.id", "=", reminderId)
+    .executeTakeFirst();
+  if (!booking) return undefined;
+
+  await lockOffice(transaction, booking.officeId);
+  return transaction
+    .deleteFrom("reminders")
+    .using("bookings")
+    .whereRef("bookings.id", "=", "reminders.bookingId")
+    .where("reminders.id", "=", reminderId)
+    .returning(["type", "bookingId", "slotStartsAt"])
+    .returning(["paymentId", "dentistId", "ownerId", "status", "endsAt"])
+    .executeTakeFirst();
+}
+
+async function isReminderEnabled(
+  transaction: Transaction,
+  reminder: DueReminder,
+): Promise<boolean> {
+  const recipientId = reminder.type === "response_reminder" ? reminder.ownerId : reminder.dentistId;
+  const { areRemindersEnabled, deletedAt } = await transaction
+    .selectFrom("users")
+    .select(["areRemindersEnabled", "deletedAt"])
+    .where("id", "=", recipientId)
+    .executeTakeFirstOrThrow();
+  return areRemindersEnabled && deletedAt === null;
+}
+
+export const reminderJob: PollingJob = {
+  name: "send-reminders",
+  findDueIds: ({ clock, db }) =>
+    db
+      .selectFrom("reminders")
+      .select("id")
+      .where("dueAt", "<=", clock.now())
+      .orderBy("dueAt")
+      .limit(BATCH_SIZE)
+      .execute(),
+  process: (dependencies, reminderId) =>
+    dependencies.db.transaction().execute(async (transaction) => {
+      const reminder = await claimReminder(transaction, reminderId);
+      if (reminder && (await isReminderEnabled(transaction, reminder))) {
+        await REMINDER_SENDERS[reminder.type](dependencies, transaction, reminder);
+      }
+    }),
+};
