@@ -7,6 +7,7 @@ export * from "./api/endpoints";
 export * from "./api/health";
 export * from "./api/media";
 export * from "./api/moderation";
+export * from "./api/locations";
 export * from "./api/notifications";
 export * from "./api/offices";
 export * from "./api/payments";

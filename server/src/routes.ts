@@ -7,6 +7,7 @@ import { mediaRoutes } from "./modules/media/routes";
 import { officeRoutes } from "./modules/offices/routes";
 import { moderationRoutes } from "./modules/moderation/routes";
 import { notificationRoutes } from "./modules/notifications/routes";
+import { locationRoutes } from "./modules/locations/routes";
 import { paymentRoutes } from "./modules/payments/routes";
 import { reconciliationRoutes } from "./modules/reconciliation/routes";
 import { reviewRoutes } from "./modules/reviews/routes";
@@ -21,6 +22,7 @@ export const routes: Route[] = [
   ...officeRoutes,
   ...moderationRoutes,
   ...notificationRoutes,
+  ...locationRoutes,
   ...paymentRoutes,
   ...reconciliationRoutes,
   ...reviewRoutes,

@@ -6,6 +6,7 @@ import { mediaEndpoints } from "./media";
 import { officeEndpoints } from "./offices";
 import { moderationEndpoints } from "./moderation";
 import { notificationEndpoints } from "./notifications";
+import { locationEndpoints } from "./locations";
 import { paymentEndpoints } from "./payments";
 import { reviewEndpoints } from "./reviews";
 import { userEndpoints } from "./users";
@@ -20,6 +21,7 @@ export const endpoints = {
   ...officeEndpoints,
   ...moderationEndpoints,
   ...notificationEndpoints,
+  ...locationEndpoints,
   ...paymentEndpoints,
   ...reviewEndpoints,
   ...userEndpoints,

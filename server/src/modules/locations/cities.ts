@@ -5,6 +5,7 @@ import { parse } from "csv-parse/sync";
 import { z } from "zod";
 
 import { createValidationError } from "../../http/problem";
+import { groupBy } from "./groupBy";
 import { expandTitle, splitNameWords } from "./nameWords";
 
 const cityRowSchema = z.object({
@@ -33,11 +34,7 @@ export function toCityKey(name: string): string {
 }
 
 const citiesByCode = new Map(CITIES.map((city) => [city.ibgeCode, city]));
-const citiesByKey = new Map<string, City[]>();
-for (const city of CITIES) {
-  const key = toCityKey(city.name);
-  citiesByKey.set(key, [...(citiesByKey.get(key) ?? []), city]);
-}
+const citiesByKey = groupBy(CITIES, (city) => toCityKey(city.name));
 
 const UF_PATTERN = [...UFS, ...Object.values(UF_NAMES)].map(toSearchText).join("|");
 const UF_SUFFIX_PATTERN = new RegExp(`^(.+?) (${UF_PATTERN})(?: bra[sz]il)?$`);

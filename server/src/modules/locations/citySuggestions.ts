@@ -1,0 +1,66 @@
+import type { CityQuery, Uf } from "@meumocho/contracts";
+import { sql } from "kysely";
+
+import type { Database } from "../../db/database";
+import { CITIES, findCitiesByName, toCityKey, type City } from "./cities";
+import { expandTitle, splitNameWords } from "./nameWords";
+
+// Shorter input matches only the start of a name: "d" would otherwise match every "de" and "do".
+const MIN_INNER_MATCH_LENGTH = 3;
+
+const INCOMPLETE_UF_SUFFIX = /(?:[/,(]| -) ?[a-z]$/i;
+
+/** In alphabetical order. `innerKeys` holds the name from each later word on, each after a space. */
+const searchEntries = CITIES.map((city) => {
+  const words = splitNameWords(city.name).map(expandTitle);
+  const innerKeys = words.slice(1).map((_, index) => ` ${words.slice(index + 1).join("")}`);
+  return { city, key: words.join(""), innerKeys: innerKeys.join("") };
+}).sort((left, right) => left.city.name.localeCompare(right.city.name, "pt-BR"));
+
+/** Names that start with `text`, then names in which a later word does. */
+function listPartialMatches(text: string, uf: Uf | null): City[] {
+  const name = text.replace(INCOMPLETE_UF_SUFFIX, "");
+  const words = splitNameWords(name);
+  if (words.length === 0 && text !== "") return [];
+
+  // The last word is an abbreviation or is incomplete: "cap" starts Capitão Poço and Capanema.
+  const expandedKey = toCityKey(name);
+  const incompleteKey = [...words.slice(0, -1).map(expandTitle), ...words.slice(-1)].join("");
+  const innerKey = incompleteKey.length >= MIN_INNER_MATCH_LENGTH ? ` ${incompleteKey}` : null;
+
+  const entries = uf ? searchEntries.filter(({ city }) => city.uf === uf) : searchEntries;
+  return [
+    ...entries.filter(({ key }) => key.startsWith(incompleteKey) || key.startsWith(expandedKey)),
+    ...(innerKey ? entries.filter(({ innerKeys }) => innerKeys.includes(innerKey)) : []),
+  ].map(({ city }) => city);
+}
+
+/** The codes of the first `limit` of `cities` that have a published office. */
+async function findCodesWithOffices(
+  db: Database,
+  cities: City[],
+  limit: number,
+): Promise<Set<number>> {
+  // The lateral limit costs one index probe a city, however many offices the city has.
+  const { rows } = await sql<{ code: number }>`
+    select code
+    from unnest(${cities.map((city) => city.ibgeCode)}::integer[]) as code,
+      lateral (select from offices where city_code = code and status = 'published' limit 1) as office
+    limit ${limit}`.execute(db);
+  return new Set(rows.map(({ code }) => code));
+}
+
+/** Ranks exact matches first, then capitals, then cities that have a published office. */
+export async function suggestCities(db: Database, { q, uf, limit }: CityQuery): Promise<City[]> {
+  const exactMatches = findCitiesByName(q, uf);
+  const getBaseScore = (city: City): number =>
+    (exactMatches.includes(city) ? 4 : 0) + (city.isCapital ? 2 : 0);
+  const matches = [...new Set([...exactMatches, ...listPartialMatches(q, uf)])].sort(
+    (left, right) => getBaseScore(right) - getBaseScore(left),
+  );
+
+  const codesWithOffices = await findCodesWithOffices(db, matches, limit);
+  const getScore = (city: City): number =>
+    getBaseScore(city) + (codesWithOffices.has(city.ibgeCode) ? 1 : 0);
+  return matches.sort((left, right) => getScore(right) - getScore(left)).slice(0, limit);
+}

@@ -1,0 +1,95 @@
+import { groupBy } from "../groupBy";
+import type { Segment } from "./staging";
+
+type Point = Pick<Segment, "lat" | "lng">;
+
+const KM_PER_DEGREE = 111;
+
+/** A CEP on this share of a municipality's segments is the single CEP of a small town. */
+const TOWN_WIDE_CEP_SHARE = 0.25;
+/** Streets that truly share a CEP lie within this distance of each other. */
+const MAX_CEP_SPREAD_KM = 3;
+/** Around the true street of a placeholder CEP, other streets may have that CEP too. */
+const ADJACENT_STREET_KM = 0.5;
+/** Farther apart than this, segments with the same name and CEP are different streets. */
+const MAX_MERGE_DISTANCE_KM = 2;
+
+/** The equirectangular approximation, which is accurate enough within a municipality. */
+function getDistanceKm(first: Point, second: Point): number {
+  const lngScale = Math.cos((first.lat * Math.PI) / 180);
+  return KM_PER_DEGREE * Math.hypot(first.lat - second.lat, (first.lng - second.lng) * lngScale);
+}
+
+function getMedian(values: number[]): number {
+  return Number(values.toSorted((left, right) => left - right)[Math.floor(values.length / 2)]);
+}
+
+/** The first five digits of a CEP name one contiguous area. */
+function getCepSector({ cep }: Segment): string | undefined {
+  return cep?.slice(0, 5);
+}
+
+function isScattered([largest, ...others]: [Segment, ...Segment[]]): boolean {
+  return others.some(
+    (other) => other.street !== largest.street && getDistanceKm(largest, other) > MAX_CEP_SPREAD_KM,
+  );
+}
+
+/** A scattered CEP belongs to the street that is nearest to the other CEPs of its sector. */
+function listMisattributed(cepSegments: Segment[], otherCepSegments: Segment[]): Segment[] {
+  if (otherCepSegments.length === 0) return cepSegments;
+
+  const sectorCentre = {
+    lat: getMedian(otherCepSegments.map(({ lat }) => lat)),
+    lng: getMedian(otherCepSegments.map(({ lng }) => lng)),
+  };
+  const nearest = cepSegments.reduce((best, segment) =>
+    getDistanceKm(segment, sectorCentre) < getDistanceKm(best, sectorCentre) ? segment : best,
+  );
+  return cepSegments.filter(
+    (segment) =>
+      segment.street !== nearest.street && getDistanceKm(segment, nearest) > ADJACENT_STREET_KM,
+  );
+}
+
+/** Where the CEP was unknown, the census often recorded another, such as the city's first. */
+export function clearPlaceholderCeps(segments: Segment[]): Segment[] {
+  const misattributedSegments = new Set<Segment>();
+  for (const sectorSegments of groupBy(segments, getCepSector).values()) {
+    for (const [cep, cepSegments] of groupBy(sectorSegments, (segment) => segment.cep)) {
+      const isTownWide = cepSegments.length >= segments.length * TOWN_WIDE_CEP_SHARE;
+      if (isTownWide || !isScattered(cepSegments)) continue;
+
+      const otherCepSegments = sectorSegments.filter((segment) => segment.cep !== cep);
+      for (const segment of listMisattributed(cepSegments, otherCepSegments)) {
+        misattributedSegments.add(segment);
+      }
+    }
+  }
+  return segments.map((segment) =>
+    misattributedSegments.has(segment) ? { ...segment, cep: null } : segment,
+  );
+}
+
+/**
+ * Neighbours disagree about their neighbourhood's name, which splits a stretch of street into
+ * several segments. The largest absorbs the others. Input and output are sorted largest first.
+ */
+export function mergeAdjacentSegments(segments: Segment[]): Segment[] {
+  const groups = groupBy(segments, ({ street, cep }) => `${street};${cep}`);
+  return [...groups.values()]
+    .flatMap((group) => {
+      const mergedSegments: Segment[] = [];
+      for (const segment of group) {
+        const target = mergedSegments.find(
+          (other) =>
+            other.neighbourhood === segment.neighbourhood ||
+            getDistanceKm(other, segment) <= MAX_MERGE_DISTANCE_KM,
+        );
+        if (target) target.addressCount += segment.addressCount;
+        else mergedSegments.push({ ...segment });
+      }
+      return mergedSegments;
+    })
+    .sort((left, right) => right.addressCount - left.addressCount);
+}

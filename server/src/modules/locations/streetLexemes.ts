@@ -1,0 +1,33 @@
+// Builds tsvector and tsquery literals. Search words are ASCII letters and digits, so none needs quoting.
+import { expandStreetType, isConnective, toCanonicalWords, type StreetName } from "./streetNames";
+
+function toWordLexeme(cityCode: number, word: string): string {
+  return `${cityCode}_${word}`;
+}
+
+/** Types have their own prefix, so that "Rua R" does not match every Rua. */
+function toTypeLexeme(cityCode: number, streetType: string): string {
+  return `${cityCode}#${streetType}`;
+}
+
+/** Holds each word both as written and in its canonical spelling. */
+export function toTsVector(cityCode: number, { streetType, words }: StreetName): string {
+  const spellings = [...new Set([...words, ...words.flatMap(toCanonicalWords)])];
+  const wordLexemes = spellings.map((word) => toWordLexeme(cityCode, word));
+  return [toTypeLexeme(cityCode, streetType), ...wordLexemes].join(" ");
+}
+
+/** Matches names that have every typed word, as a prefix or in another spelling. */
+export function toTsQuery(cityCode: number, { streetType, words }: StreetName): string {
+  const isLoneWord = streetType === "" && words.length === 1;
+  const requiredWords = words.every(isConnective)
+    ? words
+    : words.filter((word) => !isConnective(word));
+  const conditions = requiredWords.map((word) => {
+    const canonicalLexemes = toCanonicalWords(word).map((part) => toWordLexeme(cityCode, part));
+    const alternatives = [`${toWordLexeme(cityCode, word)}:*`, canonicalLexemes.join(" & ")];
+    if (isLoneWord) alternatives.push(`${toTypeLexeme(cityCode, expandStreetType(word))}:*`);
+    return `(${alternatives.join(" | ")})`;
+  });
+  return conditions.join(" & ");
+}
