@@ -2,6 +2,7 @@ import type { Route } from "./http/route";
 import { authRoutes } from "./modules/auth/routes";
 import { availabilityRoutes } from "./modules/availability/routes";
 import { diagnosticRoutes } from "./modules/diagnostics/routes";
+import { favouriteRoutes } from "./modules/favourites/routes";
 import { healthRoutes } from "./modules/health/routes";
 import { mediaRoutes } from "./modules/media/routes";
 import { officeRoutes } from "./modules/offices/routes";
@@ -11,12 +12,14 @@ import { locationRoutes } from "./modules/locations/routes";
 import { paymentRoutes } from "./modules/payments/routes";
 import { reconciliationRoutes } from "./modules/reconciliation/routes";
 import { reviewRoutes } from "./modules/reviews/routes";
+import { searchRoutes } from "./modules/search/routes";
 import { userRoutes } from "./modules/users/routes";
 
 export const routes: Route[] = [
   ...authRoutes,
   ...availabilityRoutes,
   ...diagnosticRoutes,
+  ...favouriteRoutes,
   ...healthRoutes,
   ...mediaRoutes,
   ...officeRoutes,
@@ -26,5 +29,6 @@ export const routes: Route[] = [
   ...paymentRoutes,
   ...reconciliationRoutes,
   ...reviewRoutes,
+  ...searchRoutes,
   ...userRoutes,
 ];

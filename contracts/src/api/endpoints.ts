@@ -1,6 +1,7 @@
 import { authEndpoints } from "./auth";
 import { availabilityEndpoints } from "./availability";
 import { diagnosticEndpoints } from "./diagnostics";
+import { favouriteEndpoints } from "./favourites";
 import { healthEndpoints } from "./health";
 import { mediaEndpoints } from "./media";
 import { officeEndpoints } from "./offices";
@@ -9,6 +10,7 @@ import { notificationEndpoints } from "./notifications";
 import { locationEndpoints } from "./locations";
 import { paymentEndpoints } from "./payments";
 import { reviewEndpoints } from "./reviews";
+import { searchEndpoints } from "./search";
 import { userEndpoints } from "./users";
 
 /** Every call of the API, by operation name. */
@@ -16,6 +18,7 @@ export const endpoints = {
   ...authEndpoints,
   ...availabilityEndpoints,
   ...diagnosticEndpoints,
+  ...favouriteEndpoints,
   ...healthEndpoints,
   ...mediaEndpoints,
   ...officeEndpoints,
@@ -24,6 +27,7 @@ export const endpoints = {
   ...locationEndpoints,
   ...paymentEndpoints,
   ...reviewEndpoints,
+  ...searchEndpoints,
   ...userEndpoints,
 };
 

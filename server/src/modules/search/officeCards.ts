@@ -1,0 +1,92 @@
+import type { OfficeCard, Period, Uf } from "@meumocho/contracts";
+import { sql, type Expression, type SelectQueryBuilder } from "kysely";
+
+import type { Database } from "../../db/database";
+import type { DB } from "../../db/schema";
+import { selectCover, toCoverFields, type Cover } from "../media/cover";
+
+/** The public columns of a published office. The exact point is never among them. */
+export interface ListedOffice {
+  id: string;
+  title: string;
+  neighbourhood: string;
+  city: string;
+  uf: Uf;
+  lat: number;
+  lng: number;
+  ratingSum: number;
+  ratingCount: number;
+}
+
+export type ListedOfficesQuery = SelectQueryBuilder<DB, "offices", ListedOffice>;
+
+interface CardDetails {
+  cover: Cover | null;
+  lowestPriceCents: number;
+  isFavourite: boolean;
+}
+
+interface CardOptions {
+  viewerId: string;
+  /** The period whose price the cards show, in place of the lowest. */
+  period?: Period | null;
+  /** The final `order by`, over the columns of the page query. */
+  order: Expression<unknown>;
+}
+
+/** Published offices of verified owners whom the viewer has not blocked. */
+export function selectListedOffices(db: Database, viewerId: string): ListedOfficesQuery {
+  return (
+    db
+      .selectFrom("offices")
+      .select(["id", "title", "neighbourhood", "city", "uf", "ratingSum", "ratingCount"])
+      .select(["approximateLat as lat", "approximateLng as lng"])
+      .where("status", "=", "published")
+      // Subqueries in place of joins leave the planner no join order to search, or to get wrong.
+      .where(
+        (eb) =>
+          eb
+            .selectFrom("users")
+            .select("payoutAccountStatus")
+            .whereRef("users.id", "=", "offices.ownerId"),
+        "=",
+        "verified",
+      )
+      .where("ownerId", "not in", (eb) =>
+        eb.selectFrom("userBlocks").select("blockedId").where("blockerId", "=", viewerId),
+      )
+      .$castTo<ListedOffice>()
+  );
+}
+
+/** Runs `pageQuery`, and reads the cover, price and favourite mark for its rows alone. */
+export async function loadCardRows<Row extends ListedOffice>(
+  db: Database,
+  pageQuery: Expression<Row>,
+  { viewerId, period, order }: CardOptions,
+): Promise<(Row & CardDetails)[]> {
+  const { rows } = await sql<Row & CardDetails>`
+    select
+      page.*,
+      ${selectCover(sql.ref("page.id"))} as cover,
+      (
+        select price_cents from period_prices
+        where office_id = page.id ${period ? sql`and period = ${period}` : sql``}
+        order by price_cents limit 1
+      ) as lowest_price_cents,
+      exists (
+        select from favourites where user_id = ${viewerId} and office_id = page.id
+      ) as is_favourite
+    from ${pageQuery} as page
+    order by ${order}`.execute(db);
+  return rows;
+}
+
+export function toOfficeCard(
+  { cover, ratingSum, ...row }: ListedOffice & CardDetails,
+  origin: string,
+  distanceMeters: number | null = null,
+): OfficeCard {
+  const ratingAvg = row.ratingCount === 0 ? null : ratingSum / row.ratingCount;
+  return { ...row, ...toCoverFields(cover, origin), ratingAvg, distanceMeters };
+}

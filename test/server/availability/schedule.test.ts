@@ -1,0 +1,91 @@
+import { describe, expect, it } from "vitest";
+
+import { getAvailablePeriods, setSchedule } from "../../support/factories/availability";
+import { createDraftOffice } from "../../support/factories/offices";
+import { createAdvertiser } from "../../support/factories/users";
+import { setUpTestServer } from "../../support/server/testServer";
+
+const server = setUpTestServer();
+
+const MONDAY_EVENINGS_AND_FRIDAYS = [
+  { weekday: 5, periods: ["full_day"] },
+  { weekday: 1, periods: ["evening"] },
+];
+
+describe("PUT /offices/:id/schedule", () => {
+  it("returns the schedule in base periods, ordered by weekday", async () => {
+    const listing = await createDraftOffice(server);
+
+    const schedule = await setSchedule(listing, {
+      weekdays: MONDAY_EVENINGS_AND_FRIDAYS,
+      closedOnHolidays: true,
+    });
+
+    expect(schedule).toEqual({
+      weekdays: [
+        { weekday: 1, periods: ["evening"] },
+        { weekday: 5, periods: ["morning", "afternoon", "evening"] },
+      ],
+      closedOnHolidays: true,
+    });
+  });
+
+  it.each([
+    ["Monday", "2027-03-08", ["evening"]],
+    ["Friday", "2027-03-12", ["morning", "afternoon", "evening", "full_day"]],
+    ["Sunday", "2027-03-14", []],
+  ])("applies the schedule to %s %s", async (_weekday, date, expectedPeriods) => {
+    const listing = await createDraftOffice(server);
+
+    await setSchedule(listing, { weekdays: MONDAY_EVENINGS_AND_FRIDAYS });
+
+    expect(await getAvailablePeriods(listing.owner, listing.office, date)).toEqual(expectedPeriods);
+  });
+
+  it.each([
+    [true, 0],
+    [false, 4],
+  ])(
+    "with closedOnHolidays %s, leaves %i periods on 21 April",
+    async (closedOnHolidays, periodCount) => {
+      const listing = await createDraftOffice(server);
+
+      await setSchedule(listing, { closedOnHolidays });
+
+      expect(await getAvailablePeriods(listing.owner, listing.office, "2027-04-21")).toHaveLength(
+        periodCount,
+      );
+    },
+  );
+
+  it.each([
+    ["weekdays.0.weekday", "too_small", [{ weekday: 0, periods: [] }]],
+    ["weekdays.0.periods.0", "invalid", [{ weekday: 1, periods: ["night"] }]],
+    [
+      "weekdays.2.weekday",
+      "duplicate",
+      [...MONDAY_EVENINGS_AND_FRIDAYS, { weekday: 5, periods: [] }],
+    ],
+  ])("refuses %s with %s", async (field, code, weekdays) => {
+    const { owner, office } = await createDraftOffice(server);
+
+    const { body } = await owner.put(`/offices/${office.id}/schedule`, {
+      weekdays,
+      closedOnHolidays: false,
+    });
+
+    expect(body).toMatchObject({ status: 422, errors: [{ field, code }] });
+  });
+
+  it("answers 404 for another owner's office", async () => {
+    const { office } = await createDraftOffice(server);
+    const advertiser = await createAdvertiser(server);
+
+    const response = await advertiser.put(`/offices/${office.id}/schedule`, {
+      weekdays: [],
+      closedOnHolidays: false,
+    });
+
+    expect(response.status).toBe(404);
+  });
+});
