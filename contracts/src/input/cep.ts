@@ -3,7 +3,7 @@ import { toSearchText } from "./text";
 
 /** Returns the eight digits. Seven are refused: the missing digit could be any of them. */
 export function parseCep(text: string): ParseResult<string> {
-  const digits = toSearchText(text).replace(/^cep/, "").replaceAll(" ", "");
+  const digits = toSearchText(text).replaceAll(" ", "").replace(/^cep/, "");
   return /^\d{8}$/.test(digits)
     ? { success: true, value: digits }
     : { success: false, code: "cep_invalid" };

@@ -1,5 +1,5 @@
 import type { ParseResult } from "./fieldErrors";
-import { toSearchText } from "./text";
+import { normalizeLine, toSearchText } from "./text";
 import { parseUf, type Uf } from "./uf";
 
 export interface Cro {
@@ -8,14 +8,15 @@ export interface Cro {
 }
 
 // Besides the number and the UF, a registration may carry "CRO", "CD" (cirurgião-dentista) and "nº".
-const LABELS = /^(cro|cd|no|n|num|numero)$/;
+const LABELS = /^(cro|cd|n|o|no|num|numero|inscricao)$/;
+const THOUSANDS_SEPARATOR = /(^|\D)(\d{1,3})[., ](?=\d{3}(?!\d))/;
 
 /** Reads a dentist's registration. The UF comes from `text`, from `selectedUf` or from both. */
 export function parseCro(text: string, selectedUf?: Uf | null): ParseResult<Cro> {
-  const searchText = toSearchText(text)
+  const searchText = toSearchText(normalizeLine(text).replace(THOUSANDS_SEPARATOR, "$1$2"))
     .replace(/\bc r o\b/, "cro")
-    .replace(/\bcro(?=[a-z]{2})/, "cro ")
-    .replace(/(\d) (?=\d{3}(?!\d))/g, "$1");
+    // No state's name contains either label, so they can be split off a run such as "crospcd".
+    .replace(/cro|cd/g, " $& ");
   const numbers = searchText.match(/\d+/g) ?? [];
   const cro = numbers[0]?.replace(/^0+/, "") ?? "";
   if (numbers.length !== 1 || !/^\d{1,7}$/.test(cro)) {

@@ -4,13 +4,25 @@ import type { ParseResult } from "./fieldErrors";
 
 const PERSONAL_LINE_TYPES = new Set(["MOBILE", "FIXED_LINE", "FIXED_LINE_OR_MOBILE"]);
 
+// Brazilian conventions that libphonenumber does not read.
+const CARRIER_PLACEHOLDER = /\b0? ?xx/i; // (0xx11) 3456-7890
+const INTERNATIONAL_PREFIX = /^\(?00 ?(?=55)/; // 0055 11 3456-7890
+const EXTENSION = /\b(?:ramal|r)[.:]? ?\d+\)?$/i; // 3456-7890 ramal 12
+
+// A landline or a mobile without its area code.
+const SUBSCRIBER_NUMBER = /^(?:[2-9]\d{7}|9\d{8})$/;
+
 /** Returns E.164. A number without a country code is read as Brazilian. */
 export function parsePhone(text: string): ParseResult<string> {
-  const phone = parsePhoneNumberFromString(text, "BR");
+  const numberText = text
+    .replace(CARRIER_PLACEHOLDER, "0")
+    .replace(INTERNATIONAL_PREFIX, "+")
+    .replace(EXTENSION, "");
+  const phone = parsePhoneNumberFromString(numberText, "BR");
   if (phone?.isValid() && PERSONAL_LINE_TYPES.has(phone.getType() ?? "")) {
     return { success: true, value: phone.number };
   }
-  const isSubscriberNumber = /^\d{8,9}$/.test(phone?.nationalNumber ?? "");
+  const isSubscriberNumber = SUBSCRIBER_NUMBER.test(numberText.replace(/^\+55|\D/g, ""));
   return {
     success: false,
     code: isSubscriberNumber ? "phone_area_code_required" : "phone_invalid",

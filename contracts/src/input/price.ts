@@ -1,20 +1,24 @@
 import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from "../rules/pricing";
 import type { ParseResult } from "./fieldErrors";
-import { normalizeText } from "./text";
+import { normalizeLine } from "./text";
 
 // Each pattern captures the reais and the centavos.
 const AMOUNT_PATTERNS = [
   /^(\d+)(?:[.,](\d{0,2}))?$/, // 200, 199,9 and 200.00
-  /^(\d{1,3}(?:\.\d{3})+)(?:,(\d{0,2}))?$/, // 1.200 and 1.200,00
-  /^(\d{1,3}(?:,\d{3})+)\.(\d{1,2})$/, // 1,200.00
+  /^([1-9]\d{0,2}(?:[. ]\d{3})+)(?:,(\d{0,2}))?$/, // 1.200, 1.200,00 and 1 200,00
+  /^([1-9]\d{0,2}(?:[., ]\d{3})+)[.,](\d{1,2})$/, // 1,200.00, and 1.200.00 from a keypad with one separator
 ];
+
+const CURRENCY_LABEL = /^(?:r?\$|rs|brl):? ?| ?(?:r\$|reais|brl)$/gi;
 
 // 1,200 is R$1.20 in Portuguese and R$1,200 in English.
 const AMBIGUOUS_AMOUNT_PATTERN = /^\d{1,3},\d{3}$/;
 
 /** Reads a period price typed in reais, and returns cents. */
 export function parsePrice(text: string): ParseResult<number> {
-  const amount = normalizeText(text).replace(/^(r?\$|brl)|(reais|brl)$|\s/gi, "");
+  const amount = normalizeLine(text)
+    .replace(CURRENCY_LABEL, "")
+    .replace(/ ?([.,]) ?/g, "$1");
   if (AMBIGUOUS_AMOUNT_PATTERN.test(amount)) return { success: false, code: "price_ambiguous" };
 
   const match = AMOUNT_PATTERNS.map((pattern) => pattern.exec(amount)).find(Boolean);

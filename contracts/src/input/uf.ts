@@ -39,12 +39,15 @@ export const UFS = Object.keys(UF_NAMES) as Uf[];
 const UF_BY_SEARCH_TEXT = new Map(
   UFS.flatMap((uf): [string, Uf][] => [
     [toSearchText(uf), uf],
+    [toSearchText(`${uf[0]}.${uf[1]}.`), uf],
     [toSearchText(UF_NAMES[uf]), uf],
+    [toSearchText(`${uf} - ${UF_NAMES[uf]}`), uf],
+    [toSearchText(`${UF_NAMES[uf]} (${uf})`), uf],
   ]),
 );
 
-/** Accepts the abbreviation or the name, in any case and with or without accents. */
+/** Accepts the abbreviation, the name or both, in any case and with or without accents. */
 export function parseUf(text: string): ParseResult<Uf> {
-  const uf = UF_BY_SEARCH_TEXT.get(toSearchText(text));
+  const uf = UF_BY_SEARCH_TEXT.get(toSearchText(text).replace(/^(estado )?d[aeo] /, ""));
   return uf ? { success: true, value: uf } : { success: false, code: "uf_invalid" };
 }
