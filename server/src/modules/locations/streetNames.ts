@@ -68,7 +68,10 @@ export function expandStreetType(word: string): string {
 
 /** A lone word is never the type: "al" may be the start of Alvorada. */
 export function parseStreetName(text: string): StreetName {
-  const words = splitNameWords(text).map((word) => word.replace(/^0+(?=\d)/, ""));
+  // "BR040" and "BR-40" have the same words.
+  const words = splitNameWords(text.replace(/(?<=[a-z])(?=\d)/gi, " ")).map((word) =>
+    word.replace(/^0+(?=\d)/, ""),
+  );
   const streetType = STREET_TYPES.get(words[0] ?? "");
   return streetType && words.length > 1
     ? { streetType, words: words.slice(1) }
@@ -88,7 +91,7 @@ export function toNameKey({ words }: StreetName): string {
     .join(" ");
 }
 
-const ADDRESS_TAIL = /(?:,| [-–] | s\/?n[º°o]?(?![a-z])).*/i;
+const ADDRESS_TAIL = /(?:,| [-–] | s\/?n[º°o]?(?!\p{L})).*/iu;
 const NUMBER_LABEL = / (?:n[º°o]?|n\.º|n[uú]m|n[uú]mero|km)\.? ?(?=\d)/gi;
 
 /**

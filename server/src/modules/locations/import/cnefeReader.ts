@@ -3,13 +3,11 @@ import { open } from "node:fs/promises";
 
 import { findCityByCode } from "../cities";
 
-/** A fault of the input file, which the operator can correct. */
-export class CnefeFileError extends Error {}
-
 export interface CnefeAddress {
   ibgeCode: number;
   street: string;
   neighbourhood: string;
+  /** Empty if unknown. */
   cep: string;
   lat: number;
   lng: number;
@@ -35,16 +33,17 @@ const COLUMN_FORMATS = {
 };
 
 const MAX_PRECISE_LEVEL = 4;
+const FILLER_CEP = /0{8}|9{8}/;
 const ZIP_SIGNATURE = "PK\u0003\u0004";
 
 function parseHeader(line: string, lineNumber: number): string[] {
   if (line.startsWith(ZIP_SIGNATURE)) {
-    throw new CnefeFileError("this is a zip archive; unzip it and import the CSV file inside");
+    throw new Error("this is a zip archive; unzip it and import the CSV file inside");
   }
   const header = line.split(";").map((name) => name.trim().toUpperCase());
   const missingColumns = Object.keys(COLUMN_FORMATS).filter((name) => !header.includes(name));
   if (missingColumns.length > 0) {
-    throw new CnefeFileError(
+    throw new Error(
       `line ${lineNumber}: expected IBGE's CNEFE header, unquoted and separated by ";", but it lacks ${missingColumns.join(", ")}`,
     );
   }
@@ -52,7 +51,7 @@ function parseHeader(line: string, lineNumber: number): string[] {
 }
 
 function parseAddress(header: string[], line: string, lineNumber: number): CnefeAddress {
-  const createError = (cause: string): Error => new CnefeFileError(`line ${lineNumber}: ${cause}`);
+  const createError = (cause: string): Error => new Error(`line ${lineNumber}: ${cause}`);
   const fields = line.split(";");
   if (fields.length !== header.length) {
     throw createError(`expected ${header.length} fields, found ${fields.length}`);
@@ -83,14 +82,14 @@ function parseAddress(header: string[], line: string, lineNumber: number): Cnefe
     ibgeCode,
     street: nameParts.filter((part) => part !== "").join(" "),
     neighbourhood: readField("DSC_LOCALIDADE"),
-    cep: readField("CEP"),
+    cep: readField("CEP").replace(FILLER_CEP, ""),
     lat,
     lng,
     isPrecise: Number(readField("NV_GEO_COORD")) <= MAX_PRECISE_LEVEL,
   };
 }
 
-/** Streams the addresses of a file, and throws `CnefeFileError` at its first malformed line. */
+/** Streams the addresses of a file, and throws at its first malformed line. */
 export async function* readCnefeAddresses(filePath: string): AsyncGenerator<CnefeAddress> {
   const file = await open(filePath);
   try {

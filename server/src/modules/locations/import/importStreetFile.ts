@@ -2,7 +2,7 @@ import pg from "pg";
 
 import { createDatabase } from "../../../db/database";
 import { insertStreets } from "../streets";
-import { CnefeFileError, readCnefeAddresses, type CnefeAddress } from "./cnefeReader";
+import { readCnefeAddresses, type CnefeAddress } from "./cnefeReader";
 import { toProperCase } from "./properCase";
 import { clearPlaceholderCeps, mergeAdjacentSegments } from "./segmentCleanup";
 import { listStagedSegments, stageAddresses, type Segment } from "./staging";
@@ -10,7 +10,8 @@ import { listStagedSegments, stageAddresses, type Segment } from "./staging";
 type ProgressListener = (message: string) => void;
 
 const PROGRESS_INTERVAL_ROWS = 250_000;
-const UNNAMED_STREET = /^$|\bSEM (?:DENOMINACAO|NOME|IDENTIFICACAO)\b/i;
+// A type alone, or a phrase that stands for a missing name.
+const UNNAMED_STREET = /^\S*$|\bSEM (?:DENOMINACAO|NOME|IDENTIFICACAO)\b/i;
 
 async function* trackProgress(
   addresses: AsyncIterable<CnefeAddress>,
@@ -51,7 +52,7 @@ export async function importStreetFile(
   try {
     const addresses = trackProgress(readCnefeAddresses(filePath), onProgress);
     const ibgeCodes = await stageAddresses(stagingClient, addresses);
-    if (ibgeCodes.length === 0) throw new CnefeFileError("the file has no addresses");
+    if (ibgeCodes.length === 0) throw new Error("the file has no addresses");
 
     // Held until the connection closes. Concurrent imports of one municipality would mix their rows.
     await stagingClient.query("select pg_advisory_lock(hashtext('meumocho street import'))");

@@ -7,7 +7,7 @@ const ACCENTED_WORDS = `
   Capitão Cecília César Chácara Cláudio Conceição Condomínio Consolação Córrego Cristóvão Emílio
   Esperança Espírito Estação Eugênio Fátima Flávio Getúlio Glória Goiás Gonçalves Guimarães Hélio
   Inácio Independência Irmã Irmão Jerônimo João José Júlia Júlio Júnior Leão Lourenço Lúcia Luís
-  Magalhães Maranhão Março Mário Mendonça Nazaré Otávio Paraíba Paraíso Paraná Praça República
+  Magalhães Maranhão Mário Mendonça Nazaré Otávio Paraíba Paraíso Paraná Praça República
   Ribeirão São Sebastião Sérgio Servidão Simão Simões Sítio União Vitória`;
 
 const accentedWordsByKey = new Map(
@@ -25,10 +25,9 @@ const UPPER_CASE_PATTERNS = [
 
 /** `PRACA SAO JOAO XXIII` is `Praça São João XXIII`. */
 export function toProperCase(name: string): string {
-  const accentedName = capitalize(name).replace(
-    /\p{L}+/gu,
-    (word) => accentedWordsByKey.get(word.toLowerCase()) ?? word,
-  );
+  const accentedName = capitalize(name)
+    .replace(/\p{L}+/gu, (word) => accentedWordsByKey.get(word.toLowerCase()) ?? word)
+    .replace(/ de Marco$/, " de Março");
   return UPPER_CASE_PATTERNS.reduce(
     (text, pattern) => text.replace(pattern, (match) => match.toUpperCase()),
     accentedName,

@@ -1,24 +1,16 @@
+import { getDistanceKilometers } from "@meumocho/contracts";
+
 import { groupBy } from "../groupBy";
 import type { Segment } from "./staging";
-
-type Point = Pick<Segment, "lat" | "lng">;
-
-const KM_PER_DEGREE = 111;
 
 /** A CEP on this share of a municipality's segments is the single CEP of a small town. */
 const TOWN_WIDE_CEP_SHARE = 0.25;
 /** Streets that truly share a CEP lie within this distance of each other. */
-const MAX_CEP_SPREAD_KM = 3;
+const MAX_CEP_SPREAD_KILOMETERS = 3;
 /** Around the true street of a placeholder CEP, other streets may have that CEP too. */
-const ADJACENT_STREET_KM = 0.5;
+const ADJACENT_STREET_KILOMETERS = 0.5;
 /** Farther apart than this, segments with the same name and CEP are different streets. */
-const MAX_MERGE_DISTANCE_KM = 2;
-
-/** The equirectangular approximation, which is accurate enough within a municipality. */
-function getDistanceKm(first: Point, second: Point): number {
-  const lngScale = Math.cos((first.lat * Math.PI) / 180);
-  return KM_PER_DEGREE * Math.hypot(first.lat - second.lat, (first.lng - second.lng) * lngScale);
-}
+const MAX_MERGE_DISTANCE_KILOMETERS = 2;
 
 function getMedian(values: number[]): number {
   return Number(values.toSorted((left, right) => left - right)[Math.floor(values.length / 2)]);
@@ -31,7 +23,9 @@ function getCepSector({ cep }: Segment): string | undefined {
 
 function isScattered([largest, ...others]: [Segment, ...Segment[]]): boolean {
   return others.some(
-    (other) => other.street !== largest.street && getDistanceKm(largest, other) > MAX_CEP_SPREAD_KM,
+    (other) =>
+      other.street !== largest.street &&
+      getDistanceKilometers(largest, other) > MAX_CEP_SPREAD_KILOMETERS,
   );
 }
 
@@ -44,11 +38,14 @@ function listMisattributed(cepSegments: Segment[], otherCepSegments: Segment[]):
     lng: getMedian(otherCepSegments.map(({ lng }) => lng)),
   };
   const nearest = cepSegments.reduce((best, segment) =>
-    getDistanceKm(segment, sectorCentre) < getDistanceKm(best, sectorCentre) ? segment : best,
+    getDistanceKilometers(segment, sectorCentre) < getDistanceKilometers(best, sectorCentre)
+      ? segment
+      : best,
   );
   return cepSegments.filter(
     (segment) =>
-      segment.street !== nearest.street && getDistanceKm(segment, nearest) > ADJACENT_STREET_KM,
+      segment.street !== nearest.street &&
+      getDistanceKilometers(segment, nearest) > ADJACENT_STREET_KILOMETERS,
   );
 }
 
@@ -84,7 +81,7 @@ export function mergeAdjacentSegments(segments: Segment[]): Segment[] {
         const target = mergedSegments.find(
           (other) =>
             other.neighbourhood === segment.neighbourhood ||
-            getDistanceKm(other, segment) <= MAX_MERGE_DISTANCE_KM,
+            getDistanceKilometers(other, segment) <= MAX_MERGE_DISTANCE_KILOMETERS,
         );
         if (target) target.addressCount += segment.addressCount;
         else mergedSegments.push({ ...segment });
