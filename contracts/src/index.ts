@@ -11,6 +11,7 @@ export * from "./api/moderation";
 export * from "./api/locations";
 export * from "./api/notifications";
 export * from "./api/offices";
+export * from "./api/openApi";
 export * from "./api/payments";
 export * from "./api/problem";
 export * from "./api/reviews";

@@ -1,3 +1,4 @@
+import { openApiRoutes } from "./http/openApi";
 import type { Route } from "./http/route";
 import { authRoutes } from "./modules/auth/routes";
 import { availabilityRoutes } from "./modules/availability/routes";
@@ -26,6 +27,7 @@ export const routes: Route[] = [
   ...moderationRoutes,
   ...notificationRoutes,
   ...locationRoutes,
+  ...openApiRoutes,
   ...paymentRoutes,
   ...reconciliationRoutes,
   ...reviewRoutes,

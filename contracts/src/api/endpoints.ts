@@ -8,6 +8,7 @@ import { officeEndpoints } from "./offices";
 import { moderationEndpoints } from "./moderation";
 import { notificationEndpoints } from "./notifications";
 import { locationEndpoints } from "./locations";
+import { openApiEndpoints } from "./openApi";
 import { paymentEndpoints } from "./payments";
 import { reviewEndpoints } from "./reviews";
 import { searchEndpoints } from "./search";
@@ -25,6 +26,7 @@ export const endpoints = {
   ...moderationEndpoints,
   ...notificationEndpoints,
   ...locationEndpoints,
+  ...openApiEndpoints,
   ...paymentEndpoints,
   ...reviewEndpoints,
   ...searchEndpoints,
