@@ -1,5 +1,7 @@
 export * from "./api/auth";
 export * from "./api/availability";
+export * from "./api/bookings";
+export * from "./api/checkout";
 export * from "./api/common";
 export * from "./api/diagnostics";
 export * from "./api/endpoint";

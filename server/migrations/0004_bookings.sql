@@ -5,11 +5,15 @@ create table payments (
   office_id uuid not null references offices,
   dentist_id uuid not null references users,
   is_series boolean not null,
+  booking_count integer not null default 1 check (booking_count between 1 and 30),
   method text not null check (method in ('pix', 'card')),
   status text not null default 'pending' check (status in ('pending', 'succeeded', 'cancelled')),
   payout_account_id text not null,
   owner_cents integer not null check (owner_cents > 0),
   platform_cents integer not null check (platform_cents >= 0),
+  -- The sums of this payment's refunds, owed or settled.
+  owner_refund_cents integer not null default 0,
+  platform_refund_cents integer not null default 0,
   -- The client's Idempotency-Key, and a hash of the request that it came with.
   idempotency_key text,
   request_hash text not null,
@@ -41,6 +45,8 @@ create table bookings (
     status in ('pending_payment', 'requested', 'confirmed', 'declined', 'cancelled', 'completed', 'expired')
   ),
   status_reason text,
+  -- Among the bookings of its payment, by date.
+  position integer not null default 1,
   subtotal_cents integer not null check (subtotal_cents > 0),
   fee_cents integer not null check (fee_cents >= 0),
   total_cents integer not null check (total_cents = subtotal_cents + fee_cents),

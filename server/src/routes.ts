@@ -2,6 +2,8 @@ import { openApiRoutes } from "./http/openApi";
 import type { Route } from "./http/route";
 import { authRoutes } from "./modules/auth/routes";
 import { availabilityRoutes } from "./modules/availability/routes";
+import { bookingRoutes } from "./modules/bookings/routes";
+import { checkoutRoutes } from "./modules/checkout/routes";
 import { diagnosticRoutes } from "./modules/diagnostics/routes";
 import { favouriteRoutes } from "./modules/favourites/routes";
 import { healthRoutes } from "./modules/health/routes";
@@ -19,6 +21,8 @@ import { userRoutes } from "./modules/users/routes";
 export const routes: Route[] = [
   ...authRoutes,
   ...availabilityRoutes,
+  ...bookingRoutes,
+  ...checkoutRoutes,
   ...diagnosticRoutes,
   ...favouriteRoutes,
   ...healthRoutes,

@@ -1,5 +1,7 @@
 import { authEndpoints } from "./auth";
 import { availabilityEndpoints } from "./availability";
+import { bookingEndpoints } from "./bookings";
+import { checkoutEndpoints } from "./checkout";
 import { diagnosticEndpoints } from "./diagnostics";
 import { favouriteEndpoints } from "./favourites";
 import { healthEndpoints } from "./health";
@@ -18,6 +20,8 @@ import { userEndpoints } from "./users";
 export const endpoints = {
   ...authEndpoints,
   ...availabilityEndpoints,
+  ...bookingEndpoints,
+  ...checkoutEndpoints,
   ...diagnosticEndpoints,
   ...favouriteEndpoints,
   ...healthEndpoints,

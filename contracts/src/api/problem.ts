@@ -1,6 +1,8 @@
 import { z } from "zod";
 
 import { FIELD_ERROR_CODES } from "../input/fieldErrors";
+import { dateSchema, idSchema } from "./common";
+import { ROLES } from "./roles";
 
 /** The HTTP status of each problem code. The app has a translation for each code. */
 export const PROBLEM_STATUS = {
@@ -64,6 +66,12 @@ export const problemSchema = z.object({
         code: z.enum(FIELD_ERROR_CODES),
         limit: z.number().optional(),
       }),
+    )
+    .optional(),
+  /** For `has_confirmed_bookings`: the bookings that prevent the deletion. */
+  bookings: z
+    .array(
+      z.object({ id: idSchema, role: z.enum(ROLES), officeTitle: z.string(), date: dateSchema }),
     )
     .optional(),
 });

@@ -28,6 +28,7 @@ export const BOOKING_EVENT_TYPES = [
   "payment_succeeded",
   "payment_unavailable",
   "late_payment_received",
+  "late_payment_for_taken_slot",
   "hold_expired",
   "owner_accepted",
   "owner_declined",

@@ -1,0 +1,196 @@
+import { z } from "zod";
+
+import {
+  BOOKING_EVENT_TYPES,
+  BOOKING_STATUS_REASONS,
+  BOOKING_STATUSES,
+  PAYMENT_METHODS,
+  PAYOUT_STATUSES,
+  REFUND_STATUSES,
+} from "../rules/bookings";
+import {
+  centsSchema,
+  createPageSchema,
+  dateSchema,
+  equipmentSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  periodSchema,
+  ufSchema,
+} from "./common";
+import type { EndpointTable } from "./endpoint";
+import { ROLES } from "./roles";
+
+export const bookingSlotSchema = z.object({
+  date: dateSchema,
+  period: periodSchema,
+  priceCents: centsSchema,
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+});
+
+/** Each field is null until the viewer may see it, and after the account is deleted. */
+const partySchema = z.object({
+  fullName: z.string().nullable(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+});
+
+/** Complete apart from the timeline, so that a cached list can serve Booking detail offline. */
+export const bookingSchema = z.object({
+  id: idSchema,
+  officeId: idSchema,
+  dentistId: idSchema,
+  viewerRole: z.enum(ROLES),
+  status: z.enum(BOOKING_STATUSES),
+  statusReason: z.enum(BOOKING_STATUS_REASONS).nullable(),
+  slots: z.array(bookingSlotSchema),
+
+  subtotalCents: centsSchema,
+  feeCents: centsSchema,
+  totalCents: centsSchema,
+  method: z.enum(PAYMENT_METHODS),
+  paymentIntentId: z.string().nullable(),
+  pixCode: z.string().nullable(),
+  checkoutUrl: z.string().nullable(),
+  refundCents: centsSchema.nullable(),
+  refundStatus: z.enum(REFUND_STATUSES).nullable(),
+  payoutStatus: z.enum(PAYOUT_STATUSES).nullable(),
+  /** The owner's share, net of refunds. */
+  payoutCents: centsSchema.nullable(),
+  /** What the dentist gets back if the viewer cancels or declines now. Null once it has ended. */
+  cancellationRefundCents: centsSchema.nullable(),
+
+  createdAt: instantSchema,
+  paidAt: instantSchema.nullable(),
+  confirmedAt: instantSchema.nullable(),
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+  holdExpiresAt: instantSchema.nullable(),
+  responseDeadlineAt: instantSchema.nullable(),
+  refundDeadlineAt: instantSchema.nullable(),
+  reviewDeadlineAt: instantSchema.nullable(),
+
+  /** `position` counts from 1. `totalCents` is the amount of the shared payment. */
+  series: z
+    .object({ id: idSchema, position: z.int(), bookingCount: z.int(), totalCents: centsSchema })
+    .nullable(),
+  /** The office as it was when booked, with its current cover. */
+  office: z.object({
+    title: z.string(),
+    neighbourhood: z.string(),
+    city: z.string(),
+    uf: ufSchema,
+    timeZone: z.string(),
+    equipment: z.array(equipmentSchema),
+    rules: z.string().nullable(),
+    coverUrl: z.string().nullable(),
+    coverThumbhash: z.string().nullable(),
+  }),
+  /** For the dentist, null unless the booking is confirmed or completed. */
+  address: z
+    .object({
+      street: z.string(),
+      number: z.string(),
+      complement: z.string().nullable(),
+      cep: z.string().nullable(),
+      lat: z.number(),
+      lng: z.number(),
+    })
+    .nullable(),
+  /** Null unless the booking is confirmed. */
+  arrivalInstructions: z.string().nullable(),
+  owner: partySchema,
+  dentist: partySchema.extend({ cro: z.string().nullable(), croUf: ufSchema.nullable() }),
+  review: z.object({ stars: z.int(), text: z.string().nullable() }).nullable(),
+});
+
+export const bookingDetailSchema = bookingSchema.extend({
+  events: z.array(
+    z.object({
+      type: z.enum(BOOKING_EVENT_TYPES),
+      amountCents: centsSchema.nullable(),
+      createdAt: instantSchema,
+    }),
+  ),
+});
+
+export const bookingSeriesSchema = z.object({ id: idSchema, bookings: z.array(bookingSchema) });
+
+const bookingListQuerySchema = pageQuerySchema.extend({
+  role: z.enum(ROLES).default("dentist"),
+  /** "past", and no segment, list the latest first; the others the soonest first. */
+  segment: z.enum(["upcoming", "requests", "confirmed", "past"]).optional(),
+});
+
+export type BookingSlot = z.output<typeof bookingSlotSchema>;
+export type Booking = z.output<typeof bookingSchema>;
+export type BookingDetail = z.output<typeof bookingDetailSchema>;
+export type BookingSeries = z.output<typeof bookingSeriesSchema>;
+export type BookingListQuery = z.output<typeof bookingListQuerySchema>;
+export type BookingSegment = NonNullable<BookingListQuery["segment"]>;
+
+const bookingCall = {
+  access: "user",
+  params: idParamsSchema,
+  status: 200,
+  response: bookingDetailSchema,
+} as const;
+const seriesCall = { ...bookingCall, response: bookingSeriesSchema } as const;
+
+export const bookingEndpoints = {
+  listBookings: {
+    method: "get",
+    path: "/bookings",
+    summary: "List the user's bookings as dentist or as advertiser",
+    access: "user",
+    query: bookingListQuerySchema,
+    status: 200,
+    response: createPageSchema(bookingSchema),
+  },
+  getBooking: {
+    ...bookingCall,
+    method: "get",
+    path: "/bookings/:id",
+    summary: "Read a booking with its timeline",
+  },
+  acceptBooking: {
+    ...bookingCall,
+    method: "post",
+    path: "/bookings/:id/accept",
+    summary: "Accept a request",
+  },
+  declineBooking: {
+    ...bookingCall,
+    method: "post",
+    path: "/bookings/:id/decline",
+    summary: "Decline a request and refund its total",
+  },
+  cancelBooking: {
+    ...bookingCall,
+    method: "post",
+    path: "/bookings/:id/cancel",
+    summary: "Cancel a booking, or all of an unpaid series",
+    body: z.object({ expectedRefundCents: z.int().min(0).optional() }),
+  },
+  getBookingSeries: {
+    ...seriesCall,
+    method: "get",
+    path: "/booking-series/:id",
+    summary: "Read the bookings of a series",
+  },
+  acceptBookingSeries: {
+    ...seriesCall,
+    method: "post",
+    path: "/booking-series/:id/accept",
+    summary: "Accept every unanswered date of a series",
+  },
+  declineBookingSeries: {
+    ...seriesCall,
+    method: "post",
+    path: "/booking-series/:id/decline",
+    summary: "Decline every unanswered date of a series",
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,82 @@
+import { z } from "zod";
+
+import { addFieldError } from "../input/fieldErrors";
+import { dateField, idField } from "../input/fields";
+import { PAYMENT_METHODS } from "../rules/bookings";
+import { areSlotsOverlapping, MAX_SLOTS_PER_CHECKOUT } from "../rules/periods";
+import { bookingDetailSchema, bookingSeriesSchema, bookingSlotSchema } from "./bookings";
+import { centsSchema, instantSchema, periodSchema } from "./common";
+import type { EndpointTable } from "./endpoint";
+
+const slotSchema = z.object({ date: dateField, period: periodSchema });
+
+const selectionSchema = z.object({
+  officeId: idField,
+  slots: z
+    .array(slotSchema)
+    .min(1)
+    .max(MAX_SLOTS_PER_CHECKOUT, { abort: true })
+    .superRefine((slots, context) => {
+      slots.forEach((slot, index) => {
+        const isOverlapping = slots
+          .slice(0, index)
+          .some((other) => areSlotsOverlapping(slot, other));
+        if (isOverlapping) addFieldError(context, "slots_overlap", [index]);
+      });
+    }),
+});
+
+const quoteRequestSchema = selectionSchema.extend({ isSeries: z.boolean().default(false) });
+
+const checkoutRequestSchema = selectionSchema.extend({
+  method: z.enum(PAYMENT_METHODS),
+  /** The total on the dentist's screen. */
+  expectedTotalCents: z.int().min(0).optional(),
+});
+
+/** The amounts and the deadline cover `slots`, which are the available ones. */
+const quoteSchema = z.object({
+  slots: z.array(bookingSlotSchema),
+  unavailableSlots: z.array(slotSchema),
+  subtotalCents: centsSchema,
+  feeCents: centsSchema,
+  totalCents: centsSchema,
+  /** Of the first date, in a series. It can be in the past. */
+  refundDeadlineAt: instantSchema.nullable(),
+});
+
+export type QuoteRequest = z.output<typeof quoteRequestSchema>;
+export type CheckoutRequest = z.output<typeof checkoutRequestSchema>;
+export type Quote = z.output<typeof quoteSchema>;
+
+const checkoutCall = {
+  method: "post",
+  access: "dentist",
+  headers: z.object({ "idempotency-key": z.string().min(1).max(255).optional() }),
+  body: checkoutRequestSchema,
+  status: 201,
+} as const;
+
+export const checkoutEndpoints = {
+  quoteCheckout: {
+    method: "post",
+    path: "/booking-quotes",
+    summary: "Price a selection of slots without holding them",
+    access: "dentist",
+    body: quoteRequestSchema,
+    status: 200,
+    response: quoteSchema,
+  },
+  createBooking: {
+    ...checkoutCall,
+    path: "/bookings",
+    summary: "Hold slots as one booking and start its payment",
+    response: bookingDetailSchema,
+  },
+  createBookingSeries: {
+    ...checkoutCall,
+    path: "/booking-series",
+    summary: "Hold slots as one booking per date, under one payment",
+    response: bookingSeriesSchema,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,96 @@
+import { ACTIVE_BOOKING_STATUSES, type BookingEventType } from "@meumocho/contracts";
+
+import type { Transaction } from "../../db/database";
+import type { Dependencies } from "../../dependencies";
+import { ProblemError } from "../../http/problem";
+import { toLocalDate } from "../../time/timeZones";
+import { applyTransition } from "./applyTransition";
+import { applyDueDeadlines } from "./bookingLock";
+import type { BookingRow } from "./bookingRows";
+
+function listActiveBookings(transaction: Transaction, userId: string): Promise<BookingRow[]> {
+  return transaction
+    .selectFrom("bookings")
+    .selectAll()
+    .where((builder) => builder.or({ dentistId: userId, ownerId: userId }))
+    .where("status", "in", ACTIVE_BOOKING_STATUSES)
+    .orderBy("startsAt")
+    .execute();
+}
+
+async function lockOfficesOfUser(transaction: Transaction, userId: string): Promise<void> {
+  const officeIds = transaction
+    .selectFrom("bookings")
+    .select("officeId as id")
+    .where("dentistId", "=", userId)
+    .union(transaction.selectFrom("offices").select("id").where("ownerId", "=", userId));
+  await transaction
+    .selectFrom("offices")
+    .select("id")
+    .where("id", "in", officeIds)
+    .orderBy("id")
+    .forNoKeyUpdate()
+    .execute();
+}
+
+function createRefusal(userId: string, confirmedBookings: BookingRow[]): ProblemError {
+  return new ProblemError(
+    "has_confirmed_bookings",
+    `The user has ${confirmedBookings.length} confirmed future bookings`,
+    {
+      bookings: confirmedBookings.map((booking) => ({
+        id: booking.id,
+        role: booking.dentistId === userId ? "dentist" : "advertiser",
+        officeTitle: booking.officeTitle,
+        date: toLocalDate(booking.startsAt, booking.timeZone),
+      })),
+    },
+  );
+}
+
+const CLOSING_EVENTS = {
+  dentist: { pending_payment: "dentist_cancelled", requested: "dentist_cancelled" },
+  owner: { pending_payment: "hold_expired", requested: "owner_declined" },
+} satisfies Record<string, Record<string, BookingEventType>>;
+
+/**
+ * The booking side of deleting an account: refuses while a confirmed booking lies ahead, and
+ * otherwise releases holds and refunds open requests. The caller holds the user lock.
+ */
+export async function closeBookingsOfUser(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  user: { id: string; email: string },
+): Promise<void> {
+  await lockOfficesOfUser(transaction, user.id);
+  const activeBookings = await listActiveBookings(transaction, user.id);
+  const confirmedBookings = activeBookings.filter(
+    ({ status, endsAt }) => status === "confirmed" && endsAt > dependencies.clock.now(),
+  );
+  if (confirmedBookings.length > 0) throw createRefusal(user.id, confirmedBookings);
+
+  const dentistIdByPaymentId = new Map(
+    activeBookings.map((booking) => [booking.paymentId, booking.dentistId]),
+  );
+  for (const [paymentId, dentistId] of dentistIdByPaymentId) {
+    const events = dentistId === user.id ? CLOSING_EVENTS.dentist : CLOSING_EVENTS.owner;
+    const bookings = await applyDueDeadlines(dependencies, transaction, paymentId);
+    for (const status of ["pending_payment", "requested"] as const) {
+      await applyTransition(
+        dependencies,
+        transaction,
+        bookings.filter((booking) => booking.status === status),
+        events[status],
+      );
+    }
+  }
+
+  await transaction
+    .updateTable("refunds")
+    .from("bookings")
+    .set({ contactEmail: user.email })
+    .whereRef("bookings.id", "=", "refunds.bookingId")
+    .where("bookings.dentistId", "=", user.id)
+    .where("refunds.status", "<>", "succeeded")
+    .execute();
+}

@@ -1,0 +1,84 @@
+import type { Booking, BookingSlot } from "@meumocho/contracts";
+import type { SelectQueryBuilder } from "kysely";
+import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
+
+import type { Database } from "../../db/database";
+import type { DB } from "../../db/schema";
+import { selectCover, type Cover } from "../media/cover";
+import type { PaymentRow, RefundRow } from "../payments/paymentRows";
+import type { BookingRow } from "./bookingRows";
+
+const PAYMENT_COLUMNS = [
+  "isSeries",
+  "bookingCount",
+  "method",
+  "paymentIntentId",
+  "pixCode",
+  "checkoutUrl",
+  "ownerCents",
+  "platformCents",
+  "ownerRefundCents",
+  "platformRefundCents",
+] as const;
+
+/** Everything that is known about a booking, before `toBooking` withholds what is private. */
+export interface BookingRecord extends BookingRow {
+  slots: BookingSlot[];
+  payment: Pick<PaymentRow, (typeof PAYMENT_COLUMNS)[number]> & { expiresAt: string };
+  refund: Pick<RefundRow, "status" | "ownerCents"> | null;
+  /** Null once the account is deleted. */
+  owner: Booking["owner"] | null;
+  dentist: Booking["dentist"] | null;
+  review: Booking["review"];
+  arrivalInstructions: string | null;
+  cover: Cover | null;
+}
+
+export function selectBookingRecords(
+  db: Database,
+): SelectQueryBuilder<DB, "bookings", BookingRecord> {
+  return db
+    .selectFrom("bookings")
+    .selectAll("bookings")
+    .select(({ ref, selectFrom }) => [
+      jsonArrayFrom(
+        selectFrom("bookingSlots")
+          .select(["date", "period", "priceCents", "bookingSlots.startsAt", "bookingSlots.endsAt"])
+          .whereRef("bookingId", "=", "bookings.id")
+          .orderBy("bookingSlots.startsAt"),
+      ).as("slots"),
+      jsonObjectFrom(
+        selectFrom("payments")
+          .select([...PAYMENT_COLUMNS, "expiresAt"])
+          .whereRef("payments.id", "=", "bookings.paymentId"),
+      )
+        .$notNull()
+        .as("payment"),
+      jsonObjectFrom(
+        selectFrom("refunds")
+          .select(["refunds.status", "ownerCents"])
+          .whereRef("bookingId", "=", "bookings.id"),
+      ).as("refund"),
+      jsonObjectFrom(
+        selectFrom("users")
+          .select(["fullName", "phone", "email"])
+          .whereRef("users.id", "=", "bookings.ownerId")
+          .where("deletedAt", "is", null),
+      ).as("owner"),
+      jsonObjectFrom(
+        selectFrom("users")
+          .select(["fullName", "phone", "email", "cro", "croUf"])
+          .whereRef("users.id", "=", "bookings.dentistId")
+          .where("deletedAt", "is", null),
+      ).as("dentist"),
+      jsonObjectFrom(
+        selectFrom("reviews").select(["stars", "text"]).whereRef("bookingId", "=", "bookings.id"),
+      ).as("review"),
+      // Read from the office, because a door code can change after the booking is made.
+      selectFrom("offices")
+        .select("arrivalInstructions")
+        .whereRef("offices.id", "=", "bookings.officeId")
+        .as("arrivalInstructions"),
+      selectCover(ref("bookings.officeId")).as("cover"),
+    ]);
+}

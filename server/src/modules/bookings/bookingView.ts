@@ -1,0 +1,148 @@
+import {
+  ACTIVE_BOOKING_STATUSES,
+  REVIEW_WINDOW_DAYS,
+  type Booking,
+  type PayoutStatus,
+  type RefundStatus,
+  type Role,
+} from "@meumocho/contracts";
+
+import { addMilliseconds, DAY_MS } from "../../time/durations";
+import { toCoverFields } from "../media/cover";
+import { capSplit, getHeldSplit, getSplitTotal } from "../payments/splits";
+import type { BookingRecord } from "./bookingRecords";
+import { calculateRefundSplit, getRefundDeadline } from "./refundRules";
+import { findTransition } from "./transitionTable";
+
+export interface Viewer {
+  user: { id: string };
+  origin: string;
+}
+
+const NO_CONTACT = { phone: null, email: null };
+const ANONYMOUS_PARTY = { fullName: null, cro: null, croUf: null, ...NO_CONTACT };
+
+/** The address and the contacts are exchanged only once the owner has accepted. */
+function selectPrivateFields(
+  record: BookingRecord,
+  viewerRole: Role,
+): Pick<Booking, "address" | "arrivalInstructions" | "owner" | "dentist"> {
+  const { street, number, complement, cep, lat, lng, status } = record;
+  const isAccepted = status === "confirmed" || status === "completed";
+  const dentist = record.dentist ?? ANONYMOUS_PARTY;
+  return {
+    address:
+      isAccepted || viewerRole === "advertiser"
+        ? { street, number, complement, cep, lat, lng }
+        : null,
+    arrivalInstructions: status === "confirmed" ? record.arrivalInstructions : null,
+    owner: isAccepted && record.owner ? record.owner : ANONYMOUS_PARTY,
+    dentist: isAccepted ? dentist : { ...dentist, ...NO_CONTACT },
+  };
+}
+
+function getCancellationRefundCents(
+  record: BookingRecord,
+  viewerRole: Role,
+  now: Date,
+): number | null {
+  const transition =
+    viewerRole === "dentist"
+      ? findTransition(record.status, "dentist_cancelled")
+      : (findTransition(record.status, "owner_cancelled") ??
+        findTransition(record.status, "owner_declined"));
+  if (!transition) return null;
+  const split = calculateRefundSplit(record, transition.refund, now);
+  return getSplitTotal(capSplit(split, getHeldSplit(record.payment)));
+}
+
+/** Zero for a paid booking that was cancelled too late for a refund; null where none applies. */
+function getRefundCents({ paidAt, refundCents, status }: BookingRecord): number | null {
+  return refundCents > 0 || (paidAt !== null && status === "cancelled") ? refundCents : null;
+}
+
+function getRefundStatus({ refund, refundCents }: BookingRecord): RefundStatus | null {
+  // An amount without a refund of its own comes from an external refund, which has succeeded.
+  return refund?.status ?? (refundCents > 0 ? "succeeded" : null);
+}
+
+function getPayoutStatus({
+  ownerRefundCents,
+  paidAt,
+  refund,
+  subtotalCents,
+}: BookingRecord): PayoutStatus | null {
+  if (paidAt === null) return null;
+  if (refund && refund.status !== "succeeded" && refund.ownerCents > 0) return "reversal_pending";
+  if (ownerRefundCents === 0) return "paid";
+  return ownerRefundCents < subtotalCents ? "partially_reversed" : "reversed";
+}
+
+export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Booking {
+  const { payment, status } = record;
+  const viewerRole = record.dentistId === viewer.user.id ? "dentist" : "advertiser";
+  const isPayable = status === "pending_payment";
+  return {
+    id: record.id,
+    officeId: record.officeId,
+    dentistId: record.dentistId,
+    viewerRole,
+    status,
+    statusReason: record.statusReason,
+    slots: record.slots.map((slot) => ({
+      ...slot,
+      startsAt: new Date(slot.startsAt).toISOString(),
+      endsAt: new Date(slot.endsAt).toISOString(),
+    })),
+
+    subtotalCents: record.subtotalCents,
+    feeCents: record.feeCents,
+    totalCents: record.totalCents,
+    method: payment.method,
+    paymentIntentId: payment.paymentIntentId,
+    pixCode: isPayable ? payment.pixCode : null,
+    checkoutUrl: isPayable ? payment.checkoutUrl : null,
+    refundCents: getRefundCents(record),
+    refundStatus: getRefundStatus(record),
+    payoutStatus: getPayoutStatus(record),
+    payoutCents: record.paidAt ? record.subtotalCents - record.ownerRefundCents : null,
+    cancellationRefundCents: getCancellationRefundCents(record, viewerRole, now),
+
+    createdAt: record.createdAt.toISOString(),
+    paidAt: record.paidAt?.toISOString() ?? null,
+    confirmedAt: record.confirmedAt?.toISOString() ?? null,
+    startsAt: record.startsAt.toISOString(),
+    endsAt: record.endsAt.toISOString(),
+    holdExpiresAt: isPayable ? new Date(payment.expiresAt).toISOString() : null,
+    responseDeadlineAt:
+      status === "requested" ? (record.responseDeadlineAt?.toISOString() ?? null) : null,
+    refundDeadlineAt: ACTIVE_BOOKING_STATUSES.includes(status)
+      ? getRefundDeadline(record.startsAt).toISOString()
+      : null,
+    reviewDeadlineAt:
+      status === "completed"
+        ? addMilliseconds(record.endsAt, REVIEW_WINDOW_DAYS * DAY_MS).toISOString()
+        : null,
+
+    series: payment.isSeries
+      ? {
+          id: record.paymentId,
+          position: record.position,
+          bookingCount: payment.bookingCount,
+          totalCents: getSplitTotal(payment),
+        }
+      : null,
+    office: {
+      title: record.officeTitle,
+      neighbourhood: record.neighbourhood,
+      city: record.city,
+      uf: record.uf,
+      timeZone: record.timeZone,
+      equipment: record.equipment,
+      rules: record.rules,
+      ...toCoverFields(record.cover, viewer.origin),
+    },
+    review: record.review,
+    ...selectPrivateFields(record, viewerRole),
+  };
+}

@@ -1,0 +1,24 @@
+import type { PollingJob } from "../../jobs/types";
+import { applyDueDeadlines } from "./bookingLock";
+
+/** Declines unanswered requests, and completes bookings whose last slot has ended. */
+export const bookingDeadlineJob: PollingJob = {
+  name: "booking-deadlines",
+  findDueIds: ({ clock, db }) =>
+    db
+      .selectFrom("bookings")
+      .select("paymentId as id")
+      .distinct()
+      .where((builder) =>
+        builder.or([
+          builder("status", "=", "requested").and("responseDeadlineAt", "<=", clock.now()),
+          builder("status", "=", "confirmed").and("endsAt", "<=", clock.now()),
+        ]),
+      )
+      .execute(),
+  async process(dependencies, paymentId) {
+    await dependencies.db
+      .transaction()
+      .execute((transaction) => applyDueDeadlines(dependencies, transaction, paymentId));
+  },
+};

@@ -1,0 +1,37 @@
+import { endpoints } from "@meumocho/contracts";
+
+import { defineRoute } from "../../http/route";
+import { answerBooking, answerSeries, cancelBooking } from "./bookingActions";
+import { getBooking, getSeries, listBookings } from "./bookingQueries";
+
+export const bookingRoutes = [
+  defineRoute(endpoints.listBookings, (dependencies, { query, ...viewer }) =>
+    listBookings(dependencies, viewer, query),
+  ),
+  defineRoute(endpoints.getBooking, (dependencies, { params, ...viewer }) =>
+    getBooking(dependencies, viewer, params.id),
+  ),
+  defineRoute(endpoints.acceptBooking, async (dependencies, { params, ...viewer }) => {
+    await answerBooking(dependencies, viewer.user.id, params.id, "owner_accepted");
+    return getBooking(dependencies, viewer, params.id);
+  }),
+  defineRoute(endpoints.declineBooking, async (dependencies, { params, ...viewer }) => {
+    await answerBooking(dependencies, viewer.user.id, params.id, "owner_declined");
+    return getBooking(dependencies, viewer, params.id);
+  }),
+  defineRoute(endpoints.cancelBooking, async (dependencies, { params, body, ...viewer }) => {
+    await cancelBooking(dependencies, viewer.user.id, params.id, body.expectedRefundCents);
+    return getBooking(dependencies, viewer, params.id);
+  }),
+  defineRoute(endpoints.getBookingSeries, (dependencies, { params, ...viewer }) =>
+    getSeries(dependencies, viewer, params.id),
+  ),
+  defineRoute(endpoints.acceptBookingSeries, async (dependencies, { params, ...viewer }) => {
+    await answerSeries(dependencies, viewer.user.id, params.id, "owner_accepted");
+    return getSeries(dependencies, viewer, params.id);
+  }),
+  defineRoute(endpoints.declineBookingSeries, async (dependencies, { params, ...viewer }) => {
+    await answerSeries(dependencies, viewer.user.id, params.id, "owner_declined");
+    return getSeries(dependencies, viewer, params.id);
+  }),
+];

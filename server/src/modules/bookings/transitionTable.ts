@@ -1,0 +1,142 @@
+import type {
+  BookingEventType,
+  BookingStatus,
+  BookingStatusReason,
+  NotificationType,
+  Role,
+} from "@meumocho/contracts";
+
+export type RefundRule = "total" | "subtotal_until_deadline";
+
+export interface Transition {
+  from: BookingStatus;
+  event: BookingEventType;
+  to: BookingStatus;
+  /** Absent leaves the reason unchanged. */
+  statusReason?: BookingStatusReason;
+  refund?: RefundRule;
+  notify?: Partial<Record<Role, NotificationType>>;
+}
+
+/** The whole life of a booking. `applyTransition` is the only code that writes a status. */
+const TRANSITIONS: Transition[] = [
+  {
+    from: "pending_payment",
+    event: "payment_succeeded",
+    to: "requested",
+    notify: { advertiser: "booking_requested" },
+  },
+  {
+    from: "pending_payment",
+    event: "hold_expired",
+    to: "expired",
+    statusReason: "hold_expired",
+    notify: { dentist: "booking_expired" },
+  },
+  {
+    from: "pending_payment",
+    event: "payment_unavailable",
+    to: "expired",
+    statusReason: "payment_unavailable",
+  },
+  {
+    from: "pending_payment",
+    event: "dentist_cancelled",
+    to: "cancelled",
+    statusReason: "dentist_cancelled",
+  },
+
+  {
+    from: "expired",
+    event: "late_payment_received",
+    to: "expired",
+    statusReason: "payment_after_expiry",
+    refund: "total",
+    notify: { dentist: "late_payment_received" },
+  },
+  {
+    from: "expired",
+    event: "late_payment_for_taken_slot",
+    to: "expired",
+    statusReason: "slot_unavailable",
+    refund: "total",
+    notify: { dentist: "late_payment_received" },
+  },
+  {
+    from: "cancelled",
+    event: "late_payment_received",
+    to: "cancelled",
+    refund: "total",
+    notify: { dentist: "late_payment_received" },
+  },
+
+  {
+    from: "requested",
+    event: "owner_accepted",
+    to: "confirmed",
+    notify: { dentist: "booking_confirmed" },
+  },
+  {
+    from: "requested",
+    event: "owner_declined",
+    to: "declined",
+    statusReason: "owner_declined",
+    refund: "total",
+    notify: { dentist: "booking_declined" },
+  },
+  {
+    from: "requested",
+    event: "response_timeout",
+    to: "declined",
+    statusReason: "response_timeout",
+    refund: "total",
+    notify: { dentist: "request_timed_out", advertiser: "request_missed" },
+  },
+  {
+    from: "requested",
+    event: "dentist_cancelled",
+    to: "cancelled",
+    statusReason: "dentist_cancelled",
+    refund: "total",
+    notify: { advertiser: "cancelled_by_dentist" },
+  },
+  {
+    from: "requested",
+    event: "external_refund",
+    to: "cancelled",
+    statusReason: "external_refund",
+    notify: { dentist: "cancelled_by_refund", advertiser: "cancelled_by_refund" },
+  },
+
+  {
+    from: "confirmed",
+    event: "dentist_cancelled",
+    to: "cancelled",
+    statusReason: "dentist_cancelled",
+    refund: "subtotal_until_deadline",
+    notify: { advertiser: "cancelled_by_dentist" },
+  },
+  {
+    from: "confirmed",
+    event: "owner_cancelled",
+    to: "cancelled",
+    statusReason: "owner_cancelled",
+    refund: "total",
+    notify: { dentist: "cancelled_by_owner" },
+  },
+  {
+    from: "confirmed",
+    event: "external_refund",
+    to: "cancelled",
+    statusReason: "external_refund",
+    notify: { dentist: "cancelled_by_refund", advertiser: "cancelled_by_refund" },
+  },
+  { from: "confirmed", event: "completed", to: "completed" },
+];
+
+export function findTransition(
+  status: BookingStatus,
+  event: BookingEventType,
+): Transition | undefined {
+  return TRANSITIONS.find((transition) => transition.from === status && transition.event === event);
+}

@@ -1,0 +1,76 @@
+import type { Period } from "@meumocho/contracts";
+import type { NotNull } from "kysely";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
+
+import type { Database } from "../../db/database";
+import { ProblemError } from "../../http/problem";
+import type { BookingRow } from "../bookings/bookingRows";
+
+const COPIED_COLUMNS = [
+  "street",
+  "number",
+  "complement",
+  "neighbourhood",
+  "city",
+  "uf",
+  "cep",
+  "lat",
+  "lng",
+  "timeZone",
+  "equipment",
+  "rules",
+] as const;
+
+/** Table constraints guarantee these for a published office of a verified owner. */
+type RequiredColumn =
+  | "street"
+  | "number"
+  | "neighbourhood"
+  | "city"
+  | "uf"
+  | "lat"
+  | "lng"
+  | "timeZone"
+  | "payoutAccountId";
+
+export interface BookableOffice {
+  id: string;
+  ownerId: string;
+  payoutAccountId: string;
+  prices: { period: Period; priceCents: number }[];
+  /** What a booking keeps of the office. */
+  snapshot: Pick<BookingRow, (typeof COPIED_COLUMNS)[number] | "officeTitle">;
+}
+
+export async function getBookableOffice(
+  db: Database,
+  officeId: string,
+  dentistId: string,
+): Promise<BookableOffice> {
+  const { id, ownerId, payoutAccountId, prices, ...snapshot } = await db
+    .selectFrom("offices")
+    .innerJoin("users", "users.id", "offices.ownerId")
+    .select(["offices.id", "ownerId", "payoutAccountId", "title as officeTitle", ...COPIED_COLUMNS])
+    .select((builder) =>
+      jsonArrayFrom(
+        builder
+          .selectFrom("periodPrices")
+          .select(["period", "priceCents"])
+          .where("officeId", "=", officeId),
+      ).as("prices"),
+    )
+    .where("offices.id", "=", officeId)
+    .where("status", "=", "published")
+    .where("payoutAccountStatus", "=", "verified")
+    .$narrowType<Record<RequiredColumn, NotNull>>()
+    .executeTakeFirstOrThrow(
+      () =>
+        new ProblemError(
+          "office_unavailable",
+          `Office ${officeId} is not published, or its owner is not verified`,
+        ),
+    );
+  if (ownerId === dentistId)
+    throw new ProblemError("own_office", `Office ${officeId} belongs to the caller`);
+  return { id, ownerId, payoutAccountId, prices, snapshot };
+}

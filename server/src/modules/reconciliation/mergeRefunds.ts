@@ -1,0 +1,111 @@
+import { randomUUID } from "node:crypto";
+
+import type { ProviderRefund, Split } from "../payments/paymentGateway";
+import type { PaymentRow, RefundRow } from "../payments/paymentRows";
+import { capSplit, getSplitTotal, subtractSplit, sumSplits } from "../payments/splits";
+
+export function isUnsentRefund(refund: RefundRow): boolean {
+  return refund.status === "pending" && refund.providerRefundId === null;
+}
+
+/** Owed, and not under way at the provider, so its amount can still change. */
+function isAdjustableRefund(refund: RefundRow): boolean {
+  return isUnsentRefund(refund) || refund.status === "manual_action_required";
+}
+
+function updateFromProvider(refund: RefundRow, providerRefund: ProviderRefund, now: Date): void {
+  const { refundId, split, status, failureCode, settledAt } = providerRefund;
+  const isKnown = refund.providerRefundId !== null;
+  // A failure is final at the provider, and "pending" for a known refund can be a stale read.
+  if (
+    refund.failureCode !== null ||
+    (isKnown && (status === "pending" || status === refund.status))
+  )
+    return;
+
+  refund.providerRefundId = refundId;
+  refund.ownerCents = split.ownerCents;
+  refund.platformCents = split.platformCents;
+  refund.status = status === "failed" ? "manual_action_required" : status;
+  refund.failureCode = status === "failed" ? (failureCode ?? "unknown") : null;
+  refund.settledAt = status === "succeeded" ? (settledAt ?? now) : null;
+}
+
+function toExternalRefund(
+  paymentId: string,
+  { refundId, split, settledAt }: ProviderRefund,
+  now: Date,
+): RefundRow {
+  return {
+    id: randomUUID(),
+    paymentId,
+    bookingId: null,
+    status: "succeeded",
+    promisedCents: 0,
+    ownerCents: split.ownerCents,
+    platformCents: split.platformCents,
+    providerRefundId: refundId,
+    failureCode: null,
+    isSettledManually: false,
+    contactEmail: null,
+    createdAt: now,
+    settledAt: settledAt ?? now,
+  };
+}
+
+/** A refund with nothing left to send has been settled by the external refunds that covered it. */
+function reduceRefund(refund: RefundRow, split: Split, now: Date): void {
+  Object.assign(refund, split);
+  if (getSplitTotal(split) > 0) return;
+  refund.status = "succeeded";
+  refund.settledAt = now;
+}
+
+/** The operator works off failed refunds in the dashboard, so an external refund counts towards them. */
+function creditFailedRefunds(refunds: RefundRow[], externalCents: number, now: Date): void {
+  let remainingCents = externalCents;
+  for (const refund of refunds.filter(({ status }) => status === "manual_action_required")) {
+    const ownerCents = Math.min(refund.ownerCents, remainingCents);
+    const platformCents = Math.min(refund.platformCents, remainingCents - ownerCents);
+    remainingCents -= ownerCents + platformCents;
+    reduceRefund(refund, subtractSplit(refund, { ownerCents, platformCents }), now);
+  }
+}
+
+function capAdjustableRefunds(payment: PaymentRow, refunds: RefundRow[], now: Date): void {
+  let heldSplit = subtractSplit(
+    payment,
+    sumSplits(refunds.filter((refund) => !isAdjustableRefund(refund))),
+  );
+  for (const refund of refunds.filter(isAdjustableRefund)) {
+    reduceRefund(refund, capSplit(refund, heldSplit), now);
+    heldSplit = subtractSplit(heldSplit, refund);
+  }
+}
+
+/** The payment's refund rows as they should be, given the provider's list. Pure and idempotent. */
+export function mergeRefunds(
+  payment: PaymentRow,
+  storedRefunds: RefundRow[],
+  providerRefunds: ProviderRefund[],
+  now: Date,
+): RefundRow[] {
+  const refunds = structuredClone(storedRefunds);
+  let newExternalCents = 0;
+  for (const providerRefund of providerRefunds) {
+    const refund = refunds.find(({ id, providerRefundId }) =>
+      providerRefundId === null
+        ? id === providerRefund.idempotencyKey
+        : providerRefundId === providerRefund.refundId,
+    );
+    if (refund) {
+      updateFromProvider(refund, providerRefund, now);
+    } else if (providerRefund.status === "succeeded") {
+      refunds.push(toExternalRefund(payment.id, providerRefund, now));
+      newExternalCents += getSplitTotal(providerRefund.split);
+    }
+  }
+  creditFailedRefunds(refunds, newExternalCents, now);
+  capAdjustableRefunds(payment, refunds, now);
+  return refunds;
+}

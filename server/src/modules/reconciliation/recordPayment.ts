@@ -1,0 +1,123 @@
+import { RESPONSE_WINDOW_HOURS } from "@meumocho/contracts";
+
+import type { Transaction } from "../../db/database";
+import type { Dependencies } from "../../dependencies";
+import { addMilliseconds, HOUR_MS } from "../../time/durations";
+import { findUnavailableSlots } from "../availability/availableSlots";
+import { applyTransition } from "../bookings/applyTransition";
+import { applyDueDeadlines, lockPaymentBookings } from "../bookings/bookingLock";
+import type { BookingRow } from "../bookings/bookingRows";
+import type { ProviderPayment } from "../payments/paymentGateway";
+import { getPaymentRow, listRefundRows, type RefundRow } from "../payments/paymentRows";
+import { getNextPollTime } from "./pollSchedule";
+import { recordRefunds } from "./recordRefunds";
+
+async function hasTakenSlot(transaction: Transaction, booking: BookingRow): Promise<boolean> {
+  const slots = await transaction
+    .selectFrom("bookingSlots")
+    .select(["date", "period"])
+    .where("bookingId", "=", booking.id)
+    .execute();
+  return (await findUnavailableSlots(transaction, booking.officeId, slots)).length > 0;
+}
+
+async function refundLatePayment(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  bookings: BookingRow[],
+): Promise<void> {
+  const takenBookings: BookingRow[] = [];
+  for (const booking of bookings) {
+    if (booking.status === "expired" && (await hasTakenSlot(transaction, booking)))
+      takenBookings.push(booking);
+  }
+  const otherBookings = bookings.filter((booking) => !takenBookings.includes(booking));
+  await applyTransition(dependencies, transaction, takenBookings, "late_payment_for_taken_slot");
+  await applyTransition(dependencies, transaction, otherBookings, "late_payment_received");
+}
+
+async function recordCapture(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  paymentId: string,
+  bookings: BookingRow[],
+  paidAt: Date,
+): Promise<void> {
+  const responseWindowEnd = addMilliseconds(paidAt, RESPONSE_WINDOW_HOURS * HOUR_MS);
+  await transaction
+    .updateTable("payments")
+    .set({ status: "succeeded", paidAt })
+    .where("id", "=", paymentId)
+    .execute();
+  await transaction
+    .updateTable("bookings")
+    .set(({ fn, val }) => ({
+      paidAt,
+      responseDeadlineAt: fn<Date>("least", ["startsAt", val(responseWindowEnd)]),
+    }))
+    .where("paymentId", "=", paymentId)
+    .execute();
+
+  if (bookings.some((booking) => booking.status !== "pending_payment")) {
+    await refundLatePayment(dependencies, transaction, bookings);
+    return;
+  }
+  await applyTransition(dependencies, transaction, bookings, "payment_succeeded");
+  // After a long outage, the response deadline can have passed already.
+  await applyDueDeadlines(dependencies, transaction, paymentId);
+}
+
+export async function expireHeldBookings(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  bookings: BookingRow[],
+): Promise<void> {
+  const heldBookings = bookings.filter((booking) => booking.status === "pending_payment");
+  await applyTransition(dependencies, transaction, heldBookings, "hold_expired");
+}
+
+/**
+ * Applies what was read from the provider, and returns the payment's refunds. States only move
+ * forward, so a repeated or stale read changes nothing.
+ */
+export function recordPayment(
+  dependencies: Dependencies,
+  paymentId: string,
+  providerPayment: ProviderPayment,
+): Promise<RefundRow[]> {
+  return dependencies.db.transaction().execute(async (transaction) => {
+    const bookings = await lockPaymentBookings(transaction, paymentId);
+    const payment = await getPaymentRow(transaction, paymentId);
+    const now = dependencies.clock.now();
+
+    let { status } = payment;
+    if (providerPayment.status === "succeeded" && status !== "succeeded") {
+      status = "succeeded";
+      await recordCapture(
+        dependencies,
+        transaction,
+        paymentId,
+        bookings,
+        providerPayment.paidAt ?? now,
+      );
+    } else if (providerPayment.status === "cancelled" && status === "pending") {
+      status = "cancelled";
+      await expireHeldBookings(dependencies, transaction, bookings);
+    }
+    if (status === "succeeded" && providerPayment.refunds.length > 0) {
+      await recordRefunds(dependencies, transaction, payment, providerPayment.refunds);
+    }
+
+    const refunds = await listRefundRows(transaction, paymentId);
+    await transaction
+      .updateTable("payments")
+      .set({
+        status,
+        nextPollAt: getNextPollTime({ ...payment, status }, refunds, now),
+        pollFailureCount: 0,
+      })
+      .where("id", "=", paymentId)
+      .execute();
+    return refunds;
+  });
+}
