@@ -13,6 +13,7 @@ const COLUMN_TYPES = {
   "bookings.status": "Generated<BookingStatus>",
   "bookings.status_reason": "BookingStatusReason | null",
   "bookings.uf": "Uf",
+  "email_codes.purpose": "EmailCodePurpose",
   "media.kind": '"photo" | "video"',
   "notifications.role": "Role",
   "notifications.type": "NotificationType",

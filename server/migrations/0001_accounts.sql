@@ -18,6 +18,8 @@ create table users (
   are_reminders_enabled boolean not null default true,
   -- Null for an account that has only passkeys.
   password_hash text,
+  -- Whether the user has a row in passkeys. Every request reads the user, and this saves it a join.
+  has_passkey boolean not null default false,
   payout_account_id text,
   payout_account_status text check (payout_account_status in ('pending', 'verified', 'restricted')),
   created_at timestamptz not null,
@@ -44,3 +46,57 @@ create table sessions (
 
 create index on sessions (user_id);
 create index on sessions (expires_at);
+
+-- One version covers the terms and the privacy notice.
+create table terms_acceptances (
+  user_id uuid not null references users,
+  version date not null,
+  accepted_at timestamptz not null,
+  primary key (user_id, version)
+);
+
+create table passkeys (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users,
+  credential_id text not null unique,
+  public_key bytea not null,
+  signature_count bigint not null,
+  device_name text check (char_length(device_name) <= 80),
+  created_at timestamptz not null,
+  last_used_at timestamptz
+);
+
+create index on passkeys (user_id);
+
+-- A row is deleted when it is used.
+create table passkey_challenges (
+  challenge text primary key,
+  purpose text not null check (purpose in ('sign_up', 'login', 'registration', 'reauthentication')),
+  -- The signed-in user's. An anonymous caller gets a new one, which a sign-up gives to its user.
+  auth_subject uuid not null default gen_random_uuid(),
+  expires_at timestamptz not null
+);
+
+create index on passkey_challenges (expires_at);
+
+-- A new code replaces the user's previous one of the same purpose. A row is deleted when it is used.
+create table email_codes (
+  id uuid primary key,
+  user_id uuid not null references users,
+  purpose text not null check (purpose in ('email_confirmation', 'password_reset', 'account_deletion')),
+  -- Null until the job that sends the e-mail has generated the code.
+  code_hash text,
+  expires_at timestamptz not null,
+  unique (user_id, purpose)
+);
+
+create index on email_codes (expires_at);
+
+-- Unlogged, so that counting a request waits for no disk write. A database crash resets the counts.
+create unlogged table rate_limit_counters (
+  key_hash text primary key,
+  hit_count integer not null,
+  expires_at timestamptz not null
+);
+
+create index on rate_limit_counters (expires_at);

@@ -7,12 +7,14 @@ import { handleError, MAX_JSON_BODY_SIZE } from "./http/errorHandler";
 import { ProblemError } from "./http/problem";
 import { createRequestLogger } from "./http/requestLogger";
 import { createRouter } from "./http/router";
+import { createRequestLimiter } from "./modules/rateLimits/requestLimiter";
 import { routes } from "./routes";
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   // Responses are private and never cached, so hashing them for an ETag is wasted work.
   app.set("etag", false);
+  app.set("trust proxy", dependencies.config.TRUST_PROXY);
 
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
@@ -21,6 +23,7 @@ export function createApp(dependencies: Dependencies): Express {
     response.setHeader("cache-control", "no-store");
     next();
   });
+  app.use(createRequestLimiter(dependencies));
   // The webhook's signature covers the exact bytes.
   app.use(
     endpoints.receivePaymentWebhook.path,

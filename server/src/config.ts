@@ -1,10 +1,52 @@
 import { z } from "zod";
 
+function createListSetting(itemSchema: z.ZodType<string, string>): z.ZodType<string[], string> {
+  return z
+    .string()
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(itemSchema));
+}
+
+const trustProxySetting = z
+  .string()
+  .pipe(
+    z.union(
+      [
+        z.string().regex(/^\d+$/).transform(Number),
+        createListSetting(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+      ],
+      "must be the number of reverse proxies (0 for none), or their addresses or CIDR ranges",
+    ),
+  );
+
+const certificateFingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, "must be a SHA-256 fingerprint such as 14:6D:…:E5");
+
 /** Settings that the application reads, whichever adapters it runs with. */
 export const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   AUTH_SECRET: z.string().min(32),
+  /** No default: too low, and all clients share the proxy's address; too high, and they can forge theirs. */
+  TRUST_PROXY: trustProxySetting,
+  /** 0 disables the limit. High, because mobile carriers put many users behind one address. */
+  MAX_REQUESTS_PER_MINUTE_PER_IP: z.coerce.number().int().min(0).default(6000),
+  /** The WebAuthn relying party. It must serve this server's /.well-known files. */
+  PASSKEY_DOMAIN: z.hostname().toLowerCase(),
+  /** Defaults to `https://<PASSKEY_DOMAIN>`, which is the origin that iOS reports. */
+  PASSKEY_ORIGIN: z
+    .url({ protocol: /^https?$/ })
+    .transform((url) => new URL(url).origin)
+    .optional(),
+  APPLE_TEAM_ID: z.string().regex(/^[0-9A-Z]{10}$/, "must be 10 capital letters or digits"),
+  ANDROID_CERTIFICATE_FINGERPRINTS: createListSetting(certificateFingerprintSchema),
+  COMPANY_NAME: z.string(),
+  COMPANY_TAX_ID: z.string(),
+  COMPANY_ADDRESS: z.string(),
+  DATA_PROTECTION_OFFICER_NAME: z.string(),
+  SUPPORT_EMAIL: z.email(),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 });
 

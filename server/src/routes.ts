@@ -12,6 +12,8 @@ import { officeRoutes } from "./modules/offices/routes";
 import { moderationRoutes } from "./modules/moderation/routes";
 import { notificationRoutes } from "./modules/notifications/routes";
 import { locationRoutes } from "./modules/locations/routes";
+import { legalRoutes } from "./modules/legal/routes";
+import { passkeyRoutes } from "./modules/passkeys/routes";
 import { paymentRoutes } from "./modules/payments/routes";
 import { reconciliationRoutes } from "./modules/reconciliation/routes";
 import { reviewRoutes } from "./modules/reviews/routes";
@@ -32,6 +34,8 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...locationRoutes,
   ...openApiRoutes,
+  ...legalRoutes,
+  ...passkeyRoutes,
   ...paymentRoutes,
   ...reconciliationRoutes,
   ...reviewRoutes,

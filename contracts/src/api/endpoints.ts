@@ -11,6 +11,8 @@ import { moderationEndpoints } from "./moderation";
 import { notificationEndpoints } from "./notifications";
 import { locationEndpoints } from "./locations";
 import { openApiEndpoints } from "./openApi";
+import { legalEndpoints } from "./legal";
+import { passkeyEndpoints } from "./passkeys";
 import { paymentEndpoints } from "./payments";
 import { reviewEndpoints } from "./reviews";
 import { searchEndpoints } from "./search";
@@ -31,6 +33,8 @@ export const endpoints = {
   ...notificationEndpoints,
   ...locationEndpoints,
   ...openApiEndpoints,
+  ...legalEndpoints,
+  ...passkeyEndpoints,
   ...paymentEndpoints,
   ...reviewEndpoints,
   ...searchEndpoints,

@@ -20,6 +20,12 @@ export const PROBLEM_STATUS = {
   reauthentication_required: 401,
   role_required: 403,
   email_taken: 409,
+  passkey_rejected: 422,
+  too_many_passkeys: 422,
+  last_credential: 409,
+  too_many_failed_logins: 429,
+  too_many_codes: 429,
+  too_many_code_attempts: 429,
   has_confirmed_bookings: 409,
 
   publish_blocked: 422,
@@ -59,6 +65,8 @@ export const problemSchema = z.object({
   title: z.string(),
   code: z.enum(Object.keys(PROBLEM_STATUS) as ProblemCode[]),
   detail: z.string(),
+  /** Set by rate limits, and repeated in the Retry-After header. */
+  retryAfterSeconds: z.int().optional(),
   errors: z
     .array(
       z.object({

@@ -15,6 +15,8 @@ export const FIELD_ERROR_CODES = [
   "email_invalid",
   "email_taken",
   "password_incorrect",
+  "code_invalid",
+  "code_incorrect",
   "phone_invalid",
   "phone_area_code_required",
   "cro_invalid",

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { parseCep } from "./cep";
 import { parseEmail } from "./email";
+import { parseEmailCode } from "./emailCode";
 import { addFieldError, type ParseResult } from "./fieldErrors";
 import { parsePhone } from "./phone";
 import { parseTaxId } from "./taxId";
@@ -50,6 +51,7 @@ export function allowBlank<Value>(
 }
 
 export const emailField = createParsedField(parseEmail);
+export const emailCodeField = createParsedField(parseEmailCode);
 export const phoneField = createParsedField(parsePhone);
 export const ufField = createParsedField(parseUf);
 export const cepField = createParsedField(parseCep);

@@ -24,5 +24,6 @@ export const handleError: ErrorRequestHandler = (error, request, response, _next
     response.destroy();
     return;
   }
+  if (problem.retryAfterSeconds) response.setHeader("retry-after", problem.retryAfterSeconds);
   response.status(problem.status).type("application/problem+json").json(problem);
 };

@@ -1,4 +1,6 @@
+import { deleteExpiredRowsJob } from "../modules/auth/expiredRowsJob";
 import { bookingDeadlineJob } from "../modules/bookings/deadlineJob";
+import { sendEmailCodeJob } from "../modules/emailCodes/sendCodeJob";
 import { deleteUnusedFilesJob } from "../modules/media/fileDeletion";
 import { cleanUpAbandonedUploadsJob } from "../modules/media/pendingUploads";
 import { notificationEmailJob, notificationPushJob } from "../modules/notifications/deliveryJobs";
@@ -13,9 +15,11 @@ export const pollingJobs: PollingJob[] = [
   paymentReconciliationJob,
   reminderJob,
   cleanUpAbandonedUploadsJob,
+  deleteExpiredRowsJob,
 ];
 
 export const queueJobs: QueueJob[] = [
+  sendEmailCodeJob,
   notificationEmailJob,
   notificationPushJob,
   deleteUnusedFilesJob,

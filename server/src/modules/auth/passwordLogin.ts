@@ -1,20 +1,14 @@
-import type { Credentials, Session, SignUp } from "@meumocho/contracts";
+import type { Session, SignUp } from "@meumocho/contracts";
 import * as argon2 from "@node-rs/argon2";
 
 import type { Dependencies } from "../../dependencies";
 import { createValidationError, ProblemError } from "../../http/problem";
-import type { CurrentUser } from "../../http/route";
-import { rethrowUserConstraintError } from "../users/userRows";
-import { createSession } from "./sessions";
+import { createUser } from "../users/createUser";
+import { verifyPasswordAttempt, type PasswordAttempt } from "./passwordVerification";
+import { createSession, recordReauthentication } from "./sessions";
 
-async function verifyPassword(
-  passwordHash: string | null | undefined,
-  password: string,
-): Promise<boolean> {
-  if (passwordHash) return argon2.verify(passwordHash, password);
-  // The same work as a verification, so that timing does not reveal whether the account exists.
-  await argon2.hash(password);
-  return false;
+function createInvalidCredentialsError(): ProblemError {
+  return new ProblemError("invalid_credentials", "email or password is incorrect");
 }
 
 export async function signUp(
@@ -23,49 +17,38 @@ export async function signUp(
 ): Promise<Session> {
   const passwordHash = await argon2.hash(password);
   return dependencies.db.transaction().execute(async (transaction) => {
-    const userRow = await transaction
-      .insertInto("users")
-      .values({ ...profile, passwordHash, createdAt: dependencies.clock.now() })
-      .returningAll()
-      .executeTakeFirstOrThrow()
-      .catch(rethrowUserConstraintError);
+    const userRow = await createUser(dependencies, transaction, { ...profile, passwordHash });
     return createSession(dependencies, transaction, userRow);
   });
 }
 
 export async function logIn(
   dependencies: Dependencies,
-  { email, password }: Credentials,
+  attempt: PasswordAttempt,
 ): Promise<Session> {
-  const userRow = await dependencies.db
-    .selectFrom("users")
-    .selectAll()
-    .where("email", "=", email)
-    .where("deletedAt", "is", null)
-    .executeTakeFirst();
-  const isPasswordCorrect = await verifyPassword(userRow?.passwordHash, password);
-  if (!userRow || !isPasswordCorrect) {
-    throw new ProblemError("invalid_credentials", "email or password is incorrect");
-  }
-  return createSession(dependencies, dependencies.db, userRow);
+  const verifiedUser = await verifyPasswordAttempt(dependencies, attempt);
+  if (!verifiedUser) throw createInvalidCredentialsError();
+
+  return dependencies.db.transaction().execute(async (transaction) => {
+    // A concurrent password reset either has changed the hash, or waits and revokes this session.
+    const userRow = await transaction
+      .selectFrom("users")
+      .selectAll()
+      .where("id", "=", verifiedUser.id)
+      .where("passwordHash", "=", verifiedUser.passwordHash)
+      .forShare()
+      .executeTakeFirstOrThrow(createInvalidCredentialsError);
+    return createSession(dependencies, transaction, userRow);
+  });
 }
 
 export async function reauthenticateWithPassword(
-  { clock, db }: Dependencies,
-  user: CurrentUser,
-  password: string,
+  dependencies: Dependencies,
+  sessionId: string,
+  attempt: PasswordAttempt,
 ): Promise<void> {
-  const { passwordHash } = await db
-    .selectFrom("users")
-    .select("passwordHash")
-    .where("id", "=", user.id)
-    .executeTakeFirstOrThrow();
-  if (!(await verifyPassword(passwordHash, password))) {
+  if (!(await verifyPasswordAttempt(dependencies, attempt))) {
     throw createValidationError([{ field: "password", code: "password_incorrect" }]);
   }
-  await db
-    .updateTable("sessions")
-    .set({ authenticatedAt: clock.now() })
-    .where("id", "=", user.sessionId)
-    .execute();
+  await recordReauthentication(dependencies, sessionId);
 }

@@ -1,16 +1,16 @@
-import { createHmac, hash, randomBytes, randomUUID } from "node:crypto";
+import { hash, randomBytes, randomUUID } from "node:crypto";
 
-import type { Session, TokenPair } from "@meumocho/contracts";
+import { SESSION_LIFETIME_DAYS, type Session, type TokenPair } from "@meumocho/contracts";
 
 import type { Database } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
+import { computeKeyedHash } from "../../keyedHash";
 import { addMilliseconds, DAY_MS } from "../../time/durations";
 import { toUser, type UserRow } from "../users/userRows";
 import { signAccessToken } from "./accessTokens";
 
-/** Counted from the last refresh. */
-const SESSION_LIFETIME_MS = 180 * DAY_MS;
+const SESSION_LIFETIME_MS = SESSION_LIFETIME_DAYS * DAY_MS;
 
 function hashToken(token: string): string {
   return hash("sha256", token, "base64url");
@@ -23,9 +23,7 @@ function getFamilyKey(refreshToken: string): string {
 
 /** Deterministic, so that a retry after a lost response receives the same token again. */
 function deriveNextRefreshToken(authSecret: string, refreshToken: string): string {
-  const secret = createHmac("sha256", authSecret)
-    .update(`refresh:${refreshToken}`)
-    .digest("base64url");
+  const secret = computeKeyedHash(authSecret, ["refresh_token", refreshToken]);
   return `${getFamilyKey(refreshToken)}.${secret}`;
 }
 
@@ -94,5 +92,16 @@ export async function revokeSession(db: Database, refreshToken: string): Promise
   await db
     .deleteFrom("sessions")
     .where("familyKeyHash", "=", hashToken(getFamilyKey(refreshToken)))
+    .execute();
+}
+
+export async function recordReauthentication(
+  { clock, db }: Dependencies,
+  sessionId: string,
+): Promise<void> {
+  await db
+    .updateTable("sessions")
+    .set({ authenticatedAt: clock.now() })
+    .where("id", "=", sessionId)
     .execute();
 }

@@ -1,10 +1,12 @@
 import type { User, UserChanges } from "@meumocho/contracts";
 
 import type { Dependencies } from "../../dependencies";
-import { ProblemError } from "../../http/problem";
+import { createValidationError } from "../../http/problem";
 import type { CurrentUser } from "../../http/route";
+import { issueConfirmationCode } from "../emailCodes/issueCode";
+import { lockCurrentUser } from "./lockCurrentUser";
 import { requireRecentAuthentication } from "./recentAuthentication";
-import { rethrowUserConstraintError, toUser } from "./userRows";
+import { toUser, updateUserRow } from "./userRows";
 
 export async function updateUser(
   dependencies: Dependencies,
@@ -12,17 +14,22 @@ export async function updateUser(
   changes: UserChanges,
 ): Promise<User> {
   if (Object.keys(changes).length === 0) return user;
+  if (changes.croUf && !changes.cro && !user.cro) {
+    throw createValidationError([{ field: "cro", code: "cro_required" }]);
+  }
 
-  const isEmailChanged = changes.email !== undefined && changes.email !== user.email;
-  if (isEmailChanged) requireRecentAuthentication(dependencies, user);
+  return dependencies.db.transaction().execute(async (transaction) => {
+    const { email } = await lockCurrentUser(transaction, user);
+    if (changes.email === undefined || changes.email === email) {
+      return toUser(await updateUserRow(transaction, user.id, changes));
+    }
 
-  const row = await dependencies.db
-    .updateTable("users")
-    .set(isEmailChanged ? { ...changes, emailConfirmedAt: null } : changes)
-    .where("id", "=", user.id)
-    .where("deletedAt", "is", null)
-    .returningAll()
-    .executeTakeFirstOrThrow(() => new ProblemError("unauthenticated", "The account is deleted"))
-    .catch(rethrowUserConstraintError);
-  return toUser(row);
+    requireRecentAuthentication(dependencies, user);
+    const userRow = await updateUserRow(transaction, user.id, {
+      ...changes,
+      emailConfirmedAt: null,
+    });
+    await issueConfirmationCode(dependencies, transaction, userRow);
+    return toUser(userRow);
+  });
 }

@@ -1,6 +1,7 @@
 import type { User } from "@meumocho/contracts";
-import type { Selectable } from "kysely";
+import type { Selectable, Updateable } from "kysely";
 
+import type { Database, Transaction } from "../../db/database";
 import { isConstraintViolation } from "../../db/errors";
 import type { Users } from "../../db/schema";
 import { createValidationError, ProblemError } from "../../http/problem";
@@ -11,18 +12,44 @@ export function toUser({ passwordHash, deletedAt, emailConfirmedAt, ...row }: Us
   return {
     ...row,
     isEmailConfirmed: emailConfirmedAt !== null,
+    hasPassword: passwordHash !== null,
     payoutVerified: row.payoutAccountStatus === "verified",
     createdAt: row.createdAt.toISOString(),
   };
 }
 
+export function updateUserRow(
+  transaction: Transaction,
+  userId: string,
+  changes: Updateable<Users>,
+): Promise<UserRow> {
+  return transaction
+    .updateTable("users")
+    .set(changes)
+    .where("id", "=", userId)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .catch(rethrowUserConstraintError);
+}
+
+export function findUserByEmail(db: Database, email: string): Promise<UserRow | undefined> {
+  return db
+    .selectFrom("users")
+    .selectAll()
+    .where("email", "=", email)
+    .where("deletedAt", "is", null)
+    .executeTakeFirst();
+}
+
+export function createEmailTakenError(): ProblemError {
+  return new ProblemError("email_taken", "Another account uses this email", {
+    errors: [{ field: "email", code: "email_taken" }],
+  });
+}
+
 /** Rethrows a constraint violation of the users table as the problem that it stands for. */
 export function rethrowUserConstraintError(error: unknown): never {
-  if (isConstraintViolation(error, "users_email_key")) {
-    throw new ProblemError("email_taken", "Another account uses this email", {
-      errors: [{ field: "email", code: "email_taken" }],
-    });
-  }
+  if (isConstraintViolation(error, "users_email_key")) throw createEmailTakenError();
   if (isConstraintViolation(error, "users_dentist_has_cro")) {
     throw createValidationError([{ field: "cro", code: "cro_required" }]);
   }

@@ -1,0 +1,21 @@
+import { sql } from "kysely";
+
+import type { PollingJob } from "../../jobs/types";
+
+const EXPIRING_TABLES = ["sessions", "email_codes", "passkey_challenges", "rate_limit_counters"];
+const BATCH_SIZE = 5_000;
+
+/** Only frees space: every reader checks `expires_at` itself. The job's ids are table names. */
+export const deleteExpiredRowsJob: PollingJob = {
+  name: "delete-expired-rows",
+  findDueIds: async () => EXPIRING_TABLES.map((tableName) => ({ id: tableName })),
+  async process({ clock, db }, tableName) {
+    const table = sql.table(tableName);
+    // Skipping locked rows rules out a deadlock with a request or with another instance.
+    await sql`
+      delete from ${table} where ctid = any (array(
+        select ctid from ${table} where expires_at <= ${clock.now()}
+        limit ${BATCH_SIZE} for update skip locked
+      ))`.execute(db);
+  },
+};

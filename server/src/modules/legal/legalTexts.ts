@@ -1,0 +1,26 @@
+import type { Language, LegalTexts } from "@meumocho/contracts";
+
+import type { Config } from "../../config";
+import * as english from "./texts/en";
+import * as portuguese from "./texts/ptBr";
+
+/** Set this to the current date whenever a text changes, or a constant that a text quotes. */
+export const LEGAL_TEXTS_VERSION = "2027-01-08";
+
+const TRANSLATIONS = { "pt-BR": portuguese, en: english };
+
+export function buildLegalTexts(config: Config, language: Language): LegalTexts {
+  const translation = TRANSLATIONS[language];
+  return {
+    version: LEGAL_TEXTS_VERSION,
+    company: {
+      name: config.COMPANY_NAME,
+      taxId: config.COMPANY_TAX_ID,
+      address: config.COMPANY_ADDRESS,
+    },
+    supportEmail: config.SUPPORT_EMAIL,
+    terms: translation.buildTerms(config),
+    privacyNotice: translation.buildPrivacyNotice(config),
+    dataCredits: translation.DATA_CREDITS,
+  };
+}
