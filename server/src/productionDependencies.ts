@@ -3,8 +3,8 @@ import { pathToFileURL } from "node:url";
 import { z } from "zod";
 
 import { systemClock } from "./adapters/clock";
-import { createDiskMediaStorage } from "./adapters/diskMediaStorage";
 import { createSmtpMailer } from "./adapters/mailer";
+import { createMediaStorage, mediaStorageSchema } from "./adapters/mediaStorageSettings";
 import type { PushSender } from "./adapters/pushSender";
 import { configSchema, readSettings } from "./config";
 import { migrateDatabase } from "./db/migrate";
@@ -15,7 +15,6 @@ import type { PaymentGateway } from "./modules/payments/paymentGateway";
 const productionConfigSchema = configSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
-  MEDIA_DIRECTORY: z.string().default(".media"),
   PAYMENT_GATEWAY_MODULE: z.string(),
   PUSH_SENDER_MODULE: z.string().optional(),
 });
@@ -28,13 +27,13 @@ async function importAdapter<Adapter>(modulePath: string): Promise<Adapter> {
 
 /** Reads the environment, migrates the database and builds the real adapters. */
 export async function openProductionDependencies(): Promise<Dependencies> {
-  const config = readSettings(productionConfigSchema, process.env);
+  const config = readSettings(productionConfigSchema.and(mediaStorageSchema), process.env);
   const logger = createLogger(config.LOG_LEVEL);
   const adapters = {
     clock: systemClock,
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
+    mediaStorage: createMediaStorage(config),
     paymentGateway: await importAdapter<PaymentGateway>(config.PAYMENT_GATEWAY_MODULE),
     pushSender: config.PUSH_SENDER_MODULE
       ? await importAdapter<PushSender>(config.PUSH_SENDER_MODULE)

@@ -28,7 +28,8 @@ export function createApiClient(server, session = undefined) {
     put: (path, body) => send("put", path, { body }),
     patch: (path, body) => send("patch", path, { body }),
     delete: (path) => send("delete", path),
-    upload: (path, content, name) => send("post", path, { file: { content, name } }),
+    upload: (path, content, name, headers) =>
+      send("post", path, { file: { content, name }, headers }),
   };
 }
 

@@ -3,8 +3,9 @@ import { buffer } from "node:stream/consumers";
 
 import pLimit from "p-limit";
 
-import { createUnsupportedFileError, type ConvertedFile } from "./convertedFile";
+import type { ConvertedFile } from "./convertedFile";
 import { convertPhoto } from "./convertPhoto";
+import { convertVideo } from "./convertVideo";
 
 /** The first bytes of JPEG, PNG and WebP, in hexadecimal. No other format reaches sharp. */
 const PHOTO_SIGNATURES = [/^ffd8ff/, /^89504e470d0a1a0a/, /^52494646.{8}57454250/];
@@ -16,6 +17,5 @@ const limitConversions = pLimit(2);
 export async function convertFile(sourcePath: string): Promise<ConvertedFile> {
   const header = await buffer(createReadStream(sourcePath, { end: 11 }));
   const isPhoto = PHOTO_SIGNATURES.some((signature) => signature.test(header.toString("hex")));
-  if (!isPhoto) throw createUnsupportedFileError();
-  return limitConversions(convertPhoto, sourcePath);
+  return limitConversions(isPhoto ? convertPhoto : convertVideo, sourcePath);
 }

@@ -17,11 +17,13 @@ function createFileSizeError(): ProblemError {
   return createFileLimitError("file_too_large", MAX_VIDEO_BYTES / MEGABYTE, "MB");
 }
 
+function createMalformedBodyError(): ProblemError {
+  return new ProblemError("malformed_request", "The multipart body is malformed or incomplete");
+}
+
 function rethrowMultipartError(error: unknown): never {
   if (isSystemError(error)) throw error;
-  if (!(error instanceof multer.MulterError)) {
-    throw new ProblemError("malformed_request", "The multipart body is malformed or incomplete");
-  }
+  if (!(error instanceof multer.MulterError)) throw createMalformedBodyError();
   if (error.code === "LIMIT_FILE_SIZE") throw createFileSizeError();
   throw createValidationError([{ field: "file", code: "invalid" }]);
 }
@@ -34,6 +36,8 @@ export async function receiveFile(
 ): Promise<string> {
   // multer reads the whole body before it reports an exceeded limit.
   if (Number(request.headers["content-length"]) > MAX_BODY_BYTES) throw createFileSizeError();
+  // multer would wait forever for a request that was closed before it started to listen.
+  if (request.readableAborted) throw createMalformedBodyError();
 
   const parseBody = multer({ dest: directory, limits: MULTIPART_LIMITS }).single("file");
   await promisify(parseBody)(request, response).catch(rethrowMultipartError);

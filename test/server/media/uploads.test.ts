@@ -1,0 +1,76 @@
+import { describe, expect, it } from "vitest";
+
+import { runDueJobs } from "../../support/factories/clock";
+import { TINY_PHOTO, uploadPhotos } from "../../support/factories/offices";
+import { createUploadTarget, listStoredFiles, setUpMediaTestServer } from "./mediaFiles";
+
+const server = setUpMediaTestServer();
+
+const RETRY_HEADERS = { "Idempotency-Key": "upload-1" };
+
+describe("the limit of 20 media items", () => {
+  async function uploadConcurrently(uploadCount) {
+    const { uploadFile } = await createUploadTarget(server);
+    return Promise.all(Array.from({ length: uploadCount }, () => uploadFile(TINY_PHOTO)));
+  }
+
+  it("refuses 3 of 23 concurrent uploads", async () => {
+    const responses = await uploadConcurrently(23);
+
+    const refusals = responses.filter((response) => response.status !== 201);
+    expect(refusals.map((response) => response.body.code)).toEqual(
+      Array(3).fill("media_limit_reached"),
+    );
+  });
+
+  it("keeps only the 40 files of the 20 accepted photos", async () => {
+    await uploadConcurrently(23);
+
+    await runDueJobs(server);
+
+    expect(await listStoredFiles(server)).toHaveLength(40);
+  });
+});
+
+describe("an upload that repeats an Idempotency-Key", () => {
+  it("returns the first record, also when that was the 20th", async () => {
+    const { owner, office, uploadFile } = await createUploadTarget(server);
+    await uploadPhotos(owner, office.id, 19);
+    const firstResponse = await uploadFile(TINY_PHOTO, RETRY_HEADERS);
+
+    const secondResponse = await uploadFile(TINY_PHOTO, RETRY_HEADERS);
+
+    expect(secondResponse).toMatchObject({ status: 201, body: firstResponse.body });
+  });
+
+  it("adds no second record while the first attempt is in flight", async () => {
+    const { uploadFile, listMedia } = await createUploadTarget(server);
+
+    await Promise.all([
+      uploadFile(TINY_PHOTO, RETRY_HEADERS),
+      uploadFile(TINY_PHOTO, RETRY_HEADERS),
+    ]);
+
+    expect(await listMedia()).toHaveLength(1);
+  });
+});
+
+describe("an upload without a file", () => {
+  it("gets 422 for a JSON body", async () => {
+    const { owner, office } = await createUploadTarget(server);
+
+    const response = await owner.post(`/offices/${office.id}/media`, { file: "photo.jpg" });
+
+    expect(response.body.errors).toEqual([{ field: "file", code: "required" }]);
+  });
+
+  it("gets 400 for a multipart body without a boundary", async () => {
+    const { owner, office } = await createUploadTarget(server);
+
+    const response = await owner.post(`/offices/${office.id}/media`, "file", {
+      "content-type": "multipart/form-data",
+    });
+
+    expect(response.body).toMatchObject({ status: 400, code: "malformed_request" });
+  });
+});
