@@ -1,10 +1,16 @@
 // Runs before each Jest file. Replaces the native modules that screens use directly.
+import "@testing-library/react-native/dont-cleanup-after-each";
 import "react-native-gesture-handler/jestSetup";
 
-import { configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native";
 
 // A wait ends as soon as its condition holds, so only a failing test takes this long.
 configure({ asyncUtilTimeout: 20_000 });
+
+// The library's own hook yields to the event loop before it unmounts, which lets a response
+// render outside act(). Opting out of that hook also leaves this flag to us.
+globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+afterEach(cleanupAsync);
 
 jest.mock("@gorhom/bottom-sheet", () => require("./mocks/bottomSheet").bottomSheetMock);
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -31,6 +37,8 @@ jest.mock("expo-web-browser", () => ({
   openBrowserAsync: jest.fn(async () => ({ type: "dismiss" })),
 }));
 jest.mock("expo-video", () => require("./mocks/video"));
+// The real chart starts a timer that it does not clear on unmount.
+jest.mock("react-native-gifted-charts", () => ({ BarChart: "BarChart" }));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );

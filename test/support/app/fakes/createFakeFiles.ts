@@ -1,11 +1,9 @@
-import { readFileSync } from "node:fs";
-import path from "node:path";
-
 import axios, { type AxiosAdapter } from "axios";
 
 import type { MediaPickResult, PickedMedia, ShareRequest, UploadRequest } from "@/services/types";
 
-const DEFAULT_PHOTO_PATH = path.join(__dirname, "../../../../mobile/assets/icon.png");
+import { TINY_PHOTO } from "../../factories/offices";
+
 const MULTIPART_BOUNDARY = "fake-upload-boundary";
 
 /** The default is a valid photo. `sizeBytes` can overstate `content`, to test a limit. */
@@ -28,7 +26,7 @@ export function createFakeFiles(adapter: AxiosAdapter) {
   const sharedFiles: { fileName: string; mimeType: string; content: Buffer }[] = [];
 
   function storeMedia({
-    content = readFileSync(DEFAULT_PHOTO_PATH),
+    content = TINY_PHOTO,
     kind = "photo",
     ...overrides
   }: MediaSelection): PickedMedia {
