@@ -1,0 +1,78 @@
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { existsSync } from "node:fs";
+import { createRequire } from "node:module";
+import path from "node:path";
+
+import configPlugins, { type AndroidManifest } from "expo/config-plugins.js";
+
+import { MOBILE_DIRECTORY } from "../runExpo";
+
+const { Manifest } = configPlugins.AndroidConfig;
+const AUTOLINKING_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/autolinking");
+const MANIFEST_PATH = "src/main/AndroidManifest.xml";
+
+const EXPECTED_PERMISSIONS = [
+  "ACCESS_COARSE_LOCATION",
+  "ACCESS_FINE_LOCATION",
+  "ACCESS_NETWORK_STATE",
+  "ACCESS_WIFI_STATE", // NetInfo
+  "CAMERA",
+  "INTERNET",
+  "POST_NOTIFICATIONS",
+  "READ_CALENDAR", // Finds the calendar to write to
+  "VIBRATE", // Haptics
+  "WRITE_CALENDAR",
+  "WRITE_EXTERNAL_STORAGE", // The camera, before Android 10
+].map((name) => `android.permission.${name}`);
+
+interface ExpoModules {
+  modules: { projects?: { sourceDir: string }[] }[];
+}
+
+interface ReactNativeModules {
+  dependencies: Record<string, { platforms: { android: { sourceDir: string } } }>;
+}
+
+function runAutolinking<Output>(command: string): Output {
+  const args = [AUTOLINKING_CLI_PATH, command, "--platform", "android", "--json"];
+  return JSON.parse(
+    execFileSync(process.execPath, args, { cwd: MOBILE_DIRECTORY, encoding: "utf8" }),
+  );
+}
+
+/** Maven dependencies have manifests too, which only a Gradle build can see. */
+function listLibraryManifestPaths(): string[] {
+  const { modules } = runAutolinking<ExpoModules>("resolve");
+  const { dependencies } = runAutolinking<ReactNativeModules>("react-native-config");
+  const projects = [
+    ...modules.flatMap((expoModule) => expoModule.projects ?? []),
+    ...Object.values(dependencies).map((dependency) => dependency.platforms.android),
+  ];
+  return projects.map(({ sourceDir }) => path.join(sourceDir, MANIFEST_PATH)).filter(existsSync);
+}
+
+function mergePermissions(manifests: AndroidManifest[]): string[] {
+  const entries = manifests.flatMap(({ manifest }) => manifest["uses-permission"] ?? []);
+  const names = new Set(entries.map((entry) => entry.$["android:name"]));
+  for (const entry of entries) {
+    if (entry.$["tools:node"] === "remove") names.delete(entry.$["android:name"]);
+  }
+  return [...names].sort();
+}
+
+export async function checkAndroidProject(projectDirectory: string): Promise<void> {
+  const appManifest = await Manifest.readAndroidManifestAsync(
+    path.join(projectDirectory, "android/app", MANIFEST_PATH),
+  );
+  const libraryManifests = await Promise.all(
+    listLibraryManifestPaths().map(Manifest.readAndroidManifestAsync),
+  );
+
+  assert.deepEqual(mergePermissions([appManifest, ...libraryManifests]), EXPECTED_PERMISSIONS);
+  assert.equal(Manifest.getMainApplicationOrThrow(appManifest).$["android:allowBackup"], "false");
+  assert.equal(
+    Manifest.getMainApplicationMetaDataValue(appManifest, "com.google.android.geo.API_KEY"),
+    "android-maps-key",
+  );
+}
