@@ -1,0 +1,51 @@
+import { REVIEW_WINDOW_DAYS, type Review, type ReviewInput } from "@meumocho/contracts";
+
+import type { Dependencies } from "../../dependencies";
+import { ProblemError } from "../../http/problem";
+import { addMilliseconds, DAY_MS } from "../../time/durations";
+import { lockOwnBooking } from "../bookings/bookingLock";
+import type { BookingRow } from "../bookings/bookingRows";
+import { adjustOfficeRating } from "./officeRating";
+
+function requireReviewable(booking: BookingRow, authorId: string, now: Date): void {
+  if (booking.dentistId !== authorId) {
+    throw new ProblemError("wrong_party", "Only the booking's dentist can review it");
+  }
+  if (booking.status !== "completed") {
+    throw new ProblemError(
+      "booking_not_completed",
+      `A booking in status "${booking.status}" cannot be reviewed`,
+    );
+  }
+  const deadlineAt = addMilliseconds(booking.endsAt, REVIEW_WINDOW_DAYS * DAY_MS);
+  if (deadlineAt <= now) {
+    throw new ProblemError(
+      "review_window_closed",
+      `The review window closed at ${deadlineAt.toISOString()}`,
+    );
+  }
+}
+
+export function createReview(
+  dependencies: Dependencies,
+  authorId: string,
+  bookingId: string,
+  { stars, text }: ReviewInput,
+): Promise<Review> {
+  return dependencies.db.transaction().execute(async (transaction) => {
+    const booking = await lockOwnBooking(dependencies, transaction, authorId, bookingId);
+    const now = dependencies.clock.now();
+    requireReviewable(booking, authorId, now);
+
+    const review = await transaction
+      .insertInto("reviews")
+      .values({ bookingId, officeId: booking.officeId, authorId, stars, text, createdAt: now })
+      .onConflict((conflict) => conflict.column("bookingId").doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(
+        () => new ProblemError("already_reviewed", `Booking ${bookingId} already has a review`),
+      );
+    await adjustOfficeRating(transaction, booking.officeId, { stars, reviewCount: 1 });
+    return { ...review, createdAt: now.toISOString() };
+  });
+}

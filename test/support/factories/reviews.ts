@@ -1,0 +1,14 @@
+import { getSuccessBody } from "./apiClient";
+import { createCompletedBooking } from "./bookings";
+
+/** A completed booking and its `review`. The other options go to `createCompletedBooking`. */
+export async function createReviewedBooking(
+  server,
+  { stars = 4, text = "Sala impecável.", ...options } = {},
+) {
+  const context = await createCompletedBooking(server, options);
+  const review = await getSuccessBody(
+    context.dentist.post(`/bookings/${context.booking.id}/review`, { stars, text }),
+  );
+  return { ...context, review };
+}
