@@ -1,0 +1,30 @@
+// Records a refund that the operator paid without the provider. It needs the server's settings,
+// because it first asks the provider whether the refund was made there.
+import { parseArgs } from "node:util";
+
+import { formatMoney, idField } from "@meumocho/contracts";
+
+import { closeDependencies } from "../dependencies";
+import { settleRefundManually } from "../modules/reconciliation/manualSettlement";
+import { openProductionDependencies } from "../productionDependencies";
+
+const USAGE = 'Usage: npm run operator:settle-refund -- BOOKING_ID --reason "TEXT"';
+
+try {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { reason: { type: "string" } },
+  });
+  const { data: bookingId } = idField.safeParse(positionals[0]);
+  const reason = values.reason?.trim();
+  if (!bookingId || !reason || positionals.length > 1) throw new Error(USAGE);
+
+  const dependencies = await openProductionDependencies();
+  const amountCents = await settleRefundManually(dependencies, bookingId, reason).finally(() =>
+    closeDependencies(dependencies),
+  );
+  console.log(`Recorded ${formatMoney(amountCents, "en")} as refunded for booking ${bookingId}.`);
+} catch (error) {
+  console.error((error as Error).message || error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,127 @@
+import { settleRefundManually } from "@meumocho/server/modules/reconciliation/manualSettlement";
+import { describe, expect, it } from "vitest";
+
+import { createRefund } from "../../fakes/paymentProvider/refunds";
+import { setProviderBehaviour } from "../../fakes/paymentProvider/state";
+import {
+  createConfirmedBooking,
+  createRequestedBooking,
+  fetchBooking,
+  refundExternally,
+} from "../../support/factories/bookings";
+import { advanceClock, runDueJobs } from "../../support/factories/clock";
+import { setUpTestServer } from "../../support/server/testServer";
+
+const server = setUpTestServer();
+
+async function selectView(viewName) {
+  return (await server.dependencies.pool.query(`select * from operator.${viewName}`)).rows;
+}
+
+async function createFailedRefund() {
+  const scenario = await createRequestedBooking(server);
+  await setProviderBehaviour(server.provider, { refundOutcome: "failed" });
+  await scenario.owner.post(`/bookings/${scenario.booking.id}/decline`);
+  await runDueJobs(server);
+  await setProviderBehaviour(server.provider, { refundOutcome: "succeeded" });
+  return scenario;
+}
+
+describe("operator.refunds_needing_action", () => {
+  it("lists a failed refund with its amount, cause and contact", async () => {
+    const { dentist, booking } = await createFailedRefund();
+
+    expect(await selectView("refunds_needing_action")).toMatchObject([
+      {
+        booking_id: booking.id,
+        amount_cents: 22_000,
+        failure_code: "insufficient_balance",
+        dentist_email: dentist.user.email,
+      },
+    ]);
+  });
+});
+
+describe("settleRefundManually", () => {
+  it("shows the dentist the refund as succeeded", async () => {
+    const { dentist, booking } = await createFailedRefund();
+
+    await settleRefundManually(server.dependencies, booking.id, "Bank transfer 8841");
+    await advanceClock(server, { days: 1 });
+
+    expect(await fetchBooking(dentist, booking)).toMatchObject({
+      refundCents: 22_000,
+      refundStatus: "succeeded",
+    });
+  });
+
+  it("records the reason in operator.booking_history", async () => {
+    const { booking } = await createFailedRefund();
+
+    await settleRefundManually(server.dependencies, booking.id, "Bank transfer 8841");
+
+    expect((await selectView("booking_history")).at(-1)).toMatchObject({
+      event: "refund_settled_manually",
+      amount_cents: 22_000,
+      operator_note: "Bank transfer 8841",
+    });
+  });
+
+  it("refuses a refund that was made in the dashboard, although no webhook said so", async () => {
+    const { booking } = await createFailedRefund();
+    const split = { ownerCents: 20_000, platformCents: 2_000 };
+    await createRefund(server.provider, {
+      idempotencyKey: null,
+      paymentIntentId: booking.paymentIntentId,
+      split,
+    });
+
+    const settlement = settleRefundManually(server.dependencies, booking.id, "Dashboard");
+
+    await expect(settlement).rejects.toThrow('has no refund in status "manual_action_required"');
+  });
+});
+
+describe("operator.unreconciled_payments", () => {
+  it("is empty after a cancellation that refunds only the subtotal", async () => {
+    const { dentist, booking } = await createConfirmedBooking(server);
+
+    await dentist.post(`/bookings/${booking.id}/cancel`);
+
+    expect(await selectView("unreconciled_payments")).toEqual([]);
+  });
+
+  it("lists a chargeback on top of a manual refund", async () => {
+    const { booking } = await createFailedRefund();
+    await settleRefundManually(server.dependencies, booking.id, "Bank transfer 8841");
+
+    await refundExternally(server, booking, { ownerCents: 20_000, platformCents: 2_000 });
+
+    expect(await selectView("unreconciled_payments")).toMatchObject([
+      { problem: "refunds_exceed_payment" },
+    ]);
+  });
+
+  it.each([
+    ["update bookings set status = 'declined', status_reason = 'owner_declined'", "refund_missing"],
+    ["update bookings set status = 'pending_payment'", "status_differs_from_bookings"],
+    ["update payments set owner_cents = 19999", "amount_differs_from_bookings"],
+  ])("after `%s` lists %s", async (statement, problem) => {
+    await createRequestedBooking(server);
+
+    await server.dependencies.pool.query(statement);
+
+    expect(await selectView("unreconciled_payments")).toMatchObject([{ problem }]);
+  });
+
+  it("lists a payment after five failed provider calls", async () => {
+    await createRequestedBooking(server);
+    await setProviderBehaviour(server.provider, { isAvailable: false });
+
+    for (let attempt = 0; attempt < 5; attempt += 1) await advanceClock(server, { minutes: 5 });
+
+    expect(await selectView("unreconciled_payments")).toMatchObject([
+      { problem: "provider_calls_failing" },
+    ]);
+  });
+});
