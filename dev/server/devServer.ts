@@ -35,7 +35,7 @@ const DEV_SETTINGS = {
   SUPPORT_EMAIL: "suporte@meumocho.invalid",
 };
 
-interface DevServerOptions {
+export interface DevServerOptions {
   /** Environment variables. `DATABASE_URL` must name a migrated database. */
   settings: NodeJS.ProcessEnv;
   mediaDirectory: string;

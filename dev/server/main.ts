@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import path from "node:path";
 
 import { systemClock } from "@meumocho/server/adapters/clock";
@@ -12,6 +11,7 @@ import {
   getDatabaseUrl,
 } from "./databases";
 import { startDevServer } from "./devServer";
+import { seedDatabase } from "./seed/seedDatabase";
 import { TEST_LOGINS } from "./testLogins";
 
 const databaseUrl = getDatabaseUrl();
@@ -26,12 +26,18 @@ try {
 }
 await migrateDatabase(databaseUrl, logger);
 
-const devServer = await startDevServer({
+// Listening from here on lets the seed finish before a signal stops the server. The listeners stay,
+// because Ctrl+C under `npm run dev` delivers both signals.
+const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+
+const options = {
   settings: { ...process.env, DATABASE_URL: databaseUrl },
   mediaDirectory: path.resolve(process.env.MEDIA_DIRECTORY || ".media"),
   baseClock: systemClock,
   logger,
-});
+};
+await seedDatabase(options);
+const devServer = await startDevServer(options);
 devServer.jobRunner.startPolling();
 
 console.log(`
@@ -43,5 +49,5 @@ Owner login      ${TEST_LOGINS.owner.email}  ${TEST_LOGINS.owner.password}
 // `npm run dev` forks this file and starts Expo on this message.
 process.send?.("ready");
 
-await Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
+await stopSignal;
 await devServer.stop();

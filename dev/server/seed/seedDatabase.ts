@@ -1,0 +1,96 @@
+import { endpoints } from "@meumocho/contracts";
+import { insertStreets } from "@meumocho/server/modules/locations/streets";
+import { addMilliseconds, DAY_MS } from "@meumocho/server/time/durations";
+import pLimit from "p-limit";
+import pg from "pg";
+
+import { startDevServer, type DevServerOptions } from "../devServer";
+import { TEST_LOGINS } from "../testLogins";
+import type { DevServer } from "../types";
+import { loadSeedData } from "./data/loadSeedData";
+import { seedCurrentBookings, seedPastBookings, type SeedContext } from "./seedBookings";
+import { callEndpoint, signUp } from "./seedClient";
+import { seedOffice } from "./seedOffice";
+
+/** Pictures render in Node's four-thread pool, which the seed server needs too. */
+const OFFICE_CONCURRENCY = 3;
+
+const TEST_DENTIST = {
+  ...TEST_LOGINS.dentist,
+  fullName: "Marina Albuquerque",
+  phone: "11 98765-0101",
+  cro: "CRO-SP 148230",
+};
+const TEST_OWNER = { ...TEST_LOGINS.owner, fullName: "Ricardo Tanaka", phone: "11 98765-0202" };
+
+async function insertSeedData(
+  { dependencies, jobRunner, url }: DevServer,
+  rewindClock: SeedContext["rewindClock"],
+): Promise<void> {
+  const data = loadSeedData();
+  const { password } = TEST_LOGINS.owner;
+  const testDentist = await signUp(url, TEST_DENTIST, "dentist");
+  const testOwner = await signUp(url, TEST_OWNER, "advertiser");
+  const dentists = await Promise.all(
+    data.dentists.map((user) => signUp(url, { ...user, password }, "dentist")),
+  );
+  const owners = await Promise.all(
+    data.owners.map((user) => signUp(url, { ...user, password }, "advertiser")),
+  );
+
+  await insertStreets(dependencies.db, data.streets);
+  const offices = await pLimit(OFFICE_CONCURRENCY).map(data.offices, (office, index) => {
+    const ownerIndex = data.owners.findIndex(({ email }) => email === office.ownerEmail);
+    return seedOffice(owners[ownerIndex] ?? testOwner, office, index);
+  });
+  for (const office of offices.slice(4, 6)) {
+    await callEndpoint(testDentist, endpoints.addFavourite, { params: office });
+  }
+
+  const context = { testDentist, dentists, offices, rewindClock };
+  await seedPastBookings(context, data.reviews);
+  await callEndpoint(testDentist, endpoints.markAllNotificationsRead, {});
+  await callEndpoint(testOwner, endpoints.markAllNotificationsRead, {});
+  await seedCurrentBookings(context);
+
+  // The addresses are confirmed after the jobs have run, so that the past sends no e-mail.
+  await jobRunner.runDueJobs();
+  await dependencies.db
+    .updateTable("users")
+    .set({ emailConfirmedAt: dependencies.clock.now() })
+    .where("email", "in", [TEST_DENTIST.email, TEST_OWNER.email])
+    .execute();
+}
+
+/** Seeds through the API of a temporary server whose clock can be rewound, so all rules apply. */
+async function runSeedServer(options: DevServerOptions): Promise<void> {
+  let daysAgo = 0;
+  const seedServer = await startDevServer({
+    ...options,
+    settings: { ...options.settings, PORT: "0" },
+    baseClock: { now: () => addMilliseconds(options.baseClock.now(), -daysAgo * DAY_MS) },
+  });
+  try {
+    await insertSeedData(seedServer, (dayCount) => (daysAgo = dayCount));
+  } finally {
+    await seedServer.stop();
+  }
+}
+
+/** Seeds a database once. A second instance that starts meanwhile waits for it. */
+export async function seedDatabase(options: DevServerOptions): Promise<void> {
+  const client = new pg.Client(options.settings.DATABASE_URL);
+  await client.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('dev_seed'))");
+    const { rowCount } = await client.query("select from pg_namespace where nspname = 'dev_seed'");
+    if (rowCount) return;
+
+    console.log("Seeding the demo data, on this first start only...");
+    // The empty schema marks the database as seeded.
+    await client.query("create schema dev_seed");
+    await runSeedServer(options);
+  } finally {
+    await client.end();
+  }
+}
