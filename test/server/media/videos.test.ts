@@ -18,6 +18,11 @@ function setHeaderDuration(video, seconds) {
   return video;
 }
 
+function setCodec(video, fourCharacterCode) {
+  video.write(fourCharacterCode, video.lastIndexOf("avc1"));
+  return video;
+}
+
 describe("an accepted video", () => {
   it.each([
     ["h264-3s-gps.mp4", { durationSec: 3, width: 64, height: 48 }],
@@ -115,6 +120,7 @@ describe("a refused video", () => {
 
   it.each([
     ["no video track", readFixture("audio-only.mp4")],
+    ["an unknown codec", setCodec(readFixture("h264-60s.mp4"), "xxxx")],
     ["no index", readFixture("h264-60s.mp4").subarray(0, 2000)],
   ])("gets 422 if it has %s", async (_description, video) => {
     const problem = await uploadToNewOffice(server, video);

@@ -1,7 +1,7 @@
 import { stat, writeFile } from "node:fs/promises";
 
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, MEGABYTE } from "@meumocho/contracts";
-import sharp, { type Sharp } from "sharp";
+import sharp, { type OutputInfo, type Sharp } from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
 
 import { createFileLimitError, rethrowDecodingError, type ConvertedFile } from "./convertedFile";
@@ -25,27 +25,35 @@ const THUMBNAIL_ENCODINGS = [
 // Each file is read once, so libvips's cache would only hold memory and file descriptors.
 sharp.cache(false);
 
+interface Bitmap {
+  data: Buffer;
+  info: OutputInfo;
+}
+
+/** Unlike `Sharp.clone`, this does not copy the pixels. */
+function openBitmap({ data, info: { width, height, channels } }: Bitmap): Sharp {
+  return sharp(data, { raw: { width, height, channels } });
+}
+
 /** Decodes to upright sRGB pixels at display size. Raw pixels carry no metadata. */
-async function decodePhoto(sourcePath: string): Promise<Sharp> {
+async function decodePhoto(sourcePath: string): Promise<Bitmap> {
   const { width, height } = await sharp(sourcePath, { limitInputPixels: false }).metadata();
   if (width * height > MAX_PHOTO_PIXELS) {
     throw createFileLimitError("photo_too_large", MAX_PHOTO_PIXELS / 1_000_000, "megapixels");
   }
   // Some phone cameras write JPEGs that decode with warnings, which sharp refuses by default.
-  const { data, info } = await sharp(sourcePath, { autoOrient: true, failOn: "error" })
+  return sharp(sourcePath, { autoOrient: true, failOn: "error" })
     .resize(MAX_DISPLAY_SIDE, MAX_DISPLAY_SIDE, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
 }
 
 /** Cropped to a landscape card, so that no bytes go to parts that a list does not show. */
-async function encodeThumbnail(photo: Sharp): Promise<Buffer> {
+async function encodeThumbnail(photo: Bitmap): Promise<Buffer> {
   let thumbnail: Buffer = Buffer.alloc(0);
   for (const { width, height, quality } of THUMBNAIL_ENCODINGS) {
-    thumbnail = await photo
-      .clone()
+    thumbnail = await openBitmap(photo)
       .resize(width, height, { withoutEnlargement: true })
       .webp({ quality })
       .toBuffer();
@@ -54,9 +62,8 @@ async function encodeThumbnail(photo: Sharp): Promise<Buffer> {
   return thumbnail;
 }
 
-async function encodeThumbhash(photo: Sharp): Promise<string> {
-  const { data, info } = await photo
-    .clone()
+async function encodeThumbhash(photo: Bitmap): Promise<string> {
+  const { data, info } = await openBitmap(photo)
     .resize(MAX_THUMBHASH_SIDE, MAX_THUMBHASH_SIDE, { fit: "inside", withoutEnlargement: true })
     .ensureAlpha()
     .raw()
@@ -70,12 +77,12 @@ export async function convertPhoto(sourcePath: string): Promise<ConvertedFile> {
     throw createFileLimitError("photo_too_large", MAX_PHOTO_BYTES / MEGABYTE, "MB");
   }
   const photo = await decodePhoto(sourcePath).catch(rethrowDecodingError);
-  const { width, height } = await photo.metadata();
+  const { width, height } = photo.info;
   const thumbhash = await encodeThumbhash(photo);
 
   const photoPath = `${sourcePath}.jpg`;
   const thumbnailPath = `${sourcePath}.webp`;
-  await writeFile(photoPath, await photo.clone().jpeg({ progressive: true }).toBuffer());
+  await writeFile(photoPath, await openBitmap(photo).jpeg({ progressive: true }).toBuffer());
   await writeFile(thumbnailPath, await encodeThumbnail(photo));
   return {
     attributes: { kind: "photo", width, height, thumbhash, durationSec: null },

@@ -5,6 +5,8 @@ import {
   FilePathSource,
   FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -21,6 +23,9 @@ import {
 
 /** Phones record at most 960 frames a second, so a higher count means a damaged sample table. */
 const MAX_PACKET_COUNT = 1000 * MAX_VIDEO_SECONDS;
+
+// mediabunny writes its warnings about a file to the console, between the JSON log lines.
+Logging.level = LogLevel.Silent;
 
 interface TrackExtent {
   packetCount: number;
@@ -73,9 +78,11 @@ async function remuxVideo(input: Input, outputPath: string): Promise<ConvertedFi
     video: getTrackOptions,
     audio: getTrackOptions,
     copy: { mode: "forced" },
-    showWarnings: false,
   });
-  if (conversion.discardedTracks.length > 0) throw createUnsupportedFileError();
+  if (conversion.discardedTracks.length > 0) {
+    await conversion.output.cancel();
+    throw createUnsupportedFileError();
+  }
   await conversion.execute();
 
   const width = await videoTrack.getDisplayWidth();
@@ -88,7 +95,9 @@ async function remuxVideo(input: Input, outputPath: string): Promise<ConvertedFi
 
 /** Copies picture and sound, without re-encoding, into an MP4 beside `sourcePath`. */
 export function convertVideo(sourcePath: string): Promise<ConvertedFile> {
-  const input = new Input({ formats: [MP4, QTFF], source: new FilePathSource(sourcePath) });
+  // By default a failed prefetch ends the process. A read that needs those bytes still rejects.
+  const source = new FilePathSource(sourcePath, { handleUnhandledError: () => {} });
+  const input = new Input({ formats: [MP4, QTFF], source });
   return remuxVideo(input, `${sourcePath}.mp4`)
     .catch(rethrowDecodingError)
     .finally(() => input.dispose());
