@@ -16,6 +16,10 @@ export function getDistanceKilometers(first: GeoPoint, second: GeoPoint): number
 }
 
 /** A reason to warn and never to refuse: some municipalities are hundreds of kilometres wide. */
-export function isPinFarFromCity(pin: GeoPoint, cityCentre: GeoPoint): boolean {
-  return getDistanceKilometers(pin, cityCentre) > MAX_CITY_RADIUS_KILOMETERS;
+export function isPinFarFromCity(
+  pin: GeoPoint,
+  city: GeoPoint & { isStateCentre: boolean },
+): boolean {
+  if (city.isStateCentre) return false;
+  return getDistanceKilometers(pin, city) > MAX_CITY_RADIUS_KILOMETERS;
 }

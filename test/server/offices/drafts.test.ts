@@ -1,0 +1,147 @@
+import { describe, expect, it } from "vitest";
+
+import { runDueJobs } from "../../support/factories/clock";
+import {
+  buildOfficeBody,
+  createDraftOffice,
+  createPublishedOffice,
+  uploadPhotos,
+} from "../../support/factories/offices";
+import { createAdvertiser, createDentist } from "../../support/factories/users";
+import { setUpTestServer } from "../../support/server/testServer";
+
+const server = setUpTestServer();
+
+describe("POST /offices", () => {
+  it("creates a draft from a title alone", async () => {
+    const advertiser = await createAdvertiser(server);
+
+    const response = await advertiser.post("/offices", { title: "<b>Sala 2</b>" });
+
+    expect(response).toMatchObject({
+      status: 201,
+      body: { title: "<b>Sala 2</b>", status: "draft", city: null, prices: [], media: [] },
+    });
+  });
+
+  it("stores every editable field", async () => {
+    const advertiser = await createAdvertiser(server);
+
+    const response = await advertiser.post("/offices", buildOfficeBody());
+
+    expect(response.body).toMatchObject(buildOfficeBody());
+  });
+
+  it("accepts a title of 80 emoji", async () => {
+    const advertiser = await createAdvertiser(server);
+
+    const response = await advertiser.post("/offices", { title: "🦷".repeat(80) });
+
+    expect(response.status).toBe(201);
+  });
+
+  it("ignores a status and a rating in the body", async () => {
+    const { office } = await createDraftOffice(server, { status: "published", ratingCount: 9 });
+
+    expect(office).toMatchObject({ status: "draft", ratingCount: 0, ratingAvg: null });
+  });
+
+  it("requires the advertiser role", async () => {
+    const dentist = await createDentist(server);
+
+    const response = await dentist.post("/offices", { title: "Sala 1" });
+
+    expect(response.body).toMatchObject({ status: 403, code: "role_required" });
+  });
+});
+
+describe("PATCH /offices/:id", () => {
+  it.each([
+    {},
+    { title: "Sala 2" },
+    { description: null },
+    { equipment: [] },
+    { complement: "Sala 43" },
+    { prices: [{ period: "full_day", priceCents: 500_000 }] },
+  ])("applies %j and keeps every other field", async (changes) => {
+    const { owner, office } = await createDraftOffice(server);
+
+    const response = await owner.patch(`/offices/${office.id}`, changes);
+
+    expect(response.body).toEqual({ ...office, ...changes });
+  });
+});
+
+describe("DELETE /offices/:id", () => {
+  it("deletes a draft", async () => {
+    const { owner, office } = await createDraftOffice(server);
+
+    await owner.delete(`/offices/${office.id}`);
+
+    expect((await owner.get(`/offices/${office.id}`)).status).toBe(404);
+  });
+
+  it("deletes the draft's files", async () => {
+    const { owner, office } = await createDraftOffice(server);
+    const [photo] = await uploadPhotos(owner, office.id, 1);
+
+    await owner.delete(`/offices/${office.id}`);
+    await runDueJobs(server);
+
+    expect((await fetch(photo.url)).status).toBe(404);
+  });
+
+  it("refuses a published office", async () => {
+    const { owner, office } = await createPublishedOffice(server);
+
+    const response = await owner.delete(`/offices/${office.id}`);
+
+    expect(response.body).toMatchObject({ status: 409, code: "office_status_conflict" });
+  });
+});
+
+describe("another owner's draft", () => {
+  it.each([
+    ["get", ""],
+    ["patch", ""],
+    ["delete", ""],
+    ["post", "/duplicate"],
+  ])("returns 404 for %s /offices/:id%s", async (method, suffix) => {
+    const { office } = await createDraftOffice(server);
+    const advertiser = await createAdvertiser(server);
+
+    const response = await advertiser[method](`/offices/${office.id}${suffix}`);
+
+    expect(response.status).toBe(404);
+  });
+});
+
+describe("the limit of 200 offices per owner", () => {
+  async function createOffices(officeCount) {
+    const { owner, office } = await createDraftOffice(server);
+    const row = { ownerId: owner.id, title: "Sala", createdAt: server.clock.now() };
+    await server.dependencies.db
+      .insertInto("offices")
+      .values(Array(officeCount - 1).fill(row))
+      .execute();
+    return { owner, office };
+  }
+
+  it("lets 2 of 6 concurrent requests add to 198 offices", async () => {
+    const { owner } = await createOffices(198);
+
+    const responses = await Promise.all(
+      Array.from({ length: 6 }, () => owner.post("/offices", { title: "Sala" })),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([201, 201, 422, 422, 422, 422]);
+  });
+
+  it("applies to duplication", async () => {
+    const { owner, office } = await createOffices(200);
+
+    const response = await owner.post(`/offices/${office.id}/duplicate`);
+
+    expect(response.body.code).toBe("office_limit_reached");
+  });
+});

@@ -1,0 +1,62 @@
+import { describe, expect, it } from "vitest";
+
+import { runDueJobs } from "../../support/factories/clock";
+import {
+  buildOfficeBody,
+  createDraftOffice,
+  createPublishedOffice,
+  uploadPhotos,
+} from "../../support/factories/offices";
+import { setUpTestServer } from "../../support/server/testServer";
+
+const server = setUpTestServer();
+
+describe("POST /offices/:id/duplicate", () => {
+  it("copies the fields and prices under a new title", async () => {
+    const { owner, office } = await createDraftOffice(server);
+
+    const response = await owner.post(`/offices/${office.id}/duplicate`, { title: "Sala 2" });
+
+    expect(response.body).toMatchObject(buildOfficeBody({ title: "Sala 2" }));
+  });
+
+  it("makes an unrated draft of a published and rated office", async () => {
+    const { owner, office } = await createPublishedOffice(server);
+    await server.dependencies.db
+      .updateTable("offices")
+      .set({ ratingSum: 9, ratingCount: 2 })
+      .execute();
+
+    const response = await owner.post(`/offices/${office.id}/duplicate`);
+
+    expect(response.body).toMatchObject({ status: "draft", ratingAvg: null, ratingCount: 0 });
+  });
+
+  it("copies the schedule", async () => {
+    const { owner, office } = await createDraftOffice(server);
+    const schedule = { weekdays: [{ weekday: 5, periods: ["evening"] }], closedOnHolidays: true };
+    await owner.put(`/offices/${office.id}/schedule`, schedule);
+
+    const response = await owner.post(`/offices/${office.id}/duplicate`);
+
+    expect(response.body.schedule).toEqual(schedule);
+  });
+});
+
+describe("a duplicated photo", () => {
+  it.each([
+    [200, ["original"]],
+    [200, ["copy"]],
+    [404, ["original", "copy"]],
+  ])("returns %i after the deletion of %j", async (expectedStatus, deletedOffices) => {
+    const { owner, office: original } = await createDraftOffice(server);
+    await uploadPhotos(owner, original.id, 1);
+    const { body: copy } = await owner.post(`/offices/${original.id}/duplicate`);
+    const offices = { original, copy };
+
+    for (const name of deletedOffices) await owner.delete(`/offices/${offices[name].id}`);
+    await runDueJobs(server);
+
+    expect((await fetch(copy.media[0].url)).status).toBe(expectedStatus);
+  });
+});
