@@ -1,0 +1,149 @@
+import fc from "fast-check";
+import { expect, it } from "vitest";
+
+import { getSuccessBody } from "../../support/factories/apiClient";
+import { blockPeriods, setSchedule } from "../../support/factories/availability";
+import { createPendingBooking, payBooking } from "../../support/factories/bookings";
+import { createPublishedOffice } from "../../support/factories/offices";
+import { searchOffices } from "../../support/factories/search";
+import { createDentist, createOwner } from "../../support/factories/users";
+import { setUpTestServer } from "../../support/server/testServer";
+
+const server = setUpTestServer();
+
+// The model imports nothing from the product, so that it cannot share a fault with it.
+const BASE_PERIODS = ["morning", "afternoon", "evening"];
+const PERIODS = [...BASE_PERIODS, "full_day"];
+const DAYS = [
+  { date: "2027-03-26", weekday: 5, isHoliday: true },
+  { date: "2027-03-28", weekday: 7, isHoliday: false },
+  { date: "2027-03-29", weekday: 1, isHoliday: false },
+];
+const SLOTS = DAYS.flatMap(({ date }) => PERIODS.map((period) => ({ date, period })));
+
+function splitPeriod(period) {
+  return period === "full_day" ? BASE_PERIODS : [period];
+}
+
+function createDayArbitrary(day) {
+  const booking = fc.record({
+    period: fc.constantFrom(...PERIODS),
+    state: fc.constantFrom("held", "booked", "cancelled"),
+  });
+  return fc
+    .record({
+      openPeriods: fc.oneof(fc.constant(BASE_PERIODS), fc.subarray(BASE_PERIODS)),
+      blockedPeriods: fc.oneof(fc.constant([]), fc.subarray(BASE_PERIODS)),
+      booking: fc.option(booking, { freq: 2 }),
+    })
+    .map((generated) => ({ ...day, ...generated }));
+}
+
+const modelArbitrary = fc.record({
+  pricedPeriods: fc.oneof(fc.constant(PERIODS), fc.subarray(PERIODS, { minLength: 1 })),
+  closedOnHolidays: fc.boolean(),
+  days: fc.tuple(...DAYS.map(createDayArbitrary)),
+});
+
+function getOccupancy({ booking, blockedPeriods }, basePeriod) {
+  const isActive = booking !== null && booking.state !== "cancelled";
+  if (isActive && splitPeriod(booking.period).includes(basePeriod)) return booking.state;
+  return blockedPeriods.includes(basePeriod) ? "blocked" : null;
+}
+
+function listExpectedPeriods(model, day) {
+  if (day.isHoliday && model.closedOnHolidays) return [];
+  return model.pricedPeriods.filter((period) =>
+    splitPeriod(period).every((part) => day.openPeriods.includes(part) && !getOccupancy(day, part)),
+  );
+}
+
+function listExpectedStates(model, day) {
+  const freePeriods = listExpectedPeriods(model, day).flatMap(splitPeriod);
+  return BASE_PERIODS.map(
+    (period) => getOccupancy(day, period) ?? (freePeriods.includes(period) ? "free" : "closed"),
+  );
+}
+
+/** Books first, while every period is still open and priced. */
+async function createOfficeFromModel(owner, { days, pricedPeriods, closedOnHolidays }) {
+  const listing = await createPublishedOffice(server, { owner });
+  const dentist = await createDentist(server);
+  for (const day of days) {
+    if (day.booking) {
+      const slots = [{ date: day.date, period: day.booking.period }];
+      const { booking } = await createPendingBooking(server, { ...listing, dentist, slots });
+      if (day.booking.state === "booked") await payBooking(server, booking);
+      if (day.booking.state === "cancelled") await dentist.post(`/bookings/${booking.id}/cancel`);
+    }
+    const blockedPeriods = BASE_PERIODS.filter((period) => getOccupancy(day, period) === "blocked");
+    await blockPeriods(listing, day.date, blockedPeriods);
+  }
+  const weekdays = days.map((day) => ({ weekday: day.weekday, periods: day.openPeriods }));
+  await setSchedule(listing, { weekdays, closedOnHolidays });
+  const prices = pricedPeriods.map((period) => ({ period, priceCents: 20_000 }));
+  return getSuccessBody(owner.patch(`/offices/${listing.office.id}`, { prices }));
+}
+
+async function listOwnerCalendarStates(owner, office) {
+  const { days } = await getSuccessBody(owner.get(`/offices/${office.id}/calendar?month=2027-03`));
+  return DAYS.map(({ date }) =>
+    days.find((day) => day.date === date).periods.map(({ state }) => state),
+  );
+}
+
+async function listDentistCalendarSlots(dentist, office) {
+  const { days } = await getSuccessBody(dentist.get(`/offices/${office.id}/availability`));
+  return SLOTS.filter(({ date, period }) =>
+    days.find((day) => day.date === date).availablePeriods.includes(period),
+  );
+}
+
+async function listSearchableSlots(dentist, office) {
+  const pages = await Promise.all(
+    SLOTS.map((slot) => searchOffices(dentist, { ...slot, limit: 100 })),
+  );
+  return SLOTS.filter((_slot, index) => pages[index].some((card) => card.id === office.id));
+}
+
+async function listBookableSlots(dentist, office) {
+  const bookableSlots = [];
+  for (const slot of SLOTS) {
+    const response = await dentist.post("/bookings", {
+      officeId: office.id,
+      slots: [slot],
+      method: "pix",
+    });
+    if (response.body.code === "slot_unavailable") continue;
+    const booking = await getSuccessBody(response);
+    await getSuccessBody(dentist.post(`/bookings/${booking.id}/cancel`));
+    bookableSlots.push(slot);
+  }
+  return bookableSlots;
+}
+
+it("gives the model's availability in both calendars, search and POST /bookings", async () => {
+  const owner = await createOwner(server);
+  const dentist = await createDentist(server);
+
+  const property = fc.asyncProperty(modelArbitrary, async (model) => {
+    const office = await createOfficeFromModel(owner, model);
+    const expectedSlots = model.days.flatMap((day) =>
+      listExpectedPeriods(model, day).map((period) => ({ date: day.date, period })),
+    );
+
+    expect({
+      ownerCalendar: await listOwnerCalendarStates(owner, office),
+      dentistCalendar: await listDentistCalendarSlots(dentist, office),
+      search: await listSearchableSlots(dentist, office),
+      booking: await listBookableSlots(dentist, office),
+    }).toEqual({
+      ownerCalendar: model.days.map((day) => listExpectedStates(model, day)),
+      dentistCalendar: expectedSlots,
+      search: expectedSlots,
+      booking: expectedSlots,
+    });
+  });
+
+  await fc.assert(property, { seed: 2027, numRuns: 20, endOnFailure: true });
+});
