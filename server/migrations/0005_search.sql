@@ -1,3 +1,4 @@
+create extension if not exists btree_gist;
 create extension if not exists cube;
 
 -- The straight line between two points of the unit sphere grows with their great-circle distance,
@@ -14,12 +15,15 @@ alter table offices
   add rating_score integer not null
     generated always as (1000 * (rating_sum + 3 * 4) / (rating_count + 3)) stored;
 
-create index on offices (rating_score, id) where status = 'published';
+-- Search reads offices in the order of one of these. Each also holds the location filters, because
+-- offices are too clustered for the planner to estimate how many rows such a filter skips.
+create index on offices (rating_score, id, approximate_lat, approximate_lng) where status = 'published';
 create index on offices (uf, rating_score, id) where status = 'published';
 create index on offices (city_code, rating_score, id) where status = 'published';
-create index on offices (approximate_lat, approximate_lng) where status = 'published';
+create index on offices using gist (approximate_vector, uf, city_code, approximate_lat, approximate_lng)
+  where status = 'published';
+
 create index on offices using gin (equipment) where status = 'published';
-create index on offices using gist (approximate_vector) where status = 'published';
 
 create table favourites (
   user_id uuid not null references users,

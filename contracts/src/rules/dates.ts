@@ -4,6 +4,8 @@ import utc from "dayjs/plugin/utc.js";
 // Calendar dates are `YYYY-MM-DD` strings. Arithmetic in UTC makes the host's time zone irrelevant.
 dayjs.extend(utc);
 
+const DAY_MS = 86_400_000;
+
 export function addDays(date: string, dayCount: number): string {
   return dayjs.utc(date).add(dayCount, "day").format("YYYY-MM-DD");
 }
@@ -16,7 +18,11 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 /** Both ends are included. */
 export function listDates(startDate: string, endDate: string): string[] {
   const length = countDaysBetween(startDate, endDate) + 1;
-  return Array.from({ length }, (_, index) => addDays(startDate, index));
+  // Without dayjs, which takes over a millisecond for the dates of one booking window.
+  const startTime = Date.parse(startDate);
+  return Array.from({ length }, (_, index) =>
+    new Date(startTime + index * DAY_MS).toISOString().slice(0, 10),
+  );
 }
 
 /** 1 is Monday and 7 is Sunday. */

@@ -27,6 +27,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    // JIT compilation takes hundreds of milliseconds, and a search's estimated cost can trigger it.
+    options: "-c jit=off",
     types: typeParsers,
   });
   // A dropped connection emits "error", on the pool if it is idle and on the client if it is

@@ -2,6 +2,7 @@ import { expect, it } from "vitest";
 
 import { searchBaseline } from "../../../benchmarks/baselineSearch";
 import { seedDatabase } from "../../../benchmarks/seed/seedDatabase";
+import { runDueJobs } from "../../support/factories/clock";
 import { listAllPages } from "../../support/factories/search";
 import { createDentist } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
@@ -49,4 +50,15 @@ it("pages through the rows of the baseline query on 400 seeded offices", async (
       expectedRows.map(toComparedFields),
     );
   }
+});
+
+it("seeds no booking on which a polling job acts", async () => {
+  await seedOffices(200);
+  const eventCountQuery = "select count(*) from booking_events";
+  const { rows: rowsBefore } = await server.dependencies.pool.query(eventCountQuery);
+
+  await runDueJobs(server);
+
+  expect((await server.dependencies.pool.query(eventCountQuery)).rows).toEqual(rowsBefore);
+  expect(server.logLines.filter((line) => line.includes('"error":'))).toEqual([]);
 });

@@ -22,6 +22,7 @@ function isClosedBySchedule(weekday: RawBuilder<number>): RawBuilder<SqlBool> {
  */
 export function selectAvailableSlots(dates: string[]): RawBuilder<Slot> {
   const holidays = dates.filter((date) => getHolidayName(date) !== null);
+  // `offset 0` keeps `not exists` an index lookup. As a join, it reads all of an office's occupancies.
   return sql`(
     select days.date, prices.period
     from unnest(${dates}::date[]) as days (date)
@@ -33,6 +34,7 @@ export function selectAvailableSlots(dates: string[]): RawBuilder<Slot> {
         where occupancies.office_id = offices.id
           and occupancies.date = days.date
           and prices.period in (occupancies.period, 'full_day')
+        offset 0
       )
   )`;
 }

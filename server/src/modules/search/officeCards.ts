@@ -4,6 +4,7 @@ import { sql, type Expression, type SelectQueryBuilder } from "kysely";
 import type { Database } from "../../db/database";
 import type { DB } from "../../db/schema";
 import { selectCover, toCoverFields, type Cover } from "../media/cover";
+import { hasRow } from "./hasRow";
 
 /** The public columns of a published office. The exact point is never among them. */
 export interface ListedOffice {
@@ -36,27 +37,18 @@ interface CardOptions {
 
 /** Published offices of verified owners whom the viewer has not blocked. */
 export function selectListedOffices(db: Database, viewerId: string): ListedOfficesQuery {
-  return (
-    db
-      .selectFrom("offices")
-      .select(["id", "title", "neighbourhood", "city", "uf", "ratingSum", "ratingCount"])
-      .select(["approximateLat as lat", "approximateLng as lng"])
-      .where("status", "=", "published")
-      // Subqueries in place of joins leave the planner no join order to search, or to get wrong.
-      .where(
-        (eb) =>
-          eb
-            .selectFrom("users")
-            .select("payoutAccountStatus")
-            .whereRef("users.id", "=", "offices.ownerId"),
-        "=",
-        "verified",
-      )
-      .where("ownerId", "not in", (eb) =>
-        eb.selectFrom("userBlocks").select("blockedId").where("blockerId", "=", viewerId),
-      )
-      .$castTo<ListedOffice>()
+  const isOwnerVerified = hasRow(
+    sql`users where users.id = offices.owner_id and payout_account_status = 'verified'`,
   );
+  const blockedIds = sql`array(select blocked_id from user_blocks where blocker_id = ${viewerId})`;
+  return db
+    .selectFrom("offices")
+    .select(["id", "title", "neighbourhood", "city", "uf", "ratingSum", "ratingCount"])
+    .select(["approximateLat as lat", "approximateLng as lng"])
+    .where("status", "=", "published")
+    .where(isOwnerVerified)
+    .where(sql<boolean>`owner_id <> all (${blockedIds})`)
+    .$castTo<ListedOffice>();
 }
 
 /** Runs `pageQuery`, and reads the cover, price and favourite mark for its rows alone. */

@@ -5,32 +5,30 @@ import type { DB } from "../../db/schema";
 import { selectAvailableSlots, selectScheduledPeriods } from "../availability/availableSlots";
 import { getBookingWindow, listDatesInWindow } from "../availability/bookingWindow";
 import { findCitiesByName } from "../locations/cities";
+import { hasRow } from "./hasRow";
 
 type Condition = Expression<SqlBool>;
 
 const WESTERNMOST_TIME_ZONE = "America/Rio_Branco";
 const EASTERNMOST_TIME_ZONE = "America/Noronha";
 
-// Both subqueries use `limit 1` in place of `exists`, which the planner would try as a join.
-
 function hasAvailableSlot({ date, endDate, period }: SearchFilters, now: Date): Condition {
   const { firstDate } = getBookingWindow(now, WESTERNMOST_TIME_ZONE);
   const { lastDate } = getBookingWindow(now, EASTERNMOST_TIME_ZONE);
   const startDate = date ?? firstDate;
   const dates = listDatesInWindow({ firstDate, lastDate }, startDate, endDate ?? startDate);
+  if (dates.length === 0) return sql`false`;
+
+  // Around midnight, `dates` can reach one day past either end of an office's own window.
   const officeToday = sql`(${now}::timestamptz at time zone offices.time_zone)::date`;
-  return sql`(
-    select true from ${selectAvailableSlots(dates)} as slots
-    where slots.date - ${officeToday} between 1 and ${BOOKING_WINDOW_DAYS}
-      ${period ? sql`and slots.period = ${period}` : sql``}
-    limit 1
-  )`;
+  return hasRow(sql`
+    ${selectAvailableSlots(dates)} as slots
+    where slots.date - ${officeToday} not in (0, ${BOOKING_WINDOW_DAYS + 1})
+      ${period ? sql`and slots.period = ${period}` : sql``}`);
 }
 
 function hasScheduledPeriod(period: Period): Condition {
-  return sql`(
-    select true from ${selectScheduledPeriods()} as periods where periods.period = ${period} limit 1
-  )`;
+  return hasRow(sql`${selectScheduledPeriods()} as periods where periods.period = ${period}`);
 }
 
 /** The conditions on `offices` that a match meets. */
