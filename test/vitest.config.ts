@@ -3,7 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     root: import.meta.dirname,
-    include: ["contracts/**/*.test.ts", "server/**/*.test.ts"],
+    include: ["contracts/**/*.test.ts", "server/**/*.test.ts", "browser/**/*.test.ts"],
     globalSetup: "support/server/globalSetup.ts",
     // Each file has its own server and database, so workers can keep their loaded modules.
     isolate: false,

@@ -29,6 +29,7 @@ export function createApp(dependencies: Dependencies): Express {
     endpoints.receivePaymentWebhook.path,
     express.raw({ type: () => true, limit: MAX_JSON_BODY_SIZE }),
   );
+  app.use(endpoints.getAccountDeletionPage.path, express.urlencoded({ limit: MAX_JSON_BODY_SIZE }));
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
 
   app.use(createRouter(dependencies, routes));

@@ -1,5 +1,6 @@
 import { openApiRoutes } from "./http/openApi";
 import type { Route } from "./http/route";
+import { accountRoutes } from "./modules/accounts/routes";
 import { authRoutes } from "./modules/auth/routes";
 import { availabilityRoutes } from "./modules/availability/routes";
 import { bookingRoutes } from "./modules/bookings/routes";
@@ -21,6 +22,7 @@ import { searchRoutes } from "./modules/search/routes";
 import { userRoutes } from "./modules/users/routes";
 
 export const routes: Route[] = [
+  ...accountRoutes,
   ...authRoutes,
   ...availabilityRoutes,
   ...bookingRoutes,

@@ -1,3 +1,4 @@
+import { accountEndpoints } from "./accounts";
 import { authEndpoints } from "./auth";
 import { availabilityEndpoints } from "./availability";
 import { bookingEndpoints } from "./bookings";
@@ -20,6 +21,7 @@ import { userEndpoints } from "./users";
 
 /** Every call of the API, by operation name. */
 export const endpoints = {
+  ...accountEndpoints,
   ...authEndpoints,
   ...availabilityEndpoints,
   ...bookingEndpoints,

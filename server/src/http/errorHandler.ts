@@ -1,4 +1,5 @@
-import type { ErrorRequestHandler } from "express";
+import type { Problem } from "@meumocho/contracts";
+import type { ErrorRequestHandler, Response } from "express";
 
 import { ProblemError } from "./problem";
 
@@ -17,6 +18,11 @@ function toProblemError(error: Error & { status?: number }): ProblemError {
   return new ProblemError("internal_error", "The request failed; see the server log");
 }
 
+export function setProblemStatus(response: Response, problem: Problem): void {
+  response.status(problem.status);
+  if (problem.retryAfterSeconds) response.setHeader("retry-after", problem.retryAfterSeconds);
+}
+
 export const handleError: ErrorRequestHandler = (error, request, response, _next) => {
   const { problem } = toProblemError(error);
   if (problem.status >= 500) request.log.error({ error }, "request failed");
@@ -24,6 +30,6 @@ export const handleError: ErrorRequestHandler = (error, request, response, _next
     response.destroy();
     return;
   }
-  if (problem.retryAfterSeconds) response.setHeader("retry-after", problem.retryAfterSeconds);
-  response.status(problem.status).type("application/problem+json").json(problem);
+  setProblemStatus(response, problem);
+  response.type("application/problem+json").json(problem);
 };

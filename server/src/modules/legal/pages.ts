@@ -20,6 +20,11 @@ const PAGE_TEXT = {
   },
 };
 
+/** `date` is `YYYY-MM-DD`, which `Date` reads as midnight in UTC. */
+export function formatLongDate(date: string, language: Language): string {
+  return new Date(date).toLocaleDateString(language, { dateStyle: "long", timeZone: "UTC" });
+}
+
 export function renderLegalFooter(config: Config, language: Language): SafeHtml {
   const text = PAGE_TEXT[language];
   return html`<footer>
@@ -42,10 +47,7 @@ export function renderLegalPage(
 ): string {
   const texts = buildLegalTexts(config, language);
   const { title, sections } = texts[documentName];
-  const versionDate = new Date(texts.version).toLocaleDateString(language, {
-    dateStyle: "long",
-    timeZone: "UTC",
-  });
+  const versionDate = formatLongDate(texts.version, language);
   const sectionMarkup = sections.map(
     ({ heading, paragraphs }) =>
       html`<h2>${heading}</h2>

@@ -1,8 +1,9 @@
-import { endpoints, LANGUAGES } from "@meumocho/contracts";
+import { endpoints } from "@meumocho/contracts";
 import type { Request } from "express";
 
 import { html } from "../../http/html";
 import { renderHtmlPage } from "../../http/htmlPage";
+import { negotiateLanguage } from "../../http/language";
 
 // Providers accept only web addresses as return URLs, so the return goes through a page of ours.
 
@@ -21,7 +22,7 @@ export function buildPayoutReturnUrl(origin: string): string {
 
 /** Opens the app at `appPath`. The button is for browsers that block the automatic redirect. */
 export function renderReturnPage(request: Request, appPath: string): string {
-  const language = request.acceptsLanguages(...LANGUAGES) === "en" ? "en" : "pt-BR";
+  const language = negotiateLanguage(request);
   const { title, action } = RETURN_PAGE_TEXT[language];
   const appLink = `meumocho://${appPath}`;
   return renderHtmlPage(

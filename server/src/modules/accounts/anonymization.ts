@@ -1,0 +1,113 @@
+import type { Transaction } from "../../db/database";
+import type { JobQueue } from "../../jobs/jobQueue";
+import { deleteOfficeMedia } from "../media/editMedia";
+import { EMPTY_ADDRESS } from "../offices/address";
+import { updateUserRow } from "../users/userRows";
+
+// Every text that the user typed is erased, because any of them can hold a name or a contact:
+// "Consultório da Dra. Ana" is a typical title.
+
+/** Titles are stored as typed and never translated, so the replacement is in Portuguese. */
+const ANONYMOUS_OFFICE_TITLE = "Consultório";
+
+/** Deletes the drafts and all media. Other offices stay, paused, because bookings refer to them. */
+export async function anonymizeOffices(
+  jobQueue: JobQueue,
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const offices = await transaction
+    .selectFrom("offices")
+    .select("id")
+    .where("ownerId", "=", userId)
+    .execute();
+  for (const { id } of offices) await deleteOfficeMedia(jobQueue, transaction, id);
+
+  await transaction
+    .deleteFrom("offices")
+    .where("ownerId", "=", userId)
+    .where("status", "=", "draft")
+    .execute();
+  await transaction
+    .updateTable("offices")
+    .set({
+      ...EMPTY_ADDRESS,
+      status: "paused",
+      title: ANONYMOUS_OFFICE_TITLE,
+      description: null,
+      rules: null,
+      arrivalInstructions: null,
+    })
+    .where("ownerId", "=", userId)
+    .execute();
+}
+
+/** The other party keeps each booking's dates, amounts, timeline and street address. */
+export async function anonymizeBookings(transaction: Transaction, userId: string): Promise<void> {
+  const bookings = transaction
+    .selectFrom("bookings")
+    .where(({ or }) => or({ dentistId: userId, ownerId: userId }));
+  await transaction
+    .updateTable("bookings")
+    .set({ officeTitle: ANONYMOUS_OFFICE_TITLE, rules: null, complement: null })
+    .where("ownerId", "=", userId)
+    .execute();
+  // A provider can put the name of the payer or of the payee in either field.
+  await transaction
+    .updateTable("payments")
+    .set({ pixCode: null, checkoutUrl: null })
+    .where("id", "in", bookings.select("paymentId"))
+    .execute();
+  await transaction
+    .updateTable("bookingEvents")
+    .set({ operatorNote: null })
+    .where("bookingId", "in", bookings.select("id"))
+    .where("operatorNote", "is not", null)
+    .execute();
+}
+
+/** Devices are deleted with their sessions. */
+export async function deletePrivateRows(transaction: Transaction, userId: string): Promise<void> {
+  const tables = ["sessions", "passkeys", "emailCodes", "favourites", "notifications"] as const;
+  for (const table of tables) {
+    await transaction.deleteFrom(table).where("userId", "=", userId).execute();
+  }
+  await transaction
+    .deleteFrom("userBlocks")
+    .where(({ or }) => or({ blockerId: userId, blockedId: userId }))
+    .execute();
+}
+
+/** Reviews keep their stars, so no office's rating changes. */
+export async function anonymizeUser(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .updateTable("reviews")
+    .set({ text: null })
+    .where("authorId", "=", userId)
+    .execute();
+  await transaction
+    .updateTable("reports")
+    .set({ text: null })
+    .where("reporterId", "=", userId)
+    .execute();
+  await updateUserRow(transaction, userId, {
+    fullName: "",
+    email: "",
+    emailConfirmedAt: null,
+    phone: "",
+    cro: null,
+    croUf: null,
+    taxId: null,
+    roles: [],
+    passwordHash: null,
+    hasPasskey: false,
+    // Refunds use the copy in `payments`.
+    payoutAccountId: null,
+    payoutAccountStatus: null,
+    deletedAt: now,
+  });
+}

@@ -1,0 +1,100 @@
+import { describe, expect, it } from "vitest";
+
+import { createPendingBooking, createRequestedBooking } from "../../support/factories/bookings";
+import { createUser } from "../../support/factories/users";
+import { createFullAccount } from "../../support/server/fullAccount";
+import { addPasskey } from "../../support/server/passkeys";
+import { setUpTestServer } from "../../support/server/testServer";
+
+const server = setUpTestServer();
+
+describe("GET /me/export", () => {
+  it("is a JSON attachment", async () => {
+    const client = await createUser(server);
+
+    expect((await client.get("/me/export")).headers).toMatchObject({
+      "content-type": "application/json; charset=utf-8",
+      "content-disposition": expect.stringMatching(/^attachment; filename="?meu-mocho\.json/),
+    });
+  });
+
+  it("holds the user's records from every table", async () => {
+    const { client, asOwner, asDentist } = await createFullAccount(server);
+    const containing = (record) => expect.arrayContaining([expect.objectContaining(record)]);
+
+    const response = await client.get("/me/export");
+
+    expect(response.body).toMatchObject({
+      user: { fullName: "Zuleica Quintanilha", taxId: "52998224725" },
+      termsAcceptances: [{ acceptedAt: "2027-03-01T15:00:00.000Z" }],
+      sessions: [{ authenticatedAt: "2027-03-15T21:00:00.000Z" }],
+      passkeys: [{ deviceName: "iPhone de Zuleica" }],
+      devices: [{ pushId: "push-zuleica" }],
+      offices: [{ street: "Avenida Paulista" }, { street: "Avenida Paulista" }],
+      media: containing({ url: asOwner.office.media[0].url }),
+      periodPrices: containing({ period: "full_day", priceCents: 50_000 }),
+      blocks: [{ date: "2027-03-31", period: "morning" }],
+      bookings: [
+        { id: asOwner.booking.id, payoutCents: 20_000 },
+        {
+          id: asDentist.booking.id,
+          method: "pix",
+          totalCents: 22_000,
+          slots: [{ date: "2027-03-15" }],
+        },
+      ],
+      bookingEvents: containing({ bookingId: asDentist.booking.id, type: "completed" }),
+      reviews: [{ stars: 4 }],
+      reports: [{ reason: "other" }],
+      favourites: [{ officeId: asDentist.office.id }],
+      userBlocks: [{ officeTitle: "Consultório na Paulista" }],
+      notifications: containing({ type: "booking_confirmed" }),
+    });
+  });
+
+  it("holds no record of another user", async () => {
+    await createFullAccount(server);
+    const stranger = await createUser(server);
+
+    const { exportedAt, user, sessions, termsAcceptances, ...sections } = (
+      await stranger.get("/me/export")
+    ).body;
+
+    expect([sessions.length, termsAcceptances.length]).toEqual([1, 1]);
+    expect(Object.values(sections).flat()).toEqual([]);
+  });
+
+  it("holds no hash, key or session id", async () => {
+    const client = await createUser(server);
+    await addPasskey(client);
+
+    expect((await client.get("/me/export")).text).not.toMatch(/hash|argon2|publicKey|sessionId/i);
+  });
+
+  it("withholds the address and the owner's contact from a dentist with an unconfirmed booking", async () => {
+    const { dentist, booking } = await createRequestedBooking(server);
+
+    const { text } = await dentist.get("/me/export");
+
+    expect(text).toContain(booking.id);
+    expect(text).not.toMatch(
+      /Avenida Paulista|Sala 42|01310200|23\.561414|senha da porta|912345678/,
+    );
+  });
+
+  it("withholds the dentist's contact from an owner with an unconfirmed booking", async () => {
+    const { dentist, owner, booking } = await createRequestedBooking(server);
+
+    const { text } = await owner.get("/me/export");
+
+    expect(text).toContain(booking.id);
+    expect(text).not.toContain(dentist.user.email);
+    expect(text).not.toContain(dentist.user.phone);
+  });
+
+  it("withholds an unpaid booking from the owner", async () => {
+    const { owner, booking } = await createPendingBooking(server);
+
+    expect((await owner.get("/me/export")).text).not.toContain(booking.id);
+  });
+});
