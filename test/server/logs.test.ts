@@ -73,6 +73,14 @@ describe("the server log", () => {
     expect(readLog()).not.toMatch(/23\.56|46\.65/);
   });
 
+  it("holds no e-mail from a crash report", async () => {
+    const report = { message: `No account for ${EMAIL}`, appVersion: "1.0.0", platform: "ios" };
+
+    await createApiClient(server).post("/crash-reports", report);
+
+    expect(readLog()).toContain("No account for [redacted]");
+  });
+
   it("holds an SMTP refusal without the recipient", async () => {
     const { send } = await createRefusedMailer();
     vi.spyOn(server.dependencies.mailer, "send").mockImplementation(send);

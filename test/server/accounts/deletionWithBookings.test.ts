@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { setProviderBehaviour } from "../../fakes/paymentProvider/state";
 import {
+  createCompletedBooking,
   createConfirmedBooking,
   createPendingBooking,
   createRequestedBooking,
@@ -10,7 +11,7 @@ import {
 } from "../../support/factories/bookings";
 import { advanceClock, runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
-import { createDentist } from "../../support/factories/users";
+import { createDentist, PASSWORD } from "../../support/factories/users";
 import { countRows, findTablesContaining } from "../../support/server/databaseScan";
 import { raceForRowLock } from "../../support/server/lockQueue";
 import { setUpTestServer } from "../../support/server/testServer";
@@ -125,6 +126,23 @@ describe.each([
     });
   },
 );
+
+describe("a text in flight during its author's deletion", () => {
+  it.each([
+    ["review", ({ booking }) => `/bookings/${booking.id}/review`, { stars: 4 }],
+    ["report", ({ office }) => `/offices/${office.id}/report`, { reason: "other" }],
+  ])("is not stored as a %s", async (_kind, buildPath, body) => {
+    const { dentist, ...records } = await createCompletedBooking(server);
+    await dentist.post("/auth/reauthenticate", { password: PASSWORD });
+
+    await raceForRowLock(server, "offices", records.office.id, [
+      () => dentist.delete("/me"),
+      () => dentist.post(buildPath(records), { ...body, text: "Ana Souza" }),
+    ]);
+
+    expect(await findTablesContaining(server, ["Ana Souza"])).toEqual([]);
+  });
+});
 
 describe("a refund that is owed to a deleted dentist", () => {
   async function deleteDuringOutage() {

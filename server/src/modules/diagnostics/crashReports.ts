@@ -4,12 +4,17 @@ import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { authenticateRequest } from "../auth/authentication";
 
-// An error message can quote a request, and the log must hold no token or coordinate.
+// An error message can quote a request, and the log must hold no e-mail, token or coordinate.
+// A stack frame such as `render@main.jsbundle:1:2` is not an e-mail.
+const EMAIL_PATTERN = /(?<![\w.+'-])[\w.+'-]+@[\w-]+\.[\w.-]+(?![\w.-]|:\d)/g;
 const TOKEN_PATTERN = /(?<![\w-])[\w-]{20,}(\.[\w-]{40,})+/g;
 const COORDINATE_PATTERN = /-?\b\d{1,3}\.\d{3,}/g;
 
 function redactText(text: string): string {
-  return text.replace(TOKEN_PATTERN, "[redacted]").replace(COORDINATE_PATTERN, "[redacted]");
+  return text
+    .replace(EMAIL_PATTERN, "[redacted]")
+    .replace(TOKEN_PATTERN, "[redacted]")
+    .replace(COORDINATE_PATTERN, "[redacted]");
 }
 
 async function findUserId(

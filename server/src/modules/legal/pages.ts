@@ -27,7 +27,7 @@ export function formatLongDate(date: string, language: Language): string {
 
 export function renderLegalFooter(config: Config, language: Language): SafeHtml {
   const text = PAGE_TEXT[language];
-  return html`<footer>
+  return html`<footer style="margin-top: 48px; font-size: 14px">
     <hr />
     <p><a href="${endpoints.getTermsPage.path}?language=${language}">${text.terms}</a></p>
     <p>

@@ -1,5 +1,6 @@
 import type { ReportInput } from "@meumocho/contracts";
 
+import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { getOtherUserContent, type ContentReference } from "./content";
 
@@ -11,14 +12,17 @@ export async function createReport(
   { reason, text }: ReportInput,
 ): Promise<void> {
   const { officeId, reviewId } = await getOtherUserContent(db, reporterId, reference);
-  await db
-    .insertInto("reports")
-    .values({ reporterId, officeId, reviewId, reason, text, createdAt: clock.now() })
-    .onConflict((conflict) =>
-      conflict
-        .columns(["reporterId", "officeId", "reviewId"])
-        .where("resolvedAt", "is", null)
-        .doUpdateSet({ reason, text: text ?? undefined }),
-    )
-    .execute();
+  await db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, reporterId);
+    await transaction
+      .insertInto("reports")
+      .values({ reporterId, officeId, reviewId, reason, text, createdAt: clock.now() })
+      .onConflict((conflict) =>
+        conflict
+          .columns(["reporterId", "officeId", "reviewId"])
+          .where("resolvedAt", "is", null)
+          .doUpdateSet({ reason, text: text ?? undefined }),
+      )
+      .execute();
+  });
 }

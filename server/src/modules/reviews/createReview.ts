@@ -1,5 +1,6 @@
 import { REVIEW_WINDOW_DAYS, type Review, type ReviewInput } from "@meumocho/contracts";
 
+import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { addMilliseconds, DAY_MS } from "../../time/durations";
@@ -33,6 +34,7 @@ export function createReview(
   { stars, text }: ReviewInput,
 ): Promise<Review> {
   return dependencies.db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, authorId);
     const booking = await lockOwnBooking(dependencies, transaction, authorId, bookingId);
     const now = dependencies.clock.now();
     requireReviewable(booking, authorId, now);
