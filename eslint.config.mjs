@@ -58,6 +58,19 @@ export default defineConfig(
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {
+    files: ["mobile/src/**"],
+    ignores: ["mobile/src/stores/persistedStore.ts"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "zustand",
+          message: "Use a factory of stores/persistedStore.ts, so that sign-out clears the state.",
+        },
+      ],
+    },
+  },
+  {
     files: ["mobile/**/*.{ts,tsx}", "contracts/**/*.ts"],
     rules: {
       "no-restricted-properties": [

@@ -11,7 +11,7 @@ type Store<State> = UseBoundStore<StoreApi<State>>;
 // A copy of AsyncStorage in memory. Route modules load lazily, and with it a store that is created
 // after launch has its saved state on the first render.
 let savedValues = new Map<string, string | null>();
-const rehydrateFunctions: (() => unknown)[] = [];
+const reloadFunctions: (() => unknown)[] = [];
 
 const storage: StateStorage = {
   getItem: (key) => savedValues.get(key) ?? null,
@@ -36,7 +36,7 @@ function createPersistedStore<State extends object>(
       merge: (savedState) => ({ ...initialState, ...(savedState as Partial<State> | undefined) }),
     }),
   );
-  rehydrateFunctions.push(store.persist.rehydrate);
+  reloadFunctions.push(store.persist.rehydrate);
   return store;
 }
 
@@ -46,6 +46,13 @@ export function createAccountStore<State extends object>(
   initialState: State,
 ): Store<State> {
   return createPersistedStore(ACCOUNT_KEY_PREFIX + name, initialState);
+}
+
+/** State that is lost on a restart, and returns to `initialState` on sign-out. */
+export function createMemoryStore<State extends object>(initialState: State): Store<State> {
+  const store = create<State>(() => initialState);
+  reloadFunctions.push(() => store.setState(initialState, true));
+  return store;
 }
 
 /** JSON state that survives a sign-out too, so it must say nothing about an account. */
@@ -58,7 +65,7 @@ export function createDeviceStore<State extends object>(
 
 function replaceSavedValues(entries: Iterable<readonly [string, string | null]>): void {
   savedValues = new Map(entries);
-  for (const rehydrate of rehydrateFunctions) rehydrate();
+  for (const reloadStore of reloadFunctions) reloadStore();
 }
 
 export async function restoreStores(): Promise<void> {

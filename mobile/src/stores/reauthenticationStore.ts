@@ -1,11 +1,11 @@
-import { create } from "zustand";
+import { createMemoryStore } from "./persistedStore";
 
 interface ReauthenticationState {
   /** One for each API call that waits for the dialog. */
   resolvers: ((isConfirmed: boolean) => void)[];
 }
 
-const useReauthenticationStore = create<ReauthenticationState>(() => ({ resolvers: [] }));
+const useReauthenticationStore = createMemoryStore<ReauthenticationState>({ resolvers: [] });
 
 /** Opens ReauthenticationDialog. Resolves with false when the user cancels it. */
 export function requestReauthentication(): Promise<boolean> {

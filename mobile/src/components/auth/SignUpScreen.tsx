@@ -10,6 +10,7 @@ import {
   FormTextField,
   StackHeader,
   Text,
+  UnsavedChangesGuard,
 } from "@/components/ui";
 import { useSignUpForm } from "@/hooks/auth/useSignUpForm";
 
@@ -18,7 +19,8 @@ import { EmailField } from "./EmailField";
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation("auth");
-  const { control, setFocus, submit, isSubmitting, submitError } = useSignUpForm();
+  const { control, setFocus, submit, isSubmitting, hasUnsavedChanges, submitError } =
+    useSignUpForm();
 
   return (
     <FormScreen
@@ -82,6 +84,7 @@ export function SignUpScreen(): ReactNode {
         </Text>
       </View>
       <CroFields control={control} />
+      <UnsavedChangesGuard isEnabled={hasUnsavedChanges} />
     </FormScreen>
   );
 }

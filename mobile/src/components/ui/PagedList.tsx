@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList } from "react-native";
 
 import { useIsOnline } from "@/hooks/api/useIsOnline";
@@ -34,22 +34,26 @@ export function PagedList<Item extends { id: string }>({
   header,
   itemSkeleton,
 }: PagedListProps<Item>): ReactNode {
-  const { data, error, hasNextPage, isFetching, isFetchNextPageError, isRefetchError } = query;
+  const { data, error, isFetching, isRefetchError } = query;
+  const { hasNextPage, fetchNextPage, isFetchNextPageError } = query;
   const isOnline = useIsOnline();
   const contentStyle = useScrollContentStyle(SPACING.item);
   const refreshControl = useRefreshControl(query.refetch);
 
-  async function handleEndReached(): Promise<void> {
-    if (!hasNextPage || isFetchNextPageError || query.isFetchingNextPage) return;
-    // A query runs one fetch at a time, and FlatList reports each end only once.
-    if (isFetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
+  // FlatList reports each end once. Keeping it as state lets paging resume after a refetch, and
+  // continue after a page that adds no row.
+  const [itemCountAtEnd, setItemCountAtEnd] = useState(0);
+  const itemCount = items?.length ?? 0;
+  const needsNextPage = itemCountAtEnd === itemCount && hasNextPage && !isFetching && !error;
+
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage({ cancelRefetch: false });
+  }, [needsNextPage, fetchNextPage, data]);
 
   function renderFooter(): ReactElement | null {
-    if (!hasNextPage || !isOnline) return null;
+    if (!hasNextPage || !isOnline || isRefetchError) return null;
     if (isFetchNextPageError && !isFetching)
-      return <ErrorNotice error={error} onRetry={query.fetchNextPage} />;
+      return <ErrorNotice error={error} onRetry={fetchNextPage} />;
     return <SkeletonList count={1} item={itemSkeleton} />;
   }
 
@@ -72,9 +76,9 @@ export function PagedList<Item extends { id: string }>({
           )
         }
         ListFooterComponent={renderFooter()}
-        onEndReached={handleEndReached}
+        onEndReached={() => setItemCountAtEnd(itemCount)}
         refreshControl={refreshControl}
-        contentContainerStyle={contentStyle}
+        contentContainerStyle={{ ...contentStyle, flexGrow: itemCount === 0 ? 1 : 0 }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

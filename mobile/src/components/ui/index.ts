@@ -45,3 +45,4 @@ export { Text } from "./Text";
 export { TextField } from "./TextField";
 export { ThemeScope } from "./ThemeScope";
 export { Touchable } from "./Touchable";
+export { UnsavedChangesGuard } from "./UnsavedChangesGuard";

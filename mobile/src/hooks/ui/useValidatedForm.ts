@@ -33,6 +33,8 @@ export interface ValidatedForm<Input extends FieldValues, Output> extends UseFor
   /** Validates, then calls `onSubmit`. Does nothing during a submission, and never rejects. */
   submit(): Promise<void>;
   isSubmitting: boolean;
+  /** For UnsavedChangesGuard. False during a submission, so that `onSubmit` can leave the screen. */
+  hasUnsavedChanges: boolean;
   /** The last failure that no field shows. Pass it to ErrorNotice. */
   submitError: unknown;
 }
@@ -87,5 +89,7 @@ export function useValidatedForm<Input extends FieldValues, Output>({
     isSubmittingRef.current = false;
   }
 
-  return { ...form, submit, isSubmitting: form.formState.isSubmitting, submitError };
+  const { isDirty, isSubmitting } = form.formState;
+  const hasUnsavedChanges = isDirty && !isSubmitting;
+  return { ...form, submit, isSubmitting, hasUnsavedChanges, submitError };
 }
