@@ -3,7 +3,7 @@ import "./preview.css";
 
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
-import { TextInput } from "react-native";
+import { BackHandler, TextInput } from "react-native";
 
 import { AppRoot } from "@/AppRoot";
 
@@ -11,6 +11,8 @@ import { createPreviewServices } from "./services/createPreviewServices";
 
 // BottomSheetTextInput calls this function, which react-native-web has only under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+// A browser has no hardware back button, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove: () => {} });
 
 const services = createPreviewServices(process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:3000");
 

@@ -14,6 +14,11 @@ const ACTION_TIMEOUT_MS = 20_000;
 /** The first load waits for Metro to build the bundle. */
 const LOAD_TIMEOUT_MS = 300_000;
 
+// A paged list keeps a skeleton below the viewport for as long as it has a next page.
+const IS_VIEWPORT_LOADED = `[...document.querySelectorAll("[aria-busy=true]")]
+  .map((element) => element.getBoundingClientRect())
+  .every((box) => box.height === 0 || box.top > innerHeight)`;
+
 export interface Variant {
   theme: "light" | "dark";
   language: Language;
@@ -37,12 +42,15 @@ function createSceneContext(
     page,
     apiUrl,
     t: createI18n(variant.language).t,
-    // Sheets and dialogs come last in the document, after the screen that they cover.
-    pressControl: (name, role = "button") =>
-      page.getByRole(role, { name, exact: true }).last().click(),
+    async pressControl(name, role = "button") {
+      // Sheets and dialogs come last in the document, after the screen that they cover.
+      await page.getByRole(role, { name, exact: true }).last().click();
+      // Acting on a sheet that is still opening would scroll it out of position.
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+    },
     fillField: (name, text) => page.getByRole("textbox", { name, exact: true }).last().fill(text),
     async saveScreenshot(name) {
-      await page.locator("[aria-busy=true]:visible").first().waitFor({ state: "hidden" });
+      await page.waitForFunction(IS_VIEWPORT_LOADED);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       const outputPath = getOutputPath(scene, name, variant);
       await page.screenshot({ path: outputPath });
@@ -86,6 +94,7 @@ export async function runScene(
   try {
     const context = createSceneContext(page, scene, variant, urls.apiUrl);
     await page.goto("/");
+    await page.getByRole("heading").first().waitFor();
     if (scene.login) await signIn(context, scene.login);
     await scene.run(context);
     return true;

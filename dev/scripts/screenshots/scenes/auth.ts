@@ -4,7 +4,6 @@ export const authScenes: Scene[] = [
   {
     name: "auth-sign-in",
     async run({ t, fillField, pressControl, saveScreenshot }) {
-      await fillField(t("auth:fields.email"), "");
       await saveScreenshot("empty");
       await fillField(t("auth:fields.email"), "marina@example");
       await pressControl(t("auth:signIn.submit"));
