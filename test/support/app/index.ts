@@ -1,4 +1,5 @@
 export { waitUntilIdle } from "./appProcess";
+export { fillFields, pressControl } from "./interactions";
 export {
   firePushMessage,
   goOffline,

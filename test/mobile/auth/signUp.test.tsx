@@ -1,0 +1,87 @@
+import { screen } from "@testing-library/react-native";
+
+import { fillFields, pressControl, renderApp, setUpAppTests } from "../../support/app";
+import { createUser, PASSWORD } from "../../support/factories/users";
+
+const server = setUpAppTests();
+
+async function submitSignUp(overrides = {}) {
+  await renderApp(server);
+  await pressControl("Sign up");
+  await fillFields({
+    "Full name": "Maria D'Ávila",
+    "E-mail": "maria@example.com",
+    Phone: "(11) 9 8765-4321",
+    Password: PASSWORD,
+    ...overrides,
+  });
+  await pressControl("Create account");
+}
+
+it("leads through role choice to My offices for an advertiser without a CRO", async () => {
+  await submitSignUp();
+
+  await pressControl("Advertiser");
+
+  expect(await screen.findByRole("tab", { name: "My offices" })).toBeSelected();
+});
+
+it("does not ask again for a CRO that was typed as CRO-SP 123.456", async () => {
+  await submitSignUp({ "CRO number": "CRO-SP 123.456" });
+
+  await pressControl("Dentist");
+
+  expect(await screen.findByRole("tab", { name: "Search" })).toBeSelected();
+});
+
+it("asks for the missing CRO at role choice, and saves it with the dentist role", async () => {
+  const user = await createUser(server);
+  await renderApp(server, { signedInAs: user });
+
+  await pressControl("Dentist");
+  await fillFields({ "CRO number": "012345" });
+  await pressControl("CRO state");
+  await pressControl("Minas Gerais (MG)", "radio");
+  await pressControl("Continue");
+
+  await screen.findByRole("tab", { name: "Search" });
+  expect((await user.get("/me")).body).toMatchObject({
+    cro: "12345",
+    croUf: "MG",
+    roles: ["dentist"],
+  });
+});
+
+it.each([
+  ["Phone", "98765-4321", "Include the area code (DDD)."],
+  ["Password", "short", "Use at least 8 characters."],
+  ["CRO number", "123456", "Choose the state of your CRO."],
+])("names the cause when %s is %s", async (label, text, expectedMessage) => {
+  await submitSignUp({ [label]: text });
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it("puts the server's email_taken error on the e-mail field, which keeps its text", async () => {
+  await createUser(server, { email: "maria@example.com" });
+
+  await submitSignUp();
+
+  expect(await screen.findByHintText("This e-mail already has an account.")).toHaveDisplayValue(
+    "maria@example.com",
+  );
+});
+
+it.each([
+  ["Keep editing", "Create account"],
+  ["Discard", "Sign in"],
+])("after Back with typed text, %s leads to the %s form", async (answer, expectedButton) => {
+  await renderApp(server);
+  await pressControl("Sign up");
+  await fillFields({ "Full name": "Maria" });
+
+  await pressControl("Back");
+  await pressControl(answer);
+
+  expect(await screen.findByRole("button", { name: expectedButton })).toBeOnTheScreen();
+});

@@ -1,0 +1,156 @@
+import type { Page } from "@meumocho/contracts";
+import { fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
+import type { ReactNode } from "react";
+
+import { ApiError } from "@/api/ApiError";
+import { Button, MonthCalendar, PagedList, Text, TextField } from "@/components/ui";
+import { usePagedQuery } from "@/hooks/api/usePagedQuery";
+import { AppProviders } from "@/providers/AppProviders";
+
+import { createFakeDevice } from "../../support/app/fakes/createFakeDevice";
+import { pressControl } from "../../support/app/interactions";
+
+function renderWithProviders(element: ReactNode) {
+  const { services } = createFakeDevice("http://localhost", {});
+  return renderAsync(<AppProviders services={services}>{element}</AppProviders>);
+}
+
+describe("Button", () => {
+  afterEach(() => jest.mocked(performance.now).mockRestore());
+
+  it.each([
+    { handler: "synchronous", result: undefined, delayMs: 299, expectedCount: 1 },
+    { handler: "synchronous", result: undefined, delayMs: 300, expectedCount: 2 },
+    { handler: "pending", result: new Promise(() => {}), delayMs: 5000, expectedCount: 1 },
+  ])(
+    "calls a $handler handler $expectedCount time(s) for two presses $delayMs ms apart",
+    async ({ result, delayMs, expectedCount }) => {
+      const getTime = jest.spyOn(performance, "now").mockReturnValue(0);
+      const onPress = jest.fn(() => result);
+      await renderWithProviders(<Button label="Pay" onPress={onPress} />);
+
+      await pressControl("Pay");
+      getTime.mockReturnValue(delayMs);
+      await pressControl("Pay");
+
+      expect(onPress).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+});
+
+describe("TextField", () => {
+  it("counts an emoji as one character", async () => {
+    await renderWithProviders(<TextField label="Review" value="Top 🦷" characterLimit={1000} />);
+
+    expect(await screen.findByText("5/1000")).toBeOnTheScreen();
+  });
+});
+
+describe("MonthCalendar", () => {
+  const onDayPress = jest.fn();
+
+  beforeEach(() =>
+    renderWithProviders(
+      <MonthCalendar
+        month="2027-03"
+        minDate="2027-03-02"
+        maxDate="2027-08-28"
+        getDayAppearance={() => ({})}
+        onMonthChange={() => {}}
+        onDayPress={onDayPress}
+      />,
+    ),
+  );
+
+  it("reports a press on 2 March as 2027-03-02", async () => {
+    await pressControl("Tuesday, March 2, 2027");
+
+    expect(onDayPress).toHaveBeenCalledWith("2027-03-02");
+  });
+
+  it.each(["Monday, March 1, 2027", "Previous month"])(
+    "disables %s, before minDate",
+    async (name) => {
+      expect(await screen.findByRole("button", { name })).toBeDisabled();
+    },
+  );
+});
+
+describe("PagedList", () => {
+  const FIRST_PAGE = { items: [{ id: "first" }], nextCursor: "2" };
+  const LAST_PAGE = { items: [{ id: "last" }], nextCursor: null };
+
+  function List({ fetchPage }: { fetchPage: () => Promise<Page<{ id: string }>> }) {
+    const query = usePagedQuery({ queryKey: ["items"], queryFn: fetchPage, gcTime: Infinity });
+    return (
+      <PagedList
+        label="Items"
+        query={query}
+        items={query.data}
+        renderItem={({ id }) => <Text>{id}</Text>}
+        emptyState={<Text>No items</Text>}
+      />
+    );
+  }
+
+  async function scrollToEnd() {
+    await screen.findByText("first");
+    await fireEventAsync(screen.getByLabelText("Items"), "endReached");
+  }
+
+  it("shows the empty state for a page without items", async () => {
+    await renderWithProviders(<List fetchPage={async () => ({ items: [], nextCursor: null })} />);
+
+    expect(await screen.findByText("No items")).toBeOnTheScreen();
+  });
+
+  it("requests the next page with the first page's cursor", async () => {
+    const fetchPage = jest.fn().mockResolvedValueOnce(FIRST_PAGE).mockResolvedValue(LAST_PAGE);
+    await renderWithProviders(<List fetchPage={fetchPage} />);
+
+    await scrollToEnd();
+
+    await screen.findByText("last");
+    expect(fetchPage).toHaveBeenLastCalledWith(expect.objectContaining({ pageParam: "2" }));
+  });
+
+  it("continues past a page that adds no row", async () => {
+    const fetchPage = jest
+      .fn()
+      .mockResolvedValueOnce(FIRST_PAGE)
+      .mockResolvedValueOnce({ items: [], nextCursor: "3" })
+      .mockResolvedValue(LAST_PAGE);
+    await renderWithProviders(<List fetchPage={fetchPage} />);
+
+    await scrollToEnd();
+
+    expect(await screen.findByText("last")).toBeOnTheScreen();
+  });
+
+  it("retries a first page that timed out", async () => {
+    const fetchPage = jest
+      .fn()
+      .mockRejectedValueOnce(new ApiError("timeout"))
+      .mockResolvedValue(LAST_PAGE);
+    await renderWithProviders(<List fetchPage={fetchPage} />);
+
+    await pressControl("Retry");
+
+    expect(await screen.findByText("last")).toBeOnTheScreen();
+  });
+
+  it("retries a second page that timed out, and keeps the first", async () => {
+    const fetchPage = jest
+      .fn()
+      .mockResolvedValueOnce(FIRST_PAGE)
+      .mockRejectedValueOnce(new ApiError("timeout"))
+      .mockResolvedValue(LAST_PAGE);
+    await renderWithProviders(<List fetchPage={fetchPage} />);
+    await scrollToEnd();
+
+    await pressControl("Retry");
+
+    expect(await screen.findByText("last")).toBeOnTheScreen();
+    expect(screen.getByText("first")).toBeOnTheScreen();
+  });
+});
