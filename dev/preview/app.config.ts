@@ -4,6 +4,7 @@ const config: ExpoConfig = {
   name: "Meu Mocho",
   slug: "meumocho-preview",
   scheme: "meumocho",
+  userInterfaceStyle: "automatic",
   platforms: ["web"],
   web: { output: "single" },
   experiments: { reactCompiler: true },

@@ -6,9 +6,9 @@ import { ApiError, createResponseError } from "./ApiError";
 import type { HttpClient, HttpRequest } from "./httpClient";
 import type { SessionManager } from "./sessionManager";
 
-type UrlParts = Pick<HttpRequest, "params" | "query">;
-type UploadOptions = UrlParts & Omit<UploadRequest, "url" | "headers">;
-type ShareOptions = UrlParts & { fileName: string };
+type UploadOptions = Pick<HttpRequest, "params" | "query" | "headers"> &
+  Omit<UploadRequest, "url" | "headers">;
+type ShareOptions = Pick<HttpRequest, "params" | "query"> & { fileName: string };
 
 /** Native transfers, which bypass axios but share its session and its errors. */
 export interface FileTransfer {
@@ -21,6 +21,12 @@ export interface FileTransfer {
     endpoint: Declaration,
     request: EndpointRequest<Declaration> & ShareOptions,
   ): Promise<void>;
+}
+
+function omitUndefinedValues(headers: HttpRequest["headers"] = {}): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(headers).filter((entry): entry is [string, string] => entry[1] !== undefined),
+  );
 }
 
 function parseJson(text: string): unknown {
@@ -52,12 +58,11 @@ export function createFileTransfer(
     uploadFile(endpoint, request) {
       const { fileUri, mimeType, onProgress, signal } = request;
       const url = httpClient.buildUrl(endpoint, request);
-      return sessionManager.runAuthorized((headers) =>
-        readResponse(
-          services.uploadFile({ url, headers, fileUri, mimeType, onProgress, signal }),
-          signal,
-        ),
-      );
+      return sessionManager.runAuthorized((authorizationHeaders) => {
+        const headers = { ...omitUndefinedValues(request.headers), ...authorizationHeaders };
+        const upload = { url, headers, fileUri, mimeType, onProgress, signal };
+        return readResponse(services.uploadFile(upload), signal);
+      });
     },
     shareFile(endpoint, request) {
       const { fileName } = request;

@@ -14,11 +14,11 @@ const server = setUpAppTests();
 const REFRESH_REQUEST = "POST /auth/refresh";
 
 async function createSignedInClient() {
-  const dentist = await createDentist(server);
-  const { services, network } = createFakeDevice(server.url, {});
-  const client = createApiClient(services);
+  const dentist = await createDentist(server, { roles: ["dentist", "advertiser"] });
+  const device = createFakeDevice(server.url, {});
+  const client = createApiClient(device.services);
   await client.sessionManager.startSession(dentist.session);
-  return { ...client, dentist, network };
+  return { ...client, ...device, dentist };
 }
 
 function expireAccessTokens() {
@@ -48,6 +48,24 @@ it("shares one refresh between a request and a file download", async () => {
   ]);
 
   expect(network.requests.filter((request) => request === REFRESH_REQUEST)).toHaveLength(1);
+});
+
+it("sends an upload's idempotency key, so a repeated upload returns the same media", async () => {
+  const { api, fileTransfer, services, queuePickedMedia } = await createSignedInClient();
+  const office = await api.createOffice({ body: { title: "Sala 2" } });
+  queuePickedMedia([{}]);
+  const selection = await services.mediaPicker.pickFromLibrary(1);
+  const request = {
+    params: { id: office.id },
+    headers: { "idempotency-key": "photo-1" },
+    fileUri: selection.status === "picked" ? selection.items[0]!.uri : "",
+    mimeType: "image/jpeg",
+  };
+
+  const firstMedia = await fileTransfer.uploadFile(endpoints.uploadMedia, request);
+  const secondMedia = await fileTransfer.uploadFile(endpoints.uploadMedia, request);
+
+  expect(secondMedia).toMatchObject({ id: firstMedia.id, kind: "photo" });
 });
 
 it.each([

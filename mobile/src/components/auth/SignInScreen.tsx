@@ -25,13 +25,7 @@ export function SignInScreen(): ReactNode {
             {t("signIn.subtitle")}
           </Text>
         </View>
-        <EmailField
-          control={control}
-          name="email"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus("password")}
-        />
+        <EmailField control={control} name="email" onNext={() => setFocus("password")} />
         <FormPasswordField
           control={control}
           name="password"

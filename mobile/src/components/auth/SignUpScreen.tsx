@@ -45,17 +45,9 @@ export function SignUpScreen(): ReactNode {
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("email")}
+        onNext={() => setFocus("email")}
       />
-      <EmailField
-        control={control}
-        name="email"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("phone")}
-      />
+      <EmailField control={control} name="email" onNext={() => setFocus("phone")} />
       <FormTextField
         control={control}
         name="phone"
@@ -64,9 +56,7 @@ export function SignUpScreen(): ReactNode {
         icon="phone"
         keyboardType="phone-pad"
         autoComplete="tel"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("password")}
+        onNext={() => setFocus("password")}
       />
       <FormPasswordField
         control={control}

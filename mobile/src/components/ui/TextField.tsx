@@ -24,6 +24,8 @@ export interface TextFieldProps extends FieldProps, Omit<InputProps, "style"> {
   trailing?: ReactNode;
   /** Shows a counter that counts as the server does. Unlike `maxLength`, it cuts no pasted text. */
   characterLimit?: number;
+  /** Makes the return key "next", which calls this and keeps the keyboard open. */
+  onNext?: () => void;
 }
 
 export function TextField({
@@ -35,6 +37,7 @@ export function TextField({
   prefix,
   trailing,
   characterLimit,
+  onNext,
   onFocus,
   onBlur,
   ...inputProps
@@ -81,6 +84,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          {...(onNext && {
+            returnKeyType: "next",
+            submitBehavior: "submit",
+            onSubmitEditing: onNext,
+          })}
           {...inputProps}
         />
         {trailing}
