@@ -34,7 +34,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   itemSkeleton,
 }: PagedListProps<Item>): ReactNode {
-  const { data, error, isFetching, isRefetchError } = query;
+  const { data, dataUpdatedAt, error, isFetching, isRefetchError } = query;
   const { hasNextPage, fetchNextPage, isFetchNextPageError } = query;
   const isOnline = useIsOnline();
   const contentStyle = useScrollContentStyle(SPACING.item);
@@ -48,7 +48,7 @@ export function PagedList<Item extends { id: string }>({
 
   useEffect(() => {
     if (needsNextPage) void fetchNextPage({ cancelRefetch: false });
-  }, [needsNextPage, fetchNextPage, data]);
+  }, [needsNextPage, fetchNextPage, dataUpdatedAt]);
 
   function renderFooter(): ReactElement | null {
     if (!hasNextPage || !isOnline || isRefetchError) return null;
