@@ -13,12 +13,13 @@ const TRANSFORMED_PACKAGES = [
   "standard-navigation",
   "nativewind",
   "@gorhom",
-  "gifted-charts-core",
+  "@noble",
 ];
 
 function createProject(platform, testDirectories) {
+  const preset = { ...require(`jest-expo/${platform}/jest-preset`) };
   // Watch plugins are not a project option.
-  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  delete preset.watchPlugins;
   const [transformer, { caller }] = preset.transform[SOURCE_FILE_PATTERN];
   const babelOptions = {
     configFile: path.join(rootDir, "mobile/babel.config.js"),

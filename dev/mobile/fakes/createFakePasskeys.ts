@@ -117,12 +117,14 @@ export function createFakePasskeys(storage: PasskeyStorage): PasskeyService {
 
     const clientData = encodeClientData("webauthn.get", challenge);
     const authenticatorData = encodeAuthenticatorData(USER_PRESENT_AND_VERIFIED_FLAGS);
-    const digest = sha256(concatBytes(authenticatorData, sha256(clientData)));
-    const signature = p256.sign(digest, base64url.decode(passkey.privateKey));
+    const signedData = concatBytes(authenticatorData, sha256(clientData));
+    const signature = p256.sign(signedData, base64url.decode(passkey.privateKey), {
+      format: "der",
+    });
     return buildResult(passkey.id, {
       clientDataJSON: base64url.encode(clientData),
       authenticatorData: base64url.encode(authenticatorData),
-      signature: base64url.encode(signature.toBytes("der")),
+      signature: base64url.encode(signature),
       userHandle: passkey.userHandle,
     });
   }

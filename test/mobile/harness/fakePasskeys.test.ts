@@ -1,50 +1,39 @@
-import { verifyAuthenticationResponse, verifyRegistrationResponse } from "@simplewebauthn/server";
-
-import type { PasskeyResult } from "@/services/types";
-
+import { setUpAppTests } from "../../support/app";
 import { createFakeDevice } from "../../support/app/fakes/createFakeDevice";
+import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
+import { createDentist } from "../../support/factories/users";
 
-const CHALLENGE = "Y2hhbGxlbmdl";
-const EXPECTED_VALUES = {
-  expectedChallenge: CHALLENGE,
-  expectedOrigin: "http://localhost:8081",
-  expectedRPID: "localhost",
-};
-
-function serializeCredential(result: PasskeyResult) {
-  return JSON.parse(JSON.stringify(result)).credential;
-}
+const server = setUpAppTests();
 
 async function registerPasskey() {
-  const { passkeys } = createFakeDevice("", {}).services;
-  const result = await passkeys.createCredential({ challenge: CHALLENGE, user: { id: "dXNlcg" } });
-  const response = serializeCredential(result);
-  return { passkeys, ...(await verifyRegistrationResponse({ ...EXPECTED_VALUES, response })) };
+  const { passkeys } = createFakeDevice(server.url, {}).services;
+  const dentist = await createDentist(server, { email: "ana@example.com" });
+  const options = await getSuccessBody(dentist.post("/me/passkeys/options"));
+  const response = await dentist.post("/me/passkeys", await passkeys.createCredential(options));
+  return { passkeys, response };
 }
 
-it("creates a credential that the server's library verifies", async () => {
-  expect((await registerPasskey()).verified).toBe(true);
+it("creates a credential that the server accepts", async () => {
+  const { response } = await registerPasskey();
+
+  expect(response.status).toBe(201);
 });
 
-it("signs an assertion that the server's library verifies", async () => {
-  const { passkeys, registrationInfo } = await registerPasskey();
+it("signs an assertion that starts the session of the passkey's user", async () => {
+  const { passkeys } = await registerPasskey();
+  const client = createApiClient(server);
+  const options = await getSuccessBody(client.post("/auth/passkey/login/options"));
 
-  const response = serializeCredential(await passkeys.getCredential({ challenge: CHALLENGE }));
+  const response = await client.post("/auth/passkey/login", await passkeys.getCredential(options));
 
-  const { credential } = registrationInfo!;
-  const { verified } = await verifyAuthenticationResponse({
-    ...EXPECTED_VALUES,
-    response,
-    credential,
-  });
-  expect(verified).toBe(true);
+  expect(response.body.user.email).toBe("ana@example.com");
 });
 
 it("cancels when allowCredentials lists no stored passkey", async () => {
   const { passkeys } = await registerPasskey();
 
   const result = await passkeys.getCredential({
-    challenge: CHALLENGE,
+    challenge: "Y2hhbGxlbmdl",
     allowCredentials: [{ id: "b3RoZXI" }],
   });
 
