@@ -5,6 +5,7 @@ export * from "./api/bookings";
 export * from "./api/checkout";
 export * from "./api/common";
 export * from "./api/diagnostics";
+export * from "./api/earnings";
 export * from "./api/endpoint";
 export * from "./api/endpoints";
 export * from "./api/favourites";

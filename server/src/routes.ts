@@ -7,6 +7,8 @@ import { bookingRoutes } from "./modules/bookings/routes";
 import { checkoutRoutes } from "./modules/checkout/routes";
 import { diagnosticRoutes } from "./modules/diagnostics/routes";
 import { favouriteRoutes } from "./modules/favourites/routes";
+import { earningsRoutes } from "./modules/earnings/routes";
+import { receiptRoutes } from "./modules/receipts/routes";
 import { healthRoutes } from "./modules/health/routes";
 import { mediaRoutes } from "./modules/media/routes";
 import { officeRoutes } from "./modules/offices/routes";
@@ -29,6 +31,8 @@ export const routes: Route[] = [
   ...checkoutRoutes,
   ...diagnosticRoutes,
   ...favouriteRoutes,
+  ...earningsRoutes,
+  ...receiptRoutes,
   ...healthRoutes,
   ...mediaRoutes,
   ...officeRoutes,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { addFieldError } from "../input/fieldErrors";
-import { dateField } from "../input/fields";
+import { dateField, monthField } from "../input/fields";
 import { BASE_PERIODS, PERIODS } from "../rules/periods";
 import { ISO_WEEKDAYS } from "../rules/schedule";
 import { dateSchema, idParamsSchema, idSchema, periodSchema } from "./common";
@@ -141,9 +141,7 @@ export const availabilityEndpoints = {
     access: "advertiser",
     params: idParamsSchema,
     query: z.object({
-      month: z
-        .string()
-        .regex(/^2[01]\d\d-(0[1-9]|1[0-2])$/)
+      month: monthField
         .optional()
         .describe("YYYY-MM; defaults to the current month in the office's time zone"),
     }),

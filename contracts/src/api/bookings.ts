@@ -175,6 +175,15 @@ export const bookingEndpoints = {
     summary: "Cancel a booking, or all of an unpaid series",
     body: z.object({ expectedRefundCents: z.int().min(0).optional() }),
   },
+  getBookingReceipt: {
+    method: "get",
+    path: "/bookings/:id/receipt",
+    summary: "Download the PDF receipt of a paid booking, as its dentist",
+    access: "user",
+    params: idParamsSchema,
+    status: 200,
+    responseContentType: "application/pdf",
+  },
   getBookingSeries: {
     ...seriesCall,
     method: "get",

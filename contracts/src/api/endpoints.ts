@@ -5,6 +5,7 @@ import { bookingEndpoints } from "./bookings";
 import { checkoutEndpoints } from "./checkout";
 import { diagnosticEndpoints } from "./diagnostics";
 import { favouriteEndpoints } from "./favourites";
+import { earningsEndpoints } from "./earnings";
 import { healthEndpoints } from "./health";
 import { mediaEndpoints } from "./media";
 import { officeEndpoints } from "./offices";
@@ -28,6 +29,7 @@ export const endpoints = {
   ...checkoutEndpoints,
   ...diagnosticEndpoints,
   ...favouriteEndpoints,
+  ...earningsEndpoints,
   ...healthEndpoints,
   ...mediaEndpoints,
   ...officeEndpoints,

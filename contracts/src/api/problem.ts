@@ -47,6 +47,7 @@ export const PROBLEM_STATUS = {
   price_changed: 409,
   refund_changed: 409,
   invalid_transition: 409,
+  booking_not_paid: 409,
   too_many_unpaid_checkouts: 429,
   idempotency_key_reused: 422,
   payment_provider_unavailable: 503,

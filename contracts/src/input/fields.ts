@@ -71,3 +71,6 @@ export const idField = z.guid().toLowerCase();
 export const dateField = z.iso.date({ abort: true }).superRefine((date, context) => {
   if (date < "2000-01-01" || date > "2199-12-31") addFieldError(context, "date_out_of_range");
 });
+
+/** `YYYY-MM`, within the years of `dateField`. */
+export const monthField = z.string().regex(/^2[01]\d\d-(0[1-9]|1[0-2])$/);

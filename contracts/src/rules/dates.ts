@@ -29,3 +29,13 @@ export function listDates(startDate: string, endDate: string): string[] {
 export function getIsoWeekday(date: string): number {
   return dayjs.utc(date).day() || 7;
 }
+
+/** `month` is `YYYY-MM`. */
+export function addMonths(month: string, monthCount: number): string {
+  return dayjs.utc(`${month}-01`).add(monthCount, "month").format("YYYY-MM");
+}
+
+/** `DD/MM/YYYY`, as on Brazilian documents. */
+export function formatBrazilianDate(date: string): string {
+  return date.split("-").reverse().join("/");
+}

@@ -1,0 +1,69 @@
+import { z } from "zod";
+
+import { idField, monthField } from "../input/fields";
+import { centsSchema, dateSchema, idSchema, instantSchema, pageQuerySchema } from "./common";
+import type { EndpointTable } from "./endpoint";
+
+const earningsFilterSchema = z.object({
+  month: monthField.optional().describe("YYYY-MM in Brasília time; defaults to the current month"),
+  officeId: idField.optional(),
+});
+
+const monthTotalsSchema = z.object({
+  month: z.string(),
+  grossCents: centsSchema,
+  refundedCents: centsSchema,
+  netCents: centsSchema,
+});
+
+/** One movement of the owner's share of a booking. */
+const earningsRowSchema = z.object({
+  id: idSchema,
+  kind: z.enum(["payment", "refund"]),
+  /** Negative for a refund. */
+  amountCents: centsSchema,
+  movedAt: instantSchema,
+  /** The date of `movedAt` in Brasília time. */
+  date: dateSchema,
+  bookingId: idSchema,
+  /** The date of the booking's first slot. */
+  bookingDate: dateSchema,
+  officeTitle: z.string(),
+  /** Null once the account is deleted. */
+  dentistName: z.string().nullable(),
+});
+
+const earningsSchema = monthTotalsSchema.extend({
+  currentMonth: z.string(),
+  /** The six months that end with `month`, oldest first. */
+  history: z.array(monthTotalsSchema),
+  /** The month's movements, latest first. The totals cover every page. */
+  items: z.array(earningsRowSchema),
+  nextCursor: z.string().nullable(),
+});
+
+export type EarningsFilter = z.output<typeof earningsFilterSchema>;
+export type MonthTotals = z.output<typeof monthTotalsSchema>;
+export type EarningsRow = z.output<typeof earningsRowSchema>;
+export type Earnings = z.output<typeof earningsSchema>;
+
+export const earningsEndpoints = {
+  getEarnings: {
+    method: "get",
+    path: "/me/earnings",
+    summary: "Get the owner's share for a month, by the date on which the money moved",
+    access: "advertiser",
+    query: earningsFilterSchema.extend(pageQuerySchema.shape),
+    status: 200,
+    response: earningsSchema,
+  },
+  getEarningsStatement: {
+    method: "get",
+    path: "/me/earnings/statement",
+    summary: "Download a month's movements as CSV for Brazilian Excel",
+    access: "advertiser",
+    query: earningsFilterSchema,
+    status: 200,
+    responseContentType: "text/csv",
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,59 @@
+import {
+  addMonths,
+  type Earnings,
+  type EarningsFilter,
+  type MonthTotals,
+  type PageQuery,
+} from "@meumocho/contracts";
+import { sql } from "kysely";
+
+import type { Dependencies } from "../../dependencies";
+import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
+import {
+  BRASILIA_TIME_ZONE,
+  getCurrentMonth,
+  listEarningsRows,
+  selectMovements,
+} from "./movements";
+
+const HISTORY_MONTH_COUNT = 6;
+
+export async function getEarnings(
+  { clock, db }: Dependencies,
+  ownerId: string,
+  query: EarningsFilter & PageQuery,
+): Promise<Earnings> {
+  const currentMonth = getCurrentMonth(clock.now());
+  const { month = currentMonth, officeId, limit } = query;
+  const filter = { ownerId, officeId, firstMonth: month, lastMonth: month };
+  const rows = await listEarningsRows(db, filter, {
+    limit: limit + 1,
+    after: decodeCursor(query.cursor, instantKeySchema),
+  });
+
+  const firstMonth = addMonths(month, 1 - HISTORY_MONTH_COUNT);
+  const sums = await selectMovements(db, { ...filter, firstMonth })
+    .select(({ fn }) => [
+      sql<string>`to_char(moved_at at time zone ${BRASILIA_TIME_ZONE}, 'YYYY-MM')`.as("month"),
+      "kind",
+      fn<number>("abs", [fn.sum("amountCents")]).as("cents"),
+    ])
+    .groupBy(["month", "kind"])
+    .execute();
+
+  function getMonthTotals(totalsMonth: string): MonthTotals {
+    const monthSums = sums.filter((sum) => sum.month === totalsMonth);
+    const grossCents = monthSums.find(({ kind }) => kind === "payment")?.cents ?? 0;
+    const refundedCents = monthSums.find(({ kind }) => kind === "refund")?.cents ?? 0;
+    return { month: totalsMonth, grossCents, refundedCents, netCents: grossCents - refundedCents };
+  }
+
+  return {
+    ...getMonthTotals(month),
+    currentMonth,
+    history: Array.from({ length: HISTORY_MONTH_COUNT }, (_, index) =>
+      getMonthTotals(addMonths(firstMonth, index)),
+    ),
+    ...toPage(rows, limit, (row) => [row.movedAt, row.id]),
+  };
+}

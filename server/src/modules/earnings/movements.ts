@@ -1,0 +1,81 @@
+import { addMonths, type EarningsRow } from "@meumocho/contracts";
+import { sql, type SelectQueryBuilder } from "kysely";
+
+import type { Database } from "../../db/database";
+import type { DB } from "../../db/schema";
+import { toInstant, toLocalDate } from "../../time/timeZones";
+
+export const BRASILIA_TIME_ZONE = "America/Sao_Paulo";
+
+type Movement = Pick<EarningsRow, "id" | "kind" | "amountCents" | "bookingId"> & {
+  officeId: string;
+  movedAt: Date;
+};
+
+export interface MovementFilter {
+  ownerId: string;
+  officeId?: string;
+  /** `YYYY-MM`. Both months are included. */
+  firstMonth: string;
+  lastMonth: string;
+}
+
+export function getCurrentMonth(now: Date): string {
+  return toLocalDate(now, BRASILIA_TIME_ZONE).slice(0, 7);
+}
+
+function getMonthStart(month: string): Date {
+  return toInstant(`${month}-01`, "00:00", BRASILIA_TIME_ZONE);
+}
+
+/** The owner's share of each capture and of each settled refund. */
+export function selectMovements(
+  db: Database,
+  { ownerId, officeId, firstMonth, lastMonth }: MovementFilter,
+): SelectQueryBuilder<DB & { movements: Movement }, "movements", object> {
+  // An external refund has no booking of its own, and is listed under its payment's first.
+  const movements = sql<Movement>`(
+    select id, 'payment' as kind, subtotal_cents as amount_cents, paid_at as moved_at,
+      id as booking_id, office_id
+    from bookings
+    where owner_id = ${ownerId} and paid_at is not null
+    union all
+    select refunds.id, 'refund', -refunds.owner_cents, refunds.settled_at,
+      coalesce(refunds.booking_id, bookings.id), bookings.office_id
+    from refunds
+    join bookings on bookings.payment_id = refunds.payment_id and bookings.position = 1
+    where bookings.owner_id = ${ownerId} and bookings.paid_at is not null and refunds.owner_cents > 0
+  )`;
+  const query = db
+    .selectFrom(movements.as("movements"))
+    .where("movedAt", ">=", getMonthStart(firstMonth))
+    .where("movedAt", "<", getMonthStart(addMonths(lastMonth, 1)));
+  return officeId ? query.where("movements.officeId", "=", officeId) : query;
+}
+
+/** Latest first. `page.after` is the `movedAt` and `id` of the previous page's last row. */
+export async function listEarningsRows(
+  db: Database,
+  filter: MovementFilter,
+  page?: { limit: number; after?: [string, string] },
+): Promise<EarningsRow[]> {
+  let query = selectMovements(db, filter)
+    .innerJoin("bookings", "bookings.id", "movements.bookingId")
+    .leftJoin("users", (join) =>
+      join.onRef("users.id", "=", "bookings.dentistId").on("users.deletedAt", "is", null),
+    )
+    .select(["movements.id", "kind", "amountCents", "movedAt", "bookingId"])
+    .select(["officeTitle", "startsAt", "timeZone", "users.fullName as dentistName"])
+    .orderBy("movedAt", "desc")
+    .orderBy("movements.id", "desc");
+  if (page) query = query.limit(page.limit);
+  if (page?.after)
+    query = query.where(sql<boolean>`(moved_at, movements.id) < (${sql.join(page.after)})`);
+
+  return (await query.execute()).map(({ movedAt, startsAt, timeZone, ...row }) => ({
+    ...row,
+    movedAt: movedAt.toISOString(),
+    date: toLocalDate(movedAt, BRASILIA_TIME_ZONE),
+    bookingDate: toLocalDate(startsAt, timeZone),
+  }));
+}

@@ -1,0 +1,71 @@
+import { createRequire } from "node:module";
+import { buffer } from "node:stream/consumers";
+
+import PdfDocument from "pdfkit";
+
+export interface ReceiptRow {
+  label: string;
+  /** Null omits the row. */
+  value: string | null;
+  isBold?: boolean;
+}
+
+export interface Receipt {
+  title: string;
+  disclaimer: string;
+  sections: ReceiptRow[][];
+  footer: string;
+}
+
+// PDF's built-in fonts cover Latin-1 only, and garble any other letter of a name.
+const { resolve } = createRequire(import.meta.url);
+const REGULAR_FONT = resolve("dejavu-fonts-ttf/ttf/DejaVuSans.ttf");
+const BOLD_FONT = resolve("dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf");
+/** The font has no emoji, and would draw boxes. */
+const EMOJI_PATTERN = /\p{Emoji_Presentation}|\u200d|\ufe0f/gu;
+
+const COLORS = { brand: "#08786e", text: "#18181b", muted: "#66666f", divider: "#e4e4e7" };
+const MARGIN = 56;
+const LABEL_WIDTH = 210;
+
+function drawRow(document: PDFKit.PDFDocument, { label, value, isBold }: ReceiptRow): void {
+  if (value === null) return;
+  document.font(isBold ? BOLD_FONT : REGULAR_FONT).fontSize(10);
+  document
+    .fillColor(isBold ? COLORS.text : COLORS.muted)
+    .text(label, MARGIN)
+    .moveUp();
+  document
+    .fillColor(COLORS.text)
+    .text(value.replace(EMOJI_PATTERN, ""), MARGIN + LABEL_WIDTH, document.y, { align: "right" });
+  document.moveDown(0.4);
+}
+
+function drawDivider(document: PDFKit.PDFDocument): void {
+  const { y } = document.moveDown(0.6);
+  document
+    .moveTo(MARGIN, y)
+    .lineTo(document.page.width - MARGIN, y)
+    .stroke(COLORS.divider)
+    .moveDown();
+}
+
+export function renderReceipt({ title, disclaimer, sections, footer }: Receipt): Promise<Buffer> {
+  const document = new PdfDocument({
+    size: "A4",
+    margin: MARGIN,
+    font: BOLD_FONT,
+    info: { Title: title },
+  });
+  document.fontSize(14).fillColor(COLORS.brand).text("Meu Mocho").moveDown(0.5);
+  document.fontSize(20).fillColor(COLORS.text).text(title).moveDown(0.2);
+  document.font(REGULAR_FONT).fontSize(10).text(disclaimer).moveDown(0.4);
+  for (const rows of sections) {
+    drawDivider(document);
+    for (const row of rows) drawRow(document, row);
+  }
+  drawDivider(document);
+  document.font(REGULAR_FONT).fontSize(9).fillColor(COLORS.muted).text(footer, MARGIN);
+  document.end();
+  return buffer(document);
+}
