@@ -2,6 +2,7 @@ import { open } from "node:fs/promises";
 import type { Readable } from "node:stream";
 
 import { NotFound, S3 } from "@aws-sdk/client-s3";
+import { pino } from "pino";
 
 import type { MediaStorage } from "./mediaStorage";
 
@@ -29,6 +30,8 @@ export function createS3MediaStorage(options: S3Options): MediaStorage {
     requestChecksumCalculation: "WHEN_REQUIRED",
     responseChecksumValidation: "WHEN_REQUIRED",
     maxAttempts: 2,
+    // Callers log failures. Without a logger, the SDK also writes some to the console.
+    logger: pino({ level: "silent" }),
     requestHandler: {
       connectionTimeout: timeoutMs,
       socketTimeout: timeoutMs,

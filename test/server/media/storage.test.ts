@@ -13,9 +13,12 @@ import {
 } from "@meumocho/server/adapters/mediaStorageSettings";
 import { createS3MediaStorage } from "@meumocho/server/adapters/s3MediaStorage";
 import { readSettings } from "@meumocho/server/config";
-import { afterEach, beforeAll, describe, expect, it } from "vitest";
+import { afterEach, beforeAll, describe, expect, it, vi } from "vitest";
 
 import { readFixture } from "./mediaFiles";
+
+// The SDK is pinned at a version that supports Node.js 20, and warns that later ones do not.
+vi.stubEnv("AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED", "true");
 
 const { TEST_S3_ENDPOINT } = process.env;
 const CREDENTIALS = { accessKeyId: "meumocho", secretAccessKey: "meumocho-test" };
