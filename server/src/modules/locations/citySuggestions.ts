@@ -53,14 +53,22 @@ async function findCodesWithOffices(
 /** Ranks exact matches first, then capitals, then cities that have a published office. */
 export async function suggestCities(db: Database, { q, uf, limit }: CityQuery): Promise<City[]> {
   const exactMatches = findCitiesByName(q, uf);
-  const getBaseScore = (city: City): number =>
-    (exactMatches.includes(city) ? 4 : 0) + (city.isCapital ? 2 : 0);
-  const matches = [...new Set([...exactMatches, ...listPartialMatches(q, uf)])].sort(
-    (left, right) => getBaseScore(right) - getBaseScore(left),
-  );
+  const partialMatches = listPartialMatches(q, uf);
+  const leadingMatches = new Set([
+    ...exactMatches,
+    ...partialMatches.filter((city) => city.isCapital),
+  ]);
+  // For an empty q the capitals fill the page, which saves ranking the whole table.
+  const matches = [
+    ...(leadingMatches.size >= limit
+      ? leadingMatches
+      : new Set([...leadingMatches, ...partialMatches])),
+  ];
 
   const codesWithOffices = await findCodesWithOffices(db, matches, limit);
   const getScore = (city: City): number =>
-    getBaseScore(city) + (codesWithOffices.has(city.ibgeCode) ? 1 : 0);
+    (exactMatches.includes(city) ? 4 : 0) +
+    (city.isCapital ? 2 : 0) +
+    (codesWithOffices.has(city.ibgeCode) ? 1 : 0);
   return matches.sort((left, right) => getScore(right) - getScore(left)).slice(0, limit);
 }
