@@ -1,4 +1,5 @@
-// Loads IBGE's CNEFE address files into the street table.
+// Loads IBGE's CNEFE address files into the street table. The npm script caps V8's heap, because
+// V8 otherwise defers garbage collection until the process exceeds 300 MB.
 import path from "node:path";
 import { parseArgs } from "node:util";
 
