@@ -6,7 +6,7 @@ import type { Dependencies } from "./dependencies";
 import { handleError, MAX_JSON_BODY_SIZE } from "./http/errorHandler";
 import { ProblemError } from "./http/problem";
 import { createRequestLogger } from "./http/requestLogger";
-import { createRouter } from "./http/router";
+import { createRouter } from "./router";
 import { createRequestLimiter } from "./modules/rateLimits/requestLimiter";
 import { routes } from "./routes";
 

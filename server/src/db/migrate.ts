@@ -5,7 +5,7 @@ import pg from "pg";
 import type { Logger } from "pino";
 
 import { installQueues } from "../jobs/jobQueue";
-import { queueJobs } from "../jobs/registry";
+import { queueJobs } from "../jobRegistry";
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, "../../migrations");
 

@@ -43,5 +43,5 @@ export async function enqueueJob<Payload extends object>(
   const jobId = await jobQueue.send(job.name, payload, {
     db: { executeSql: (text, values) => db.executeQuery(CompiledQuery.raw(text, values)) },
   });
-  if (jobId === null) throw new Error(`Queue "${job.name}" is missing from jobs/registry.ts`);
+  if (jobId === null) throw new Error(`Queue "${job.name}" is missing from jobRegistry.ts`);
 }

@@ -3,7 +3,7 @@ import { setTimeout } from "node:timers/promises";
 import pLimit from "p-limit";
 
 import type { Dependencies } from "../dependencies";
-import { pollingJobs, queueJobs } from "./registry";
+import { pollingJobs, queueJobs } from "../jobRegistry";
 import type { PollingJob, QueueJob } from "./types";
 
 const POLL_INTERVAL_MS = 2_000;

@@ -1,11 +1,11 @@
 import { validateInput, type Endpoint } from "@meumocho/contracts";
 import { Router, type Request } from "express";
 
-import type { Dependencies } from "../dependencies";
-import { authenticateRequest } from "../modules/auth/authentication";
-import { requireRecentAuthentication } from "../modules/users/recentAuthentication";
-import { createValidationError, ProblemError } from "./problem";
-import type { CurrentUser, Route } from "./route";
+import type { Dependencies } from "./dependencies";
+import { authenticateRequest } from "./modules/auth/authentication";
+import { requireRecentAuthentication } from "./modules/users/recentAuthentication";
+import { createValidationError, ProblemError } from "./http/problem";
+import type { CurrentUser, Route } from "./http/route";
 
 const MAX_REPORTED_FIELD_ERRORS = 50;
 

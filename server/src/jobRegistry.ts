@@ -1,0 +1,26 @@
+import { deleteExpiredRowsJob } from "./modules/auth/expiredRowsJob";
+import { bookingDeadlineJob } from "./modules/bookings/deadlineJob";
+import { sendEmailCodeJob } from "./modules/emailCodes/sendCodeJob";
+import { deleteUnusedFilesJob } from "./modules/media/fileDeletion";
+import { cleanUpAbandonedUploadsJob } from "./modules/media/pendingUploads";
+import { notificationEmailJob, notificationPushJob } from "./modules/notifications/deliveryJobs";
+import { reminderJob } from "./modules/notifications/reminderJob";
+import { holdExpiryJob, paymentReconciliationJob } from "./modules/reconciliation/jobs";
+import type { PollingJob, QueueJob } from "./jobs/types";
+
+/** A job comes after the jobs that can make its rows due. */
+export const pollingJobs: PollingJob[] = [
+  holdExpiryJob,
+  bookingDeadlineJob,
+  paymentReconciliationJob,
+  reminderJob,
+  cleanUpAbandonedUploadsJob,
+  deleteExpiredRowsJob,
+];
+
+export const queueJobs: QueueJob[] = [
+  sendEmailCodeJob,
+  notificationEmailJob,
+  notificationPushJob,
+  deleteUnusedFilesJob,
+];
