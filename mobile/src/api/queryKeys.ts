@@ -3,10 +3,14 @@
  * refreshes the whole group.
  */
 export const queryKeys = {
+  checkoutQuote: (request: object) => ["checkoutQuote", request],
   currentUser: ["currentUser"],
   offices: {
     all: ["offices"],
     detail: (officeId: string) => ["offices", "detail", officeId],
+    availability: (officeId: string) => ["offices", "availability", officeId],
+    reviews: (officeId: string) => ["offices", "reviews", officeId],
+    userBlocks: ["offices", "userBlocks"],
   },
   bookings: {
     all: ["bookings"],

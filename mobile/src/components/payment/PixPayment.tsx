@@ -1,0 +1,52 @@
+import { setStringAsync } from "expo-clipboard";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+
+import { Button, Notice, Text } from "@/components/ui";
+import { playSuccessHaptic } from "@/helpers/ui/haptics";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { COLORS } from "@/tokens/colors";
+
+const QR_CODE_SIZE = 168;
+
+export function PixPayment({ pixCode }: { pixCode: string }): ReactNode {
+  const { t } = useTranslation("checkout");
+  const [isCopied, setIsCopied] = useState(false);
+  useAnnouncement(isCopied ? t("pix.copied") : undefined);
+
+  async function handleCopy(): Promise<void> {
+    setIsCopied(await setStringAsync(pixCode));
+    playSuccessHaptic();
+  }
+
+  return (
+    <View className="gap-3">
+      {/* Scanners need dark modules inside a light margin, so this ignores the theme. */}
+      <View
+        accessible
+        accessibilityIgnoresInvertColors
+        role="img"
+        aria-label={t("pix.qrCode")}
+        className="self-center rounded-card border border-divider p-4"
+        style={{ backgroundColor: COLORS.light.card }}
+      >
+        <QRCode value={pixCode} size={QR_CODE_SIZE} />
+      </View>
+      <View className="rounded-control bg-neutral-tint px-3 py-2">
+        <Text variant="caption" color="muted">
+          {t("pix.code")}
+        </Text>
+        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+          {pixCode}
+        </Text>
+      </View>
+      <Button label={t("pix.copy")} icon="copy" onPress={handleCopy} />
+      {isCopied && <Notice tone="success" message={t("pix.copied")} />}
+      <Text variant="label" color="muted" className="text-center">
+        {t("pix.instructions")}
+      </Text>
+    </View>
+  );
+}
