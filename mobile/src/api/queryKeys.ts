@@ -5,8 +5,16 @@
 export const queryKeys = {
   checkoutQuote: (request: object) => ["checkoutQuote", request],
   currentUser: ["currentUser"],
+  payoutAccount: ["payoutAccount"],
   offices: {
     all: ["offices"],
+    calendar: (officeId: string) => ["offices", "calendar", officeId],
+    calendarMonth: (officeId: string, month = "current") => [
+      "offices",
+      "calendar",
+      officeId,
+      month,
+    ],
     detail: (officeId: string) => ["offices", "detail", officeId],
     availability: (officeId: string) => ["offices", "availability", officeId],
     reviews: (officeId: string) => ["offices", "reviews", officeId],
@@ -14,6 +22,7 @@ export const queryKeys = {
   },
   bookings: {
     all: ["bookings"],
+    earnings: (filter: { month?: string; officeId?: string }) => ["bookings", "earnings", filter],
     detail: (bookingId: string) => ["bookings", "detail", bookingId],
   },
   notifications: {

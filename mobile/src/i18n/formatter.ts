@@ -29,6 +29,8 @@ export interface Formatter {
   formatDate(date: string, style?: DateStyle): string;
   /** `March 2027`, from `YYYY-MM`. */
   formatMonth(month: string): string;
+  /** `Mar`, from `YYYY-MM`. */
+  formatShortMonth(month: string): string;
   /** `Mon` or `Monday` for 1. */
   formatWeekday(isoWeekday: number, style: "short" | "full"): string;
   /** `07:00–12:00` */
@@ -67,6 +69,7 @@ export function createFormatter(language: Language, t: TFunction): Formatter {
       value.toFixed(fractionDigits).replace(".", t("formats.decimalSeparator")),
     formatDate,
     formatMonth: (month) => capitalizeText(parseDate(`${month}-01`).format(t("formats.month"))),
+    formatShortMonth: (month) => capitalizeText(parseDate(`${month}-01`).format("MMM")),
     formatWeekday(isoWeekday, style) {
       const date = parseDate(0).day(isoWeekday);
       return capitalizeText(date.format(style === "short" ? "ddd" : "dddd"));

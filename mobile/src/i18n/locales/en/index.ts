@@ -10,6 +10,7 @@ import errors from "./errors.json";
 import moderation from "./moderation.json";
 import notifications from "./notifications.json";
 import office from "./office.json";
+import payout from "./payout.json";
 import profile from "./profile.json";
 import search from "./search.json";
 
@@ -26,6 +27,7 @@ export const en = {
   moderation,
   notifications,
   office,
+  payout,
   profile,
   search,
 };

@@ -1,0 +1,1 @@
+export { PayoutScreen as default } from "@/components/payout/PayoutScreen";

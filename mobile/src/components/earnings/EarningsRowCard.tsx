@@ -1,0 +1,42 @@
+import type { EarningsRow } from "@meumocho/contracts";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card, Text } from "@/components/ui";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+export function EarningsRowCard({ row }: { row: EarningsRow }): ReactNode {
+  const { t } = useTranslation("earnings");
+  const { formatDate, formatMoney } = useFormatter();
+  const isRefund = row.kind === "refund";
+
+  return (
+    <Card
+      railTone={isRefund ? "danger" : "success"}
+      onPress={() => router.navigate(`/bookings/${row.bookingId}`)}
+      className="gap-0.5 py-3"
+    >
+      <View className="flex-row gap-3">
+        <Text numberOfLines={1} className="flex-1 font-medium">
+          {row.dentistName ?? t("rows.deletedAccount")}
+        </Text>
+        <Text color={isRefund ? "danger-text" : "foreground"} className="font-semibold">
+          {formatMoney(row.amountCents)}
+        </Text>
+      </View>
+      <Text variant="label" color="muted" numberOfLines={1}>
+        {row.officeTitle}
+      </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="caption" color="muted">
+          {t("rows.bookingDate", { date: formatDate(row.bookingDate, "short") })}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t(`rows.${row.kind}`, { date: formatDate(row.date, "short") })}
+        </Text>
+      </View>
+    </Card>
+  );
+}

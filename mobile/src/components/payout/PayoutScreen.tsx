@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ActionBar, Button, ErrorNotice, Screen, ScrollArea, StackHeader } from "@/components/ui";
+import { useIsOnline } from "@/hooks/api/useIsOnline";
+import { usePayoutAccount } from "@/hooks/payout/usePayoutAccount";
+
+import { PayoutStatusCard } from "./PayoutStatusCard";
+import { PayoutTerms } from "./PayoutTerms";
+
+export function PayoutScreen(): ReactNode {
+  const { t } = useTranslation("payout");
+  const isOnline = useIsOnline();
+  const { status, syncQuery, onboarding } = usePayoutAccount();
+
+  return (
+    <Screen>
+      <StackHeader title={t("title")} />
+      <ScrollArea onRefresh={syncQuery.refetch}>
+        {isOnline && <ErrorNotice error={syncQuery.error} onRetry={syncQuery.refetch} />}
+        <PayoutStatusCard status={status}>
+          {(status === "pending" || status === "restricted") && (
+            <Button
+              label={t("refreshStatus")}
+              icon="retry"
+              variant="tinted"
+              size="compact"
+              requiresNetwork
+              isLoading={syncQuery.isFetching}
+              onPress={syncQuery.refetch}
+            />
+          )}
+        </PayoutStatusCard>
+        <PayoutTerms />
+      </ScrollArea>
+      <ActionBar>
+        <ErrorNotice error={onboarding.error} />
+        <Button
+          label={t(`statuses.${status}.action`)}
+          icon="externalLink"
+          variant={status === "verified" ? "outline" : "solid"}
+          requiresNetwork
+          isLoading={onboarding.isPending}
+          onPress={() => onboarding.mutate()}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}

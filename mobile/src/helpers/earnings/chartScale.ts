@@ -1,0 +1,19 @@
+const SECTION_COUNT = 8;
+
+interface ChartScale {
+  stepValue: number;
+  positiveSectionCount: number;
+  negativeSectionCount: number;
+}
+
+/** Equal steps on both sides of zero that cover every value, with at least one above it. */
+export function getChartScale(values: number[]): ChartScale {
+  const maxValue = Math.max(0, ...values);
+  const maxLoss = Math.abs(Math.min(0, ...values));
+  const stepValue = Math.max(1, Math.ceil((maxValue + maxLoss) / SECTION_COUNT));
+  return {
+    stepValue,
+    positiveSectionCount: Math.max(1, Math.ceil(maxValue / stepValue)),
+    negativeSectionCount: Math.ceil(maxLoss / stepValue),
+  };
+}
