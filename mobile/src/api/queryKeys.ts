@@ -15,6 +15,10 @@ export const queryKeys = {
       officeId,
       month,
     ],
+    searches: ["offices", "search"],
+    search: (query: object) => ["offices", "search", query],
+    favourites: ["offices", "favourites"],
+    hasPublished: ["offices", "hasPublished"],
     detail: (officeId: string) => ["offices", "detail", officeId],
     availability: (officeId: string) => ["offices", "availability", officeId],
     reviews: (officeId: string) => ["offices", "reviews", officeId],
@@ -23,9 +27,14 @@ export const queryKeys = {
   bookings: {
     all: ["bookings"],
     earnings: (filter: { month?: string; officeId?: string }) => ["bookings", "earnings", filter],
+    hasPaid: ["bookings", "hasPaid"],
     detail: (bookingId: string) => ["bookings", "detail", bookingId],
   },
   notifications: {
     all: ["notifications"],
+    inbox: ["notifications", "inbox"],
+    badges: ["notifications", "badges"],
   },
+  pushRegistration: ["pushRegistration"],
+  locationPermission: ["locationPermission"],
 } as const;

@@ -3,6 +3,7 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { z } from "zod";
 
+import { PushPermissionError } from "./PushPermissionError";
 import type { PushGateway, PushMessage } from "./types";
 
 // Must equal `defaultChannel` in the Expo configuration.
@@ -28,7 +29,9 @@ async function register(): Promise<string> {
     });
   }
   const permission = await Notifications.requestPermissionsAsync();
-  if (!permission.granted) throw new Error(`Notification permission is ${permission.status}`);
+  if (!permission.granted) {
+    throw new PushPermissionError(`Notification permission is ${permission.status}`);
+  }
   const token = await Notifications.getDevicePushTokenAsync();
   return token.data;
 }

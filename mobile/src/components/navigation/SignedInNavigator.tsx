@@ -2,12 +2,16 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useUserSynchronization } from "@/hooks/account/useUserSynchronization";
+import { usePushMessages } from "@/hooks/notifications/usePushMessages";
+import { usePushRegistration } from "@/hooks/notifications/usePushRegistration";
 import { useActiveRole } from "@/stores/sessionStore";
 
 /** The active role's tabs. Any other route file in the group is a stack screen above them. */
 export function SignedInNavigator(): ReactNode {
   const role = useActiveRole();
   useUserSynchronization();
+  usePushRegistration();
+  usePushMessages();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -1,1 +1,1 @@
-export { NotificationsScreen as default } from "@/components/notifications/NotificationsScreen";
+export { NotificationsTabScreen as default } from "@/components/notifications/NotificationsScreen";

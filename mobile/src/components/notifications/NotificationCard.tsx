@@ -1,0 +1,62 @@
+import type { InboxNotification, NotificationType } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card, IconCircle, Text } from "@/components/ui";
+import type { IconName } from "@/constants/icons";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+import type { Tone } from "@/tokens/tones";
+
+const APPEARANCE_BY_TYPE: Record<NotificationType, { icon: IconName; tone: Tone }> = {
+  booking_requested: { icon: "calendarAdd", tone: "warning" },
+  request_missed: { icon: "history", tone: "neutral" },
+  cancelled_by_dentist: { icon: "block", tone: "danger" },
+  booking_confirmed: { icon: "success", tone: "success" },
+  booking_declined: { icon: "block", tone: "danger" },
+  request_timed_out: { icon: "history", tone: "neutral" },
+  cancelled_by_owner: { icon: "block", tone: "danger" },
+  booking_expired: { icon: "history", tone: "neutral" },
+  late_payment_received: { icon: "refund", tone: "warning" },
+  refund_succeeded: { icon: "refund", tone: "success" },
+  refund_needs_attention: { icon: "warning", tone: "warning" },
+  cancelled_by_refund: { icon: "block", tone: "danger" },
+  response_reminder: { icon: "hourglass", tone: "warning" },
+  booking_reminder: { icon: "bookings", tone: "brand" },
+  review_reminder: { icon: "star", tone: "brand" },
+};
+
+interface NotificationCardProps {
+  notification: InboxNotification;
+  onOpen(notification: InboxNotification): void;
+}
+
+export function NotificationCard({ notification, onOpen }: NotificationCardProps): ReactNode {
+  const { t } = useTranslation("notifications");
+  const { formatInstant } = useFormatter();
+  const { type, title, body, readAt, createdAt } = notification;
+  const isUnread = readAt === null;
+  const time = formatInstant(createdAt);
+
+  return (
+    <Card
+      accessibilityLabel={t(isUnread ? "item.unread" : "item.read", { title, body, time })}
+      onPress={() => onOpen(notification)}
+      className="flex-row gap-3 p-3"
+    >
+      <IconCircle size="small" {...APPEARANCE_BY_TYPE[type]} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row gap-2">
+          <Text className={isUnread ? "flex-1 font-semibold" : "flex-1"}>{title}</Text>
+          {isUnread && <View className="mr-1 mt-2 size-2.5 rounded-full bg-brand" />}
+        </View>
+        <Text variant="label" color={isUnread ? "foreground" : "muted"}>
+          {body}
+        </Text>
+        <Text variant="caption" color="muted" className="mt-1">
+          {time}
+        </Text>
+      </View>
+    </Card>
+  );
+}

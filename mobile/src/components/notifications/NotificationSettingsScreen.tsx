@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import {
+  ErrorNotice,
+  Notice,
+  Screen,
+  ScrollArea,
+  SettingsGroup,
+  StackHeader,
+  SwitchRow,
+  Text,
+} from "@/components/ui";
+import { useCurrentUser } from "@/hooks/account/useCurrentUser";
+import { useIsOnline } from "@/hooks/api/useIsOnline";
+import { useNotificationSettings } from "@/hooks/notifications/useNotificationSettings";
+
+import { PushBlockedNotice } from "./PushBlockedNotice";
+
+export function NotificationSettingsScreen(): ReactNode {
+  const { t } = useTranslation("notifications");
+  const { email, isEmailConfirmed } = useCurrentUser();
+  const isOnline = useIsOnline();
+  const { settings, isPushBlocked, error, changeSettings } = useNotificationSettings();
+
+  return (
+    <Screen>
+      <StackHeader title={t("settings.title")} />
+      <ScrollArea>
+        <ErrorNotice error={error} />
+        <View className="gap-3">
+          <SettingsGroup title={t("settings.channels")}>
+            <SwitchRow
+              icon="notifications"
+              label={t("settings.push")}
+              description={t("settings.pushDescription")}
+              value={settings.isPushEnabled}
+              isDisabled={!isOnline}
+              onChange={(isPushEnabled) => changeSettings({ isPushEnabled })}
+            />
+            <SwitchRow
+              icon="email"
+              label={t("settings.email")}
+              description={email}
+              value={settings.isEmailEnabled}
+              isDisabled={!isOnline}
+              onChange={(isEmailEnabled) => changeSettings({ isEmailEnabled })}
+            />
+          </SettingsGroup>
+          {isPushBlocked && <PushBlockedNotice />}
+          {settings.isEmailEnabled && !isEmailConfirmed && (
+            <Notice tone="warning" icon="email" message={t("settings.emailUnconfirmed")} />
+          )}
+        </View>
+        <View className="gap-3">
+          <SettingsGroup title={t("settings.topics")}>
+            <SwitchRow
+              icon="clock"
+              label={t("settings.reminders")}
+              description={t("settings.remindersDescription")}
+              value={settings.areRemindersEnabled}
+              isDisabled={!isOnline}
+              onChange={(areRemindersEnabled) => changeSettings({ areRemindersEnabled })}
+            />
+          </SettingsGroup>
+          <Text variant="label" color="muted" className="px-1">
+            {t("settings.footnote")}
+          </Text>
+        </View>
+      </ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { OfficeCard } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon, Star, Text } from "@/components/ui";
+import { formatDistance } from "@/helpers/search/formatDistance";
+import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+interface OfficeSummaryProps {
+  office: OfficeCard;
+  isCompact: boolean;
+}
+
+export function OfficeSummary({ office, isCompact }: OfficeSummaryProps): ReactNode {
+  const { t } = useTranslation("search");
+  const formatter = useFormatter();
+  const variant = isCompact ? "label" : "body";
+
+  return (
+    <View className={mergeClassNames("justify-between gap-2 p-3", isCompact && "flex-1")}>
+      <View className="gap-0.5">
+        <Text variant={variant} numberOfLines={2} className="font-semibold">
+          {office.title}
+        </Text>
+        <View className="flex-row items-center gap-1">
+          <Text variant="label" color="muted" numberOfLines={1} className="flex-1">
+            {`${office.neighbourhood} · ${office.city}, ${office.uf}`}
+          </Text>
+          {office.distanceMeters !== null && (
+            <>
+              <Icon name="nearMe" size={14} color="muted" />
+              <Text variant="label" color="muted">
+                {formatDistance(office.distanceMeters, formatter)}
+              </Text>
+            </>
+          )}
+        </View>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <RatingSummary office={office} />
+        <Text variant={variant} color="brand-text" className="font-semibold">
+          {t("card.price", { price: formatter.formatCompactMoney(office.lowestPriceCents) })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function RatingSummary({ office }: { office: OfficeCard }): ReactNode {
+  const { t } = useTranslation("search");
+  const { formatDecimal } = useFormatter();
+
+  if (office.ratingAvg === null) {
+    return (
+      <Text variant="label" color="muted">
+        {t("card.rating", { count: 0 })}
+      </Text>
+    );
+  }
+
+  const rating = formatDecimal(office.ratingAvg, 1);
+  return (
+    <View className="flex-row items-center gap-1">
+      <Star fillFraction={1} size={16} />
+      <Text
+        aria-label={t("card.rating", { rating, count: office.ratingCount })}
+        variant="label"
+        className="font-semibold"
+      >
+        {rating}
+        <Text variant="label" color="muted" className="font-normal">
+          {` (${office.ratingCount})`}
+        </Text>
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { OfficeCard, Page } from "@meumocho/contracts";
+import {
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type UseMutationResult,
+} from "@tanstack/react-query";
+
+import { queryKeys } from "@/api/queryKeys";
+import { useApi } from "@/providers/ApiContext";
+
+type SearchPages = InfiniteData<Page<OfficeCard>>;
+
+function markFavourite(data: SearchPages, officeId: string, isFavourite: boolean): SearchPages {
+  const pages = data.pages.map((page) => ({
+    ...page,
+    items: page.items.map((office) =>
+      office.id === officeId ? { ...office, isFavourite } : office,
+    ),
+  }));
+  return { ...data, pages };
+}
+
+/** The mutation's variable is the new `isFavourite`. */
+export function useFavouriteToggle(officeId: string): UseMutationResult<void, Error, boolean> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const request = { params: { id: officeId } };
+
+  return useMutation({
+    // Quick taps reach the server in order.
+    scope: { id: `favourite:${officeId}` },
+    mutationFn: (isFavourite) =>
+      isFavourite ? api.addFavourite(request) : api.removeFavourite(request),
+    async onSuccess(_response, isFavourite) {
+      const { searches, favourites, detail } = queryKeys.offices;
+      // Refetching a search would repeat the request of every loaded page.
+      queryClient.setQueriesData<SearchPages>(
+        { queryKey: searches },
+        (data) => data && markFavourite(data, officeId, isFavourite),
+      );
+      await Promise.all([
+        // A fetch in flight would overwrite that update.
+        queryClient.invalidateQueries({ queryKey: searches, fetchStatus: "fetching" }),
+        queryClient.invalidateQueries({ queryKey: favourites }),
+        queryClient.invalidateQueries({ queryKey: detail(officeId) }),
+      ]);
+    },
+  });
+}

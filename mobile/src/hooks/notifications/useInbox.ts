@@ -1,0 +1,46 @@
+import type { InboxNotification } from "@meumocho/contracts";
+import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import { queryKeys } from "@/api/queryKeys";
+import { PERSISTED_QUERY } from "@/api/queryPersistence";
+import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
+import { useApi } from "@/providers/ApiContext";
+
+interface Inbox {
+  query: PagedQuery<InboxNotification>;
+  markAllRead: UseMutationResult<void, Error, void>;
+  /** Opens the booking even if the notification cannot be marked as read, such as offline. */
+  openNotification(notification: InboxNotification): void;
+}
+
+export function useInbox(): Inbox {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const query = usePagedQuery({
+    ...PERSISTED_QUERY,
+    queryKey: queryKeys.notifications.inbox,
+    queryFn: ({ pageParam, signal }) =>
+      api.listNotifications({ query: { cursor: pageParam }, signal }),
+  });
+
+  function refreshNotifications(): Promise<void> {
+    return queryClient.invalidateQueries({ queryKey: queryKeys.notifications.all });
+  }
+
+  const markAllRead = useMutation({
+    mutationFn: () => api.markAllNotificationsRead(),
+    onSuccess: refreshNotifications,
+  });
+  const { mutate: markRead } = useMutation({
+    mutationFn: (id: string) => api.markNotificationRead({ params: { id } }),
+    onSuccess: refreshNotifications,
+  });
+
+  function openNotification({ id, bookingId, readAt }: InboxNotification): void {
+    if (readAt === null) markRead(id);
+    router.navigate({ pathname: "/bookings/[id]", params: { id: bookingId } });
+  }
+
+  return { query, markAllRead, openNotification };
+}

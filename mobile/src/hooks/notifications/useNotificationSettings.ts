@@ -1,0 +1,42 @@
+import type { User } from "@meumocho/contracts";
+import { useState } from "react";
+
+import { useCurrentUser } from "@/hooks/account/useCurrentUser";
+import { useUpdateUser } from "@/hooks/account/useUpdateUser";
+import { setPushPermission, usePushPermission } from "@/stores/pushPermissionStore";
+
+type Settings = Pick<User, "isPushEnabled" | "isEmailEnabled" | "areRemindersEnabled">;
+
+interface NotificationSettings {
+  /** Includes the changes that are being saved. */
+  settings: Settings;
+  isPushBlocked: boolean;
+  error: unknown;
+  changeSettings(changes: Partial<Settings>): void;
+}
+
+export function useNotificationSettings(): NotificationSettings {
+  const user = useCurrentUser();
+  const permission = usePushPermission();
+  const { mutate: updateUser, error } = useUpdateUser();
+  const [pendingChanges, setPendingChanges] = useState<Partial<Settings>>({});
+
+  const settings = {
+    // Push reaches this phone only after its prompt, whatever the account says.
+    isPushEnabled: user.isPushEnabled && permission !== "undetermined",
+    isEmailEnabled: user.isEmailEnabled,
+    areRemindersEnabled: user.areRemindersEnabled,
+    ...pendingChanges,
+  };
+
+  function changeSettings(changes: Partial<Settings>): void {
+    if (changes.isPushEnabled) setPushPermission("requested");
+    // Only the last request reports its outcome, so it repeats the changes still in flight.
+    const unsavedChanges = { ...pendingChanges, ...changes };
+    setPendingChanges(unsavedChanges);
+    updateUser(unsavedChanges, { onSettled: () => setPendingChanges({}) });
+  }
+
+  const isPushBlocked = settings.isPushEnabled && permission === "denied";
+  return { settings, isPushBlocked, error, changeSettings };
+}

@@ -1,0 +1,41 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+import { queryKeys } from "@/api/queryKeys";
+import { useApi } from "@/providers/ApiContext";
+import { useServices } from "@/providers/ServicesContext";
+import type { PushMessage } from "@/services/types";
+
+/** A push refreshes what a booking can change. A tapped one also opens its booking. */
+export function usePushMessages(): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { pushGateway } = useServices();
+
+  // A push names its booking, but not its notification.
+  const { mutate: markBookingNotificationsRead } = useMutation({
+    async mutationFn(bookingId: string) {
+      const { items } = await api.listNotifications({ query: {} });
+      const unreadItems = items.filter((item) => item.bookingId === bookingId && !item.readAt);
+      await Promise.all(unreadItems.map(({ id }) => api.markNotificationRead({ params: { id } })));
+    },
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.notifications.all }),
+  });
+
+  const handleMessage = useEffectEvent(({ wasTapped, bookingId }: PushMessage) => {
+    for (const group of [queryKeys.notifications, queryKeys.bookings, queryKeys.offices]) {
+      void queryClient.invalidateQueries({ queryKey: group.all });
+    }
+    if (!wasTapped) return;
+
+    if (bookingId === null) {
+      router.navigate("/notifications");
+    } else {
+      router.navigate({ pathname: "/bookings/[id]", params: { id: bookingId } });
+      markBookingNotificationsRead(bookingId);
+    }
+  });
+
+  useEffect(() => pushGateway.onMessage((message) => handleMessage(message)), [pushGateway]);
+}
