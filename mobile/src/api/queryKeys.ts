@@ -37,4 +37,5 @@ export const queryKeys = {
   },
   pushRegistration: ["pushRegistration"],
   locationPermission: ["locationPermission"],
+  citySuggestions: (query: object) => ["citySuggestions", query],
 } as const;

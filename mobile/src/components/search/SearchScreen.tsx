@@ -1,14 +1,48 @@
-import type { ReactNode } from "react";
+import { router, useIsFocused } from "expo-router";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { EmptyState, Screen, TabHeader } from "@/components/ui";
+import { Button, IconButton, Screen, TabHeader } from "@/components/ui";
+import { useOfficeSearch } from "@/hooks/search/useOfficeSearch";
+import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
+
+import { ResultsList } from "./ResultsList";
+import { ResultsMap } from "./ResultsMap";
+import { SearchControls } from "./SearchControls";
+
+/** The height of the floating map toggle, with its margins. */
+const TOGGLE_CLEARANCE = 68;
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation(["search", "common"]);
+  const search = useOfficeSearch();
+  const isFocused = useIsFocused();
+  const [isMapShown, setIsMapShown] = useState(false);
+  const Results = isMapShown ? ResultsMap : ResultsList;
+
+  useHardwareBack(isFocused && isMapShown, () => setIsMapShown(false));
+
   return (
     <Screen>
-      <TabHeader title={t("common:tabs.search")} />
-      <EmptyState icon="search" title={t("empty.title")} message={t("empty.message")} />
+      <TabHeader title={t("common:tabs.search")}>
+        <IconButton
+          icon="favourite"
+          label={t("favourites.title")}
+          onPress={() => router.navigate("/favourites")}
+        />
+      </TabHeader>
+      <SearchControls />
+      <View className="flex-1">
+        <Results search={search} bottomOffset={TOGGLE_CLEARANCE} />
+        <Button
+          label={t(isMapShown ? "map.hide" : "map.show")}
+          icon={isMapShown ? "list" : "map"}
+          size="compact"
+          onPress={() => setIsMapShown(!isMapShown)}
+          className="absolute bottom-3 self-center rounded-full px-5"
+        />
+      </View>
     </Screen>
   );
 }

@@ -22,6 +22,8 @@ interface PagedListProps<Item> {
   /** Scrolls with the items. */
   header?: ReactElement;
   itemSkeleton?: ReactNode;
+  /** Extra room after the last item, for a control that floats over the list. */
+  bottomOffset?: number;
 }
 
 /** The body of a list screen, with every state of its query, pull to refresh and endless paging. */
@@ -33,11 +35,12 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   header,
   itemSkeleton,
+  bottomOffset,
 }: PagedListProps<Item>): ReactNode {
   const { data, dataUpdatedAt, error, isFetching, isRefetchError } = query;
   const { hasNextPage, fetchNextPage, isFetchNextPageError } = query;
   const isOnline = useIsOnline();
-  const contentStyle = useScrollContentStyle(SPACING.item);
+  const contentStyle = useScrollContentStyle(SPACING.item, bottomOffset);
   const refreshControl = useRefreshControl(query.refetch);
 
   // FlatList reports each end once. Keeping it as state lets paging resume after a refetch, and

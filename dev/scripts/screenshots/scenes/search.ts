@@ -1,0 +1,63 @@
+import type { Scene } from "../scene";
+
+const AVENIDA_PAULISTA = { latitude: -23.5614, longitude: -46.6559 };
+
+export const searchScenes: Scene[] = [
+  {
+    name: "search-filters",
+    login: "dentist",
+    async run({ page, t, fillField, pressControl, saveScreenshot }) {
+      await saveScreenshot("list");
+      await pressControl(t("search:bar.label"));
+      await fillField(t("search:filters.city"), "sao p");
+      await page.getByRole("button", { name: "São Paulo, SP", exact: true }).waitFor();
+      await saveScreenshot("cities");
+      await pressControl("São Paulo, SP");
+      await pressControl(t("search:filters.dates"));
+      await pressControl(t("actions.nextMonth"));
+      await pressControl(/ 15\b.* \d{4}$/);
+      await pressControl(/ 19\b.* \d{4}$/);
+      await saveScreenshot("dates");
+      await pressControl(t("search:dates.done"));
+      await pressControl(t("periods.afternoon"), "radio");
+      await saveScreenshot("sheet");
+      await pressControl(t("search:filters.apply"));
+      await saveScreenshot("results");
+      await page.context().setOffline(true);
+      await saveScreenshot("offline");
+      await page.context().setOffline(false);
+      await pressControl(t("search:bar.label"));
+      await fillField(t("search:filters.city"), "Borá");
+      await pressControl(t("search:filters.apply"));
+      await saveScreenshot("empty");
+    },
+  },
+  {
+    name: "search-map",
+    login: "dentist",
+    async run({ page, t, pressControl, saveScreenshot }) {
+      await page.context().grantPermissions(["geolocation"]);
+      await page.context().setGeolocation(AVENIDA_PAULISTA);
+      await pressControl(t("search:nearMe.label"), "checkbox");
+      await saveScreenshot("near-me");
+      await pressControl(t("search:map.show"));
+      await page
+        .getByRole("button", { name: /, (from|a partir de) R\$/ })
+        .first()
+        .click();
+      await saveScreenshot("selected");
+      await pressControl(t("search:nearMe.label"), "checkbox");
+      await page
+        .getByRole("button", { name: /^\d+ (offices|consultórios)/ })
+        .first()
+        .click();
+      await page.mouse.move(20, 300);
+      await page.mouse.down();
+      await page.mouse.move(20, 250, { steps: 5 });
+      await page.mouse.up();
+      await saveScreenshot("cluster");
+      await pressControl(t("search:favourites.title"));
+      await saveScreenshot("favourites");
+    },
+  },
+];

@@ -1,0 +1,83 @@
+import { addDays, BOOKING_WINDOW_DAYS } from "@meumocho/contracts";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button, MonthCalendar, PickerField, Sheet, Text } from "@/components/ui";
+import { formatDateRange, selectDate, type DateRange } from "@/helpers/search/dateRange";
+import { useFirstBookableDate } from "@/hooks/search/useFirstBookableDate";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+interface DateRangeFieldProps {
+  range: DateRange | null;
+  onChange(range: DateRange | null): void;
+}
+
+export function DateRangeField({ range, onChange }: DateRangeFieldProps): ReactNode {
+  const { t } = useTranslation("search");
+  const formatter = useFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function handleClose(): void {
+    setIsOpen(false);
+  }
+
+  function handleClear(): void {
+    onChange(null);
+    handleClose();
+  }
+
+  const footer = (
+    <View className="flex-row gap-3">
+      <Button
+        label={t("dates.clear")}
+        variant="ghost"
+        isDisabled={range === null}
+        onPress={handleClear}
+        className="shrink"
+      />
+      <Button label={t("dates.done")} onPress={handleClose} className="grow" />
+    </View>
+  );
+
+  return (
+    <>
+      <PickerField
+        icon="calendar"
+        label={t("filters.dates")}
+        placeholder={t("dates.any")}
+        valueText={range ? formatDateRange(range, formatter) : undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title={t("filters.dates")} isOpen={isOpen} onClose={handleClose} footer={footer}>
+        <RangeCalendar range={range} onChange={onChange} />
+      </Sheet>
+    </>
+  );
+}
+
+function RangeCalendar({ range, onChange }: DateRangeFieldProps): ReactNode {
+  const { t } = useTranslation("search");
+  const firstDate = useFirstBookableDate();
+  const [month, setMonth] = useState((range?.date ?? firstDate).slice(0, 7));
+  const selectionHint = range?.date === range?.endDate ? "dates.endHint" : "dates.rangeHint";
+
+  return (
+    <View className="gap-1">
+      <Text variant="label" color="muted">
+        {t(range ? selectionHint : "dates.startHint")}
+      </Text>
+      <MonthCalendar
+        month={month}
+        onMonthChange={setMonth}
+        minDate={firstDate}
+        maxDate={addDays(firstDate, BOOKING_WINDOW_DAYS - 1)}
+        getDayAppearance={(date) => ({
+          isSelected: date === range?.date || date === range?.endDate,
+          isHighlighted: range !== null && date > range.date && date < range.endDate,
+        })}
+        onDayPress={(date) => onChange(selectDate(range, date))}
+      />
+    </View>
+  );
+}

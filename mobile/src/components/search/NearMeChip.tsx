@@ -1,0 +1,48 @@
+import { openSettings } from "expo-linking";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip, ConfirmDialog } from "@/components/ui";
+import { useNearMe } from "@/hooks/search/useNearMe";
+
+export function NearMeChip({ isDisabled }: { isDisabled: boolean }): ReactNode {
+  const { t } = useTranslation(["search", "common"]);
+  const { isAvailable, isActive, isLocating, failure, toggleNearMe, dismissFailure } = useNearMe();
+
+  function handleOpenSettings(): Promise<void> {
+    dismissFailure();
+    return openSettings();
+  }
+
+  return (
+    <>
+      {isAvailable && (
+        <Chip
+          icon="nearMe"
+          label={t(isLocating ? "nearMe.locating" : "nearMe.label")}
+          isSelected={isActive}
+          isDisabled={isDisabled || isLocating}
+          onPress={toggleNearMe}
+        />
+      )}
+      <ConfirmDialog
+        isOpen={failure === "denied"}
+        title={t("nearMe.deniedTitle")}
+        message={t("nearMe.deniedMessage")}
+        confirmLabel={t("common:actions.openSettings")}
+        cancelLabel={t("nearMe.dismiss")}
+        onConfirm={handleOpenSettings}
+        onCancel={dismissFailure}
+      />
+      <ConfirmDialog
+        isOpen={failure === "failed"}
+        title={t("nearMe.failedTitle")}
+        message={t("nearMe.failedMessage")}
+        confirmLabel={t("common:actions.retry")}
+        cancelLabel={t("nearMe.dismiss")}
+        onConfirm={toggleNearMe}
+        onCancel={dismissFailure}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { CountBadge, Icon, Text, Touchable } from "@/components/ui";
+import { formatDateRange } from "@/helpers/search/dateRange";
+import {
+  countFilters,
+  formatLocation,
+  type Filters,
+  type SearchArea,
+} from "@/helpers/search/filters";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+interface SearchSummaryButtonProps {
+  filters: Filters;
+  area: SearchArea;
+  isDisabled: boolean;
+  onPress(): void;
+}
+
+/** Says where and when the search looks. */
+export function SearchSummaryButton({
+  filters,
+  area,
+  isDisabled,
+  onPress,
+}: SearchSummaryButtonProps): ReactNode {
+  const { t } = useTranslation(["search", "common"]);
+  const formatter = useFormatter();
+  const { dateRange, period } = filters;
+
+  function getLocationText(): string {
+    if (area.bounds) return t("map.area");
+    if (area.position) return t("bar.currentLocation");
+    return formatLocation(filters) ?? t("bar.anywhere");
+  }
+
+  const locationText = getLocationText();
+  const dateText = dateRange ? formatDateRange(dateRange, formatter) : t("dates.any");
+  const periodText = period ? t(`common:periods.${period}`) : t("bar.anyPeriod");
+
+  return (
+    <Touchable
+      aria-label={t("bar.label")}
+      aria-valuetext={`${locationText}, ${dateText}, ${periodText}`}
+      disabled={isDisabled}
+      onPress={onPress}
+      className="mx-4 flex-row items-center gap-3 rounded-card border border-outline bg-card px-3 py-2"
+    >
+      <Icon name="search" size={22} color="brand-text" />
+      <View className="flex-1">
+        <Text numberOfLines={1} className="font-semibold">
+          {locationText}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {`${dateText} · ${periodText}`}
+        </Text>
+      </View>
+      <View className="flex-row items-center gap-1">
+        <CountBadge count={countFilters(filters)} />
+        <Icon name="filter" size={22} />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,60 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { queryKeys } from "@/api/queryKeys";
+import { useServices } from "@/providers/ServicesContext";
+import { updateSearchArea, useSearchAreaStore } from "@/stores/searchStore";
+
+type LocationFailure = "denied" | "failed";
+
+interface NearMe {
+  /** False while the permission is unknown or denied. */
+  isAvailable: boolean;
+  isActive: boolean;
+  isLocating: boolean;
+  failure: LocationFailure | null;
+  toggleNearMe(): void;
+  dismissFailure(): void;
+}
+
+export function useNearMe(): NearMe {
+  const { location } = useServices();
+  const queryClient = useQueryClient();
+  const isActive = useSearchAreaStore((area) => area.position !== null);
+  const [failure, setFailure] = useState<LocationFailure | null>(null);
+
+  // A query, so that it is read again on return from Settings.
+  const { data: permission } = useQuery({
+    queryKey: queryKeys.locationPermission,
+    queryFn: () => location.getPermissionStatus(),
+    networkMode: "always",
+  });
+
+  const { mutate: requestPosition, isPending } = useMutation({
+    async mutationFn() {
+      const status = await location.requestPermission();
+      queryClient.setQueryData(queryKeys.locationPermission, status);
+      return status === "granted" ? location.getCurrentPosition() : null;
+    },
+  });
+
+  function toggleNearMe(): void {
+    setFailure(null);
+    if (isActive) return updateSearchArea({ position: null });
+
+    requestPosition(undefined, {
+      onSuccess: (position) =>
+        position ? updateSearchArea({ position, bounds: null }) : setFailure("denied"),
+      onError: () => setFailure("failed"),
+    });
+  }
+
+  return {
+    isAvailable: permission !== undefined && permission !== "denied",
+    isActive,
+    isLocating: isPending,
+    failure,
+    toggleNearMe,
+    dismissFailure: () => setFailure(null),
+  };
+}

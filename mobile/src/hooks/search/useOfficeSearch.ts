@@ -1,0 +1,50 @@
+import type { OfficeCard } from "@meumocho/contracts";
+import { hashKey } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import { queryKeys } from "@/api/queryKeys";
+import { PERSISTED_QUERY } from "@/api/queryPersistence";
+import {
+  buildSearchQuery,
+  buildSlotParams,
+  countFilters,
+  hasCoordinates,
+} from "@/helpers/search/filters";
+import { removeDuplicateOffices } from "@/helpers/search/removeDuplicateOffices";
+import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
+import { useApi } from "@/providers/ApiContext";
+
+import { useSearchCriteria } from "./useSearchCriteria";
+
+export interface OfficeSearch {
+  query: PagedQuery<OfficeCard>;
+  offices: OfficeCard[];
+  /** Changes with the criteria. */
+  searchKey: string;
+  hasFilters: boolean;
+  openOffice(officeId: string): void;
+}
+
+export function useOfficeSearch(): OfficeSearch {
+  const api = useApi();
+  const { filters, area } = useSearchCriteria();
+  const searchQuery = buildSearchQuery(filters, area);
+  const queryKey = queryKeys.offices.search(searchQuery);
+
+  const query = usePagedQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) =>
+      api.searchOffices({ query: { ...searchQuery, cursor: pageParam }, signal }),
+    // Coordinates and distances stay off the disk. The default `gcTime` drops earlier searches.
+    meta: hasCoordinates(area) ? undefined : PERSISTED_QUERY.meta,
+  });
+
+  return {
+    query,
+    offices: removeDuplicateOffices(query.data ?? []),
+    searchKey: hashKey(queryKey),
+    hasFilters: countFilters(filters) > 0 || area.bounds !== null,
+    openOffice: (id) =>
+      router.navigate({ pathname: "/offices/[id]", params: { id, ...buildSlotParams(filters) } }),
+  };
+}
