@@ -24,10 +24,13 @@ const certificateFingerprintSchema = z
   .toUpperCase()
   .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, "must be a SHA-256 fingerprint such as 14:6D:…:E5");
 
+export const portSetting = z.coerce.number().int().min(0).max(65_535);
+
 /** Settings that the application reads, whichever adapters it runs with. */
 export const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  PORT: portSetting.default(3000),
   AUTH_SECRET: z.string().min(32),
   /** No default: too low, and all clients share the proxy's address; too high, and they can forge theirs. */
   TRUST_PROXY: trustProxySetting,
@@ -52,19 +55,34 @@ export const configSchema = z.object({
 
 export type Config = z.output<typeof configSchema>;
 
-export class ConfigError extends Error {}
+const PARSE_OPTIONS: z.core.ParseContext<z.core.$ZodIssue> = {
+  error: (issue) => (issue.input === undefined ? "is required" : undefined),
+};
+
+function omitEmptyVariables(environment: NodeJS.ProcessEnv): object {
+  return Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ""));
+}
+
+function unwrapSettings<Settings>(result: z.ZodSafeParseResult<Settings>): Settings {
+  if (result.success) return result.data;
+  const lines = result.error.issues.map((issue) => `  ${issue.path.join(".")}: ${issue.message}`);
+  throw new Error(["Invalid configuration:", ...lines].join("\n"));
+}
 
 /** Reports every missing or invalid variable at once. An empty variable counts as missing. */
 export function readSettings<Schema extends z.ZodType>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
 ): z.output<Schema> {
-  const variables = Object.entries(environment).filter(([, value]) => value !== "");
-  const result = schema.safeParse(Object.fromEntries(variables), {
-    error: (issue) => (issue.input === undefined ? "is required" : undefined),
-  });
-  if (result.success) return result.data;
+  return unwrapSettings(schema.safeParse(omitEmptyVariables(environment), PARSE_OPTIONS));
+}
 
-  const lines = result.error.issues.map((issue) => `  ${issue.path.join(".")}: ${issue.message}`);
-  throw new ConfigError(["Invalid configuration:", ...lines].join("\n"));
+/** `readSettings` for a schema with asynchronous transforms. */
+export async function readSettingsAsync<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): Promise<z.output<Schema>> {
+  return unwrapSettings(
+    await schema.safeParseAsync(omitEmptyVariables(environment), PARSE_OPTIONS),
+  );
 }

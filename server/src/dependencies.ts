@@ -31,7 +31,7 @@ export interface Dependencies extends Adapters {
 
 /** The database must be migrated. */
 export async function openDependencies(config: Config, adapters: Adapters): Promise<Dependencies> {
-  const pool = createPool(config.DATABASE_URL, adapters.logger);
+  const pool = createPool(config.DATABASE_URL, adapters.logger, config.DATABASE_POOL_SIZE);
   const jobQueue = await startJobQueue(pool, adapters.logger);
   return { ...adapters, config, db: createDatabase(pool), pool, jobQueue };
 }

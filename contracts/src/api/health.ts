@@ -11,4 +11,12 @@ export const healthEndpoints = {
     status: 200,
     response: z.object({ status: z.literal("ok") }),
   },
+  checkLiveness: {
+    method: "get",
+    path: "/health/live",
+    summary: "Answer 200 while the process serves requests, with or without its database",
+    access: "public",
+    status: 200,
+    response: z.object({ status: z.literal("ok") }),
+  },
 } as const satisfies EndpointTable;

@@ -1,3 +1,5 @@
+import type { Socket } from "node:net";
+
 import {
   CamelCasePlugin,
   Kysely,
@@ -13,8 +15,11 @@ import type { DB } from "./schema";
 export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
+/** Bounds connecting, and waiting for a free connection. */
 const CONNECTION_TIMEOUT_MS = 3_000;
-const STATEMENT_TIMEOUT_MS = 10_000;
+/** Includes the statement's lock waits. */
+const STATEMENT_TIMEOUT_MS = 5_000;
+const SOCKET_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1_000;
 
 const typeParsers = new pg.TypeOverrides();
 // By default pg turns a date into midnight in the host's time zone.
@@ -22,11 +27,35 @@ typeParsers.setTypeParser(pg.types.builtins.DATE, String);
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+function getSocket(client: pg.PoolClient): Socket {
+  return client.connection.stream as Socket;
+}
+
+/**
+ * Closes a checked-out connection that has no traffic, as after a failover or a network partition.
+ * pg's `query_timeout` would only reject the query, and return the dead connection to the pool.
+ */
+function enforceSocketTimeout(pool: pg.Pool): void {
+  pool.on("connect", (client) => {
+    const socket = getSocket(client);
+    socket.on("timeout", () =>
+      socket.destroy(
+        new Error(`Connection terminated after ${SOCKET_TIMEOUT_MS} ms without traffic`),
+      ),
+    );
+  });
+  pool.on("acquire", (client) => getSocket(client).setTimeout(SOCKET_TIMEOUT_MS));
+  pool.on("release", (_error, client) => getSocket(client).setTimeout(0));
+}
+
+export function createPool(databaseUrl: string, logger: Logger, poolSize?: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    // Releases the locks of an instance that froze or lost its network during a transaction.
+    idle_in_transaction_session_timeout: SOCKET_TIMEOUT_MS,
     // JIT compilation takes hundreds of milliseconds, and a search's estimated cost can trigger it.
     options: "-c jit=off",
     types: typeParsers,
@@ -37,6 +66,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     logger.warn({ error }, "database connection lost");
   pool.on("error", logConnectionError);
   pool.on("connect", (client) => client.on("error", logConnectionError));
+  enforceSocketTimeout(pool);
   return pool;
 }
 

@@ -8,14 +8,34 @@ import { installQueues } from "../jobs/jobQueue";
 import { queueJobs } from "../jobRegistry";
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, "../../migrations");
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+async function connectClient(databaseUrl: string): Promise<pg.Client> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A migration can run for any time, so TCP keep-alive detects a dead connection instead.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // A lost connection also rejects the current or next query, which reports it.
+  client.on("error", () => {});
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Cannot connect to DATABASE_URL (${client.host}:${client.port}): ${error.message || error.code}`,
+    );
+  });
+  return client;
+}
 
 /** Brings the schema and the job queues up to date. Safe when instances start together. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
+  const client = await connectClient(databaseUrl);
   try {
     // Held until the connection closes. It also covers pg-boss, whose createQueue can deadlock.
     await client.query("select pg_advisory_lock(hashtext('meumocho migrations'))");
+    // A migration that waits for a table lock blocks the other instances' queries behind it.
+    await client.query("set lock_timeout = '3s'");
     await runner({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,

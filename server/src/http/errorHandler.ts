@@ -1,6 +1,7 @@
 import type { Problem } from "@meumocho/contracts";
 import type { ErrorRequestHandler, Response } from "express";
 
+import { isDatabaseUnavailableError } from "../db/errors";
 import { ProblemError } from "./problem";
 
 export const MAX_JSON_BODY_SIZE = "100kb";
@@ -14,6 +15,9 @@ function toProblemError(error: Error & { status?: number }): ProblemError {
   }
   if (error.status === 400 || error.status === 415) {
     return new ProblemError("malformed_request", "The request URL or JSON body cannot be decoded");
+  }
+  if (isDatabaseUnavailableError(error)) {
+    return new ProblemError("service_unavailable", "The database is unreachable or overloaded");
   }
   return new ProblemError("internal_error", "The request failed; see the server log");
 }

@@ -8,4 +8,5 @@ export const healthRoutes = [
     await sql`select 1`.execute(db);
     return { status: "ok" as const };
   }),
+  defineRoute(endpoints.checkLiveness, async () => ({ status: "ok" as const })),
 ];

@@ -9,6 +9,7 @@ import { consumeRateLimit } from "./counters";
 function isExemptPath(path: string): boolean {
   return (
     path === endpoints.checkHealth.path ||
+    path === endpoints.checkLiveness.path ||
     path === endpoints.receivePaymentWebhook.path ||
     path.startsWith("/media/")
   );
