@@ -24,7 +24,7 @@ async function runPollingJob(
   signal: AbortSignal,
 ): Promise<void> {
   const dueRows = await job.findDueIds(dependencies);
-  await pLimit(JOB_CONCURRENCY).map(dueRows, async ({ id }) => {
+  await pLimit(job.concurrency ?? JOB_CONCURRENCY).map(dueRows, async ({ id }) => {
     if (signal.aborted) return;
     try {
       await job.process(dependencies, id);

@@ -6,6 +6,8 @@ import type { Dependencies } from "../dependencies";
  */
 export interface PollingJob {
   name: string;
+  /** How many ids are processed at once, if not the runner's default. */
+  concurrency?: number;
   findDueIds(dependencies: Dependencies): Promise<{ id: string }[]>;
   process(dependencies: Dependencies, id: string): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { isDatabaseUnavailableError } from "../../db/errors";
 import type { PollingJob } from "../../jobs/types";
 import { lockPaymentBookings } from "../bookings/bookingLock";
 import { reconcilePayment } from "./reconcilePayment";
@@ -5,6 +6,8 @@ import { expireHeldBookings } from "./recordPayment";
 
 export const holdExpiryJob: PollingJob = {
   name: "hold-expiry",
+  // If the provider hangs, each hold waits for its timeout, and the slots stay held meanwhile.
+  concurrency: 50,
   findDueIds: ({ clock, db }) =>
     db
       .selectFrom("bookings")
@@ -18,16 +21,16 @@ export const holdExpiryJob: PollingJob = {
     try {
       // A payment that succeeded at the last second makes its bookings requested here.
       await reconcilePayment(dependencies, paymentId);
-    } finally {
+    } catch (error) {
+      // The provider may have answered "succeeded", so the next run must ask again.
+      if (isDatabaseUnavailableError(error)) throw error;
       // The hold ends even if the provider is unreachable. Money found later is refunded.
-      await dependencies.db.transaction().execute(async (transaction) => {
-        await expireHeldBookings(
-          dependencies,
-          transaction,
-          await lockPaymentBookings(transaction, paymentId),
-        );
-      });
+      dependencies.logger.error({ error, paymentId }, "hold expires without reconciliation");
     }
+    await dependencies.db.transaction().execute(async (transaction) => {
+      const bookings = await lockPaymentBookings(transaction, paymentId);
+      await expireHeldBookings(dependencies, transaction, bookings);
+    });
   },
 };
 
