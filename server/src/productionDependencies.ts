@@ -1,44 +1,55 @@
-import { pathToFileURL } from "node:url";
-
 import { z } from "zod";
 
+import { createAdapterModuleSetting } from "./adapters/adapterModuleSetting";
 import { systemClock } from "./adapters/clock";
 import { createSmtpMailer } from "./adapters/mailer";
 import { createMediaStorage, mediaStorageSchema } from "./adapters/mediaStorageSettings";
 import type { PushSender } from "./adapters/pushSender";
-import { configSchema, readSettings } from "./config";
+import { configSchema, portSetting, readSettingsAsync } from "./config";
 import { migrateDatabase } from "./db/migrate";
 import { openDependencies, type Dependencies } from "./dependencies";
 import { createLogger } from "./logger";
 import type { PaymentGateway } from "./modules/payments/paymentGateway";
 
-const productionConfigSchema = configSchema.extend({
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string(),
-  PAYMENT_GATEWAY_MODULE: z.string(),
-  PUSH_SENDER_MODULE: z.string().optional(),
-});
+const addressSetting = z.union([z.ipv4(), z.ipv6()], "must be an IP address");
 
-/** An adapter module's default export is the adapter. */
-async function importAdapter<Adapter>(modulePath: string): Promise<Adapter> {
-  const adapterModule: { default: Adapter } = await import(pathToFileURL(modulePath).href);
-  return adapterModule.default;
+const productionConfigSchema = configSchema
+  .extend({
+    LISTEN_ADDRESS: addressSetting.optional(),
+    METRICS_PORT: portSetting.optional(),
+    METRICS_LISTEN_ADDRESS: addressSetting.default("127.0.0.1"),
+    SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(25),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string(),
+    PAYMENT_GATEWAY_MODULE: createAdapterModuleSetting<PaymentGateway>([
+      "createOnboardingLink",
+      "getPayoutAccount",
+      "createPayment",
+      "getPayment",
+      "cancelPayment",
+      "createRefund",
+      "parseWebhook",
+    ]),
+    PUSH_SENDER_MODULE: createAdapterModuleSetting<PushSender>(["send"]).optional(),
+  })
+  .and(mediaStorageSchema);
+
+type ProductionConfig = z.output<typeof productionConfigSchema>;
+
+export function readProductionConfig(environment: NodeJS.ProcessEnv): Promise<ProductionConfig> {
+  return readSettingsAsync(productionConfigSchema, environment);
 }
 
-/** Reads the environment, migrates the database and builds the real adapters. */
-export async function openProductionDependencies(): Promise<Dependencies> {
-  const config = readSettings(productionConfigSchema.and(mediaStorageSchema), process.env);
+/** Migrates the database and builds the real adapters. */
+export async function openProductionDependencies(config: ProductionConfig): Promise<Dependencies> {
   const logger = createLogger(config.LOG_LEVEL);
-  const adapters = {
+  await migrateDatabase(config.DATABASE_URL, logger);
+  return openDependencies(config, {
     clock: systemClock,
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStorage: createMediaStorage(config),
-    paymentGateway: await importAdapter<PaymentGateway>(config.PAYMENT_GATEWAY_MODULE),
-    pushSender: config.PUSH_SENDER_MODULE
-      ? await importAdapter<PushSender>(config.PUSH_SENDER_MODULE)
-      : null,
-  };
-  await migrateDatabase(config.DATABASE_URL, logger);
-  return openDependencies(config, adapters);
+    paymentGateway: config.PAYMENT_GATEWAY_MODULE,
+    pushSender: config.PUSH_SENDER_MODULE ?? null,
+  });
 }

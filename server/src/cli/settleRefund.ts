@@ -6,7 +6,7 @@ import { formatMoney, idField } from "@meumocho/contracts";
 
 import { closeDependencies } from "../dependencies";
 import { settleRefundManually } from "../modules/reconciliation/manualSettlement";
-import { openProductionDependencies } from "../productionDependencies";
+import { openProductionDependencies, readProductionConfig } from "../productionDependencies";
 
 const USAGE = 'Usage: npm run operator:settle-refund -- BOOKING_ID --reason "TEXT"';
 
@@ -19,7 +19,7 @@ try {
   const reason = values.reason?.trim();
   if (!bookingId || !reason || positionals.length > 1) throw new Error(USAGE);
 
-  const dependencies = await openProductionDependencies();
+  const dependencies = await openProductionDependencies(await readProductionConfig(process.env));
   const amountCents = await settleRefundManually(dependencies, bookingId, reason).finally(() =>
     closeDependencies(dependencies),
   );
@@ -28,3 +28,5 @@ try {
   console.error((error as Error).message || error);
   process.exitCode = 1;
 }
+// The deployer's adapters can keep connections open.
+process.exit();

@@ -48,7 +48,7 @@ export async function cleanUpUpload({ db, jobQueue }: Dependencies, fileId: stri
   });
 }
 
-/** A request times out within minutes, so an upload that is pending for a day is not in flight. */
+/** A request times out within an hour, so an upload that is pending for a day is not in flight. */
 export const cleanUpAbandonedUploadsJob: PollingJob = {
   name: "clean-up-abandoned-uploads",
   findDueIds: ({ clock, db }) =>
