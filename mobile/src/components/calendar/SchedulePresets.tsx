@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+
+import { Chip } from "@/components/ui";
+import {
+  areWeekdaysEqual,
+  SCHEDULE_PRESETS,
+  toOpenWeekdays,
+} from "@/helpers/calendar/weeklySchedule";
+
+import type { ScheduleInputProps } from "./ScheduleGrid";
+
+export function SchedulePresets({ value, onChange }: ScheduleInputProps): ReactNode {
+  const { t } = useTranslation("calendar");
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {SCHEDULE_PRESETS.map((preset) => (
+        <Chip
+          key={preset.name}
+          role="radio"
+          label={t(`schedule.presets.${preset.name}`)}
+          isSelected={areWeekdaysEqual(value, toOpenWeekdays(preset))}
+          onPress={() => onChange(toOpenWeekdays(preset))}
+        />
+      ))}
+    </ScrollView>
+  );
+}
