@@ -1,4 +1,7 @@
 import { listDates } from "@meumocho/contracts";
+import { getBookableOffice } from "@meumocho/server/modules/checkout/bookableOffice";
+import { planCheckout } from "@meumocho/server/modules/checkout/checkoutPlan";
+import { insertCheckout } from "@meumocho/server/modules/checkout/insertCheckout";
 import { describe, expect, it } from "vitest";
 
 import {
@@ -38,17 +41,43 @@ describe("concurrent checkouts", () => {
     }
   });
 
-  it("has the database refuse a morning occupancy under a booked full day", async () => {
-    const { office } = await createPendingBooking(server, {
-      slots: [{ date: "2027-03-08", period: "full_day" }],
-    });
+  it("gives exactly one booking in that race without the office lock, by the primary key", async () => {
+    const { clock, db } = server.dependencies;
+    const { id: officeId } = (await createPublishedOffice(server)).office;
+    const { id: dentistId } = await createDentist(server);
+    const office = await getBookableOffice(db, officeId, dentistId);
+    const now = clock.now();
+    const newCheckouts = await Promise.all(
+      ["full_day", "morning"].map(async (period) => {
+        const slots = [{ date: "2027-03-08", period }];
+        const checkout = {
+          officeId,
+          dentistId,
+          slots,
+          method: "pix",
+          isSeries: false,
+          origin: server.url,
+        };
+        return {
+          checkout,
+          office,
+          now,
+          requestHash: period,
+          plan: await planCheckout(db, office, checkout, now),
+        };
+      }),
+    );
 
-    const insertion = server.dependencies.db
-      .insertInto("slotOccupancies")
-      .values({ officeId: office.id, date: "2027-03-08", period: "morning" })
-      .execute();
+    const results = await Promise.allSettled(
+      newCheckouts.map((newCheckout) =>
+        db.transaction().execute((transaction) => insertCheckout(transaction, newCheckout)),
+      ),
+    );
 
-    await expect(insertion).rejects.toMatchObject({ constraint: "slot_occupancies_pkey" });
+    expect(results.map((result) => result.reason?.constraint ?? "booked").sort()).toEqual([
+      "booked",
+      "slot_occupancies_pkey",
+    ]);
   });
 
   it("allows a dentist 3 of 5 concurrent unpaid checkouts", async () => {

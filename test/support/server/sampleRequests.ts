@@ -1,0 +1,142 @@
+import { endpoints } from "@meumocho/contracts";
+import { z } from "zod";
+
+import { getSuccessBody } from "../factories/apiClient";
+import { createRequestedSeries } from "../factories/bookings";
+import { buildOfficeBody } from "../factories/offices";
+import { createReviewedBooking } from "../factories/reviews";
+import {
+  PASSWORD,
+  buildSignUpBody,
+  createDentist,
+  createOwner,
+  createUser,
+} from "../factories/users";
+import { addPasskey, createAuthenticator } from "./passkeys";
+
+const BOTH_ROLES = { roles: ["dentist", "advertiser"], cro: "123456", croUf: "SP" };
+
+/** One of every resource, shared by an owner and a dentist, and a user unrelated to both. */
+export async function createSampleResources(server) {
+  const owner = await createOwner(server, BOTH_ROLES);
+  const dentist = await createDentist(server, BOTH_ROLES);
+  const { office, review } = await createReviewedBooking(server, { owner, dentist });
+  const { series } = await createRequestedSeries(server, { owner, dentist, office });
+  for (const user of [owner, dentist]) {
+    await getSuccessBody(user.post("/auth/reauthenticate", { password: PASSWORD }));
+  }
+  await getSuccessBody(dentist.post(`/offices/${office.id}/block-owner`));
+  const getFirstId = async (path) => (await getSuccessBody(dentist.get(path))).items[0].id;
+
+  return {
+    owner,
+    dentist,
+    unrelatedUser: await createUser(server, {
+      ...BOTH_ROLES,
+      fullName: "Beatriz Rocha",
+      phone: "+5521998760000",
+    }),
+    office,
+    /** By the path segment that precedes the parameter. */
+    parameterValues: {
+      "offices/:id": office.id,
+      "favourites/:id": office.id,
+      "media/:mediaId": office.media[0].id,
+      "media/:key": office.media[0].url.split("/").at(-1),
+      "bookings/:id": series.bookings[0].id,
+      "booking-series/:id": series.id,
+      "reviews/:id": review.id,
+      "notifications/:id": await getFirstId("/notifications"),
+      "user-blocks/:id": await getFirstId("/me/user-blocks"),
+      "passkeys/:id": (await addPasskey(dentist)).id,
+    },
+  };
+}
+
+/** A valid value for every request field, by field name. */
+function buildFieldValues({ office }) {
+  const date = "2027-04-06";
+  return {
+    ...buildSignUpBody({ ...BOTH_ROLES, fullName: "Beatriz Rocha", phone: "+5521998760000" }),
+    ...buildOfficeBody({
+      street: "Rua Augusta",
+      lat: -23.55,
+      lng: -46.65,
+      arrivalInstructions: "Toque a campainha.",
+    }),
+    taxId: "52998224725",
+    language: "en",
+    isPushEnabled: true,
+    isEmailEnabled: true,
+    areRemindersEnabled: true,
+    refreshToken: "family.secret",
+    code: "12345678",
+    credential: createAuthenticator().createAssertion({ challenge: "Y2hhbGxlbmdl" }),
+    deviceName: "iPhone",
+    pushId: "push-1",
+    platform: "ios",
+    message: "TypeError",
+    stack: "at render",
+    appVersion: "1.0.0",
+    status: "published",
+    mediaIds: office.media.map((media) => media.id),
+    days: [{ date, periods: ["evening"] }],
+    weekdays: [{ weekday: 2, periods: ["morning"] }],
+    closedOnHolidays: true,
+    officeId: office.id,
+    slots: [{ date, period: "morning" }],
+    method: "pix",
+    isSeries: false,
+    expectedTotalCents: 22_000,
+    expectedRefundCents: 22_000,
+    stars: 4,
+    text: "Texto",
+    reason: "other",
+    q: "paulista",
+    date,
+    endDate: date,
+    month: "2027-03",
+    period: "morning",
+    north: -23,
+    south: -24,
+    east: -46,
+    west: -47,
+    role: "advertiser",
+    segment: "upcoming",
+    limit: 20,
+    cursor: "",
+  };
+}
+
+function buildRequestPart(schema, fieldValues) {
+  const { properties } = z.toJSONSchema(schema, { io: "input", unrepresentable: "any" });
+  return Object.fromEntries(
+    Object.keys(properties).map((name) => {
+      if (!(name in fieldValues)) throw new Error(`buildFieldValues has no value for "${name}"`);
+      return [name, fieldValues[name]];
+    }),
+  );
+}
+
+/** A request that passes validation and uses every field that the endpoint declares. */
+export function buildSampleRequest(endpointName, resources) {
+  const { path, query, body } = endpoints[endpointName];
+  const fieldValues = buildFieldValues(resources);
+  const parameters = [...path.matchAll(/[\w-]+\/:(\w+)/g)];
+  return {
+    params: Object.fromEntries(
+      parameters.map(([segments, name]) => [name, resources.parameterValues[segments]]),
+    ),
+    query: query && buildRequestPart(query, fieldValues),
+    body: body && buildRequestPart(body, fieldValues),
+  };
+}
+
+export function sendEndpointRequest(client, endpointName, { params, query, body }) {
+  const { method, path } = endpoints[endpointName];
+  const filledPath = path.replace(/:(\w+)/g, (_match, name) =>
+    encodeURIComponent(String(params[name]).toWellFormed()),
+  );
+  const url = `${filledPath}?${new URLSearchParams(query)}`;
+  return body === undefined ? client[method](url) : client[method](url, body);
+}
