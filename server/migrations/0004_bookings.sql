@@ -50,6 +50,8 @@ create table bookings (
   subtotal_cents integer not null check (subtotal_cents > 0),
   fee_cents integer not null check (fee_cents >= 0),
   total_cents integer not null check (total_cents = subtotal_cents + fee_cents),
+  -- The refund that the rules grant. External refunds may have covered some of it already.
+  granted_refund_cents integer not null default 0,
   -- This booking's share of its payment's refunds, owed or settled, and the owner's part of that.
   refund_cents integer not null default 0 check (refund_cents between 0 and total_cents),
   owner_refund_cents integer not null default 0 check (owner_refund_cents between 0 and subtotal_cents),

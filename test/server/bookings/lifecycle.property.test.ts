@@ -31,6 +31,8 @@ const stepArbitrary = fc.oneof(
     index,
     path: fc.constantFrom("/bookings", "/booking-series"),
     method: fc.constantFrom("pix", "card"),
+    // Random steps alone rarely get as far as a confirmed booking.
+    isAcceptedAtOnce: fc.boolean(),
     slots: fc.uniqueArray(
       fc.record({ daysAhead: fc.integer({ min: 1, max: 8 }), period: fc.constantFrom(...PERIODS) }),
       {
@@ -40,8 +42,8 @@ const stepArbitrary = fc.oneof(
       },
     ),
   }),
-  defineStep(7, "pay", { index, webhookCount: fc.constantFrom(1, 1, 0, 2) }),
-  defineStep(6, "answer", {
+  defineStep(5, "pay", { index, webhookCount: fc.constantFrom(1, 1, 0, 2) }),
+  defineStep(4, "answer", {
     index,
     action: fc.constantFrom("accept", "accept", "decline"),
     isWholeSeries: fc.boolean(),
@@ -116,7 +118,10 @@ async function bookSlots({ dentists, office, owner, scenarios }, step) {
   });
   const bookings = response.ok ? (response.body.bookings ?? [response.body]) : [];
   scenarios.unshift(...bookings.map((booking) => ({ booking, dentist, owner })));
-  return response;
+  if (!response.ok || !step.isAcceptedAtOnce) return response;
+
+  await BOOKING_STEPS.pay(scenarios[0], { webhookCount: 1 });
+  return BOOKING_STEPS.answer(scenarios[0], { action: "accept", isWholeSeries: true });
 }
 
 function runStep(state, step) {

@@ -136,6 +136,19 @@ describe("a partial external refund", () => {
     ]);
   });
 
+  it("counts towards the date of a series whose own refund it capped", async () => {
+    const { dentist, owner, series } = await createConfirmedSeries(server, { weekCount: 2 });
+    await dentist.post(`/bookings/${series.bookings[0].id}/cancel`);
+    await refundExternally(server, series.bookings[0], { ownerCents: 5_000, platformCents: 0 });
+
+    await owner.post(`/bookings/${series.bookings[1].id}/cancel`);
+
+    expect((await fetchSeries(dentist, series)).bookings).toMatchObject([
+      { refundCents: 20_000 },
+      { refundCents: 22_000 },
+    ]);
+  });
+
   it("settles a failed refund of the same amount, although it is split proportionally", async () => {
     const { dentist, booking } = await createConfirmedBooking(server);
     await setProviderBehaviour(server.provider, { refundOutcome: "failed" });

@@ -14,6 +14,12 @@ export async function createRefunds(
   let heldSplit = getHeldSplit(await getPaymentRow(transaction, paymentId));
   let refundCents = 0;
   for (const claim of claims) {
+    await transaction
+      .updateTable("bookings")
+      .set({ grantedRefundCents: getSplitTotal(claim.split) })
+      .where("id", "=", claim.bookingId)
+      .execute();
+
     const split = capSplit(claim.split, heldSplit);
     const promisedCents = getSplitTotal(split);
     if (promisedCents === 0) continue;

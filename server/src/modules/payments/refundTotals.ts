@@ -5,11 +5,11 @@ import { listRefundRows } from "./paymentRows";
 import { getSplitTotal, sumSplits } from "./splits";
 
 interface Share {
-  promisedCents: number;
+  grantedCents: number;
   limitCents: number;
 }
 
-/** Gives each share what it was promised, then fills the shares in order up to their limits. */
+/** Gives each share what it was granted, then fills the shares in order up to their limits. */
 function distributeCents(totalCents: number, shares: Share[]): number[] {
   let remainingCents = totalCents;
   function takeCents(requestedCents: number): number {
@@ -18,8 +18,8 @@ function distributeCents(totalCents: number, shares: Share[]): number[] {
     return cents;
   }
   return shares
-    .map(({ promisedCents, limitCents }) => ({
-      cents: takeCents(Math.min(promisedCents, limitCents)),
+    .map(({ grantedCents, limitCents }) => ({
+      cents: takeCents(Math.min(grantedCents, limitCents)),
       limitCents,
     }))
     .map(({ cents, limitCents }) => cents + takeCents(limitCents - cents));
@@ -33,8 +33,7 @@ export async function updateRefundTotals(
   transaction: Transaction,
   paymentId: string,
 ): Promise<void> {
-  const refunds = await listRefundRows(transaction, paymentId);
-  const total = sumSplits(refunds);
+  const total = sumSplits(await listRefundRows(transaction, paymentId));
   await transaction
     .updateTable("payments")
     .set({ ownerRefundCents: total.ownerCents, platformRefundCents: total.platformCents })
@@ -43,14 +42,21 @@ export async function updateRefundTotals(
 
   const bookings = await transaction
     .selectFrom("bookings")
-    .select(["id", "subtotalCents", "totalCents", "refundCents", "ownerRefundCents"])
+    .select([
+      "id",
+      "subtotalCents",
+      "totalCents",
+      "grantedRefundCents",
+      "refundCents",
+      "ownerRefundCents",
+    ])
     .where("paymentId", "=", paymentId)
     .orderBy((builder) => builder("status", "in", ACTIVE_BOOKING_STATUSES))
     .orderBy("position")
     .execute();
   const toShares = (limit: "subtotalCents" | "totalCents"): Share[] =>
     bookings.map((booking) => ({
-      promisedCents: refunds.find((refund) => refund.bookingId === booking.id)?.promisedCents ?? 0,
+      grantedCents: booking.grantedRefundCents,
       limitCents: booking[limit],
     }));
   const refundAmounts = distributeCents(getSplitTotal(total), toShares("totalCents"));
