@@ -29,6 +29,11 @@ export const queryKeys = {
     earnings: (filter: { month?: string; officeId?: string }) => ["bookings", "earnings", filter],
     hasPaid: ["bookings", "hasPaid"],
     detail: (bookingId: string) => ["bookings", "detail", bookingId],
+    allDetails: ["bookings", "detail"],
+    list: (role: string, segment: string) => ["bookings", "list", role, segment],
+    allLists: ["bookings", "list"],
+    series: (seriesId: string) => ["bookings", "series", seriesId],
+    allSeries: ["bookings", "series"],
   },
   notifications: {
     all: ["notifications"],

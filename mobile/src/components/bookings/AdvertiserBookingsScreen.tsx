@@ -1,14 +1,74 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, Screen, TabHeader } from "@/components/ui";
+import { NotificationsButton } from "@/components/notifications/NotificationsButton";
+import {
+  EmptyState,
+  Notice,
+  PagedList,
+  Screen,
+  SegmentedControl,
+  TabHeader,
+} from "@/components/ui";
+import { useBookingActions } from "@/hooks/bookings/useBookingActions";
+import { useBookingList } from "@/hooks/bookings/useBookingList";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+
+import { ActionFeedback } from "./ActionFeedback";
+import { BookingGroupCard } from "./list/BookingGroupCard";
+import { RequestCard } from "./list/RequestCard";
+
+const SEGMENTS = ["requests", "confirmed", "past"] as const;
+
+type Segment = (typeof SEGMENTS)[number];
 
 export function AdvertiserBookingsScreen(): ReactNode {
   const { t } = useTranslation(["bookings", "common"]);
+  const [segment, setSegment] = useState<Segment>("requests");
+  const { query, groups } = useBookingList("advertiser", segment);
+  const actions = useBookingActions();
+  const answerType = actions.succeededAction?.type;
+  const outcome = answerType && t(answerType === "accept" ? "accept.done" : "decline.done");
+  useAnnouncement(outcome);
+
+  function handleSegmentChange(value: Segment): void {
+    actions.resetActions();
+    setSegment(value);
+  }
+
   return (
     <Screen>
-      <TabHeader title={t("common:tabs.bookings")} />
-      <EmptyState icon="bookings" title={t("empty.title")} message={t("empty.advertiser")} />
+      <TabHeader title={t("common:tabs.bookings")}>
+        <NotificationsButton />
+      </TabHeader>
+      <SegmentedControl
+        options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+        value={segment}
+        onChange={handleSegmentChange}
+        className="mx-4 my-1"
+      />
+      <ActionFeedback actions={actions} />
+      <PagedList
+        key={segment}
+        query={query}
+        items={groups}
+        label={t(`segments.${segment}`)}
+        header={outcome === undefined ? undefined : <Notice tone="success" message={outcome} />}
+        renderItem={(group) =>
+          segment === "requests" ? (
+            <RequestCard group={group} actions={actions} />
+          ) : (
+            <BookingGroupCard group={group} />
+          )
+        }
+        emptyState={
+          <EmptyState
+            icon={segment === "past" ? "history" : "bookings"}
+            title={t(`empty.${segment}.title`)}
+            message={t(`empty.${segment}.message`)}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,14 +1,47 @@
-import type { ReactNode } from "react";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, Screen, TabHeader } from "@/components/ui";
+import { EmptyState, PagedList, Screen, SegmentedControl, TabHeader } from "@/components/ui";
+import { useBookingList } from "@/hooks/bookings/useBookingList";
+
+import { BookingGroupCard } from "./list/BookingGroupCard";
+
+const SEGMENTS = ["upcoming", "past"] as const;
 
 export function DentistBookingsScreen(): ReactNode {
   const { t } = useTranslation(["bookings", "common"]);
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>("upcoming");
+  const { query, groups } = useBookingList("dentist", segment);
+  const searchAction = {
+    label: t("empty.search"),
+    onPress: () => router.navigate("/dentist/search"),
+  };
+
   return (
     <Screen>
       <TabHeader title={t("common:tabs.bookings")} />
-      <EmptyState icon="bookings" title={t("empty.title")} message={t("empty.dentist")} />
+      <SegmentedControl
+        options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+        value={segment}
+        onChange={setSegment}
+        className="mx-4 my-1"
+      />
+      <PagedList
+        key={segment}
+        query={query}
+        items={groups}
+        label={t(`segments.${segment}`)}
+        renderItem={(group) => <BookingGroupCard group={group} />}
+        emptyState={
+          <EmptyState
+            icon={segment === "past" ? "history" : "bookings"}
+            title={t(`empty.${segment}.title`)}
+            message={t(`empty.${segment}.message`)}
+            action={segment === "upcoming" ? searchAction : undefined}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useUserSynchronization } from "@/hooks/account/useUserSynchronization";
+import { useBookingPrefetch } from "@/hooks/bookings/useBookingList";
 import { usePushMessages } from "@/hooks/notifications/usePushMessages";
 import { usePushRegistration } from "@/hooks/notifications/usePushRegistration";
 import { useActiveRole } from "@/stores/sessionStore";
@@ -10,6 +11,7 @@ import { useActiveRole } from "@/stores/sessionStore";
 export function SignedInNavigator(): ReactNode {
   const role = useActiveRole();
   useUserSynchronization();
+  useBookingPrefetch();
   usePushRegistration();
   usePushMessages();
 

@@ -1,0 +1,35 @@
+import type { Booking } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Text } from "@/components/ui";
+import { canReview } from "@/helpers/bookings/status";
+import { useServerTime } from "@/hooks/api/useServerTime";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+/** One line for a list: the owner's payout status, or the dentist's next step or refund. */
+export function BookingHint({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation("bookings");
+  const { formatInstant, formatMoney } = useFormatter();
+  const now = useServerTime(60_000);
+  const { payoutStatus, holdExpiresAt, responseDeadlineAt, refundStatus, refundCents } = booking;
+
+  function getHint(): string | null {
+    if (booking.viewerRole === "advertiser")
+      return payoutStatus && t(`hints.payout.${payoutStatus}`);
+    if (holdExpiresAt) return t("hints.payBy", { deadline: formatInstant(holdExpiresAt) });
+    if (responseDeadlineAt)
+      return t("hints.answerBy", { deadline: formatInstant(responseDeadlineAt) });
+    if (refundStatus)
+      return t(`refund.title.${refundStatus}`, { amount: formatMoney(refundCents ?? 0) });
+    return canReview(booking, now) ? t("hints.review") : null;
+  }
+
+  const hint = getHint();
+  if (hint === null) return null;
+  return (
+    <Text variant="label" color="muted">
+      {hint}
+    </Text>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Booking } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmDialog, DetailRow, DetailSection } from "@/components/ui";
+import { sumCancellationRefunds, type BookingGroup } from "@/helpers/bookings/groups";
+import { getCancellationScope } from "@/helpers/bookings/status";
+import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+export interface ActionDialogProps {
+  group: BookingGroup;
+  isLoading: boolean;
+  error: unknown;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+type Consequence = "unpaid" | "advertiser" | "request" | "feeKept" | "noRefund";
+
+function getConsequence(booking: Booking): Consequence {
+  if (booking.status === "pending_payment") return "unpaid";
+  if (booking.viewerRole === "advertiser") return "advertiser";
+  if (booking.status === "requested") return "request";
+  return booking.cancellationRefundCents === 0 ? "noRefund" : "feeKept";
+}
+
+export function CancelDialog({ group, ...dialogProps }: ActionDialogProps): ReactNode {
+  const { t } = useTranslation("bookings");
+  const { formatMoney } = useFormatter();
+  const { formatSlots } = useSlotFormatter();
+  const [booking] = group.bookings;
+  const scope = getCancellationScope(booking);
+  const scopeText = t(`cancel.scope.${scope}`, {
+    slots: formatSlots(booking.slots),
+    dateCount: booking.series?.bookingCount,
+  });
+
+  return (
+    <ConfirmDialog
+      isOpen
+      title={t(`cancel.title.${scope}`)}
+      message={`${scopeText} ${t(`cancel.consequence.${getConsequence(booking)}`)}`}
+      confirmLabel={t("cancel.confirm")}
+      cancelLabel={t("cancel.dismiss")}
+      tone="danger"
+      requiresNetwork
+      {...dialogProps}
+    >
+      {booking.paidAt !== null && (
+        <DetailSection>
+          {booking.viewerRole === "dentist" && (
+            <DetailRow label={t("cancel.paid")} value={formatMoney(booking.totalCents)} />
+          )}
+          <DetailRow
+            label={t("amounts.refund")}
+            value={formatMoney(sumCancellationRefunds(group))}
+            isEmphasized
+          />
+        </DetailSection>
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,29 @@
+import type { Booking } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Avatar, IconCircle, Text } from "@/components/ui";
+
+export function DentistSummary({ dentist }: Pick<Booking, "dentist">): ReactNode {
+  const { t } = useTranslation("bookings");
+  const { fullName, cro, croUf } = dentist;
+
+  return (
+    <View className="flex-row items-center gap-3">
+      {fullName === null ? (
+        <IconCircle icon="person" tone="neutral" />
+      ) : (
+        <Avatar fullName={fullName} />
+      )}
+      <View className="flex-1">
+        <Text className="font-semibold">{fullName ?? t("party.deleted")}</Text>
+        {cro !== null && (
+          <Text variant="label" color="muted">
+            {t("party.cro", { cro, croUf })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

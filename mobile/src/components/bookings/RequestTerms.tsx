@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui";
+import { sumViewerAmounts, type BookingGroup } from "@/helpers/bookings/groups";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+import { ResponseCountdown } from "./ResponseCountdown";
+
+/** The time left to answer a request, and the owner's share of it. */
+export function RequestTerms({ group }: { group: BookingGroup }): ReactNode {
+  const { t } = useTranslation("bookings");
+  const { formatMoney } = useFormatter();
+  const [{ responseDeadlineAt, payoutStatus }] = group.bookings;
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View>{responseDeadlineAt && <ResponseCountdown deadlineAt={responseDeadlineAt} />}</View>
+      <View className="grow items-end">
+        <Text variant="heading">{formatMoney(sumViewerAmounts(group))}</Text>
+        <Text variant="caption" color="muted">
+          {payoutStatus && t(`hints.payout.${payoutStatus}`)}
+        </Text>
+      </View>
+    </View>
+  );
+}

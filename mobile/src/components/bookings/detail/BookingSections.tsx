@@ -1,0 +1,58 @@
+import type { BookingDetail } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { PendingPayment } from "@/components/payment/PendingPayment";
+import { createGroup } from "@/helpers/bookings/groups";
+import { canCancel } from "@/helpers/bookings/status";
+import type { BookingActions } from "@/hooks/bookings/useBookingActions";
+
+import { OfficeSummary } from "../OfficeSummary";
+import { AddressSection } from "./AddressSection";
+import { AmountsSection } from "./AmountsSection";
+import { CancellationSection } from "./CancellationSection";
+import { ContactActions } from "./ContactActions";
+import { ExportGroup } from "./ExportGroup";
+import { OfficeTerms } from "./OfficeTerms";
+import { PartySection } from "./PartySection";
+import { RefundNotice } from "./RefundNotice";
+import { ReviewSection } from "./ReviewSection";
+import { SeriesLink } from "./SeriesLink";
+import { SlotsSection } from "./SlotsSection";
+import { StatusCard } from "./StatusCard";
+import { Timeline } from "./Timeline";
+
+interface BookingSectionsProps {
+  booking: BookingDetail;
+  actions: BookingActions;
+}
+
+/** Most urgent first. A section that does not apply to the booking renders nothing. */
+export function BookingSections({ booking, actions }: BookingSectionsProps): ReactNode {
+  return (
+    <>
+      <OfficeSummary booking={booking} />
+      <View className="gap-3">
+        {booking.status === "pending_payment" && <PendingPayment booking={booking} />}
+        <StatusCard booking={booking} />
+        <RefundNotice booking={booking} />
+        <SeriesLink booking={booking} />
+      </View>
+      {booking.status === "confirmed" && <ContactActions booking={booking} />}
+      <ReviewSection booking={booking} />
+      {booking.viewerRole === "dentist" && <AddressSection booking={booking} />}
+      <PartySection booking={booking} />
+      <SlotsSection slots={booking.slots} />
+      <AmountsSection booking={booking} />
+      <ExportGroup booking={booking} />
+      <OfficeTerms office={booking.office} />
+      <Timeline events={booking.events} />
+      {canCancel(booking) && (
+        <CancellationSection
+          booking={booking}
+          onCancel={() => actions.openDialog({ type: "cancel", group: createGroup(booking) })}
+        />
+      )}
+    </>
+  );
+}

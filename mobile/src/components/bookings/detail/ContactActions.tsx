@@ -1,0 +1,69 @@
+import type { Booking } from "@meumocho/contracts";
+import { useMutation } from "@tanstack/react-query";
+import { openURL } from "expo-linking";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Share, View } from "react-native";
+
+import { Notice, QuickAction } from "@/components/ui";
+import { formatFullAddress, type Address } from "@/helpers/bookings/address";
+import { buildDirectionsUrl, buildWhatsAppUrl } from "@/helpers/bookings/links";
+
+/** Hands the address or the other party's phone to another app. None of it needs our server. */
+export function ContactActions({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation("bookings");
+  const { mutate: launchApp, isError } = useMutation({
+    mutationFn: (launch: () => Promise<unknown>) => launch(),
+  });
+  const { address, office } = booking;
+  const isDentist = booking.viewerRole === "dentist";
+  const { phone } = isDentist ? booking.owner : booking.dentist;
+
+  function openLink(url: string): void {
+    launchApp(() => openURL(url));
+  }
+
+  // For a patient, who must not get the arrival instructions: they can hold a door code.
+  function shareAddress(sharedAddress: Address): void {
+    const message = t("contact.shareMessage", {
+      address: formatFullAddress(sharedAddress, office),
+    });
+    launchApp(() => Share.share({ message }));
+  }
+
+  return (
+    <View className="gap-3">
+      <View className="flex-row">
+        {isDentist && address && (
+          <QuickAction
+            icon="directions"
+            label={t("contact.directions")}
+            onPress={() => openLink(buildDirectionsUrl(address, office))}
+          />
+        )}
+        {phone !== null && (
+          <>
+            <QuickAction
+              icon="phone"
+              label={t("contact.call")}
+              onPress={() => openLink(`tel:${phone}`)}
+            />
+            <QuickAction
+              icon="chat"
+              label="WhatsApp"
+              onPress={() => openLink(buildWhatsAppUrl(phone))}
+            />
+          </>
+        )}
+        {isDentist && address && (
+          <QuickAction
+            icon="share"
+            label={t("contact.share")}
+            onPress={() => shareAddress(address)}
+          />
+        )}
+      </View>
+      {isError && <Notice tone="danger" message={t("contact.noApp")} />}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Booking } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+
+import { Card, Text } from "@/components/ui";
+import { STATUS_TONES } from "@/helpers/bookings/status";
+import { useStatusText } from "@/hooks/bookings/useStatusText";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+
+import { BookingStatusBadge } from "../BookingStatusBadge";
+
+export function StatusCard({ booking }: { booking: Booking }): ReactNode {
+  const { title, message } = useStatusText(booking);
+  useAnnouncement(title);
+
+  return (
+    <Card railTone={STATUS_TONES[booking.status]} className="gap-1">
+      <BookingStatusBadge status={booking.status} />
+      <Text role="heading" variant="heading" className="pt-1">
+        {title}
+      </Text>
+      <Text variant="label" color="muted">
+        {message}
+      </Text>
+    </Card>
+  );
+}

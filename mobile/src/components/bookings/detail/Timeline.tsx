@@ -1,0 +1,45 @@
+import type { BookingDetail } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { DetailSection, Text } from "@/components/ui";
+import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+export function Timeline({ events }: Pick<BookingDetail, "events">): ReactNode {
+  const { t } = useTranslation("bookings");
+  const { formatInstant, formatMoney } = useFormatter();
+  if (events.length === 0) return null;
+
+  return (
+    <DetailSection title={t("timeline.title")}>
+      <View className="pt-2">
+        {events.map(({ type, amountCents, createdAt }, index) => {
+          const isLatest = index === events.length - 1;
+          return (
+            <View key={index} accessible className="flex-row gap-3">
+              <View className="items-center">
+                <View
+                  className={mergeClassNames(
+                    "my-1 size-3 rounded-full",
+                    isLatest ? "bg-brand" : "border-2 border-outline",
+                  )}
+                />
+                {!isLatest && <View className="w-0.5 flex-1 bg-divider" />}
+              </View>
+              <View className={mergeClassNames("flex-1", !isLatest && "pb-4")}>
+                <Text variant="label" className="font-medium">
+                  {t(`timeline.events.${type}`, { amount: formatMoney(amountCents ?? 0) })}
+                </Text>
+                <Text variant="caption" color="muted">
+                  {formatInstant(createdAt)}
+                </Text>
+              </View>
+            </View>
+          );
+        })}
+      </View>
+    </DetailSection>
+  );
+}

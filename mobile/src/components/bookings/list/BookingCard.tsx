@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card, Text } from "@/components/ui";
+import { hasSeveralDates, sumViewerAmounts, type BookingGroup } from "@/helpers/bookings/groups";
+import { openBooking } from "@/helpers/bookings/navigation";
+import { STATUS_TONES } from "@/helpers/bookings/status";
+import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+import { BookingHint } from "../BookingHint";
+import { BookingStatusBadge } from "../BookingStatusBadge";
+import { CardHeader } from "./CardHeader";
+
+/** One booking, or all the dates of an unpaid series. */
+export function BookingCard({ group }: { group: BookingGroup }): ReactNode {
+  const { t } = useTranslation("bookings");
+  const { formatMoney } = useFormatter();
+  const { formatSlots } = useSlotFormatter();
+  const [booking] = group.bookings;
+  const { status, series } = booking;
+
+  return (
+    <Card railTone={STATUS_TONES[status]} onPress={() => openBooking(booking.id)} className="gap-2">
+      <CardHeader
+        booking={booking}
+        title={formatSlots(group.bookings.flatMap(({ slots }) => slots))}
+      />
+      <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">
+        <BookingStatusBadge status={status} />
+        <Text className="font-semibold">{formatMoney(sumViewerAmounts(group))}</Text>
+      </View>
+      {series && !hasSeveralDates(group) && (
+        <Text variant="label" color="muted">
+          {t("series.title")} · {t("series.position", series)}
+        </Text>
+      )}
+      <BookingHint booking={booking} />
+      {status === "pending_payment" && (
+        <View className="rounded-control bg-brand-tint px-3 py-2.5">
+          <Text variant="label" color="brand-text" className="text-center font-semibold">
+            {t("resumePayment")}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}

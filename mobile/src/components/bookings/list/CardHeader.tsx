@@ -1,0 +1,39 @@
+import type { Booking } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { RemoteImage, Text } from "@/components/ui";
+import { formatLocalityLine } from "@/helpers/bookings/address";
+
+interface CardHeaderProps {
+  booking: Booking;
+  /** When the booking or the series takes place. */
+  title: string;
+}
+
+export function CardHeader({ booking, title }: CardHeaderProps): ReactNode {
+  const { t } = useTranslation("bookings");
+  const { office, dentist, viewerRole } = booking;
+
+  return (
+    <View className="flex-row gap-3">
+      <View className="flex-1 gap-0.5">
+        <Text className="font-semibold">{title}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {office.title}
+        </Text>
+        <Text variant="label" color="muted" numberOfLines={1}>
+          {viewerRole === "dentist"
+            ? formatLocalityLine(office)
+            : (dentist.fullName ?? t("party.deleted"))}
+        </Text>
+      </View>
+      <RemoteImage
+        url={office.coverUrl}
+        thumbhash={office.coverThumbhash}
+        className="size-14 rounded-card"
+      />
+    </View>
+  );
+}

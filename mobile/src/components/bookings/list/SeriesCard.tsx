@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button, Card } from "@/components/ui";
+import type { BookingGroup } from "@/helpers/bookings/groups";
+import { openSeries } from "@/helpers/bookings/navigation";
+import { STATUS_TONES } from "@/helpers/bookings/status";
+import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
+
+import { BookingHint } from "../BookingHint";
+import { SeriesDateRow } from "../SeriesDateRow";
+import { CardHeader } from "./CardHeader";
+
+const PREVIEW_DATE_COUNT = 2;
+
+/** A page can end inside a series, so this neither counts nor sums the bookings of `group`. */
+export function SeriesCard({ group }: { group: BookingGroup }): ReactNode {
+  const { t } = useTranslation("bookings");
+  const { formatWeeklyPattern } = useSlotFormatter();
+  const [firstBooking] = group.bookings;
+  const slots = group.bookings.flatMap((booking) => booking.slots);
+
+  return (
+    <Card railTone={STATUS_TONES[firstBooking.status]}>
+      <View className="gap-2 pb-3">
+        <CardHeader booking={firstBooking} title={formatWeeklyPattern(slots)} />
+        {firstBooking.status === "requested" && <BookingHint booking={firstBooking} />}
+      </View>
+      {group.bookings.slice(0, PREVIEW_DATE_COUNT).map((booking) => (
+        <SeriesDateRow key={booking.id} booking={booking} />
+      ))}
+      <Button
+        label={t("series.open", { dateCount: firstBooking.series?.bookingCount })}
+        variant="tinted"
+        size="compact"
+        icon="repeat"
+        onPress={() => openSeries(group.id)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Booking } from "@meumocho/contracts";
+
+import { isBeforeRefundDeadline } from "./status";
+
+const PAYMENT_POLL_INTERVAL_MS = 3_000;
+const ANSWER_POLL_INTERVAL_MS = 15_000;
+/** A timer overflows after 24 days, and a booking can be 180 days away. */
+const MAX_POLL_INTERVAL_MS = 60 * 60_000;
+
+type PolledBooking = Pick<Booking, "status" | "refundStatus" | "refundDeadlineAt" | "endsAt">;
+
+function isAwaitingProvider({ status, refundStatus }: PolledBooking): boolean {
+  return status === "pending_payment" || refundStatus === "pending";
+}
+
+/** Milliseconds until Booking detail reads `booking` again, or false if no change is expected. */
+export function getDetailPollInterval(booking: PolledBooking, now: number): number | false {
+  if (isAwaitingProvider(booking)) return PAYMENT_POLL_INTERVAL_MS;
+  if (booking.status === "requested") return ANSWER_POLL_INTERVAL_MS;
+  if (booking.status !== "confirmed") return false;
+
+  const { refundDeadlineAt, endsAt } = booking;
+  const nextRefundDeadlineAt = isBeforeRefundDeadline(booking, now) ? refundDeadlineAt : null;
+  const remainingMs = Date.parse(nextRefundDeadlineAt ?? endsAt) - now;
+  return Math.min(Math.max(remainingMs, PAYMENT_POLL_INTERVAL_MS), MAX_POLL_INTERVAL_MS);
+}
+
+export function getListPollInterval(bookings: readonly PolledBooking[]): number | false {
+  const isChangeExpected = bookings.some(
+    (booking) => isAwaitingProvider(booking) || booking.status === "requested",
+  );
+  return isChangeExpected && ANSWER_POLL_INTERVAL_MS;
+}

@@ -1,0 +1,67 @@
+import {
+  ACTIVE_BOOKING_STATUSES,
+  type Booking,
+  type BookingSegment,
+  type BookingStatus,
+} from "@meumocho/contracts";
+
+import type { Tone } from "@/tokens/tones";
+
+export const STATUS_TONES: Record<BookingStatus, Tone> = {
+  pending_payment: "warning",
+  requested: "warning",
+  confirmed: "success",
+  declined: "danger",
+  cancelled: "neutral",
+  completed: "neutral",
+  expired: "neutral",
+};
+
+export function isActive(booking: Booking): boolean {
+  return ACTIVE_BOOKING_STATUSES.includes(booking.status);
+}
+
+export function isInSegment(booking: Booking, segment: BookingSegment): boolean {
+  switch (segment) {
+    case "upcoming":
+      return isActive(booking);
+    case "requests":
+      return booking.status === "requested";
+    case "confirmed":
+      return booking.status === "confirmed";
+    case "past":
+      return !isActive(booking);
+  }
+}
+
+export function canAnswer({ viewerRole, status }: Booking): boolean {
+  return viewerRole === "advertiser" && status === "requested";
+}
+
+/** An owner declines a request instead of cancelling it. */
+export function canCancel(booking: Booking): boolean {
+  return isActive(booking) && !canAnswer(booking);
+}
+
+/** An unpaid series is cancelled as a whole, and a paid one date by date. */
+export function getCancellationScope({ series, status }: Booking): "booking" | "series" | "date" {
+  if (series === null || series.bookingCount === 1) return "booking";
+  return status === "pending_payment" ? "series" : "date";
+}
+
+export function isBeforeRefundDeadline(
+  { refundDeadlineAt }: Pick<Booking, "refundDeadlineAt">,
+  now: number,
+): boolean {
+  return refundDeadlineAt !== null && now < Date.parse(refundDeadlineAt);
+}
+
+export function canReview({ viewerRole, review, reviewDeadlineAt }: Booking, now: number): boolean {
+  if (viewerRole !== "dentist" || review !== null || reviewDeadlineAt === null) return false;
+  return now < Date.parse(reviewDeadlineAt);
+}
+
+/** What the dentist pays, or what the owner receives. */
+export function getViewerAmountCents(booking: Booking): number {
+  return booking.viewerRole === "dentist" ? booking.totalCents : (booking.payoutCents ?? 0);
+}

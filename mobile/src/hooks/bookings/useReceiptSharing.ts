@@ -1,0 +1,16 @@
+import { endpoints, type Booking } from "@meumocho/contracts";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { useFileTransfer } from "@/providers/ApiContext";
+
+export function useReceiptSharing({ id, slots }: Booking): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation("bookings");
+  const fileTransfer = useFileTransfer();
+  const fileName = t("receipt.fileName", { date: slots[0]?.date });
+
+  return useMutation({
+    mutationFn: () =>
+      fileTransfer.shareFile(endpoints.getBookingReceipt, { params: { id }, fileName }),
+  });
+}

@@ -1,0 +1,27 @@
+import type { Booking } from "@meumocho/contracts";
+import { useTranslation } from "react-i18next";
+
+import { useServerTime } from "@/hooks/api/useServerTime";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+/** What happened to a booking, and what happens next and when, as told to its viewer. */
+export function useStatusText(booking: Booking): { title: string; message: string } {
+  const { t } = useTranslation("bookings");
+  const { formatDate, formatInstant, formatPeriodHours } = useFormatter();
+  const now = useServerTime(60_000);
+  const key = booking.statusReason ?? booking.status;
+  const deadlineAt = booking.holdExpiresAt ?? booking.responseDeadlineAt;
+  const nextSlot =
+    booking.slots.find((slot) => now < Date.parse(slot.endsAt)) ?? booking.slots.at(-1);
+
+  const options = {
+    // i18next uses a key's `_advertiser` variant where there is one.
+    context: booking.viewerRole,
+    deadline: deadlineAt && formatInstant(deadlineAt),
+    date: nextSlot && formatDate(nextSlot.date),
+    hours: nextSlot && formatPeriodHours(nextSlot.period),
+    // For a reason that a newer server has added.
+    defaultValue: "",
+  };
+  return { title: t(`status.${key}.title`, options), message: t(`status.${key}.message`, options) };
+}
