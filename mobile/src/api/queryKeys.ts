@@ -3,6 +3,7 @@
  * refreshes the whole group.
  */
 export const queryKeys = {
+  addressSuggestions: (query: object) => ["addressSuggestions", query],
   checkoutQuote: (request: object) => ["checkoutQuote", request],
   currentUser: ["currentUser"],
   payoutAccount: ["payoutAccount"],
@@ -20,6 +21,7 @@ export const queryKeys = {
     favourites: ["offices", "favourites"],
     hasPublished: ["offices", "hasPublished"],
     detail: (officeId: string) => ["offices", "detail", officeId],
+    ownPages: ["offices", "ownPages"],
     availability: (officeId: string) => ["offices", "availability", officeId],
     reviews: (officeId: string) => ["offices", "reviews", officeId],
     userBlocks: ["offices", "userBlocks"],

@@ -1,14 +1,46 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, Screen, TabHeader } from "@/components/ui";
+import { NotificationsButton } from "@/components/notifications/NotificationsButton";
+import { EmptyState, IconButton, PagedList, Screen, TabHeader } from "@/components/ui";
+import { getListingState } from "@/helpers/editor/listing";
+import { useOwnOffices } from "@/hooks/editor/useOwnOffices";
+
+import { HiddenListingNotice } from "./HiddenListingNotice";
+import { OWN_OFFICE_SKELETON, OwnOfficeCard } from "./OwnOfficeCard";
+
+function openNewOffice(): void {
+  router.navigate("/editor/new");
+}
 
 export function MyOfficesScreen(): ReactNode {
   const { t } = useTranslation(["editor", "common"]);
+  const query = useOwnOffices();
+  const hasHiddenOffice = query.data?.some((office) => getListingState(office) === "hidden");
+
   return (
     <Screen>
-      <TabHeader title={t("common:tabs.offices")} />
-      <EmptyState icon="office" title={t("empty.title")} message={t("empty.message")} />
+      <TabHeader title={t("common:tabs.offices")}>
+        <IconButton icon="add" label={t("list.add")} color="brand-text" onPress={openNewOffice} />
+        <NotificationsButton />
+      </TabHeader>
+      <PagedList
+        query={query}
+        items={query.data}
+        label={t("common:tabs.offices")}
+        header={hasHiddenOffice ? <HiddenListingNotice /> : undefined}
+        renderItem={(office) => <OwnOfficeCard office={office} />}
+        itemSkeleton={OWN_OFFICE_SKELETON}
+        emptyState={
+          <EmptyState
+            icon="office"
+            title={t("empty.title")}
+            message={t("empty.message")}
+            action={{ label: t("empty.action"), onPress: openNewOffice }}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { NewOfficeScreen as default } from "@/components/editor/NewOfficeScreen";

@@ -1,0 +1,78 @@
+import type { OwnOffice } from "@meumocho/contracts";
+import { router } from "expo-router";
+import type { TFunction } from "i18next";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card, Icon, RemoteImage, Skeleton, Text } from "@/components/ui";
+import { formatOfficeArea, getListingState } from "@/helpers/editor/listing";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+import { ListingBadge } from "./ListingBadge";
+
+export const OWN_OFFICE_SKELETON = (
+  <Card className="flex-row gap-3 p-3">
+    <Skeleton className="size-24" />
+    <View className="flex-1 gap-3">
+      <Skeleton className="h-5 w-3/4" />
+      <Skeleton className="h-4 w-1/2" />
+      <Skeleton className="h-6 w-1/3" />
+    </View>
+  </Card>
+);
+
+/** Why dentists cannot book `office`. Null if they can. */
+function describeUnavailability(office: OwnOffice, t: TFunction<"editor">): string | null {
+  const state = getListingState(office);
+  if (state === "published") return null;
+  if (state === "hidden" || state === "suspended" || office.unmetPublishChecks.length === 0) {
+    return t(`list.hints.${state}`);
+  }
+  const items = office.unmetPublishChecks.map((check) => t(`list.missingItems.${check}`));
+  return t("list.missing", { items: items.join(", ") });
+}
+
+export function OwnOfficeCard({ office }: { office: OwnOffice }): ReactNode {
+  const { t } = useTranslation("editor");
+  const { formatCompactMoney } = useFormatter();
+  const hint = describeUnavailability(office, t);
+
+  return (
+    <Card onPress={() => router.navigate(`/editor/${office.id}`)} className="p-0">
+      <View className="flex-row gap-3 p-3">
+        <RemoteImage
+          url={office.coverUrl}
+          thumbhash={office.coverThumbhash}
+          className="min-h-24 w-24 rounded-control"
+        />
+        <View className="flex-1 justify-between gap-2">
+          <View>
+            <Text numberOfLines={2} className="font-semibold">
+              {office.title}
+            </Text>
+            <Text variant="label" color="muted" numberOfLines={1}>
+              {formatOfficeArea(office) ?? t("summaries.noAddress")}
+            </Text>
+          </View>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <ListingBadge state={getListingState(office)} />
+            {office.lowestPriceCents !== null && (
+              <Text variant="label" className="font-medium">
+                {t("list.lowestPrice", { price: formatCompactMoney(office.lowestPriceCents) })}
+              </Text>
+            )}
+          </View>
+        </View>
+      </View>
+      {hint !== null && (
+        <View className="flex-row items-center gap-2 border-t border-divider px-3 py-2.5">
+          <Text variant="label" color="muted" className="flex-1">
+            {hint}
+          </Text>
+          <Icon name="chevronRight" size={16} color="muted" />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Notice } from "@/components/ui";
+import { isPinConfirmed } from "@/helpers/editor/addressForm";
+import { useAddressForm } from "@/hooks/editor/useAddressForm";
+import type { StepProps } from "@/hooks/editor/useStepForm";
+
+import { StepForm } from "../steps/StepForm";
+import { AddressFields } from "./AddressFields";
+import { PinConfirmation } from "./PinConfirmation";
+
+/** The text is saved together with its pin, because a published office cannot be without one. */
+export function AddressStep(props: StepProps): ReactNode {
+  const { t } = useTranslation("editor");
+  const { office, isWizard } = props;
+  const form = useAddressForm(props);
+  const [isMapOpen, setIsMapOpen] = useState(false);
+  const hasConfirmedPin = isPinConfirmed(form.values, office);
+  const openMap = form.handleSubmit(() => setIsMapOpen(true));
+
+  if (isMapOpen) {
+    return <PinConfirmation form={form} isWizard={isWizard} onBack={() => setIsMapOpen(false)} />;
+  }
+  return (
+    <StepForm
+      {...props}
+      form={form}
+      action={hasConfirmedPin ? undefined : { label: t("address.openMap"), onPress: openMap }}
+    >
+      {office.status !== "draft" && <Notice tone="neutral" message={t("address.lock")} />}
+      <AddressFields form={form} />
+      {hasConfirmedPin && (
+        <Button label={t("address.adjustPin")} icon="map" variant="outline" onPress={openMap} />
+      )}
+      <Notice icon="lock" title={t("address.privacyTitle")} message={t("address.privacy")} />
+    </StepForm>
+  );
+}

@@ -1,0 +1,50 @@
+import { formatCep, parseCep, type AddressSuggestion } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  ActionRow,
+  ErrorNotice,
+  Notice,
+  SettingsGroup,
+  Skeleton,
+  SkeletonList,
+} from "@/components/ui";
+import { useAddressSuggestions, type AddressSearch } from "@/hooks/editor/useAddressSuggestions";
+
+interface AddressSuggestionsProps {
+  search: AddressSearch;
+  onSelect(suggestion: AddressSuggestion): void;
+}
+
+function describeSuggestion({ neighbourhood, city, uf, cep }: AddressSuggestion): string {
+  const area = `${neighbourhood}, ${city}/${uf}`;
+  return cep === null ? area : `${area} · ${formatCep(cep)}`;
+}
+
+export function AddressSuggestions({ search, onSelect }: AddressSuggestionsProps): ReactNode {
+  const { t } = useTranslation("editor");
+  const { data, error, isPaused, refetch } = useAddressSuggestions(search);
+
+  if (isPaused) return null;
+  if (error) return <ErrorNotice error={error} onRetry={refetch} />;
+  if (!data) return <SkeletonList count={1} item={<Skeleton className="h-16" />} />;
+  if (data.items.length === 0) {
+    const isCep = parseCep(search.text).success;
+    return isCep && <Notice tone="neutral" message={t("address.unknownCep")} />;
+  }
+
+  return (
+    <SettingsGroup>
+      {data.items.map((suggestion) => (
+        <ActionRow
+          key={suggestion.street + describeSuggestion(suggestion)}
+          icon="location"
+          label={suggestion.street}
+          description={describeSuggestion(suggestion)}
+          onPress={() => onSelect(suggestion)}
+        />
+      ))}
+    </SettingsGroup>
+  );
+}

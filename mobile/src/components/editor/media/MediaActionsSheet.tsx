@@ -1,0 +1,109 @@
+import type { Media, Office } from "@meumocho/contracts";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  ActionRow,
+  ConfirmDialog,
+  ErrorNotice,
+  Notice,
+  SettingsGroup,
+  Sheet,
+} from "@/components/ui";
+import { canDeleteMedia, findCover, reorderMediaIds } from "@/helpers/editor/media";
+import { useIsOnline } from "@/hooks/api/useIsOnline";
+import { useMediaLabel } from "@/hooks/editor/useMediaLabel";
+import { useDeleteMedia, useReorderMedia } from "@/hooks/editor/useMediaMutations";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+
+interface MediaActionsSheetProps {
+  office: Office;
+  item: Media;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+/** Stays open after a move, so that an item can move several positions in a row. */
+export function MediaActionsSheet({
+  office,
+  item,
+  isOpen,
+  onClose,
+}: MediaActionsSheetProps): ReactNode {
+  const { t } = useTranslation("editor");
+  const isOnline = useIsOnline();
+  const reorderMedia = useReorderMedia(office.id);
+  const deleteMedia = useDeleteMedia(office.id);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const label = useMediaLabel(office.media, item);
+  useAnnouncement(isOpen ? label : undefined);
+
+  const index = office.media.indexOf(item);
+  const isDisabled = !isOnline || reorderMedia.isPending;
+  const canDelete = canDeleteMedia(office, item);
+
+  function moveItem(targetIndex: number, onSuccess?: () => void): void {
+    reorderMedia.mutate(reorderMediaIds(office.media, item.id, targetIndex), { onSuccess });
+  }
+
+  function handleClose(): void {
+    reorderMedia.reset();
+    onClose();
+  }
+
+  function handleDeletePress(): void {
+    handleClose();
+    deleteMedia.reset();
+    setIsConfirmingDeletion(true);
+  }
+
+  return (
+    <>
+      <Sheet title={label} isOpen={isOpen} onClose={handleClose}>
+        <ErrorNotice error={reorderMedia.error} />
+        <SettingsGroup>
+          {item.kind === "photo" && (
+            <ActionRow
+              icon="star"
+              label={t("media.makeCover")}
+              isDisabled={isDisabled || item === findCover(office.media)}
+              onPress={() => moveItem(0, onClose)}
+            />
+          )}
+          <ActionRow
+            icon="chevronUp"
+            label={t("media.moveEarlier")}
+            isDisabled={isDisabled || index === 0}
+            onPress={() => moveItem(index - 1)}
+          />
+          <ActionRow
+            icon="chevronDown"
+            label={t("media.moveLater")}
+            isDisabled={isDisabled || index === office.media.length - 1}
+            onPress={() => moveItem(index + 1)}
+          />
+          <ActionRow
+            icon="delete"
+            label={t("media.delete")}
+            isDestructive
+            isDisabled={isDisabled || !canDelete}
+            onPress={handleDeletePress}
+          />
+        </SettingsGroup>
+        {!canDelete && <Notice tone="neutral" message={t("media.photoMinimum")} />}
+      </Sheet>
+      <ConfirmDialog
+        isOpen={isConfirmingDeletion}
+        title={t(`media.deleteTitle.${item.kind}`)}
+        message={t("media.deleteMessage")}
+        confirmLabel={t("media.delete")}
+        tone="danger"
+        isLoading={deleteMedia.isPending}
+        error={deleteMedia.error}
+        requiresNetwork
+        onConfirm={() => deleteMedia.mutate(item.id)}
+        onCancel={() => setIsConfirmingDeletion(false)}
+      />
+    </>
+  );
+}

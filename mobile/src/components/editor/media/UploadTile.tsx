@@ -1,0 +1,81 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { isRetryable } from "@/api/ApiError";
+import { Button, Icon, Text, Touchable } from "@/components/ui";
+import { useErrorDescription } from "@/hooks/editor/useErrorDescription";
+import { useStartUpload } from "@/hooks/editor/useMediaMutations";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { cancelUpload, useUploadAttempt, type Upload } from "@/stores/uploadsStore";
+
+import { MediaThumbnail } from "./MediaThumbnail";
+
+export function UploadTile({ upload }: { upload: Upload }): ReactNode {
+  const { t } = useTranslation("editor");
+  const attempt = useUploadAttempt(upload.id);
+  const startUpload = useStartUpload(upload.officeId);
+
+  return (
+    <View className="gap-1.5">
+      <View className="opacity-50">
+        <MediaThumbnail imageUrl={upload.file.kind === "photo" ? upload.file.uri : null} />
+      </View>
+      {attempt?.status === "active" ? (
+        <UploadProgress percent={Math.round(attempt.fraction * 100)} />
+      ) : (
+        <UploadFailure error={attempt?.error} onRetry={() => startUpload(upload)} />
+      )}
+      <Touchable
+        aria-label={t("media.cancelUpload")}
+        onPress={() => cancelUpload(upload.id)}
+        className="absolute right-0 top-0 items-center justify-center"
+      >
+        <View className="size-7 items-center justify-center rounded-full bg-scrim">
+          <Icon name="close" size={16} color="on-fill" />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+function UploadProgress({ percent }: { percent: number }): ReactNode {
+  const { t } = useTranslation("editor");
+  const label = percent === 0 ? t("media.queued") : t("media.progress", { percent });
+  return (
+    <View accessible role="progressbar" aria-label={label} className="gap-1">
+      <View className="h-1 overflow-hidden rounded-full bg-divider">
+        <View className="h-1 bg-brand" style={{ width: `${percent}%` }} />
+      </View>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function UploadFailure({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+  const { t } = useTranslation(["editor", "common"]);
+  const describeError = useErrorDescription();
+  const canRetry = isRetryable(error);
+  const message = canRetry ? t("media.uploadFailed") : describeError(error);
+  useAnnouncement(message);
+
+  return (
+    <>
+      <Text role="alert" variant="caption" color="danger-text" className="font-medium">
+        {message}
+      </Text>
+      {canRetry && (
+        <Button
+          label={t("common:actions.retry")}
+          variant="tinted"
+          size="compact"
+          requiresNetwork
+          onPress={onRetry}
+          className="px-1"
+        />
+      )}
+    </>
+  );
+}

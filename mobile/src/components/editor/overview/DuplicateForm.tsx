@@ -1,0 +1,47 @@
+import { MAX_OFFICE_TEXT_LENGTHS, officeFields, type Office } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { Button, ErrorNotice, FormTextField, Text } from "@/components/ui";
+import { useDuplicateOffice } from "@/hooks/editor/useOfficeMutations";
+import { useValidatedForm } from "@/hooks/ui/useValidatedForm";
+
+const titleSchema = z.object({ title: officeFields.title });
+
+interface DuplicateFormProps {
+  office: Office;
+  onDuplicated(draftId: string): void;
+}
+
+export function DuplicateForm({ office, onDuplicated }: DuplicateFormProps): ReactNode {
+  const { t } = useTranslation("editor");
+  const duplicateOffice = useDuplicateOffice(office.id);
+  const { control, submit, isSubmitting, submitError } = useValidatedForm({
+    schema: titleSchema,
+    defaultValues: { title: office.title },
+    async onSubmit(body) {
+      const draft = await duplicateOffice.mutateAsync(body);
+      onDuplicated(draft.id);
+    },
+  });
+
+  return (
+    <>
+      <Text color="muted">{t("duplicate.message")}</Text>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t("duplicate.titleField")}
+        characterLimit={MAX_OFFICE_TEXT_LENGTHS.title}
+      />
+      <ErrorNotice error={submitError} onRetry={submit} />
+      <Button
+        label={t("duplicate.submit")}
+        isLoading={isSubmitting}
+        requiresNetwork
+        onPress={submit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Office } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Notice, RemoteImage, Text } from "@/components/ui";
+import { formatOfficeArea, getListingState } from "@/helpers/editor/listing";
+import { findCover } from "@/helpers/editor/media";
+
+import { HiddenListingNotice } from "../HiddenListingNotice";
+import { ListingBadge } from "../ListingBadge";
+import { UnsavedWorkNotices } from "./UnsavedWorkNotices";
+
+export function ListingHeader({ office }: { office: Office }): ReactNode {
+  const { t } = useTranslation("editor");
+  const cover = findCover(office.media);
+  const state = getListingState(office);
+
+  return (
+    <View className="gap-3">
+      {cover && (
+        <RemoteImage
+          url={cover.url}
+          thumbhash={cover.thumbhash}
+          className="aspect-[2/1] w-full rounded-card"
+        />
+      )}
+      <View className="gap-1.5">
+        <Text role="heading" variant="heading">
+          {office.title}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <ListingBadge state={state} />
+          <Text variant="label" color="muted" className="shrink">
+            {formatOfficeArea(office)}
+          </Text>
+        </View>
+      </View>
+      {state === "hidden" && <HiddenListingNotice />}
+      {state === "paused" && <Notice tone="neutral" icon="pause" message={t("notices.paused")} />}
+      {state === "suspended" && <Notice tone="danger" message={t("notices.suspended")} />}
+      <UnsavedWorkNotices officeId={office.id} />
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Office } from "@meumocho/contracts";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { hasErrorCode } from "@/api/ApiError";
+import { ActionBar, Button, ErrorNotice } from "@/components/ui";
+import { playSuccessHaptic } from "@/helpers/ui/haptics";
+import { useUpdateOffice } from "@/hooks/editor/useOfficeMutations";
+
+import { PublishBlockedSheet } from "./PublishBlockedSheet";
+import { PublishedSheet } from "./PublishedSheet";
+
+/** Publishes a draft or resumes a paused office. The server decides, so a stale cache blocks nothing. */
+export function PublishBar({ office }: { office: Office }): ReactNode {
+  const { t } = useTranslation("editor");
+  const { mutate: updateOffice, error, isPending } = useUpdateOffice(office.id);
+  const [openSheet, setOpenSheet] = useState<"blocked" | "published" | null>(null);
+  const isDraft = office.status === "draft";
+  const isBlocked = hasErrorCode(error, "publish_blocked");
+
+  function handlePublished(): void {
+    playSuccessHaptic();
+    if (isDraft) setOpenSheet("published");
+  }
+
+  function handleFailure(failure: Error): void {
+    if (hasErrorCode(failure, "publish_blocked")) setOpenSheet("blocked");
+  }
+
+  function handlePublish(): void {
+    updateOffice({ status: "published" }, { onSuccess: handlePublished, onError: handleFailure });
+  }
+
+  return (
+    <>
+      {office.status !== "published" && !office.isSuspended && (
+        <ActionBar>
+          {!isBlocked && <ErrorNotice error={error} onRetry={handlePublish} />}
+          <Button
+            label={isDraft ? t("publish.action") : t("publish.resume")}
+            isLoading={isPending}
+            requiresNetwork
+            onPress={handlePublish}
+          />
+        </ActionBar>
+      )}
+      <PublishBlockedSheet
+        officeId={office.id}
+        fieldErrors={isBlocked ? error.fieldErrors : []}
+        isOpen={openSheet === "blocked"}
+        onClose={() => setOpenSheet(null)}
+      />
+      <PublishedSheet
+        office={office}
+        isOpen={openSheet === "published"}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}

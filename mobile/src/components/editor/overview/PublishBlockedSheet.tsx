@@ -1,0 +1,56 @@
+import { PUBLISH_CHECKS, type FieldError, type PublishCheck } from "@meumocho/contracts";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ActionRow, SettingsGroup, Sheet } from "@/components/ui";
+import type { IconName } from "@/constants/icons";
+import { getPublishCheckRoute } from "@/helpers/editor/routes";
+
+const CHECK_ICONS: Record<PublishCheck, IconName> = {
+  photos_required: "photoLibrary",
+  price_required: "money",
+  location_required: "location",
+  payout_required: "bank",
+};
+
+interface PublishBlockedSheetProps {
+  officeId: string;
+  /** From the `publish_blocked` problem. */
+  fieldErrors: FieldError[];
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function PublishBlockedSheet({
+  officeId,
+  fieldErrors,
+  isOpen,
+  onClose,
+}: PublishBlockedSheetProps): ReactNode {
+  const { t } = useTranslation(["editor", "errors"]);
+  const unmetChecks = PUBLISH_CHECKS.filter((check) =>
+    fieldErrors.some(({ code }) => code === check),
+  );
+
+  function handleCheckPress(check: PublishCheck): void {
+    onClose();
+    router.navigate(getPublishCheckRoute(officeId, check));
+  }
+
+  return (
+    <Sheet title={t("publish.blockedTitle")} isOpen={isOpen} onClose={onClose}>
+      <SettingsGroup>
+        {unmetChecks.map((check) => (
+          <ActionRow
+            key={check}
+            icon={CHECK_ICONS[check]}
+            label={t(`publish.fixes.${check}`)}
+            description={t(`errors:field.${check}`)}
+            onPress={() => handleCheckPress(check)}
+          />
+        ))}
+      </SettingsGroup>
+    </Sheet>
+  );
+}

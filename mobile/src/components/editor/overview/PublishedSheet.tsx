@@ -1,0 +1,36 @@
+import type { Office } from "@meumocho/contracts";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button, Notice, Sheet, Text } from "@/components/ui";
+import { isOpenEveryPeriod } from "@/helpers/editor/listing";
+
+interface PublishedSheetProps {
+  office: Office;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function PublishedSheet({ office, isOpen, onClose }: PublishedSheetProps): ReactNode {
+  const { t } = useTranslation("editor");
+
+  function handleSchedulePress(): void {
+    onClose();
+    router.navigate(`/schedule/${office.id}`);
+  }
+
+  return (
+    <Sheet title={t("published.title")} isOpen={isOpen} onClose={onClose}>
+      <Notice tone="success" message={t("published.message")} />
+      <Text>
+        {isOpenEveryPeriod(office) ? t("published.alwaysOpen") : t("published.hasSchedule")}
+      </Text>
+      <View className="gap-2">
+        <Button label={t("published.setSchedule")} onPress={handleSchedulePress} />
+        <Button label={t("published.dismiss")} variant="ghost" onPress={onClose} />
+      </View>
+    </Sheet>
+  );
+}

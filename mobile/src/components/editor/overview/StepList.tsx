@@ -1,0 +1,43 @@
+import type { Office } from "@meumocho/contracts";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ActionRow, SettingsGroup } from "@/components/ui";
+import type { IconName } from "@/constants/icons";
+import { EDITOR_STEPS, type EditorStep } from "@/helpers/editor/steps";
+import { useOfficeSummaries } from "@/hooks/editor/useOfficeSummaries";
+
+const STEP_ICONS: Record<EditorStep, IconName> = {
+  basics: "edit",
+  address: "location",
+  equipment: "equipment",
+  rules: "key",
+  media: "photoLibrary",
+  prices: "money",
+};
+
+export function StepList({ office }: { office: Office }): ReactNode {
+  const { t } = useTranslation("editor");
+  const summaries = useOfficeSummaries(office);
+
+  return (
+    <SettingsGroup title={t("overview.details")}>
+      {EDITOR_STEPS.map((step) => (
+        <ActionRow
+          key={step}
+          icon={STEP_ICONS[step]}
+          label={t(`steps.${step}.name`)}
+          description={summaries[step]}
+          onPress={() => router.navigate(`/editor/${office.id}/${step}`)}
+        />
+      ))}
+      <ActionRow
+        icon="calendar"
+        label={t("overview.schedule")}
+        description={summaries.schedule}
+        onPress={() => router.navigate(`/schedule/${office.id}`)}
+      />
+    </SettingsGroup>
+  );
+}

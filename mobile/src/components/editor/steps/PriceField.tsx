@@ -1,0 +1,45 @@
+import { calculatePriceBreakdown, parsePrice, type Period } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { FormTextField } from "@/components/ui";
+import type { priceFormSchema } from "@/helpers/editor/priceForm";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+import type { FormOf } from "@/hooks/ui/useValidatedForm";
+
+interface PriceFieldProps {
+  control: FormOf<typeof priceFormSchema>["control"];
+  period: Period;
+}
+
+export function PriceField({ control, period }: PriceFieldProps): ReactNode {
+  const { t } = useTranslation(["editor", "common"]);
+  const { formatCompactMoney, formatPeriodHours } = useFormatter();
+  const text = useWatch({ control, name: period }) ?? "";
+
+  function describePrice(): string {
+    if (text.trim() === "") return t("prices.notOffered");
+    const price = parsePrice(text);
+    if (!price.success) return t("prices.range");
+
+    const { subtotalCents, totalCents } = calculatePriceBreakdown([{ priceCents: price.value }]);
+    return t("prices.breakdown", {
+      payout: formatCompactMoney(subtotalCents),
+      total: formatCompactMoney(totalCents),
+    });
+  }
+
+  return (
+    <FormTextField
+      control={control}
+      name={period}
+      label={`${t(`common:periods.${period}`)} · ${formatPeriodHours(period)}`}
+      hint={describePrice()}
+      prefix="R$"
+      keyboardType="decimal-pad"
+      autoComplete="off"
+      selectTextOnFocus
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import {
+  toStoredSchedule,
+  type Office,
+  type OfficeStatus,
+  type OwnOffice,
+} from "@meumocho/contracts";
+
+import type { Tone } from "@/tokens/tones";
+
+/** `hidden`: published, but absent from search because the payout account is not verified. */
+export type ListingState = OfficeStatus | "hidden" | "suspended";
+
+export const LISTING_STATE_TONES: Record<ListingState, Tone> = {
+  draft: "warning",
+  published: "success",
+  paused: "neutral",
+  hidden: "warning",
+  suspended: "danger",
+};
+
+export function getListingState(office: Office | OwnOffice): ListingState {
+  if (office.isSuspended) return "suspended";
+  return office.status === "published" && !office.isBookable ? "hidden" : office.status;
+}
+
+/** `Bela Vista, São Paulo/SP`. Null before the address step. */
+export function formatOfficeArea({ neighbourhood, city, uf }: Office | OwnOffice): string | null {
+  if (city === null) return null;
+  return [neighbourhood, `${city}/${uf}`].filter(Boolean).join(", ");
+}
+
+export function isOpenEveryPeriod({ schedule }: Office): boolean {
+  return schedule !== null && toStoredSchedule(schedule).closedWeeklyPeriods.length === 0;
+}

@@ -1,0 +1,49 @@
+import type { NewOffice, Office, OfficeChanges } from "@meumocho/contracts";
+import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+
+import { queryKeys } from "@/api/queryKeys";
+import { useApi } from "@/providers/ApiContext";
+import { deleteUnsavedEdits } from "@/stores/unsavedEditsStore";
+import { cancelOfficeUploads } from "@/stores/uploadsStore";
+
+type OfficeMutation<Variables> = UseMutationResult<Office, Error, Variables>;
+
+function useOfficeMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<Office>,
+): OfficeMutation<Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: (office) => queryClient.setQueryData(queryKeys.offices.detail(office.id), office),
+    // A refusal can mean that the cached office is outdated, and a timeout that the write was made.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.offices.all }),
+  });
+}
+
+export function useCreateOffice(): OfficeMutation<NewOffice> {
+  const api = useApi();
+  return useOfficeMutation((body) => api.createOffice({ body }));
+}
+
+export function useUpdateOffice(officeId: string): OfficeMutation<OfficeChanges> {
+  const api = useApi();
+  return useOfficeMutation((body) => api.updateOffice({ params: { id: officeId }, body }));
+}
+
+export function useDuplicateOffice(officeId: string): OfficeMutation<{ title: string }> {
+  const api = useApi();
+  return useOfficeMutation((body) => api.duplicateOffice({ params: { id: officeId }, body }));
+}
+
+export function useDeleteDraft(officeId: string): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.deleteOffice({ params: { id: officeId } }),
+    onSuccess() {
+      cancelOfficeUploads(officeId);
+      deleteUnsavedEdits(officeId);
+    },
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.offices.all }),
+  });
+}

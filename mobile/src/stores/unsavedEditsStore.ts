@@ -1,0 +1,58 @@
+import type { FieldValues } from "react-hook-form";
+
+import { EDITOR_STEPS, type EditorStep } from "@/helpers/editor/steps";
+
+import { createAccountStore } from "./persistedStore";
+
+/** The fields of one editor step whose values differ from the server's. */
+interface UnsavedEdit {
+  /** Null for an office whose draft does not exist yet. */
+  officeId: string | null;
+  step: EditorStep;
+  values: FieldValues;
+}
+
+const useUnsavedEditsStore = createAccountStore<{ edits: UnsavedEdit[] }>("unsavedEdits", {
+  edits: [],
+});
+
+function findEdit(
+  edits: UnsavedEdit[],
+  officeId: string | null,
+  step: EditorStep,
+): UnsavedEdit | undefined {
+  return edits.find((edit) => edit.officeId === officeId && edit.step === step);
+}
+
+export function getUnsavedValues(officeId: string | null, step: EditorStep): FieldValues {
+  return findEdit(useUnsavedEditsStore.getState().edits, officeId, step)?.values ?? {};
+}
+
+/** Empty `values` mark the step as saved. */
+export function setUnsavedValues(
+  officeId: string | null,
+  step: EditorStep,
+  values: FieldValues,
+): void {
+  useUnsavedEditsStore.setState(({ edits }) => {
+    const previousEdit = findEdit(edits, officeId, step);
+    const otherEdits = edits.filter((edit) => edit !== previousEdit);
+    const isEmpty = Object.keys(values).length === 0;
+    return { edits: isEmpty ? otherEdits : [...otherEdits, { officeId, step, values }] };
+  });
+}
+
+export function deleteUnsavedEdits(officeId: string): void {
+  useUnsavedEditsStore.setState(({ edits }) => ({
+    edits: edits.filter((edit) => edit.officeId !== officeId),
+  }));
+}
+
+export function useUnsavedSteps(officeId: string | null): EditorStep[] {
+  const edits = useUnsavedEditsStore((state) => state.edits);
+  return EDITOR_STEPS.filter((step) => findEdit(edits, officeId, step));
+}
+
+export function useIsStepUnsaved(officeId: string | null, step: EditorStep): boolean {
+  return useUnsavedEditsStore(({ edits }) => findEdit(edits, officeId, step) !== undefined);
+}
