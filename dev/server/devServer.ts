@@ -20,7 +20,7 @@ import { startFakeSmtpServer } from "./fakeSmtpServer";
 import { createDevRouter } from "./routes/devRouter";
 import type { DevServer } from "./types";
 
-const DEV_SETTINGS = {
+export const DEV_SETTINGS = {
   AUTH_SECRET: "this secret signs tokens in development only",
   TRUST_PROXY: "0",
   MAX_REQUESTS_PER_MINUTE_PER_IP: "0",

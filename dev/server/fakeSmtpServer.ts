@@ -33,6 +33,8 @@ export async function startFakeSmtpServer(): Promise<FakeSmtpServer> {
       }, callback);
     },
   });
+  // A client that is killed while it sends emits "error", which would end the process.
+  smtpServer.on("error", () => {});
   const listener = smtpServer.listen(0, "127.0.0.1");
   await once(listener, "listening");
 

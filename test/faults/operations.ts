@@ -1,0 +1,97 @@
+import { addDays, PERIODS } from "@meumocho/contracts";
+
+import { succeedPayment } from "../fakes/paymentProvider/payments";
+import { createWebhook } from "../fakes/paymentProvider/webhooks";
+import { TINY_PHOTO } from "../support/factories/offices";
+import { postOnce, postWithRetries } from "./retryingClient";
+
+// Each function is one operation: it retries until it has an answer, and records an acknowledged write.
+
+/** With the last week of a series, dates stay inside the 180-day booking window. */
+const DATE_COUNT = 160;
+/** Concurrent checkouts choose among this many office-days, so that they often collide. */
+const CONTENDED_DAY_COUNT = 6;
+
+function countOperation({ run }, name) {
+  run.operationCount += 1;
+  run.report.count("Operations", name);
+}
+
+/** Returns undefined if the checkout is refused. */
+export async function createCheckout(client, { isSeries }) {
+  const { run, random } = client;
+  const { dentists, firstDate, listings } = run.population;
+  run.checkoutCount += 1;
+  const dayIndex = run.checkoutCount + random.drawInteger(CONTENDED_DAY_COUNT);
+  const { office, owner } = listings[dayIndex % listings.length];
+  const date = addDays(firstDate, Math.floor(dayIndex / listings.length) % DATE_COUNT);
+  const period = random.drawItem(PERIODS);
+  const slots = (isSeries ? [0, 7, 14] : [0]).map((days) => ({
+    date: addDays(date, days),
+    period,
+  }));
+  const dentist = random.drawItem(dentists);
+
+  const path = isSeries ? "/booking-series" : "/bookings";
+  const request = { officeId: office.id, slots, method: random.drawItem(["pix", "card"]) };
+  const { ok, body } = await postWithRetries(client, dentist.session, path, request);
+  countOperation(client, isSeries ? "book a series" : "book");
+  if (!ok) return undefined;
+
+  const bookings = isSeries ? body.bookings : [body];
+  run.acknowledged.bookings.push(...bookings);
+  return { bookings, dentist, owner, seriesId: isSeries ? body.id : null };
+}
+
+/** The money arrives at the provider. No webhook is retried, so one that fails is lost too. */
+export async function payCheckout(client, checkout, { webhookCount }) {
+  const [{ paymentIntentId }] = checkout.bookings;
+  await succeedPayment(client.run.deployment.devServer.provider, paymentIntentId);
+  const webhook = createWebhook({ paymentIntentIds: [paymentIntentId] });
+  await Promise.all(
+    Array.from({ length: webhookCount }, () => postOnce(client, "/webhooks/payments", webhook)),
+  );
+  countOperation(client, `pay, with webhooks sent: ${webhookCount}`);
+}
+
+const ACTIONS = {
+  owner_accepted: { party: "owner", verb: "accept" },
+  owner_declined: { party: "owner", verb: "decline" },
+  owner_cancelled: { party: "owner", verb: "cancel" },
+  dentist_cancelled: { party: "dentist", verb: "cancel" },
+};
+
+export async function changeBooking(client, checkout, event: keyof typeof ACTIONS) {
+  const { party, verb } = ACTIONS[event];
+  const { id } = client.random.drawItem(checkout.bookings);
+  const path = `/bookings/${id}/${verb}`;
+  const { ok, body } = await postWithRetries(client, checkout[party].session, path);
+  countOperation(client, verb);
+  if (ok) {
+    client.run.acknowledged.events.push({ bookingIds: [id], event, refundCents: body.refundCents });
+  }
+}
+
+export async function answerCheckout(client, checkout, event: "owner_accepted" | "owner_declined") {
+  if (!checkout.seriesId) return changeBooking(client, checkout, event);
+
+  const { verb } = ACTIONS[event];
+  const path = `/booking-series/${checkout.seriesId}/${verb}`;
+  const { ok } = await postWithRetries(client, checkout.owner.session, path);
+  countOperation(client, verb);
+  if (ok)
+    client.run.acknowledged.events.push({
+      bookingIds: checkout.bookings.map(({ id }) => id),
+      event,
+    });
+}
+
+export async function uploadPhoto(client) {
+  const { office, owner } = client.random.drawItem(client.run.population.listings);
+  const form = new FormData();
+  form.set("file", new Blob([TINY_PHOTO]), "photo.png");
+  const path = `/offices/${office.id}/media`;
+  const { ok, body } = await postWithRetries(client, owner.session, path, form);
+  countOperation(client, "upload a photo");
+  if (ok) client.run.acknowledged.media.push(body);
+}

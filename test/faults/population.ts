@@ -1,0 +1,39 @@
+import { getFutureDate } from "../support/factories/bookings";
+import { confirmEmail } from "../support/factories/emailCodes";
+import { createPublishedOffice } from "../support/factories/offices";
+import { createDentist } from "../support/factories/users";
+
+const OPERATIONS_PER_OFFICE = 400;
+const OPERATIONS_PER_DENTIST = 100;
+const EMAIL_RECIPIENT_COUNT = 10;
+
+async function createItems(count, create) {
+  const items = [];
+  while (items.length < count) items.push(await create());
+  return items;
+}
+
+/** Enough offices and dentists that free slots and unpaid checkouts last for the whole run. */
+export async function createPopulation(devServer, { clients, operations }) {
+  const listings = await createItems(operations / OPERATIONS_PER_OFFICE, () =>
+    createPublishedOffice(devServer, {
+      // Amounts whose fee needs rounding.
+      prices: [
+        { period: "morning", priceCents: 2_005 },
+        { period: "afternoon", priceCents: 19_999 },
+        { period: "evening", priceCents: 25_054 },
+        { period: "full_day", priceCents: 43_333 },
+      ],
+    }),
+  );
+  const dentists = await createItems(2 * clients + operations / OPERATIONS_PER_DENTIST, () =>
+    createDentist(devServer),
+  );
+  // Only a confirmed address receives notifications.
+  for (const dentist of dentists.slice(0, EMAIL_RECIPIENT_COUNT)) {
+    await confirmEmail(devServer, dentist);
+  }
+  devServer.smtpServer.emails.length = 0;
+  // The first dates are inside the 48 hours in which a cancellation refunds nothing.
+  return { listings, dentists, firstDate: await getFutureDate(devServer, 2) };
+}

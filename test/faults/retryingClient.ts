@@ -1,0 +1,78 @@
+import { randomUUID } from "node:crypto";
+import { setTimeout } from "node:timers/promises";
+
+/** The app's timeout. */
+const REQUEST_TIMEOUT_MS = 20_000;
+const RETRY_DELAY_MS = 250;
+/** Far longer than any injected fault, so exceeding it means that the servers did not recover. */
+const RECOVERY_TIMEOUT_MS = 120_000;
+
+/** What a valid request can get when it races another, or repeats one whose response was lost. */
+const EXPECTED_PROBLEM_CODES = [
+  "invalid_transition",
+  "media_limit_reached",
+  "not_found",
+  "payment_provider_unavailable",
+  "service_unavailable",
+  "slot_unavailable",
+  "too_many_unpaid_checkouts",
+  "unauthenticated",
+];
+
+function recordProblem(run, instance, path, response, problem) {
+  if (response.status === 503) run.failureDetails.push(problem.detail);
+  if (EXPECTED_PROBLEM_CODES.includes(problem.code)) return;
+  const requestId = response.headers.get("x-request-id");
+  const logLine = instance.logLines.find((line) => line.includes(requestId));
+  run.report.violations.push(`POST ${path} returned ${problem.code}: ${logLine ?? problem.detail}`);
+}
+
+/** One attempt, at a running instance as a load balancer would choose. Status 0 means no response. */
+export async function postOnce({ run, random }, path, { body, headers }) {
+  const instance = random.drawItem(run.instances.filter(({ child }) => child.connected));
+  let response;
+  let text;
+  try {
+    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    response = await fetch(instance.url + path, { method: "POST", body, headers, signal });
+    text = await response.text();
+  } catch (error) {
+    run.report.count("Responses", error.name === "TimeoutError" ? "timeout" : "connection lost");
+    return { status: 0, ok: false, body: {} };
+  }
+
+  const responseBody = JSON.parse(text || "{}");
+  run.report.count("Responses", response.ok ? "2xx" : `${response.status} ${responseBody.code}`);
+  if (!response.ok) recordProblem(run, instance, path, response, responseBody);
+  return { status: response.status, ok: response.ok, body: responseBody };
+}
+
+/**
+ * Retries as the app does: after a lost response or a 5xx with the same Idempotency-Key, and after a
+ * 401 with a refreshed token. Returns the first 2xx or 4xx.
+ */
+export async function postWithRetries(client, session, path, payload = {}) {
+  const isJson = !(payload instanceof FormData);
+  const body = isJson ? JSON.stringify(payload) : payload;
+  const idempotencyKey = randomUUID();
+  const deadline = Date.now() + RECOVERY_TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    const headers = {
+      authorization: `Bearer ${session.accessToken}`,
+      "idempotency-key": idempotencyKey,
+      ...(isJson && { "content-type": "application/json" }),
+    };
+    const response = await postOnce(client, path, { body, headers });
+    if (response.body.code === "unauthenticated") await refreshTokens(client, session);
+    else if (response.status === 0 || response.status >= 500) await setTimeout(RETRY_DELAY_MS);
+    else return response;
+  }
+  throw new Error(`POST ${path} still failed after ${RECOVERY_TIMEOUT_MS} ms`);
+}
+
+async function refreshTokens(client, session) {
+  const { refreshToken } = session;
+  // Concurrent requests of a session share one refresh.
+  session.pendingRefresh ??= postWithRetries(client, session, "/auth/refresh", { refreshToken });
+  Object.assign(session, (await session.pendingRefresh).body, { pendingRefresh: undefined });
+}
