@@ -149,6 +149,21 @@ describe("a partial external refund", () => {
     ]);
   });
 
+  it("leaves the rest of a failed refund owed", async () => {
+    const { owner, booking } = await createRequestedBooking(server);
+    await setProviderBehaviour(server.provider, { refundOutcome: "failed" });
+    await owner.post(`/bookings/${booking.id}/decline`);
+    await runDueJobs(server);
+    await setProviderBehaviour(server.provider, { refundOutcome: "succeeded" });
+
+    await refundExternally(server, booking, { ownerCents: 2_000, platformCents: 200 });
+
+    expect(await fetchBooking(owner, booking)).toMatchObject({
+      refundCents: 22_000,
+      refundStatus: "manual_action_required",
+    });
+  });
+
   it("settles a failed refund of the same amount, although it is split proportionally", async () => {
     const { dentist, booking } = await createConfirmedBooking(server);
     await setProviderBehaviour(server.provider, { refundOutcome: "failed" });

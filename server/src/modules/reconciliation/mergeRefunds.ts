@@ -61,15 +61,24 @@ function reduceRefund(refund: RefundRow, split: Split, now: Date): void {
   refund.settledAt = now;
 }
 
-/** The operator works off failed refunds in the dashboard, so an external refund counts towards them. */
-function creditFailedRefunds(refunds: RefundRow[], externalCents: number, now: Date): void {
-  let remainingCents = externalCents;
+/** Reduces the failed refunds by `credit`, and returns what is left of it. */
+function applyCredit(refunds: RefundRow[], credit: Split, now: Date): Split {
+  let remainingCredit = credit;
   for (const refund of refunds.filter(({ status }) => status === "manual_action_required")) {
-    const ownerCents = Math.min(refund.ownerCents, remainingCents);
-    const platformCents = Math.min(refund.platformCents, remainingCents - ownerCents);
-    remainingCents -= ownerCents + platformCents;
-    reduceRefund(refund, subtractSplit(refund, { ownerCents, platformCents }), now);
+    const usedCredit = capSplit(refund, remainingCredit);
+    remainingCredit = subtractSplit(remainingCredit, usedCredit);
+    reduceRefund(refund, subtractSplit(refund, usedCredit), now);
   }
+  return remainingCredit;
+}
+
+/**
+ * The operator repeats a failed refund in the dashboard, so an external refund counts towards it.
+ * A dashboard splits proportionally, so the platform may have paid some of the owner's part.
+ */
+function creditFailedRefunds(refunds: RefundRow[], externalSplit: Split, now: Date): void {
+  const { platformCents } = applyCredit(refunds, externalSplit, now);
+  applyCredit(refunds, { ownerCents: platformCents, platformCents: 0 }, now);
 }
 
 function capAdjustableRefunds(payment: PaymentRow, refunds: RefundRow[], now: Date): void {
@@ -91,7 +100,7 @@ export function mergeRefunds(
   now: Date,
 ): RefundRow[] {
   const refunds = structuredClone(storedRefunds);
-  let newExternalCents = 0;
+  const newExternalSplits: Split[] = [];
   for (const providerRefund of providerRefunds) {
     const refund = refunds.find(({ id, providerRefundId }) =>
       providerRefundId === null
@@ -102,10 +111,10 @@ export function mergeRefunds(
       updateFromProvider(refund, providerRefund, now);
     } else if (providerRefund.status === "succeeded") {
       refunds.push(toExternalRefund(payment.id, providerRefund, now));
-      newExternalCents += getSplitTotal(providerRefund.split);
+      newExternalSplits.push(providerRefund.split);
     }
   }
-  creditFailedRefunds(refunds, newExternalCents, now);
+  creditFailedRefunds(refunds, sumSplits(newExternalSplits), now);
   capAdjustableRefunds(payment, refunds, now);
   return refunds;
 }
