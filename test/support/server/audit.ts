@@ -21,7 +21,7 @@ const INVARIANT_QUERIES = {
     join booking_events on booking_id = bookings.id and type = 'dentist_cancelled'
     where confirmed_at is not null
       and booking_events.created_at < starts_at - interval '48 hours'
-      and owner_refund_cents < subtotal_cents`,
+      and refund_cents < subtotal_cents`,
   "payment does not reconcile": `select payment_id || ' ' || problem as id from operator.unreconciled_payments`,
 };
 
