@@ -1,6 +1,7 @@
 import type { Scene } from "../scene";
 import { authScenes } from "./auth";
 import { notificationScenes } from "./notifications";
+import { officeScenes } from "./office";
 import { profileScenes } from "./profile";
 import { searchScenes } from "./search";
 
@@ -8,6 +9,7 @@ export const scenes: Scene[] = [
   // One file for each domain.
   ...authScenes,
   ...notificationScenes,
+  ...officeScenes,
   ...profileScenes,
   ...searchScenes,
 ];

@@ -11,16 +11,10 @@ interface ModerationMenuProps {
   /** Names the button for screen readers. */
   label: string;
   onBlocked?: () => void;
-  className?: string;
 }
 
 /** A "more" button that reports an office or a review, or blocks its author. */
-export function ModerationMenu({
-  content,
-  label,
-  onBlocked,
-  className,
-}: ModerationMenuProps): ReactNode {
+export function ModerationMenu({ content, label, onBlocked }: ModerationMenuProps): ReactNode {
   const { t } = useTranslation("moderation");
   const [openView, setOpenView] = useState<"menu" | "report" | "block" | null>(null);
   const { mutate: blockAuthor, isPending, error, reset } = useBlockAuthor();
@@ -41,7 +35,7 @@ export function ModerationMenu({
       <IconButton
         icon="more"
         label={label}
-        className={className}
+
         onPress={() => setOpenView("menu")}
       />
       <Sheet title={t("menuTitle")} isOpen={openView === "menu"} onClose={handleClose}>

@@ -1,20 +1,118 @@
-import type { ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
-import { QueryState, Screen, ScrollArea, StackHeader, Text } from "@/components/ui";
+import { hasErrorCode } from "@/api/ApiError";
+import {
+  ErrorNotice,
+  QueryFallback,
+  Screen,
+  Skeleton,
+  SkeletonList,
+  StackHeader,
+} from "@/components/ui";
+import { openCheckout } from "@/helpers/checkout/navigation";
+import type { SearchedDates } from "@/helpers/office/availability";
+import { useCurrentUser } from "@/hooks/account/useCurrentUser";
+import { useIsOnline } from "@/hooks/api/useIsOnline";
+import { useAvailability } from "@/hooks/office/useAvailability";
 import { useOffice } from "@/hooks/office/useOffice";
+import { useOfficeReviews } from "@/hooks/office/useOfficeReviews";
+import { useSlotSelection } from "@/hooks/office/useSlotSelection";
+import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
 
-export function OfficeScreen({ officeId }: { officeId: string }): ReactNode {
+import { AvailabilitySection } from "./AvailabilitySection";
+import { BookBar } from "./BookBar";
+import { Gallery, GALLERY_ASPECT_RATIO } from "./Gallery";
+import { OFFICE_HEADER_HEIGHT, OfficeHeader } from "./OfficeHeader";
+import { OfficeOverview } from "./OfficeOverview";
+import { OfficeTerms } from "./OfficeTerms";
+import { ReviewsSection } from "./ReviewsSection";
+
+const OFFICE_SKELETON = (
+  <View className="gap-3">
+    <Skeleton className="h-60 rounded-card" />
+    <Skeleton className="h-7 w-5/6" />
+    <Skeleton className="h-5 w-1/2" />
+    <Skeleton className="mt-3 h-24" />
+  </View>
+);
+
+interface OfficeScreenProps {
+  officeId: string;
+  searchedDates: SearchedDates;
+}
+
+/** For the office's owner, this is the preview of what a dentist sees. */
+export function OfficeScreen({ officeId, searchedDates }: OfficeScreenProps): ReactNode {
+  const { t } = useTranslation("office");
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
   const officeQuery = useOffice(officeId);
+  const availabilityQuery = useAvailability(officeId);
+  const reviewsQuery = useOfficeReviews(officeId);
+  const selection = useSlotSelection(officeId, availabilityQuery.data);
+  const refetchAll = (): Promise<unknown> =>
+    Promise.all([officeQuery.refetch(), availabilityQuery.refetch(), reviewsQuery.refetch()]);
+  const refreshControl = useRefreshControl(refetchAll);
+
+  const scrollViewRef = useRef<ScrollView>(null);
+  const availabilityOffsetRef = useRef(0);
+  const [isPastGallery, setIsPastGallery] = useState(false);
+  const galleryEnd = useWindowDimensions().width / GALLERY_ASPECT_RATIO - OFFICE_HEADER_HEIGHT;
+
+  function handleBook(): void {
+    if (selection.slots.length > 0)
+      openCheckout({ officeId, slots: selection.slots, isSeries: false });
+    else
+      scrollViewRef.current?.scrollTo({ y: availabilityOffsetRef.current - OFFICE_HEADER_HEIGHT });
+  }
+
+  const { data: office, error } = officeQuery;
+  if (!office || hasErrorCode(error, "not_found")) {
+    return (
+      <Screen>
+        <StackHeader title={t("title")} />
+        <QueryFallback
+          query={officeQuery}
+          skeleton={<SkeletonList count={1} item={OFFICE_SKELETON} className="px-4" />}
+        />
+      </Screen>
+    );
+  }
+
+  const isPreview = office.ownerId === user.id;
   return (
     <Screen>
-      <StackHeader title={officeQuery.data?.title ?? ""} />
-      <QueryState query={officeQuery}>
-        {(office) => (
-          <ScrollArea>
-            <Text>{office.description}</Text>
-          </ScrollArea>
-        )}
-      </QueryState>
+      <View className="flex-1">
+        <OfficeHeader office={office} isPreview={isPreview} isOpaque={isPastGallery} />
+        <ScrollView
+          ref={scrollViewRef}
+          refreshControl={refreshControl}
+          scrollEventThrottle={32}
+          onScroll={(event) => setIsPastGallery(event.nativeEvent.contentOffset.y > galleryEnd)}
+        >
+          <Gallery media={office.media} />
+          {isOnline && <ErrorNotice error={error} onRetry={refetchAll} className="mx-4 mt-4" />}
+          <OfficeOverview office={office} isPreview={isPreview} />
+          <View
+            onLayout={(event) => {
+              availabilityOffsetRef.current = event.nativeEvent.layout.y;
+            }}
+          >
+            <AvailabilitySection
+              office={office}
+              isPreview={isPreview}
+              query={availabilityQuery}
+              searchedDates={searchedDates}
+              selection={selection}
+            />
+          </View>
+          <OfficeTerms office={office} isPreview={isPreview} />
+          <ReviewsSection office={office} query={reviewsQuery} />
+        </ScrollView>
+      </View>
+      <BookBar office={office} isPreview={isPreview} slots={selection.slots} onBook={handleBook} />
     </Screen>
   );
 }

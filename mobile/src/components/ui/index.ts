@@ -25,7 +25,7 @@ export { OptionRow } from "./OptionRow";
 export { OptionSheet, type Option } from "./OptionSheet";
 export { PagedList } from "./PagedList";
 export { PickerField } from "./PickerField";
-export { QueryState } from "./QueryState";
+export { QueryFallback, QueryState } from "./QueryState";
 export { QuickAction } from "./QuickAction";
 export { RatingStars, Star } from "./RatingStars";
 export { RemoteImage } from "./RemoteImage";

@@ -1,0 +1,139 @@
+import type { Office, Page, Session } from "@meumocho/contracts";
+
+import { TEST_LOGINS } from "../../../server/testLogins";
+import type { Scene, SceneContext } from "../scene";
+
+/** Opens the seeded office that has a video and reviews. */
+async function openOffice({ apiUrl, page }: SceneContext): Promise<void> {
+  const { email, password } = TEST_LOGINS.owner;
+  const login = await page.request.post(`${apiUrl}/auth/login`, { data: { email, password } });
+  const { accessToken }: Session = await login.json();
+  const response = await page.request.get(`${apiUrl}/me/offices`, {
+    headers: { authorization: `Bearer ${accessToken}` },
+  });
+  const { items }: Page<Office> = await response.json();
+  const office = items.find(({ title }) => title.startsWith("Consultório completo com vista"));
+  await page.goto(`/offices/${office?.id}`);
+}
+
+async function scrollToHeading({ page }: SceneContext, name: string): Promise<void> {
+  await page.getByRole("heading", { name, exact: true }).evaluate((heading) => {
+    heading.style.scrollMarginTop = "72px";
+    heading.scrollIntoView();
+  });
+}
+
+async function submitPayment({ page, t, pressControl }: SceneContext): Promise<void> {
+  await pressControl(new RegExp(`^${t("checkout:payment.pay", { amount: "R" })}`));
+  await page.getByRole("timer").waitFor();
+}
+
+/** Frees the slots, and keeps the next variant under the limit of unpaid checkouts. */
+async function expireHold({ apiUrl, page }: SceneContext): Promise<void> {
+  await page.request.post(`${apiUrl}/dev/clock`, { data: { advanceMinutes: 30 } });
+}
+
+export const officeScenes: Scene[] = [
+  {
+    name: "office-detail",
+    login: "dentist",
+    async run(context) {
+      const { page, t, pressControl, saveScreenshot } = context;
+      await openOffice(context);
+      await pressControl(t("office:gallery.photo", { position: 2, total: 4 }));
+      await saveScreenshot("full-screen");
+      await pressControl(t("actions.close"));
+      await saveScreenshot("top");
+      await pressControl(t("office:gallery.photo", { position: 3, total: 4 }));
+      await pressControl(t("actions.close"));
+      await page
+        .getByLabel(t("office:gallery.video", { position: 4, total: 4 }))
+        .scrollIntoViewIfNeeded();
+      await saveScreenshot("video");
+      await scrollToHeading(context, t("office:equipment"));
+      await saveScreenshot("equipment");
+      await scrollToHeading(context, t("office:location.title"));
+      await saveScreenshot("terms");
+      await scrollToHeading(context, t("office:reviews.title"));
+      await saveScreenshot("reviews");
+    },
+  },
+  {
+    name: "office-preview",
+    login: "owner",
+    async run(context) {
+      await openOffice(context);
+      await context.page.getByText(context.t("office:preview.message")).waitFor();
+      await context.saveScreenshot("top");
+    },
+  },
+  {
+    name: "office-moderation",
+    login: "dentist",
+    async run(context) {
+      const { page, t, pressControl, saveScreenshot } = context;
+      await openOffice(context);
+      await pressControl(t("office:options"));
+      await saveScreenshot("menu");
+      await pressControl(t("moderation:office.report"));
+      await pressControl(t("moderation:report.reasons.misleading"), "radio");
+      await saveScreenshot("report");
+      await pressControl(t("moderation:report.submit"));
+      await saveScreenshot("sent");
+      await pressControl(t("moderation:report.done"));
+      await pressControl(t("office:options"));
+      await pressControl(t("moderation:office.block"));
+      await saveScreenshot("block");
+      await pressControl(t("moderation:block.confirm"));
+      await page.goto("/account/blocked");
+      await page.getByText(t("moderation:blocked.unblock")).waitFor();
+      await saveScreenshot("blocked");
+      await pressControl(new RegExp(`^${t("moderation:blocked.unblock")}`));
+      await saveScreenshot("unblocked");
+    },
+  },
+  {
+    name: "checkout-card",
+    login: "dentist",
+    async run(context) {
+      const { t, pressControl, saveScreenshot } = context;
+      await openOffice(context);
+      await pressControl(t("periods.afternoon"), "checkbox");
+      await pressControl(t("actions.nextMonth"));
+      await pressControl(/\b25\b.*\d{4}$/);
+      await pressControl(t("periods.evening"), "checkbox");
+      await scrollToHeading(context, t("office:availability.title"));
+      await saveScreenshot("calendar");
+      await pressControl(t("office:bar.book"));
+      await saveScreenshot("summary");
+      await pressControl(t("checkout:continue"));
+      await pressControl(t("checkout:payment.methods.card"), "radio");
+      await saveScreenshot("sheet");
+      await submitPayment(context);
+      await saveScreenshot("pending");
+      await expireHold(context);
+    },
+  },
+  {
+    name: "checkout-series",
+    login: "dentist",
+    async run(context) {
+      const { t, pressControl, saveScreenshot } = context;
+      await openOffice(context);
+      await pressControl(t("office:weekly.title"));
+      await pressControl(/^(Tuesday|Terça)/, "checkbox");
+      await pressControl(/^(Monday|Segunda)/, "checkbox");
+      await pressControl(t("periods.morning"), "radio");
+      await pressControl(t("office:weekly.weekCount", { count: 24 }));
+      await saveScreenshot("weekly");
+      await pressControl(t("actions.continue"));
+      await saveScreenshot("summary");
+      await scrollToHeading(context, t("checkout:terms.title"));
+      await saveScreenshot("terms");
+      await pressControl(t("checkout:continue"));
+      await submitPayment(context);
+      await saveScreenshot("pix");
+      await expireHold(context);
+    },
+  },
+];

@@ -1,0 +1,54 @@
+import type { QuoteRequest } from "@meumocho/contracts";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { HomeRedirect } from "@/components/navigation/HomeRedirect";
+import { ActionBar, Button, QueryState, Screen, StackHeader } from "@/components/ui";
+import { useCheckout } from "@/hooks/checkout/useCheckout";
+import { useOffice } from "@/hooks/office/useOffice";
+import { useCheckoutStore } from "@/stores/checkoutStore";
+
+import { PaymentSheet } from "./PaymentSheet";
+import { QuoteSummary } from "./QuoteSummary";
+
+export function CheckoutScreen(): ReactNode {
+  // Booking clears the store while this screen is still leaving.
+  const [request] = useState(useCheckoutStore((state) => state.request));
+  return request ? <CheckoutContent request={request} /> : <HomeRedirect />;
+}
+
+function CheckoutContent({ request }: { request: QuoteRequest }): ReactNode {
+  const { t } = useTranslation("checkout");
+  const { data: office } = useOffice(request.officeId);
+  const checkout = useCheckout(request);
+
+  return (
+    <Screen>
+      <StackHeader title={t("title")} />
+      <QueryState query={checkout.quoteQuery}>
+        {(quote) => (
+          <>
+            <QuoteSummary
+              // Losing a slot scrolls back to the top, where the notice is.
+              key={quote.slots.length}
+              quote={quote}
+              office={office}
+              isSeries={request.isSeries}
+              hasUnansweredAttempt={checkout.hasUnansweredAttempt}
+            />
+            {quote.slots.length > 0 && (
+              <ActionBar>
+                <Button
+                  label={t("continue")}
+                  requiresNetwork
+                  onPress={() => checkout.setIsSheetOpen(true)}
+                />
+              </ActionBar>
+            )}
+            <PaymentSheet checkout={checkout} quote={quote} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { IconCircle, Text } from "@/components/ui";
+import type { IconName } from "@/constants/icons";
+import type { Tone } from "@/tokens/tones";
+
+interface TermRowProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+}
+
+export function TermRow({ icon, tone, title, message }: TermRowProps): ReactNode {
+  return (
+    <View accessible className="flex-row gap-3">
+      <IconCircle icon={icon} tone={tone} size="small" />
+      <View className="flex-1">
+        <Text className="font-medium">{title}</Text>
+        <Text variant="label" color="muted">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}

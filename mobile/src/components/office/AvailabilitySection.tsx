@@ -1,0 +1,71 @@
+import { BOOKING_WINDOW_DAYS, type Availability, type Office } from "@meumocho/contracts";
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  DetailRow,
+  DetailSection,
+  ErrorNotice,
+  Notice,
+  Skeleton,
+  SkeletonList,
+} from "@/components/ui";
+import type { SearchedDates } from "@/helpers/office/availability";
+import { sortPrices } from "@/helpers/office/slots";
+import { useIsOnline } from "@/hooks/api/useIsOnline";
+import type { SlotSelection } from "@/hooks/office/useSlotSelection";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+import { OfficeSection } from "./OfficeSection";
+import { SlotPicker } from "./SlotPicker";
+
+interface AvailabilitySectionProps {
+  office: Office;
+  isPreview: boolean;
+  query: UseQueryResult<Availability>;
+  searchedDates: SearchedDates;
+  selection: SlotSelection;
+}
+
+export function AvailabilitySection({
+  query,
+  ...pickerProps
+}: AvailabilitySectionProps): ReactNode {
+  const { t } = useTranslation(["office", "common"]);
+  const { formatCompactMoney, formatPeriodHours } = useFormatter();
+  const isOnline = useIsOnline();
+  const { office, isPreview } = pickerProps;
+  const { data: availability, error, refetch } = query;
+
+  function renderContent(): ReactNode {
+    if (!office.isBookable && !isPreview) {
+      return <Notice tone="warning" message={t("availability.notBookable")} />;
+    }
+    if (availability?.days.every((day) => day.availablePeriods.length === 0)) {
+      return (
+        <Notice tone="neutral" message={t("availability.soldOut", { days: BOOKING_WINDOW_DAYS })} />
+      );
+    }
+    if (availability) return <SlotPicker availability={availability} {...pickerProps} />;
+    if (isOnline && error) return <ErrorNotice error={error} onRetry={refetch} />;
+    if (isOnline)
+      return <SkeletonList count={1} item={<Skeleton className="h-96 rounded-card" />} />;
+    return (
+      <>
+        <Notice tone="neutral" icon="offline" message={t("availability.offline")} />
+        <DetailSection>
+          {sortPrices(office.prices).map(({ period, priceCents }) => (
+            <DetailRow
+              key={period}
+              label={`${t(`common:periods.${period}`)} · ${formatPeriodHours(period)}`}
+              value={formatCompactMoney(priceCents)}
+            />
+          ))}
+        </DetailSection>
+      </>
+    );
+  }
+
+  return <OfficeSection title={t("availability.title")}>{renderContent()}</OfficeSection>;
+}

@@ -1,0 +1,117 @@
+import {
+  EQUIPMENT_BY_GROUP,
+  EQUIPMENT_GROUPS,
+  type Equipment,
+  type EquipmentGroup,
+  type Office,
+} from "@meumocho/contracts";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Notice, Star, Text, Touchable } from "@/components/ui";
+import { formatLocality } from "@/helpers/office/locality";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+import { OfficeSection } from "./OfficeSection";
+
+/** A longer description starts collapsed. On a phone it exceeds `COLLAPSED_LINE_COUNT` lines. */
+const MAX_EXPANDED_LENGTH = 400;
+const COLLAPSED_LINE_COUNT = 6;
+
+interface OfficeOverviewProps {
+  office: Office;
+  isPreview: boolean;
+}
+
+/** The title block, the description and the equipment. */
+export function OfficeOverview({ office, isPreview }: OfficeOverviewProps): ReactNode {
+  const { t } = useTranslation("office");
+  const { formatDecimal } = useFormatter();
+  const locality = formatLocality(office);
+
+  return (
+    <>
+      <View className="gap-1.5 px-4 pb-6 pt-4">
+        {isPreview && (
+          <Notice
+            icon="show"
+            title={t("preview.title")}
+            message={t("preview.message")}
+            className="mb-2"
+          />
+        )}
+        <Text role="heading" variant="title">
+          {office.title}
+        </Text>
+        {locality !== "" && !office.hasMoved && <Text color="muted">{locality}</Text>}
+        <View accessible className="flex-row items-center gap-1.5">
+          <Star fillFraction={office.ratingAvg === null ? 0 : 1} size={16} />
+          {office.ratingAvg !== null && (
+            <Text className="font-semibold">{formatDecimal(office.ratingAvg, 1)}</Text>
+          )}
+          <Text color="muted" className="shrink">
+            {t("reviews.count", { count: office.ratingCount })}
+          </Text>
+        </View>
+        {office.hasMoved && (
+          <Notice tone="warning" message={t("location.moved")} className="mt-2" />
+        )}
+      </View>
+      {office.description !== null && <Description text={office.description} />}
+      {office.equipment.length > 0 && (
+        <OfficeSection title={t("equipment")}>
+          {EQUIPMENT_GROUPS.map((group) => (
+            <EquipmentList key={group} group={group} equipment={office.equipment} />
+          ))}
+        </OfficeSection>
+      )}
+    </>
+  );
+}
+
+function Description({ text }: { text: string }): ReactNode {
+  const { t } = useTranslation("office");
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = !isExpanded && text.length > MAX_EXPANDED_LENGTH;
+
+  return (
+    <OfficeSection title={t("about.title")}>
+      <Text numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>{text}</Text>
+      {isCollapsed && (
+        <Touchable onPress={() => setIsExpanded(true)} className="-my-3 justify-center self-start">
+          <Text color="brand-text" className="font-semibold">
+            {t("about.readMore")}
+          </Text>
+        </Touchable>
+      )}
+    </OfficeSection>
+  );
+}
+
+interface EquipmentListProps {
+  group: EquipmentGroup;
+  /** All of the office's equipment. */
+  equipment: Equipment[];
+}
+
+function EquipmentList({ group, equipment }: EquipmentListProps): ReactNode {
+  const { t } = useTranslation();
+  const items = EQUIPMENT_BY_GROUP[group].filter((item) => equipment.includes(item));
+  if (items.length === 0) return null;
+
+  return (
+    <View accessible role="list" className="gap-1.5">
+      <Text variant="label" color="muted" className="font-medium">
+        {t(`equipmentGroups.${group}`)}
+      </Text>
+      <View className="flex-row flex-wrap gap-1.5">
+        {items.map((item) => (
+          <View key={item} className="max-w-full rounded-control bg-neutral-tint px-2.5 py-1.5">
+            <Text variant="label">{t(`equipment.${item}`)}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

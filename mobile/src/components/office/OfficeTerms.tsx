@@ -1,0 +1,71 @@
+import { formatCep, REFUND_NOTICE_HOURS, type Office } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TermRow } from "@/components/checkout/TermRow";
+import { Text } from "@/components/ui";
+import { formatLocality } from "@/helpers/office/locality";
+
+import { OfficeSection } from "./OfficeSection";
+
+interface OfficeTermsProps {
+  office: Office;
+  isPreview: boolean;
+}
+
+/** The location, the house rules and the cancellation terms. */
+export function OfficeTerms({ office, isPreview }: OfficeTermsProps): ReactNode {
+  const { t } = useTranslation("office");
+  const hours = REFUND_NOTICE_HOURS;
+
+  return (
+    <>
+      {office.city !== null && <LocationSection office={office} isPreview={isPreview} />}
+      {office.rules !== null && (
+        <OfficeSection title={t("rules")}>
+          {office.rules.split(/\n+/).map((rule, index) => (
+            <Text key={index}>{rule}</Text>
+          ))}
+        </OfficeSection>
+      )}
+      <OfficeSection title={t("cancellation.title")}>
+        <TermRow
+          icon="success"
+          title={t("cancellation.fullTitle")}
+          message={t("cancellation.fullMessage")}
+        />
+        <TermRow
+          icon="refund"
+          title={t("cancellation.earlyTitle", { hours })}
+          message={t("cancellation.earlyMessage")}
+        />
+        <TermRow
+          icon="clock"
+          tone="warning"
+          title={t("cancellation.lateTitle", { hours })}
+          message={t("cancellation.lateMessage")}
+        />
+      </OfficeSection>
+    </>
+  );
+}
+
+function LocationSection({ office, isPreview }: OfficeTermsProps): ReactNode {
+  const { t } = useTranslation("office");
+  const { street, number, complement, cep } = office;
+  const locality = formatLocality(office);
+
+  return (
+    <OfficeSection title={t(office.hasMoved ? "location.previousTitle" : "location.title")}>
+      {street === null || isPreview ? (
+        <TermRow icon="location" title={locality} message={t("location.hidden")} />
+      ) : (
+        <TermRow
+          icon="location"
+          title={[street, number, complement].filter(Boolean).join(", ")}
+          message={cep === null ? locality : `${locality}, ${formatCep(cep)}`}
+        />
+      )}
+    </OfficeSection>
+  );
+}

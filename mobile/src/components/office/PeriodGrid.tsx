@@ -1,0 +1,69 @@
+import type { Period, PeriodPrice } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon, Text, Touchable } from "@/components/ui";
+import { sortPrices } from "@/helpers/office/slots";
+import { playSelectionHaptic } from "@/helpers/ui/haptics";
+import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+interface PeriodGridProps {
+  role: "checkbox" | "radio";
+  prices: PeriodPrice[];
+  getState(period: Period): { isChecked: boolean; isUnavailable?: boolean; isDisabled?: boolean };
+  onPress(period: Period): void;
+}
+
+/** A tile for each priced period, with its hours and its price. */
+export function PeriodGrid({ role, prices, getState, onPress }: PeriodGridProps): ReactNode {
+  const { t } = useTranslation(["common", "office"]);
+  const { formatCompactMoney, formatPeriodHours } = useFormatter();
+
+  function renderTile({ period, priceCents }: PeriodPrice): ReactNode {
+    const { isChecked, isUnavailable, isDisabled } = getState(period);
+    const priceText = isUnavailable
+      ? t("office:availability.unavailable")
+      : formatCompactMoney(priceCents);
+
+    return (
+      <Touchable
+        key={period}
+        role={role}
+        aria-label={t(`periods.${period}`)}
+        aria-valuetext={`${formatPeriodHours(period)}, ${priceText}`}
+        aria-checked={isChecked}
+        disabled={isUnavailable || isDisabled}
+        onPress={() => {
+          playSelectionHaptic();
+          onPress(period);
+        }}
+        className={mergeClassNames(
+          "grow basis-2/5 rounded-card border px-3 py-2",
+          isChecked ? "border-brand bg-brand-tint" : "border-divider bg-card",
+        )}
+      >
+        <View className="flex-row items-center justify-between gap-1">
+          <Text className="shrink font-semibold">{t(`periods.${period}`)}</Text>
+          <Icon
+            name={isChecked ? `${role}On` : `${role}Off`}
+            color={isChecked ? "brand-text" : "outline"}
+          />
+        </View>
+        <Text variant="label" color="muted">
+          {formatPeriodHours(period)}
+        </Text>
+        <Text
+          variant="label"
+          color={isUnavailable ? "foreground" : "brand-text"}
+          className="font-semibold"
+        >
+          {priceText}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return <View className="flex-row flex-wrap gap-2">{sortPrices(prices).map(renderTile)}</View>;
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui";
+
+interface RunningTotalProps {
+  amountText: string | undefined;
+  caption: string;
+  /** The button beside the amount. */
+  children: ReactNode;
+}
+
+export function RunningTotal({ amountText, caption, children }: RunningTotalProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View accessible role="summary" aria-live="polite" className="flex-1">
+        {amountText !== undefined && (
+          <Text variant="heading" maxFontSizeMultiplier={1.4}>
+            {amountText}
+          </Text>
+        )}
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
+          {caption}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}

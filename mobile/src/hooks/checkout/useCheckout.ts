@@ -1,0 +1,89 @@
+import type { Booking, PaymentMethod, Quote, QuoteRequest } from "@meumocho/contracts";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useState } from "react";
+
+import { ApiError, hasErrorCode, isRetryable } from "@/api/ApiError";
+import { getSlotKey } from "@/helpers/office/slots";
+import { playSuccessHaptic } from "@/helpers/ui/haptics";
+import { useCardPage } from "@/hooks/payment/useCardPage";
+
+import { useCreateBooking } from "./useCreateBooking";
+import { useQuote } from "./useQuote";
+
+export interface Checkout {
+  quoteQuery: UseQueryResult<Quote>;
+  method: PaymentMethod;
+  setMethod(method: PaymentMethod): void;
+  isSheetOpen: boolean;
+  setIsSheetOpen(isOpen: boolean): void;
+  /** Books the slots of `quote` at its total, then replaces Checkout with Booking detail. */
+  payQuote(quote: Quote): Promise<void>;
+  isPaying: boolean;
+  error: Error | null;
+  /** The total that the server refused because the price had changed. */
+  outdatedTotalCents: number | undefined;
+  /** An attempt got no answer, so it may have created a booking. */
+  hasUnansweredAttempt: boolean;
+}
+
+function haveSameSlots(first: Quote, second: Quote): boolean {
+  return first.slots.map(getSlotKey).join() === second.slots.map(getSlotKey).join();
+}
+
+export function useCheckout(request: QuoteRequest): Checkout {
+  const quoteQuery = useQuote(request);
+  const creation = useCreateBooking(request.isSeries);
+  const { mutate: openCardPage } = useCardPage();
+  const [method, setMethod] = useState<PaymentMethod>("pix");
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [hasUnansweredAttempt, setHasUnansweredAttempt] = useState(false);
+
+  function handleCreated({ id, checkoutUrl }: Booking): void {
+    playSuccessHaptic();
+    setIsSheetOpen(false);
+    router.replace({ pathname: "/bookings/[id]", params: { id } });
+    if (checkoutUrl !== null) openCardPage(checkoutUrl);
+  }
+
+  async function handleFailure(error: unknown, quote: Quote): Promise<void> {
+    setIsSheetOpen(true);
+    if (error instanceof ApiError && !error.problem) setHasUnansweredAttempt(true);
+    if (isRetryable(error)) return;
+
+    const { data: newQuote = quote } = await quoteQuery.refetch();
+    if (haveSameSlots(quote, newQuote)) return;
+    // The screen under the sheet names the taken slots and lists the remaining ones.
+    creation.reset();
+    setIsSheetOpen(false);
+  }
+
+  async function payQuote(quote: Quote): Promise<void> {
+    const slots = quote.slots.map(({ date, period }) => ({ date, period }));
+    const body = {
+      officeId: request.officeId,
+      slots,
+      method,
+      expectedTotalCents: quote.totalCents,
+    };
+    await creation
+      // This callback is skipped if the dentist has left the screen meanwhile.
+      .mutateAsync(body, { onSuccess: handleCreated })
+      .catch((error: unknown) => handleFailure(error, quote));
+  }
+
+  return {
+    quoteQuery,
+    method,
+    setMethod,
+    isSheetOpen,
+    setIsSheetOpen,
+    payQuote,
+    isPaying: creation.isPending || quoteQuery.isRefetching,
+    error: creation.error,
+    outdatedTotalCents: hasErrorCode(creation.error, "price_changed")
+      ? creation.variables?.expectedTotalCents
+      : undefined,
+    hasUnansweredAttempt,
+  };
+}

@@ -1,0 +1,85 @@
+import { listDates, PERIODS, type Availability, type Period } from "@meumocho/contracts";
+
+import { getInitialDate } from "@/helpers/office/availability";
+import { toggleSlot } from "@/helpers/office/slots";
+import { calculateSeriesTotal, planWeeklySeries } from "@/helpers/office/weeklySeries";
+
+const PERIODS_BY_DATE: Record<string, Period[]> = { "2027-03-02": [], "2027-03-09": ["morning"] };
+
+const availability: Availability = {
+  firstDate: "2027-03-02",
+  lastDate: "2027-08-28",
+  days: listDates("2027-03-02", "2027-08-28").map((date) => ({
+    date,
+    availablePeriods: PERIODS_BY_DATE[date] ?? [...PERIODS],
+  })),
+};
+
+it.each([
+  [{}, "2027-03-03"],
+  [{ date: "2027-03-02" }, "2027-03-02"],
+  [{ date: "2027-03-09", endDate: "2027-03-12" }, "2027-03-09"],
+  [{ date: "2027-03-09", endDate: "2027-03-12", period: "evening" }, "2027-03-10"],
+  [{ date: "2027-02-10" }, "2027-03-02"],
+] as const)("opens the calendar for the search %j on %s", (searchedDates, expectedDate) => {
+  expect(getInitialDate(availability, searchedDates)).toBe(expectedDate);
+});
+
+it.each([
+  [["evening"], "morning", ["morning", "evening"]],
+  [["morning", "evening"], "morning", ["evening"]],
+  [["morning", "evening"], "full_day", ["full_day"]],
+  [["full_day"], "evening", ["evening"]],
+] as const)("changes %j, on toggling %s, to %j", (periods, toggledPeriod, expectedPeriods) => {
+  const toSlot = (period: Period) => ({ date: "2027-03-10", period });
+
+  expect(toggleSlot(periods.map(toSlot), toSlot(toggledPeriod))).toEqual(
+    expectedPeriods.map(toSlot),
+  );
+});
+
+describe("weekly series", () => {
+  const pattern = {
+    startDate: "2027-03-03",
+    weekCount: 2,
+    weekdays: [2, 4],
+    period: "afternoon" as const,
+  };
+
+  it("skips a date whose period is unavailable", () => {
+    const { slots, skippedDates } = planWeeklySeries(availability, pattern);
+
+    expect(slots.map((slot) => slot.date)).toEqual(["2027-03-04", "2027-03-11", "2027-03-16"]);
+    expect(skippedDates).toEqual(["2027-03-09"]);
+  });
+
+  it.each([
+    [15, null],
+    [16, "slot_count"],
+  ])("fills 30 slots from two weekdays in %i weeks, with limit %s", (weekCount, expectedLimit) => {
+    const { slots, limit } = planWeeklySeries(availability, {
+      ...pattern,
+      weekdays: [3, 4],
+      weekCount,
+    });
+
+    expect(slots).toHaveLength(30);
+    expect(limit).toBe(expectedLimit);
+  });
+
+  it("ends on the last date of the booking window", () => {
+    expect(
+      planWeeklySeries(availability, { ...pattern, startDate: "2027-08-23", weekdays: [6] }),
+    ).toEqual({
+      slots: [{ date: "2027-08-28", period: "afternoon" }],
+      skippedDates: [],
+      limit: "booking_window",
+    });
+  });
+
+  it("rounds the fee for each date, so three slots of 2005 cost 6618", () => {
+    const { slots } = planWeeklySeries(availability, pattern);
+
+    expect(calculateSeriesTotal(slots, [{ period: "afternoon", priceCents: 2005 }])).toBe(6618);
+  });
+});
