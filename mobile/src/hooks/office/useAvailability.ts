@@ -1,5 +1,6 @@
 import type { Availability } from "@meumocho/contracts";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
 import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/providers/ApiContext";
@@ -10,5 +11,7 @@ export function useAvailability(officeId: string): UseQueryResult<Availability> 
   return useQuery({
     queryKey: queryKeys.offices.availability(officeId),
     queryFn: ({ signal }) => api.getAvailability({ params: { id: officeId }, query: {}, signal }),
+    // Reads again on each return to the screen: a hold may have begun or ended meanwhile.
+    enabled: useIsFocused(),
   });
 }
