@@ -33,7 +33,7 @@ export interface ValidatedForm<Input extends FieldValues, Output> extends UseFor
   /** Validates, then calls `onSubmit`. Does nothing during a submission, and never rejects. */
   submit(): Promise<void>;
   isSubmitting: boolean;
-  /** For UnsavedChangesGuard. False during a submission, so that `onSubmit` can leave the screen. */
+  /** For UnsavedChangesGuard. False during a submission, and after a successful one. */
   hasUnsavedChanges: boolean;
   /** The last failure that no field shows. Pass it to ErrorNotice. */
   submitError: unknown;
@@ -80,11 +80,18 @@ export function useValidatedForm<Input extends FieldValues, Output>({
     if (ownErrors.length === 0 || ownErrors.length < fieldErrors.length) setSubmitError(failure);
   }
 
+  async function submitValues(values: Output): Promise<void> {
+    const typedValues = form.getValues();
+    await onSubmit(values);
+    // A navigation from `onSubmit` is dispatched after the submission, and must find a clean form.
+    form.reset(typedValues, { keepValues: true });
+  }
+
   async function submit(): Promise<void> {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     setSubmitError(null);
-    const validateAndSubmit = form.handleSubmit((values) => onSubmit(values));
+    const validateAndSubmit = form.handleSubmit(submitValues);
     await validateAndSubmit().catch(showFailure);
     isSubmittingRef.current = false;
   }
