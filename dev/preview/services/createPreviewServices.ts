@@ -8,11 +8,15 @@ import { mediaPicker } from "./mediaPicker";
 import { passkeys } from "./passkeys";
 
 const REFRESH_TOKEN_KEY = "refreshToken";
+const REVOCATION_QUEUE_KEY = "revocationQueue";
 
 const tokenStorage: TokenStorage = {
   getRefreshToken: async () => localStorage.getItem(REFRESH_TOKEN_KEY),
   setRefreshToken: async (refreshToken) => localStorage.setItem(REFRESH_TOKEN_KEY, refreshToken),
   clearRefreshToken: async () => localStorage.removeItem(REFRESH_TOKEN_KEY),
+  getRevocationQueue: async () => JSON.parse(localStorage.getItem(REVOCATION_QUEUE_KEY) ?? "[]"),
+  setRevocationQueue: async (refreshTokens) =>
+    localStorage.setItem(REVOCATION_QUEUE_KEY, JSON.stringify(refreshTokens)),
 };
 
 async function downloadCalendarEvents(events: CalendarEvent[]): Promise<CalendarResult> {

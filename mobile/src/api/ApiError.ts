@@ -1,7 +1,10 @@
 import type { FieldError, Problem, ProblemCode } from "@meumocho/contracts";
 
+/** The phone failed its part of a passkey ceremony, between the two requests. */
+export type PasskeyErrorCode = "passkey_not_created" | "passkey_not_found";
+
 /** `cancelled`: the caller aborted the request, or the user signed out before it finished. */
-export type ApiErrorCode = ProblemCode | "network" | "timeout" | "cancelled";
+export type ApiErrorCode = ProblemCode | PasskeyErrorCode | "network" | "timeout" | "cancelled";
 
 export class ApiError extends Error {
   override readonly name = "ApiError";

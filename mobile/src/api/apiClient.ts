@@ -4,6 +4,7 @@ import type { Services } from "@/services/types";
 import { clearAccountStorage } from "@/stores/persistedStore";
 
 import { createApi, type Api } from "./apiFunctions";
+import { createCrashReporter, type CrashReporter } from "./crashReporter";
 import { createFileTransfer, type FileTransfer } from "./fileTransfer";
 import { createHttpClient } from "./httpClient";
 import { createQueryPersistence, type QueryPersistence } from "./queryPersistence";
@@ -13,6 +14,7 @@ export interface ApiClient {
   api: Api;
   fileTransfer: FileTransfer;
   sessionManager: SessionManager;
+  crashReporter: CrashReporter;
   queryClient: QueryClient;
   queryPersistence: QueryPersistence;
 }
@@ -41,6 +43,7 @@ export function createApiClient(services: Services): ApiClient {
     api: createApi(httpClient, sessionManager),
     fileTransfer: createFileTransfer(services, httpClient, sessionManager),
     sessionManager,
+    crashReporter: createCrashReporter(httpClient, sessionManager),
     queryClient,
     queryPersistence,
   };

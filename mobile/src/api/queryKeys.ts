@@ -4,6 +4,8 @@
  */
 export const queryKeys = {
   addressSuggestions: (query: object) => ["addressSuggestions", query],
+  legalTexts: (language: string) => ["legalTexts", language],
+  passkeys: ["passkeys"],
   checkoutQuote: (request: object) => ["checkoutQuote", request],
   currentUser: ["currentUser"],
   payoutAccount: ["payoutAccount"],

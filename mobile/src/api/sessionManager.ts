@@ -3,9 +3,11 @@ import { endpoints, type Session } from "@meumocho/contracts";
 import type { TokenStorage } from "@/services/types";
 import { finishReauthentication, requestReauthentication } from "@/stores/reauthenticationStore";
 import { setSessionUser } from "@/stores/sessionStore";
+import { setSignOutReason } from "@/stores/signOutReasonStore";
 
 import { ApiError, hasErrorCode } from "./ApiError";
 import type { HttpClient } from "./httpClient";
+import { enqueueRevocation, flushRevocationQueue } from "./sessionRevocation";
 
 type AuthorizedCall<Result> = (headers: { authorization: string }) => Promise<Result>;
 
@@ -14,6 +16,8 @@ export interface SessionManager {
   startSession(session: Session): Promise<void>;
   /** Works offline: the server is told in the background. */
   signOut(): Promise<void>;
+  /** Never rejects. A sign-out that cannot be sent stays queued for the next call. */
+  sendQueuedSignOuts(): Promise<void>;
   /** Runs `call` with the access token, and again after a token refresh or a password check. */
   runAuthorized<Result>(call: AuthorizedCall<Result>): Promise<Result>;
 }
@@ -41,10 +45,15 @@ export function createSessionManager({
     if (tokens !== activeTokens) throw new ApiError("cancelled");
   }
 
+  function sendQueuedSignOuts(): Promise<void> {
+    return flushRevocationQueue(tokenStorage, httpClient).catch(() => undefined);
+  }
+
   async function startSession({ accessToken, refreshToken, user }: Session): Promise<void> {
     activeTokens = { accessToken };
     await tokenStorage.setRefreshToken(refreshToken);
     setSessionUser(user);
+    void sendQueuedSignOuts();
   }
 
   async function endSession(): Promise<void> {
@@ -55,10 +64,9 @@ export function createSessionManager({
 
   async function signOut(): Promise<void> {
     const refreshToken = await tokenStorage.getRefreshToken();
+    if (refreshToken !== null) await enqueueRevocation(tokenStorage, refreshToken);
     await endSession();
-    if (refreshToken === null) return;
-    // If this fails, the session expires on the server, and its only token is already deleted.
-    httpClient.sendRequest(endpoints.logOut, { body: { refreshToken } }).catch(() => undefined);
+    void sendQueuedSignOuts();
   }
 
   async function exchangeRefreshToken(tokens: SessionTokens): Promise<void> {
@@ -74,7 +82,10 @@ export function createSessionManager({
     } catch (error) {
       assertActive(tokens);
       // Only a refusal signs out. After a timeout or a 5xx the token may still be valid.
-      if (hasErrorCode(error, "invalid_refresh_token")) await endSession();
+      if (hasErrorCode(error, "invalid_refresh_token")) {
+        await endSession();
+        setSignOutReason("sessionEnded");
+      }
       throw error;
     }
   }
@@ -121,5 +132,5 @@ export function createSessionManager({
     }
   }
 
-  return { startSession, signOut, runAuthorized };
+  return { startSession, signOut, sendQueuedSignOuts, runAuthorized };
 }

@@ -2,6 +2,7 @@ import { createContext, use } from "react";
 
 import type { ApiClient } from "@/api/apiClient";
 import type { Api } from "@/api/apiFunctions";
+import type { CrashReporter } from "@/api/crashReporter";
 import type { FileTransfer } from "@/api/fileTransfer";
 import type { SessionManager } from "@/api/sessionManager";
 
@@ -15,6 +16,10 @@ function useApiClient(): ApiClient {
 
 export function useApi(): Api {
   return useApiClient().api;
+}
+
+export function useCrashReporter(): CrashReporter {
+  return useApiClient().crashReporter;
 }
 
 export function useFileTransfer(): FileTransfer {

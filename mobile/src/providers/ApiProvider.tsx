@@ -3,8 +3,9 @@ import { focusManager, onlineManager, QueryClientProvider } from "@tanstack/reac
 import { useEffect, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
 
-import { createApiClient } from "@/api/apiClient";
+import { createApiClient, type ApiClient } from "@/api/apiClient";
 import type { QueryPersistence } from "@/api/queryPersistence";
+import { subscribeToUncaughtErrors } from "@/helpers/diagnostics/subscribeToUncaughtErrors";
 import { restoreStores } from "@/stores/persistedStore";
 import { useSessionStore } from "@/stores/sessionStore";
 
@@ -24,6 +25,23 @@ function subscribeToAppState(): () => void {
   return () => subscription.remove();
 }
 
+/** Sends queued sign-outs and crash reports now, on reconnection and on return to the foreground. */
+function startQueueDelivery({ sessionManager, crashReporter }: ApiClient): () => void {
+  function flushQueues(): void {
+    if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
+    void sessionManager.sendQueuedSignOuts();
+    void crashReporter.sendSavedReports();
+  }
+
+  flushQueues();
+  const unsubscribeFromConnectivity = onlineManager.subscribe(flushQueues);
+  const unsubscribeFromFocus = focusManager.subscribe(flushQueues);
+  return () => {
+    unsubscribeFromConnectivity();
+    unsubscribeFromFocus();
+  };
+}
+
 async function restoreSavedState(queryPersistence: QueryPersistence): Promise<void> {
   await restoreStores();
   const { user } = useSessionStore.getState();
@@ -36,10 +54,11 @@ export function ApiProvider({ children }: { children: ReactNode }): ReactNode {
   const [apiClient] = useState(() => createApiClient(services));
   const [isRestored, setIsRestored] = useState(false);
   const userId = useSessionStore((state) => state.user?.id);
-  const { queryClient, queryPersistence } = apiClient;
+  const { crashReporter, queryClient, queryPersistence } = apiClient;
 
   useEffect(() => subscribeToConnectivity(), []);
   useEffect(() => subscribeToAppState(), []);
+  useEffect(() => subscribeToUncaughtErrors(crashReporter), [crashReporter]);
 
   useEffect(() => {
     void restoreSavedState(queryPersistence).finally(() => setIsRestored(true));
@@ -48,6 +67,10 @@ export function ApiProvider({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     if (isRestored && userId) return queryPersistence.startSaving(userId);
   }, [isRestored, queryPersistence, userId]);
+
+  useEffect(() => {
+    if (isRestored) return startQueueDelivery(apiClient);
+  }, [apiClient, isRestored]);
 
   if (!isRestored) return null;
   return (

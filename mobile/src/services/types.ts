@@ -29,6 +29,9 @@ export interface TokenStorage {
   getRefreshToken(): Promise<string | null>;
   setRefreshToken(refreshToken: string): Promise<void>;
   clearRefreshToken(): Promise<void>;
+  /** The refresh tokens of sign-outs that have not reached the server yet. */
+  getRevocationQueue(): Promise<string[]>;
+  setRevocationQueue(refreshTokens: string[]): Promise<void>;
 }
 
 export interface PushGateway {

@@ -31,9 +31,10 @@ export function useIsSignedIn(): boolean {
 }
 
 /** The role whose tabs are shown. Null when signed out, and before role choice. */
+export function selectActiveRole({ user, preferredRole }: SessionState): Role | null {
+  return user?.roles.find((role) => role === preferredRole) ?? user?.roles[0] ?? null;
+}
+
 export function useActiveRole(): Role | null {
-  return useSessionStore(
-    ({ user, preferredRole }) =>
-      user?.roles.find((role) => role === preferredRole) ?? user?.roles[0] ?? null,
-  );
+  return useSessionStore(selectActiveRole);
 }

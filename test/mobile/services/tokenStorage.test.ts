@@ -33,3 +33,11 @@ it("keeps the refresh token from migrating to another device", async () => {
     keychainAccessible: "thisDeviceOnly",
   });
 });
+
+it("keeps the revocation queue when the refresh token is cleared", async () => {
+  await tokenStorage.setRevocationQueue(["token-1", "token-2"]);
+
+  await tokenStorage.clearRefreshToken();
+
+  expect(await tokenStorage.getRevocationQueue()).toEqual(["token-1", "token-2"]);
+});

@@ -36,6 +36,7 @@ const DEFAULT_LOCATION: LocationState = {
 
 function createFakeTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
+  let revocationQueue: string[] = [];
   return {
     getRefreshToken: async () => storedToken,
     async setRefreshToken(refreshToken) {
@@ -43,6 +44,10 @@ function createFakeTokenStorage(): TokenStorage {
     },
     async clearRefreshToken() {
       storedToken = null;
+    },
+    getRevocationQueue: async () => revocationQueue,
+    async setRevocationQueue(refreshTokens) {
+      revocationQueue = refreshTokens;
     },
   };
 }
