@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-import { chromium, type Browser } from "playwright-core";
+import { chromium, type Browser, type Page } from "playwright-core";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
@@ -18,4 +18,19 @@ export function launchChromium(): Promise<Browser> {
     throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
   // Playwright's handler exits the process before the caller can clean up.
   return chromium.launch({ executablePath, handleSIGINT: false });
+}
+
+/** Gives `page` a passkey provider that approves every prompt. */
+export async function addVirtualAuthenticator(page: Page): Promise<void> {
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send("WebAuthn.enable");
+  await cdpSession.send("WebAuthn.addVirtualAuthenticator", {
+    options: {
+      protocol: "ctap2",
+      transport: "internal",
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
 }

@@ -1,6 +1,7 @@
 import { startHttpServer } from "@meumocho/server/httpServer";
 import { afterAll, beforeEach, describe, expect, it } from "vitest";
 
+import { addVirtualAuthenticator } from "../../dev/scripts/chromium";
 import { setUpBrowser } from "../support/browser";
 import { createApiClient, getSuccessBody } from "../support/factories/apiClient";
 import { buildSignUpBody } from "../support/factories/users";
@@ -18,17 +19,7 @@ afterAll(() => pageServer.stop());
 
 beforeEach(async () => {
   await browser.page.goto(allowedOrigin);
-  const cdpSession = await browser.page.context().newCDPSession(browser.page);
-  await cdpSession.send("WebAuthn.enable");
-  await cdpSession.send("WebAuthn.addVirtualAuthenticator", {
-    options: {
-      protocol: "ctap2",
-      transport: "internal",
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  await addVirtualAuthenticator(browser.page);
 });
 
 async function signUpWithPasskey() {

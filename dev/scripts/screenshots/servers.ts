@@ -47,6 +47,7 @@ export async function runWithServers(task: (urls: ServerUrls) => Promise<void>):
         PORT: apiPort,
         DATABASE_URL: getDatabaseUrl(databaseName),
         MEDIA_DIRECTORY: mediaDirectory,
+        PASSKEY_ORIGIN: previewUrl,
       },
       stdio: ["ignore", "ignore", "inherit"],
     },

@@ -1,1 +1,2 @@
+export { CrashScreen as ErrorBoundary } from "@/components/diagnostics/CrashScreen";
 export { RootNavigator as default } from "@/components/navigation/RootNavigator";

@@ -1,14 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, pressControl, renderApp, restartApp, setUpAppTests } from "../../support/app";
-import { createDentist, PASSWORD } from "../../support/factories/users";
+import { pressControl, renderApp, restartApp, setUpAppTests } from "../../support/app";
+import { submitCredentials } from "../../support/app/accountFlows";
+import { createDentist } from "../../support/factories/users";
 
 const server = setUpAppTests();
-
-async function submitCredentials(email: string, password = PASSWORD) {
-  await fillFields({ "E-mail": email, Password: password });
-  await pressControl("Sign in");
-}
 
 it("opens Search for a dentist who types the e-mail with capitals and a trailing space", async () => {
   await createDentist(server, { email: "ana.souza@example.com" });

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { fillFields, pressControl, renderApp, setUpAppTests } from "../../support/app";
+import { readEmailCode } from "../../support/factories/emailCodes";
 import { createUser, PASSWORD } from "../../support/factories/users";
 
 const server = setUpAppTests();
@@ -84,4 +85,28 @@ it.each([
   await pressControl(answer);
 
   expect(await screen.findByRole("button", { name: expectedButton })).toBeOnTheScreen();
+});
+
+it("opens the privacy notice from the acceptance sentence, and keeps the typed name", async () => {
+  await renderApp(server, { route: "/sign-up" });
+  await fillFields({ "Full name": "Maria" });
+
+  await pressControl(/you accept the Terms of use and the Privacy notice/, "link");
+  await pressControl("Privacy", "tab");
+  await screen.findByText(/is the controller under Brazil's General Data Protection Law/);
+  await pressControl("Back");
+
+  expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("Maria");
+});
+
+it("drops the booking e-mail warning once the sign-up code is entered", async () => {
+  await submitSignUp();
+  const warning = await screen.findByText(/You get no e-mail about bookings/);
+
+  await pressControl("Confirm e-mail");
+  await fillFields({ "8-digit code": await readEmailCode(server, "maria@example.com") });
+  await pressControl("Confirm");
+  await pressControl("Done");
+
+  expect(warning).not.toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
 
 import {
-  goOffline,
+  fillFields,
   pressControl,
   renderApp,
   restartApp,
@@ -10,9 +10,11 @@ import {
   setUpAppTests,
   waitUntilIdle,
 } from "../../support/app";
+import { createConfirmedBooking } from "../../support/factories/bookings";
+import { readEmailCode } from "../../support/factories/emailCodes";
 import { createDentist } from "../../support/factories/users";
 
-const server = setUpAppTests();
+const server = setUpAppTests({ SUPPORT_EMAIL: "ajuda@example.com" });
 
 async function openProfile(overrides = {}) {
   const dentist = await createDentist(server, { language: "en", ...overrides });
@@ -71,14 +73,102 @@ it("shows a name changed elsewhere on return to the foreground", async () => {
   expect(await screen.findByText("Ana Souza Lima")).toBeOnTheScreen();
 });
 
-it("leaves nothing of the account on the phone after signing out offline", async () => {
-  const { device } = await openProfile();
-  await goOffline();
+describe("personal data", () => {
+  async function savePersonalData(textByLabel: Record<string, string>) {
+    const { dentist } = await openProfile();
+    await pressControl("Personal data");
+    await fillFields(textByLabel);
+    await pressControl("Save");
+    return dentist;
+  }
 
-  await pressControl("Sign out");
-  await pressControl("Yes, sign out");
+  it("is saved normalised", async () => {
+    const dentist = await savePersonalData({
+      "Full name": "Maria D'Ávila-Conceição ",
+      Phone: "55 99123-4567",
+      "CPF or CNPJ": "12.abc.345/01de-35",
+      "CRO number": "SP-CD-654321",
+    });
 
-  await screen.findByRole("button", { name: "Sign in" });
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
-  expect(await device.services.tokenStorage.getRefreshToken()).toBeNull();
+    await screen.findByText("CRO-SP 654321");
+    expect((await dentist.get("/me")).body).toMatchObject({
+      fullName: "Maria D'Ávila-Conceição",
+      phone: "+5555991234567",
+      taxId: "12ABC34501DE35",
+    });
+  });
+
+  it.each([
+    ["CPF or CNPJ", "529.982.247-26", "This CPF or CNPJ is not valid."],
+    ["CRO number", "123456/RJ", "This CRO is from a different state than the one chosen."],
+    ["CRO number", "", "Dentists need a CRO number."],
+  ])("names the cause when %s is '%s'", async (label, text, expectedMessage) => {
+    await savePersonalData({ [label]: text });
+
+    expect(await screen.findByHintText(expectedMessage)).toHaveAccessibleName(label);
+  });
+
+  it("confirms a changed e-mail with a resent code", async () => {
+    const dentist = await savePersonalData({ "E-mail": "Ana.Souza@Example.com " });
+    await pressControl("Send a new code");
+    await screen.findByText(/A new code is on its way/);
+
+    await fillFields({ "8-digit code": await readEmailCode(server, "ana.souza@example.com") });
+    await pressControl("Confirm");
+    await pressControl("Done");
+
+    await screen.findByRole("heading", { name: "Profile" });
+    expect((await dentist.get("/me")).body).toMatchObject({
+      email: "ana.souza@example.com",
+      isEmailConfirmed: true,
+    });
+  });
+});
+
+it("shares the account's data as meu-mocho.json", async () => {
+  const { dentist, device } = await openProfile();
+
+  await pressControl("Export my data");
+
+  await waitUntilIdle();
+  expect(device.sharedFiles).toMatchObject([{ fileName: "meu-mocho.json" }]);
+  expect(device.sharedFiles[0]!.content.toString()).toContain(dentist.user.email);
+});
+
+it("opens a message to the support address", async () => {
+  await openProfile();
+
+  await pressControl("Help and support");
+  await pressControl("Write an e-mail");
+
+  await waitUntilIdle();
+  expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/^mailto:ajuda@example\.com\?/));
+});
+
+describe("account deletion", () => {
+  async function confirmDeletion() {
+    await pressControl("Delete account");
+    await pressControl("Delete my account");
+    await pressControl("Yes, delete");
+  }
+
+  it("ends on Sign in, with the account gone", async () => {
+    const { dentist } = await openProfile();
+
+    await confirmDeletion();
+
+    await screen.findByText("Your account has been deleted.");
+    expect((await dentist.get("/me")).status).toBe(401);
+  });
+
+  it("lists the confirmed booking that prevents it, and opens that booking", async () => {
+    const { dentist } = await createConfirmedBooking(server);
+    await renderApp(server, { signedInAs: dentist, route: "/dentist/profile" });
+    await confirmDeletion();
+    await screen.findByText("Your account was not deleted");
+
+    await pressControl("Consultório na Paulista");
+
+    expect(await screen.findByRole("button", { name: "Directions" })).toBeOnTheScreen();
+  });
 });

@@ -1,3 +1,4 @@
+import { addVirtualAuthenticator } from "../../chromium";
 import type { Scene } from "../scene";
 
 export const authScenes: Scene[] = [
@@ -8,6 +9,40 @@ export const authScenes: Scene[] = [
       await fillField(t("auth:fields.email"), "marina@example");
       await pressControl(t("auth:signIn.submit"));
       await saveScreenshot("invalid");
+    },
+  },
+  {
+    name: "auth-reset",
+    async run({ t, fillField, pressControl, saveScreenshot }) {
+      await fillField(t("auth:fields.email"), `marina.${Date.now()}@example.com`);
+      await pressControl(t("auth:reset.open"));
+      await saveScreenshot("email");
+      await pressControl(t("auth:code.send"));
+      await saveScreenshot("code");
+    },
+  },
+  {
+    name: "auth-passkey",
+    async run({ page, apiUrl, t, fillField, pressControl, saveScreenshot }) {
+      await addVirtualAuthenticator(page);
+      await pressControl(t("auth:signIn.signUp"));
+      await fillField(t("auth:fields.fullName"), "Renato Siqueira");
+      await fillField(t("auth:fields.email"), `renato.${Date.now()}@example.com`);
+      await fillField(t("auth:fields.phone"), "(21) 99876-1234");
+      await pressControl(t("auth:signUp.passkey"), "tab");
+      await saveScreenshot("sign-up");
+      await pressControl(t("auth:signUp.submit"));
+      await pressControl(t("roles.advertiser"));
+      await pressControl(t("tabs.profile"), "tab");
+      await saveScreenshot("profile");
+      await pressControl(t("account:emailConfirmation.open"));
+      await saveScreenshot("confirm-email");
+      await pressControl(t("actions.close"));
+      await pressControl(t("account:passkeys.title"));
+      await saveScreenshot("list");
+      await page.request.post(`${apiUrl}/dev/clock`, { data: { advanceMinutes: 11 } });
+      await pressControl(t("account:passkeys.add"));
+      await saveScreenshot("reauthentication");
     },
   },
   {

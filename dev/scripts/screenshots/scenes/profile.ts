@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from "../../../server/testLogins";
 import type { Scene } from "../scene";
 
 export const profileScenes: Scene[] = [
@@ -14,6 +15,52 @@ export const profileScenes: Scene[] = [
       await saveScreenshot("offline");
       await pressControl(t("auth:signOut.action"));
       await saveScreenshot("sign-out");
+    },
+  },
+  {
+    name: "profile-pages",
+    login: "dentist",
+    async run({ t, pressControl, saveScreenshot }) {
+      const labelByName = {
+        "personal-data": t("account:personalData.title"),
+        passkeys: t("account:passkeys.title"),
+        support: t("account:support.title"),
+        terms: t("profile:about.terms"),
+        credits: t("account:credits.title"),
+      };
+      await pressControl(t("tabs.profile"), "tab");
+      for (const [name, label] of Object.entries(labelByName)) {
+        await pressControl(label);
+        await saveScreenshot(name);
+        await pressControl(t("actions.back"));
+      }
+    },
+  },
+  {
+    name: "profile-password",
+    login: "dentist",
+    async run({ page, apiUrl, t, fillField, pressControl, saveScreenshot }) {
+      await pressControl(t("tabs.profile"), "tab");
+      await pressControl(t("account:password.change.title"));
+      await fillField(t("auth:fields.newPassword"), TEST_LOGINS.dentist.password);
+      await saveScreenshot("form");
+      await page.request.post(`${apiUrl}/dev/clock`, { data: { advanceMinutes: 11 } });
+      await pressControl(t("account:password.submit"));
+      await saveScreenshot("reauthentication");
+    },
+  },
+  {
+    // The seeded dentist has confirmed bookings, so the server refuses the deletion.
+    name: "profile-deletion",
+    login: "dentist",
+    async run({ t, pressControl, saveScreenshot }) {
+      await pressControl(t("tabs.profile"), "tab");
+      await pressControl(t("account:deletion.title"));
+      await saveScreenshot("consequences");
+      await pressControl(t("account:deletion.submit"));
+      await saveScreenshot("dialog");
+      await pressControl(t("account:deletion.confirm"));
+      await saveScreenshot("refusal");
     },
   },
 ];

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { UnconfirmedEmailNotice } from "@/components/account/UnconfirmedEmailNotice";
 import {
   Button,
   ErrorNotice,
@@ -59,6 +60,7 @@ export function RoleChoiceScreen(): ReactNode {
             </Touchable>
           ))}
           <ErrorNotice error={error} />
+          <UnconfirmedEmailNotice />
         </View>
         <Button label={t("signOut.action")} variant="ghost" onPress={signOut} />
       </ScrollArea>

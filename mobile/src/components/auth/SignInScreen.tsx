@@ -3,21 +3,31 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, ErrorNotice, FormPasswordField, FormScreen, Text } from "@/components/ui";
+import { Button, FormPasswordField, FormScreen, Notice, Text } from "@/components/ui";
+import { usePasskeyCeremonies } from "@/hooks/auth/usePasskeyCeremonies";
 import { useSignInForm } from "@/hooks/auth/useSignInForm";
+import { useSignOutReason } from "@/stores/signOutReasonStore";
 
 import { EmailField } from "./EmailField";
 import { Logo } from "./Logo";
+import { PasskeyButton } from "./PasskeyButton";
+import { SubmitButton } from "./SubmitButton";
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation("auth");
-  const { control, setFocus, submit, isSubmitting, submitError } = useSignInForm();
+  const form = useSignInForm();
+  const { isPasskeySupported, signInWithPasskey } = usePasskeyCeremonies();
+  const signOutReason = useSignOutReason();
+
+  function openPasswordReset(): void {
+    router.navigate({ pathname: "/reset-password", params: { email: form.getValues("email") } });
+  }
 
   return (
     <FormScreen>
       <View className="grow justify-center gap-4 px-2">
-        <View className="items-center gap-1 pb-4">
-          <Logo size={80} />
+        <View className="items-center gap-1 pb-2">
+          <Logo size={72} />
           <Text role="heading" variant="display" className="pt-3 text-center">
             {t("signIn.title")}
           </Text>
@@ -25,33 +35,50 @@ export function SignInScreen(): ReactNode {
             {t("signIn.subtitle")}
           </Text>
         </View>
-        <EmailField control={control} name="email" onNext={() => setFocus("password")} />
+        {signOutReason && <Notice message={t(`signIn.${signOutReason}`)} />}
+        <EmailField control={form.control} name="email" onNext={() => form.setFocus("password")} />
         <FormPasswordField
-          control={control}
+          control={form.control}
           name="password"
           label={t("fields.password")}
           returnKeyType="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={form.submit}
         />
-        <ErrorNotice error={submitError} onRetry={submit} />
         <Button
-          label={t("signIn.submit")}
-          isLoading={isSubmitting}
-          requiresNetwork
-          onPress={submit}
-          className="mt-2"
+          label={t("reset.open")}
+          variant="ghost"
+          size="compact"
+          onPress={openPasswordReset}
+          className="-mb-3 -mt-4 self-end px-0"
         />
-        <View className="flex-row items-center gap-3 pt-2">
-          <View className="h-px grow bg-divider" />
-          <Text variant="label" color="muted" className="shrink text-center">
-            {t("signIn.newUser")}
-          </Text>
-          <View className="h-px grow bg-divider" />
-        </View>
+        <SubmitButton label={t("signIn.submit")} form={form} />
+        {isPasskeySupported && (
+          <>
+            <View className="flex-row items-center gap-3">
+              <View className="h-px grow bg-divider" />
+              <Text variant="label" color="muted">
+                {t("signIn.or")}
+              </Text>
+              <View className="h-px grow bg-divider" />
+            </View>
+            <PasskeyButton
+              label={t("usePasskey")}
+              variant="outline"
+              runCeremony={signInWithPasskey}
+            />
+          </>
+        )}
+      </View>
+      <View className="-mb-3 flex-row flex-wrap items-center justify-center">
+        <Text variant="label" color="muted">
+          {t("signIn.newUser")}
+        </Text>
         <Button
           label={t("signIn.signUp")}
-          variant="outline"
+          variant="ghost"
+          size="compact"
           onPress={() => router.navigate("/sign-up")}
+          className="px-1.5"
         />
       </View>
     </FormScreen>

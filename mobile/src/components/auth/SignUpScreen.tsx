@@ -1,80 +1,61 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import { TermsAcceptanceLink } from "@/components/legal/TermsAcceptanceLink";
 import {
-  Button,
-  ErrorNotice,
-  FormPasswordField,
   FormScreen,
-  FormTextField,
+  Notice,
+  SegmentedControl,
   StackHeader,
-  Text,
   UnsavedChangesGuard,
 } from "@/components/ui";
-import { useSignUpForm } from "@/hooks/auth/useSignUpForm";
+import { usePasskeyCeremonies } from "@/hooks/auth/usePasskeyCeremonies";
+import { useSignUpForm, type SignUpMethod } from "@/hooks/auth/useSignUpForm";
 
+import { ContactFields } from "./ContactFields";
 import { CroFields } from "./CroFields";
-import { EmailField } from "./EmailField";
+import { FormSectionHeading } from "./FormSectionHeading";
+import { NewPasswordField } from "./NewPasswordField";
+import { SubmitButton } from "./SubmitButton";
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation("auth");
-  const { control, setFocus, submit, isSubmitting, hasUnsavedChanges, submitError } =
-    useSignUpForm();
+  const { isPasskeySupported } = usePasskeyCeremonies();
+  const [method, setMethod] = useState<SignUpMethod>("password");
+  const form = useSignUpForm(method);
 
   return (
     <FormScreen
       header={<StackHeader title={t("signUp.title")} />}
       footer={
         <>
-          <ErrorNotice error={submitError} onRetry={submit} />
-          <Button
-            label={t("signUp.submit")}
-            isLoading={isSubmitting}
-            requiresNetwork
-            onPress={submit}
-          />
+          <TermsAcceptanceLink />
+          <SubmitButton label={t("signUp.submit")} form={form} />
         </>
       }
     >
-      <FormTextField
-        control={control}
-        name="fullName"
-        label={t("fields.fullName")}
-        icon="person"
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        onNext={() => setFocus("email")}
-      />
-      <EmailField control={control} name="email" onNext={() => setFocus("phone")} />
-      <FormTextField
-        control={control}
-        name="phone"
-        label={t("fields.phone")}
-        placeholder="(11) 98765-4321"
-        icon="phone"
-        keyboardType="phone-pad"
-        autoComplete="tel"
-        onNext={() => setFocus("password")}
-      />
-      <FormPasswordField
-        control={control}
-        name="password"
-        label={t("fields.password")}
-        hint={t("fields.passwordHint")}
-        autoComplete="new-password"
-      />
-      <View className="gap-1 pt-2">
-        <Text role="heading" variant="heading">
-          {t("signUp.croTitle")}
-        </Text>
-        <Text variant="label" color="muted">
-          {t("signUp.croMessage")}
-        </Text>
-      </View>
-      <CroFields control={control} />
-      <UnsavedChangesGuard isEnabled={hasUnsavedChanges} />
+      <ContactFields form={form} nextFieldName={method === "password" ? "password" : "cro"} />
+      {isPasskeySupported && (
+        <>
+          <FormSectionHeading title={t("signUp.methodTitle")} />
+          <SegmentedControl<SignUpMethod>
+            options={[
+              { value: "password", label: t("fields.password") },
+              { value: "passkey", label: t("signUp.passkey") },
+            ]}
+            value={method}
+            onChange={setMethod}
+          />
+        </>
+      )}
+      {method === "password" ? (
+        <NewPasswordField control={form.control} name="password" label={t("fields.password")} />
+      ) : (
+        <Notice icon="passkey" message={t("signUp.passkeyMessage")} />
+      )}
+      <FormSectionHeading title={t("signUp.croTitle")} message={t("signUp.croMessage")} />
+      <CroFields control={form.control} />
+      <UnsavedChangesGuard isEnabled={form.hasUnsavedChanges} />
     </FormScreen>
   );
 }

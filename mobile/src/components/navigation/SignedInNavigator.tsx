@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useUserSynchronization } from "@/hooks/account/useUserSynchronization";
+import { useDeferredLink } from "@/hooks/auth/useDeferredLink";
 import { useBookingPrefetch } from "@/hooks/bookings/useBookingList";
 import { usePushMessages } from "@/hooks/notifications/usePushMessages";
 import { usePushRegistration } from "@/hooks/notifications/usePushRegistration";
@@ -10,6 +11,7 @@ import { useActiveRole } from "@/stores/sessionStore";
 /** The active role's tabs. Any other route file in the group is a stack screen above them. */
 export function SignedInNavigator(): ReactNode {
   const role = useActiveRole();
+  useDeferredLink();
   useUserSynchronization();
   useBookingPrefetch();
   usePushRegistration();

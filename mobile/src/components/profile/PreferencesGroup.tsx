@@ -4,12 +4,19 @@ import { useTranslation } from "react-i18next";
 import { SelectRow, SettingsGroup } from "@/components/ui";
 import { setPreferences, usePreferencesStore } from "@/stores/preferencesStore";
 
+import { LinkRow } from "./LinkRow";
+
 export function PreferencesGroup(): ReactNode {
   const { t } = useTranslation("profile");
   const preferences = usePreferencesStore();
 
   return (
     <SettingsGroup title={t("preferences.title")}>
+      <LinkRow
+        icon="notifications"
+        label={t("preferences.notifications")}
+        href="/account/notifications"
+      />
       <SelectRow
         icon="language"
         label={t("preferences.language")}

@@ -9,16 +9,29 @@ import { useRoleSwitch } from "@/hooks/account/useRoleSwitch";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useActiveRole } from "@/stores/sessionStore";
 
+import { LinkRow } from "./LinkRow";
+
 export function RoleGroup(): ReactNode {
   const { t } = useTranslation("profile");
-  const { roles } = useCurrentUser();
+  const { roles, payoutAccountStatus } = useCurrentUser();
   const { switchRole, isPending, error, croSheet } = useRoleSwitch();
   const isOnline = useIsOnline();
-  const otherRole = useActiveRole() === "dentist" ? "advertiser" : "dentist";
+  const isDentist = useActiveRole() === "dentist";
+  const otherRole = isDentist ? "advertiser" : "dentist";
 
   return (
     <View className="gap-2">
-      <SettingsGroup title={t("role.title")}>
+      <SettingsGroup title={t(isDentist ? "role.title.dentist" : "role.title.advertiser")}>
+        {isDentist && <LinkRow icon="favourite" label={t("role.favourites")} href="/favourites" />}
+        {!isDentist && <LinkRow icon="chart" label={t("role.earnings")} href="/earnings" />}
+        {!isDentist && (
+          <LinkRow
+            icon="bank"
+            label={t("role.payout")}
+            valueText={t(`role.payoutStatus.${payoutAccountStatus ?? "missing"}`)}
+            href="/payout"
+          />
+        )}
         <ActionRow
           icon="switchRole"
           label={t(`role.switchTo.${otherRole}`)}

@@ -1,17 +1,32 @@
-import { endpoints } from "@meumocho/contracts";
+import { endpoints, normalizeCro, signUpProfileFields } from "@meumocho/contracts";
+import { z } from "zod";
 
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useValidatedForm, type FormOf } from "@/hooks/ui/useValidatedForm";
 import { useApi, useSessionManager } from "@/providers/ApiContext";
 
-export function useSignUpForm(): FormOf<typeof endpoints.signUp.body> {
+import { usePasskeyCeremonies } from "./usePasskeyCeremonies";
+
+export type SignUpMethod = "password" | "passkey";
+
+/** The hidden password field keeps its text, which is neither checked nor sent. */
+const passkeyFormSchema = z
+  .object({ ...signUpProfileFields, password: z.string() })
+  .transform(normalizeCro);
+
+export function useSignUpForm(method: SignUpMethod): FormOf<typeof endpoints.signUp.body> {
   const api = useApi();
   const language = useLanguage();
   const { startSession } = useSessionManager();
+  const { signUpWithPasskey } = usePasskeyCeremonies();
 
   return useValidatedForm({
-    schema: endpoints.signUp.body,
+    schema: method === "passkey" ? passkeyFormSchema : endpoints.signUp.body,
     defaultValues: { fullName: "", email: "", phone: "", password: "", cro: "", croUf: "" },
-    onSubmit: async (values) => startSession(await api.signUp({ body: { ...values, language } })),
+    async onSubmit({ password, ...personalData }) {
+      const profile = { ...personalData, language };
+      if (method === "passkey") await signUpWithPasskey(profile);
+      else await startSession(await api.signUp({ body: { ...profile, password } }));
+    },
   });
 }

@@ -1,0 +1,1 @@
+export { DataCreditsScreen as default } from "@/components/legal/DataCreditsScreen";

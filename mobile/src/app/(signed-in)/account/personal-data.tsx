@@ -1,0 +1,1 @@
+export { PersonalDataScreen as default } from "@/components/account/PersonalDataScreen";

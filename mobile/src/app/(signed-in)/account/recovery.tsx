@@ -1,0 +1,1 @@
+export { AccountRecoveryScreen as default } from "@/components/account/AccountRecoveryScreen";

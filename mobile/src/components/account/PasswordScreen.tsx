@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { NewPasswordField } from "@/components/auth/NewPasswordField";
+import { SubmitButton } from "@/components/auth/SubmitButton";
+import { EmptyState, FormScreen, StackHeader, Text } from "@/components/ui";
+import { useCurrentUser } from "@/hooks/account/useCurrentUser";
+import { usePasswordForm } from "@/hooks/account/usePasswordForm";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+
+export function PasswordScreen(): ReactNode {
+  const { t } = useTranslation(["account", "auth"]);
+  const goBack = useGoBack();
+  const mode = useCurrentUser().hasPassword ? "change" : "create";
+  const [isSaved, setIsSaved] = useState(false);
+  const form = usePasswordForm(() => setIsSaved(true));
+
+  if (isSaved) {
+    return (
+      <FormScreen header={<StackHeader title={t("auth:fields.password")} />}>
+        <EmptyState
+          icon="success"
+          tone="success"
+          title={t("password.savedTitle")}
+          message={t("password.savedMessage")}
+          action={{ label: t("done"), onPress: goBack }}
+        />
+      </FormScreen>
+    );
+  }
+  return (
+    <FormScreen
+      header={<StackHeader title={t(`password.${mode}.title`)} />}
+      footer={<SubmitButton label={t("password.submit")} form={form} />}
+    >
+      <Text color="muted">{t(`password.${mode}.message`)}</Text>
+      <NewPasswordField
+        control={form.control}
+        name="password"
+        label={t("auth:fields.newPassword")}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ContactFields } from "@/components/auth/ContactFields";
+import { CroFields } from "@/components/auth/CroFields";
+import { FormSectionHeading } from "@/components/auth/FormSectionHeading";
+import { SubmitButton } from "@/components/auth/SubmitButton";
+import { FormScreen, FormTextField, StackHeader, UnsavedChangesGuard } from "@/components/ui";
+import { usePersonalDataForm } from "@/hooks/account/usePersonalDataForm";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+
+import { EmailConfirmationSheet } from "./EmailConfirmationSheet";
+
+export function PersonalDataScreen(): ReactNode {
+  const { t } = useTranslation(["account", "auth", "common"]);
+  const goBack = useGoBack();
+  const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
+  const form = usePersonalDataForm((hasNewEmail) =>
+    hasNewEmail ? setIsConfirmingEmail(true) : goBack(),
+  );
+
+  return (
+    <FormScreen
+      header={<StackHeader title={t("personalData.title")} />}
+      footer={<SubmitButton label={t("common:actions.save")} form={form} />}
+    >
+      <ContactFields form={form} nextFieldName="taxId" />
+      <FormTextField
+        control={form.control}
+        name="taxId"
+        label={t("personalData.taxId")}
+        hint={t("personalData.taxIdHint")}
+        icon="receipt"
+        // A CNPJ can contain letters, so a numeric keypad is not enough.
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onNext={() => form.setFocus("cro")}
+      />
+      <FormSectionHeading title={t("auth:cro.title")} message={t("auth:signUp.croMessage")} />
+      <CroFields control={form.control} />
+      <UnsavedChangesGuard isEnabled={form.hasUnsavedChanges} />
+      <EmailConfirmationSheet isOpen={isConfirmingEmail} onClose={goBack} />
+    </FormScreen>
+  );
+}
