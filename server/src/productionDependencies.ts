@@ -42,7 +42,9 @@ export function readProductionConfig(environment: NodeJS.ProcessEnv): Promise<Pr
 
 /** Migrates the database and builds the real adapters. */
 export async function openProductionDependencies(config: ProductionConfig): Promise<Dependencies> {
-  const logger = createLogger(config.LOG_LEVEL);
+  // Lines are dropped while the log's disk is full. pino's own destination would freeze the process.
+  process.stdout.on("error", () => {});
+  const logger = createLogger(config.LOG_LEVEL, process.stdout);
   await migrateDatabase(config.DATABASE_URL, logger);
   return openDependencies(config, {
     clock: systemClock,
