@@ -1,5 +1,7 @@
 import type { Scene } from "../scene";
 import { authScenes } from "./auth";
+import { calendarScenes } from "./calendar";
+import { earningsScenes } from "./earnings";
 import { notificationScenes } from "./notifications";
 import { officeScenes } from "./office";
 import { profileScenes } from "./profile";
@@ -8,6 +10,8 @@ import { searchScenes } from "./search";
 export const scenes: Scene[] = [
   // One file for each domain.
   ...authScenes,
+  ...calendarScenes,
+  ...earningsScenes,
   ...notificationScenes,
   ...officeScenes,
   ...profileScenes,

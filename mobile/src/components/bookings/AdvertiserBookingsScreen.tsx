@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { EarningsButton } from "@/components/earnings/EarningsButton";
 import { NotificationsButton } from "@/components/notifications/NotificationsButton";
 import {
   EmptyState,
@@ -39,6 +40,7 @@ export function AdvertiserBookingsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t("common:tabs.bookings")}>
+        <EarningsButton />
         <NotificationsButton />
       </TabHeader>
       <SegmentedControl

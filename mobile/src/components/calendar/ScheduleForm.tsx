@@ -45,7 +45,7 @@ export function ScheduleForm({ office, savedSchedule }: ScheduleFormProps): Reac
       <ScrollArea>
         <View className="gap-3">
           <View>
-            <Text numberOfLines={2} className="font-semibold">
+            <Text numberOfLines={1} className="font-semibold">
               {office.title}
             </Text>
             <Text variant="label" color="muted">

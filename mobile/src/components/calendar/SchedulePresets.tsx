@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { View } from "react-native";
 
 import { Chip } from "@/components/ui";
 import {
@@ -14,13 +14,7 @@ import type { ScheduleInputProps } from "./ScheduleGrid";
 export function SchedulePresets({ value, onChange }: ScheduleInputProps): ReactNode {
   const { t } = useTranslation("calendar");
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 grow-0"
-      contentContainerClassName="gap-2 px-4"
-    >
+    <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
       {SCHEDULE_PRESETS.map((preset) => (
         <Chip
           key={preset.name}
@@ -30,6 +24,6 @@ export function SchedulePresets({ value, onChange }: ScheduleInputProps): ReactN
           onPress={() => onChange(toOpenWeekdays(preset))}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }

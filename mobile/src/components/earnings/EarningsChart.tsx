@@ -50,12 +50,12 @@ function Bars({ values, width }: { values: number[]; width: number }): ReactNode
         value,
         frontColor: value < 0 ? colors.danger : colors.brand,
       }))}
-      width={width}
+      width={width - spacing}
       barWidth={BAR_WIDTH}
       barBorderTopLeftRadius={RADII.control}
       barBorderTopRightRadius={RADII.control}
       spacing={spacing}
-      initialSpacing={spacing / 2}
+      initialSpacing={0}
       endSpacing={0}
       maxValue={stepValue * positiveSectionCount}
       stepValue={stepValue}
@@ -64,7 +64,8 @@ function Bars({ values, width }: { values: number[]; width: number }): ReactNode
       noOfSectionsBelowXAxis={negativeSectionCount}
       xAxisColor={colors.divider}
       yAxisThickness={0}
-      yAxisLabelWidth={0}
+      // The hidden axis is the left margin that centres each bar over its label.
+      yAxisLabelWidth={spacing / 2}
       hideYAxisText
       hideRules
       disableScroll

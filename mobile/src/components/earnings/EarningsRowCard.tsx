@@ -1,10 +1,10 @@
 import type { EarningsRow } from "@meumocho/contracts";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Text } from "@/components/ui";
+import { openBooking } from "@/helpers/bookings/navigation";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 export function EarningsRowCard({ row }: { row: EarningsRow }): ReactNode {
@@ -15,7 +15,7 @@ export function EarningsRowCard({ row }: { row: EarningsRow }): ReactNode {
   return (
     <Card
       railTone={isRefund ? "danger" : "success"}
-      onPress={() => router.navigate(`/bookings/${row.bookingId}`)}
+      onPress={() => openBooking(row.bookingId)}
       className="gap-0.5 py-3"
     >
       <View className="flex-row gap-3">

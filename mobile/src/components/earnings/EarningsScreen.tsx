@@ -2,7 +2,9 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { OfficePicker } from "@/components/calendar/OfficePicker";
 import { EmptyState, MonthStepper, PagedList, Screen, StackHeader, Text } from "@/components/ui";
+import { useAllOwnOffices } from "@/hooks/calendar/useAllOwnOffices";
 import { useEarnings } from "@/hooks/earnings/useEarnings";
 
 import { EarningsChart } from "./EarningsChart";
@@ -12,11 +14,21 @@ import { StatementBar } from "./StatementBar";
 
 export function EarningsScreen(): ReactNode {
   const { t } = useTranslation("earnings");
-  const [officeId] = useState<string>();
+  const [officeId, setOfficeId] = useState<string>();
+  // A draft has never had a booking.
+  const offices = useAllOwnOffices().data?.filter((office) => office.status !== "draft") ?? [];
   const { query, position, summary, rows, selectMonth } = useEarnings(officeId);
 
   const header = (
     <View className="gap-3">
+      {offices.length > 1 && (
+        <OfficePicker
+          offices={offices}
+          officeId={officeId}
+          onChange={setOfficeId}
+          allOfficesLabel={t("allOffices")}
+        />
+      )}
       {position && (
         <MonthStepper
           month={position.month}

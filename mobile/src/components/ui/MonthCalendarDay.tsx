@@ -17,6 +17,12 @@ export interface DayAppearance {
   /** A tinted circle, such as inside a selected range. */
   isHighlighted?: boolean;
   isDisabled?: boolean;
+  /** An outlined circle. */
+  isToday?: boolean;
+  /** A red number, as on a printed calendar. */
+  isHoliday?: boolean;
+  /** Drawn under the number, in place of the dots. */
+  marker?: ReactNode;
   /** Up to four dots under the number. */
   dotColors?: ColorName[];
   /** What the dots and the tint mean. Screen readers read it after the date. */
@@ -41,10 +47,14 @@ export function MonthCalendarDay({ date }: { date?: DateData }): ReactNode {
     isSelected = false,
     isHighlighted,
     isDisabled,
+    isToday,
+    isHoliday,
+    marker,
     dotColors = [],
     description,
   } = calendar.getDayAppearance(date.dateString);
-  const unselectedColor = isHighlighted ? "brand-text" : "foreground";
+  const regularColor = isHighlighted ? "brand-text" : "foreground";
+  const unselectedColor = isHoliday ? "danger-text" : regularColor;
 
   return (
     <Touchable
@@ -61,6 +71,7 @@ export function MonthCalendarDay({ date }: { date?: DateData }): ReactNode {
       <View
         className={mergeClassNames(
           "size-9 items-center justify-center overflow-hidden rounded-full",
+          isToday && "border border-brand",
           isHighlighted && "bg-brand-tint",
           isSelected && "bg-brand-fill",
         )}
@@ -73,15 +84,17 @@ export function MonthCalendarDay({ date }: { date?: DateData }): ReactNode {
           {date.day}
         </Text>
       </View>
-      <View className="h-1.5 flex-row gap-0.5">
-        {dotColors.map((color, index) => (
-          <View
-            key={index}
-            className="size-1.5 rounded-full"
-            style={{ backgroundColor: colors[color] }}
-          />
-        ))}
-      </View>
+      {marker ?? (
+        <View className="h-1.5 flex-row gap-0.5">
+          {dotColors.map((color, index) => (
+            <View
+              key={index}
+              className="size-1.5 rounded-full"
+              style={{ backgroundColor: colors[color] }}
+            />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import type { OwnOffice } from "@meumocho/contracts";
+import { MAX_PAGE_SIZE, type OwnOffice } from "@meumocho/contracts";
 
 import { queryKeys } from "@/api/queryKeys";
 import { PERSISTED_QUERY } from "@/api/queryPersistence";
@@ -11,6 +11,6 @@ export function useOwnOffices(): PagedQuery<OwnOffice> {
     ...PERSISTED_QUERY,
     queryKey: queryKeys.offices.ownPages,
     queryFn: ({ pageParam, signal }) =>
-      api.listOwnOffices({ query: { cursor: pageParam }, signal }),
+      api.listOwnOffices({ query: { cursor: pageParam, limit: MAX_PAGE_SIZE }, signal }),
   });
 }

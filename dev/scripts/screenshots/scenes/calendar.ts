@@ -1,0 +1,53 @@
+import type { Locator } from "playwright-core";
+
+import type { Scene, SceneContext } from "../scene";
+
+/** The dates of the month view that have a period in `state`. */
+function locateDates({ page, t }: SceneContext, state: "free" | "booked"): Locator {
+  return page.locator(`[aria-valuetext*="${t(`calendar:states.${state}`)}"]`);
+}
+
+export const calendarScenes: Scene[] = [
+  {
+    name: "calendar",
+    login: "owner",
+    async run(context) {
+      const { page, t, pressControl, saveScreenshot } = context;
+      await pressControl(t("tabs.calendar"), "tab");
+      await pressControl(t("calendar:picker.title"));
+      await saveScreenshot("picker");
+      // This office has a weekly series that reaches into the next month.
+      await page.getByRole("radio").nth(-2).click();
+      await pressControl(t("actions.nextMonth"));
+      await saveScreenshot("month");
+
+      const startLabel = await locateDates(context, "booked").first().getAttribute("aria-label");
+      const endLabel = await locateDates(context, "free").nth(8).getAttribute("aria-label");
+      async function selectRange(): Promise<void> {
+        await pressControl(t("calendar:range.title"));
+        await pressControl(String(startLabel));
+        await pressControl(String(endLabel));
+      }
+
+      await selectRange();
+      await saveScreenshot("range");
+      await pressControl(t("calendar:range.submit.block"));
+      await saveScreenshot("range-result");
+      await pressControl(t("calendar:range.done"));
+      await saveScreenshot("blocked");
+      await pressControl(String(startLabel));
+      await saveScreenshot("day");
+      await pressControl(t("actions.close"));
+
+      // The next variant needs these dates free again.
+      await selectRange();
+      await pressControl(t("calendar:actions.unblock"), "tab");
+      await pressControl(t("calendar:range.submit.unblock"));
+      await pressControl(t("calendar:range.done"));
+
+      await pressControl(t("calendar:schedule.title"));
+      await pressControl(t("calendar:schedule.presets.weekdayEvenings"), "radio");
+      await saveScreenshot("schedule");
+    },
+  },
+];

@@ -1,0 +1,105 @@
+import type { OwnOffice } from "@meumocho/contracts";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon, OptionRow, Sheet, Text, TextField, Touchable } from "@/components/ui";
+import { filterOffices } from "@/helpers/calendar/officeChoice";
+
+const MAX_COUNT_WITHOUT_SEARCH = 8;
+
+interface OfficePickerProps {
+  offices: OwnOffice[];
+  officeId: string | undefined;
+  onChange(officeId: string | undefined): void;
+  /** Adds a first option with this label, whose `officeId` is undefined. */
+  allOfficesLabel?: string;
+}
+
+export function OfficePicker({ onChange, ...props }: OfficePickerProps): ReactNode {
+  const { t } = useTranslation("calendar");
+  const [isOpen, setIsOpen] = useState(false);
+  const { offices, officeId, allOfficesLabel } = props;
+  const valueText = offices.find((office) => office.id === officeId)?.title ?? allOfficesLabel;
+  const isSearchable = offices.length > MAX_COUNT_WITHOUT_SEARCH;
+
+  function handleChange(newOfficeId: string | undefined): void {
+    setIsOpen(false);
+    onChange(newOfficeId);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={t("picker.title")}
+        aria-valuetext={valueText}
+        onPress={() => setIsOpen(true)}
+        className="flex-row items-center gap-2 rounded-card border border-divider bg-card px-3 py-2"
+      >
+        <Icon name="office" color="brand-text" />
+        <Text variant="label" numberOfLines={2} className="flex-1 font-semibold">
+          {valueText}
+        </Text>
+        <Icon name="chevronDown" size={18} color="muted" />
+      </Touchable>
+      <Sheet
+        title={t("picker.title")}
+        isOpen={isOpen}
+        isFullHeight={isSearchable}
+        onClose={() => setIsOpen(false)}
+      >
+        <OfficeOptions {...props} isSearchable={isSearchable} onChange={handleChange} />
+      </Sheet>
+    </>
+  );
+}
+
+function OfficeOptions({
+  offices,
+  officeId,
+  onChange,
+  allOfficesLabel,
+  isSearchable,
+}: OfficePickerProps & { isSearchable: boolean }): ReactNode {
+  const { t } = useTranslation(["calendar", "common"]);
+  const [searchText, setSearchText] = useState("");
+  const matchingOffices = filterOffices(offices, searchText);
+
+  return (
+    <>
+      {isSearchable && (
+        <TextField
+          label={t("picker.search")}
+          icon="search"
+          value={searchText}
+          onChangeText={setSearchText}
+          autoCorrect={false}
+          returnKeyType="search"
+        />
+      )}
+      <View role="radiogroup">
+        {allOfficesLabel !== undefined && (
+          <OptionRow
+            role="radio"
+            label={allOfficesLabel}
+            isChecked={officeId === undefined}
+            onPress={() => onChange(undefined)}
+          />
+        )}
+        {matchingOffices.map(({ id, title, status, neighbourhood, city }) => (
+          <OptionRow
+            key={id}
+            role="radio"
+            label={title}
+            description={[t(`common:officeStatuses.${status}`), neighbourhood, city]
+              .filter(Boolean)
+              .join(" · ")}
+            isChecked={id === officeId}
+            onPress={() => onChange(id)}
+          />
+        ))}
+        {matchingOffices.length === 0 && <Text color="muted">{t("picker.noMatch")}</Text>}
+      </View>
+    </>
+  );
+}

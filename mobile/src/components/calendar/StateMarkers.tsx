@@ -1,0 +1,58 @@
+import type { CalendarState } from "@meumocho/contracts";
+import type { ReactNode } from "react";
+import Svg, { G, Path } from "react-native-svg";
+
+import { useTheme } from "@/hooks/ui/useTheme";
+import type { ColorName } from "@/tokens/colors";
+
+/** The side of the square in which each shape is drawn. */
+const MARKER_SIZE = 11;
+
+const CIRCLE = "M5.5 1.9a3.6 3.6 0 0 0 0 7.2a3.6 3.6 0 0 0 0-7.2z";
+const HALF_CIRCLE = "M5.5 1.9a3.6 3.6 0 0 0 0 7.2z";
+const SMALL_CIRCLE = "M5.5 2.7a2.8 2.8 0 0 0 0 5.6a2.8 2.8 0 0 0 0-5.6z";
+const CROSS = "M2.6 2.6l5.8 5.8M8.4 2.6l-5.8 5.8";
+const DASH = "M3 5.5h5";
+
+// Each state has its own shape, so that it does not depend on colour.
+const MARKERS: Record<CalendarState, { color: ColorName; strokePath: string; fillPath?: string }> =
+  {
+    free: { color: "brand", strokePath: SMALL_CIRCLE },
+    blocked: { color: "danger-text", strokePath: CROSS },
+    closed: { color: "outline", strokePath: DASH },
+    held: { color: "warning-text", strokePath: CIRCLE, fillPath: HALF_CIRCLE },
+    booked: { color: "brand-text", strokePath: CIRCLE, fillPath: CIRCLE },
+  };
+
+interface StateMarkersProps {
+  states: CalendarState[];
+  size?: number;
+}
+
+/** Decorative: the text or the control around it names the states for screen readers. */
+export function StateMarkers({ states, size = MARKER_SIZE }: StateMarkersProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Svg
+      width={size * states.length}
+      height={size}
+      viewBox={`0 0 ${MARKER_SIZE * states.length} ${MARKER_SIZE}`}
+    >
+      {states.map((state, index) => {
+        const { color, strokePath, fillPath } = MARKERS[state];
+        return (
+          <G key={index} transform={`translate(${index * MARKER_SIZE} 0)`}>
+            <Path
+              d={strokePath}
+              fill="none"
+              stroke={colors[color]}
+              strokeWidth={1.3}
+              strokeLinecap="round"
+            />
+            {fillPath !== undefined && <Path d={fillPath} fill={colors[color]} />}
+          </G>
+        );
+      })}
+    </Svg>
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  BASE_PERIODS,
+  countDaysBetween,
+  MAX_DATES_PER_REQUEST,
+  type BasePeriod,
+} from "@meumocho/contracts";
+import { useState } from "react";
+
+import type { BlockAction, BlockChange } from "@/helpers/calendar/blockPlan";
+import { selectDate, type DateRange } from "@/helpers/search/dateRange";
+
+type RangeIssue = "too_many_dates" | "no_periods";
+
+export interface BlockRangeForm {
+  action: BlockAction;
+  periods: readonly BasePeriod[];
+  /** Null until a date is selected. */
+  change: BlockChange | null;
+  issue: RangeIssue | null;
+  setAction(action: BlockAction): void;
+  selectDate(date: string): void;
+  togglePeriod(period: BasePeriod): void;
+}
+
+function findIssue(dateCount: number, periodCount: number): RangeIssue | null {
+  if (dateCount > MAX_DATES_PER_REQUEST) return "too_many_dates";
+  return periodCount === 0 ? "no_periods" : null;
+}
+
+export function useBlockRangeForm(): BlockRangeForm {
+  const [action, setAction] = useState<BlockAction>("block");
+  const [periods, setPeriods] = useState<readonly BasePeriod[]>(BASE_PERIODS);
+  const [range, setRange] = useState<DateRange | null>(null);
+  const dateCount = range ? countDaysBetween(range.date, range.endDate) + 1 : 0;
+
+  return {
+    action,
+    periods,
+    change: range && { range, action, periods },
+    issue: findIssue(dateCount, periods.length),
+    setAction,
+    selectDate: (date) => setRange(selectDate(range, date)),
+    togglePeriod: (period) =>
+      setPeriods(
+        periods.includes(period)
+          ? periods.filter((other) => other !== period)
+          : [...periods, period],
+      ),
+  };
+}

@@ -1,0 +1,50 @@
+import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+
+import { hasErrorCode } from "@/api/ApiError";
+import { queryKeys } from "@/api/queryKeys";
+import {
+  listMonths,
+  planBlocks,
+  type BlockChange,
+  type BlockPlan,
+} from "@/helpers/calendar/blockPlan";
+import { playSuccessHaptic } from "@/helpers/ui/haptics";
+import { useApi } from "@/providers/ApiContext";
+
+const MAX_CONFLICT_RETRY_COUNT = 2;
+
+export type BlockMutation = UseMutationResult<BlockPlan, Error, BlockChange>;
+
+export function useChangeBlocks(officeId: string): BlockMutation {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const params = { id: officeId };
+
+  return useMutation({
+    // Without the key, a pending change would retry on whichever office is selected by then.
+    mutationKey: ["blocks", officeId],
+    // Changes run in series, because each one reads the blocks that it then replaces.
+    scope: { id: "blocks" },
+    async mutationFn(change) {
+      // A plan made from the cached calendar would erase the blocks that another phone has added.
+      const calendars = await Promise.all(
+        listMonths(change.range).map((month) =>
+          api.getOfficeCalendar({ params, query: { month } }),
+        ),
+      );
+      const plan = planBlocks(calendars, change);
+      await api.replaceBlocks({ params, body: { days: plan.days } });
+      return plan;
+    },
+    // A booking can arrive between the read and the write. The next plan skips it.
+    retry: (retryCount, error) =>
+      hasErrorCode(error, "slot_unavailable") && retryCount < MAX_CONFLICT_RETRY_COUNT,
+    retryDelay: 0,
+    onSuccess: () => playSuccessHaptic(),
+    // Also after an error, because the write may have succeeded and its response been lost.
+    async onSettled() {
+      await queryClient.invalidateQueries({ queryKey: queryKeys.offices.all, refetchType: "none" });
+      await queryClient.invalidateQueries({ queryKey: queryKeys.offices.calendar(officeId) });
+    },
+  });
+}

@@ -1,0 +1,203 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import {
+  fillFields,
+  goOffline,
+  pressControl,
+  renderApp,
+  restartApp,
+  setUpAppTests,
+  waitUntilIdle,
+} from "../../support/app";
+import {
+  blockPeriods,
+  getAvailablePeriods,
+  setSchedule,
+} from "../../support/factories/availability";
+import { createPendingBooking, createRequestedBooking } from "../../support/factories/bookings";
+import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
+import { createOwner } from "../../support/factories/users";
+
+const server = setUpAppTests();
+
+// The server's clock starts on Monday, 2027-03-01.
+const DATE = "2027-03-10";
+const DATE_LABEL = "Wednesday, March 10, 2027";
+const AFTERNOON_SLOTS = [{ date: DATE, period: "afternoon" }];
+
+async function openCalendar({ owner }) {
+  const device = await renderApp(server, { signedInAs: owner, route: "/advertiser/calendar" });
+  await waitUntilIdle();
+  return device;
+}
+
+async function openDay(listing) {
+  const device = await openCalendar(listing);
+  await pressControl(DATE_LABEL);
+  return device;
+}
+
+function getDayDescription(dateLabel = DATE_LABEL) {
+  return screen.getByRole("button", { name: dateLabel }).props.accessibilityValue.text;
+}
+
+async function fetchAvailablePeriods({ owner, office }) {
+  await waitUntilIdle();
+  return getAvailablePeriods(owner, office, DATE);
+}
+
+describe("month view", () => {
+  it("offers to list an office when the owner has none", async () => {
+    await openCalendar({ owner: await createOwner(server) });
+
+    expect(screen.getByText("No calendar yet")).toBeVisible();
+    expect(screen.getByRole("button", { name: "List your first office" })).toBeEnabled();
+  });
+
+  it("names the state of each period of a date", async () => {
+    const listing = await createPublishedOffice(server);
+    await blockPeriods(listing, DATE, ["morning"]);
+    await createRequestedBooking(server, { ...listing, slots: AFTERNOON_SLOTS });
+    await createPendingBooking(server, { ...listing, slots: [{ date: DATE, period: "evening" }] });
+
+    await openCalendar(listing);
+
+    expect(getDayDescription()).toBe("Morning: Blocked, Afternoon: Booked, Evening: Held");
+  });
+
+  it("names a holiday of the next month on which the office is closed", async () => {
+    const listing = await createPublishedOffice(server);
+    await setSchedule(listing, { closedOnHolidays: true });
+    await openCalendar(listing);
+
+    await pressControl("Next month");
+
+    expect(await screen.findByText("Apr 21 · Tiradentes")).toBeVisible();
+    expect(getDayDescription("Wednesday, April 21, 2027")).toBe(
+      "Tiradentes, Morning: Closed, Afternoon: Closed, Evening: Closed",
+    );
+  });
+
+  it("finds the oldest of 200 offices by a word without its accent", async () => {
+    const { owner } = await createDraftOffice(server, { title: "Sala Ipê" });
+    for (let index = 1; index < 200; index++)
+      await owner.post("/offices", { title: `Sala ${index}` });
+    await openCalendar({ owner });
+
+    await pressControl("Office");
+    await fillFields({ "Search by name or place": "ipe" });
+
+    expect(screen.getByRole("radio")).toHaveAccessibleName("Sala Ipê");
+  });
+
+  it("shows the chosen office's calendar after an offline restart", async () => {
+    const listing = await createPublishedOffice(server, { title: "Sala 1" });
+    await createPublishedOffice(server, { owner: listing.owner, title: "Sala 2" });
+    const draft = await createDraftOffice(server, { owner: listing.owner, title: "Sala 3" });
+    await blockPeriods(draft, DATE, ["evening"]);
+    const device = await openCalendar(listing);
+    await pressControl("Office");
+    await pressControl("Sala 3", "radio");
+
+    await restartApp(device, { route: "/advertiser/calendar", isOffline: true });
+
+    expect(await screen.findByText("Sala 3")).toBeVisible();
+    expect(getDayDescription()).toBe("Morning: Free, Afternoon: Free, Evening: Blocked");
+  });
+});
+
+describe("a date", () => {
+  it("blocks one period", async () => {
+    const listing = await createPublishedOffice(server);
+    await openDay(listing);
+
+    await pressControl("Block Morning");
+
+    expect(await screen.findByText("Blocked by you")).toBeVisible();
+    expect(await fetchAvailablePeriods(listing)).toEqual(["afternoon", "evening"]);
+  });
+
+  it("unblocks the full day", async () => {
+    const listing = await createPublishedOffice(server);
+    await blockPeriods(listing, DATE, ["full_day"]);
+    await openDay(listing);
+
+    await pressControl("Unblock full day");
+
+    expect(await fetchAvailablePeriods(listing)).toEqual([
+      "morning",
+      "afternoon",
+      "evening",
+      "full_day",
+    ]);
+  });
+
+  it("keeps a block that another phone added while the date was open", async () => {
+    const listing = await createPublishedOffice(server);
+    await openDay(listing);
+    await blockPeriods(listing, DATE, ["evening"]);
+
+    await pressControl("Block Morning");
+
+    expect(await fetchAvailablePeriods(listing)).toEqual(["afternoon"]);
+  });
+
+  it("opens the booking of a booked period", async () => {
+    const { booking, ...listing } = await createRequestedBooking(server, {
+      slots: AFTERNOON_SLOTS,
+    });
+    const device = await openDay(listing);
+
+    await pressControl(/Booked by Ana Souza/);
+
+    await waitUntilIdle();
+    expect(device.network.requests).toContain(`GET /bookings/${booking.id}`);
+  });
+
+  it("explains that a period was booked while the date was open", async () => {
+    const listing = await createPublishedOffice(server);
+    await openDay(listing);
+    await createRequestedBooking(server, { ...listing, slots: AFTERNOON_SLOTS });
+
+    await pressControl("Block Afternoon");
+
+    expect(await screen.findByText(/^A dentist has just taken a period/)).toBeVisible();
+    expect(screen.queryByRole("button", { name: "Block Afternoon" })).toBeNull();
+  });
+
+  it("blocks the rest of the day when a hold arrives just before the write", async () => {
+    const listing = await createPublishedOffice(server);
+    const device = await openDay(listing);
+    const writeRequest = `PUT /offices/${listing.office.id}/blocks`;
+    const resumeRequests = device.network.pauseRequests(writeRequest);
+    await pressControl("Block full day");
+    await waitFor(() => expect(device.network.requests).toContain(writeRequest));
+
+    await createPendingBooking(server, { ...listing, slots: AFTERNOON_SLOTS });
+    resumeRequests();
+
+    await waitUntilIdle();
+    await pressControl("Close");
+    expect(getDayDescription()).toBe("Morning: Blocked, Afternoon: Held, Evening: Blocked");
+  });
+
+  it("still reports a failed block after its sheet closes", async () => {
+    const device = await openDay(await createPublishedOffice(server));
+    device.network.failRequests(/^PUT/, "timeout");
+
+    await pressControl("Block Morning");
+    await pressControl("Close");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(
+      "This is taking too long. Try again.",
+    );
+  });
+
+  it("disables blocking while offline", async () => {
+    await openDay(await createPublishedOffice(server));
+
+    await goOffline();
+
+    expect(screen.getByRole("button", { name: "Block full day" })).toBeDisabled();
+  });
+});
