@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { UnconfirmedEmailNotice } from "@/components/account/UnconfirmedEmailNotice";
 import {
   ErrorNotice,
-  Notice,
   Screen,
   ScrollArea,
   SettingsGroup,
@@ -20,7 +20,7 @@ import { PushBlockedNotice } from "./PushBlockedNotice";
 
 export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation("notifications");
-  const { email, isEmailConfirmed } = useCurrentUser();
+  const { email } = useCurrentUser();
   const isOnline = useIsOnline();
   const { settings, isPushBlocked, error, changeSettings } = useNotificationSettings();
 
@@ -49,9 +49,7 @@ export function NotificationSettingsScreen(): ReactNode {
             />
           </SettingsGroup>
           {isPushBlocked && <PushBlockedNotice />}
-          {settings.isEmailEnabled && !isEmailConfirmed && (
-            <Notice tone="warning" icon="email" message={t("settings.emailUnconfirmed")} />
-          )}
+          <UnconfirmedEmailNotice />
         </View>
         <View className="gap-3">
           <SettingsGroup title={t("settings.topics")}>

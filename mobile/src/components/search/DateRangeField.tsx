@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, MonthCalendar, PickerField, Sheet, Text } from "@/components/ui";
-import { formatDateRange, selectDate, type DateRange } from "@/helpers/search/dateRange";
+import { selectDate, type DateRange } from "@/helpers/search/dateRange";
+import { useDateRangeText } from "@/hooks/search/useDateRangeText";
 import { useFirstBookableDate } from "@/hooks/search/useFirstBookableDate";
-import { useFormatter } from "@/hooks/ui/useFormatter";
 
 interface DateRangeFieldProps {
   range: DateRange | null;
@@ -15,7 +15,7 @@ interface DateRangeFieldProps {
 
 export function DateRangeField({ range, onChange }: DateRangeFieldProps): ReactNode {
   const { t } = useTranslation("search");
-  const formatter = useFormatter();
+  const rangeText = useDateRangeText(range);
   const [isOpen, setIsOpen] = useState(false);
 
   function handleClose(): void {
@@ -46,7 +46,7 @@ export function DateRangeField({ range, onChange }: DateRangeFieldProps): ReactN
         icon="calendar"
         label={t("filters.dates")}
         placeholder={t("dates.any")}
-        valueText={range ? formatDateRange(range, formatter) : undefined}
+        valueText={rangeText}
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={t("filters.dates")} isOpen={isOpen} onClose={handleClose} footer={footer}>
@@ -63,7 +63,8 @@ function RangeCalendar({ range, onChange }: DateRangeFieldProps): ReactNode {
   const selectionHint = range?.date === range?.endDate ? "dates.endHint" : "dates.rangeHint";
 
   return (
-    <View className="gap-1">
+    // As tall as a six-week month, so that the month buttons stay in position.
+    <View className="min-h-[388px] gap-1">
       <Text variant="label" color="muted">
         {t(range ? selectionHint : "dates.startHint")}
       </Text>

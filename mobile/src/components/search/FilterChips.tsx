@@ -3,14 +3,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui";
-import { formatDateRange } from "@/helpers/search/dateRange";
 import {
   formatLocation,
   toggleEquipment,
   type Filters,
   type SearchArea,
 } from "@/helpers/search/filters";
-import { useFormatter } from "@/hooks/ui/useFormatter";
+import { useDateRangeText } from "@/hooks/search/useDateRangeText";
 import { updateFilters, updateSearchArea } from "@/stores/searchStore";
 
 interface FilterChipsProps {
@@ -22,8 +21,8 @@ interface FilterChipsProps {
 /** A removable chip for each active filter, then shortcuts to the periods while none is chosen. */
 export function FilterChips({ filters, area, isDisabled }: FilterChipsProps): ReactNode {
   const { t } = useTranslation(["search", "common"]);
-  const formatter = useFormatter();
   const { dateRange, period, equipment } = filters;
+  const dateText = useDateRangeText(dateRange);
   const locationText = formatLocation(filters);
 
   function renderActiveFilter(label: string, onRemove: () => void): ReactNode {
@@ -43,20 +42,19 @@ export function FilterChips({ filters, area, isDisabled }: FilterChipsProps): Re
 
   return (
     <>
-      {area.bounds && renderActiveFilter(t("map.area"), () => updateSearchArea({ bounds: null }))}
-      {locationText !== null &&
-        renderActiveFilter(locationText, () => updateFilters({ uf: null, city: null }))}
-      {dateRange &&
-        renderActiveFilter(formatDateRange(dateRange, formatter), () =>
-          updateFilters({ dateRange: null }),
-        )}
-      {period &&
-        renderActiveFilter(t(`common:periods.${period}`), () => updateFilters({ period: null }))}
+      {/* Equipment comes first, because SearchSummaryButton shows the other filters. */}
       {equipment.map((code) =>
         renderActiveFilter(t(`common:equipment.${code}`), () =>
           updateFilters({ equipment: toggleEquipment(equipment, code) }),
         ),
       )}
+      {period &&
+        renderActiveFilter(t(`common:periods.${period}`), () => updateFilters({ period: null }))}
+      {dateText !== undefined &&
+        renderActiveFilter(dateText, () => updateFilters({ dateRange: null }))}
+      {locationText !== null &&
+        renderActiveFilter(locationText, () => updateFilters({ uf: null, city: null }))}
+      {area.bounds && renderActiveFilter(t("map.area"), () => updateSearchArea({ bounds: null }))}
       {period === null &&
         PERIODS.map((option) => (
           <Chip

@@ -23,6 +23,8 @@ export function LocationFields({ uf, city, onChange }: LocationFieldsProps): Rea
   const { t } = useTranslation("search");
   const [cityText, setCityText] = useState(city ?? "");
   const [isSuggesting, setIsSuggesting] = useState(false);
+  // A UF that came with a city does not restrict the next city that the user types.
+  const [isUfFromCity, setIsUfFromCity] = useState(uf !== null && city !== null);
 
   function changeLocation(newUf: Uf | null, newCityText: string): void {
     setCityText(newCityText);
@@ -31,30 +33,25 @@ export function LocationFields({ uf, city, onChange }: LocationFieldsProps): Rea
 
   function handleUfChange(option: Uf | typeof ANY_UF): void {
     const newUf = option === ANY_UF ? null : option;
-    const isCityOfPreviousUf = uf !== null && newUf !== uf && !isSuggesting;
-    changeLocation(newUf, isCityOfPreviousUf ? "" : cityText);
+    setIsUfFromCity(false);
+    changeLocation(newUf, isSuggesting || newUf === uf ? cityText : "");
   }
 
   function handleTextChange(text: string): void {
     setIsSuggesting(true);
-    changeLocation(uf, text);
+    changeLocation(isUfFromCity ? null : uf, text);
   }
 
   function handleSuggestionPress(suggestion: CitySuggestion): void {
     Keyboard.dismiss();
     setIsSuggesting(false);
+    setIsUfFromCity(true);
     changeLocation(suggestion.uf, suggestion.name);
   }
 
   return (
     <>
-      <SelectField
-        icon="map"
-        label={t("filters.uf")}
-        options={[{ value: ANY_UF, label: t("filters.anyUf") }, ...UF_OPTIONS]}
-        value={uf ?? ANY_UF}
-        onChange={handleUfChange}
-      />
+      {/* The city comes first, so that its suggestions fit above the keyboard. */}
       <View className="gap-2">
         <TextField
           icon="location"
@@ -73,7 +70,7 @@ export function LocationFields({ uf, city, onChange }: LocationFieldsProps): Rea
                 icon="close"
                 color="muted"
                 label={t("filters.clearCity")}
-                onPress={() => handleTextChange("")}
+                onPress={() => changeLocation(uf, "")}
               />
             )
           }
@@ -87,6 +84,13 @@ export function LocationFields({ uf, city, onChange }: LocationFieldsProps): Rea
           />
         )}
       </View>
+      <SelectField
+        icon="map"
+        label={t("filters.uf")}
+        options={[{ value: ANY_UF, label: t("filters.anyUf") }, ...UF_OPTIONS]}
+        value={uf ?? ANY_UF}
+        onChange={handleUfChange}
+      />
     </>
   );
 }

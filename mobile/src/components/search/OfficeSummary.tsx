@@ -17,6 +17,7 @@ export function OfficeSummary({ office, isCompact }: OfficeSummaryProps): ReactN
   const { t } = useTranslation("search");
   const formatter = useFormatter();
   const variant = isCompact ? "label" : "body";
+  const hasRoomForCity = !isCompact || office.distanceMeters === null;
 
   return (
     <View className={mergeClassNames("justify-between gap-2 p-3", isCompact && "flex-1")}>
@@ -26,7 +27,9 @@ export function OfficeSummary({ office, isCompact }: OfficeSummaryProps): ReactN
         </Text>
         <View className="flex-row items-center gap-1">
           <Text variant="label" color="muted" numberOfLines={1} className="flex-1">
-            {`${office.neighbourhood} · ${office.city}, ${office.uf}`}
+            {hasRoomForCity
+              ? `${office.neighbourhood} · ${office.city}, ${office.uf}`
+              : office.neighbourhood}
           </Text>
           {office.distanceMeters !== null && (
             <>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { useIsOnline } from "@/hooks/api/useIsOnline";
-import { useSearchCriteria } from "@/hooks/search/useSearchCriteria";
+import type { SearchCriteria } from "@/hooks/search/useSearchCriteria";
 
 import { FilterChips } from "./FilterChips";
 import { FilterSheet } from "./FilterSheet";
@@ -10,9 +10,8 @@ import { NearMeChip } from "./NearMeChip";
 import { SearchSummaryButton } from "./SearchSummaryButton";
 
 /** Everything that changes the search. It is disabled offline, so the last results stay. */
-export function SearchControls(): ReactNode {
+export function SearchControls({ filters, area }: SearchCriteria): ReactNode {
   const isOnline = useIsOnline();
-  const { filters, area } = useSearchCriteria();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (

@@ -32,7 +32,7 @@ export function SearchScreen(): ReactNode {
           onPress={() => router.navigate("/favourites")}
         />
       </TabHeader>
-      <SearchControls />
+      <SearchControls filters={search.filters} area={search.area} />
       <View className="flex-1">
         <Results search={search} bottomOffset={TOGGLE_CLEARANCE} />
         <Button

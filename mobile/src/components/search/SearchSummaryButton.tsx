@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { CountBadge, Icon, Text, Touchable } from "@/components/ui";
-import { formatDateRange } from "@/helpers/search/dateRange";
 import {
   countFilters,
   formatLocation,
   type Filters,
   type SearchArea,
 } from "@/helpers/search/filters";
-import { useFormatter } from "@/hooks/ui/useFormatter";
+import { useDateRangeText } from "@/hooks/search/useDateRangeText";
 
 interface SearchSummaryButtonProps {
   filters: Filters;
@@ -27,8 +26,8 @@ export function SearchSummaryButton({
   onPress,
 }: SearchSummaryButtonProps): ReactNode {
   const { t } = useTranslation(["search", "common"]);
-  const formatter = useFormatter();
   const { dateRange, period } = filters;
+  const dateText = useDateRangeText(dateRange) ?? t("dates.any");
 
   function getLocationText(): string {
     if (area.bounds) return t("map.area");
@@ -37,7 +36,6 @@ export function SearchSummaryButton({
   }
 
   const locationText = getLocationText();
-  const dateText = dateRange ? formatDateRange(dateRange, formatter) : t("dates.any");
   const periodText = period ? t(`common:periods.${period}`) : t("bar.anyPeriod");
 
   return (

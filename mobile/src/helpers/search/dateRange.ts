@@ -1,5 +1,3 @@
-import type { Formatter } from "@/i18n/formatter";
-
 /** Both ends are `YYYY-MM-DD` and included. For a single date they are equal. */
 export interface DateRange {
   date: string;
@@ -16,10 +14,4 @@ export function trimDateRange(range: DateRange | null, firstDate: string): DateR
 export function selectDate(range: DateRange | null, pressedDate: string): DateRange {
   const isExtension = range !== null && range.date === range.endDate && pressedDate > range.date;
   return { date: isExtension ? range.date : pressedDate, endDate: pressedDate };
-}
-
-/** `Tue, Mar 2` or `Mar 2 – Mar 9`. */
-export function formatDateRange({ date, endDate }: DateRange, { formatDate }: Formatter): string {
-  if (date === endDate) return formatDate(date);
-  return `${formatDate(date, "short")} – ${formatDate(endDate, "short")}`;
 }

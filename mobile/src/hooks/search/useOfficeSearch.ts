@@ -14,9 +14,9 @@ import { removeDuplicateOffices } from "@/helpers/search/removeDuplicateOffices"
 import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
 import { useApi } from "@/providers/ApiContext";
 
-import { useSearchCriteria } from "./useSearchCriteria";
+import { useSearchCriteria, type SearchCriteria } from "./useSearchCriteria";
 
-export interface OfficeSearch {
+export interface OfficeSearch extends SearchCriteria {
   query: PagedQuery<OfficeCard>;
   offices: OfficeCard[];
   /** Changes with the criteria. */
@@ -40,6 +40,8 @@ export function useOfficeSearch(): OfficeSearch {
   });
 
   return {
+    filters,
+    area,
     query,
     offices: removeDuplicateOffices(query.data ?? []),
     searchKey: hashKey(queryKey),

@@ -4,8 +4,13 @@ import { useSearchAreaStore, useSearchFiltersStore } from "@/stores/searchStore"
 
 import { useFirstBookableDate } from "./useFirstBookableDate";
 
+export interface SearchCriteria {
+  filters: Filters;
+  area: SearchArea;
+}
+
 /** The remembered filters as they apply now: without past dates, or a location that `area` replaces. */
-export function useSearchCriteria(): { filters: Filters; area: SearchArea } {
+export function useSearchCriteria(): SearchCriteria {
   const savedFilters = useSearchFiltersStore();
   const area = useSearchAreaStore();
   const firstDate = useFirstBookableDate();

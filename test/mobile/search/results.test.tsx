@@ -1,0 +1,198 @@
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { selectDate, trimDateRange } from "@/helpers/search/dateRange";
+import { removeDuplicateOffices } from "@/helpers/search/removeDuplicateOffices";
+
+import {
+  fillFields,
+  goOnline,
+  pressControl,
+  restartApp,
+  setUpAppTests,
+  waitUntilIdle,
+} from "../../support/app";
+import { applyFilters, getCardTitles, openSearch } from "../../support/app/search";
+import { getFutureDate } from "../../support/factories/bookings";
+import { advanceClock } from "../../support/factories/clock";
+import { createPublishedOffice } from "../../support/factories/offices";
+import { MANAUS } from "../../support/factories/search";
+import { createOwner } from "../../support/factories/users";
+
+const server = setUpAppTests();
+
+async function createTwoOffices() {
+  const listing = await createPublishedOffice(server, { title: "Sala Paulista" });
+  await createPublishedOffice(server, {
+    ...MANAUS,
+    owner: listing.owner,
+    title: "Sala Manaus",
+    equipment: ["operating_microscope"],
+  });
+  return listing;
+}
+
+describe("filters", () => {
+  it("fills in the state from the suggestion for `sao paulo`", async () => {
+    await openSearch(server);
+    await pressControl("Search filters");
+
+    await fillFields({ City: "sao paulo" });
+    await pressControl("São Paulo, SP");
+
+    expect(screen.getByLabelText("State")).toHaveAccessibilityValue({ text: "São Paulo (SP)" });
+  });
+
+  it("keeps the equipment filter after a restart", async () => {
+    await createTwoOffices();
+    const { device } = await openSearch(server);
+    await applyFilters({ equipment: ["Microscope"] });
+
+    await restartApp(device);
+    await waitUntilIdle();
+
+    expect(getCardTitles()).toEqual(["Sala Manaus"]);
+  });
+
+  it("removes one filter with its chip and keeps the others", async () => {
+    await createTwoOffices();
+    await openSearch(server);
+    await applyFilters({ city: "sao paulo", equipment: ["Microscope"] });
+
+    await pressControl("Remove filter: Microscope");
+
+    await waitFor(() => expect(getCardTitles()).toEqual(["Sala Paulista"]));
+  });
+
+  it("offers to clear the filters when nothing matches", async () => {
+    await createTwoOffices();
+    await openSearch(server);
+    await applyFilters({ city: "Recife" });
+
+    await pressControl("Clear filters");
+
+    await waitFor(() => expect(getCardTitles()).toHaveLength(2));
+  });
+
+  it("drops a remembered date that has passed", async () => {
+    await createTwoOffices();
+    const { device } = await openSearch(server);
+    await applyFilters({ dates: [await getFutureDate(server, 3)] });
+    await advanceClock(server, { days: 5 });
+
+    await restartApp(device);
+    await waitUntilIdle();
+
+    expect(getCardTitles()).toHaveLength(2);
+    expect(screen.getByText("Any date · Any period")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["2027-03-01", { date: "2027-03-02", endDate: "2027-03-09" }],
+    ["2027-03-09", { date: "2027-03-09", endDate: "2027-03-09" }],
+    ["2027-03-10", null],
+  ])("trims 2 to 9 March from %s on", (firstDate, expected) => {
+    expect(trimDateRange({ date: "2027-03-02", endDate: "2027-03-09" }, firstDate)).toEqual(
+      expected,
+    );
+  });
+
+  it("starts a new range when the second date is before the first", () => {
+    const range = selectDate({ date: "2027-03-09", endDate: "2027-03-09" }, "2027-03-02");
+
+    expect(range).toEqual({ date: "2027-03-02", endDate: "2027-03-02" });
+  });
+});
+
+describe("results", () => {
+  it("opens an office with the searched dates and period", async () => {
+    const { office } = await createTwoOffices();
+    const date = await getFutureDate(server, 3);
+    const endDate = await getFutureDate(server, 6);
+    await openSearch(server);
+    await applyFilters({ dates: [date, endDate], period: "Evening" });
+    const navigate = jest.spyOn(router, "navigate");
+
+    await pressControl("Sala Paulista");
+
+    expect(navigate).toHaveBeenCalledWith({
+      pathname: "/offices/[id]",
+      params: { id: office.id, date, endDate, period: "evening" },
+    });
+  });
+
+  it("loads the 21st office at the end of the first page", async () => {
+    const owner = await createOwner(server);
+    await Promise.all(Array.from({ length: 21 }, () => createPublishedOffice(server, { owner })));
+    await openSearch(server);
+
+    await fireEventAsync(screen.getByLabelText("Offices"), "endReached");
+
+    await waitFor(() => expect(screen.getByLabelText("Offices").props.data).toHaveLength(21));
+  });
+
+  it("lists an office that is on two pages once, at its first index", () => {
+    const offices = removeDuplicateOffices([{ id: "a" }, { id: "b" }, { id: "a" }]);
+
+    expect(offices).toEqual([{ id: "a" }, { id: "b" }]);
+  });
+
+  it("shows the last results with the search disabled after an offline restart", async () => {
+    await createTwoOffices();
+    const { device } = await openSearch(server);
+
+    await restartApp(device, { isOffline: true });
+
+    expect(await screen.findByRole("button", { name: "Search filters" })).toBeDisabled();
+    expect(getCardTitles()).toHaveLength(2);
+  });
+
+  it("searches by itself when the connection returns", async () => {
+    await createTwoOffices();
+    await openSearch(server, { isOffline: true });
+
+    await goOnline();
+
+    await waitFor(() => expect(getCardTitles()).toHaveLength(2));
+    expect(screen.getByRole("button", { name: "Search filters" })).toBeEnabled();
+  });
+});
+
+describe("favourites", () => {
+  it("lists the office whose heart was pressed", async () => {
+    await createTwoOffices();
+    await openSearch(server);
+
+    await pressControl("Favourite: Sala Manaus", "checkbox");
+    await pressControl("Favourites");
+
+    await waitFor(() => expect(getCardTitles()).toEqual(["Sala Manaus"]));
+  });
+
+  it("unchecks the heart in Search after a removal in Favourites", async () => {
+    const { office } = await createTwoOffices();
+    const { dentist, device } = await openSearch(server);
+    await dentist.put(`/me/favourites/${office.id}`);
+    await restartApp(device);
+    await pressControl("Favourites");
+
+    await pressControl("Favourite: Sala Paulista", "checkbox");
+    await pressControl("Search offices");
+
+    expect(await screen.findByLabelText("Favourite: Sala Paulista")).not.toBeChecked();
+  });
+
+  it("saves the favourite on Retry after a 500", async () => {
+    const { office } = await createTwoOffices();
+    const { dentist, device } = await openSearch(server);
+    const restoreRequests = device.network.failRequests(/^PUT /);
+    await pressControl("Favourite: Sala Paulista", "checkbox");
+    await screen.findByText("Could not update your favourites");
+    restoreRequests();
+
+    await pressControl("Retry");
+    await waitUntilIdle();
+
+    expect((await dentist.get("/me/favourites")).body.items).toMatchObject([{ id: office.id }]);
+  });
+});
