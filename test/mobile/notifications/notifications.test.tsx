@@ -1,4 +1,5 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { timeoutManager } from "@tanstack/react-query";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { PushPermissionError } from "@/services/PushPermissionError";
 
@@ -81,6 +82,18 @@ describe("inbox", () => {
     await returnToForeground();
 
     await waitForBadge("Bookings", "1");
+  });
+
+  it("shows a new notification after the 60 s poll", async () => {
+    const { dentist, owner, booking } = await createRequestedBooking(server);
+    const setInterval = jest.spyOn(timeoutManager, "setInterval");
+    await launchAs(dentist, { route: "/dentist/notifications" });
+    await owner.post(`/bookings/${booking.id}/accept`);
+    const [pollBadges] = setInterval.mock.calls.find(([, delayMs]) => delayMs === 60_000);
+
+    await act(async () => pollBadges());
+
+    expect(await screen.findByLabelText(/^Unread: /)).toBeOnTheScreen();
   });
 });
 
