@@ -179,7 +179,7 @@ describe("settings", () => {
   it("says that the e-mail address is unconfirmed", async () => {
     await openNotificationSettings();
 
-    expect(screen.getByText(/confirm/i)).toBeOnTheScreen();
+    expect(screen.getByText(/until you confirm your address/)).toBeOnTheScreen();
   });
 
   it("registers after a denial once the user returns from Settings", async () => {
