@@ -6,17 +6,20 @@ import type { Logger } from "pino";
 
 import { installQueues } from "../jobs/jobQueue";
 import { queueJobs } from "../jobRegistry";
+import { MINUTE_MS, SECOND_MS } from "../time/durations";
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, "../../migrations");
-const CONNECTION_TIMEOUT_MS = 10_000;
+const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+/** Long enough to build an index, or to wait for another instance that does. */
+const QUERY_TIMEOUT_MS = 10 * MINUTE_MS;
 
 async function connectClient(databaseUrl: string): Promise<pg.Client> {
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // A migration can run for any time, so TCP keep-alive detects a dead connection instead.
-    keepAlive: true,
-    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    // Releases the locks of an instance that froze or lost its network while it migrated.
+    options: "-c idle_session_timeout=30s -c idle_in_transaction_session_timeout=30s",
   });
   // A lost connection also rejects the current or next query, which reports it.
   client.on("error", () => {});
