@@ -1,9 +1,9 @@
 // Runs traffic against two production instances while faults are injected, then audits the result.
 import { parseArgs } from "node:util";
 
+import { HOUR_MS } from "@meumocho/server/time/durations";
 import { z } from "zod";
 
-import { advanceClock } from "../support/factories/clock";
 import { createDeployment } from "../support/production/deployment";
 import { auditRun, countTotals } from "./audit";
 import { injectKills, injectOutages } from "./faults";
@@ -34,13 +34,16 @@ async function runTrafficWithFaults(run) {
 }
 
 /** The production clock cannot be moved, so the dev server runs the remaining deadlines and retries. */
-async function settleRemainingWork(devServer) {
-  const { jobQueue, pool } = devServer.dependencies;
+async function settleRemainingWork({ clock, dependencies, jobRunner }) {
+  const { jobQueue, pool } = dependencies;
   // pg-boss times out the jobs of a killed instance by the database's clock.
   await pool.query("update pgboss.job set started_on = started_on - interval '1 hour'");
   await jobQueue.expire();
-  await advanceClock(devServer, { hours: 1 });
-  await advanceClock(devServer, { hours: 25 });
+  // Past every hold and retry, then past every response deadline.
+  for (const hours of [1, 25]) {
+    await clock.advance(hours * HOUR_MS);
+    await jobRunner.runDueJobs();
+  }
 }
 
 const options = readOptions();

@@ -3,6 +3,7 @@ import { confirmEmail } from "../support/factories/emailCodes";
 import { createPublishedOffice } from "../support/factories/offices";
 import { createDentist } from "../support/factories/users";
 
+const MIN_OFFICE_COUNT = 8;
 const OPERATIONS_PER_OFFICE = 400;
 const OPERATIONS_PER_DENTIST = 100;
 const EMAIL_RECIPIENT_COUNT = 10;
@@ -15,7 +16,7 @@ async function createItems(count, create) {
 
 /** Enough offices and dentists that free slots and unpaid checkouts last for the whole run. */
 export async function createPopulation(devServer, { clients, operations }) {
-  const listings = await createItems(operations / OPERATIONS_PER_OFFICE, () =>
+  const listings = await createItems(MIN_OFFICE_COUNT + operations / OPERATIONS_PER_OFFICE, () =>
     createPublishedOffice(devServer, {
       // Amounts whose fee needs rounding.
       prices: [
@@ -34,6 +35,8 @@ export async function createPopulation(devServer, { clients, operations }) {
     await confirmEmail(devServer, dentist);
   }
   devServer.smtpServer.emails.length = 0;
+  // Even a run that is shorter than an access token's lifetime then refreshes tokens.
+  for (const { session } of dentists) session.accessToken = "expired";
   // The first dates are inside the 48 hours in which a cancellation refunds nothing.
   return { listings, dentists, firstDate: await getFutureDate(devServer, 2) };
 }

@@ -53,10 +53,10 @@ export async function createDeployment(templateName?: string) {
       MAX_REQUESTS_PER_MINUTE_PER_IP: "1000000",
       SMTP_URL: devServer.smtpServer.url,
       MAIL_FROM: "avisos@meumocho.invalid",
-      MEDIA_STORAGE: "disk",
       MEDIA_DIRECTORY: mediaDirectory,
       PAYMENT_GATEWAY_MODULE: "test/fakes/paymentProvider/gatewayModule.ts",
-      // `npm start` would otherwise take these two from a developer's .env.
+      // `npm start` would otherwise take these from a developer's .env.
+      MEDIA_STORAGE: "disk",
       PUSH_SENDER_MODULE: "",
       LOG_LEVEL: "info",
     },

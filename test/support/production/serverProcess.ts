@@ -6,6 +6,7 @@ import { createInterface } from "node:readline";
 export const PROJECT_ROOT = path.join(import.meta.dirname, "../../..");
 
 const SERVER_COMMAND = [process.execPath, "--import", "tsx", "server/src/main.ts"];
+const START_TIMEOUT_MS = 55_000;
 
 /** Runs a command whose environment holds only PATH and `settings`. */
 export function spawnProcess(settings, [command, ...commandArguments] = SERVER_COMMAND) {
@@ -40,7 +41,11 @@ export function spawnProcess(settings, [command, ...commandArguments] = SERVER_C
 /** Starts the production entry, and waits until it listens. */
 export async function startServerProcess(settings, command = SERVER_COMMAND) {
   const serverProcess = spawnProcess(settings, command);
-  const { port, metricsPort } = JSON.parse(await serverProcess.waitForLogLine("server started"));
+  const timer = setTimeout(() => serverProcess.child.kill("SIGKILL"), START_TIMEOUT_MS);
+  const logLine = await serverProcess
+    .waitForLogLine("server started")
+    .finally(() => clearTimeout(timer));
+  const { port, metricsPort } = JSON.parse(logLine);
   return {
     ...serverProcess,
     url: `http://127.0.0.1:${port}`,
