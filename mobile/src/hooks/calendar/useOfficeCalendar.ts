@@ -1,5 +1,6 @@
 import type { OfficeCalendar } from "@meumocho/contracts";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
@@ -26,6 +27,8 @@ export function useOfficeCalendar(officeId: string): OfficeCalendarState {
     queryKey: queryKeys.offices.calendarMonth(officeId, month),
     queryFn: ({ signal }) =>
       api.getOfficeCalendar({ params: { id: officeId }, query: { month }, signal }),
+    // A tab stays mounted, so this is what refetches when the owner returns to it.
+    enabled: useIsFocused(),
   });
   const position = query.data ?? selection;
 
