@@ -2,6 +2,7 @@ import type { Scene } from "../scene";
 import { authScenes } from "./auth";
 import { calendarScenes } from "./calendar";
 import { earningsScenes } from "./earnings";
+import { bookingScenes } from "./bookings";
 import { notificationScenes } from "./notifications";
 import { officeScenes } from "./office";
 import { profileScenes } from "./profile";
@@ -12,6 +13,7 @@ export const scenes: Scene[] = [
   ...authScenes,
   ...calendarScenes,
   ...earningsScenes,
+  ...bookingScenes,
   ...notificationScenes,
   ...officeScenes,
   ...profileScenes,

@@ -1,0 +1,94 @@
+import type { Role } from "@meumocho/contracts";
+
+import type { Scene, SceneContext } from "../scene";
+import { createLimitBookings } from "./bookingsFixture";
+
+/** Opens the first card or row that shows `text`. */
+async function openItem({ page }: SceneContext, text: string): Promise<void> {
+  await page.getByRole("button", { name: text }).first().click();
+}
+
+async function openLimitBookings(context: SceneContext, role: Role): Promise<void> {
+  const { t, apiUrl, fillField, pressControl } = context;
+  const { email, password } = (await createLimitBookings(apiUrl))[role];
+  await fillField(t("auth:fields.email"), email);
+  await fillField(t("auth:fields.password"), password);
+  await pressControl(t("auth:signIn.submit"));
+  await pressControl(new RegExp(`^${t("tabs.bookings")}`), "tab");
+}
+
+export const bookingScenes: Scene[] = [
+  {
+    name: "bookings-dentist",
+    login: "dentist",
+    async run(context) {
+      const { page, t, pressControl, saveScreenshot } = context;
+      await pressControl(t("tabs.bookings"), "tab");
+      await saveScreenshot("upcoming");
+      await openItem(context, t("bookingStatuses.confirmed"));
+      await saveScreenshot("confirmed");
+      await pressControl(t("bookings:cancel.action.booking"));
+      await saveScreenshot("cancel");
+      await pressControl(t("bookings:cancel.dismiss"));
+      await saveScreenshot("timeline");
+      await pressControl(t("actions.back"));
+      await pressControl(t("bookings:series.open", { dateCount: 4 }));
+      await saveScreenshot("series");
+      await pressControl(t("actions.back"));
+      await pressControl(t("bookings:segments.past"), "tab");
+      await saveScreenshot("past");
+      await openItem(context, t("bookings:hints.review"));
+      await saveScreenshot("review");
+      await pressControl(t("actions.back"));
+      await page.context().setOffline(true);
+      await openItem(context, t("bookingStatuses.declined"));
+      await saveScreenshot("declined-offline");
+    },
+  },
+  {
+    name: "bookings-advertiser",
+    login: "owner",
+    async run(context) {
+      const { t, pressControl, saveScreenshot } = context;
+      await pressControl(new RegExp(`^${t("tabs.bookings")}`), "tab");
+      await saveScreenshot("requests");
+      await pressControl(t("bookings:request.answerByDate"));
+      await saveScreenshot("series");
+      await pressControl(t("bookings:decline.action.series"));
+      await saveScreenshot("decline");
+      await pressControl(t("bookings:decline.dismiss"));
+      await pressControl(t("actions.back"));
+      await pressControl(t("bookings:segments.past"), "tab");
+      await saveScreenshot("past");
+      await openItem(context, t("bookingStatuses.cancelled"));
+      await saveScreenshot("cancelled");
+    },
+  },
+  {
+    name: "bookings-limits-dentist",
+    async run(context) {
+      const { t, pressControl, saveScreenshot } = context;
+      await openLimitBookings(context, "dentist");
+      await saveScreenshot("upcoming");
+      await openItem(context, t("bookings:resumePayment"));
+      await saveScreenshot("unpaid");
+      await pressControl(t("actions.back"));
+      await openItem(context, t("bookingStatuses.confirmed"));
+      await saveScreenshot("confirmed");
+      await pressControl(t("bookings:slots.showAll", { slotCount: 30 }));
+      await saveScreenshot("slots");
+    },
+  },
+  {
+    name: "bookings-limits-advertiser",
+    async run(context) {
+      const { t, pressControl, saveScreenshot } = context;
+      await openLimitBookings(context, "advertiser");
+      await saveScreenshot("requests");
+      await openItem(context, "CRO");
+      await saveScreenshot("request");
+      await pressControl(t("bookings:accept.action.booking"));
+      await saveScreenshot("confirmed");
+    },
+  },
+];

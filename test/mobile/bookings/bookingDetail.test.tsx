@@ -1,0 +1,186 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
+import { Share } from "react-native";
+
+import {
+  fillFields,
+  pressControl,
+  renderApp,
+  restartApp,
+  setUpAppTests,
+  waitUntilIdle,
+} from "../../support/app";
+import { createApiClient } from "../../support/factories/apiClient";
+import {
+  createCompletedBooking,
+  createConfirmedBooking,
+  createPendingBooking,
+  createRequestedBooking,
+  fetchBooking,
+  payBooking,
+} from "../../support/factories/bookings";
+import { advanceClock, advanceClockTo, runDueJobs } from "../../support/factories/clock";
+
+const FULL_ADDRESS = "Avenida Paulista, 1578, Sala 42 - Bela Vista, São Paulo - SP, 01310-200";
+
+const server = setUpAppTests();
+
+async function openBooking(signedInAs, booking) {
+  const device = await renderApp(server, { signedInAs, route: `/bookings/${booking.id}` });
+  await screen.findByText("Timeline");
+  return device;
+}
+
+describe("status", () => {
+  it("moves on by itself when the payment lands", async () => {
+    const { dentist, booking } = await createPendingBooking(server);
+    await openBooking(dentist, booking);
+
+    await payBooking(server, booking);
+
+    expect(await screen.findByText(/^The advertiser answers by /)).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Pix QR code")).toBeNull();
+  });
+
+  it("explains a refund that needs the operator, without calling it refunded", async () => {
+    const { dentist, owner, booking } = await createRequestedBooking(server);
+    await createApiClient(server).put("/dev/payment-gateway", {
+      isAvailable: true,
+      refundOutcome: "failed",
+    });
+    await owner.post(`/bookings/${booking.id}/decline`);
+    await runDueJobs(server);
+
+    await openBooking(dentist, booking);
+
+    expect(screen.getByText("Refund of R$220.00 is with our team")).toBeOnTheScreen();
+    expect(screen.queryByText(/refunded/i)).toBeNull();
+  });
+});
+
+describe("cancellation", () => {
+  it("asks again with R$0.00 when the 48 h deadline passes while the dialog is open", async () => {
+    const { dentist, booking } = await createConfirmedBooking(server);
+    await openBooking(dentist, booking);
+    await pressControl("Cancel booking");
+    await advanceClockTo(server, booking.refundDeadlineAt);
+
+    await pressControl("Yes, cancel");
+
+    expect(await screen.findByText(/^The refund has changed/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Refund: R$0.00")).toBeOnTheScreen();
+    await pressControl("Yes, cancel");
+    expect(await screen.findByText("No refund")).toBeOnTheScreen();
+  });
+
+  it("closes the dialog and shows the new status when the owner cancelled first", async () => {
+    const { dentist, owner, booking } = await createConfirmedBooking(server);
+    await openBooking(dentist, booking);
+    await pressControl("Cancel booking");
+    await owner.post(`/bookings/${booking.id}/cancel`, {});
+
+    await pressControl("Yes, cancel");
+
+    expect(await screen.findByText("The advertiser cancelled this booking")).toBeOnTheScreen();
+    expect(screen.getByText(/^This booking has changed/)).toBeOnTheScreen();
+    expect(screen.queryByText("Yes, cancel")).toBeNull();
+  });
+
+  it("refunds the total of R$220.00 and reverses the payout when the owner cancels", async () => {
+    const { owner, booking } = await createConfirmedBooking(server);
+    await openBooking(owner, booking);
+
+    await pressControl("Cancel booking");
+    await pressControl("Yes, cancel");
+
+    expect(await screen.findByText("Refund of R$220.00 in progress")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Status: Being reversed")).toBeOnTheScreen();
+  });
+});
+
+describe("a confirmed booking", () => {
+  it("hands the address and the phone to the map, phone and WhatsApp apps", async () => {
+    const { dentist, booking } = await createConfirmedBooking(server);
+    await openBooking(dentist, booking);
+
+    for (const label of ["Directions", "Call", "WhatsApp"]) await pressControl(label);
+    await waitUntilIdle();
+
+    expect(jest.mocked(openURL).mock.calls.map(([url]) => decodeURIComponent(url))).toEqual([
+      "https://maps.apple.com/?ll=-23.561414,-46.655881&q=Avenida Paulista, 1578 - Bela Vista, São Paulo - SP, 01310-200",
+      "tel:+5511912345678",
+      "https://wa.me/5511912345678",
+    ]);
+  });
+
+  it("shares the address without the arrival instructions", async () => {
+    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+    const { dentist, booking } = await createConfirmedBooking(server);
+    await openBooking(dentist, booking);
+
+    await pressControl("Share address");
+    await waitUntilIdle();
+
+    expect(share).toHaveBeenCalledWith({
+      message: `The address of your appointment: ${FULL_ADDRESS}`,
+    });
+  });
+
+  it("adds its slot to the calendar once, and asks before adding a duplicate", async () => {
+    const { dentist, booking } = await createConfirmedBooking(server);
+    const device = await openBooking(dentist, booking);
+
+    await pressControl("Add to calendar");
+    await screen.findByText("Added");
+    await restartApp(device, { route: `/bookings/${booking.id}` });
+    await pressControl("Add to calendar");
+
+    expect(screen.getByText("Add it again?")).toBeOnTheScreen();
+    expect(device.calendarEvents).toMatchObject([
+      { startsAt: new Date(`${booking.slots[0].date}T16:00:00Z`), location: FULL_ADDRESS },
+    ]);
+  });
+
+  it("shares the receipt as a PDF", async () => {
+    const { dentist, booking } = await createConfirmedBooking(server);
+    const device = await openBooking(dentist, booking);
+
+    await pressControl("Share receipt");
+
+    await waitFor(() => expect(device.sharedFiles).toHaveLength(1));
+    expect(device.sharedFiles[0].content.subarray(0, 5).toString()).toBe("%PDF-");
+  });
+});
+
+describe("a completed booking", () => {
+  it("keeps a review of 1,001 characters without stars, and names both errors", async () => {
+    const { dentist, booking } = await createCompletedBooking(server);
+    await openBooking(dentist, booking);
+
+    await fillFields({ "Comment (optional)": "a".repeat(1001) });
+    await pressControl("Send review");
+
+    expect(await screen.findByText("Use at most 1000 characters.")).toBeOnTheScreen();
+    expect(screen.getByText("Choose from 1 to 5 stars.")).toBeOnTheScreen();
+    expect(screen.getByText("1001/1000")).toBeOnTheScreen();
+  });
+
+  it("has no review form 30 days after its end", async () => {
+    const { dentist, booking } = await createCompletedBooking(server);
+    await advanceClock(server, { days: 30 });
+
+    await openBooking(dentist, booking);
+
+    expect(screen.getByText("The 30 days to review this booking have passed.")).toBeOnTheScreen();
+    expect(screen.queryByText("Send review")).toBeNull();
+  });
+
+  it("opens its office with Book again", async () => {
+    const { dentist, booking } = await createCompletedBooking(server);
+    await openBooking(dentist, booking);
+
+    await pressControl("Book again");
+
+    expect(await screen.findByText("Sala equipada, a dois minutos do metrô.")).toBeOnTheScreen();
+  });
+});
