@@ -95,6 +95,6 @@ export function createFormatter(language: Language, t: TFunction): Formatter {
   };
 }
 
-function capitalizeText(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -16,7 +16,6 @@ import {
   createConfirmedBooking,
   createPendingBooking,
   createRequestedBooking,
-  fetchBooking,
   payBooking,
 } from "../../support/factories/bookings";
 import { advanceClock, advanceClockTo, runDueJobs } from "../../support/factories/clock";

@@ -182,12 +182,14 @@ describe("the cache", () => {
     expect(await screen.findByText(STREET_LINE)).toBeOnTheScreen();
   });
 
-  it("erases the address of an opened booking once it has left the upcoming list", async () => {
+  it("erases the address from a booking and its office once it has left the upcoming list", async () => {
     const { dentist, owner, booking } = await createConfirmedBooking(server);
-    await renderApp(server, { signedInAs: dentist, route: "/dentist/bookings" });
+    const device = await renderApp(server, {
+      signedInAs: dentist,
+      route: `/bookings/${booking.id}`,
+    });
     await pressControl(/Consultório na Paulista/);
-    await screen.findByText("Timeline");
-    await pressControl("Back");
+    await restartApp(device, { route: "/dentist/profile" });
     await waitUntilIdle();
     await owner.post(`/bookings/${booking.id}/cancel`, {});
 

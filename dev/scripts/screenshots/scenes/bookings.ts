@@ -30,6 +30,7 @@ export const bookingScenes: Scene[] = [
       await pressControl(t("bookings:cancel.action.booking"));
       await saveScreenshot("cancel");
       await pressControl(t("bookings:cancel.dismiss"));
+      await page.getByText(t("bookings:detail.equipment")).scrollIntoViewIfNeeded();
       await saveScreenshot("timeline");
       await pressControl(t("actions.back"));
       await pressControl(t("bookings:series.open", { dateCount: 4 }));

@@ -30,7 +30,7 @@ export function AnswerButtons({ group, actions }: AnswerButtonsProps): ReactNode
         isDisabled={runningAction !== null}
         requiresNetwork
         onPress={() => actions.openDialog({ type: "decline", group })}
-        className="flex-1 px-2"
+        className="flex-1 px-1"
       />
       <Button
         label={t(`accept.action.${scope}`)}
@@ -38,7 +38,7 @@ export function AnswerButtons({ group, actions }: AnswerButtonsProps): ReactNode
         isLoading={runningAction?.type === "accept" && runningAction.group.id === group.id}
         requiresNetwork
         onPress={() => actions.runAction({ type: "accept", group })}
-        className="flex-1 px-2"
+        className="flex-1 px-1"
       />
     </View>
   );

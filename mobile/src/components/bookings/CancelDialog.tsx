@@ -2,7 +2,7 @@ import type { Booking } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmDialog, DetailRow, DetailSection } from "@/components/ui";
+import { ConfirmDialog, DetailRow, DetailSection, Text } from "@/components/ui";
 import { sumCancellationRefunds, type BookingGroup } from "@/helpers/bookings/groups";
 import { getCancellationScope } from "@/helpers/bookings/status";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
@@ -31,10 +31,7 @@ export function CancelDialog({ group, ...dialogProps }: ActionDialogProps): Reac
   const { formatSlots } = useSlotFormatter();
   const [booking] = group.bookings;
   const scope = getCancellationScope(booking);
-  const scopeText = t(`cancel.scope.${scope}`, {
-    slots: formatSlots(booking.slots),
-    dateCount: booking.series?.bookingCount,
-  });
+  const scopeText = t(`cancel.scope.${scope}`, { dateCount: booking.series?.bookingCount });
 
   return (
     <ConfirmDialog
@@ -49,6 +46,7 @@ export function CancelDialog({ group, ...dialogProps }: ActionDialogProps): Reac
     >
       {booking.paidAt !== null && (
         <DetailSection>
+          <Text className="pb-3 font-medium">{formatSlots(booking.slots)}</Text>
           {booking.viewerRole === "dentist" && (
             <DetailRow label={t("cancel.paid")} value={formatMoney(booking.totalCents)} />
           )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmDialog, DetailRow } from "@/components/ui";
+import { ConfirmDialog, DetailRow, DetailSection, Text } from "@/components/ui";
 import { hasSeveralDates, sumCancellationRefunds } from "@/helpers/bookings/groups";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -22,18 +22,23 @@ export function DeclineDialog({ group, ...dialogProps }: ActionDialogProps): Rea
           ? t("decline.seriesTitle", { dateCount: bookings.length })
           : t("decline.title")
       }
-      message={t("decline.message", { slots: formatSlots(bookings.flatMap(({ slots }) => slots)) })}
+      message={t("decline.message")}
       confirmLabel={t("decline.confirm")}
       cancelLabel={t("decline.dismiss")}
       tone="danger"
       requiresNetwork
       {...dialogProps}
     >
-      <DetailRow
-        label={t("amounts.refund")}
-        value={formatMoney(sumCancellationRefunds(group))}
-        isEmphasized
-      />
+      <DetailSection>
+        <Text className="pb-3 font-medium">
+          {formatSlots(bookings.flatMap(({ slots }) => slots))}
+        </Text>
+        <DetailRow
+          label={t("amounts.refund")}
+          value={formatMoney(sumCancellationRefunds(group))}
+          isEmphasized
+        />
+      </DetailSection>
     </ConfirmDialog>
   );
 }

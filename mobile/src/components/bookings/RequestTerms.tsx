@@ -16,13 +16,13 @@ export function RequestTerms({ group }: { group: BookingGroup }): ReactNode {
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
-      <View>{responseDeadlineAt && <ResponseCountdown deadlineAt={responseDeadlineAt} />}</View>
-      <View className="grow items-end">
+      <View>
         <Text variant="heading">{formatMoney(sumViewerAmounts(group))}</Text>
         <Text variant="caption" color="muted">
           {payoutStatus && t(`hints.payout.${payoutStatus}`)}
         </Text>
       </View>
+      <View>{responseDeadlineAt && <ResponseCountdown deadlineAt={responseDeadlineAt} />}</View>
     </View>
   );
 }

@@ -36,15 +36,30 @@ export function listPageItems(data: BookingPages | undefined): Booking[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
-/** Every booking in a cached list or series, once. */
-export function listCachedBookings(queryClient: QueryClient): Booking[] {
+function listCachedCopies(queryClient: QueryClient): Booking[] {
   const lists = queryClient.getQueriesData<BookingPages>(LIST_QUERIES);
   const series = queryClient.getQueriesData<BookingSeries>(SERIES_QUERIES);
-  const bookings = [
+  const details = queryClient.getQueriesData<BookingDetail>(DETAIL_QUERIES);
+  return [
     ...lists.flatMap(([, data]) => listPageItems(data)),
     ...series.flatMap(([, data]) => data?.bookings ?? []),
+    ...details.flatMap(([, data]) => data ?? []),
   ];
-  return [...new Map(bookings.map((booking) => [booking.id, booking])).values()];
+}
+
+/** Every cached booking, once. */
+export function listCachedBookings(queryClient: QueryClient): Booking[] {
+  return [...new Map(listCachedCopies(queryClient).map((copy) => [copy.id, copy])).values()];
+}
+
+/** Office detail shows a dentist the address of their booking, so it cannot outlive that booking. */
+function resetOfficeDetails(queryClient: QueryClient, endedCopies: Booking[]): void {
+  const officeIds = endedCopies
+    .filter((copy) => copy.viewerRole === "dentist" && copy.address !== null)
+    .map((copy) => copy.officeId);
+  for (const officeId of new Set(officeIds)) {
+    void queryClient.resetQueries({ queryKey: queryKeys.offices.detail(officeId) });
+  }
 }
 
 /** Writes the bookings of a response over their cached copies. */
@@ -61,6 +76,10 @@ export function updateCachedBookings(queryClient: QueryClient, bookings: readonl
     return { ...copy, ...update };
   }
 
+  resetOfficeDetails(
+    queryClient,
+    listCachedCopies(queryClient).filter((copy) => updateById.get(copy.id)?.address === null),
+  );
   // An updater that returns undefined leaves its query untouched.
   queryClient.setQueriesData<BookingDetail>(DETAIL_QUERIES, (detail) =>
     detail && hasUpdate(detail) ? applyUpdate(detail) : undefined,
@@ -91,6 +110,7 @@ export function evictOutdatedBookings(
     return copy.viewerRole === role && isInSegment(copy, segment) && !currentIds.has(copy.id);
   }
 
+  resetOfficeDetails(queryClient, listCachedCopies(queryClient).filter(isOutdated));
   for (const [queryKey, detail] of queryClient.getQueriesData<BookingDetail>(DETAIL_QUERIES)) {
     if (detail && isOutdated(detail)) queryClient.removeQueries({ queryKey, type: "inactive" });
   }

@@ -56,7 +56,6 @@ function useSegmentQuery(
       page = await fetchPage(page.nextCursor, signal);
       items.push(...page.items);
     }
-    evictOutdatedBookings(queryClient, { role, segment }, items);
     return { items, nextCursor: null };
   }
 
@@ -64,8 +63,14 @@ function useSegmentQuery(
     ...(isEssential ? ESSENTIAL_QUERY : PERSISTED_QUERY),
     ...options,
     queryKey: queryKeys.bookings.list(role, segment),
-    queryFn: ({ pageParam, signal }) =>
-      UNPAGED_SEGMENTS.includes(segment) ? fetchAllPages(signal) : fetchPage(pageParam, signal),
+    async queryFn({ pageParam, signal }) {
+      const page = UNPAGED_SEGMENTS.includes(segment)
+        ? await fetchAllPages(signal)
+        : await fetchPage(pageParam, signal);
+      const isWholeSegment = !pageParam && page.nextCursor === null;
+      if (isWholeSegment) evictOutdatedBookings(queryClient, { role, segment }, page.items);
+      return page;
+    },
   });
 }
 

@@ -1,18 +1,19 @@
-import { getIsoWeekday, PERIODS, type Slot } from "@meumocho/contracts";
+import { getIsoWeekday, ISO_WEEKDAYS, PERIODS, type Slot } from "@meumocho/contracts";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "@/hooks/ui/useFormatter";
+import { capitalizeText } from "@/i18n/formatter";
 
 interface SlotFormatter {
-  /** `Tue, Mar 2 · Afternoon`, or `3 periods · Mar 2 – Mar 16`. `slots` is in date order. */
+  /** `Tue, Mar 2 · Afternoon`, or `Mar 2 – Mar 16 · 3 periods`. `slots` is in date order. */
   formatSlots(slots: readonly Slot[]): string;
-  /** `Weekly · Tue, Thu · Afternoon` */
+  /** `Tuesdays, Thursdays · Afternoon` */
   formatWeeklyPattern(slots: readonly Slot[]): string;
 }
 
 export function useSlotFormatter(): SlotFormatter {
   const { t } = useTranslation(["bookings", "common"]);
-  const { formatDate, formatWeekday } = useFormatter();
+  const { formatDate } = useFormatter();
 
   function formatPeriods(slots: readonly Slot[]): string {
     return PERIODS.filter((period) => slots.some((slot) => slot.period === period))
@@ -24,7 +25,8 @@ export function useSlotFormatter(): SlotFormatter {
     formatSlots(slots) {
       const [firstDate = "", ...laterDates] = new Set(slots.map((slot) => slot.date));
       const lastDate = laterDates.pop();
-      if (lastDate === undefined) return `${formatDate(firstDate)} · ${formatPeriods(slots)}`;
+      if (lastDate === undefined)
+        return `${capitalizeText(formatDate(firstDate))} · ${formatPeriods(slots)}`;
       return t("slots.range", {
         slotCount: slots.length,
         firstDate: formatDate(firstDate, "short"),
@@ -32,10 +34,11 @@ export function useSlotFormatter(): SlotFormatter {
       });
     },
     formatWeeklyPattern(slots) {
-      const weekdays = [...new Set(slots.map((slot) => getIsoWeekday(slot.date)))]
-        .sort((first, second) => first - second)
-        .map((weekday) => formatWeekday(weekday, "short"));
-      return t("series.pattern", { weekdays: weekdays.join(", "), periods: formatPeriods(slots) });
+      const weekdays = ISO_WEEKDAYS.filter((weekday) =>
+        slots.some((slot) => getIsoWeekday(slot.date) === weekday),
+      );
+      const weekdayNames = weekdays.map((weekday) => t(`series.weekdays.${weekday}`));
+      return `${weekdayNames.join(", ")} · ${formatPeriods(slots)}`;
     },
   };
 }

@@ -31,9 +31,9 @@ interface BookingSectionsProps {
 export function BookingSections({ booking, actions }: BookingSectionsProps): ReactNode {
   return (
     <>
+      {booking.status === "pending_payment" && <PendingPayment booking={booking} />}
       <OfficeSummary booking={booking} />
       <View className="gap-3">
-        {booking.status === "pending_payment" && <PendingPayment booking={booking} />}
         <StatusCard booking={booking} />
         <RefundNotice booking={booking} />
         <SeriesLink booking={booking} />
@@ -45,14 +45,14 @@ export function BookingSections({ booking, actions }: BookingSectionsProps): Rea
       <SlotsSection slots={booking.slots} />
       <AmountsSection booking={booking} />
       <ExportGroup booking={booking} />
-      <OfficeTerms office={booking.office} />
-      <Timeline events={booking.events} />
       {canCancel(booking) && (
         <CancellationSection
           booking={booking}
           onCancel={() => actions.openDialog({ type: "cancel", group: createGroup(booking) })}
         />
       )}
+      <Timeline events={booking.events} />
+      <OfficeTerms office={booking.office} />
     </>
   );
 }

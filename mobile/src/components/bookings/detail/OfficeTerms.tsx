@@ -1,8 +1,9 @@
 import type { Booking } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { DetailSection, Text } from "@/components/ui";
+import { DetailSection, StatusBadge, Text } from "@/components/ui";
 
 /** The house rules and the equipment as they were when the office was booked. */
 export function OfficeTerms({ office }: Pick<Booking, "office">): ReactNode {
@@ -17,9 +18,11 @@ export function OfficeTerms({ office }: Pick<Booking, "office">): ReactNode {
       )}
       {office.equipment.length > 0 && (
         <DetailSection title={t("detail.equipment")}>
-          <Text color="muted">
-            {office.equipment.map((code) => t(`common:equipment.${code}`)).join(" · ")}
-          </Text>
+          <View className="flex-row flex-wrap gap-2 pt-1">
+            {office.equipment.map((code) => (
+              <StatusBadge key={code} tone="neutral" label={t(`common:equipment.${code}`)} />
+            ))}
+          </View>
         </DetailSection>
       )}
     </>
