@@ -1,18 +1,14 @@
 import { beforeEach, describe, expect, it, vi } from "vitest";
 import pg from "pg";
 
+import { createAuthenticator } from "../../fakes/authenticator";
 import { createApiClient } from "../../support/factories/apiClient";
 import { runDueJobs } from "../../support/factories/clock";
 import { readEmailCode, requestResetCode } from "../../support/factories/emailCodes";
 import { createUser, PASSWORD } from "../../support/factories/users";
 import { countRows, findTablesContaining } from "../../support/server/databaseScan";
 import { raceForRowLock } from "../../support/server/lockQueue";
-import {
-  addPasskey,
-  createAuthenticator,
-  postAssertion,
-  postRegistration,
-} from "../../support/server/passkeys";
+import { addPasskey, postAssertion, postRegistration } from "../../support/server/passkeys";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const EMAIL = "ana@example.com";

@@ -1,14 +1,10 @@
 import { describe, expect, it } from "vitest";
 
+import { createAuthenticator } from "../../fakes/authenticator";
 import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
 import { advanceClock } from "../../support/factories/clock";
 import { createUser } from "../../support/factories/users";
-import {
-  addPasskey,
-  createAuthenticator,
-  createPasskeyUser,
-  postAssertion,
-} from "../../support/server/passkeys";
+import { addPasskey, createPasskeyUser, postAssertion } from "../../support/server/passkeys";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();

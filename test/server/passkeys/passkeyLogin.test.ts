@@ -1,16 +1,12 @@
 import { describe, expect, it } from "vitest";
 
+import { createAuthenticator } from "../../fakes/authenticator";
 import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
 import { advanceClock } from "../../support/factories/clock";
 import { confirmEmail } from "../../support/factories/emailCodes";
 import { buildSignUpBody, createUser } from "../../support/factories/users";
 import { countRows } from "../../support/server/databaseScan";
-import {
-  createAuthenticator,
-  createPasskeyUser,
-  postAssertion,
-  postRegistration,
-} from "../../support/server/passkeys";
+import { createPasskeyUser, postAssertion, postRegistration } from "../../support/server/passkeys";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();

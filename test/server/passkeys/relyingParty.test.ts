@@ -1,8 +1,9 @@
 import { describe, expect, it } from "vitest";
 
+import { createAuthenticator } from "../../fakes/authenticator";
 import { createApiClient } from "../../support/factories/apiClient";
 import { createUser } from "../../support/factories/users";
-import { createAuthenticator, postRegistration } from "../../support/server/passkeys";
+import { postRegistration } from "../../support/server/passkeys";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const FINGERPRINT = Array(32).fill("FB").join(":");
