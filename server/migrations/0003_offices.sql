@@ -43,7 +43,7 @@ create table period_prices (
   office_id uuid not null references offices on delete cascade,
   period text not null check (period in ('morning', 'afternoon', 'evening', 'full_day')),
   price_cents integer not null check (price_cents between 2000 and 500000),
-  primary key (office_id, period)
+  primary key (office_id, period) include (price_cents)
 );
 
 create table media (

@@ -83,6 +83,8 @@ create index on bookings (office_id, dentist_id);
 create index on bookings (dentist_id, starts_at, id);
 create index on bookings (owner_id, starts_at, id) where paid_at is not null;
 create index on bookings (owner_id, status, starts_at, id) where status in ('requested', 'confirmed');
+create index on bookings (owner_id, starts_at, id)
+  where paid_at is not null and status in ('completed', 'declined', 'cancelled', 'expired');
 create index on bookings (owner_id, paid_at) where paid_at is not null;
 create index on bookings (dentist_id) where status = 'pending_payment';
 create index on bookings (response_deadline_at) where status = 'requested';

@@ -1,5 +1,6 @@
 import { validateInput, type Endpoint } from "@meumocho/contracts";
 import { Router, type Request } from "express";
+import { z } from "zod";
 
 import type { Dependencies } from "./dependencies";
 import { authenticateRequest } from "./modules/auth/authentication";
@@ -40,13 +41,14 @@ function parseRequest(endpoint: Endpoint, request: Request): Record<string, unkn
 export function createRouter(dependencies: Dependencies, routes: Route[]): Router {
   const router = Router();
   for (const { endpoint, handle } of routes) {
+    const responseSchema = endpoint.response && z.compile(endpoint.response);
     router[endpoint.method](endpoint.path, async (request, response) => {
       const user = await authorizeRequest(dependencies, endpoint, request);
       const origin = `${request.protocol}://${request.host}`;
       const context = { ...parseRequest(endpoint, request), user, origin, request, response };
       const result = await handle(dependencies, context);
 
-      if (endpoint.response) response.status(endpoint.status).json(endpoint.response.parse(result));
+      if (responseSchema) response.status(endpoint.status).json(responseSchema.parse(result));
       else if (!endpoint.responseContentType) response.status(endpoint.status).end();
     });
   }

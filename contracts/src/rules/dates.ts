@@ -15,14 +15,19 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), "day");
 }
 
+/** Several times faster than dayjs and `toISOString`, which matters for a whole booking window. */
+function formatUtcDate(date: Date): string {
+  const year = String(date.getUTCFullYear()).padStart(4, "0");
+  const month = String(date.getUTCMonth() + 1).padStart(2, "0");
+  const day = String(date.getUTCDate()).padStart(2, "0");
+  return `${year}-${month}-${day}`;
+}
+
 /** Both ends are included. */
 export function listDates(startDate: string, endDate: string): string[] {
   const length = countDaysBetween(startDate, endDate) + 1;
-  // Without dayjs, which takes over a millisecond for the dates of one booking window.
   const startTime = Date.parse(startDate);
-  return Array.from({ length }, (_, index) =>
-    new Date(startTime + index * DAY_MS).toISOString().slice(0, 10),
-  );
+  return Array.from({ length }, (_, index) => formatUtcDate(new Date(startTime + index * DAY_MS)));
 }
 
 /** 1 is Monday and 7 is Sunday. */

@@ -2,6 +2,7 @@ import type { Selectable } from "kysely";
 
 import { createNotFoundError, ProblemError } from "../http/problem";
 import type { Transaction } from "./database";
+import { prepareQuery, type GetParameter } from "./preparedQuery";
 import type { Offices } from "./schema";
 
 // Lock order, which rules out deadlocks: the user, then offices by ascending id.
@@ -9,15 +10,19 @@ import type { Offices } from "./schema";
 
 export type OfficeRow = Selectable<Offices>;
 
-/** Serialises a user's own writes, and fails if the account was deleted in the meantime. */
-export async function lockUser(transaction: Transaction, userId: string): Promise<void> {
-  await transaction
+const selectUserForUpdate = prepareQuery((db, getParameter: GetParameter<{ userId: string }>) =>
+  db
     .selectFrom("users")
     .select("id")
-    .where("id", "=", userId)
+    .where("id", "=", getParameter("userId"))
     .where("deletedAt", "is", null)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new ProblemError("unauthenticated", "The account is deleted"));
+    .forNoKeyUpdate(),
+);
+
+/** Serialises a user's own writes, and fails if the account was deleted in the meantime. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<void> {
+  const [user] = await selectUserForUpdate(transaction, { userId });
+  if (!user) throw new ProblemError("unauthenticated", "The account is deleted");
 }
 
 export function lockOffice(transaction: Transaction, officeId: string): Promise<OfficeRow> {

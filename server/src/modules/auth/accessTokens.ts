@@ -1,44 +1,47 @@
-import { errors, jwtVerify, SignJWT } from "jose";
+import { createSecretKey } from "node:crypto";
+
+// It is synchronous. Web Crypto would queue in the thread pool behind password hashes and photos.
+import jwt from "jsonwebtoken";
 
 import type { Dependencies } from "../../dependencies";
-import { addMilliseconds, MINUTE_MS } from "../../time/durations";
+import { SECOND_MS } from "../../time/durations";
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 
-interface AccessTokenClaims {
+export interface AccessTokenClaims {
   authSubject: string;
   sessionId: string;
+}
+
+function toUnixSeconds(instant: Date): number {
+  return Math.floor(instant.getTime() / SECOND_MS);
 }
 
 export function signAccessToken(
   { clock, config }: Dependencies,
   claims: AccessTokenClaims,
-): Promise<string> {
-  return new SignJWT({ sid: claims.sessionId })
-    .setProtectedHeader({ alg: "HS256" })
-    .setSubject(claims.authSubject)
-    .setIssuedAt(clock.now())
-    .setExpirationTime(addMilliseconds(clock.now(), ACCESS_TOKEN_LIFETIME_MS))
-    .sign(Buffer.from(config.AUTH_SECRET));
+): string {
+  return jwt.sign(
+    { sub: claims.authSubject, sid: claims.sessionId, iat: toUnixSeconds(clock.now()) },
+    createSecretKey(config.AUTH_SECRET, "utf8"),
+    { algorithm: "HS256", expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS },
+  );
 }
 
 /** Returns null for a token that is malformed, forged or expired. */
-export async function verifyAccessToken(
+export function verifyAccessToken(
   { clock, config }: Dependencies,
   accessToken: string,
-): Promise<AccessTokenClaims | null> {
+): AccessTokenClaims | null {
   try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string }>(
-      accessToken,
-      Buffer.from(config.AUTH_SECRET),
-      {
-        algorithms: ["HS256"],
-        currentDate: clock.now(),
-      },
-    );
+    const payload = jwt.verify(accessToken, createSecretKey(config.AUTH_SECRET, "utf8"), {
+      algorithms: ["HS256"],
+      clockTimestamp: toUnixSeconds(clock.now()),
+    }) as { sub: string; sid: string };
     return { authSubject: payload.sub, sessionId: payload.sid };
   } catch (error) {
-    if (error instanceof errors.JOSEError) return null;
+    // A payload that is not JSON gives a SyntaxError.
+    if (error instanceof jwt.JsonWebTokenError || error instanceof SyntaxError) return null;
     throw error;
   }
 }

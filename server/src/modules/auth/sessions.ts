@@ -47,7 +47,7 @@ export async function createSession(
       expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
     })
     .execute();
-  const accessToken = await signAccessToken(dependencies, {
+  const accessToken = signAccessToken(dependencies, {
     authSubject: userRow.authSubject,
     sessionId,
   });
@@ -83,7 +83,7 @@ export async function refreshSession(
     throw new ProblemError("invalid_refresh_token", "refreshToken is unknown, expired or replayed");
   }
   return {
-    accessToken: await signAccessToken(dependencies, claims),
+    accessToken: signAccessToken(dependencies, claims),
     refreshToken: nextRefreshToken,
   };
 }

@@ -6,10 +6,19 @@ import {
   type AvailabilityQuery,
 } from "@meumocho/contracts";
 
+import { prepareQuery, type GetParameter } from "../../db/preparedQuery";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, createValidationError } from "../../http/problem";
 import { getAvailablePeriodsByDate } from "./availableSlots";
-import { DEFAULT_TIME_ZONE, getBookingWindow, listDatesInWindow } from "./bookingWindow";
+import { DEFAULT_TIME_ZONE, getBookingWindow } from "./bookingWindow";
+
+const selectOfficeState = prepareQuery((db, getParameter: GetParameter<{ officeId: string }>) =>
+  db
+    .selectFrom("offices")
+    .innerJoin("users", "users.id", "offices.ownerId")
+    .select(["offices.ownerId", "offices.status", "offices.timeZone", "users.payoutAccountStatus"])
+    .where("offices.id", "=", getParameter("officeId")),
+);
 
 /** The dentist's calendar. The owner previews it as if the office were published. */
 export async function getAvailability(
@@ -18,12 +27,8 @@ export async function getAvailability(
   officeId: string,
   query: AvailabilityQuery,
 ): Promise<Availability> {
-  const office = await db
-    .selectFrom("offices")
-    .innerJoin("users", "users.id", "offices.ownerId")
-    .select(["offices.ownerId", "offices.status", "offices.timeZone", "users.payoutAccountStatus"])
-    .where("offices.id", "=", officeId)
-    .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
+  const [office] = await selectOfficeState(db, { officeId });
+  if (!office) throw createNotFoundError("office", officeId);
   const isOwner = office.ownerId === viewerId;
   if (office.status === "draft" && !isOwner) throw createNotFoundError("office", officeId);
 
@@ -36,9 +41,11 @@ export async function getAvailability(
   }
 
   const isBookable = office.status === "published" && office.payoutAccountStatus === "verified";
-  const bookableDates = isBookable || isOwner ? listDatesInWindow(window, startDate, endDate) : [];
+  const dates = listDates(startDate, endDate);
+  const datesInWindow = dates.filter((date) => date >= window.firstDate && date <= window.lastDate);
+  const bookableDates = isBookable || isOwner ? datesInWindow : [];
   const periodsByDate = await getAvailablePeriodsByDate(db, officeId, bookableDates);
-  const days = listDates(startDate, endDate).map((date) => ({
+  const days = dates.map((date) => ({
     date,
     availablePeriods: periodsByDate.get(date) ?? [],
   }));

@@ -8,72 +8,119 @@ import {
   type BookingSeries,
   type BookingStatus,
   type Page,
+  type Role,
 } from "@meumocho/contracts";
+import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
+import { prepareQuery, type GetParameter, type PreparedQuery } from "../../db/preparedQuery";
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
 import { createNotFoundError } from "../../http/problem";
-import { selectBookingRecords } from "./bookingRecords";
+import { selectBookingRecords, type BookingRecord } from "./bookingRecords";
 import { toBooking, type Viewer } from "./bookingView";
 import { isVisibleInRole, isVisibleTo } from "./visibility";
 
-const SEGMENTS: Record<
-  BookingSegment | "all",
-  { statuses: readonly BookingStatus[]; order: "asc" | "desc" }
-> = {
-  all: { statuses: BOOKING_STATUSES, order: "desc" },
-  upcoming: { statuses: ACTIVE_BOOKING_STATUSES, order: "asc" },
-  requests: { statuses: ["requested"], order: "asc" },
-  confirmed: { statuses: ["confirmed"], order: "asc" },
-  past: { statuses: ["completed", "declined", "cancelled", "expired"], order: "desc" },
+const NIL_UUID = "00000000-0000-0000-0000-000000000000";
+
+interface PageParameters {
+  userId: string;
+  /** Null for the first page. */
+  lastStartsAt: string | null;
+  lastId: string;
+  rowCount: number;
+}
+
+type PageQuery = PreparedQuery<PageParameters, BookingRecord>;
+type DetailParameters = { id: string; userId: string };
+type DetailQuery = PreparedQuery<DetailParameters, BookingRecord & Pick<BookingDetail, "events">>;
+
+function preparePageQuery(
+  role: Role,
+  statuses: readonly BookingStatus[],
+  order: "asc" | "desc",
+): PageQuery {
+  const listStart = sql.lit(order === "asc" ? "-infinity" : "infinity");
+  return prepareQuery((db, getParameter: GetParameter<PageParameters>) =>
+    selectBookingRecords(db)
+      .where(isVisibleInRole(getParameter("userId"), role))
+      .where(
+        "bookings.status",
+        "in",
+        statuses.map((status) => sql.lit(status)),
+      )
+      .where(
+        sql`(bookings.starts_at, bookings.id)`,
+        order === "asc" ? ">" : "<",
+        sql`(coalesce(${getParameter("lastStartsAt")}::timestamptz, ${listStart}), ${getParameter("lastId")})`,
+      )
+      .orderBy("bookings.startsAt", order)
+      .orderBy("bookings.id", order)
+      .limit(getParameter("rowCount")),
+  );
+}
+
+function preparePageQueries(role: Role): Record<BookingSegment | "all", PageQuery> {
+  return {
+    all: preparePageQuery(role, BOOKING_STATUSES, "desc"),
+    upcoming: preparePageQuery(role, ACTIVE_BOOKING_STATUSES, "asc"),
+    requests: preparePageQuery(role, ["requested"], "asc"),
+    confirmed: preparePageQuery(role, ["confirmed"], "asc"),
+    past: preparePageQuery(role, ["completed", "declined", "cancelled", "expired"], "desc"),
+  };
+}
+
+const PAGE_QUERIES = {
+  dentist: preparePageQueries("dentist"),
+  advertiser: preparePageQueries("advertiser"),
 };
 
 export async function listBookings(
   { clock, db }: Dependencies,
   viewer: Viewer,
-  query: BookingListQuery,
+  { cursor, limit, role, segment }: BookingListQuery,
 ): Promise<Page<Booking>> {
-  const { statuses, order } = SEGMENTS[query.segment ?? "all"];
-  const cursor = decodeCursor(query.cursor, instantKeySchema);
-  let select = selectBookingRecords(db)
-    .where(isVisibleInRole(viewer.user.id, query.role))
-    .where("bookings.status", "in", statuses)
-    .orderBy("bookings.startsAt", order)
-    .orderBy("bookings.id", order)
-    .limit(query.limit + 1);
-  if (cursor) {
-    select = select.where(({ eb, refTuple, tuple }) =>
-      eb(
-        refTuple("bookings.startsAt", "bookings.id"),
-        order === "asc" ? ">" : "<",
-        tuple(new Date(cursor[0]), cursor[1]),
-      ),
-    );
-  }
-  const bookings = (await select.execute()).map((record) => toBooking(record, viewer, clock.now()));
-  return toPage(bookings, query.limit, (booking) => [booking.startsAt, booking.id]);
+  const [lastStartsAt, lastId] = decodeCursor(cursor, instantKeySchema) ?? [null, NIL_UUID];
+  const selectPage = PAGE_QUERIES[role][segment ?? "all"];
+  const records = await selectPage(db, {
+    userId: viewer.user.id,
+    lastStartsAt,
+    lastId,
+    rowCount: limit + 1,
+  });
+  const page = toPage(records, limit, (record) => [record.startsAt, record.id]);
+  const now = clock.now();
+  return { ...page, items: page.items.map((record) => toBooking(record, viewer, now)) };
 }
 
-async function getBookingBy(
+function prepareDetailQuery(column: "bookings.id" | "bookings.paymentId"): DetailQuery {
+  return prepareQuery((db, getParameter: GetParameter<DetailParameters>) =>
+    selectBookingRecords(db)
+      .select((builder) =>
+        jsonArrayFrom(
+          builder
+            .selectFrom("bookingEvents")
+            .select(["type", "amountCents", sql<string>`booking_events.created_at`.as("createdAt")])
+            .whereRef("bookingEvents.bookingId", "=", "bookings.id")
+            .orderBy("bookingEvents.id"),
+        ).as("events"),
+      )
+      .where(column, "=", getParameter("id"))
+      .where(isVisibleTo(getParameter("userId"))),
+  );
+}
+
+const selectDetailById = prepareDetailQuery("bookings.id");
+const selectDetailByPaymentId = prepareDetailQuery("bookings.paymentId");
+
+async function getBookingDetail(
   { clock, db }: Dependencies,
   viewer: Viewer,
-  column: "bookings.id" | "bookings.paymentId",
+  selectDetail: DetailQuery,
   id: string,
 ): Promise<BookingDetail> {
-  const record = await selectBookingRecords(db)
-    .select((builder) =>
-      jsonArrayFrom(
-        builder
-          .selectFrom("bookingEvents")
-          .select(["type", "amountCents", "bookingEvents.createdAt"])
-          .whereRef("bookingEvents.bookingId", "=", "bookings.id")
-          .orderBy("bookingEvents.id"),
-      ).as("events"),
-    )
-    .where(column, "=", id)
-    .where(isVisibleTo(viewer.user.id))
-    .executeTakeFirstOrThrow(() => createNotFoundError("booking", id));
+  const [record] = await selectDetail(db, { id, userId: viewer.user.id });
+  if (!record) throw createNotFoundError("booking", id);
   return {
     ...toBooking(record, viewer, clock.now()),
     events: record.events.map((event) => ({
@@ -88,7 +135,7 @@ export function getBooking(
   viewer: Viewer,
   bookingId: string,
 ): Promise<BookingDetail> {
-  return getBookingBy(dependencies, viewer, "bookings.id", bookingId);
+  return getBookingDetail(dependencies, viewer, selectDetailById, bookingId);
 }
 
 /** For a payment that covers one booking. */
@@ -97,7 +144,7 @@ export function getBookingOfPayment(
   viewer: Viewer,
   paymentId: string,
 ): Promise<BookingDetail> {
-  return getBookingBy(dependencies, viewer, "bookings.paymentId", paymentId);
+  return getBookingDetail(dependencies, viewer, selectDetailByPaymentId, paymentId);
 }
 
 export async function getSeries(

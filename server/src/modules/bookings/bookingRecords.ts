@@ -39,7 +39,12 @@ export function selectBookingRecords(
 ): SelectQueryBuilder<DB, "bookings", BookingRecord> {
   return db
     .selectFrom("bookings")
-    .selectAll("bookings")
+    .select(["id", "paymentId", "officeId", "dentistId", "ownerId", "position"])
+    .select(["status", "statusReason", "subtotalCents", "feeCents", "totalCents"])
+    .select(["grantedRefundCents", "refundCents", "ownerRefundCents"])
+    .select(["startsAt", "endsAt", "createdAt", "paidAt", "responseDeadlineAt", "confirmedAt"])
+    .select(["officeTitle", "street", "number", "complement", "neighbourhood", "city", "uf", "cep"])
+    .select(["lat", "lng", "timeZone", "equipment", "rules"])
     .select(({ ref, selectFrom }) => [
       jsonArrayFrom(
         selectFrom("bookingSlots")

@@ -3,6 +3,7 @@ import type { NotNull } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Database } from "../../db/database";
+import { prepareQuery, type GetParameter } from "../../db/preparedQuery";
 import { ProblemError } from "../../http/problem";
 import type { BookingRow } from "../bookings/bookingRows";
 
@@ -42,12 +43,8 @@ export interface BookableOffice {
   snapshot: Pick<BookingRow, (typeof COPIED_COLUMNS)[number] | "officeTitle">;
 }
 
-export async function getBookableOffice(
-  db: Database,
-  officeId: string,
-  dentistId: string,
-): Promise<BookableOffice> {
-  const { id, ownerId, payoutAccountId, prices, ...snapshot } = await db
+const selectBookableOffice = prepareQuery((db, getParameter: GetParameter<{ officeId: string }>) =>
+  db
     .selectFrom("offices")
     .innerJoin("users", "users.id", "offices.ownerId")
     .select(["offices.id", "ownerId", "payoutAccountId", "title as officeTitle", ...COPIED_COLUMNS])
@@ -56,20 +53,28 @@ export async function getBookableOffice(
         builder
           .selectFrom("periodPrices")
           .select(["period", "priceCents"])
-          .where("officeId", "=", officeId),
+          .where("officeId", "=", getParameter("officeId")),
       ).as("prices"),
     )
-    .where("offices.id", "=", officeId)
+    .where("offices.id", "=", getParameter("officeId"))
     .where("status", "=", "published")
     .where("payoutAccountStatus", "=", "verified")
-    .$narrowType<Record<RequiredColumn, NotNull>>()
-    .executeTakeFirstOrThrow(
-      () =>
-        new ProblemError(
-          "office_unavailable",
-          `Office ${officeId} is not published, or its owner is not verified`,
-        ),
+    .$narrowType<Record<RequiredColumn, NotNull>>(),
+);
+
+export async function getBookableOffice(
+  db: Database,
+  officeId: string,
+  dentistId: string,
+): Promise<BookableOffice> {
+  const [row] = await selectBookableOffice(db, { officeId });
+  if (!row) {
+    throw new ProblemError(
+      "office_unavailable",
+      `Office ${officeId} is not published, or its owner is not verified`,
     );
+  }
+  const { id, ownerId, payoutAccountId, prices, ...snapshot } = row;
   if (ownerId === dentistId)
     throw new ProblemError("own_office", `Office ${officeId} belongs to the caller`);
   return { id, ownerId, payoutAccountId, prices, snapshot };

@@ -1,7 +1,5 @@
-import { expressionBuilder, type Expression, type RawBuilder } from "kysely";
-import { jsonObjectFrom } from "kysely/helpers/postgres";
+import { sql, type Expression, type RawBuilder } from "kysely";
 
-import type { DB } from "../../db/schema";
 import { buildFileUrl } from "./fileKeys";
 
 export interface Cover {
@@ -11,15 +9,13 @@ export interface Cover {
 
 /** An office's first photo: `select((eb) => selectCover(eb.ref("offices.id")).as("cover"))`. */
 export function selectCover(officeId: Expression<string>): RawBuilder<Cover | null> {
-  return jsonObjectFrom(
-    expressionBuilder<DB>()
-      .selectFrom("media")
-      .select(["media.fileId", "media.thumbhash"])
-      .where("media.officeId", "=", officeId)
-      .where("media.kind", "=", "photo")
-      .orderBy("media.position")
-      .limit(1),
-  );
+  return sql`(
+    select json_build_object('fileId', media.file_id, 'thumbhash', media.thumbhash)
+    from media
+    where media.office_id = ${officeId} and media.kind = 'photo'
+    order by media.position
+    limit 1
+  )`;
 }
 
 export function toCoverFields(

@@ -1,7 +1,8 @@
 import { toSchedule, type Office } from "@meumocho/contracts";
-import { expressionBuilder, sql, type RawBuilder } from "kysely";
+import { expressionBuilder, sql, type Expression, type RawBuilder } from "kysely";
 import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 
+import { prepareQuery, type GetParameter } from "../../db/preparedQuery";
 import type { DB } from "../../db/schema";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
@@ -24,7 +25,10 @@ type BookedAddress = Pick<
 >;
 
 /** The address on the dentist's own booking, so that an old booking never reveals a new address. */
-function selectBookedAddress(dentistId: string, now: Date): RawBuilder<BookedAddress | null> {
+function selectBookedAddress(
+  dentistId: Expression<string>,
+  now: Expression<Date>,
+): RawBuilder<BookedAddress | null> {
   return jsonObjectFrom(
     expressionBuilder<DB, "offices">()
       .selectFrom("bookings")
@@ -71,6 +75,31 @@ function hidePrivateFields(office: Office): Office {
   };
 }
 
+const selectOfficeDetail = prepareQuery(
+  (db, getParameter: GetParameter<{ officeId: string; viewerId: string; now: Date }>) =>
+    selectOffices(db)
+      .select(({ exists, selectFrom }) => [
+        exists(
+          selectFrom("favourites")
+            .whereRef("officeId", "=", "offices.id")
+            .where("userId", "=", getParameter("viewerId")),
+        )
+          .$castTo<boolean>()
+          .as("isFavourite"),
+        jsonArrayFrom(
+          selectFrom("media")
+            .selectAll()
+            .whereRef("officeId", "=", "offices.id")
+            .orderBy("position"),
+        ).as("media"),
+        selectBookedAddress(getParameter("viewerId"), getParameter("now")).as("bookedAddress"),
+      ])
+      .where("offices.id", "=", getParameter("officeId"))
+      .where((eb) =>
+        eb("offices.status", "<>", "draft").or("offices.ownerId", "=", getParameter("viewerId")),
+      ),
+);
+
 /** The office as the user `viewerId` may see it. */
 export async function getOffice(
   { clock, db }: Dependencies,
@@ -78,23 +107,8 @@ export async function getOffice(
   officeId: string,
   origin: string,
 ): Promise<Office> {
-  const { bookedAddress, ...row } = await selectOffices(db)
-    .select(({ exists, selectFrom }) => [
-      exists(
-        selectFrom("favourites")
-          .whereRef("officeId", "=", "offices.id")
-          .where("userId", "=", viewerId),
-      )
-        .$castTo<boolean>()
-        .as("isFavourite"),
-      jsonArrayFrom(
-        selectFrom("media").selectAll().whereRef("officeId", "=", "offices.id").orderBy("position"),
-      ).as("media"),
-      selectBookedAddress(viewerId, clock.now()).as("bookedAddress"),
-    ])
-    .where("offices.id", "=", officeId)
-    .where((eb) => eb("offices.status", "<>", "draft").or("offices.ownerId", "=", viewerId))
-    .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
+  const [row] = await selectOfficeDetail(db, { officeId, viewerId, now: clock.now() });
+  if (!row) throw createNotFoundError("office", officeId);
 
   const office: Office = {
     ...row,
@@ -103,5 +117,5 @@ export async function getOffice(
     schedule: toSchedule(row),
     hasMoved: false,
   };
-  return row.ownerId === viewerId ? office : { ...hidePrivateFields(office), ...bookedAddress };
+  return row.ownerId === viewerId ? office : { ...hidePrivateFields(office), ...row.bookedAddress };
 }

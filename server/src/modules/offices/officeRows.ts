@@ -12,7 +12,7 @@ import type { Database } from "../../db/database";
 import type { OfficeRow } from "../../db/locks";
 import type { DB } from "../../db/schema";
 
-interface ExtendedOfficeRow extends OfficeRow {
+interface ExtendedOfficeRow extends Omit<OfficeRow, "approximateVector" | "ratingScore"> {
   payoutAccountStatus: PayoutAccountStatus | null;
   photoCount: number;
   prices: PeriodPrice[];
@@ -25,7 +25,11 @@ export function selectOffices(
   return db
     .selectFrom("offices")
     .innerJoin("users", "users.id", "offices.ownerId")
-    .selectAll("offices")
+    .select(["offices.id", "ownerId", "status", "title", "description", "rules", "equipment"])
+    .select(["street", "number", "complement", "neighbourhood", "cityCode", "city", "uf", "cep"])
+    .select(["lat", "lng", "approximateLat", "approximateLng", "timeZone", "arrivalInstructions"])
+    .select(["closedWeeklyPeriods", "closedOnHolidays", "ratingSum", "ratingCount"])
+    .select(["suspendedAt", "offices.createdAt"])
     .select(({ selectFrom }) => [
       "users.payoutAccountStatus",
       sql<number>`(select count(*) from media where office_id = offices.id and kind = 'photo')`.as(

@@ -2,6 +2,7 @@ import type { OfficeCard, Period, Uf } from "@meumocho/contracts";
 import { sql, type Expression, type SelectQueryBuilder } from "kysely";
 
 import type { Database } from "../../db/database";
+import type { OfficeRow } from "../../db/locks";
 import type { DB } from "../../db/schema";
 import { selectCover, toCoverFields, type Cover } from "../media/cover";
 import { hasRow } from "./hasRow";
@@ -20,6 +21,7 @@ export interface ListedOffice {
 }
 
 export type ListedOfficesQuery = SelectQueryBuilder<DB, "offices", ListedOffice>;
+type PublishedOfficesQuery = SelectQueryBuilder<DB, "offices", OfficeRow>;
 
 interface CardDetails {
   cover: Cover | null;
@@ -35,17 +37,24 @@ interface CardOptions {
   order: Expression<unknown>;
 }
 
-/** Published offices of verified owners whom the viewer has not blocked. */
-export function selectListedOffices(db: Database, viewerId: string): ListedOfficesQuery {
+export function selectPublishedOffices(db: Database): PublishedOfficesQuery {
+  return db.selectFrom("offices").selectAll().where("status", "=", "published");
+}
+
+/** Those of `publishedOffices` whose owner is verified, and is not blocked by the viewer. */
+export function selectListedOffices(
+  db: Database,
+  viewerId: string,
+  publishedOffices = selectPublishedOffices(db),
+): ListedOfficesQuery {
   const isOwnerVerified = hasRow(
     sql`users where users.id = offices.owner_id and payout_account_status = 'verified'`,
   );
   const blockedIds = sql`array(select blocked_id from user_blocks where blocker_id = ${viewerId})`;
   return db
-    .selectFrom("offices")
+    .selectFrom(publishedOffices.as("offices"))
     .select(["id", "title", "neighbourhood", "city", "uf", "ratingSum", "ratingCount"])
     .select(["approximateLat as lat", "approximateLng as lng"])
-    .where("status", "=", "published")
     .where(isOwnerVerified)
     .where(sql<boolean>`owner_id <> all (${blockedIds})`)
     .$castTo<ListedOffice>();

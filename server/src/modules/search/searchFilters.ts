@@ -2,7 +2,11 @@ import { BOOKING_WINDOW_DAYS, type Period, type SearchFilters } from "@meumocho/
 import { expressionBuilder, sql, type Expression, type SqlBool } from "kysely";
 
 import type { DB } from "../../db/schema";
-import { selectAvailableSlots, selectScheduledPeriods } from "../availability/availableSlots";
+import {
+  selectAvailableSlots,
+  selectScheduledPeriods,
+  toDateSet,
+} from "../availability/availableSlots";
 import { getBookingWindow, listDatesInWindow } from "../availability/bookingWindow";
 import { findCitiesByName } from "../locations/cities";
 import { hasRow } from "./hasRow";
@@ -19,10 +23,11 @@ function hasAvailableSlot({ date, endDate, period }: SearchFilters, now: Date): 
   const dates = listDatesInWindow({ firstDate, lastDate }, startDate, endDate ?? startDate);
   if (dates.length === 0) return sql`false`;
 
+  const dateSet = toDateSet(dates);
   // Around midnight, `dates` can reach one day past either end of an office's own window.
   const officeToday = sql`(${now}::timestamptz at time zone offices.time_zone)::date`;
   return hasRow(sql`
-    ${selectAvailableSlots(dates)} as slots
+    ${selectAvailableSlots((name) => dateSet[name])} as slots
     where slots.date - ${officeToday} not in (0, ${BOOKING_WINDOW_DAYS + 1})
       ${period ? sql`and slots.period = ${period}` : sql``}`);
 }
@@ -31,9 +36,15 @@ function hasScheduledPeriod(period: Period): Condition {
   return hasRow(sql`${selectScheduledPeriods()} as periods where periods.period = ${period}`);
 }
 
-/** The conditions on `offices` that a match meets. */
-export function buildSearchConditions(filters: SearchFilters, now: Date): Condition {
-  const { uf, city, date, endDate, period, equipment, north, south, east, west } = filters;
+/** Runs subqueries for each office that it is applied to. */
+export function buildAvailabilityCondition(filters: SearchFilters, now: Date): Condition {
+  if (filters.date || filters.endDate) return hasAvailableSlot(filters, now);
+  return filters.period ? hasScheduledPeriod(filters.period) : sql`true`;
+}
+
+/** The filters on the columns of `offices`, which indexes serve. */
+export function buildColumnConditions(filters: SearchFilters): Condition {
+  const { uf, city, equipment, north, south, east, west } = filters;
   const eb = expressionBuilder<DB, "offices">();
   const conditions: Condition[] = [];
 
@@ -52,9 +63,6 @@ export function buildSearchConditions(filters: SearchFilters, now: Date): Condit
   }
 
   if (equipment?.length) conditions.push(eb("equipment", "@>", eb.val(equipment)));
-
-  if (date || endDate) conditions.push(hasAvailableSlot(filters, now));
-  else if (period) conditions.push(hasScheduledPeriod(period));
 
   return eb.and(conditions);
 }

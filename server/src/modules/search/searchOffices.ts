@@ -4,8 +4,13 @@ import { z } from "zod";
 
 import type { Database } from "../../db/database";
 import { decodeCursor, toPage } from "../../http/paging";
-import { loadCardRows, selectListedOffices, toOfficeCard } from "./officeCards";
-import { buildSearchConditions } from "./searchFilters";
+import {
+  loadCardRows,
+  selectListedOffices,
+  selectPublishedOffices,
+  toOfficeCard,
+} from "./officeCards";
+import { buildAvailabilityCondition, buildColumnConditions } from "./searchFilters";
 
 export interface SearchRequest {
   viewerId: string;
@@ -29,17 +34,23 @@ async function searchByRating(
   db: Database,
   { viewerId, query, now, origin }: SearchRequest,
 ): Promise<Page<OfficeCard>> {
-  let pageQuery = selectListedOffices(db, viewerId)
-    .select("ratingScore")
-    .where(buildSearchConditions(query, now))
+  // `offset 0` keeps the costly conditions outside this subquery. They then run on its rows in
+  // order, and only until the page is full, also when the plan has to sort.
+  let candidates = selectPublishedOffices(db)
+    .where(buildColumnConditions(query))
     .orderBy("ratingScore", "desc")
     .orderBy("id", "desc")
-    .limit(query.limit + 1);
+    .offset(0);
   const key = decodeCursor(query.cursor, ratingKeySchema);
   if (key) {
     const [, lastScore, lastId] = key;
-    pageQuery = pageQuery.where(sql<boolean>`(rating_score, id) < (${lastScore}, ${lastId})`);
+    candidates = candidates.where(sql<boolean>`(rating_score, id) < (${lastScore}, ${lastId})`);
   }
+  // No `order by` here: with one, the planner would not optimise the subquery for its first rows.
+  const pageQuery = selectListedOffices(db, viewerId, candidates)
+    .select("ratingScore")
+    .where(buildAvailabilityCondition(query, now))
+    .limit(query.limit + 1);
 
   const order = sql`rating_score desc, id desc`;
   const rows = await loadCardRows(db, pageQuery, { viewerId, period: query.period, order });
@@ -56,7 +67,8 @@ async function searchByDistance(
   // one, and the enclosing query breaks the ties by id.
   let pageQuery = selectListedOffices(db, viewerId)
     .select(chord.as("chord"))
-    .where(buildSearchConditions(query, now))
+    .where(buildColumnConditions(query))
+    .where(buildAvailabilityCondition(query, now))
     .orderBy("chord")
     .fetch(query.limit + 1, "with ties");
   const key = decodeCursor(query.cursor, distanceKeySchema);

@@ -1,0 +1,60 @@
+import { endpoints } from "@meumocho/contracts";
+import pg from "pg";
+import { expect, it, vi } from "vitest";
+
+import { LARGE_OWNER_EMAIL, seedDatabase } from "../../../benchmarks/seed/seedDatabase";
+import { TEST_LOGINS } from "../../../dev/server/testLogins";
+import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
+import { setUpTestServer } from "../../support/server/testServer";
+
+const server = setUpTestServer();
+
+/** Each list reads the parameters that it knows. */
+const QUERY = { role: "advertiser", month: "2027-02", q: "sa", city: "São Paulo" };
+
+const LIST_PATHS = Object.values(endpoints)
+  .filter((endpoint) => endpoint.query?.shape.limit)
+  .map((endpoint) => endpoint.path);
+
+/** The seed's large owner has bookings, offices, earnings and notifications. This adds the rest. */
+async function seedFullLists() {
+  const { pool } = server.dependencies;
+  const client = await pool.connect();
+  await seedDatabase(client, 200, server.clock.now()).finally(() => client.release(true));
+  const credentials = { email: LARGE_OWNER_EMAIL, password: TEST_LOGINS.owner.password };
+  const session = await getSuccessBody(createApiClient(server).post("/auth/login", credentials));
+  const { rows } = await pool.query(
+    `with new_favourites as (insert into favourites select $1, id, now() from offices),
+       new_blocks as (
+         insert into user_blocks (blocker_id, blocked_id, created_at)
+         select $1, id, now() from users where id <> $1
+       ),
+       new_passkeys as (
+         insert into passkeys (user_id, credential_id, public_key, signature_count, created_at)
+         select $1, n, '', 0, now() from generate_series(1, 20) as n
+       )
+     select office_id from reviews group by office_id order by count(*) desc limit 1`,
+    [session.user.id],
+  );
+  return { owner: createApiClient(server, session), officeId: rows[0].office_id };
+}
+
+async function readPage(client, path, limit) {
+  const querySpy = vi.spyOn(pg.Client.prototype, "query");
+  const { items } = await getSuccessBody(client.get(`${path}?${new URLSearchParams({ ...QUERY, limit })}`));
+  const queryCount = querySpy.mock.calls.length;
+  querySpy.mockRestore();
+  return { itemCount: items.length, queryCount };
+}
+
+it("runs as many queries for 20 items as for 1 at every list endpoint", async () => {
+  const { owner, officeId } = await seedFullLists();
+  expect(LIST_PATHS).toContain("/bookings");
+
+  for (const path of LIST_PATHS.map((pattern) => pattern.replace(":id", officeId))) {
+    const { queryCount } = await readPage(owner, path, 1);
+
+    expect(queryCount, path).toBeGreaterThan(1);
+    expect(await readPage(owner, path, 20), path).toEqual({ itemCount: 20, queryCount });
+  }
+});
