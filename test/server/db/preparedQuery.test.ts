@@ -9,12 +9,20 @@ import { setUpTestServer } from "../../support/server/testServer";
 const server = setUpTestServer({ DATABASE_POOL_SIZE: "1" });
 
 const selectDifference = prepareQuery((db, getParameter) =>
-  db.selectNoFrom(sql`${getParameter("minuend")}::integer - ${getParameter("subtrahend")}`.as("differenceValue")),
+  db.selectNoFrom(
+    sql`${getParameter("minuend")}::integer - ${getParameter("subtrahend")}`.as("differenceValue"),
+  ),
 );
 
 async function bookAndReadStatuses() {
   const { dentist, office, booking } = await createPendingBooking(server);
-  const paths = [`/offices/${office.id}`, `/offices/${office.id}/availability`, `/bookings/${booking.id}`, "/bookings", "/me/badges"];
+  const paths = [
+    `/offices/${office.id}`,
+    `/offices/${office.id}/availability`,
+    `/bookings/${booking.id}`,
+    "/bookings",
+    "/me/badges",
+  ];
   const responses = await Promise.all(paths.map((path) => dentist.get(path)));
   return responses.map((response) => response.status);
 }
@@ -22,7 +30,8 @@ async function bookAndReadStatuses() {
 async function addColumnToEveryTable() {
   const { pool } = server.dependencies;
   const { rows } = await pool.query("select tablename from pg_tables where schemaname = 'public'");
-  for (const { tablename } of rows) await pool.query(`alter table ${tablename} add new_column text`);
+  for (const { tablename } of rows)
+    await pool.query(`alter table ${tablename} add new_column text`);
 }
 
 it("binds the values of each execution by name", async () => {

@@ -18,16 +18,19 @@ const LIST_PATHS = Object.values(endpoints)
 
 /** The seed's large owner has bookings, offices, earnings and notifications. This adds the rest. */
 async function seedFullLists() {
-  const { pool } = server.dependencies;
-  const client = await pool.connect();
-  await seedDatabase(client, 200, server.clock.now()).finally(() => client.release(true));
+  const { config, pool } = server.dependencies;
+  await seedDatabase(config.DATABASE_URL, 200, server.clock.now());
   const credentials = { email: LARGE_OWNER_EMAIL, password: TEST_LOGINS.owner.password };
   const session = await getSuccessBody(createApiClient(server).post("/auth/login", credentials));
   const { rows } = await pool.query(
     `with new_favourites as (insert into favourites select $1, id, now() from offices),
+       new_users as (
+         insert into users (full_name, email, phone, language, created_at)
+         select '', n, '', 'en', now() from generate_series(1, 20) as n returning id
+       ),
        new_blocks as (
          insert into user_blocks (blocker_id, blocked_id, created_at)
-         select $1, id, now() from users where id <> $1
+         select $1, id, now() from new_users
        ),
        new_passkeys as (
          insert into passkeys (user_id, credential_id, public_key, signature_count, created_at)
@@ -41,7 +44,9 @@ async function seedFullLists() {
 
 async function readPage(client, path, limit) {
   const querySpy = vi.spyOn(pg.Client.prototype, "query");
-  const { items } = await getSuccessBody(client.get(`${path}?${new URLSearchParams({ ...QUERY, limit })}`));
+  const { items } = await getSuccessBody(
+    client.get(`${path}?${new URLSearchParams({ ...QUERY, limit })}`),
+  );
   const queryCount = querySpy.mock.calls.length;
   querySpy.mockRestore();
   return { itemCount: items.length, queryCount };

@@ -2,6 +2,7 @@ import type { CityQuery, Uf } from "@meumocho/contracts";
 import { sql } from "kysely";
 
 import type { Database } from "../../db/database";
+import { prepareQuery, type GetParameter } from "../../db/preparedQuery";
 import { CITIES, findCitiesByName, toCityKey, type City } from "./cities";
 import { expandTitle, splitNameWords } from "./nameWords";
 
@@ -17,6 +18,14 @@ const searchEntries = CITIES.map((city) => {
   return { city, key: words.join(""), innerKeys: innerKeys.join("") };
 }).sort((left, right) => left.city.name.localeCompare(right.city.name, "pt-BR"));
 
+/** The entries that have a word with a given first letter. */
+const entriesByInitial = new Map(
+  [..."abcdefghijklmnopqrstuvwxyz"].map((initial) => [
+    initial,
+    searchEntries.filter(({ key, innerKeys }) => ` ${key}${innerKeys}`.includes(` ${initial}`)),
+  ]),
+);
+
 /** Names that start with `text`, then names in which a later word does. */
 function listPartialMatches(text: string, uf: Uf | null): City[] {
   const name = text.replace(INCOMPLETE_UF_SUFFIX, "");
@@ -28,27 +37,30 @@ function listPartialMatches(text: string, uf: Uf | null): City[] {
   const incompleteKey = [...words.slice(0, -1).map(expandTitle), ...words.slice(-1)].join("");
   const innerKey = incompleteKey.length >= MIN_INNER_MATCH_LENGTH ? ` ${incompleteKey}` : null;
 
-  const entries = uf ? searchEntries.filter(({ city }) => city.uf === uf) : searchEntries;
+  const candidates = entriesByInitial.get(incompleteKey.charAt(0)) ?? searchEntries;
+  const entries = uf ? candidates.filter(({ city }) => city.uf === uf) : candidates;
   return [
     ...entries.filter(({ key }) => key.startsWith(incompleteKey) || key.startsWith(expandedKey)),
     ...(innerKey ? entries.filter(({ innerKeys }) => innerKeys.includes(innerKey)) : []),
   ].map(({ city }) => city);
 }
 
-/** The codes of the first `limit` of `cities` that have a published office. */
-async function findCodesWithOffices(
-  db: Database,
-  cities: City[],
-  limit: number,
-): Promise<Set<number>> {
-  // The lateral limit costs one index probe a city, however many offices the city has.
-  const { rows } = await sql<{ code: number }>`
-    select code
-    from unnest(${cities.map((city) => city.ibgeCode)}::integer[]) as code,
-      lateral (select from offices where city_code = code and status = 'published' limit 1) as office
-    limit ${limit}`.execute(db);
-  return new Set(rows.map(({ code }) => code));
-}
+/** The first `limit` of `cityCodes` that have a published office. */
+const selectCodesWithOffices = prepareQuery(
+  (db, getParameter: GetParameter<{ cityCodes: number[]; limit: number }>) =>
+    db
+      .selectFrom(sql<{ code: number }>`unnest(${getParameter("cityCodes")}::integer[])`.as("code"))
+      // One probe a city. The order selects the B-tree on city_code: the GiST index, which has that
+      // column too, is 100 times slower.
+      .crossJoinLateral(
+        sql`(
+        select from offices where city_code = code and status = 'published'
+        order by rating_score limit 1
+      )`.as("office"),
+      )
+      .select("code")
+      .limit(getParameter("limit")),
+);
 
 /** Ranks exact matches first, then capitals, then cities that have a published office. */
 export async function suggestCities(db: Database, { q, uf, limit }: CityQuery): Promise<City[]> {
@@ -65,7 +77,9 @@ export async function suggestCities(db: Database, { q, uf, limit }: CityQuery): 
       : new Set([...leadingMatches, ...partialMatches])),
   ];
 
-  const codesWithOffices = await findCodesWithOffices(db, matches, limit);
+  const cityCodes = matches.map((city) => city.ibgeCode);
+  const rows = await selectCodesWithOffices(db, { cityCodes, limit });
+  const codesWithOffices = new Set(rows.map(({ code }) => code));
   const getScore = (city: City): number =>
     (exactMatches.includes(city) ? 4 : 0) +
     (city.isCapital ? 2 : 0) +

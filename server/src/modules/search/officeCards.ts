@@ -84,10 +84,10 @@ export async function loadCardRows<Row extends ListedOffice>(
 }
 
 export function toOfficeCard(
-  { cover, ratingSum, ...row }: ListedOffice & CardDetails,
+  row: ListedOffice & CardDetails,
   origin: string,
   distanceMeters: number | null = null,
 ): OfficeCard {
-  const ratingAvg = row.ratingCount === 0 ? null : ratingSum / row.ratingCount;
-  return { ...row, ...toCoverFields(cover, origin), ratingAvg, distanceMeters };
+  const ratingAvg = row.ratingCount === 0 ? null : row.ratingSum / row.ratingCount;
+  return { ...row, ...toCoverFields(row.cover, origin), ratingAvg, distanceMeters };
 }
