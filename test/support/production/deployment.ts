@@ -12,7 +12,8 @@ import {
   dropDatabase,
   getDatabaseUrl,
 } from "../../../dev/server/databases";
-import { DEV_SETTINGS, startDevServer } from "../../../dev/server/devServer";
+import { startDevServer } from "../../../dev/server/devServer";
+import { DEV_SETTINGS } from "../../../dev/server/devSettings";
 import { startDatabaseProxy } from "./databaseProxy";
 
 /**

@@ -88,6 +88,19 @@ export function toOfficeCard(
   origin: string,
   distanceMeters: number | null = null,
 ): OfficeCard {
-  const ratingAvg = row.ratingCount === 0 ? null : row.ratingSum / row.ratingCount;
-  return { ...row, ...toCoverFields(row.cover, origin), ratingAvg, distanceMeters };
+  return {
+    id: row.id,
+    title: row.title,
+    neighbourhood: row.neighbourhood,
+    city: row.city,
+    uf: row.uf,
+    lat: row.lat,
+    lng: row.lng,
+    lowestPriceCents: row.lowestPriceCents,
+    ratingAvg: row.ratingCount === 0 ? null : row.ratingSum / row.ratingCount,
+    ratingCount: row.ratingCount,
+    distanceMeters,
+    isFavourite: row.isFavourite,
+    ...toCoverFields(row.cover, origin),
+  };
 }
