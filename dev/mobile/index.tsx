@@ -26,6 +26,8 @@ const services: Services = {
   ...deviceServices,
   apiUrl: getApiUrl(),
   pushGateway,
+  // The fake gateway posts no system notification.
+  dismissNotifications: async () => {},
   passkeys: createFakePasskeys(SecureStore),
   // expo-calendar loads in Expo Go, but its functions throw there.
   addCalendarEvents: isRunningInExpoGo() ? showCalendarEvents : deviceServices.addCalendarEvents,

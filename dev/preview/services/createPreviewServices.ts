@@ -35,8 +35,9 @@ export function createPreviewServices(apiUrl: string): Services {
     mediaPicker,
     uploadFile,
     shareRemoteFile,
-    // The browser services write no files.
+    // The browser services write no files and post no system notification.
     clearCachedFiles: () => {},
+    dismissNotifications: async () => {},
     addCalendarEvents: downloadCalendarEvents,
   };
 }

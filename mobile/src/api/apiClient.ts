@@ -36,6 +36,7 @@ export function createApiClient(services: Services): ApiClient {
     async clearAccountData() {
       await Promise.all([clearAccountStorage(), queryPersistence.clearCache()]);
       services.clearCachedFiles();
+      await services.dismissNotifications();
     },
   });
 

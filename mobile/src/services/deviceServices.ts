@@ -7,7 +7,10 @@ import { tokenStorage } from "./tokenStorage";
 import type { Services } from "./types";
 
 /** The services that need no server address, push credentials or associated domain. */
-export const deviceServices: Omit<Services, "apiUrl" | "pushGateway" | "passkeys"> = {
+export const deviceServices: Omit<
+  Services,
+  "apiUrl" | "pushGateway" | "dismissNotifications" | "passkeys"
+> = {
   tokenStorage,
   location,
   MapView,

@@ -68,3 +68,7 @@ function onMessage(callback: (message: PushMessage) => void): () => void {
 }
 
 export const pushGateway: PushGateway = { register, onMessage };
+
+export function dismissNotifications(): Promise<void> {
+  return Notifications.dismissAllNotificationsAsync();
+}

@@ -21,6 +21,8 @@ export interface Services {
   shareRemoteFile(request: ShareRequest): Promise<TransferResponse>;
   /** Deletes shared downloads and picked media from the cache. Call it on sign-out. */
   clearCachedFiles(): void;
+  /** Removes the delivered pushes from the notification centre. Call it on sign-out. */
+  dismissNotifications(): Promise<void>;
   /** Has write-only access on iOS, so it cannot detect an event that was added before. */
   addCalendarEvents(events: CalendarEvent[]): Promise<CalendarResult>;
 }

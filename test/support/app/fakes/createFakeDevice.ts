@@ -80,6 +80,7 @@ export function createFakeDevice(apiUrl: string, options: DeviceOptions) {
     httpAdapter: network.httpAdapter,
     tokenStorage: createFakeTokenStorage(),
     pushGateway,
+    dismissNotifications: jest.fn(async () => {}),
     passkeys: createFakePasskeys({
       getItem: (key) => passkeyStorage.get(key) ?? null,
       setItem: (key, value) => passkeyStorage.set(key, value),
