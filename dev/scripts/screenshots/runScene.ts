@@ -14,8 +14,10 @@ const ACTION_TIMEOUT_MS = 20_000;
 /** The first load waits for Metro to build the bundle. */
 const LOAD_TIMEOUT_MS = 300_000;
 
-// A paged list keeps a skeleton below the viewport for as long as it has a next page.
+// A paged list keeps a skeleton below the viewport for as long as it has a next page, and a
+// button stays busy behind the reauthentication dialog.
 const IS_VIEWPORT_LOADED = `[...document.querySelectorAll("[aria-busy=true]")]
+  .filter((element) => !element.closest("[aria-hidden=true]"))
   .map((element) => element.getBoundingClientRect())
   .every((box) => box.height === 0 || box.top > innerHeight)`;
 

@@ -47,6 +47,13 @@ export const profileScenes: Scene[] = [
       await page.request.post(`${apiUrl}/dev/clock`, { data: { advanceMinutes: 11 } });
       await pressControl(t("account:password.submit"));
       await saveScreenshot("reauthentication");
+      await pressControl(t("auth:reset.open"));
+      await saveScreenshot("recovery");
+      await pressControl(t("actions.back"));
+      await pressControl(t("account:password.submit"));
+      await fillField(t("auth:fields.password"), TEST_LOGINS.dentist.password);
+      await pressControl(t("actions.confirm"));
+      await saveScreenshot("saved");
     },
   },
   {
@@ -61,6 +68,18 @@ export const profileScenes: Scene[] = [
       await saveScreenshot("dialog");
       await pressControl(t("account:deletion.confirm"));
       await saveScreenshot("refusal");
+    },
+  },
+  {
+    name: "profile-crash",
+    login: "dentist",
+    async run({ page, apiUrl, t, pressControl, saveScreenshot }) {
+      await page.route(`${apiUrl}/legal*`, async (route) =>
+        route.fulfill({ response: await route.fetch(), json: {} }),
+      );
+      await pressControl(t("tabs.profile"), "tab");
+      await pressControl(t("account:credits.title"));
+      await saveScreenshot("boundary");
     },
   },
 ];

@@ -8,8 +8,9 @@ import { SubmitButton } from "@/components/auth/SubmitButton";
 import { EmptyState, FormScreen, StackHeader } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useResetEmailForm } from "@/hooks/auth/usePasswordResetForms";
-import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useSessionManager } from "@/providers/ApiContext";
+
+import { PasswordSavedScreen } from "./PasswordSavedScreen";
 
 /**
  * A password reset for a user who cannot reauthenticate. It keeps the user signed in, because a
@@ -20,23 +21,24 @@ export function AccountRecoveryScreen(): ReactNode {
   const { email } = useCurrentUser();
   const { startSession } = useSessionManager();
   const queryClient = useQueryClient();
-  const goBack = useGoBack();
-  const [isCodeSent, setIsCodeSent] = useState(false);
-  const form = useResetEmailForm(email, () => setIsCodeSent(true));
+  const [step, setStep] = useState<"request" | "code" | "saved">("request");
+  const form = useResetEmailForm(email, () => setStep("code"));
 
   async function handleReset(session: Session): Promise<void> {
     await startSession(session);
+    // Also registers the phone for push again, because its registration ended with the old session.
     void queryClient.invalidateQueries();
-    goBack();
+    setStep("saved");
   }
 
-  if (isCodeSent) {
+  if (step === "saved") return <PasswordSavedScreen message={t("recovery.savedMessage")} />;
+  if (step === "code") {
     return (
       <ResetCodeStep
         email={email}
         message={t("auth:code.sentTo", { email })}
         onReset={handleReset}
-        onBack={() => setIsCodeSent(false)}
+        onBack={() => setStep("request")}
       />
     );
   }

@@ -3,31 +3,19 @@ import { useTranslation } from "react-i18next";
 
 import { NewPasswordField } from "@/components/auth/NewPasswordField";
 import { SubmitButton } from "@/components/auth/SubmitButton";
-import { EmptyState, FormScreen, StackHeader, Text } from "@/components/ui";
+import { FormScreen, StackHeader, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { usePasswordForm } from "@/hooks/account/usePasswordForm";
-import { useGoBack } from "@/hooks/navigation/useGoBack";
+
+import { PasswordSavedScreen } from "./PasswordSavedScreen";
 
 export function PasswordScreen(): ReactNode {
   const { t } = useTranslation(["account", "auth"]);
-  const goBack = useGoBack();
   const mode = useCurrentUser().hasPassword ? "change" : "create";
   const [isSaved, setIsSaved] = useState(false);
   const form = usePasswordForm(() => setIsSaved(true));
 
-  if (isSaved) {
-    return (
-      <FormScreen header={<StackHeader title={t("auth:fields.password")} />}>
-        <EmptyState
-          icon="success"
-          tone="success"
-          title={t("password.savedTitle")}
-          message={t("password.savedMessage")}
-          action={{ label: t("done"), onPress: goBack }}
-        />
-      </FormScreen>
-    );
-  }
+  if (isSaved) return <PasswordSavedScreen message={t("password.savedMessage")} />;
   return (
     <FormScreen
       header={<StackHeader title={t(`password.${mode}.title`)} />}

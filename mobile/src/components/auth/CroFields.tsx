@@ -20,6 +20,14 @@ export function CroFields<Input extends CroInput, Output>({
   const { t } = useTranslation("auth");
   return (
     <>
+      {/* First, because a picker takes no focus: under the keyboard its error would go unseen. */}
+      <FormSelectField
+        control={control}
+        name={"croUf" as FieldPath<Input>}
+        label={t("fields.croUf")}
+        icon="map"
+        options={UF_OPTIONS}
+      />
       <FormTextField
         control={control}
         name={"cro" as FieldPath<Input>}
@@ -27,13 +35,6 @@ export function CroFields<Input extends CroInput, Output>({
         icon="identity"
         keyboardType="number-pad"
         autoComplete="off"
-      />
-      <FormSelectField
-        control={control}
-        name={"croUf" as FieldPath<Input>}
-        label={t("fields.croUf")}
-        icon="map"
-        options={UF_OPTIONS}
       />
     </>
   );

@@ -1,15 +1,19 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useNavigation, useRoute, type ErrorBoundaryProps } from "expo-router";
 import { StackActions } from "expo-router/react-navigation";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState, Screen, ScrollArea } from "@/components/ui";
+import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useCrashReporter } from "@/providers/ApiContext";
 
 /** Replaces the navigator after a render error. */
 export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation("account");
   const { saveReport, sendSavedReports } = useCrashReporter();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
   const navigation = useNavigation();
   const rootRoute = useRoute();
 
@@ -17,8 +21,10 @@ export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
     void saveReport(error).then(sendSavedReports);
   }, [error, saveReport, sendSavedReports]);
 
-  // The boundary's `retry` would reopen a deep link whose screen failed. A new root has no history.
   function restartNavigator(): void {
+    // A cached response can be the cause. Offline, the cache is the only copy of the bookings.
+    if (isOnline) queryClient.removeQueries();
+    // The boundary's `retry` would reopen a deep link whose screen failed. A new root has no history.
     navigation.dispatch(StackActions.replace(rootRoute.name));
   }
 
