@@ -195,6 +195,7 @@ describe("reauthentication 11 minutes after sign-in", () => {
 
     await pressControl("Get a code by e-mail");
     await submitResetCode();
+    await pressControl("Done");
     await pressControl("Save");
 
     expect(await screen.findByText(/code that we sent to lima@example.com/)).toBeOnTheScreen();

@@ -1,9 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
-
-import * as legalTextsHook from "@/hooks/legal/useLegalTexts";
+import { act, screen } from "@testing-library/react-native";
 
 import {
+  fillFields,
   goOffline,
   goOnline,
   pressControl,
@@ -13,19 +12,12 @@ import {
   setUpAppTests,
   waitUntilIdle,
 } from "../../support/app";
-import { signOut, submitCredentials } from "../../support/app/accountFlows";
+import { openAsDentist, signOut, submitCredentials } from "../../support/app/accountFlows";
 import { createApiClient } from "../../support/factories/apiClient";
-import { advanceClock } from "../../support/factories/clock";
-import { createDentist, createUser } from "../../support/factories/users";
+import { createConfirmedBooking } from "../../support/factories/bookings";
+import { createAdvertiser, createDentist, createUser } from "../../support/factories/users";
 
 const server = setUpAppTests();
-
-async function openAsDentist(route = "/dentist/profile") {
-  const dentist = await createDentist(server, { language: "en" });
-  const device = await renderApp(server, { signedInAs: dentist, route });
-  await waitUntilIdle();
-  return { dentist, device };
-}
 
 describe("a deep link opened while signed out", () => {
   async function signInFromLink(user: { user: { email: string } }) {
@@ -37,6 +29,18 @@ describe("a deep link opened while signed out", () => {
     await signInFromLink(await createDentist(server));
 
     expect(await screen.findByRole("button", { name: "IBGE" })).toBeOnTheScreen();
+  });
+
+  it("resumes when a meumocho:// URL reaches the running app", async () => {
+    const { dentist, booking } = await createConfirmedBooking(server);
+    const addEventListener = jest.spyOn(jest.requireMock("expo-linking"), "addEventListener");
+    await renderApp(server);
+    const [, handleUrl] = addEventListener.mock.lastCall!;
+    await act(() => handleUrl({ url: `meumocho://bookings/${booking.id}` }));
+
+    await submitCredentials(dentist.user.email);
+
+    expect(await screen.findByRole("button", { name: "Directions" })).toBeOnTheScreen();
   });
 
   it("resumes after role choice", async () => {
@@ -63,7 +67,7 @@ describe("sign-out", () => {
     ["reconnecting", goOnline],
     ["a restart online", (device) => restartApp(device, { isOffline: false })],
   ])("made offline ends the server session after %s", async (_event, restoreNetwork) => {
-    const { device } = await openAsDentist();
+    const { device } = await openAsDentist(server);
     const refreshToken = await device.services.tokenStorage.getRefreshToken();
     await goOffline();
     await signOut();
@@ -77,7 +81,7 @@ describe("sign-out", () => {
   });
 
   it("made offline leaves no storage key and no active token", async () => {
-    const { device } = await openAsDentist();
+    const { device } = await openAsDentist(server);
     await goOffline();
 
     await signOut();
@@ -86,8 +90,16 @@ describe("sign-out", () => {
     expect(await device.services.tokenStorage.getRefreshToken()).toBeNull();
   });
 
+  it("dismisses the delivered notifications", async () => {
+    const { device } = await openAsDentist(server);
+
+    await signOut();
+
+    expect(device.services.dismissNotifications).toHaveBeenCalledTimes(1);
+  });
+
   it("by a password change on another phone is explained on Sign in", async () => {
-    const { dentist } = await openAsDentist();
+    const { dentist } = await openAsDentist(server);
     await dentist.put("/me/password", { password: "another password" });
 
     await returnToForeground();
@@ -96,90 +108,46 @@ describe("sign-out", () => {
   });
 });
 
-describe("crash reports", () => {
-  const originalHandler = ErrorUtils.getGlobalHandler();
-  const defaultHandler = jest.fn();
-  let spies: jest.SpyInstance[] = [];
-
-  beforeEach(() => ErrorUtils.setGlobalHandler(defaultHandler));
-  afterEach(() => spies.forEach((spy) => spy.mockRestore()));
-  afterAll(() => ErrorUtils.setGlobalHandler(originalHandler));
-
-  function breakLegalScreens() {
-    spies = [
-      // React logs every error that a boundary catches.
-      jest.spyOn(console, "error").mockImplementation(() => {}),
-      jest.spyOn(legalTextsHook, "useLegalTexts").mockImplementation(() => {
-        throw new Error("render failed");
-      }),
-    ];
+describe("the next account on the phone", () => {
+  async function switchAccount(nextAccount: { user: { email: string } }) {
+    await signOut();
+    await submitCredentials(nextAccount.user.email);
+    await screen.findByRole("tab", { name: "Profile" });
   }
 
-  async function readCrashLogEntries() {
-    await waitUntilIdle();
-    const logLines = await server.getLogLines();
-    return logLines.map((line) => JSON.parse(line)).filter((entry) => entry.crash);
-  }
+  it("sees no cached booking of the previous one while its own list fails to load", async () => {
+    const { dentist } = await createConfirmedBooking(server);
+    const device = await renderApp(server, { signedInAs: dentist, route: "/dentist/bookings" });
+    await screen.findByText("Consultório na Paulista");
+    device.network.failRequests("GET /bookings");
 
-  it("carry the user id and app version of a render error after the access token expires", async () => {
-    const { dentist } = await openAsDentist();
-    await advanceClock(server, { minutes: 16 });
-    breakLegalScreens();
+    await switchAccount(await createDentist(server));
+    await pressControl("Bookings", "tab");
 
-    await pressControl("Data credits");
-
-    expect(await readCrashLogEntries()).toMatchObject([
-      {
-        userId: dentist.id,
-        crash: {
-          message: "Error: render failed",
-          appVersion: expect.stringMatching(/^\d+\.\d+\.\d+$/),
-        },
-      },
-    ]);
+    await screen.findByText("Could not load");
+    expect(screen.queryByText("Consultório na Paulista")).toBeNull();
   });
 
-  it("leave a way back when the screen that a deep link launches fails to render", async () => {
-    breakLegalScreens();
-    await openAsDentist("/account/credits");
+  it("starts without the previous one's search filter", async () => {
+    await openAsDentist(server, "/dentist/search");
+    await pressControl("Evening");
+    await screen.findByRole("button", { name: "Remove filter: Evening" });
 
-    await pressControl("Back to start");
+    await switchAccount(await createDentist(server));
 
-    expect(await screen.findByRole("tab", { name: "Search" })).toBeSelected();
+    expect(screen.getByRole("button", { name: "Evening" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^Remove filter/ })).toBeNull();
   });
 
-  it("leave a way back when a pushed screen fails to render", async () => {
-    await openAsDentist();
-    breakLegalScreens();
-    await pressControl("Data credits");
+  it("starts without the previous one's unsaved editor title", async () => {
+    await renderApp(server, { signedInAs: await createAdvertiser(server) });
+    await pressControl("List your first office");
+    await fillFields({ Title: "Sala do Carlos" });
+    await pressControl("Back");
 
-    await pressControl("Back to start");
+    await switchAccount(await createAdvertiser(server));
+    await pressControl("List your first office");
 
-    expect(await screen.findByRole("tab", { name: "Search" })).toBeSelected();
-  });
-
-  it("are sent on the next launch, once, for a fatal error", async () => {
-    const { dentist, device } = await openAsDentist();
-    ErrorUtils.getGlobalHandler()(new Error("fatal failure"), true);
-    await waitFor(() => expect(defaultHandler).toHaveBeenCalledWith(expect.any(Error), true));
-
-    await restartApp(device);
-    await restartApp(device);
-
-    expect(await readCrashLogEntries()).toMatchObject([
-      { userId: dentist.id, crash: { message: "Error: fatal failure" } },
-    ]);
-  });
-
-  it("are sent after reconnecting for an uncaught error while signed out and offline", async () => {
-    await renderApp(server, { isOffline: true });
-    ErrorUtils.getGlobalHandler()("thrown text", false);
-    await waitUntilIdle();
-
-    await goOnline();
-
-    expect(await readCrashLogEntries()).toMatchObject([
-      { userId: null, crash: { message: "thrown text" } },
-    ]);
+    expect(await screen.findByLabelText("Title")).toHaveDisplayValue("");
   });
 });

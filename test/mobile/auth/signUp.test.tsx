@@ -91,7 +91,7 @@ it("opens the privacy notice from the acceptance sentence, and keeps the typed n
   await renderApp(server, { route: "/sign-up" });
   await fillFields({ "Full name": "Maria" });
 
-  await pressControl(/you accept the Terms of use and the Privacy notice/, "link");
+  await pressControl(/you accept the Terms of use and the Privacy\snotice/, "link");
   await pressControl("Privacy", "tab");
   await screen.findByText(/is the controller under Brazil's General Data Protection Law/);
   await pressControl("Back");

@@ -1,7 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
-import { PASSWORD } from "../factories/users";
+import { createDentist, PASSWORD } from "../factories/users";
+import { waitUntilIdle } from "./appProcess";
 import { fillFields, pressControl } from "./interactions";
+import { renderApp } from "./renderApp";
+
+export async function openAsDentist(server: { url: string }, route = "/dentist/profile") {
+  const dentist = await createDentist(server, { language: "en" });
+  const device = await renderApp(server, { signedInAs: dentist, route });
+  await waitUntilIdle();
+  return { dentist, device };
+}
 
 export async function submitCredentials(email: string, password = PASSWORD) {
   await fillFields({ "E-mail": email, Password: password });
