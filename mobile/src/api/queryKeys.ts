@@ -41,7 +41,8 @@ export const queryKeys = {
   },
   notifications: {
     all: ["notifications"],
-    inbox: ["notifications", "inbox"],
+    inboxes: ["notifications", "inbox"],
+    inbox: (language: string) => ["notifications", "inbox", language],
     badges: ["notifications", "badges"],
   },
   pushRegistration: ["pushRegistration"],

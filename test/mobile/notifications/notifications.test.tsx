@@ -2,6 +2,7 @@ import { timeoutManager } from "@tanstack/react-query";
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { PushPermissionError } from "@/services/PushPermissionError";
+import { setPreferences } from "@/stores/preferencesStore";
 
 import {
   firePushMessage,
@@ -72,6 +73,15 @@ describe("inbox", () => {
     await pressControl("Back");
 
     expect(await screen.findByRole("button", { name: "Notifications" })).toBeOnTheScreen();
+  });
+
+  it("translates the loaded notifications after a change of language", async () => {
+    const { dentist } = await createConfirmedBooking(server);
+    await launchAs(dentist, { route: "/dentist/notifications" });
+
+    await act(async () => setPreferences({ language: "pt-BR" }));
+
+    expect(await screen.findByText("Reserva confirmada")).toBeOnTheScreen();
   });
 
   it("counts a new request on the Bookings tab on return to the foreground", async () => {

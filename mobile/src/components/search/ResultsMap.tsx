@@ -18,13 +18,22 @@ export function ResultsMap({ search, bottomOffset }: ResultsProps): ReactNode {
   const { MapView } = useServices();
   const { isDark } = useTheme();
   const { formatCompactMoney } = useFormatter();
-  const { mapRef, region, movedBounds, handleUserMove } = useMapViewport(search.offices);
-  const [selectedOfficeId, setSelectedOfficeId] = useState<string | null>(null);
+  const { mapRef, region, movedBounds, handleUserMove, revealMarker } = useMapViewport(
+    search.offices,
+  );
+  const [selection, setSelection] = useState<{ officeId: string; searchKey: string } | null>(null);
+  const selectedOfficeId = selection?.searchKey === search.searchKey ? selection.officeId : null;
 
   const clusters = clusterOffices(search.offices, region.lngDelta);
   const selectedCluster = clusters.find((cluster) =>
     cluster.some((office) => office.id === selectedOfficeId),
   );
+
+  function handleMarkerPress(officeId: string): void {
+    setSelection({ officeId, searchKey: search.searchKey });
+    const office = search.offices.find(({ id }) => id === officeId);
+    if (office) revealMarker(office.lat);
+  }
 
   function createMarker(cluster: OfficeCluster): MapMarker {
     const [{ id, lat, lng, title }] = cluster;
@@ -51,8 +60,8 @@ export function ResultsMap({ search, bottomOffset }: ResultsProps): ReactNode {
         initialRegion={region}
         isDark={isDark}
         markers={clusters.map(createMarker)}
-        onMarkerPress={setSelectedOfficeId}
-        onMapPress={() => setSelectedOfficeId(null)}
+        onMarkerPress={handleMarkerPress}
+        onMapPress={() => setSelection(null)}
         onUserMove={handleUserMove}
       />
       <View pointerEvents="box-none" className="absolute inset-x-4 top-3 items-center">

@@ -20,7 +20,7 @@ export function useBadges(): Badges {
       const previousBadges = client.getQueryData<Badges>(queryKey) ?? badges;
       // On a phone without push, a higher count is the only sign that a booking has changed.
       if (badges.unreadNotificationCount > previousBadges.unreadNotificationCount) {
-        for (const staleKey of [queryKeys.notifications.inbox, queryKeys.bookings.all]) {
+        for (const staleKey of [queryKeys.notifications.inboxes, queryKeys.bookings.all]) {
           void client.invalidateQueries({ queryKey: staleKey }, { cancelRefetch: false });
         }
       }

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 
 import { queryKeys } from "@/api/queryKeys";
 import { PERSISTED_QUERY } from "@/api/queryPersistence";
+import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
 import { useApi } from "@/providers/ApiContext";
 
@@ -17,9 +18,11 @@ interface Inbox {
 export function useInbox(): Inbox {
   const api = useApi();
   const queryClient = useQueryClient();
+  const { language } = useCurrentUser();
   const query = usePagedQuery({
     ...PERSISTED_QUERY,
-    queryKey: queryKeys.notifications.inbox,
+    // The server writes the texts in the account's language.
+    queryKey: queryKeys.notifications.inbox(language),
     queryFn: ({ pageParam, signal }) =>
       api.listNotifications({ query: { cursor: pageParam }, signal }),
   });

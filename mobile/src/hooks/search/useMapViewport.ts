@@ -7,8 +7,12 @@ import {
   convertBoundsToRegion,
   fitRegion,
 } from "@/helpers/search/mapRegion";
+import { getRegionBounds } from "@/services/map/getRegionBounds";
 import type { MapBounds, MapRegion, MapViewHandle } from "@/services/types";
 import { useSearchAreaStore } from "@/stores/searchStore";
+
+/** How far above the centre a selected marker stays, as a fraction of the map's width. */
+const MARKER_OFFSET = 0.1;
 
 interface MapViewport {
   mapRef: RefObject<MapViewHandle | null>;
@@ -17,6 +21,8 @@ interface MapViewport {
   /** Null until the user moves the map away from the results. */
   movedBounds: MapBounds | null;
   handleUserMove(bounds: MapBounds): void;
+  /** Pans a marker at `lat` out of the lower half of the map, which its card can cover. */
+  revealMarker(lat: number): void;
 }
 
 /** Frames new results, unless the user has chosen the searched area. */
@@ -39,9 +45,21 @@ export function useMapViewport(offices: OfficeCard[]): MapViewport {
   });
   useEffect(() => frameResults(), [regionKey]);
 
+  const region = movedBounds
+    ? convertBoundsToRegion(movedBounds)
+    : (resultsRegion ?? BRAZIL_REGION);
+
+  function revealMarker(lat: number): void {
+    const newRegion = { ...region, lat: lat - region.lngDelta * MARKER_OFFSET };
+    if (newRegion.lat >= region.lat) return;
+    mapRef.current?.moveToRegion(newRegion);
+    if (movedBounds) setMovedBounds(clampBounds(getRegionBounds(newRegion)));
+  }
+
   return {
     mapRef,
-    region: movedBounds ? convertBoundsToRegion(movedBounds) : (resultsRegion ?? BRAZIL_REGION),
+    region,
+    revealMarker,
     movedBounds,
     handleUserMove: (bounds) => setMovedBounds(clampBounds(bounds)),
   };
