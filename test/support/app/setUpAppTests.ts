@@ -41,6 +41,10 @@ export function setUpAppTests(settings: Record<string, string> = {}) {
     getEmails: (): Promise<{ to: string; subject: string; text: string }[]> =>
       getSuccessBody(host.get(`${serverPath}/emails`)),
     getLogLines: (): Promise<string[]> => getSuccessBody(host.get(`${serverPath}/log-lines`)),
+    insertStreets: (streets: object[]) =>
+      getSuccessBody(host.post(`${serverPath}/streets`, streets)),
+    suspendOffice: (officeId: string) =>
+      getSuccessBody(host.post(`${serverPath}/offices/${officeId}/suspend`)),
   };
 
   beforeAll(async () => {

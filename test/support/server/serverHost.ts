@@ -3,6 +3,8 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 
+import { insertStreets } from "@meumocho/server/modules/locations/streets";
+import { suspendOffice } from "@meumocho/server/modules/moderation/operatorActions";
 import express from "express";
 
 import createTemplateDatabase from "./globalSetup";
@@ -39,6 +41,17 @@ app.get("/servers/:id/emails", (request, response) => {
 
 app.get("/servers/:id/log-lines", (request, response) => {
   response.json(servers.get(request.params.id).logLines);
+});
+
+app.post("/servers/:id/streets", async (request, response) => {
+  await insertStreets(servers.get(request.params.id).dependencies.db, request.body);
+  response.end();
+});
+
+app.post("/servers/:id/offices/:officeId/suspend", async (request, response) => {
+  const { clock, db } = servers.get(request.params.id).dependencies;
+  await suspendOffice(db, request.params.officeId, clock.now());
+  response.end();
 });
 
 app.delete("/servers/:id", async (request, response) => {

@@ -1,0 +1,152 @@
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+
+import { fillFields, pressControl, setUpAppTests, waitUntilIdle } from "../../support/app";
+import { createConfirmedBooking } from "../../support/factories/bookings";
+import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
+import { openEditor } from "./openEditor";
+
+const server = setUpAppTests();
+
+const STREET_QUERY_FIELD = "Street name or CEP";
+
+beforeEach(() =>
+  server.insertStreets([
+    {
+      ibgeCode: 3550308,
+      street: "Rua Augusta",
+      neighbourhood: "Consolação",
+      cep: "01305000",
+      lat: -23.55,
+      lng: -46.65,
+    },
+    {
+      ibgeCode: 3550308,
+      street: "Rua dos Pinheiros",
+      neighbourhood: "Pinheiros",
+      cep: "05422000",
+      lat: -23.56,
+      lng: -46.68,
+    },
+    {
+      ibgeCode: 3509502,
+      street: "Rua Coronel Quirino",
+      neighbourhood: "Cambuí",
+      cep: "13025000",
+      lat: -22.89,
+      lng: -47.05,
+    },
+  ]),
+);
+
+async function dragPin(lat: number, lng: number) {
+  await pressControl("Adjust the pin");
+  await fireEventAsync(await screen.findByTestId("map"), "pinDragEnd", { lat, lng });
+}
+
+it("saves the street, city and pin that are suggested for CEP 13.025-000", async () => {
+  const { fetchOffice } = await openEditor(server, await createPublishedOffice(server), "address");
+
+  await fillFields({ "CEP (optional)": "13.025-000" });
+  await pressControl("Rua Coronel Quirino");
+  await pressControl("Confirm on the map");
+  await pressControl("Confirm location");
+
+  await screen.findByText("Your listing");
+  expect(await fetchOffice()).toMatchObject({
+    street: "Rua Coronel Quirino",
+    neighbourhood: "Cambuí",
+    city: "Campinas",
+    cep: "13025000",
+    lat: -22.89,
+    lng: -47.05,
+  });
+});
+
+it("ignores the suggestions for an earlier text that arrive late", async () => {
+  const { device } = await openEditor(
+    server,
+    await createDraftOffice(server, { street: null }),
+    "address",
+  );
+  const countRequests = () =>
+    device.network.requests.filter((request) => request === "GET /addresses").length;
+  const resumeRequests = device.network.pauseRequests("GET /addresses");
+  await pressControl("Street");
+
+  await fillFields({ [STREET_QUERY_FIELD]: "r. augusta" });
+  await waitFor(() => expect(countRequests()).toBe(1));
+  await fillFields({ [STREET_QUERY_FIELD]: "pinheiros" });
+  await waitFor(() => expect(countRequests()).toBe(2));
+  resumeRequests();
+  await waitUntilIdle();
+
+  expect(screen.getByText("Rua dos Pinheiros")).toBeOnTheScreen();
+  expect(screen.queryByText("Rua Augusta")).toBeNull();
+});
+
+it("accepts a typed street while the suggestions fail", async () => {
+  const { device } = await openEditor(server, await createDraftOffice(server), "address");
+  device.network.failRequests("GET /addresses");
+
+  await pressControl("Street");
+  await fillFields({ [STREET_QUERY_FIELD]: "Rua Nova" });
+  await pressControl("Use “Rua Nova”");
+  await pressControl("Confirm on the map");
+  await pressControl("Confirm location");
+
+  expect(await screen.findByText("Rua Nova, 1578")).toBeOnTheScreen();
+});
+
+it.each([
+  ["Number", "Confirm on the map"],
+  ["Complement", "Save"],
+])("after a change of %s, the next action is %s", async (label, expectedButton) => {
+  await openEditor(server, await createDraftOffice(server), "address");
+
+  await fillFields({ [label]: "900" });
+
+  expect(screen.getByRole("button", { name: expectedButton })).toBeOnTheScreen();
+});
+
+it("opens the map on a newly chosen city, without the previous pin", async () => {
+  await openEditor(server, await createDraftOffice(server), "address");
+
+  await pressControl("City");
+  await fillFields({ "City name": "campinas" });
+  await pressControl("Campinas, SP");
+  await pressControl("Confirm on the map");
+
+  expect((await screen.findByTestId("map")).props).toMatchObject({
+    region: { lat: -22.9056, lng: -47.0608 },
+    pin: null,
+  });
+  expect(screen.getByRole("button", { name: "Confirm location" })).toBeDisabled();
+});
+
+it("warns about a pin in Rio de Janeiro for an office in São Paulo", async () => {
+  await openEditor(server, await createDraftOffice(server), "address");
+
+  await dragPin(-22.9, -43.2);
+
+  expect(await screen.findByText(/km from the centre of São Paulo/)).toBeOnTheScreen();
+});
+
+it("names the cause when a pin in Buenos Aires is refused", async () => {
+  await openEditor(server, await createDraftOffice(server), "address");
+
+  await dragPin(-34.6, -58.4);
+  await pressControl("Confirm location");
+
+  expect(await screen.findByText("Place the pin inside Brazil.")).toBeOnTheScreen();
+});
+
+it("explains that a confirmed booking locks the address", async () => {
+  await openEditor(server, await createConfirmedBooking(server), "address");
+
+  await fillFields({ Complement: "Sala 7" });
+  await pressControl("Save");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(
+    "The address cannot change while there are upcoming bookings.",
+  );
+});
