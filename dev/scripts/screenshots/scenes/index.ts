@@ -3,6 +3,7 @@ import { authScenes } from "./auth";
 import { calendarScenes } from "./calendar";
 import { earningsScenes } from "./earnings";
 import { bookingScenes } from "./bookings";
+import { editorScenes } from "./editor";
 import { notificationScenes } from "./notifications";
 import { officeScenes } from "./office";
 import { profileScenes } from "./profile";
@@ -14,6 +15,7 @@ export const scenes: Scene[] = [
   ...calendarScenes,
   ...earningsScenes,
   ...bookingScenes,
+  ...editorScenes,
   ...notificationScenes,
   ...officeScenes,
   ...profileScenes,
