@@ -35,6 +35,22 @@ describe("My offices", () => {
     expect(await screen.findByText("Still needs: photos, a price")).toBeOnTheScreen();
   });
 
+  it("has one draft after the wizard's first step is submitted twice", async () => {
+    await renderApp(server, { signedInAs: await createAdvertiser(server) });
+    await pressControl("List your first office");
+    for (const title of ["Sala 1", "Sala 2"]) {
+      await fillFields({ Title: title });
+      await pressControl("Save and continue");
+      await screen.findByText("Where is it?");
+      await pressControl("Back");
+    }
+
+    await pressControl("Finish later");
+
+    expect(await screen.findByText("Sala 2")).toBeOnTheScreen();
+    expect(screen.getAllByText("Draft")).toHaveLength(1);
+  });
+
   it("marks a published office as hidden when the payout account is restricted", async () => {
     const { owner } = await createPublishedOffice(server);
     await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);

@@ -1,9 +1,8 @@
-import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { queryKeys } from "@/api/queryKeys";
-import { Screen, ScrollArea, StackHeader } from "@/components/ui";
+import { QueryState, Screen, ScrollArea, StackHeader } from "@/components/ui";
+import { useOffice } from "@/hooks/office/useOffice";
 
 import { ListingActions } from "./overview/ListingActions";
 import { ListingHeader } from "./overview/ListingHeader";
@@ -14,23 +13,23 @@ import { OwnOfficeLoader } from "./OwnOfficeLoader";
 
 export function OfficeOverviewScreen({ officeId }: { officeId: string }): ReactNode {
   const { t } = useTranslation("editor");
-  const queryClient = useQueryClient();
-
-  function handleRefresh(): Promise<void> {
-    return queryClient.invalidateQueries({ queryKey: queryKeys.offices.detail(officeId) });
-  }
+  const query = useOffice(officeId);
 
   return (
     <OwnOfficeLoader officeId={officeId} title={t("overview.title")}>
       {(office) => (
         <Screen>
           <StackHeader title={t("overview.title")} />
-          <ScrollArea onRefresh={handleRefresh}>
-            <ListingHeader office={office} />
-            <ListingActions office={office} />
-            <PublishChecklist office={office} />
-            <StepList office={office} />
-          </ScrollArea>
+          <QueryState query={query}>
+            {() => (
+              <ScrollArea onRefresh={query.refetch}>
+                <ListingHeader office={office} />
+                <ListingActions office={office} />
+                <PublishChecklist office={office} />
+                <StepList office={office} />
+              </ScrollArea>
+            )}
+          </QueryState>
           <PublishBar office={office} />
         </Screen>
       )}

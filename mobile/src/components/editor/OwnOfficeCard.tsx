@@ -48,7 +48,7 @@ export function OwnOfficeCard({ office }: { office: OwnOffice }): ReactNode {
         />
         <View className="flex-1 justify-between gap-2">
           <View>
-            <Text numberOfLines={2} className="font-semibold">
+            <Text numberOfLines={3} className="font-semibold">
               {office.title}
             </Text>
             <Text variant="label" color="muted" numberOfLines={1}>

@@ -2,10 +2,8 @@ import { parseCep, type AddressSuggestion, type Page } from "@meumocho/contracts
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { queryKeys } from "@/api/queryKeys";
-import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
 import { useApi } from "@/providers/ApiContext";
 
-const DEBOUNCE_DELAY_MS = 250;
 const SUGGESTION_COUNT = 5;
 
 export interface AddressSearch {
@@ -27,8 +25,7 @@ export function useAddressSuggestions({
   uf,
 }: AddressSearch): UseQueryResult<Page<AddressSuggestion>> {
   const api = useApi();
-  const q = useDebouncedValue(text, DEBOUNCE_DELAY_MS);
-  const query = { q, city, uf, limit: SUGGESTION_COUNT };
+  const query = { q: text, city, uf, limit: SUGGESTION_COUNT };
 
   return useQuery({
     queryKey: queryKeys.addressSuggestions(query),

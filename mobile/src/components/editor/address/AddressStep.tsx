@@ -28,12 +28,13 @@ export function AddressStep(props: StepProps): ReactNode {
       form={form}
       action={hasConfirmedPin ? undefined : { label: t("address.openMap"), onPress: openMap }}
     >
-      {office.status !== "draft" && <Notice tone="neutral" message={t("address.lock")} />}
+      {office.status !== "draft" && (
+        <Notice tone="neutral" icon="lock" message={t("address.lock")} />
+      )}
       <AddressFields form={form} />
       {hasConfirmedPin && (
         <Button label={t("address.adjustPin")} icon="map" variant="outline" onPress={openMap} />
       )}
-      <Notice icon="lock" title={t("address.privacyTitle")} message={t("address.privacy")} />
     </StepForm>
   );
 }

@@ -11,6 +11,9 @@ import {
   SkeletonList,
 } from "@/components/ui";
 import { useAddressSuggestions, type AddressSearch } from "@/hooks/editor/useAddressSuggestions";
+import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
+
+const DEBOUNCE_DELAY_MS = 250;
 
 interface AddressSuggestionsProps {
   search: AddressSearch;
@@ -24,14 +27,18 @@ function describeSuggestion({ neighbourhood, city, uf, cep }: AddressSuggestion)
 
 export function AddressSuggestions({ search, onSelect }: AddressSuggestionsProps): ReactNode {
   const { t } = useTranslation("editor");
-  const { data, error, isPaused, refetch } = useAddressSuggestions(search);
+  const text = useDebouncedValue(search.text, DEBOUNCE_DELAY_MS);
+  const { data, error, isPaused, isPlaceholderData, refetch } = useAddressSuggestions({
+    ...search,
+    text,
+  });
 
   if (isPaused) return null;
   if (error) return <ErrorNotice error={error} onRetry={refetch} />;
   if (!data) return <SkeletonList count={1} item={<Skeleton className="h-16" />} />;
   if (data.items.length === 0) {
-    const isCep = parseCep(search.text).success;
-    return isCep && <Notice tone="neutral" message={t("address.unknownCep")} />;
+    const isUnknownCep = parseCep(text).success && !isPlaceholderData;
+    return isUnknownCep && <Notice tone="neutral" message={t("address.unknownCep")} />;
   }
 
   return (

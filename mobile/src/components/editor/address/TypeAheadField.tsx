@@ -1,6 +1,11 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 
-import { PickerField, Sheet, TextField } from "@/components/ui";
+import { IconButton, PickerField, Sheet, TextField } from "@/components/ui";
+
+/** Lets the sheet finish opening before the keyboard moves it. */
+const FOCUS_DELAY_MS = 400;
 
 interface TypeAheadFieldProps {
   label: string;
@@ -41,18 +46,35 @@ interface TypeAheadProps {
 }
 
 function TypeAhead({ label, initialText, children }: TypeAheadProps): ReactNode {
+  const { t } = useTranslation("editor");
   const [text, setText] = useState(initialText);
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <>
       <TextField
+        ref={inputRef}
         label={label}
         value={text}
         onChangeText={setText}
         icon="search"
         autoCapitalize="words"
         autoCorrect={false}
-        autoFocus
-        selectTextOnFocus
+        trailing={
+          text !== "" && (
+            <IconButton
+              icon="close"
+              label={t("address.clearQuery")}
+              color="muted"
+              onPress={() => setText("")}
+            />
+          )
+        }
       />
       {children(text)}
     </>

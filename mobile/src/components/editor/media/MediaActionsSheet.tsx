@@ -1,15 +1,9 @@
 import type { Media, Office } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import {
-  ActionRow,
-  ConfirmDialog,
-  ErrorNotice,
-  Notice,
-  SettingsGroup,
-  Sheet,
-} from "@/components/ui";
+import { ConfirmDialog, ErrorNotice, Notice, QuickAction, Sheet } from "@/components/ui";
 import { canDeleteMedia, findCover, reorderMediaIds } from "@/helpers/editor/media";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useMediaLabel } from "@/hooks/editor/useMediaLabel";
@@ -61,35 +55,34 @@ export function MediaActionsSheet({
     <>
       <Sheet title={label} isOpen={isOpen} onClose={handleClose}>
         <ErrorNotice error={reorderMedia.error} />
-        <SettingsGroup>
+        <View className="flex-row gap-1">
           {item.kind === "photo" && (
-            <ActionRow
+            <QuickAction
               icon="star"
               label={t("media.makeCover")}
               isDisabled={isDisabled || item === findCover(office.media)}
               onPress={() => moveItem(0, onClose)}
             />
           )}
-          <ActionRow
-            icon="chevronUp"
+          <QuickAction
+            icon="chevronLeft"
             label={t("media.moveEarlier")}
             isDisabled={isDisabled || index === 0}
             onPress={() => moveItem(index - 1)}
           />
-          <ActionRow
-            icon="chevronDown"
+          <QuickAction
+            icon="chevronRight"
             label={t("media.moveLater")}
             isDisabled={isDisabled || index === office.media.length - 1}
             onPress={() => moveItem(index + 1)}
           />
-          <ActionRow
+          <QuickAction
             icon="delete"
             label={t("media.delete")}
-            isDestructive
             isDisabled={isDisabled || !canDelete}
             onPress={handleDeletePress}
           />
-        </SettingsGroup>
+        </View>
         {!canDelete && <Notice tone="neutral" message={t("media.photoMinimum")} />}
       </Sheet>
       <ConfirmDialog

@@ -20,6 +20,11 @@ export function ListingActions({ office }: { office: Office }): ReactNode {
         label={t("overview.preview")}
         onPress={() => router.navigate(`/offices/${office.id}`)}
       />
+      <QuickAction
+        icon="calendar"
+        label={t("overview.scheduleAction")}
+        onPress={() => router.navigate(`/schedule/${office.id}`)}
+      />
       {!office.isSuspended && <DuplicateAction office={office} />}
       {office.status === "published" && <PauseAction officeId={office.id} />}
       {office.status === "draft" && <DeleteAction officeId={office.id} />}

@@ -39,7 +39,6 @@ export function PriceField({ control, period }: PriceFieldProps): ReactNode {
       prefix="R$"
       keyboardType="decimal-pad"
       autoComplete="off"
-      selectTextOnFocus
     />
   );
 }
