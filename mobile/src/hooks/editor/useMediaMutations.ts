@@ -1,6 +1,7 @@
 import { endpoints, type Media, type Office } from "@meumocho/contracts";
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 
+import { hasErrorCode } from "@/api/ApiError";
 import { queryKeys } from "@/api/queryKeys";
 import { useApi, useFileTransfer } from "@/providers/ApiContext";
 import { removeUpload, setUploadAttempt, type Upload } from "@/stores/uploadsStore";
@@ -70,7 +71,11 @@ export function useStartUpload(officeId: string): (upload: Upload) => void {
       removeUpload(upload.id);
       invalidateOffices();
     },
-    onError: (error, upload) => setUploadAttempt(upload.id, { status: "failed", error }),
+    onError(error, upload) {
+      setUploadAttempt(upload.id, { status: "failed", error });
+      // The server keeps a file that was cancelled after its last byte, so the owner must see it.
+      if (hasErrorCode(error, "cancelled")) invalidateOffices();
+    },
   });
 
   return (upload) => {
