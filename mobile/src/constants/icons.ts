@@ -82,6 +82,7 @@ export const ICONS = {
   show: { sf: "eye", material: "visibility" },
   signOut: { sf: "rectangle.portrait.and.arrow.right", material: "logout" },
   star: { sf: "star", material: "star" },
+  sterilisation: { sf: "sparkles", material: "sanitizer" },
   success: { sf: "checkmark.circle", material: "check_circle" },
   switchRole: { sf: "arrow.left.arrow.right", material: "swap_horiz" },
   theme: { sf: "circle.lefthalf.filled", material: "contrast" },

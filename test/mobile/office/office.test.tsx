@@ -32,7 +32,8 @@ describe("content", () => {
     await openNewOffice(server);
 
     expect(await screen.findByText("Sala equipada, a dois minutos do metrô.")).toBeOnTheScreen();
-    expect(screen.getByRole("list", { name: "Sterilisation" })).toHaveTextContent(/Autoclave/);
+    expect(screen.getByText("Sterilisation")).toBeOnTheScreen();
+    expect(screen.getByText("Autoclave")).toBeOnTheScreen();
     expect(screen.getByText("Deixe a sala limpa.")).toBeOnTheScreen();
   });
 

@@ -1,19 +1,24 @@
-import type { Office, Page, Session } from "@meumocho/contracts";
+import type { Office, OfficeChanges, OwnOffice, Page, Session } from "@meumocho/contracts";
 
 import { TEST_LOGINS } from "../../../server/testLogins";
 import type { Scene, SceneContext } from "../scene";
 
-/** Opens the seeded office that has a video and reviews. */
-async function openOffice({ apiUrl, page }: SceneContext): Promise<void> {
+const PAY_BUTTON_NAME = /(pay|pagar) R\$/i;
+
+type UpdateOffice = (changes: OfficeChanges) => Promise<Office>;
+
+/** Opens the seeded office that has a video and reviews. The result edits it as its owner. */
+async function openOffice({ apiUrl, page }: SceneContext): Promise<UpdateOffice> {
   const { email, password } = TEST_LOGINS.owner;
   const login = await page.request.post(`${apiUrl}/auth/login`, { data: { email, password } });
   const { accessToken }: Session = await login.json();
-  const response = await page.request.get(`${apiUrl}/me/offices`, {
-    headers: { authorization: `Bearer ${accessToken}` },
-  });
-  const { items }: Page<Office> = await response.json();
+  const headers = { authorization: `Bearer ${accessToken}` };
+  const response = await page.request.get(`${apiUrl}/me/offices`, { headers });
+  const { items }: Page<OwnOffice> = await response.json();
   const office = items.find(({ title }) => title.startsWith("Consultório completo com vista"));
-  await page.goto(`/offices/${office?.id}`);
+  const path = `/offices/${office?.id}`;
+  await page.goto(path);
+  return async (data) => (await page.request.patch(apiUrl + path, { headers, data })).json();
 }
 
 async function scrollToHeading({ page }: SceneContext, name: string): Promise<void> {
@@ -23,8 +28,8 @@ async function scrollToHeading({ page }: SceneContext, name: string): Promise<vo
   });
 }
 
-async function submitPayment({ page, t, pressControl }: SceneContext): Promise<void> {
-  await pressControl(new RegExp(`^${t("checkout:payment.pay", { amount: "R" })}`));
+async function submitPayment({ page, pressControl }: SceneContext): Promise<void> {
+  await pressControl(PAY_BUTTON_NAME);
   await page.getByRole("timer").waitFor();
 }
 
@@ -112,6 +117,28 @@ export const officeScenes: Scene[] = [
       await submitPayment(context);
       await saveScreenshot("pending");
       await expireHold(context);
+    },
+  },
+  {
+    name: "checkout-conflict",
+    login: "dentist",
+    async run(context) {
+      const { t, pressControl, saveScreenshot } = context;
+      const updateOffice = await openOffice(context);
+      const { prices } = await updateOffice({});
+      await pressControl(t("actions.nextMonth"));
+      await pressControl(/\b25\b.*\d{4}$/);
+      await pressControl(t("periods.morning"), "checkbox");
+      await pressControl(t("periods.evening"), "checkbox");
+      await pressControl(t("office:bar.book"));
+      await pressControl(t("checkout:continue"));
+      await updateOffice({ prices: prices.map(({ period }) => ({ period, priceCents: 30_000 })) });
+      await pressControl(PAY_BUTTON_NAME);
+      await saveScreenshot("price-changed");
+      await updateOffice({ prices: prices.filter(({ period }) => period !== "morning") });
+      await pressControl(PAY_BUTTON_NAME);
+      await saveScreenshot("slot-taken");
+      await updateOffice({ prices });
     },
   },
   {

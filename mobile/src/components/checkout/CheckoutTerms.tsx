@@ -3,11 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { IconRow } from "@/components/office/IconRow";
 import { Notice, Text } from "@/components/ui";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useFormatter } from "@/hooks/ui/useFormatter";
-
-import { TermRow } from "./TermRow";
 
 interface TermsProps {
   quote: Quote;
@@ -42,36 +41,37 @@ export function CheckoutTerms({ quote, isSeries }: TermsProps): ReactNode {
   const { formatMoney } = useFormatter();
   const deadline = useRefundDeadlineText(quote);
   const dateCount = new Set(quote.slots.map((slot) => slot.date)).size;
-  const refundCents = isSeries ? quote.slots[0]?.priceCents : quote.subtotalCents;
+  const seriesTerms: string[] = [t("terms.seriesRefundMessage", { hours: REFUND_NOTICE_HOURS })];
+  if (deadline !== null) seriesTerms.push(t("terms.seriesDeadline", { deadline }));
 
   return (
     <View className="gap-4">
       <Text role="heading" variant="heading">
         {t("terms.title")}
       </Text>
-      {deadline !== null && refundCents !== undefined && (
-        <TermRow
+      {isSeries && (
+        <IconRow
           icon="refund"
-          title={t(isSeries ? "terms.seriesDeadline" : "terms.refundTitle", { deadline })}
-          message={t("terms.refundMessage", { amount: formatMoney(refundCents) })}
+          title={t("terms.seriesRefundTitle")}
+          message={seriesTerms.join(" ")}
         />
       )}
-      {isSeries && (
-        <TermRow
-          icon="repeat"
-          title={t("terms.seriesRefundTitle")}
-          message={t("terms.seriesRefundMessage", { hours: REFUND_NOTICE_HOURS })}
+      {!isSeries && deadline !== null && (
+        <IconRow
+          icon="refund"
+          title={t("terms.refundTitle", { deadline })}
+          message={t("terms.refundMessage", { amount: formatMoney(quote.subtotalCents) })}
         />
       )}
       {!isSeries && dateCount > 1 && (
-        <TermRow
+        <IconRow
           icon="calendar"
           tone="warning"
           title={t("terms.wholeTitle")}
           message={t("terms.wholeMessage")}
         />
       )}
-      <TermRow
+      <IconRow
         icon="clock"
         title={t("terms.responseTitle", { hours: RESPONSE_WINDOW_HOURS })}
         message={t("terms.responseMessage")}

@@ -10,14 +10,25 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Notice, Star, Text, Touchable } from "@/components/ui";
+import type { IconName } from "@/constants/icons";
 import { formatLocality } from "@/helpers/office/locality";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
+import { IconRow } from "./IconRow";
 import { OfficeSection } from "./OfficeSection";
 
 /** A longer description starts collapsed. On a phone it exceeds `COLLAPSED_LINE_COUNT` lines. */
 const MAX_EXPANDED_LENGTH = 400;
 const COLLAPSED_LINE_COUNT = 6;
+
+const EQUIPMENT_GROUP_ICONS: Record<EquipmentGroup, IconName> = {
+  clinical: "dentist",
+  imaging: "camera",
+  specialty: "equipment",
+  sterilisation: "sterilisation",
+  services: "person",
+  amenities: "office",
+};
 
 interface OfficeOverviewProps {
   office: Office;
@@ -51,6 +62,7 @@ export function OfficeOverview({ office, isPreview }: OfficeOverviewProps): Reac
             <Text className="font-semibold">{formatDecimal(office.ratingAvg, 1)}</Text>
           )}
           <Text color="muted" className="shrink">
+            {office.ratingAvg !== null && "· "}
             {t("reviews.count", { count: office.ratingCount })}
           </Text>
         </View>
@@ -101,17 +113,10 @@ function EquipmentList({ group, equipment }: EquipmentListProps): ReactNode {
   if (items.length === 0) return null;
 
   return (
-    <View accessible role="list" className="gap-1.5">
-      <Text variant="label" color="muted" className="font-medium">
-        {t(`equipmentGroups.${group}`)}
-      </Text>
-      <View className="flex-row flex-wrap gap-1.5">
-        {items.map((item) => (
-          <View key={item} className="max-w-full rounded-control bg-neutral-tint px-2.5 py-1.5">
-            <Text variant="label">{t(`equipment.${item}`)}</Text>
-          </View>
-        ))}
-      </View>
-    </View>
+    <IconRow
+      icon={EQUIPMENT_GROUP_ICONS[group]}
+      title={t(`equipmentGroups.${group}`)}
+      message={items.map((item) => t(`equipment.${item}`)).join(", ")}
+    />
   );
 }

@@ -2,10 +2,10 @@ import { formatCep, REFUND_NOTICE_HOURS, type Office } from "@meumocho/contracts
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { TermRow } from "@/components/checkout/TermRow";
 import { Text } from "@/components/ui";
 import { formatLocality } from "@/helpers/office/locality";
 
+import { IconRow } from "./IconRow";
 import { OfficeSection } from "./OfficeSection";
 
 interface OfficeTermsProps {
@@ -29,17 +29,17 @@ export function OfficeTerms({ office, isPreview }: OfficeTermsProps): ReactNode 
         </OfficeSection>
       )}
       <OfficeSection title={t("cancellation.title")}>
-        <TermRow
+        <IconRow
           icon="success"
           title={t("cancellation.fullTitle")}
           message={t("cancellation.fullMessage")}
         />
-        <TermRow
+        <IconRow
           icon="refund"
           title={t("cancellation.earlyTitle", { hours })}
           message={t("cancellation.earlyMessage")}
         />
-        <TermRow
+        <IconRow
           icon="clock"
           tone="warning"
           title={t("cancellation.lateTitle", { hours })}
@@ -58,9 +58,9 @@ function LocationSection({ office, isPreview }: OfficeTermsProps): ReactNode {
   return (
     <OfficeSection title={t(office.hasMoved ? "location.previousTitle" : "location.title")}>
       {street === null || isPreview ? (
-        <TermRow icon="location" title={locality} message={t("location.hidden")} />
+        <IconRow icon="location" title={locality} message={t("location.hidden")} />
       ) : (
-        <TermRow
+        <IconRow
           icon="location"
           title={[street, number, complement].filter(Boolean).join(", ")}
           message={cep === null ? locality : `${locality}, ${formatCep(cep)}`}

@@ -47,8 +47,15 @@ export function RepeatWeeklySheet({
   const [weekCount, setWeekCount] = useState(4);
   const period = chosenPeriod ?? defaultPeriod;
   const series = planWeeklySeries(availability, { startDate, weekCount, weekdays, period });
-  const { slots } = series;
+  const { slots, skippedDates } = series;
   const isEmpty = slots.length === 0;
+
+  const captionLines: string[] = [
+    isEmpty ? t("weekly.hint") : t("bar.summary", { count: slots.length }),
+  ];
+  // On a small phone, the list of skipped dates is scrolled out of view.
+  if (skippedDates.length > 0)
+    captionLines.push(t("weekly.skippedCount", { count: skippedDates.length }));
 
   function handleContinue(): void {
     onClose();
@@ -64,7 +71,7 @@ export function RepeatWeeklySheet({
       footer={
         <RunningTotal
           amountText={isEmpty ? undefined : formatMoney(calculateSeriesTotal(slots, office.prices))}
-          caption={isEmpty ? t("weekly.hint") : t("bar.summary", { count: slots.length })}
+          caption={captionLines.join("\n")}
         >
           <Button
             label={t("common:actions.continue")}

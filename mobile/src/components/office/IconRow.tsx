@@ -5,14 +5,14 @@ import { IconCircle, Text } from "@/components/ui";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/tokens/tones";
 
-interface TermRowProps {
+interface IconRowProps {
   icon: IconName;
   tone?: Tone;
   title: string;
   message: string;
 }
 
-export function TermRow({ icon, tone, title, message }: TermRowProps): ReactNode {
+export function IconRow({ icon, tone, title, message }: IconRowProps): ReactNode {
   return (
     <View accessible className="flex-row gap-3">
       <IconCircle icon={icon} tone={tone} size="small" />
