@@ -3,9 +3,11 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { HomeRedirect } from "@/components/navigation/HomeRedirect";
-import { ActionBar, Button, QueryState, Screen, StackHeader } from "@/components/ui";
+import { RunningTotal } from "@/components/office/RunningTotal";
+import { ActionBar, QueryState, Screen, StackHeader } from "@/components/ui";
 import { useCheckout } from "@/hooks/checkout/useCheckout";
 import { useOffice } from "@/hooks/office/useOffice";
+import { useFormatter } from "@/hooks/ui/useFormatter";
 import { useCheckoutStore } from "@/stores/checkoutStore";
 
 import { PaymentSheet } from "./PaymentSheet";
@@ -18,7 +20,8 @@ export function CheckoutScreen(): ReactNode {
 }
 
 function CheckoutContent({ request }: { request: QuoteRequest }): ReactNode {
-  const { t } = useTranslation("checkout");
+  const { t } = useTranslation(["checkout", "common", "office"]);
+  const { formatMoney } = useFormatter();
   const { data: office } = useOffice(request.officeId);
   const checkout = useCheckout(request);
 
@@ -38,10 +41,14 @@ function CheckoutContent({ request }: { request: QuoteRequest }): ReactNode {
             />
             {quote.slots.length > 0 && (
               <ActionBar>
-                <Button
-                  label={t("continue")}
-                  requiresNetwork
-                  onPress={() => checkout.setIsSheetOpen(true)}
+                <RunningTotal
+                  amountText={formatMoney(quote.totalCents)}
+                  caption={t("office:bar.summary", { count: quote.slots.length })}
+                  action={{
+                    label: t("common:actions.continue"),
+                    accessibilityLabel: t("continue"),
+                    onPress: () => checkout.setIsSheetOpen(true),
+                  }}
                 />
               </ActionBar>
             )}

@@ -2,7 +2,7 @@ import { calculatePriceBreakdown, type Office, type Slot } from "@meumocho/contr
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionBar, Button } from "@/components/ui";
+import { ActionBar } from "@/components/ui";
 import { priceSlots } from "@/helpers/office/slots";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
@@ -36,15 +36,11 @@ export function BookBar({ office, isPreview, slots, onBook }: BookBarProps): Rea
 
   return (
     <ActionBar>
-      <RunningTotal amountText={getAmountText()} caption={getCaption()}>
-        <Button
-          label={t("bar.book")}
-          isDisabled={isPreview || !isBookable}
-          requiresNetwork
-          className="min-w-[36%]"
-          onPress={onBook}
-        />
-      </RunningTotal>
+      <RunningTotal
+        amountText={getAmountText()}
+        caption={getCaption()}
+        action={{ label: t("bar.book"), isDisabled: isPreview || !isBookable, onPress: onBook }}
+      />
     </ActionBar>
   );
 }

@@ -9,7 +9,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Notice, Sheet, Text } from "@/components/ui";
+import { Notice, Sheet, Text } from "@/components/ui";
 import { openCheckout } from "@/helpers/checkout/navigation";
 import {
   calculateSeriesTotal,
@@ -72,15 +72,12 @@ export function RepeatWeeklySheet({
         <RunningTotal
           amountText={isEmpty ? undefined : formatMoney(calculateSeriesTotal(slots, office.prices))}
           caption={captionLines.join("\n")}
-        >
-          <Button
-            label={t("common:actions.continue")}
-            isDisabled={isEmpty}
-            requiresNetwork
-            className="min-w-[36%]"
-            onPress={handleContinue}
-          />
-        </RunningTotal>
+          action={{
+            label: t("common:actions.continue"),
+            isDisabled: isEmpty,
+            onPress: handleContinue,
+          }}
+        />
       }
     >
       <Text variant="label" color="muted">

@@ -1,16 +1,16 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
 
-import { Text } from "@/components/ui";
+import { Button, Text } from "@/components/ui";
 
 interface RunningTotalProps {
   amountText: string | undefined;
   caption: string;
   /** The button beside the amount. */
-  children: ReactNode;
+  action: ComponentProps<typeof Button>;
 }
 
-export function RunningTotal({ amountText, caption, children }: RunningTotalProps): ReactNode {
+export function RunningTotal({ amountText, caption, action }: RunningTotalProps): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
       <View accessible role="summary" aria-live="polite" className="flex-1">
@@ -23,7 +23,7 @@ export function RunningTotal({ amountText, caption, children }: RunningTotalProp
           {caption}
         </Text>
       </View>
-      {children}
+      <Button requiresNetwork className="min-w-[36%] max-w-[60%]" {...action} />
     </View>
   );
 }

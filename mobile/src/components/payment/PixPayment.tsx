@@ -23,6 +23,16 @@ export function PixPayment({ pixCode }: { pixCode: string }): ReactNode {
 
   return (
     <View className="gap-3">
+      <View className="rounded-control bg-neutral-tint px-3 py-2">
+        <Text variant="caption" color="muted">
+          {t("pix.code")}
+        </Text>
+        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+          {pixCode}
+        </Text>
+      </View>
+      <Button label={t("pix.copy")} icon="copy" onPress={handleCopy} />
+      {isCopied && <Notice tone="success" message={t("pix.copied")} />}
       {/* Scanners need dark modules inside a light margin, so this ignores the theme. */}
       <View
         accessible
@@ -34,16 +44,6 @@ export function PixPayment({ pixCode }: { pixCode: string }): ReactNode {
       >
         <QRCode value={pixCode} size={QR_CODE_SIZE} />
       </View>
-      <View className="rounded-control bg-neutral-tint px-3 py-2">
-        <Text variant="caption" color="muted">
-          {t("pix.code")}
-        </Text>
-        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
-          {pixCode}
-        </Text>
-      </View>
-      <Button label={t("pix.copy")} icon="copy" onPress={handleCopy} />
-      {isCopied && <Notice tone="success" message={t("pix.copied")} />}
       <Text variant="label" color="muted" className="text-center">
         {t("pix.instructions")}
       </Text>
