@@ -15,8 +15,11 @@ import { getServerTime } from "@/api/serverClock";
 
 const DAYJS_LOCALES: Record<Language, string> = { "pt-BR": "pt-br", en: "en" };
 
-/** `Mar 2`, `Tue, Mar 2`, `Mar 2, 2027` and `Tuesday, March 2, 2027`. */
-type DateStyle = "short" | "weekday" | "year" | "full";
+/**
+ * `Mar 2`, `Tue, Mar 2`, `Mar 2, 2027` and `Tuesday, March 2, 2027`.
+ * `rangeStart` and `rangeEnd` are the ends of a range in one month, which is named once.
+ */
+type DateStyle = "short" | "weekday" | "year" | "full" | "rangeStart" | "rangeEnd";
 
 export interface Formatter {
   /** `R$200.00` */

@@ -74,6 +74,14 @@ describe("filters", () => {
     await waitFor(() => expect(getCardTitles()).toHaveLength(2));
   });
 
+  it("names the month once in the chip of 4 to 7 March", async () => {
+    await openSearch(server);
+
+    await applyFilters({ dates: ["2027-03-04", "2027-03-07"] });
+
+    expect(screen.getByLabelText("Remove filter: Mar 4 – 7")).toBeOnTheScreen();
+  });
+
   it("drops a remembered date that has passed", async () => {
     await createTwoOffices();
     const { device } = await openSearch(server);

@@ -13,10 +13,8 @@ export function useDateRangeText(range: DateRange | null): string | undefined {
   if (date === endDate) return formatDate(date);
 
   const isOneMonth = date.slice(0, 7) === endDate.slice(0, 7);
-  return t(isOneMonth ? "dates.rangeInMonth" : "dates.range", {
-    startDate: formatDate(date, "short"),
-    startDay: Number(date.slice(8)),
-    endDate: formatDate(endDate, "short"),
-    endDay: Number(endDate.slice(8)),
+  return t("dates.range", {
+    startDate: formatDate(date, isOneMonth ? "rangeStart" : "short"),
+    endDate: formatDate(endDate, isOneMonth ? "rangeEnd" : "short"),
   });
 }
