@@ -32,7 +32,6 @@ export type Session = z.output<typeof sessionSchema>;
 export type SignUp = z.output<typeof signUpSchema>;
 export type SignUpProfile = Omit<SignUp, "password">;
 export type PasswordReset = z.output<typeof passwordResetSchema>;
-export type Credentials = z.output<typeof credentialsSchema>;
 
 export const authEndpoints = {
   signUp: {

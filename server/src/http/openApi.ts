@@ -102,7 +102,7 @@ function describeOperation(operationId: string, endpoint: Endpoint): object {
   };
 }
 
-export function createOpenApiDocument(endpointTable: EndpointTable): OpenApiDocument {
+function createOpenApiDocument(endpointTable: EndpointTable): OpenApiDocument {
   const paths: Record<string, object> = {};
   for (const [operationId, endpoint] of Object.entries(endpointTable)) {
     const path = endpoint.path.replace(/:(\w+)/g, "{$1}");

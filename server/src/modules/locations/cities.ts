@@ -40,7 +40,7 @@ const UF_PATTERN = [...UFS, ...Object.values(UF_NAMES)].map(toSearchText).join("
 const UF_SUFFIX_PATTERN = new RegExp(`^(.+?) (${UF_PATTERN})(?: bra[sz]il)?$`);
 
 /** Reads `Campinas/SP` or `Campinas, São Paulo, Brasil`. Null if `cityText` does not end in a UF. */
-export function splitUfSuffix(cityText: string): { name: string; uf: Uf } | null {
+function splitUfSuffix(cityText: string): { name: string; uf: Uf } | null {
   const [, name = "", ufText = ""] = UF_SUFFIX_PATTERN.exec(toSearchText(cityText)) ?? [];
   const uf = parseUf(ufText);
   return uf.success ? { name, uf: uf.value } : null;

@@ -8,4 +8,4 @@ export function getLocales() {
   return locales;
 }
 
-export const useLocales = getLocales;
+export const useLocales = () => getLocales();
