@@ -1,3 +1,5 @@
+require("dotenv/config");
+
 const { availableParallelism } = require("node:os");
 const path = require("node:path");
 
