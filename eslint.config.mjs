@@ -24,6 +24,7 @@ export default defineConfig(
       ].map((rule) => [`import/${rule}`, "off"]),
     ),
   },
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["**/*.{ts,tsx}"],
     rules: {

@@ -189,7 +189,7 @@ describe("settings", () => {
   it("says that the e-mail address is unconfirmed", async () => {
     await openNotificationSettings();
 
-    expect(screen.getByText(/until you confirm your address/)).toBeOnTheScreen();
+    expect(screen.getByText(/until you confirm your e-mail address/)).toBeOnTheScreen();
   });
 
   it("registers after a denial once the user returns from Settings", async () => {

@@ -159,7 +159,7 @@ describe("an e-mail without an account", () => {
   async function collectStatements(path, body) {
     const querySpy = vi.spyOn(pg.Client.prototype, "query").mockClear();
     await anonymous.post(path, body);
-    return querySpy.mock.calls.map(([statement]) => statement);
+    return querySpy.mock.calls.map(([statement]) => statement.text);
   }
 
   it("receives no message", async () => {

@@ -6,7 +6,6 @@ import { describe, expect, it } from "vitest";
 
 import {
   createConfirmedSeries,
-  createPendingBooking,
   createRequestedBooking,
   fetchBooking,
   fetchLedger,

@@ -17,6 +17,7 @@ const server = setUpTestServer();
  */
 const EXPECTED_STATUSES = {
   checkHealth: [200, 200],
+  checkLiveness: [200, 200],
   getOpenApiDocument: [200, 200],
   getAppleAppSiteAssociation: [200, 200],
   getAndroidAssetLinks: [200, 200],

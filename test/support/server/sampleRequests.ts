@@ -1,6 +1,7 @@
 import { endpoints } from "@meumocho/contracts";
 import { z } from "zod";
 
+import { createAuthenticator } from "../../fakes/authenticator";
 import { getSuccessBody } from "../factories/apiClient";
 import { createRequestedSeries } from "../factories/bookings";
 import { buildOfficeBody } from "../factories/offices";
@@ -12,7 +13,7 @@ import {
   createOwner,
   createUser,
 } from "../factories/users";
-import { addPasskey, createAuthenticator } from "./passkeys";
+import { addPasskey } from "./passkeys";
 
 const BOTH_ROLES = { roles: ["dentist", "advertiser"], cro: "123456", croUf: "SP" };
 

@@ -22,7 +22,6 @@ export type { DayAppearance } from "./MonthCalendarDay";
 export { MonthStepper } from "./MonthStepper";
 export { Notice } from "./Notice";
 export { OptionRow } from "./OptionRow";
-export { OptionSheet, type Option } from "./OptionSheet";
 export { PagedList } from "./PagedList";
 export { PickerField } from "./PickerField";
 export { QueryFallback, QueryState } from "./QueryState";

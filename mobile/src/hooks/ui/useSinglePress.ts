@@ -1,6 +1,6 @@
 import { useRef } from "react";
 
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /**
  * Makes a double tap act once. Presses are ignored until the promise that `onPress` returns has

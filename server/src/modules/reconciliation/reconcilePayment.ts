@@ -1,7 +1,7 @@
 import type { Dependencies } from "../../dependencies";
 import { addMilliseconds, HOUR_MS } from "../../time/durations";
 import { listBookingRows } from "../bookings/bookingRows";
-import type { ProviderPayment, ProviderRefund } from "../payments/paymentGateway";
+import type { ProviderRefund } from "../payments/paymentGateway";
 import { getPaymentRow, type PaymentRow, type RefundRow } from "../payments/paymentRows";
 import { callProvider } from "../payments/providerCall";
 import { registerPayment } from "../payments/registerPayment";
