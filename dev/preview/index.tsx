@@ -14,7 +14,9 @@ Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentl
 // A browser has no hardware back button, and react-native-web logs an error for each listener.
 BackHandler.addEventListener = () => ({ remove: () => {} });
 
-const services = createPreviewServices(process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:3000");
+// The browser test stores `apiUrl`: Metro's cache would keep an inlined port from an earlier run.
+const apiUrl = localStorage.getItem("apiUrl") ?? process.env.EXPO_PUBLIC_API_URL;
+const services = createPreviewServices(apiUrl ?? "http://localhost:3000");
 
 function PreviewApp(): ReactNode {
   return <AppRoot services={services} />;

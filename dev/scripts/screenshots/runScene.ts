@@ -3,8 +3,8 @@ import path from "node:path";
 import type { Language } from "@meumocho/contracts";
 import type { Browser, Page } from "playwright-core";
 
-import { createI18n } from "../../../mobile/src/i18n";
 import { TEST_LOGINS } from "../../server/testLogins";
+import { createPreviewDriver, signIn } from "../previewDriver";
 import type { Scene, SceneContext } from "./scene";
 import type { ServerUrls } from "./servers";
 
@@ -40,17 +40,15 @@ function createSceneContext(
   variant: Variant,
   apiUrl: string,
 ): SceneContext {
+  const driver = createPreviewDriver(page, variant.language);
   return {
-    page,
+    ...driver,
     apiUrl,
-    t: createI18n(variant.language).t,
-    async pressControl(name, role = "button") {
-      // Sheets and dialogs come last in the document, after the screen that they cover.
-      await page.getByRole(role, { name, exact: true }).last().click();
+    async pressControl(name, role) {
+      await driver.pressControl(name, role);
       // Acting on a sheet that is still opening would scroll it out of position.
       await page.waitForTimeout(ANIMATION_DURATION_MS);
     },
-    fillField: (name, text) => page.getByRole("textbox", { name, exact: true }).last().fill(text),
     async saveScreenshot(name) {
       await page.waitForFunction(IS_VIEWPORT_LOADED);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -59,16 +57,6 @@ function createSceneContext(
       console.log(outputPath);
     },
   };
-}
-
-async function signIn(
-  { page, t, fillField, pressControl }: SceneContext,
-  login: keyof typeof TEST_LOGINS,
-): Promise<void> {
-  await fillField(t("auth:fields.email"), TEST_LOGINS[login].email);
-  await fillField(t("auth:fields.password"), TEST_LOGINS[login].password);
-  await pressControl(t("auth:signIn.submit"));
-  await page.getByRole("tab", { name: t("tabs.profile") }).waitFor();
 }
 
 /** Returns false if the scene fails, after saving a screenshot named `failure`. */
@@ -97,7 +85,7 @@ export async function runScene(
     const context = createSceneContext(page, scene, variant, urls.apiUrl);
     await page.goto("/");
     await page.getByRole("heading").first().waitFor();
-    if (scene.login) await signIn(context, scene.login);
+    if (scene.login) await signIn(context, TEST_LOGINS[scene.login]);
     await scene.run(context);
     return true;
   } catch (error) {

@@ -1,21 +1,9 @@
-import type { TFunction } from "i18next";
-import type { Page } from "playwright-core";
-
-import type { en } from "../../../mobile/src/i18n/locales/en";
 import type { TEST_LOGINS } from "../../server/testLogins";
+import type { PreviewDriver } from "../previewDriver";
 
-export interface SceneContext {
-  page: Page;
-  /** The app's translations in the language of this run, such as `t("auth:signIn.submit")`. */
-  t: TFunction<["common", ...(keyof typeof en)[]]>;
+export interface SceneContext extends PreviewDriver {
   /** For set-up that no screen offers, such as the `/dev` routes. */
   apiUrl: string;
-  /** Presses the visible control with exactly this accessible name. The default role is `button`. */
-  pressControl(
-    name: string | RegExp,
-    role?: "button" | "tab" | "radio" | "checkbox",
-  ): Promise<void>;
-  fillField(label: string, text: string): Promise<void>;
   /** Waits until nothing is loading, then saves `<scene>.<name>.<variant>.png`. */
   saveScreenshot(name: string): Promise<void>;
 }

@@ -3,22 +3,11 @@ import { readFile } from "node:fs/promises";
 import { loadSeedData } from "../../../server/seed/data/loadSeedData";
 import { renderRoomPicture } from "../../../server/seed/pictures/renderRoomPicture";
 import { TEST_LOGINS } from "../../../server/testLogins";
+import { pickMediaFiles, signIn } from "../../previewDriver";
 import type { Scene, SceneContext } from "../scene";
 
 const UPLOAD_URL_PATTERN = "**/offices/*/media";
 const VIDEO_URL = new URL("../../../server/seed/pictures/tour.mp4", import.meta.url);
-
-async function pickFiles(
-  { page, t, pressControl }: SceneContext,
-  mimeType: string,
-  buffers: Buffer[],
-): Promise<void> {
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressControl(t("editor:media.sources.library"));
-  await (
-    await fileChooser
-  ).setFiles(buffers.map((buffer) => ({ name: "media", mimeType, buffer })));
-}
 
 async function signUpAsAdvertiser({ t, fillField, pressControl }: SceneContext): Promise<void> {
   await pressControl(t("auth:signIn.signUp"));
@@ -59,14 +48,14 @@ async function fillMediaStep(context: SceneContext): Promise<void> {
   );
 
   await saveScreenshot("media-empty");
-  await pickFiles(context, "image/jpeg", photos.slice(0, 2));
-  await pickFiles(context, "video/mp4", [await readFile(VIDEO_URL)]);
+  await pickMediaFiles(context, "image/jpeg", photos.slice(0, 2));
+  await pickMediaFiles(context, "video/mp4", [await readFile(VIDEO_URL)]);
   await pressControl(t("editor:media.position.photo", { number: 2, total: 3 }));
   await saveScreenshot("media-actions");
   await pressControl(t("actions.close"));
 
   await page.route(UPLOAD_URL_PATTERN, (route) => route.abort());
-  await pickFiles(context, "image/jpeg", photos.slice(2));
+  await pickMediaFiles(context, "image/jpeg", photos.slice(2));
   await page.getByRole("button", { name: t("actions.retry") }).scrollIntoViewIfNeeded();
   await saveScreenshot("media");
   await pressControl(t("actions.continue"));
@@ -111,12 +100,10 @@ export const editorScenes: Scene[] = [
   },
   {
     name: "editor-listing",
-    async run({ page, t, fillField, pressControl, saveScreenshot }) {
+    async run(context) {
+      const { page, t, pressControl, saveScreenshot } = context;
       // Not the test owner: the duplicate that this scene publishes would appear in other scenes.
-      await fillField(t("auth:fields.email"), loadSeedData().owners[0]?.email ?? "");
-      await fillField(t("auth:fields.password"), TEST_LOGINS.owner.password);
-      await pressControl(t("auth:signIn.submit"));
-      await page.getByRole("tab", { name: t("tabs.offices") }).waitFor();
+      await signIn(context, { ...TEST_LOGINS.owner, ...loadSeedData().owners[0] });
       await saveScreenshot("list");
       await page.getByText(t("officeStatuses.published")).first().click();
       await saveScreenshot("overview");
