@@ -2,7 +2,7 @@ import { setTimeout } from "node:timers/promises";
 
 import { setProviderBehaviour } from "../fakes/paymentProvider/state";
 import { sendMessage, startInstance } from "./instances";
-import { createRandom } from "./random";
+import { createRandom } from "../support/random";
 
 const GATEWAY_METHODS = ["createPayment", "createRefund", "getPayment", "cancelPayment"];
 /** Null is a kill at an arbitrary instant. */
@@ -97,7 +97,7 @@ export async function injectKills(run) {
   const random = createRandom(`${seed} kills`);
   for (let killIndex = 0; killIndex < kills; killIndex += 1) {
     await waitForProgress(run, (killIndex + 1) / (kills + 1));
-    const instanceIndex = random.drawInteger(run.instances.length);
+    const instanceIndex = random.drawInteger(0, run.instances.length - 1);
     const instance = run.instances[instanceIndex];
     const method = KILL_POINTS[killIndex % KILL_POINTS.length];
     if (method) sendMessage(instance, { gatewayFault: { method, effect: "killAfter" } });

@@ -22,7 +22,7 @@ export async function createCheckout(client, { isSeries }) {
   const { run, random } = client;
   const { dentists, firstDate, listings } = run.population;
   run.checkoutCount += 1;
-  const dayIndex = run.checkoutCount + random.drawInteger(CONTENDED_DAY_COUNT);
+  const dayIndex = run.checkoutCount + random.drawInteger(1, CONTENDED_DAY_COUNT);
   const { office, owner } = listings[dayIndex % listings.length];
   const date = addDays(firstDate, Math.floor(dayIndex / listings.length) % DATE_COUNT);
   const period = random.drawItem(PERIODS);

@@ -5,38 +5,38 @@ import {
   payCheckout,
   uploadPhoto,
 } from "./operations";
-import { createRandom } from "./random";
+import { createRandom } from "../support/random";
 
 /** Polling finds a payment whose webhook was lost within about this long. */
 const POLLING_DELAY_MS = 20_000;
 
 async function continueAfterPayment(client, checkout) {
   const { random } = client;
-  const answer = random.drawBoolean(70) ? "owner_accepted" : "owner_declined";
+  const answer = random.drawBoolean(0.7) ? "owner_accepted" : "owner_declined";
   await Promise.all([
     answerCheckout(client, checkout, answer),
-    random.drawBoolean(15) && changeBooking(client, checkout, "dentist_cancelled"),
+    random.drawBoolean(0.15) && changeBooking(client, checkout, "dentist_cancelled"),
   ]);
   if (answer === "owner_declined") return;
   await Promise.all([
-    random.drawBoolean(30) && changeBooking(client, checkout, "dentist_cancelled"),
-    random.drawBoolean(20) && changeBooking(client, checkout, "owner_cancelled"),
+    random.drawBoolean(0.3) && changeBooking(client, checkout, "dentist_cancelled"),
+    random.drawBoolean(0.2) && changeBooking(client, checkout, "owner_cancelled"),
   ]);
 }
 
 async function runCheckoutScenario(client) {
   const { random } = client;
-  const checkout = await createCheckout(client, { isSeries: random.drawBoolean(20) });
+  const checkout = await createCheckout(client, { isSeries: random.drawBoolean(0.2) });
   if (!checkout) return;
 
-  const isAbandoned = random.drawBoolean(3);
+  const isAbandoned = random.drawBoolean(0.03);
   if (isAbandoned) return;
 
-  const isCancelledUnpaid = random.drawBoolean(15);
+  const isCancelledUnpaid = random.drawBoolean(0.15);
   if (isCancelledUnpaid) {
     await changeBooking(client, checkout, "dentist_cancelled");
-    const isPaidLate = random.drawBoolean(40);
-    if (isPaidLate) await payCheckout(client, checkout, { webhookCount: random.drawInteger(2) });
+    const isPaidLate = random.drawBoolean(0.4);
+    if (isPaidLate) await payCheckout(client, checkout, { webhookCount: random.drawInteger(0, 1) });
     return;
   }
 
@@ -53,7 +53,7 @@ export async function runClient(run, clientIndex: number) {
   while (run.operationCount < run.options.operations || run.isInjectingFaults) {
     if (client.deferredCheckouts[0]?.resumeAt <= Date.now()) {
       await continueAfterPayment(client, client.deferredCheckouts.shift());
-    } else if (random.drawBoolean(run.isStorageFailing ? 30 : 3)) {
+    } else if (random.drawBoolean(run.isStorageFailing ? 0.3 : 0.03)) {
       await uploadPhoto(client);
     } else {
       await runCheckoutScenario(client);
