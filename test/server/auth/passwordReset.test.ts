@@ -1,5 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from "vitest";
-import pg from "pg";
+import { beforeEach, describe, expect, it } from "vitest";
 
 import { createAuthenticator } from "../../fakes/authenticator";
 import { createApiClient } from "../../support/factories/apiClient";
@@ -9,6 +8,7 @@ import { createUser, PASSWORD } from "../../support/factories/users";
 import { countRows, findTablesContaining } from "../../support/server/databaseScan";
 import { raceForRowLock } from "../../support/server/lockQueue";
 import { addPasskey, postAssertion, postRegistration } from "../../support/server/passkeys";
+import { collectSqlStatements } from "../../support/server/sqlStatements";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const EMAIL = "ana@example.com";
@@ -156,11 +156,7 @@ describe("an e-mail without an account", () => {
     return responses;
   }
 
-  async function collectStatements(path, body) {
-    const querySpy = vi.spyOn(pg.Client.prototype, "query").mockClear();
-    await anonymous.post(path, body);
-    return querySpy.mock.calls.map(([statement]) => statement.text);
-  }
+  const collectStatements = (path, body) => collectSqlStatements(() => anonymous.post(path, body));
 
   it("receives no message", async () => {
     await anonymous.post("/auth/password-reset/code", { email: "nobody@example.com" });
