@@ -33,6 +33,7 @@ create table payments (
 create unique index on payments (payment_intent_id) where payment_intent_id is not null;
 create unique index on payments (dentist_id, idempotency_key) where idempotency_key is not null;
 create index on payments (office_id);
+create index on payments (office_id) include (id) where owner_refund_cents > 0;
 create index on payments (next_poll_at) where next_poll_at is not null;
 
 create table bookings (
@@ -81,7 +82,7 @@ create table bookings (
 create index on bookings (payment_id);
 create index on bookings (office_id, dentist_id);
 create index on bookings (dentist_id, starts_at, id);
-create index on bookings (owner_id, starts_at, id) where paid_at is not null;
+create index on bookings (owner_id, starts_at, id);
 create index on bookings (owner_id, status, starts_at, id) where status in ('requested', 'confirmed');
 create index on bookings (owner_id, starts_at, id)
   where paid_at is not null and status in ('completed', 'declined', 'cancelled', 'expired');

@@ -41,10 +41,15 @@ export function selectMovements(
     where owner_id = ${ownerId} and paid_at is not null
     union all
     select refunds.id, 'refund', -refunds.owner_cents, refunds.settled_at,
-      coalesce(refunds.booking_id, bookings.id), bookings.office_id
-    from refunds
-    join bookings on bookings.payment_id = refunds.payment_id and bookings.position = 1
-    where bookings.owner_id = ${ownerId} and bookings.paid_at is not null and refunds.owner_cents > 0
+      coalesce(
+        refunds.booking_id,
+        (select id from bookings where payment_id = payments.id and position = 1)
+      ),
+      payments.office_id
+    from offices
+    join payments on payments.office_id = offices.id and payments.owner_refund_cents > 0
+    join refunds on refunds.payment_id = payments.id and refunds.owner_cents > 0
+    where offices.owner_id = ${ownerId}
   )`;
   const query = db
     .selectFrom(movements.as("movements"))
