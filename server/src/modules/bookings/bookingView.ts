@@ -1,17 +1,16 @@
 import {
   ACTIVE_BOOKING_STATUSES,
-  REVIEW_WINDOW_DAYS,
   type Booking,
   type PayoutStatus,
   type RefundStatus,
   type Role,
 } from "@meumocho/contracts";
 
-import { addMilliseconds, DAY_MS } from "../../time/durations";
 import { toCoverFields } from "../media/cover";
 import { capSplit, getHeldSplit, getSplitTotal } from "../payments/splits";
 import type { BookingRecord } from "./bookingRecords";
 import { calculateRefundSplit, getRefundDeadline } from "./refundRules";
+import { getReviewDeadline } from "./reviewDeadline";
 import { findTransition } from "./transitionTable";
 
 export interface Viewer {
@@ -120,9 +119,7 @@ export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Boo
       ? getRefundDeadline(record.startsAt).toISOString()
       : null,
     reviewDeadlineAt:
-      status === "completed"
-        ? addMilliseconds(record.endsAt, REVIEW_WINDOW_DAYS * DAY_MS).toISOString()
-        : null,
+      status === "completed" ? getReviewDeadline(record.endsAt).toISOString() : null,
 
     series: payment.isSeries
       ? {

@@ -1,11 +1,11 @@
-import { REVIEW_WINDOW_DAYS, type Review, type ReviewInput } from "@meumocho/contracts";
+import type { Review, ReviewInput } from "@meumocho/contracts";
 
 import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
-import { addMilliseconds, DAY_MS } from "../../time/durations";
 import { lockOwnBooking } from "../bookings/bookingLock";
 import type { BookingRow } from "../bookings/bookingRows";
+import { getReviewDeadline } from "../bookings/reviewDeadline";
 import { adjustOfficeRating } from "./officeRating";
 
 function requireReviewable(booking: BookingRow, authorId: string, now: Date): void {
@@ -18,7 +18,7 @@ function requireReviewable(booking: BookingRow, authorId: string, now: Date): vo
       `A booking in status "${booking.status}" cannot be reviewed`,
     );
   }
-  const deadlineAt = addMilliseconds(booking.endsAt, REVIEW_WINDOW_DAYS * DAY_MS);
+  const deadlineAt = getReviewDeadline(booking.endsAt);
   if (deadlineAt <= now) {
     throw new ProblemError(
       "review_window_closed",
