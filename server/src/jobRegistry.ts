@@ -5,6 +5,7 @@ import { deleteUnusedFilesJob } from "./modules/media/fileDeletion";
 import { cleanUpAbandonedUploadsJob } from "./modules/media/pendingUploads";
 import { notificationEmailJob, notificationPushJob } from "./modules/notifications/deliveryJobs";
 import { reminderJob } from "./modules/notifications/reminderJob";
+import { syncPayoutAccountJob } from "./modules/payments/payoutAccounts";
 import { holdExpiryJob, paymentReconciliationJob } from "./modules/reconciliation/jobs";
 import type { PollingJob, QueueJob } from "./jobs/types";
 
@@ -23,4 +24,5 @@ export const queueJobs: QueueJob[] = [
   notificationEmailJob,
   notificationPushJob,
   deleteUnusedFilesJob,
+  syncPayoutAccountJob,
 ];

@@ -7,6 +7,7 @@ import type {
 import { addMilliseconds } from "@meumocho/server/time/durations";
 import type { Selectable } from "kysely";
 
+import { getPayoutAccount } from "./payoutAccounts";
 import { listRefunds } from "./refunds";
 import { IDEMPOTENCY_KEY_LIFETIME_MS, type FakeProvider, type FakeProviderTables } from "./state";
 
@@ -28,10 +29,14 @@ function createPixCode(payment: FakePayment): string {
 }
 
 export async function createPayment(
-  { clock, db }: FakeProvider,
+  provider: FakeProvider,
   request: PaymentRequest,
 ): Promise<CreatedPayment> {
+  const { clock, db } = provider;
   const { idempotencyKey: deduplicationKey, method, payoutAccountId, returnUrl, split } = request;
+  const { status } = await getPayoutAccount(provider, payoutAccountId);
+  if (status !== "verified") throw new Error(`Payout account ${payoutAccountId} is ${status}`);
+
   await db
     .updateTable("payments")
     .set({ deduplicationKey: null })

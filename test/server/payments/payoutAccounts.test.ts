@@ -3,6 +3,9 @@ import { describe, expect, it } from "vitest";
 import { setPayoutAccountStatus } from "../../fakes/paymentProvider/payoutAccounts";
 import { setProviderBehaviour } from "../../fakes/paymentProvider/state";
 import { getSuccessBody } from "../../support/factories/apiClient";
+import { createPendingBooking } from "../../support/factories/bookings";
+import { runDueJobs } from "../../support/factories/clock";
+import { createPublishedOffice } from "../../support/factories/offices";
 import { createAdvertiser, createOwner } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
@@ -86,6 +89,16 @@ describe("payout onboarding", () => {
     const response = await owner.post("/me/payout-account/sync");
 
     expect(response.body.payoutAccountStatus).toBe("restricted");
+  });
+
+  it("re-reads the account after the provider refuses a checkout when the webhook is lost", async () => {
+    const { owner, office } = await createPublishedOffice(server);
+    await setPayoutAccountStatus(server.provider, owner.user.payoutAccountId, "restricted");
+    await expect(createPendingBooking(server, { owner, office })).rejects.toThrow("503");
+
+    await runDueJobs(server);
+
+    expect((await owner.get("/me")).body.payoutAccountStatus).toBe("restricted");
   });
 
   it("returns 503 during a provider outage", async () => {

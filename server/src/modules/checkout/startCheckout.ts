@@ -1,7 +1,9 @@
 import type { Dependencies } from "../../dependencies";
+import { enqueueJob } from "../../jobs/jobQueue";
 import { applyTransition } from "../bookings/applyTransition";
 import { lockPaymentBookings } from "../bookings/bookingLock";
 import type { Customer } from "../payments/paymentGateway";
+import { syncPayoutAccountJob } from "../payments/payoutAccounts";
 import { registerPayment } from "../payments/registerPayment";
 import { holdSlots } from "./holdSlots";
 import type { Checkout } from "./insertCheckout";
@@ -18,13 +20,17 @@ function abandonCheckout(dependencies: Dependencies, paymentId: string): Promise
       .set({ idempotencyKey: null })
       .where("id", "=", paymentId)
       .where("paymentIntentId", "is", null)
-      .returning("id")
+      .returning("payoutAccountId")
       .executeTakeFirst();
     // Otherwise a concurrent repeat of the request has registered it.
     if (!unregisteredPayment) return;
 
     const heldBookings = bookings.filter((booking) => booking.status === "pending_payment");
     await applyTransition(dependencies, transaction, heldBookings, "payment_unavailable");
+    // The cause can be a restriction of the owner's account, whose webhook was lost.
+    await enqueueJob(dependencies.jobQueue, transaction, syncPayoutAccountJob, {
+      payoutAccountId: unregisteredPayment.payoutAccountId,
+    });
   });
 }
 

@@ -2,6 +2,7 @@ import type { PayoutAccountStatus } from "@meumocho/contracts";
 
 import type { Dependencies } from "../../dependencies";
 import type { CurrentUser } from "../../http/route";
+import type { QueueJob } from "../../jobs/types";
 import { callProvider } from "./providerCall";
 import { buildPayoutReturnUrl } from "./returnPage";
 
@@ -51,3 +52,10 @@ export async function syncPayoutAccount(
     .execute();
   return status;
 }
+
+export const syncPayoutAccountJob: QueueJob<{ payoutAccountId: string }> = {
+  name: "sync-payout-account",
+  async process(dependencies, { payoutAccountId }) {
+    await syncPayoutAccount(dependencies, payoutAccountId);
+  },
+};
