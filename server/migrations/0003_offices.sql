@@ -28,6 +28,8 @@ create table offices (
   rating_count integer not null default 0,
   -- Set by the operator. The owner cannot publish a suspended office.
   suspended_at timestamptz,
+  -- The Idempotency-Key of the request that created the draft.
+  idempotency_key text,
   created_at timestamptz not null,
   check ((lat is null) = (lng is null)),
   check (rating_sum between rating_count and 5 * rating_count),

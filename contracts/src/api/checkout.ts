@@ -5,7 +5,7 @@ import { dateField, idField } from "../input/fields";
 import { PAYMENT_METHODS } from "../rules/bookings";
 import { areSlotsOverlapping, MAX_SLOTS_PER_CHECKOUT } from "../rules/periods";
 import { bookingDetailSchema, bookingSeriesSchema, bookingSlotSchema } from "./bookings";
-import { centsSchema, instantSchema, periodSchema } from "./common";
+import { centsSchema, idempotencyHeadersSchema, instantSchema, periodSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 
 const slotSchema = z.object({ date: dateField, period: periodSchema });
@@ -52,7 +52,7 @@ export type Quote = z.output<typeof quoteSchema>;
 const checkoutCall = {
   method: "post",
   access: "dentist",
-  headers: z.object({ "idempotency-key": z.string().min(1).max(255).optional() }),
+  headers: idempotencyHeadersSchema,
   body: checkoutRequestSchema,
   status: 201,
 } as const;

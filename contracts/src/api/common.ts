@@ -21,6 +21,11 @@ export const equipmentSchema = z.enum(EQUIPMENT);
 
 export const idParamsSchema = z.object({ id: idField });
 
+/** A request that repeats a key gets the first request's result. */
+export const idempotencyHeadersSchema = z.object({
+  "idempotency-key": z.string().min(1).max(255).optional(),
+});
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(500).optional(),
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(20),

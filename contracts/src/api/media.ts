@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { idField } from "../input/fields";
 import { MAX_MEDIA_PER_OFFICE } from "../rules/mediaLimits";
-import { idParamsSchema, idSchema } from "./common";
+import { idempotencyHeadersSchema, idParamsSchema, idSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 
 export const mediaSchema = z.object({
@@ -31,7 +31,7 @@ export const mediaEndpoints = {
     summary: "Append a photo (JPEG, PNG, WebP) or a video (MP4, MOV) to an office",
     access: "advertiser",
     params: idParamsSchema,
-    headers: z.object({ "idempotency-key": z.string().min(1).max(255).optional() }),
+    headers: idempotencyHeadersSchema,
     isUpload: true,
     status: 201,
     response: mediaSchema,

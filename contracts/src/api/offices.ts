@@ -10,6 +10,7 @@ import {
   centsSchema,
   createPageSchema,
   equipmentSchema,
+  idempotencyHeadersSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -137,6 +138,8 @@ const officeSchema = officeBaseSchema.extend({
   schedule: scheduleSchema.nullable(),
   unmetPublishChecks: publishChecksSchema.nullable(),
   isSuspended: z.boolean().nullable(),
+  /** The office has active future bookings, so its address cannot change. */
+  isAddressLocked: z.boolean().nullable(),
 });
 
 export type Office = z.output<typeof officeSchema>;
@@ -175,6 +178,7 @@ export const officeEndpoints = {
     path: "/offices",
     summary: "Create a draft",
     access: "advertiser",
+    headers: idempotencyHeadersSchema,
     body: newOfficeSchema,
     status: 201,
     response: officeSchema,
@@ -203,7 +207,8 @@ export const officeEndpoints = {
     summary: "Copy an office with its prices, schedule and media into a new draft",
     access: "advertiser",
     params: idParamsSchema,
-    body: z.object({ title: officeFields.title.optional() }),
+    headers: idempotencyHeadersSchema,
+    body: optionalFieldsSchema.pick({ title: true, complement: true }),
     status: 201,
     response: officeSchema,
   },

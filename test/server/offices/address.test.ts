@@ -97,6 +97,15 @@ describe("the address of a booked office", () => {
     expect(response.body).toMatchObject({ status: 409, code: "address_locked" });
   });
 
+  it.each([
+    ["confirmed", true, createConfirmedBooking],
+    ["completed", false, createCompletedBooking],
+  ])("with a %s booking has isAddressLocked %s", async (_status, expected, createBooking) => {
+    const { owner, office } = await createBooking(server);
+
+    expect((await owner.get(`/offices/${office.id}`)).body.isAddressLocked).toBe(expected);
+  });
+
   it("can be sent again unchanged with another edit", async () => {
     const { owner, office } = await createConfirmedBooking(server);
     const body = buildOfficeBody({ title: "Sala 2", city: "SAO PAULO", cep: "01310-200" });

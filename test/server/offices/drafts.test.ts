@@ -13,6 +13,10 @@ import { setUpTestServer } from "../../support/server/testServer";
 const server = setUpTestServer();
 
 describe("POST /offices", () => {
+  function postWithKey(advertiser) {
+    return advertiser.post("/offices", { title: "Sala 2" }, { "idempotency-key": "key-1" });
+  }
+
   it("creates a draft from a title alone", async () => {
     const advertiser = await createAdvertiser(server);
 
@@ -22,6 +26,21 @@ describe("POST /offices", () => {
       status: 201,
       body: { title: "<b>Sala 2</b>", status: "draft", city: null, prices: [], media: [] },
     });
+  });
+
+  it("creates one draft for two concurrent requests with one Idempotency-Key", async () => {
+    const advertiser = await createAdvertiser(server);
+
+    const [first, second] = await Promise.all([postWithKey(advertiser), postWithKey(advertiser)]);
+
+    expect(second).toMatchObject({ status: 201, body: { id: first.body.id } });
+  });
+
+  it("creates a draft with an Idempotency-Key that another owner has used", async () => {
+    await postWithKey(await createAdvertiser(server));
+    const advertiser = await createAdvertiser(server);
+
+    expect((await postWithKey(advertiser)).body.ownerId).toBe(advertiser.id);
   });
 
   it("stores every editable field", async () => {

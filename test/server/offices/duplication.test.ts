@@ -12,12 +12,24 @@ import { setUpTestServer } from "../../support/server/testServer";
 const server = setUpTestServer();
 
 describe("POST /offices/:id/duplicate", () => {
-  it("copies the fields and prices under a new title", async () => {
+  it("copies the fields and prices under a new title and complement", async () => {
     const { owner, office } = await createDraftOffice(server);
+    const changes = { title: "Sala 2", complement: "Sala 43" };
 
-    const response = await owner.post(`/offices/${office.id}/duplicate`, { title: "Sala 2" });
+    const response = await owner.post(`/offices/${office.id}/duplicate`, changes);
 
-    expect(response.body).toMatchObject(buildOfficeBody({ title: "Sala 2" }));
+    expect(response.body).toMatchObject(buildOfficeBody(changes));
+  });
+
+  it("returns the first copy for a repeated Idempotency-Key", async () => {
+    const { owner, office } = await createPublishedOffice(server);
+    const path = `/offices/${office.id}/duplicate`;
+    const headers = { "idempotency-key": "key-1" };
+    const firstResponse = await owner.post(path, {}, headers);
+
+    const response = await owner.post(path, {}, headers);
+
+    expect(response).toMatchObject({ status: 201, body: firstResponse.body });
   });
 
   it("makes an unrated draft of a published and rated office", async () => {

@@ -102,6 +102,7 @@ describe("GET /offices/:id as a dentist", () => {
       schedule: null,
       unmetPublishChecks: null,
       isSuspended: null,
+      isAddressLocked: null,
     });
   });
 

@@ -50,7 +50,9 @@ async function exportOffices(
     .where("officeId", "in", officeIds)
     .execute();
   return {
-    offices: officeRows.map(({ approximateVector, ratingScore, ...office }) => office),
+    offices: officeRows.map(
+      ({ approximateVector, idempotencyKey, ratingScore, ...office }) => office,
+    ),
     media: mediaRows.map((row) => toMedia(row, origin)),
     periodPrices: await transaction
       .selectFrom("periodPrices")

@@ -1,4 +1,9 @@
-import { MAX_OFFICES_PER_OWNER, type NewOffice, type PeriodPrice } from "@meumocho/contracts";
+import {
+  MAX_OFFICES_PER_OWNER,
+  type NewOffice,
+  type OfficeChanges,
+  type PeriodPrice,
+} from "@meumocho/contracts";
 import type { Insertable } from "kysely";
 
 import type { Transaction } from "../../db/database";
@@ -36,17 +41,35 @@ async function insertDraft(
   return id;
 }
 
+/** The id of the office that an earlier attempt created. The caller holds the owner's lock. */
+async function findOfficeIdByKey(
+  transaction: Transaction,
+  ownerId: string,
+  idempotencyKey: string | undefined,
+): Promise<string | undefined> {
+  if (idempotencyKey === undefined) return undefined;
+  const office = await transaction
+    .selectFrom("offices")
+    .select("id")
+    .where("ownerId", "=", ownerId)
+    .where("idempotencyKey", "=", idempotencyKey)
+    .executeTakeFirst();
+  return office?.id;
+}
+
 /** Returns the draft's id. */
 export function createDraft(
   { clock, db }: Dependencies,
   ownerId: string,
   { prices = [], ...fields }: NewOffice,
+  idempotencyKey: string | undefined,
 ): Promise<string> {
   const address = applyAddressChanges(EMPTY_ADDRESS, fields);
-  const values = { ...fields, ...address, ownerId, createdAt: clock.now() };
+  const values = { ...fields, ...address, ownerId, idempotencyKey, createdAt: clock.now() };
   return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, ownerId);
-    return insertDraft(transaction, values, prices);
+    const existingId = await findOfficeIdByKey(transaction, ownerId, idempotencyKey);
+    return existingId ?? insertDraft(transaction, values, prices);
   });
 }
 
@@ -55,10 +78,14 @@ export function duplicateOffice(
   { clock, db }: Dependencies,
   ownerId: string,
   officeId: string,
-  title: string | undefined,
+  changes: Pick<OfficeChanges, "title" | "complement">,
+  idempotencyKey: string | undefined,
 ): Promise<string> {
   return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, ownerId);
+    const existingId = await findOfficeIdByKey(transaction, ownerId, idempotencyKey);
+    if (existingId) return existingId;
+
     const original = await lockOwnOffice(transaction, ownerId, officeId);
     // The owner could otherwise publish the same listing again.
     if (original.suspendedAt !== null) {
@@ -70,9 +97,10 @@ export function duplicateOffice(
       .where("officeId", "=", officeId)
       .execute();
     const values = {
-      ...applyAddressChanges(original, {}),
+      ...applyAddressChanges(original, changes),
       ownerId,
-      title: title ?? original.title,
+      idempotencyKey,
+      title: changes.title ?? original.title,
       description: original.description,
       rules: original.rules,
       arrivalInstructions: original.arrivalInstructions,

@@ -7,7 +7,7 @@ import type { DB } from "../../db/schema";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
 import { toMedia } from "../media/mediaRows";
-import { computeOfficeFields, selectOffices } from "./officeRows";
+import { computeOfficeFields, hasActiveFutureBookings, selectOffices } from "./officeRows";
 
 type BookedAddress = Pick<
   Office,
@@ -72,6 +72,7 @@ function hidePrivateFields(office: Office): Office {
     schedule: null,
     unmetPublishChecks: null,
     isSuspended: null,
+    isAddressLocked: null,
   };
 }
 
@@ -93,6 +94,8 @@ const selectOfficeDetail = prepareQuery(
             .orderBy("position"),
         ).as("media"),
         selectBookedAddress(getParameter("viewerId"), getParameter("now")).as("bookedAddress"),
+        sql<boolean>`offices.owner_id = ${getParameter("viewerId")}
+          and ${hasActiveFutureBookings(getParameter("now"))}`.as("isAddressLocked"),
       ])
       .where("offices.id", "=", getParameter("officeId"))
       .where((eb) =>

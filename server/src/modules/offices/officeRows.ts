@@ -1,18 +1,28 @@
 import {
+  ACTIVE_BOOKING_STATUSES,
   listUnmetPublishChecks,
   PERIODS,
   type OwnOffice,
   type PayoutAccountStatus,
   type PeriodPrice,
 } from "@meumocho/contracts";
-import { sql, type SelectQueryBuilder } from "kysely";
+import {
+  expressionBuilder,
+  sql,
+  type Expression,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Database } from "../../db/database";
 import type { OfficeRow } from "../../db/locks";
 import type { DB } from "../../db/schema";
 
-interface ExtendedOfficeRow extends Omit<OfficeRow, "approximateVector" | "ratingScore"> {
+interface ExtendedOfficeRow extends Omit<
+  OfficeRow,
+  "approximateVector" | "idempotencyKey" | "ratingScore"
+> {
   payoutAccountStatus: PayoutAccountStatus | null;
   photoCount: number;
   prices: PeriodPrice[];
@@ -42,6 +52,17 @@ export function selectOffices(
           .orderBy(sql`array_position(${PERIODS}::text[], period)`),
       ).as("prices"),
     ]);
+}
+
+/** A condition on the enclosing query's `offices` row. While it holds, the address cannot change. */
+export function hasActiveFutureBookings(now: Expression<Date> | Date): Expression<SqlBool> {
+  const { exists, selectFrom } = expressionBuilder<DB, "offices">();
+  return exists(
+    selectFrom("bookings")
+      .whereRef("bookings.officeId", "=", "offices.id")
+      .where("bookings.status", "in", ACTIVE_BOOKING_STATUSES)
+      .where("bookings.endsAt", ">", now),
+  );
 }
 
 type ComputedFields = Pick<

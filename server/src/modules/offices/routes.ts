@@ -13,8 +13,8 @@ export const officeRoutes = [
   defineRoute(endpoints.getOffice, (dependencies, { user, params, origin }) =>
     getOffice(dependencies, user.id, params.id, origin),
   ),
-  defineRoute(endpoints.createOffice, async (dependencies, { user, body, origin }) => {
-    const draftId = await createDraft(dependencies, user.id, body);
+  defineRoute(endpoints.createOffice, async (dependencies, { user, headers, body, origin }) => {
+    const draftId = await createDraft(dependencies, user.id, body, headers["idempotency-key"]);
     return getOffice(dependencies, user.id, draftId, origin);
   }),
   defineRoute(endpoints.updateOffice, async (dependencies, { user, params, body, origin }) => {
@@ -24,8 +24,10 @@ export const officeRoutes = [
   defineRoute(endpoints.deleteOffice, (dependencies, { user, params }) =>
     deleteDraft(dependencies, user.id, params.id),
   ),
-  defineRoute(endpoints.duplicateOffice, async (dependencies, { user, params, body, origin }) => {
-    const draftId = await duplicateOffice(dependencies, user.id, params.id, body.title);
+  defineRoute(endpoints.duplicateOffice, async (dependencies, request) => {
+    const { user, params, headers, body, origin } = request;
+    const idempotencyKey = headers["idempotency-key"];
+    const draftId = await duplicateOffice(dependencies, user.id, params.id, body, idempotencyKey);
     return getOffice(dependencies, user.id, draftId, origin);
   }),
 ];

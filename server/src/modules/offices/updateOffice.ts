@@ -1,16 +1,11 @@
-import {
-  ACTIVE_BOOKING_STATUSES,
-  type OfficeChanges,
-  type OfficeStatus,
-  type PublishCheck,
-} from "@meumocho/contracts";
+import { type OfficeChanges, type OfficeStatus, type PublishCheck } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
 import { lockOwnOffice, lockUser, type OfficeRow } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { applyAddressChanges, isSameAddress, type Address } from "./address";
-import { computeOfficeFields, selectOffices } from "./officeRows";
+import { computeOfficeFields, hasActiveFutureBookings, selectOffices } from "./officeRows";
 import { replacePrices } from "./prices";
 
 const NEXT_STATUS: Record<OfficeStatus, OfficeStatus> = {
@@ -43,15 +38,13 @@ async function requireNoActiveBookings(
   officeId: string,
   now: Date,
 ): Promise<void> {
-  const activeBooking = await transaction
-    .selectFrom("bookings")
+  const bookedOffice = await transaction
+    .selectFrom("offices")
     .select("id")
-    .where("officeId", "=", officeId)
-    .where("status", "in", ACTIVE_BOOKING_STATUSES)
-    .where("endsAt", ">", now)
-    .limit(1)
+    .where("id", "=", officeId)
+    .where(hasActiveFutureBookings(now))
     .executeTakeFirst();
-  if (activeBooking) {
+  if (bookedOffice) {
     throw new ProblemError(
       "address_locked",
       "The address cannot change while the office has active future bookings",
