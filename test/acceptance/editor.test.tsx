@@ -44,7 +44,7 @@ it("publishes a first office in Vargem Bonita, MG, which has no street data", as
 
   await pressControl("City");
   await fillFields({ "City name": "vargem bon" });
-  await pressControl("Vargem Bonita, MG");
+  await pressControl("Vargem Bonita - MG");
   await pressControl("Street");
   await fillFields({ "Street name or CEP": "Rua Bahia" });
   await pressControl("Use “Rua Bahia”");

@@ -28,7 +28,7 @@ export interface Formatter {
   formatCompactMoney(cents: number): string;
   /** `4.5`, or `4,5` in Portuguese. */
   formatDecimal(value: number, fractionDigits: number): string;
-  /** `date` is `YYYY-MM-DD`. The default style is `weekday`. */
+  /** `date` is `YYYY-MM-DD`. The default style is `weekday`. A leading weekday is capitalised. */
   formatDate(date: string, style?: DateStyle): string;
   /** `March 2027`, from `YYYY-MM`. */
   formatMonth(month: string): string;
@@ -53,7 +53,7 @@ export function createFormatter(language: Language, t: TFunction): Formatter {
   }
 
   function formatDate(date: string, style: DateStyle = "weekday"): string {
-    return parseDate(date).format(t(`formats.date.${style}`));
+    return capitalizeText(parseDate(date).format(t(`formats.date.${style}`)));
   }
 
   function formatRelativeDate(date: string): string {
@@ -98,6 +98,6 @@ export function createFormatter(language: Language, t: TFunction): Formatter {
   };
 }
 
-export function capitalizeText(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -113,7 +113,7 @@ it("opens the map on a newly chosen city, without the previous pin", async () =>
 
   await pressControl("City");
   await fillFields({ "City name": "campinas" });
-  await pressControl("Campinas, SP");
+  await pressControl("Campinas - SP");
   await pressControl("Confirm on the map");
 
   expect((await screen.findByTestId("map")).props).toMatchObject({

@@ -11,9 +11,9 @@ function toInstant(localTime: string) {
 
 it.each([
   ["short", "2 de mar", "Mar 2"],
-  ["weekday", "ter, 2 de mar", "Tue, Mar 2"],
+  ["weekday", "Ter, 2 de mar", "Tue, Mar 2"],
   ["year", "2 de mar de 2027", "Mar 2, 2027"],
-  ["full", "terça-feira, 2 de março de 2027", "Tuesday, March 2, 2027"],
+  ["full", "Terça-feira, 2 de março de 2027", "Tuesday, March 2, 2027"],
 ] as const)("formats 2027-03-02 in the %s style", (style, expectedPortuguese, expectedEnglish) => {
   expect(portuguese.formatDate("2027-03-02", style)).toBe(expectedPortuguese);
   expect(english.formatDate("2027-03-02", style)).toBe(expectedEnglish);

@@ -30,7 +30,7 @@ it("requests cities for the first and the last of six quick keystrokes", async (
   for (const text of ["s", "sa", "san", "sant", "santo", "santos"]) {
     fireEvent.changeText(cityField, text);
   }
-  await screen.findByText("Santos, SP");
+  await screen.findByText("Santos - SP");
 
   expect(device.network.requests.filter((request) => request === "GET /cities")).toHaveLength(2);
 });
@@ -42,7 +42,7 @@ it("suggests Recife, PE after a search in Campinas, SP", async () => {
 
   await fillFields({ City: "recife" });
 
-  expect(await screen.findByText("Recife, PE")).toBeOnTheScreen();
+  expect(await screen.findByText("Recife - PE")).toBeOnTheScreen();
 });
 
 describe("Near me", () => {

@@ -38,7 +38,7 @@ describe("filters", () => {
     await pressControl("Search filters");
 
     await fillFields({ City: "sao paulo" });
-    await pressControl("São Paulo, SP");
+    await pressControl("São Paulo - SP");
 
     expect(screen.getByLabelText("State")).toHaveAccessibilityValue({ text: "São Paulo (SP)" });
   });

@@ -28,7 +28,7 @@ async function fillAddressStep({
   await pressControl(t("editor:address.city"));
   await fillField(t("editor:address.cityQuery"), "sao pa");
   await saveScreenshot("city");
-  await pressControl("São Paulo, SP");
+  await pressControl("São Paulo - SP");
   await pressControl(t("editor:address.street"));
   await fillField(t("editor:address.streetQuery"), "Av. Paulista");
   await saveScreenshot("street");

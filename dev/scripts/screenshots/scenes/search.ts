@@ -10,9 +10,9 @@ export const searchScenes: Scene[] = [
       await saveScreenshot("list");
       await pressControl(t("search:bar.label"));
       await fillField(t("search:filters.city"), "sao p");
-      await page.getByRole("button", { name: "São Paulo, SP", exact: true }).waitFor();
+      await page.getByRole("button", { name: "São Paulo - SP", exact: true }).waitFor();
       await saveScreenshot("cities");
-      await pressControl("São Paulo, SP");
+      await pressControl("São Paulo - SP");
       await pressControl(t("search:filters.dates"));
       await pressControl(t("actions.nextMonth"));
       await pressControl(/ 15\b.* \d{4}$/);

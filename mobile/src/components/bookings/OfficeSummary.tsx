@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, RemoteImage, Text, Touchable } from "@/components/ui";
-import { formatLocalityLine } from "@/helpers/bookings/address";
 import { openBookedOffice } from "@/helpers/bookings/navigation";
+import { formatLocality } from "@/helpers/office/address";
 
 /** The header block of a booking or a series. It opens Office detail. */
 export function OfficeSummary({ booking }: { booking: Booking }): ReactNode {
@@ -26,7 +26,7 @@ export function OfficeSummary({ booking }: { booking: Booking }): ReactNode {
       <View className="flex-1 gap-0.5">
         <Text className="font-semibold">{office.title}</Text>
         <Text variant="label" color="muted">
-          {formatLocalityLine(office)}
+          {formatLocality(office)}
         </Text>
       </View>
       <Icon name="chevronRight" size={16} color="muted" />

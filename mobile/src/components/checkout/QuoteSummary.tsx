@@ -13,7 +13,7 @@ import {
   Text,
 } from "@/components/ui";
 import { openBookingsTab } from "@/helpers/checkout/navigation";
-import { formatLocality } from "@/helpers/office/locality";
+import { formatLocality } from "@/helpers/office/address";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 

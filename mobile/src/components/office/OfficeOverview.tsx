@@ -11,7 +11,7 @@ import { View } from "react-native";
 
 import { Notice, Star, Text, Touchable } from "@/components/ui";
 import type { IconName } from "@/constants/icons";
-import { formatLocality } from "@/helpers/office/locality";
+import { formatLocality } from "@/helpers/office/address";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { IconRow } from "./IconRow";

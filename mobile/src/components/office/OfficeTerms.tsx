@@ -1,9 +1,9 @@
-import { formatCep, REFUND_NOTICE_HOURS, type Office } from "@meumocho/contracts";
+import { REFUND_NOTICE_HOURS, type Office } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Text } from "@/components/ui";
-import { formatLocality } from "@/helpers/office/locality";
+import { formatLocality, formatStreetLine } from "@/helpers/office/address";
 
 import { IconRow } from "./IconRow";
 import { OfficeSection } from "./OfficeSection";
@@ -52,18 +52,16 @@ export function OfficeTerms({ office, isPreview }: OfficeTermsProps): ReactNode 
 
 function LocationSection({ office, isPreview }: OfficeTermsProps): ReactNode {
   const { t } = useTranslation("office");
-  const { street, number, complement, cep } = office;
-  const locality = formatLocality(office);
 
   return (
     <OfficeSection title={t(office.hasMoved ? "location.previousTitle" : "location.title")}>
-      {street === null || isPreview ? (
-        <IconRow icon="location" title={locality} message={t("location.hidden")} />
+      {office.street === null || isPreview ? (
+        <IconRow icon="location" title={formatLocality(office)} message={t("location.hidden")} />
       ) : (
         <IconRow
           icon="location"
-          title={[street, number, complement].filter(Boolean).join(", ")}
-          message={cep === null ? locality : `${locality}, ${formatCep(cep)}`}
+          title={formatStreetLine(office)}
+          message={formatLocality(office, office.cep)}
         />
       )}
     </OfficeSection>

@@ -81,7 +81,7 @@ export function RepeatWeeklySheet({
       }
     >
       <Text variant="label" color="muted">
-        {t("weekly.start", { date: formatDate(startDate) })}
+        {t("weekly.start", { date: formatDate(startDate, "short") })}
       </Text>
       <FieldGroup title={t("weekly.weekdays")}>
         <WeekdayPicker weekdays={weekdays} onChange={setWeekdays} />

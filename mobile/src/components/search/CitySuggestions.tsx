@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
 } from "@/components/ui";
+import { formatCity } from "@/helpers/office/address";
 import { useCitySuggestions } from "@/hooks/search/useCitySuggestions";
 
 interface CitySuggestionsProps {
@@ -53,7 +54,7 @@ export function CitySuggestions({
           className="flex-row items-center gap-2 px-3 py-2"
         >
           <Icon name="location" color="brand-text" />
-          <Text className="flex-1">{`${city.name}, ${city.uf}`}</Text>
+          <Text className="flex-1">{formatCity(city.name, city.uf)}</Text>
         </Touchable>
       ))}
     </View>

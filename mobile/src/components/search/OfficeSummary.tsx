@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, Star, Text } from "@/components/ui";
+import { formatLocality } from "@/helpers/office/address";
 import { formatDistance } from "@/helpers/search/formatDistance";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -27,9 +28,7 @@ export function OfficeSummary({ office, isCompact }: OfficeSummaryProps): ReactN
         </Text>
         <View className="flex-row items-center gap-1">
           <Text variant="label" color="muted" numberOfLines={1} className="flex-1">
-            {hasRoomForCity
-              ? `${office.neighbourhood} · ${office.city}, ${office.uf}`
-              : office.neighbourhood}
+            {hasRoomForCity ? formatLocality(office) : office.neighbourhood}
           </Text>
           {office.distanceMeters !== null && (
             <>

@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 
-import { formatFullAddress, type Address, type Locality } from "./address";
+import { formatFullAddress, type Address, type Locality } from "@/helpers/office/address";
 
 /** Opens Apple Maps on iOS, and the map app that the user prefers on Android. */
 export function buildDirectionsUrl(address: Address, locality: Locality): string {

@@ -5,6 +5,7 @@ import {
   type OwnOffice,
 } from "@meumocho/contracts";
 
+import { formatLocality } from "@/helpers/office/address";
 import type { Tone } from "@/tokens/tones";
 
 /** `hidden`: published, but absent from search because the payout account is not verified. */
@@ -23,10 +24,9 @@ export function getListingState(office: Office | OwnOffice): ListingState {
   return office.status === "published" && !office.isBookable ? "hidden" : office.status;
 }
 
-/** `Bela Vista, São Paulo/SP`. Null before the address step. */
-export function formatOfficeArea({ neighbourhood, city, uf }: Office | OwnOffice): string | null {
-  if (city === null) return null;
-  return [neighbourhood, `${city}/${uf}`].filter(Boolean).join(", ");
+/** Null before the address step. */
+export function formatOfficeArea(office: Office | OwnOffice): string | null {
+  return office.city === null ? null : formatLocality(office);
 }
 
 export function isOpenEveryPeriod({ schedule }: Office): boolean {

@@ -7,6 +7,7 @@ import {
   type Uf,
 } from "@meumocho/contracts";
 
+import { formatCity } from "@/helpers/office/address";
 import type { Coordinates, MapBounds } from "@/services/types";
 
 import type { DateRange } from "./dateRange";
@@ -38,10 +39,10 @@ export function hasCoordinates({ position, bounds }: SearchArea): boolean {
   return position !== null || bounds !== null;
 }
 
-/** `Campinas, SP`, or the name of the state. */
+/** `Campinas - SP`, or the name of the state. */
 export function formatLocation({ uf, city }: Pick<Filters, "uf" | "city">): string | null {
   if (city === null) return uf && `${UF_NAMES[uf]} (${uf})`;
-  return uf === null ? city : `${city}, ${uf}`;
+  return formatCity(city, uf);
 }
 
 export function countFilters({ uf, city, dateRange, period, equipment }: Filters): number {

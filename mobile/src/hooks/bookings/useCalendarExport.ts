@@ -2,7 +2,7 @@ import type { Booking } from "@meumocho/contracts";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { formatFullAddress } from "@/helpers/bookings/address";
+import { formatFullAddress } from "@/helpers/office/address";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useServices } from "@/providers/ServicesContext";
 import type { CalendarEvent, CalendarResult } from "@/services/types";

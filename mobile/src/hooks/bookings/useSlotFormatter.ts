@@ -2,7 +2,6 @@ import { getIsoWeekday, ISO_WEEKDAYS, PERIODS, type Slot } from "@meumocho/contr
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "@/hooks/ui/useFormatter";
-import { capitalizeText } from "@/i18n/formatter";
 
 interface SlotFormatter {
   /** `Tue, Mar 2 · Afternoon`, or `Mar 2 – Mar 16 · 3 periods`. `slots` is in date order. */
@@ -25,8 +24,7 @@ export function useSlotFormatter(): SlotFormatter {
     formatSlots(slots) {
       const [firstDate = "", ...laterDates] = new Set(slots.map((slot) => slot.date));
       const lastDate = laterDates.pop();
-      if (lastDate === undefined)
-        return `${capitalizeText(formatDate(firstDate))} · ${formatPeriods(slots)}`;
+      if (lastDate === undefined) return `${formatDate(firstDate)} · ${formatPeriods(slots)}`;
       return t("slots.range", {
         slotCount: slots.length,
         firstDate: formatDate(firstDate, "short"),

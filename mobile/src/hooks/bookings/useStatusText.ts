@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useFormatter } from "@/hooks/ui/useFormatter";
-import { capitalizeText } from "@/i18n/formatter";
 
 /** What happened to a booking, and what happens next and when, as told to its viewer. */
 export function useStatusText(booking: Booking): { title: string; message: string } {
@@ -19,7 +18,7 @@ export function useStatusText(booking: Booking): { title: string; message: strin
     // i18next uses a key's `_advertiser` variant where there is one.
     context: booking.viewerRole,
     deadline: deadlineAt && formatInstant(deadlineAt),
-    date: nextSlot && capitalizeText(formatDate(nextSlot.date)),
+    date: nextSlot && formatDate(nextSlot.date),
     shortDate: nextSlot && formatDate(nextSlot.date, "short"),
     hours: nextSlot && formatPeriodHours(nextSlot.period),
     // For a reason that a newer server has added.

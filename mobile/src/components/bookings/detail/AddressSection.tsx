@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { DetailSection, Notice, Text } from "@/components/ui";
-import { formatLocalityLine, formatStreetLine } from "@/helpers/bookings/address";
+import { formatLocality, formatStreetLine } from "@/helpers/office/address";
 
 export function AddressSection({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation("bookings");
@@ -21,7 +21,7 @@ export function AddressSection({ booking }: { booking: Booking }): ReactNode {
             {formatStreetLine(address)}
           </Text>
           <Text selectable color="muted">
-            {formatLocalityLine(office, address.cep)}
+            {formatLocality(office, address.cep)}
           </Text>
         </View>
         {arrivalInstructions !== null && (

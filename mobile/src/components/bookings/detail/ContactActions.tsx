@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { Share, View } from "react-native";
 
 import { Notice, QuickAction } from "@/components/ui";
-import { formatFullAddress, type Address } from "@/helpers/bookings/address";
 import { buildDirectionsUrl, buildWhatsAppUrl } from "@/helpers/bookings/links";
+import { formatFullAddress, type Address } from "@/helpers/office/address";
 
 /** Hands the address or the other party's phone to another app. None of it needs our server. */
 export function ContactActions({ booking }: { booking: Booking }): ReactNode {

@@ -5,7 +5,6 @@ import { View } from "react-native";
 
 import { Button, DetailSection, Text } from "@/components/ui";
 import { useFormatter } from "@/hooks/ui/useFormatter";
-import { capitalizeText } from "@/i18n/formatter";
 
 const COLLAPSED_SLOT_COUNT = 4;
 
@@ -20,7 +19,7 @@ export function SlotsSection({ slots }: { slots: BookingSlot[] }): ReactNode {
       {visibleSlots.map(({ date, period, priceCents, startsAt }) => (
         <View key={startsAt} accessible className="flex-row items-center gap-3 py-3">
           <View className="flex-1">
-            <Text className="font-medium">{capitalizeText(formatDate(date))}</Text>
+            <Text className="font-medium">{formatDate(date)}</Text>
             <Text variant="label" color="muted">
               {t(`common:periods.${period}`)} · {formatPeriodHours(period)}
             </Text>

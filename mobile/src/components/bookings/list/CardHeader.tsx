@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { RemoteImage, Text } from "@/components/ui";
-import { formatLocalityLine } from "@/helpers/bookings/address";
+import { formatLocality } from "@/helpers/office/address";
 
 interface CardHeaderProps {
   booking: Booking;
@@ -25,7 +25,7 @@ export function CardHeader({ booking, title }: CardHeaderProps): ReactNode {
         </Text>
         <Text variant="label" color="muted" numberOfLines={1}>
           {viewerRole === "dentist"
-            ? formatLocalityLine(office)
+            ? formatLocality(office)
             : (dentist.fullName ?? t("party.deleted"))}
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import { formatCep, parseCep, type AddressSuggestion } from "@meumocho/contracts";
+import { parseCep, type AddressSuggestion } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,6 +10,7 @@ import {
   Skeleton,
   SkeletonList,
 } from "@/components/ui";
+import { formatLocality } from "@/helpers/office/address";
 import { useAddressSuggestions, type AddressSearch } from "@/hooks/editor/useAddressSuggestions";
 import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
 
@@ -20,9 +21,8 @@ interface AddressSuggestionsProps {
   onSelect(suggestion: AddressSuggestion): void;
 }
 
-function describeSuggestion({ neighbourhood, city, uf, cep }: AddressSuggestion): string {
-  const area = `${neighbourhood}, ${city}/${uf}`;
-  return cep === null ? area : `${area} · ${formatCep(cep)}`;
+function describeSuggestion(suggestion: AddressSuggestion): string {
+  return formatLocality(suggestion, suggestion.cep);
 }
 
 export function AddressSuggestions({ search, onSelect }: AddressSuggestionsProps): ReactNode {

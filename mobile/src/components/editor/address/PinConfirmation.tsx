@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { ActionBar, Button, Notice, QueryState, Screen, Skeleton, Text } from "@/components/ui";
 import { getInitialMapRegion } from "@/helpers/editor/addressForm";
+import { formatCity } from "@/helpers/office/address";
 import type { AddressForm } from "@/hooks/editor/useAddressForm";
 import { useCitySuggestions } from "@/hooks/search/useCitySuggestions";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
@@ -66,7 +67,7 @@ export function PinConfirmation({ form, isWizard, onBack }: PinConfirmationProps
       </View>
       <ActionBar>
         <Text variant="label" numberOfLines={2} className="font-medium">
-          {`${street}, ${number} · ${cityName}/${uf}`}
+          {`${street}, ${number} · ${formatCity(cityName, uf)}`}
         </Text>
         {pin && city && isPinFarFromCity(pin, city) && (
           <Notice
