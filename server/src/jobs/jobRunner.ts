@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import { setTimeout } from "node:timers/promises";
 
 import pLimit from "p-limit";
@@ -64,6 +65,8 @@ export function createJobRunner(dependencies: Dependencies): JobRunner {
     ...pollingJobs.map((job) => () => runPollingJob(dependencies, job, signal)),
     ...queueJobs.map((job) => () => runQueueJob(dependencies, job, signal)),
   ].map((runJob) => ({ runJob, mutex: pLimit(1) }));
+  // Each worker's timer listens to the signal, and Node warns above ten listeners.
+  setMaxListeners(workers.length, signal);
   let pollingLoops: Promise<void>[] = [];
 
   return {
