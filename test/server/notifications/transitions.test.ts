@@ -32,7 +32,7 @@ describe("notifications of booking transitions", () => {
     await runDueJobs(server);
 
     expect(await listEnglishBodies(dentist)).toEqual([
-      "The owner declined your request for Consultório na Paulista (9 March). You will get R$220.00 back.",
+      "The advertiser declined your request for Consultório na Paulista (9 March). You will get R$220.00 back.",
       "Your refund of R$220.00 for Consultório na Paulista (9 March) has been sent.",
     ]);
   });

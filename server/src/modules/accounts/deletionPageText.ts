@@ -26,7 +26,7 @@ export const DELETION_PAGE_TEXT: Record<Language, DeletionPageText> = {
   "pt-BR": {
     title: "Excluir sua conta do Meu Mocho",
     consequences: [
-      "A exclusão é imediata e definitiva. Apagamos seus dados pessoais, fotos, vídeos e textos, tiramos seus consultórios da busca e reembolsamos as solicitações que aguardam resposta.",
+      "A exclusão é imediata e definitiva. Apagamos seus dados pessoais, fotos, vídeos e textos, tiramos seus consultórios da busca e reembolsamos os pedidos que aguardam resposta.",
       "Os registros de reservas e pagamentos são mantidos sem o seu nome. Não é possível excluir a conta enquanto houver uma reserva futura confirmada.",
     ],
     email: {

@@ -6,11 +6,11 @@ import {
   type Role,
 } from "@meumocho/contracts";
 
+import { getReviewDeadline } from "../../time/reviewDeadline";
 import { toCoverFields } from "../media/cover";
 import { capSplit, getHeldSplit, getSplitTotal } from "../payments/splits";
 import type { BookingRecord } from "./bookingRecords";
 import { calculateRefundSplit, getRefundDeadline } from "./refundRules";
-import { getReviewDeadline } from "./reviewDeadline";
 import { findTransition } from "./transitionTable";
 
 export interface Viewer {

@@ -4,7 +4,7 @@ import type { Transaction } from "../../db/database";
 import { lockOffice } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import type { PollingJob } from "../../jobs/types";
-import { addMilliseconds, DAY_MS } from "../../time/durations";
+import { getReviewDeadline } from "../../time/reviewDeadline";
 import { createNotification } from "./createNotification";
 
 const BATCH_SIZE = 1000;
@@ -63,10 +63,9 @@ const sendBookingReminder: ReminderSender = async (dependencies, transaction, re
 
 const sendReviewReminder: ReminderSender = async (dependencies, transaction, reminder) => {
   const { bookingId, dentistId, endsAt, paymentId, status } = reminder;
-  const reviewDeadlineAt = addMilliseconds(endsAt, REVIEW_WINDOW_DAYS * DAY_MS);
   // The reminder falls due after the last slot, but the completion job can be behind.
   const isCompleted = status === "completed" || status === "confirmed";
-  if (!isCompleted || reviewDeadlineAt <= dependencies.clock.now()) return;
+  if (!isCompleted || getReviewDeadline(endsAt) <= dependencies.clock.now()) return;
 
   // A dentist who rents the same chair every week is asked once.
   const seriesIds = transaction

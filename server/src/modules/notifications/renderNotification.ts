@@ -4,7 +4,7 @@ import type { Email } from "../../adapters/mailer";
 import { toLocalDate, toLocalTime } from "../../time/timeZones";
 import type { NotificationRow } from "./notificationQueries";
 import { englishTemplates } from "./templates/en";
-import { portugueseTemplates } from "./templates/ptBR";
+import { portugueseTemplates } from "./templates/ptBr";
 import type { NotificationText, Templates } from "./templates/types";
 
 const TEMPLATES: Record<Language, Templates> = {

@@ -3,9 +3,9 @@ import type { Review, ReviewInput } from "@meumocho/contracts";
 import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
+import { getReviewDeadline } from "../../time/reviewDeadline";
 import { lockOwnBooking } from "../bookings/bookingLock";
 import type { BookingRow } from "../bookings/bookingRows";
-import { getReviewDeadline } from "../bookings/reviewDeadline";
 import { adjustOfficeRating } from "./officeRating";
 
 function requireReviewable(booking: BookingRow, authorId: string, now: Date): void {

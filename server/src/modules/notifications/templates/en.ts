@@ -40,14 +40,14 @@ export const englishTemplates: Templates = {
     }),
     booking_declined: ({ office, dates, refund }) => ({
       title: "Request declined",
-      body: `The owner declined your request for ${office} (${dates}). ${formatRefundPromise(refund)}`,
+      body: `The advertiser declined your request for ${office} (${dates}). ${formatRefundPromise(refund)}`,
     }),
     request_timed_out: ({ office, dates, refund }) => ({
-      title: "The owner did not answer",
+      title: "The advertiser did not answer",
       body: `Your request for ${office} (${dates}) was not answered in time. ${formatRefundPromise(refund)}`,
     }),
     cancelled_by_owner: ({ office, dates, refund }) => ({
-      title: "The owner cancelled",
+      title: "The advertiser cancelled",
       body: `Your booking of ${office} (${dates}) was cancelled. ${formatRefundPromise(refund)}`,
     }),
     booking_expired: ({ office, dates }) => ({
