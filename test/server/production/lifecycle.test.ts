@@ -71,7 +71,7 @@ describe("shutdown", () => {
     const [response] = await once(signUpRequest.end(JSON.stringify(buildSignUpBody())), "response");
 
     expect(response.statusCode).toBe(201);
-    expect((await instance.exit).code).toBe(0);
+    expect(await instance.exit).toMatchObject({ code: 0, stderr: "" });
   });
 
   it("exits with code 1 if a request outlasts SHUTDOWN_TIMEOUT_SECONDS", async () => {

@@ -1,4 +1,4 @@
-import { REVIEW_WINDOW_DAYS, type BookingStatus, type ReminderType } from "@meumocho/contracts";
+import type { BookingStatus, ReminderType } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
 import { lockOffice } from "../../db/locks";

@@ -103,7 +103,7 @@ export function buildPrivacyNotice(config: Config): LegalDocument {
       heading: "O que os outros usuários veem",
       paragraphs: [
         "Um consultório publicado mostra descrição, fotos e vídeos, preços, bairro e uma posição aproximada. O endereço completo e o contato do anunciante só chegam ao dentista que tem ali uma reserva confirmada ou concluída.",
-        "O anunciante vê o nome e o CRO do dentista em uma solicitação paga, e o contato depois da confirmação. As avaliações ficam visíveis para os outros usuários.",
+        "O anunciante vê o nome e o CRO do dentista em um pedido pago, e o contato depois da confirmação. As avaliações ficam visíveis para os outros usuários.",
       ],
     },
     {
