@@ -1,9 +1,26 @@
 import * as Location from "expo-location";
 
-import type { Coordinates, LocationService } from "./types";
+import { createDeviceStore } from "@/stores/persistedStore";
+
+import type { Coordinates, LocationService, PermissionStatus } from "./types";
 
 const POSITION_TIMEOUT_MS = 15_000;
 const MAX_POSITION_AGE_MS = 2 * 60_000;
+
+const lastPromptStore = createDeviceStore("locationPrompt", { wasGranted: false });
+
+async function getPermissionStatus(): Promise<PermissionStatus> {
+  const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  // Android reports an expired "Only this time" grant as a denial.
+  const hasExpired = status === "denied" && canAskAgain && lastPromptStore.getState().wasGranted;
+  return hasExpired ? "undetermined" : status;
+}
+
+async function requestPermission(): Promise<PermissionStatus> {
+  const { status, granted } = await Location.requestForegroundPermissionsAsync();
+  lastPromptStore.setState({ wasGranted: granted });
+  return status;
+}
 
 /** expo-location has no timeout option, and a fix may never arrive indoors. */
 function requestPosition(): Promise<Location.LocationObject> {
@@ -25,7 +42,7 @@ async function getCurrentPosition(): Promise<Coordinates> {
 }
 
 export const location: LocationService = {
-  getPermissionStatus: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  getPermissionStatus,
+  requestPermission,
   getCurrentPosition,
 };

@@ -2,8 +2,8 @@ import { location } from "@/services/location";
 
 jest.mock("expo-location", () => ({
   Accuracy: { Balanced: 3 },
-  getForegroundPermissionsAsync: async () => ({ status: "undetermined" }),
-  requestForegroundPermissionsAsync: async () => ({ status: "denied" }),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ status: "undetermined" })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: "denied" })),
   getLastKnownPositionAsync: jest.fn(async () => null),
   getCurrentPositionAsync: jest.fn(),
 }));
@@ -19,6 +19,20 @@ it("reads the permission status without prompting", async () => {
 
 it("reports a denied prompt as a status", async () => {
   expect(await location.requestPermission()).toBe("denied");
+});
+
+it.each([
+  { event: "an expired one-time grant", granted: true, expected: "undetermined" },
+  { event: "a refusal", granted: false, expected: "denied" },
+])("reads Android's denied status as $expected after $event", async ({ granted, expected }) => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted });
+  await location.requestPermission();
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce({
+    status: "denied",
+    canAskAgain: true,
+  });
+
+  expect(await location.getPermissionStatus()).toBe(expected);
 });
 
 it("returns a recent position without waiting for a fix", async () => {
