@@ -6,12 +6,12 @@ import type { PushMessage } from "@/services/types";
 import type { FakePushGateway } from "./fakes/createFakePushGateway";
 
 /**
- * Defines `firePush({ wasTapped, bookingId, role })` for the debugger's console. A development
+ * Defines `firePush({ wasTapped, bookingId })` for the debugger's console. A development
  * build also gets two items in its dev menu.
  */
 export function registerPushCommands(pushGateway: FakePushGateway): void {
   function firePush(message: Partial<PushMessage> = {}): void {
-    pushGateway.fireMessage({ wasTapped: false, bookingId: null, role: null, ...message });
+    pushGateway.fireMessage({ wasTapped: false, bookingId: null, ...message });
   }
 
   Object.assign(globalThis, { firePush });

@@ -1,4 +1,3 @@
-import { ROLES } from "@meumocho/contracts";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { z } from "zod";
@@ -9,10 +8,7 @@ import type { PushGateway, PushMessage } from "./types";
 // Must equal `defaultChannel` in the Expo configuration.
 const ANDROID_CHANNEL_ID = "default";
 
-const pushDataSchema = z.object({
-  bookingId: z.uuid().nullable().catch(null),
-  role: z.enum(ROLES).nullable().catch(null),
-});
+const pushDataSchema = z.object({ bookingId: z.uuid().nullable().catch(null) });
 
 function parseMessage({ request }: Notifications.Notification, wasTapped: boolean): PushMessage {
   // On iOS `content.data` holds only the payload's `body` key. Top-level keys are in the trigger.

@@ -1,4 +1,3 @@
-import type { Role } from "@meumocho/contracts";
 import type { AxiosAdapter } from "axios";
 import type { ComponentType, Ref } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
@@ -47,8 +46,6 @@ export interface PushMessage {
   /** False for a message that arrived while the app was in the foreground. */
   wasTapped: boolean;
   bookingId: string | null;
-  /** The role in which the recipient takes part in the booking. */
-  role: Role | null;
 }
 
 /** WebAuthn options or a credential in JSON form, which the app relays without reading. */

@@ -1,13 +1,11 @@
-import type { Role } from "@meumocho/contracts";
-
 export interface PushMessage {
   /** The native token: APNs when `platform` is "ios", FCM when it is "android". */
   pushId: string;
   platform: string;
   title: string;
   body: string;
-  /** The app opens this booking, in this role, when the message is tapped. */
-  data: { bookingId: string; role: Role };
+  /** The app opens this booking when the message is tapped. */
+  data: { bookingId: string };
 }
 
 export interface PushSender {

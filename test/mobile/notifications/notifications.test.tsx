@@ -147,7 +147,7 @@ describe("push", () => {
     const device = await launchAs(dentist);
     await owner.post(`/bookings/${booking.id}/accept`);
 
-    await firePushMessage(device, { wasTapped: false, bookingId: booking.id, role: "dentist" });
+    await firePushMessage(device, { wasTapped: false, bookingId: booking.id });
 
     await waitForBadge("Notifications", "1");
   });
@@ -155,7 +155,7 @@ describe("push", () => {
   it("opens the booking of the message that launched the app, and marks it read", async () => {
     const { dentist, booking } = await createConfirmedBooking(server);
 
-    await launchAs(dentist, { tappedMessage: { bookingId: booking.id, role: "dentist" } });
+    await launchAs(dentist, { tappedMessage: { bookingId: booking.id } });
 
     expect(await screen.findByText("A senha da porta é 4821.")).toBeOnTheScreen();
     expect(await listNotifications(dentist, "booking_confirmed")).toMatchObject([

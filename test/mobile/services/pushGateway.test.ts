@@ -15,7 +15,7 @@ jest.mock("expo-notifications", () => ({
 }));
 const Notifications = jest.requireMock("expo-notifications");
 
-const DATA = { bookingId: "0b0e7c52-5f0c-4a57-9d53-3f2a8f1c6e11", role: "advertiser" };
+const DATA = { bookingId: "0b0e7c52-5f0c-4a57-9d53-3f2a8f1c6e11" };
 const TAP = { notification: { request: { content: { data: DATA } } } };
 
 function subscribe() {
@@ -62,12 +62,12 @@ describe("onMessage", () => {
     expect(callback.mock.calls).toEqual([[{ wasTapped: false, ...DATA }]]);
   });
 
-  it("replaces a malformed bookingId and a missing role with null", () => {
+  it("replaces a malformed bookingId with null", () => {
     const { callback, emitArrival } = subscribe();
 
     emitArrival({ request: { content: { data: { bookingId: "../profile" } } } });
 
-    expect(callback).toHaveBeenCalledWith({ wasTapped: false, bookingId: null, role: null });
+    expect(callback).toHaveBeenCalledWith({ wasTapped: false, bookingId: null });
   });
 
   it("marks a tapped message", () => {

@@ -34,7 +34,7 @@ function listRecipientPushIds() {
 }
 
 describe("push delivery", () => {
-  it("sends the inbox text with the booking id and the role", async () => {
+  it("sends the inbox text with the booking id", async () => {
     const { dentist, booking } = await deliverConfirmation(await createDentistWithDevice());
 
     expect((await dentist.get("/dev/pushes")).body).toEqual([
@@ -43,7 +43,7 @@ describe("push delivery", () => {
         platform: "android",
         title: "Reserva confirmada",
         body: "Sua reserva de Consultório na Paulista (9 de março) está confirmada. O endereço está no app.",
-        data: { bookingId: booking.id, role: "dentist" },
+        data: { bookingId: booking.id },
       },
     ]);
   });

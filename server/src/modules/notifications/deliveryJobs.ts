@@ -37,8 +37,8 @@ export const notificationPushJob: QueueJob<{ notificationId: string; sessionId: 
       .executeTakeFirst();
     if (!row || !pushSender) return;
 
-    const { pushId, platform, bookingId, role } = row;
-    const message = { pushId, platform, ...renderNotification(row), data: { bookingId, role } };
+    const { pushId, platform, bookingId } = row;
+    const message = { pushId, platform, ...renderNotification(row), data: { bookingId } };
     const result = await pTimeout(pushSender.send(message), { milliseconds: PUSH_TIMEOUT_MS });
     if (result === "unregistered") {
       await db.deleteFrom("devices").where("pushId", "=", pushId).execute();
