@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { FatalErrorBoundary } from "@/components/diagnostics/FatalErrorBoundary";
 import type { Services } from "@/services/types";
 
 import { ApiProvider } from "./ApiProvider";
@@ -20,9 +21,11 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
       <KeyboardProvider>
         <ServicesContext value={services}>
           <ApiProvider>
-            <LanguageProvider>
-              <ThemeProvider>{children}</ThemeProvider>
-            </LanguageProvider>
+            <FatalErrorBoundary>
+              <LanguageProvider>
+                <ThemeProvider>{children}</ThemeProvider>
+              </LanguageProvider>
+            </FatalErrorBoundary>
           </ApiProvider>
         </ServicesContext>
       </KeyboardProvider>
