@@ -1,6 +1,7 @@
 import { endpoints, type Session } from "@meumocho/contracts";
 
 import type { TokenStorage } from "@/services/types";
+import { getCurrentLink, setDeferredLink } from "@/stores/deferredLinkStore";
 import { finishReauthentication, requestReauthentication } from "@/stores/reauthenticationStore";
 import { setSessionUser } from "@/stores/sessionStore";
 import { setSignOutReason } from "@/stores/signOutReasonStore";
@@ -62,6 +63,13 @@ export function createSessionManager({
     await Promise.all([tokenStorage.clearRefreshToken(), clearAccountData()]);
   }
 
+  async function endRevokedSession(): Promise<void> {
+    const currentLink = getCurrentLink();
+    await endSession();
+    setSignOutReason("sessionEnded");
+    setDeferredLink(currentLink);
+  }
+
   async function signOut(): Promise<void> {
     const refreshToken = await tokenStorage.getRefreshToken();
     if (refreshToken !== null) await enqueueRevocation(tokenStorage, refreshToken);
@@ -82,10 +90,7 @@ export function createSessionManager({
     } catch (error) {
       assertActive(tokens);
       // Only a refusal signs out. After a timeout or a 5xx the token may still be valid.
-      if (hasErrorCode(error, "invalid_refresh_token")) {
-        await endSession();
-        setSignOutReason("sessionEnded");
-      }
+      if (hasErrorCode(error, "invalid_refresh_token")) await endRevokedSession();
       throw error;
     }
   }

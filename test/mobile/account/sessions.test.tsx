@@ -62,6 +62,34 @@ describe("a deep link opened while signed out", () => {
   });
 });
 
+describe("a deep link opened with a revoked session", () => {
+  async function openLinkAfterRevocation() {
+    const { dentist, device } = await openAsDentist(server);
+    await dentist.put("/me/password", { password: "another password" });
+    await restartApp(device, { route: "/account/credits" });
+    await screen.findByText("Your session has ended. Sign in again.");
+    return dentist;
+  }
+
+  it("resumes when the same user signs in", async () => {
+    const dentist = await openLinkAfterRevocation();
+
+    await submitCredentials(dentist.user.email, "another password");
+
+    expect(await screen.findByRole("button", { name: "IBGE" })).toBeOnTheScreen();
+  });
+
+  it("is dropped when another user signs in", async () => {
+    const otherDentist = await createDentist(server);
+    await openLinkAfterRevocation();
+
+    await submitCredentials(otherDentist.user.email);
+
+    await waitUntilIdle();
+    expect(screen.getByRole("tab", { name: "Search" })).toBeSelected();
+  });
+});
+
 describe("sign-out", () => {
   it.each([
     ["reconnecting", goOnline],

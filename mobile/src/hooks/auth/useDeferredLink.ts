@@ -1,12 +1,19 @@
-import { router, type Href } from "expo-router";
+import { router, usePathname, type Href } from "expo-router";
 import { useEffect } from "react";
 
-import { consumeDeferredLink } from "@/stores/deferredLinkStore";
+import { consumeDeferredPath, setCurrentPath } from "@/stores/deferredLinkStore";
 
-/** Opens the deep link that arrived before sign-in. An unknown path leads to the not-found route. */
+/**
+ * After sign-in, opens the deep link that arrived before it, or the screen that a revoked session
+ * had open. An unknown path leads to the not-found route.
+ */
 export function useDeferredLink(): void {
+  const pathname = usePathname();
+
+  useEffect(() => setCurrentPath(pathname), [pathname]);
+
   useEffect(() => {
-    const path = consumeDeferredLink();
-    if (path !== null) router.navigate(path as Href);
+    const path = consumeDeferredPath();
+    if (path !== undefined) router.navigate(path as Href);
   }, []);
 }
