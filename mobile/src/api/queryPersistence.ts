@@ -1,3 +1,4 @@
+import type { Page } from "@meumocho/contracts";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import type { DehydratedState, InfiniteData, QueryClient } from "@tanstack/react-query";
@@ -33,7 +34,7 @@ function compareByRetention(first: SavedQuery, second: SavedQuery): number {
   );
 }
 
-function isPagedData(data: unknown): data is InfiniteData<unknown> {
+function isPagedData(data: unknown): data is InfiniteData<Page<unknown>> {
   return typeof data === "object" && data !== null && "pageParams" in data;
 }
 
@@ -54,6 +55,19 @@ function toSavedQuery(query: SavedQuery): SavedQuery {
   };
 }
 
+/** Halves a list until it fits. Its first items remain, which are the soonest of upcoming bookings. */
+function truncateToLength(query: SavedQuery, maxLength: number): SavedQuery | null {
+  if (JSON.stringify(query).length <= maxLength) return query;
+
+  const { state } = query;
+  const items = isPagedData(state.data) ? state.data.pages.flatMap((page) => page.items) : [];
+  if (items.length < 2) return null;
+
+  const page = { items: items.slice(0, Math.floor(items.length / 2)), nextCursor: null };
+  const data = { pages: [page], pageParams: [undefined] };
+  return truncateToLength({ ...query, state: { ...state, data } }, maxLength);
+}
+
 function serializeCache(client: PersistedClient): string {
   const candidates = client.clientState.queries
     .filter((query) => client.timestamp - query.state.dataUpdatedAt <= MAX_QUERY_AGE_MS)
@@ -62,11 +76,11 @@ function serializeCache(client: PersistedClient): string {
 
   const queries: SavedQuery[] = [];
   let remainingLength = MAX_CACHE_LENGTH;
-  for (const query of candidates) {
-    const { length } = JSON.stringify(query);
-    if (length > remainingLength) continue;
+  for (const candidate of candidates) {
+    const query = truncateToLength(candidate, remainingLength);
+    if (query === null) continue;
     queries.push(query);
-    remainingLength -= length;
+    remainingLength -= JSON.stringify(query).length;
   }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }

@@ -73,3 +73,12 @@ it("keeps the first 5 of 7 pages", async () => {
 
   expect((await restoreCache()).list.pages).toEqual([1, 2, 3, 4, 5]);
 });
+
+it("keeps the first 5 of 10 list items of 100 kB that exceed the limit", async () => {
+  const items = Array.from({ length: 10 }, (_, id) => ({ id, text: "x".repeat(100_000) }));
+  await fetchData("list", { pages: [{ items }], pageParams: [undefined] }, ESSENTIAL_QUERY);
+
+  const [page] = (await restoreCache()).list.pages;
+
+  expect(page.items.map(({ id }) => id)).toEqual([0, 1, 2, 3, 4]);
+});
