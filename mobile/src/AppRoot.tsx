@@ -1,17 +1,26 @@
 import "../global.css";
 
 import { ExpoRoot } from "expo-router";
-import type { ReactNode } from "react";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, type ReactNode } from "react";
 
 import { AppProviders } from "@/providers/AppProviders";
 import type { Services } from "@/services/types";
 
 const routeContext = require.context("./app");
 
+// The providers render an empty view while they read the saved state.
+void SplashScreen.preventAutoHideAsync();
+
+function Router(): ReactNode {
+  useEffect(() => SplashScreen.hide(), []);
+  return <ExpoRoot context={routeContext} />;
+}
+
 export function AppRoot({ services }: { services: Services }): ReactNode {
   return (
     <AppProviders services={services}>
-      <ExpoRoot context={routeContext} />
+      <Router />
     </AppProviders>
   );
 }
