@@ -22,6 +22,7 @@ describe("Button", () => {
     { handler: "synchronous", result: undefined, delayMs: 299, expectedCount: 1 },
     { handler: "synchronous", result: undefined, delayMs: 300, expectedCount: 2 },
     { handler: "pending", result: new Promise(() => {}), delayMs: 5000, expectedCount: 1 },
+    { handler: "resolved", result: Promise.resolve(), delayMs: 1, expectedCount: 2 },
   ])(
     "calls a $handler handler $expectedCount time(s) for two presses $delayMs ms apart",
     async ({ result, delayMs, expectedCount }) => {
@@ -29,9 +30,9 @@ describe("Button", () => {
       const onPress = jest.fn(() => result);
       await renderWithProviders(<Button label="Pay" onPress={onPress} />);
 
-      await pressControl("Pay");
+      await fireEventAsync.press(await screen.findByRole("button"));
       getTime.mockReturnValue(delayMs);
-      await pressControl("Pay");
+      await fireEventAsync.press(screen.getByRole("button"));
 
       expect(onPress).toHaveBeenCalledTimes(expectedCount);
     },
@@ -43,6 +44,15 @@ describe("TextField", () => {
     await renderWithProviders(<TextField label="Review" value="Top 🦷" characterLimit={1000} />);
 
     expect(await screen.findByText("5/1000")).toBeOnTheScreen();
+  });
+
+  it("labels the button above an iOS number pad from the translations", async () => {
+    await renderWithProviders(<TextField label="Phone" value="" onNext={() => {}} />);
+
+    expect(await screen.findByLabelText("Phone")).toHaveProp(
+      "inputAccessoryViewButtonLabel",
+      "Next",
+    );
   });
 });
 

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { normalizeText } from "@meumocho/contracts";
+import { countCharacters } from "@meumocho/contracts";
 import { use, useState, type ComponentType, type ReactNode, type Ref } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import type { IconName } from "@/constants/icons";
@@ -42,6 +43,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
@@ -49,7 +51,7 @@ export function TextField({
     use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput
   ) as ComponentType<InputProps>;
   const counter = characterLimit
-    ? { count: [...normalizeText(inputProps.value)].length, limit: characterLimit }
+    ? { count: countCharacters(inputProps.value), limit: characterLimit }
     : undefined;
 
   return (
@@ -86,6 +88,8 @@ export function TextField({
           }}
           {...(onNext && {
             returnKeyType: "next",
+            // A number pad has no return key on iOS, and React Native adds one in English.
+            inputAccessoryViewButtonLabel: t("actions.next"),
             submitBehavior: "submit",
             onSubmitEditing: onNext,
           })}
