@@ -4,6 +4,7 @@ import typescriptEslint from "typescript-eslint";
 
 const APP_FILES = ["mobile/**", "dev/mobile/**", "dev/preview/**"];
 const HERMES_MESSAGE = "Hermes does not support this, and Jest does not notice.";
+const ARIA_MESSAGE = "On a phone this component ignores the prop. Use its accessibility* form.";
 
 export default defineConfig(
   globalIgnores(["**/.expo/", "**/dist/", ".cache/", "**/ios/", "**/android/", "**/*-env.d.ts"]),
@@ -85,6 +86,13 @@ export default defineConfig(
           "ListFormat",
           "Segmenter",
         ].map((property) => ({ property, message: HERMES_MESSAGE })),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        ...[
+          "JSXOpeningElement[name.name=/^(ActivityIndicator|FlatList|Image|ScrollView|Switch|VideoView)$/] > JSXAttribute[name.name=/^aria-/]",
+          "JSXOpeningElement[name.name='View'] > JSXAttribute[name.name='aria-modal']",
+        ].map((selector) => ({ selector, message: ARIA_MESSAGE })),
       ],
     },
   },

@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,11 +14,17 @@ import { EmailConfirmationSheet } from "./EmailConfirmationSheet";
 
 export function PersonalDataScreen(): ReactNode {
   const { t } = useTranslation(["account", "auth", "common"]);
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
   const form = usePersonalDataForm((hasNewEmail) =>
     hasNewEmail ? setIsConfirmingEmail(true) : goBack(),
   );
+
+  function handleConfirmationClose(): void {
+    setIsConfirmingEmail(false);
+    if (navigation.isFocused()) goBack();
+  }
 
   return (
     <FormScreen
@@ -40,7 +47,7 @@ export function PersonalDataScreen(): ReactNode {
       <FormSectionHeading title={t("auth:cro.title")} message={t("auth:signUp.croMessage")} />
       <CroFields control={form.control} />
       <UnsavedChangesGuard isEnabled={form.hasUnsavedChanges} />
-      <EmailConfirmationSheet isOpen={isConfirmingEmail} onClose={goBack} />
+      <EmailConfirmationSheet isOpen={isConfirmingEmail} onClose={handleConfirmationClose} />
     </FormScreen>
   );
 }

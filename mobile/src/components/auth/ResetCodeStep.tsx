@@ -1,4 +1,5 @@
 import type { Session } from "@meumocho/contracts";
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -24,7 +25,7 @@ export function ResetCodeStep({ email, message, onReset, onBack }: ResetCodeStep
   const { t } = useTranslation("auth");
   const api = useApi();
   const form = useResetCodeForm(email, onReset);
-  useHardwareBack(true, onBack);
+  useHardwareBack(useIsFocused(), onBack);
 
   return (
     <FormScreen

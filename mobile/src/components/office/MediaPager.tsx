@@ -24,7 +24,7 @@ export function MediaPager({
 
   return (
     <FlatList
-      aria-label={label}
+      accessibilityLabel={label}
       horizontal
       pagingEnabled
       bounces={false}

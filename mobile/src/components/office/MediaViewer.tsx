@@ -7,6 +7,7 @@ import { Modal, StyleSheet, View } from "react-native";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
 import { IconButton, RemoteImage, Text, ThemeScope } from "@/components/ui";
+import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
 import { ColorSchemeContext } from "@/hooks/ui/useTheme";
 import { COLORS } from "@/tokens/colors";
 
@@ -23,6 +24,7 @@ export function MediaViewer({ media, initialIndex, onClose }: MediaViewerProps):
   const { t } = useTranslation(["office", "common"]);
   const [visibleIndex, setVisibleIndex] = useState(initialIndex);
   const total = media.length;
+  useDismissOnBlur(true, onClose);
 
   function renderPage(item: Media, index: number): ReactElement {
     const label = t(`gallery.${item.kind}`, { position: index + 1, total });
@@ -79,7 +81,7 @@ function VideoPage({ url, label }: { url: string; label: string }): ReactNode {
   const player = useVideoPlayer(url, (newPlayer) => newPlayer.play());
   return (
     <VideoView
-      aria-label={label}
+      accessibilityLabel={label}
       player={player}
       nativeControls
       fullscreenOptions={{ enable: false }}

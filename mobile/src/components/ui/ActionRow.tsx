@@ -34,7 +34,7 @@ export function ActionRow({
       className={ROW_CLASSES}
     >
       <RowLabel {...labelProps} />
-      {isLoading && <ActivityIndicator aria-hidden color={colors.brand} />}
+      {isLoading && <ActivityIndicator color={colors.brand} />}
       {!isLoading && !labelProps.isDestructive && (
         <Icon name="chevronRight" size={16} color="muted" />
       )}

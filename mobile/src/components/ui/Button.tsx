@@ -73,7 +73,7 @@ export function Button({
         className,
       )}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {isLoading && <ActivityIndicator color={colors[color]} />}
       {!isLoading && icon && <Icon name={icon} color={color} />}
       <Text
         variant={size === "compact" ? "label" : "body"}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, View } from "react-native";
 
+import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
 import { useIsReauthenticating } from "@/stores/reauthenticationStore";
 
 import { Button } from "./Button";
@@ -47,6 +48,8 @@ export function ConfirmDialog({
   function handleDismiss(): void {
     if (!isLoading) onCancel();
   }
+
+  useDismissOnBlur(isOpen, handleDismiss);
 
   return (
     <Modal

@@ -14,7 +14,11 @@ interface DialogFrameProps {
 /** The scrim and the centred card of a dialog. It covers its parent. */
 export function DialogFrame({ title, message, onDismiss, children }: DialogFrameProps): ReactNode {
   return (
-    <View aria-modal onAccessibilityEscape={onDismiss} className="absolute inset-0 bg-scrim">
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
+      className="absolute inset-0 bg-scrim"
+    >
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <ScrollView
           bounces={false}

@@ -66,7 +66,7 @@ export function PagedList<Item extends { id: string }>({
         <ErrorNotice error={error} onRetry={query.refetch} className="mx-4 my-2" />
       )}
       <FlatList
-        aria-label={label}
+        accessibilityLabel={label}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => renderItem(item)}

@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { SPACING } from "@/tokens/metrics";
@@ -27,7 +28,7 @@ export const IsInsideSheetContext = createContext(false);
 
 interface SheetContentProps {
   title: string;
-  /** Called for the close button, a swipe down, a tap outside and Android's back button. */
+  /** Called for the close button, a swipe, a tap outside, Android's back button and a navigation. */
   onClose(): void;
   footer?: ReactNode;
   children: ReactNode;
@@ -51,6 +52,7 @@ export function Sheet({ isOpen, isFullHeight = false, ...contentProps }: SheetPr
   const isPresentedRef = useRef(false);
 
   useHardwareBack(isOpen, onClose);
+  useDismissOnBlur(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
@@ -59,6 +61,13 @@ export function Sheet({ isOpen, isFullHeight = false, ...contentProps }: SheetPr
     if (isOpen) modalRef.current?.present();
     else modalRef.current?.dismiss();
   }, [isOpen]);
+
+  // The library also reports the dismissal of a sheet that was unmounted while open.
+  useEffect(() => {
+    return () => {
+      isPresentedRef.current = false;
+    };
+  }, []);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
@@ -74,6 +83,7 @@ export function Sheet({ isOpen, isFullHeight = false, ...contentProps }: SheetPr
       accessibilityRole="none"
       accessibilityLabel={null}
       animationConfigs={ANIMATION}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleIndicatorStyle={{ backgroundColor: colors.outline }}
@@ -89,6 +99,15 @@ export function Sheet({ isOpen, isFullHeight = false, ...contentProps }: SheetPr
         <SheetContent {...contentProps} />
       </IsInsideSheetContext>
     </BottomSheetModal>
+  );
+}
+
+/** VoiceOver ignores only the siblings of a modal view, and here the navigator is one. */
+function SheetContainer({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
+      {children}
+    </View>
   );
 }
 
@@ -110,7 +129,7 @@ function SheetContent({ title, onClose, footer, children }: SheetContentProps): 
   const paddingBottom = SPACING.page + (footer ? footerHeight : insets.bottom);
 
   return (
-    <View aria-modal onAccessibilityEscape={onClose} className="flex-1">
+    <View onAccessibilityEscape={onClose} className="flex-1">
       <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
         <View>
           <View className="flex-row items-center bg-card pb-1 pl-4 pr-1.5">

@@ -22,7 +22,7 @@ export function SwitchRow({
     <View className={ROW_CLASSES}>
       <RowLabel {...labelProps} />
       <Switch
-        aria-label={labelProps.label}
+        accessibilityLabel={labelProps.label}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}

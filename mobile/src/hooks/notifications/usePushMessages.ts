@@ -1,4 +1,3 @@
-import { useBottomSheetModal } from "@gorhom/bottom-sheet";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
@@ -13,7 +12,6 @@ export function usePushMessages(): void {
   const api = useApi();
   const queryClient = useQueryClient();
   const { pushGateway } = useServices();
-  const { dismissAll: dismissSheets } = useBottomSheetModal();
 
   // A push names its booking, but not its notification.
   const { mutate: markBookingNotificationsRead } = useMutation({
@@ -31,8 +29,6 @@ export function usePushMessages(): void {
     }
     if (!wasTapped) return;
 
-    // An open sheet would cover the new screen.
-    dismissSheets();
     if (bookingId === null) {
       router.navigate("/notifications");
     } else {

@@ -1,40 +1,35 @@
-import type { BottomSheetModalProps } from "@gorhom/bottom-sheet";
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { View } from "react-native";
-import { useSharedValue } from "react-native-reanimated";
 
-type ModalProps = Omit<BottomSheetModalProps, "children"> & {
+interface ModalProps {
   ref: Ref<unknown>;
   children: ReactNode;
-};
+  onDismiss(): void;
+}
 
 /** The library's own mock renders its content whether or not it was presented. */
-function BottomSheetModal({ ref, children, footerComponent: Footer, ...props }: ModalProps) {
+function BottomSheetModal({ ref, children, onDismiss }: ModalProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const isOpenRef = useRef(false);
-  const footerPosition = useSharedValue(0);
-
-  function changeOpenState(shouldOpen: boolean) {
-    if (isOpenRef.current === shouldOpen) return;
-    isOpenRef.current = shouldOpen;
-    setIsOpen(shouldOpen);
-    props.onChange?.(shouldOpen ? 0 : -1, 0, 0);
-    if (!shouldOpen) props.onDismiss?.();
-  }
+  const handleDismiss = useEffectEvent(onDismiss);
 
   useImperativeHandle(ref, () => ({
-    present: () => changeOpenState(true),
-    dismiss: () => changeOpenState(false),
-    close: () => changeOpenState(false),
+    present: () => setIsOpen(true),
+    dismiss: () => setIsOpen(false),
   }));
 
-  if (!isOpen) return null;
-  return (
-    <View>
-      {children}
-      {Footer && <Footer animatedFooterPosition={footerPosition} />}
-    </View>
-  );
+  // The library calls onDismiss after its closing animation, also for a sheet that was unmounted.
+  useEffect(() => {
+    if (isOpen) return () => queueMicrotask(() => handleDismiss());
+  }, [isOpen]);
+
+  return isOpen && <View>{children}</View>;
 }
 
 export const bottomSheetMock = {
