@@ -2,6 +2,8 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { z } from "zod";
 
+import { createDeviceStore } from "@/stores/persistedStore";
+
 import { PushPermissionError } from "./PushPermissionError";
 import type { PushGateway, PushMessage } from "./types";
 
@@ -16,6 +18,17 @@ function parseMessage({ request }: Notifications.Notification, wasTapped: boolea
   return { wasTapped, ...pushDataSchema.parse({ ...apnsPayload, ...request.content.data }) };
 }
 
+const promptStore = createDeviceStore("pushPrompt", { wasShown: false });
+
+/** Prompts only once. On Android a request backgrounds the app, and each return registers again. */
+async function requestPermissionOnce(): Promise<Notifications.NotificationPermissionsStatus> {
+  if (promptStore.getState().wasShown) return Notifications.getPermissionsAsync();
+
+  const permission = await Notifications.requestPermissionsAsync();
+  promptStore.setState({ wasShown: true });
+  return permission;
+}
+
 async function register(): Promise<string> {
   if (Platform.OS === "android") {
     // Android 13 shows the permission prompt only once a channel exists.
@@ -24,7 +37,7 @@ async function register(): Promise<string> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const permission = await Notifications.requestPermissionsAsync();
+  const permission = await requestPermissionOnce();
   if (!permission.granted) {
     throw new PushPermissionError(`Notification permission is ${permission.status}`);
   }

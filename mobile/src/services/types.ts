@@ -36,7 +36,7 @@ export interface TokenStorage {
 }
 
 export interface PushGateway {
-  /** Asks for permission and resolves with the pushId. Rejects when push is unavailable. */
+  /** Resolves with the pushId, or rejects when push is unavailable. Only its first call prompts. */
   register(): Promise<string>;
   /** Also delivers the tapped message that launched the app. Returns the unsubscribe function. */
   onMessage(callback: (message: PushMessage) => void): () => void;

@@ -1,12 +1,15 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 
 import { pushGateway } from "@/services/pushGateway";
+import { restoreStores } from "@/stores/persistedStore";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getPermissionsAsync: async () => ({ granted: true }),
   getDevicePushTokenAsync: async () => ({ data: "device-token" }),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
@@ -27,6 +30,8 @@ function subscribe() {
 }
 
 describe("register", () => {
+  beforeEach(() => AsyncStorage.clear().then(restoreStores));
+
   it("resolves with the device's push token", async () => {
     expect(await pushGateway.register()).toBe("device-token");
   });
@@ -35,6 +40,13 @@ describe("register", () => {
     Notifications.requestPermissionsAsync.mockResolvedValueOnce({ status: "denied" });
 
     await expect(pushGateway.register()).rejects.toThrow("Notification permission is denied");
+  });
+
+  it("prompts only on the first of two calls", async () => {
+    await pushGateway.register();
+    await pushGateway.register();
+
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   });
 
   it("creates the default channel on Android", async () => {

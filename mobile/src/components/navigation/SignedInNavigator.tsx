@@ -4,8 +4,9 @@ import type { ReactNode } from "react";
 import { useUserSynchronization } from "@/hooks/account/useUserSynchronization";
 import { useDeferredLink } from "@/hooks/auth/useDeferredLink";
 import { useBookingPrefetch } from "@/hooks/bookings/useBookingList";
+import { useDeviceRegistration } from "@/hooks/notifications/useDeviceRegistration";
+import { usePushActivation } from "@/hooks/notifications/usePushActivation";
 import { usePushMessages } from "@/hooks/notifications/usePushMessages";
-import { usePushRegistration } from "@/hooks/notifications/usePushRegistration";
 import { useActiveRole } from "@/stores/sessionStore";
 
 /** The active role's tabs. Any other route file in the group is a stack screen above them. */
@@ -14,7 +15,8 @@ export function SignedInNavigator(): ReactNode {
   useDeferredLink();
   useUserSynchronization();
   useBookingPrefetch();
-  usePushRegistration();
+  usePushActivation();
+  useDeviceRegistration();
   usePushMessages();
 
   return (

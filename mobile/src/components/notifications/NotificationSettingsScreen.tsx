@@ -1,3 +1,4 @@
+import { openSettings } from "expo-linking";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -5,6 +6,7 @@ import { View } from "react-native";
 import { UnconfirmedEmailNotice } from "@/components/account/UnconfirmedEmailNotice";
 import {
   ErrorNotice,
+  Notice,
   Screen,
   ScrollArea,
   SettingsGroup,
@@ -16,10 +18,8 @@ import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useNotificationSettings } from "@/hooks/notifications/useNotificationSettings";
 
-import { PushBlockedNotice } from "./PushBlockedNotice";
-
 export function NotificationSettingsScreen(): ReactNode {
-  const { t } = useTranslation("notifications");
+  const { t } = useTranslation(["notifications", "common"]);
   const { email } = useCurrentUser();
   const isOnline = useIsOnline();
   const { settings, isPushBlocked, error, changeSettings } = useNotificationSettings();
@@ -48,7 +48,13 @@ export function NotificationSettingsScreen(): ReactNode {
               onChange={(isEmailEnabled) => changeSettings({ isEmailEnabled })}
             />
           </SettingsGroup>
-          {isPushBlocked && <PushBlockedNotice />}
+          {isPushBlocked && (
+            <Notice
+              tone="warning"
+              message={t("settings.pushBlocked")}
+              action={{ label: t("common:actions.openSettings"), onPress: openSettings }}
+            />
+          )}
           <UnconfirmedEmailNotice />
         </View>
         <View className="gap-3">

@@ -3,7 +3,9 @@ import { useState } from "react";
 
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useUpdateUser } from "@/hooks/account/useUpdateUser";
-import { setPushPermission, usePushPermission } from "@/stores/pushPermissionStore";
+import { activatePush, useIsPushActivated } from "@/stores/pushStore";
+
+import { useDeviceRegistration } from "./useDeviceRegistration";
 
 type Settings = Pick<User, "isPushEnabled" | "isEmailEnabled" | "areRemindersEnabled">;
 
@@ -17,26 +19,27 @@ interface NotificationSettings {
 
 export function useNotificationSettings(): NotificationSettings {
   const user = useCurrentUser();
-  const permission = usePushPermission();
+  const isPushActivated = useIsPushActivated();
+  const registrationStatus = useDeviceRegistration();
   const { mutate: updateUser, error } = useUpdateUser();
   const [pendingChanges, setPendingChanges] = useState<Partial<Settings>>({});
 
   const settings = {
     // Push reaches this phone only after its prompt, whatever the account says.
-    isPushEnabled: user.isPushEnabled && permission !== "undetermined",
+    isPushEnabled: user.isPushEnabled && isPushActivated,
     isEmailEnabled: user.isEmailEnabled,
     areRemindersEnabled: user.areRemindersEnabled,
     ...pendingChanges,
   };
 
   function changeSettings(changes: Partial<Settings>): void {
-    if (changes.isPushEnabled) setPushPermission("requested");
+    if (changes.isPushEnabled) activatePush();
     // Only the last request reports its outcome, so it repeats the changes still in flight.
     const unsavedChanges = { ...pendingChanges, ...changes };
     setPendingChanges(unsavedChanges);
     updateUser(unsavedChanges, { onSettled: () => setPendingChanges({}) });
   }
 
-  const isPushBlocked = settings.isPushEnabled && permission === "denied";
+  const isPushBlocked = settings.isPushEnabled && registrationStatus === "blocked";
   return { settings, isPushBlocked, error, changeSettings };
 }
