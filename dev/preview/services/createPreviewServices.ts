@@ -1,3 +1,4 @@
+import { PushPermissionError } from "@/services/PushPermissionError";
 import type { CalendarEvent, CalendarResult, Services, TokenStorage } from "@/services/types";
 
 import { createFakePushGateway } from "../../mobile/fakes/createFakePushGateway";
@@ -6,6 +7,8 @@ import { location } from "./location";
 import { FakeMapView } from "./map/FakeMapView";
 import { mediaPicker } from "./mediaPicker";
 import { passkeys } from "./passkeys";
+
+const pushGateway = createFakePushGateway();
 
 const REFRESH_TOKEN_KEY = "refreshToken";
 const REVOCATION_QUEUE_KEY = "revocationQueue";
@@ -28,7 +31,14 @@ export function createPreviewServices(apiUrl: string): Services {
   return {
     apiUrl,
     tokenStorage,
-    pushGateway: createFakePushGateway(),
+    pushGateway: {
+      ...pushGateway,
+      async register() {
+        // A screenshot scene sets this key.
+        if (localStorage.getItem("isPushBlocked")) throw new PushPermissionError();
+        return pushGateway.register();
+      },
+    },
     passkeys,
     location,
     MapView: FakeMapView,

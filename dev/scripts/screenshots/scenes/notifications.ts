@@ -12,6 +12,16 @@ export const notificationScenes: Scene[] = [
     },
   },
   {
+    name: "notifications-blocked",
+    login: "dentist",
+    async run({ page, t, saveScreenshot }) {
+      await page.evaluate(`localStorage.setItem("isPushBlocked", "true")`);
+      await page.goto("/account/notifications");
+      await page.getByText(t("notifications:settings.pushBlocked")).waitFor();
+      await saveScreenshot("settings");
+    },
+  },
+  {
     name: "notifications-advertiser",
     login: "owner",
     async run({ t, pressControl, saveScreenshot }) {
