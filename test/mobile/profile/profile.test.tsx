@@ -154,14 +154,29 @@ describe("account deletion", () => {
     expect((await dentist.get("/me")).status).toBe(401);
   });
 
-  it("lists the confirmed booking that prevents it, and opens that booking", async () => {
+  async function openBlockingBooking() {
     const { dentist } = await createConfirmedBooking(server);
     await renderApp(server, { signedInAs: dentist, route: "/dentist/profile" });
     await confirmDeletion();
     await screen.findByText("Your account was not deleted");
-
     await pressControl("Consultório na Paulista");
+  }
+
+  it("lists the confirmed booking that prevents it, and opens that booking", async () => {
+    await openBlockingBooking();
 
     expect(await screen.findByRole("button", { name: "Directions" })).toBeOnTheScreen();
+  });
+
+  it("drops the refusal once that booking is cancelled", async () => {
+    await openBlockingBooking();
+    await pressControl("Cancel booking");
+    await pressControl("Yes, cancel");
+    await waitUntilIdle();
+
+    await pressControl("Back");
+
+    await screen.findByRole("button", { name: "Delete my account" });
+    expect(screen.queryByText("Your account was not deleted")).toBeNull();
   });
 });

@@ -15,6 +15,7 @@ import {
   Text,
 } from "@/components/ui";
 import type { IconName } from "@/constants/icons";
+import { useBlockingBookings } from "@/hooks/account/useBlockingBookings";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useDeleteAccount } from "@/hooks/account/useDeleteAccount";
 
@@ -53,9 +54,8 @@ export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation("account");
   const { mutate: deleteAccount, isPending, error } = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
-  const blockingBookings = hasErrorCode(error, "has_confirmed_bookings")
-    ? error.problem?.bookings
-    : undefined;
+  const blockingBookings = useBlockingBookings(error);
+  const isRefused = hasErrorCode(error, "has_confirmed_bookings");
 
   function handleConfirm(): void {
     setIsConfirming(false);
@@ -66,14 +66,14 @@ export function DeleteAccountScreen(): ReactNode {
     <Screen>
       <StackHeader title={t("deletion.title")} />
       <ScrollArea>
-        {blockingBookings ? (
+        {blockingBookings.length > 0 ? (
           <BlockingBookings bookings={blockingBookings} />
         ) : (
           <DeletionConsequences />
         )}
       </ScrollArea>
       <ActionBar>
-        {!blockingBookings && <ErrorNotice error={error} onRetry={deleteAccount} />}
+        {!isRefused && <ErrorNotice error={error} onRetry={deleteAccount} />}
         <Button
           label={t("deletion.submit")}
           tone="danger"
