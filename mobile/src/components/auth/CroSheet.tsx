@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ErrorNotice, Sheet, Text } from "@/components/ui";
+import { Sheet, Text } from "@/components/ui";
 import { useCroForm } from "@/hooks/account/useCroForm";
 
 import { CroFields } from "./CroFields";
+import { SubmitButton } from "./SubmitButton";
 
 interface CroSheetProps {
   isOpen: boolean;
@@ -13,25 +14,17 @@ interface CroSheetProps {
 
 export function CroSheet({ isOpen, onClose }: CroSheetProps): ReactNode {
   const { t } = useTranslation(["auth", "common"]);
-  const { control, submit, isSubmitting, submitError } = useCroForm();
+  const form = useCroForm();
 
   return (
     <Sheet
       title={t("cro.title")}
       isOpen={isOpen}
       onClose={onClose}
-      footer={
-        <Button
-          label={t("common:actions.continue")}
-          isLoading={isSubmitting}
-          requiresNetwork
-          onPress={submit}
-        />
-      }
+      footer={<SubmitButton label={t("common:actions.continue")} form={form} />}
     >
       <Text color="muted">{t("cro.message")}</Text>
-      <CroFields control={control} />
-      <ErrorNotice error={submitError} onRetry={submit} />
+      <CroFields control={form.control} />
     </Sheet>
   );
 }

@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string>({
             <View
               className={mergeClassNames(
                 "grow flex-row items-center justify-center gap-1.5 rounded-control border px-1.5",
-                isSelected ? "border-divider bg-card" : "border-transparent",
+                isSelected ? "border-brand bg-card" : "border-transparent",
               )}
             >
               <Text
