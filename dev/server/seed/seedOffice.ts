@@ -13,7 +13,7 @@ export interface SeededOffice {
 
 function createMediaFiles(styleIndex: number): Promise<Buffer[]> {
   const rooms = ["treatment", "reception", "sterilisation"] as const;
-  const files = rooms.map((room) => renderRoomPicture({ room, styleIndex, viewIndex: 0 }));
+  const files = rooms.map((room) => renderRoomPicture({ room, styleIndex }));
   // The video is a pan across the first office's treatment room.
   if (styleIndex === 0) files.push(readFile(new URL("pictures/tour.mp4", import.meta.url)));
   return Promise.all(files);

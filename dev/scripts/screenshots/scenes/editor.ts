@@ -43,9 +43,7 @@ async function fillAddressStep({
 async function fillMediaStep(context: SceneContext): Promise<void> {
   const { page, t, pressControl, saveScreenshot } = context;
   const rooms = ["treatment", "reception", "sterilisation"] as const;
-  const photos = await Promise.all(
-    rooms.map((room) => renderRoomPicture({ room, styleIndex: 2, viewIndex: 0 })),
-  );
+  const photos = await Promise.all(rooms.map((room) => renderRoomPicture({ room, styleIndex: 2 })));
 
   await saveScreenshot("media-empty");
   await pickMediaFiles(context, "image/jpeg", photos.slice(0, 2));

@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-import { type Camera, PICTURE_HEIGHT, PICTURE_WIDTH } from "./drawing/camera";
+import { PICTURE_HEIGHT, PICTURE_WIDTH } from "./drawing/camera";
 import { LAMPLIGHT, SHADOW } from "./drawing/colors";
 import { createContext, drawPlacements } from "./drawing/context";
 import { GRADIENT_DEFINITIONS } from "./drawing/gradients";
@@ -22,33 +22,13 @@ interface RoomPictureOptions {
   room: keyof typeof LAYOUTS;
   /** Selects one office's palette, materials and layouts. Styles repeat after 30. */
   styleIndex: number;
-  /** 0 is the wide view, 1 a close view and 2 a view from above. Views repeat after 3. */
-  viewIndex: number;
 }
 
-function getViewCamera(wideCamera: Camera, viewIndex: number): Camera {
-  const { azimuth, scale, target } = wideCamera;
-  // Orbiting towards the room's centre line keeps the camera between the side walls.
-  const direction = azimuth > 0 ? -1 : 1;
-  const cameras: Camera[] = [
-    wideCamera,
-    {
-      ...wideCamera,
-      azimuth: azimuth + direction * 16,
-      height: 1.45,
-      scale: scale * 1.3,
-      target: [target[0], 1.2, target[2]],
-    },
-    { ...wideCamera, azimuth: azimuth + direction * 8, height: 2.45 },
-  ];
-  return getCyclicItem(cameras, viewIndex);
-}
-
-function createRoomSvg(layout: Layout, camera: Camera, style: Style): string {
-  const floor = createContext(camera, style);
+function createRoomSvg(layout: Layout, style: Style): string {
+  const floor = createContext(layout.camera, style);
   drawFloor(floor);
 
-  const interior = createContext(camera, style);
+  const interior = createContext(layout.camera, style);
   drawWalls(interior);
   drawPlacements(interior, layout.fixtures);
   drawPlacements(interior, layout.cabinets);
@@ -69,13 +49,9 @@ function createRoomSvg(layout: Layout, camera: Camera, style: Style): string {
 }
 
 /** Returns a 1200x900 JPEG. Equal options give equal bytes. */
-export async function renderRoomPicture({
-  room,
-  styleIndex,
-  viewIndex,
-}: RoomPictureOptions): Promise<Buffer> {
+export async function renderRoomPicture({ room, styleIndex }: RoomPictureOptions): Promise<Buffer> {
   const layout = getCyclicItem(LAYOUTS[room], styleIndex);
-  const svg = createRoomSvg(layout, getViewCamera(layout.camera, viewIndex), getStyle(styleIndex));
+  const svg = createRoomSvg(layout, getStyle(styleIndex));
   return sharp(Buffer.from(svg))
     .removeAlpha()
     .jpeg({ quality: 88, optimiseCoding: false })
