@@ -11,7 +11,7 @@ export const queryKeys = {
   payoutAccount: ["payoutAccount"],
   offices: {
     all: ["offices"],
-    calendar: (officeId: string) => ["offices", "calendar", officeId],
+    calendars: ["offices", "calendar"],
     calendarMonth: (officeId: string, month = "current") => [
       "offices",
       "calendar",

@@ -9,6 +9,7 @@ import {
   setSchedule,
 } from "../../support/factories/availability";
 import { createConfirmedBooking, createPendingBooking } from "../../support/factories/bookings";
+import { advanceClock } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
 
 const server = setUpAppTests();
@@ -148,6 +149,24 @@ describe("date range", () => {
 
     const dates = ["2027-03-29", "2027-03-30", "2027-03-31", "2027-04-01", "2027-04-02"];
     expect(await countAvailablePeriods(listing, dates)).toEqual([4, 0, 0, 0, 4]);
+  });
+
+  it.each([
+    ["only the shown office", [], [4, 0]],
+    ["both offices", ["In all my 2 offices"], [0, 0]],
+  ])("blocks %s with the options %j", async (_scope, options, expectedPeriodCounts) => {
+    const olderListing = await createPublishedOffice(server);
+    await advanceClock(server, { minutes: 1 });
+    const shownListing = await createPublishedOffice(server, { owner: olderListing.owner });
+    await selectRange(shownListing);
+
+    for (const option of options) await pressControl(option, "checkbox");
+    await submitRange("Block these dates");
+
+    expect([
+      ...(await countAvailablePeriods(olderListing, ["2027-03-31"])),
+      ...(await countAvailablePeriods(shownListing, ["2027-03-31"])),
+    ]).toEqual(expectedPeriodCounts);
   });
 
   it("reports the held and booked periods that it leaves alone", async () => {

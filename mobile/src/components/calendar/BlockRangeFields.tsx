@@ -3,7 +3,14 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Chip, MonthCalendar, SegmentedControl, Text, type DayAppearance } from "@/components/ui";
+import {
+  Chip,
+  MonthCalendar,
+  OptionRow,
+  SegmentedControl,
+  Text,
+  type DayAppearance,
+} from "@/components/ui";
 import type { BlockRangeForm } from "@/hooks/calendar/useBlockRangeForm";
 import type { CalendarPosition } from "@/hooks/calendar/useOfficeCalendar";
 
@@ -11,10 +18,15 @@ const BLOCK_ACTIONS = ["block", "unblock"] as const;
 
 interface BlockRangeFieldsProps {
   form: BlockRangeForm;
+  officeCount: number;
   position: CalendarPosition;
 }
 
-export function BlockRangeFields({ form, position }: BlockRangeFieldsProps): ReactNode {
+export function BlockRangeFields({
+  form,
+  officeCount,
+  position,
+}: BlockRangeFieldsProps): ReactNode {
   const { t } = useTranslation(["calendar", "common"]);
   const { today } = position;
   const currentMonth = today.slice(0, 7);
@@ -46,6 +58,14 @@ export function BlockRangeFields({ form, position }: BlockRangeFieldsProps): Rea
           />
         ))}
       </View>
+      {officeCount > 1 && (
+        <OptionRow
+          role="checkbox"
+          label={t("range.allOffices", { officeCount })}
+          isChecked={form.isForAllOffices}
+          onPress={() => form.setIsForAllOffices(!form.isForAllOffices)}
+        />
+      )}
       <MonthCalendar
         month={month}
         onMonthChange={setMonth}

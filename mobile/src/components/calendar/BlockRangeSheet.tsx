@@ -1,4 +1,4 @@
-import { countDaysBetween, MAX_DATES_PER_REQUEST } from "@meumocho/contracts";
+import { countDaysBetween, MAX_DATES_PER_REQUEST, type OwnOffice } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,7 +12,7 @@ import {
   Sheet,
   Text,
 } from "@/components/ui";
-import type { BlockChange, BlockPlan } from "@/helpers/calendar/blockPlan";
+import type { BlockChange, SkippedSlot } from "@/helpers/calendar/blockPlan";
 import { useBlockRangeForm } from "@/hooks/calendar/useBlockRangeForm";
 import type { BlockMutation } from "@/hooks/calendar/useChangeBlocks";
 import type { CalendarPosition } from "@/hooks/calendar/useOfficeCalendar";
@@ -23,6 +23,8 @@ import { BlockRangeFields } from "./BlockRangeFields";
 import { SlotRow } from "./SlotRow";
 
 interface BlockRangeSheetProps {
+  officeId: string;
+  offices: OwnOffice[];
   position: CalendarPosition;
   blockMutation: BlockMutation;
   isOpen: boolean;
@@ -30,13 +32,15 @@ interface BlockRangeSheetProps {
 }
 
 export function BlockRangeSheet({
+  officeId,
+  offices,
   position,
   blockMutation,
   isOpen,
   onClose,
 }: BlockRangeSheetProps): ReactNode {
   const { t } = useTranslation("calendar");
-  const form = useBlockRangeForm();
+  const form = useBlockRangeForm(officeId, offices);
   const { change, issue } = form;
   const sheetProps = { title: t("range.title"), isFullHeight: true, isOpen, onClose };
 
@@ -45,7 +49,7 @@ export function BlockRangeSheet({
       <Sheet {...sheetProps} footer={<Button label={t("range.done")} onPress={onClose} />}>
         <RangeResult
           change={blockMutation.variables}
-          plan={blockMutation.data}
+          skippedSlots={blockMutation.data}
           onNavigate={onClose}
         />
       </Sheet>
@@ -79,7 +83,7 @@ export function BlockRangeSheet({
   );
   return (
     <Sheet {...sheetProps} footer={footer}>
-      <BlockRangeFields form={form} position={position} />
+      <BlockRangeFields form={form} officeCount={offices.length} position={position} />
     </Sheet>
   );
 }
@@ -88,6 +92,7 @@ function RangeSummary({ change }: { change: BlockChange }): ReactNode {
   const { t } = useTranslation("calendar");
   const { formatDate } = useFormatter();
   const { date: startDate, endDate } = change.range;
+  const officeCount = change.officeIds.length;
   const style = startDate.slice(0, 4) === endDate.slice(0, 4) ? "short" : "year";
   return (
     <Text variant="label" className="text-center font-semibold">
@@ -96,17 +101,18 @@ function RangeSummary({ change }: { change: BlockChange }): ReactNode {
         endDate: formatDate(endDate, style),
         count: countDaysBetween(startDate, endDate) + 1,
       })}
+      {officeCount > 1 && ` · ${t("range.officeCount", { officeCount })}`}
     </Text>
   );
 }
 
 interface RangeResultProps {
   change: BlockChange;
-  plan: BlockPlan;
+  skippedSlots: SkippedSlot[];
   onNavigate(): void;
 }
 
-function RangeResult({ change, plan: { skippedSlots }, onNavigate }: RangeResultProps): ReactNode {
+function RangeResult({ change, skippedSlots, onNavigate }: RangeResultProps): ReactNode {
   const { t } = useTranslation("calendar");
   const { formatDate } = useFormatter();
   const title = t(`range.result.${change.action}`);
@@ -125,13 +131,8 @@ function RangeResult({ change, plan: { skippedSlots }, onNavigate }: RangeResult
         <Notice tone="warning" message={t("range.skipped", { count: skippedSlots.length })} />
       )}
       <DetailSection>
-        {skippedSlots.map((slot) => (
-          <SlotRow
-            key={`${slot.date}:${slot.period}`}
-            slot={slot}
-            detail={formatDate(slot.date)}
-            onNavigate={onNavigate}
-          />
+        {skippedSlots.map((slot, index) => (
+          <SlotRow key={index} slot={slot} detail={formatDate(slot.date)} onNavigate={onNavigate} />
         ))}
       </DetailSection>
     </>

@@ -11,6 +11,7 @@ import { useFormatter } from "@/hooks/ui/useFormatter";
 import { SlotRow } from "./SlotRow";
 
 interface DaySheetProps {
+  officeId: string;
   day: CalendarDay;
   isPast: boolean;
   blockMutation: BlockMutation;
@@ -19,6 +20,7 @@ interface DaySheetProps {
 }
 
 export function DaySheet({
+  officeId,
   day,
   isPast,
   blockMutation,
@@ -27,10 +29,10 @@ export function DaySheet({
 }: DaySheetProps): ReactNode {
   const { t } = useTranslation(["calendar", "common"]);
   const { formatDate, formatPeriodHours, formatWeekday } = useFormatter();
-  const { mutate: changeBlocks, data: plan, variables, isPending, error } = blockMutation;
+  const { mutate: changeBlocks, data: skippedSlots, variables, isPending, error } = blockMutation;
   const editableSlots = isPast ? [] : day.periods.filter((slot) => !isOccupied(slot));
   // A change names only slots that the sheet showed as unoccupied.
-  const conflictMessage = plan?.skippedSlots.length ? t("day.conflict") : undefined;
+  const conflictMessage = skippedSlots?.length ? t("day.conflict") : undefined;
   useAnnouncement(isOpen ? conflictMessage : undefined);
 
   function getButtonProps(
@@ -38,12 +40,12 @@ export function DaySheet({
     slots: CalendarPeriod[],
   ): Omit<ComponentProps<typeof Button>, "label"> {
     const periods = slots.map((slot) => slot.period);
+    const range = { date: day.date, endDate: day.date };
     return {
       requiresNetwork: true,
       isDisabled: isPending,
       isLoading: isPending && variables.periods.join() === periods.join(),
-      onPress: () =>
-        changeBlocks({ action, range: { date: day.date, endDate: day.date }, periods }),
+      onPress: () => changeBlocks({ officeIds: [officeId], action, range, periods }),
     };
   }
 

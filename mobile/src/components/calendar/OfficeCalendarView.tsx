@@ -26,7 +26,7 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
   const isOnline = useIsOnline();
   const { query, position, selectMonth } = useOfficeCalendar(office.id);
   // Kept here, so that a change that fails after its sheet has closed is still reported.
-  const blockMutation = useChangeBlocks(office.id);
+  const blockMutation = useChangeBlocks();
   const [openSheet, setOpenSheet] = useState<"day" | "range" | null>(null);
   const [selectedDate, setSelectedDate] = useState<string>();
   const [rangeSheetKey, setRangeSheetKey] = useState(0);
@@ -89,6 +89,7 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
       </ScrollArea>
       {position && selectedDay && (
         <DaySheet
+          officeId={office.id}
           day={selectedDay}
           isPast={selectedDay.date < position.today}
           blockMutation={blockMutation}
@@ -99,6 +100,8 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
       {position && (
         <BlockRangeSheet
           key={rangeSheetKey}
+          officeId={office.id}
+          offices={offices}
           position={position}
           blockMutation={blockMutation}
           isOpen={openSheet === "range"}

@@ -11,16 +11,19 @@ import type { DateRange } from "@/helpers/search/dateRange";
 export type BlockAction = "block" | "unblock";
 
 export interface BlockChange {
+  officeIds: string[];
   action: BlockAction;
   range: DateRange;
   periods: readonly BasePeriod[];
 }
 
-export interface BlockPlan {
+export type SkippedSlot = CalendarPeriod & { date: string };
+
+interface BlockPlan {
   /** Every block of each date after the change, because the server replaces a date's blocks. */
   days: Blocks["days"];
   /** The held and booked slots in the change, which it leaves as they are. */
-  skippedSlots: (CalendarPeriod & { date: string })[];
+  skippedSlots: SkippedSlot[];
 }
 
 export function isOccupied({ state }: CalendarPeriod): boolean {

@@ -3,6 +3,7 @@ import {
   countDaysBetween,
   MAX_DATES_PER_REQUEST,
   type BasePeriod,
+  type OwnOffice,
 } from "@meumocho/contracts";
 import { useState } from "react";
 
@@ -14,10 +15,12 @@ type RangeIssue = "too_many_dates" | "no_periods";
 export interface BlockRangeForm {
   action: BlockAction;
   periods: readonly BasePeriod[];
+  isForAllOffices: boolean;
   /** Null until a date is selected. */
   change: BlockChange | null;
   issue: RangeIssue | null;
   setAction(action: BlockAction): void;
+  setIsForAllOffices(isForAllOffices: boolean): void;
   selectDate(date: string): void;
   togglePeriod(period: BasePeriod): void;
 }
@@ -27,18 +30,22 @@ function findIssue(dateCount: number, periodCount: number): RangeIssue | null {
   return periodCount === 0 ? "no_periods" : null;
 }
 
-export function useBlockRangeForm(): BlockRangeForm {
+export function useBlockRangeForm(officeId: string, offices: OwnOffice[]): BlockRangeForm {
   const [action, setAction] = useState<BlockAction>("block");
   const [periods, setPeriods] = useState<readonly BasePeriod[]>(BASE_PERIODS);
   const [range, setRange] = useState<DateRange | null>(null);
+  const [isForAllOffices, setIsForAllOffices] = useState(false);
+  const officeIds = isForAllOffices ? offices.map(({ id }) => id) : [officeId];
   const dateCount = range ? countDaysBetween(range.date, range.endDate) + 1 : 0;
 
   return {
     action,
     periods,
-    change: range && { range, action, periods },
+    isForAllOffices,
+    change: range && { officeIds, range, action, periods },
     issue: findIssue(dateCount, periods.length),
     setAction,
+    setIsForAllOffices,
     selectDate: (date) => setRange(selectDate(range, date)),
     togglePeriod: (period) =>
       setPeriods(

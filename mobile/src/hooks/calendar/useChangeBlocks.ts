@@ -6,35 +6,40 @@ import {
   listMonths,
   planBlocks,
   type BlockChange,
-  type BlockPlan,
+  type SkippedSlot,
 } from "@/helpers/calendar/blockPlan";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useApi } from "@/providers/ApiContext";
 
 const MAX_CONFLICT_RETRY_COUNT = 2;
 
-export type BlockMutation = UseMutationResult<BlockPlan, Error, BlockChange>;
+/** The result is the slots that the change left as they were. */
+export type BlockMutation = UseMutationResult<SkippedSlot[], Error, BlockChange>;
 
-export function useChangeBlocks(officeId: string): BlockMutation {
+export function useChangeBlocks(): BlockMutation {
   const api = useApi();
   const queryClient = useQueryClient();
-  const params = { id: officeId };
+
+  async function changeOfficeBlocks(officeId: string, change: BlockChange): Promise<SkippedSlot[]> {
+    const params = { id: officeId };
+    // A plan made from the cached calendar would erase the blocks that another phone has added.
+    const calendars = await Promise.all(
+      listMonths(change.range).map((month) => api.getOfficeCalendar({ params, query: { month } })),
+    );
+    const { days, skippedSlots } = planBlocks(calendars, change);
+    await api.replaceBlocks({ params, body: { days } });
+    return skippedSlots;
+  }
 
   return useMutation({
-    // Without the key, a pending change would retry on whichever office is selected by then.
-    mutationKey: ["blocks", officeId],
     // Changes run in series, because each one reads the blocks that it then replaces.
     scope: { id: "blocks" },
     async mutationFn(change) {
-      // A plan made from the cached calendar would erase the blocks that another phone has added.
-      const calendars = await Promise.all(
-        listMonths(change.range).map((month) =>
-          api.getOfficeCalendar({ params, query: { month } }),
-        ),
-      );
-      const plan = planBlocks(calendars, change);
-      await api.replaceBlocks({ params, body: { days: plan.days } });
-      return plan;
+      const skippedSlots: SkippedSlot[] = [];
+      for (const officeId of change.officeIds) {
+        skippedSlots.push(...(await changeOfficeBlocks(officeId, change)));
+      }
+      return skippedSlots;
     },
     // A booking can arrive between the read and the write. The next plan skips it.
     retry: (retryCount, error) =>
@@ -44,7 +49,7 @@ export function useChangeBlocks(officeId: string): BlockMutation {
     // Also after an error, because the write may have succeeded and its response been lost.
     async onSettled() {
       await queryClient.invalidateQueries({ queryKey: queryKeys.offices.all, refetchType: "none" });
-      await queryClient.invalidateQueries({ queryKey: queryKeys.offices.calendar(officeId) });
+      await queryClient.invalidateQueries({ queryKey: queryKeys.offices.calendars });
     },
   });
 }

@@ -32,8 +32,9 @@ export function useScheduleForm(officeId: string, savedSchedule: Schedule): Sche
         queryKeys.offices.detail(officeId),
         (office) => office && { ...office, schedule: newSchedule },
       );
-      void queryClient.invalidateQueries({ queryKey: queryKeys.offices.all });
     },
+    // Also after an error, because the write may have succeeded and its response been lost.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.offices.all }),
   });
 
   const isChanged =
