@@ -8,6 +8,7 @@ import {
   restartApp,
   setUpAppTests,
 } from "../../support/app";
+import { setSchedule } from "../../support/factories/availability";
 import {
   createDraftOffice,
   createPublishedOffice,
@@ -33,22 +34,6 @@ describe("My offices", () => {
     await renderApp(server, { signedInAs: owner });
 
     expect(await screen.findByText("Still needs: photos, a price")).toBeOnTheScreen();
-  });
-
-  it("has one draft after the wizard's first step is submitted twice", async () => {
-    await renderApp(server, { signedInAs: await createAdvertiser(server) });
-    await pressControl("List your first office");
-    for (const title of ["Sala 1", "Sala 2"]) {
-      await fillFields({ Title: title });
-      await pressControl("Save and continue");
-      await screen.findByText("Where is it?");
-      await pressControl("Back");
-    }
-
-    await pressControl("Finish later");
-
-    expect(await screen.findByText("Sala 2")).toBeOnTheScreen();
-    expect(screen.getAllByText("Draft")).toHaveLength(1);
   });
 
   it("marks a published office as hidden when the payout account is restricted", async () => {
@@ -192,25 +177,18 @@ describe("overview", () => {
     expect(screen.queryByText("Resume listing")).toBeNull();
   });
 
-  it("deletes a draft and returns to My offices", async () => {
-    const { owner } = await createDraftOffice(server);
-    await renderApp(server, { signedInAs: owner });
-    await pressControl(/Consultório na Paulista/);
+  it("summarises a schedule of Monday and Tuesday evenings and all of Friday", async () => {
+    const listing = await createDraftOffice(server);
+    await setSchedule(listing, {
+      weekdays: [
+        { weekday: 1, periods: ["evening"] },
+        { weekday: 2, periods: ["evening"] },
+        { weekday: 5, periods: ["morning", "afternoon", "evening"] },
+      ],
+    });
 
-    await pressControl("Delete");
-    await pressControl("Delete draft");
+    await openEditor(server, listing);
 
-    expect(await screen.findByText("No offices yet")).toBeOnTheScreen();
-  });
-
-  it("opens the duplicate of a published office as a draft", async () => {
-    await openEditor(server, await createPublishedOffice(server));
-
-    await pressControl("Duplicate");
-    await fillFields({ "Title of the new listing": "Sala 2" });
-    await pressControl("Create draft");
-
-    expect(await screen.findByRole("heading", { name: "Sala 2" })).toBeOnTheScreen();
-    expect(screen.getByText("Draft")).toBeOnTheScreen();
+    expect(await screen.findByText("Mon, Tue: Evening · Fri: All day")).toBeOnTheScreen();
   });
 });

@@ -6,7 +6,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Icon, RemoteImage, Skeleton, Text } from "@/components/ui";
-import { formatOfficeArea, getListingState } from "@/helpers/editor/listing";
+import { getListingState } from "@/helpers/editor/listing";
+import { formatLocality } from "@/helpers/office/address";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { ListingBadge } from "./ListingBadge";
@@ -52,7 +53,7 @@ export function OwnOfficeCard({ office }: { office: OwnOffice }): ReactNode {
               {office.title}
             </Text>
             <Text variant="label" color="muted" numberOfLines={1}>
-              {formatOfficeArea(office) ?? t("summaries.noAddress")}
+              {office.city === null ? t("summaries.noAddress") : formatLocality(office)}
             </Text>
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

@@ -1,3 +1,4 @@
+import { SERVICE_FEE_PERCENT } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -20,7 +21,7 @@ export function PayoutTerms(): ReactNode {
           <View className="flex-1">
             <Text className="font-medium">{t(`terms.${name}.title`)}</Text>
             <Text variant="label" color="muted">
-              {t(`terms.${name}.message`)}
+              {t(`terms.${name}.message`, { percent: SERVICE_FEE_PERCENT })}
             </Text>
           </View>
         </View>

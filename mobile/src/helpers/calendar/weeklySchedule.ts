@@ -59,6 +59,16 @@ export function toOpenWeekdays(cells: WeeklyCells): OpenWeekdays {
   return buildOpenWeekdays((weekday, period) => includesCell(cells, weekday, period));
 }
 
+/** One group for each set of periods that some weekday opens. */
+export function groupWeekdaysByPeriods(openWeekdays: OpenWeekdays): WeeklyCells[] {
+  const groups = new Map<string, WeeklyCells>();
+  for (const { weekday, periods } of openWeekdays) {
+    const weekdays = groups.get(periods.join())?.weekdays ?? [];
+    groups.set(periods.join(), { weekdays: [...weekdays, weekday], periods });
+  }
+  return [...groups.values()];
+}
+
 export function areWeekdaysEqual(first: OpenWeekdays, second: OpenWeekdays): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }

@@ -5,7 +5,6 @@ import {
   type OwnOffice,
 } from "@meumocho/contracts";
 
-import { formatLocality } from "@/helpers/office/address";
 import type { Tone } from "@/tokens/tones";
 
 /** `hidden`: published, but absent from search because the payout account is not verified. */
@@ -22,11 +21,6 @@ export const LISTING_STATE_TONES: Record<ListingState, Tone> = {
 export function getListingState(office: Office | OwnOffice): ListingState {
   if (office.isSuspended) return "suspended";
   return office.status === "published" && !office.isBookable ? "hidden" : office.status;
-}
-
-/** Null before the address step. */
-export function formatOfficeArea(office: Office | OwnOffice): string | null {
-  return office.city === null ? null : formatLocality(office);
 }
 
 export function isOpenEveryPeriod({ schedule }: Office): boolean {

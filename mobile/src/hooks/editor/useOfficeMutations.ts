@@ -1,5 +1,7 @@
 import type { NewOffice, Office, OfficeChanges } from "@meumocho/contracts";
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/providers/ApiContext";
@@ -20,19 +22,42 @@ function useOfficeMutation<Variables>(
   });
 }
 
-export function useCreateOffice(): OfficeMutation<NewOffice> {
+type DraftFields = Pick<NewOffice, "title" | "description" | "complement">;
+
+interface DraftRequest {
+  body: DraftFields;
+  headers: { "idempotency-key": string };
+}
+
+/** All attempts share one key, so a retry after a lost response creates no second draft. */
+function useDraftMutation(
+  createDraft: (request: DraftRequest) => Promise<Office>,
+): OfficeMutation<DraftFields> {
   const api = useApi();
-  return useOfficeMutation((body) => api.createOffice({ body }));
+  const [idempotencyKey] = useState(randomUUID);
+  return useOfficeMutation(async (body) => {
+    const draft = await createDraft({ body, headers: { "idempotency-key": idempotencyKey } });
+    // `draft` has the first attempt's values, which the owner may have edited since.
+    const fields = Object.keys(body) as (keyof DraftFields)[];
+    if (fields.every((field) => draft[field] === body[field])) return draft;
+    return api.updateOffice({ params: { id: draft.id }, body });
+  });
+}
+
+export function useCreateOffice(): OfficeMutation<DraftFields> {
+  return useDraftMutation(useApi().createOffice);
+}
+
+export function useDuplicateOffice(officeId: string): OfficeMutation<DraftFields> {
+  const api = useApi();
+  return useDraftMutation((request) =>
+    api.duplicateOffice({ ...request, params: { id: officeId } }),
+  );
 }
 
 export function useUpdateOffice(officeId: string): OfficeMutation<OfficeChanges> {
   const api = useApi();
   return useOfficeMutation((body) => api.updateOffice({ params: { id: officeId }, body }));
-}
-
-export function useDuplicateOffice(officeId: string): OfficeMutation<{ title: string }> {
-  const api = useApi();
-  return useOfficeMutation((body) => api.duplicateOffice({ params: { id: officeId }, body }));
 }
 
 export function useDeleteDraft(officeId: string): UseMutationResult<void, Error, void> {

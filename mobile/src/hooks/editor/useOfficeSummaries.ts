@@ -1,9 +1,11 @@
-import type { Office } from "@meumocho/contracts";
+import { BASE_PERIODS, type Office } from "@meumocho/contracts";
 import { useTranslation } from "react-i18next";
 
+import { groupWeekdaysByPeriods } from "@/helpers/calendar/weeklySchedule";
 import { isOpenEveryPeriod } from "@/helpers/editor/listing";
 import { countPhotos } from "@/helpers/editor/media";
 import type { EditorStep } from "@/helpers/editor/steps";
+import { formatStreetLine } from "@/helpers/office/address";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 import { useUploadCounts } from "@/stores/uploadsStore";
 
@@ -23,11 +25,18 @@ export function useOfficeSummaries(office: Office): Record<EditorStep | "schedul
     ({ period, priceCents }) =>
       `${t(`common:periods.${period}`)}\u00a0${formatCompactMoney(priceCents)}`,
   );
-  const weekdays = office.schedule?.weekdays.map(({ weekday }) => formatWeekday(weekday, "short"));
+  const openings = groupWeekdaysByPeriods(office.schedule?.weekdays ?? []).map(
+    ({ weekdays, periods }) => {
+      const weekdayNames = weekdays.map((weekday) => formatWeekday(weekday, "short")).join(", ");
+      const periodNames = periods.map((period) => t(`common:periods.${period}`)).join(", ");
+      const isAllDay = periods.length === BASE_PERIODS.length;
+      return `${weekdayNames}: ${isAllDay ? t("summaries.allDay") : periodNames}`;
+    },
+  );
 
   return {
     basics: office.description ? t("summaries.hasDescription") : t("summaries.noDescription"),
-    address: [office.street, office.number].filter(Boolean).join(", ") || t("summaries.noAddress"),
+    address: formatStreetLine(office) || t("summaries.noAddress"),
     equipment: t("summaries.equipment", { count: office.equipment.length }),
     rules:
       joinParts([
@@ -42,6 +51,6 @@ export function useOfficeSummaries(office: Office): Record<EditorStep | "schedul
     prices: joinParts(prices) || t("summaries.noPrices"),
     schedule: isOpenEveryPeriod(office)
       ? t("summaries.alwaysOpen")
-      : weekdays?.join(", ") || t("summaries.alwaysClosed"),
+      : joinParts(openings) || t("summaries.alwaysClosed"),
   };
 }

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Notice } from "@/components/ui";
+import { Button } from "@/components/ui";
 import { isPinConfirmed } from "@/helpers/editor/addressForm";
 import { useAddressForm } from "@/hooks/editor/useAddressForm";
 import type { StepProps } from "@/hooks/editor/useStepForm";
 
 import { StepForm } from "../steps/StepForm";
 import { AddressFields } from "./AddressFields";
+import { LockedAddress } from "./LockedAddress";
 import { PinConfirmation } from "./PinConfirmation";
 
 /** The text is saved together with its pin, because a published office cannot be without one. */
@@ -19,6 +20,7 @@ export function AddressStep(props: StepProps): ReactNode {
   const hasConfirmedPin = isPinConfirmed(form.values, office);
   const openMap = form.handleSubmit(() => setIsMapOpen(true));
 
+  if (office.isAddressLocked) return <LockedAddress office={office} form={form} />;
   if (isMapOpen) {
     return <PinConfirmation form={form} isWizard={isWizard} onBack={() => setIsMapOpen(false)} />;
   }
@@ -28,9 +30,6 @@ export function AddressStep(props: StepProps): ReactNode {
       form={form}
       action={hasConfirmedPin ? undefined : { label: t("address.openMap"), onPress: openMap }}
     >
-      {office.status !== "draft" && (
-        <Notice tone="neutral" icon="lock" message={t("address.lock")} />
-      )}
       <AddressFields form={form} />
       {hasConfirmedPin && (
         <Button label={t("address.adjustPin")} icon="map" variant="outline" onPress={openMap} />

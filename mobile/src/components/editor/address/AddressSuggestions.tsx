@@ -21,10 +21,6 @@ interface AddressSuggestionsProps {
   onSelect(suggestion: AddressSuggestion): void;
 }
 
-function describeSuggestion(suggestion: AddressSuggestion): string {
-  return formatLocality(suggestion, suggestion.cep);
-}
-
 export function AddressSuggestions({ search, onSelect }: AddressSuggestionsProps): ReactNode {
   const { t } = useTranslation("editor");
   const text = useDebouncedValue(search.text, DEBOUNCE_DELAY_MS);
@@ -45,10 +41,10 @@ export function AddressSuggestions({ search, onSelect }: AddressSuggestionsProps
     <SettingsGroup>
       {data.items.map((suggestion) => (
         <ActionRow
-          key={suggestion.street + describeSuggestion(suggestion)}
+          key={JSON.stringify(suggestion)}
           icon="location"
           label={suggestion.street}
-          description={describeSuggestion(suggestion)}
+          description={formatLocality(suggestion, suggestion.cep)}
           onPress={() => onSelect(suggestion)}
         />
       ))}

@@ -7,7 +7,7 @@ import { Button, ErrorNotice, FormTextField, Text } from "@/components/ui";
 import { useDuplicateOffice } from "@/hooks/editor/useOfficeMutations";
 import { useValidatedForm } from "@/hooks/ui/useValidatedForm";
 
-const titleSchema = z.object({ title: officeFields.title });
+const duplicateSchema = z.object(officeFields).pick({ title: true, complement: true });
 
 interface DuplicateFormProps {
   office: Office;
@@ -17,9 +17,9 @@ interface DuplicateFormProps {
 export function DuplicateForm({ office, onDuplicated }: DuplicateFormProps): ReactNode {
   const { t } = useTranslation("editor");
   const duplicateOffice = useDuplicateOffice(office.id);
-  const { control, submit, isSubmitting, submitError } = useValidatedForm({
-    schema: titleSchema,
-    defaultValues: { title: office.title },
+  const { control, setFocus, submit, isSubmitting, submitError } = useValidatedForm({
+    schema: duplicateSchema,
+    defaultValues: { title: office.title, complement: office.complement ?? "" },
     async onSubmit(body) {
       const draft = await duplicateOffice.mutateAsync(body);
       onDuplicated(draft.id);
@@ -34,6 +34,13 @@ export function DuplicateForm({ office, onDuplicated }: DuplicateFormProps): Rea
         name="title"
         label={t("duplicate.titleField")}
         characterLimit={MAX_OFFICE_TEXT_LENGTHS.title}
+        onNext={() => setFocus("complement")}
+      />
+      <FormTextField
+        control={control}
+        name="complement"
+        label={t("duplicate.complementField")}
+        placeholder={t("address.complementPlaceholder")}
       />
       <ErrorNotice error={submitError} onRetry={submit} />
       <Button

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Notice, RemoteImage, Text } from "@/components/ui";
-import { formatOfficeArea, getListingState } from "@/helpers/editor/listing";
+import { getListingState } from "@/helpers/editor/listing";
 import { findCover } from "@/helpers/editor/media";
+import { formatLocality } from "@/helpers/office/address";
 
 import { HiddenListingNotice } from "../HiddenListingNotice";
 import { ListingBadge } from "../ListingBadge";
@@ -32,7 +33,7 @@ export function ListingHeader({ office }: { office: Office }): ReactNode {
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <ListingBadge state={state} />
           <Text variant="label" color="muted" className="shrink">
-            {formatOfficeArea(office)}
+            {office.city !== null && formatLocality(office)}
           </Text>
         </View>
       </View>

@@ -24,13 +24,20 @@ export function PublishedSheet({ office, isOpen, onClose }: PublishedSheetProps)
   return (
     <Sheet title={t("published.title")} isOpen={isOpen} onClose={onClose}>
       <Notice tone="success" message={t("published.message")} />
-      <Text>
-        {isOpenEveryPeriod(office) ? t("published.alwaysOpen") : t("published.hasSchedule")}
-      </Text>
-      <View className="gap-2">
-        <Button label={t("published.setSchedule")} onPress={handleSchedulePress} />
-        <Button label={t("published.dismiss")} variant="ghost" onPress={onClose} />
-      </View>
+      {isOpenEveryPeriod(office) ? (
+        <>
+          <Text>{t("published.alwaysOpen")}</Text>
+          <View className="gap-2">
+            <Button label={t("published.setSchedule")} onPress={handleSchedulePress} />
+            <Button label={t("published.dismiss")} variant="ghost" onPress={onClose} />
+          </View>
+        </>
+      ) : (
+        <>
+          <Text>{t("published.hasSchedule")}</Text>
+          <Button label={t("published.done")} onPress={onClose} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -10,7 +10,7 @@ import { StepHeader } from "./StepHeader";
 interface StepLayoutProps {
   step: EditorStep;
   isWizard: boolean;
-  footer: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
