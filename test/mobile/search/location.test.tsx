@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
+import { BackHandler } from "react-native";
 
 import { formatDistance } from "@/helpers/search/formatDistance";
 
@@ -33,6 +34,22 @@ it("requests cities for the first and the last of six quick keystrokes", async (
   await screen.findByText("Santos - SP");
 
   expect(device.network.requests.filter((request) => request === "GET /cities")).toHaveLength(2);
+});
+
+it("keeps the suggestions for `recife` when the request for `santos` finishes later", async () => {
+  const { device } = await openSearch(server);
+  await pressControl("Search filters");
+  const resumeFirstRequest = device.network.pauseNextRequest("GET /cities");
+  await fillFields({ City: "santos" });
+  await waitFor(() => expect(device.network.requests).toContain("GET /cities"));
+  await fillFields({ City: "recife" });
+  await screen.findByText("Recife - PE");
+
+  resumeFirstRequest();
+  await waitUntilIdle();
+
+  expect(screen.getByText("Recife - PE")).toBeOnTheScreen();
+  expect(screen.queryByText("Santos - SP")).toBeNull();
 });
 
 it("suggests Recife, PE after a search in Campinas, SP", async () => {
@@ -121,6 +138,18 @@ describe("map", () => {
     await pressControl("2 offices, from R$150");
 
     expect(getCardTitles().sort()).toEqual(["Sala 1", "Sala 2"]);
+  });
+
+  it("returns to the list on Android's back button", async () => {
+    await openSearch(server);
+    const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+    await pressControl("Map");
+    const [, handleBack] = addBackListener.mock.lastCall;
+
+    const isHandled = await act(async () => handleBack());
+
+    expect(isHandled).toBe(true);
+    expect(screen.getByLabelText("Offices")).toBeOnTheScreen();
   });
 
   it("moves to the results of a new city", async () => {

@@ -85,6 +85,19 @@ export function createFakeNetwork() {
       addInterception({ pattern, send: (config) => resumed.then(() => sendRequest(config)) });
       return () => resume();
     },
+    /** `pauseRequests` for the first matching request only, so that later ones overtake it. */
+    pauseNextRequest(pattern: RequestPattern) {
+      let resume: () => void;
+      const resumed = new Promise<void>((resolve) => (resume = resolve));
+      const removeInterception = addInterception({
+        pattern,
+        send(config) {
+          removeInterception();
+          return resumed.then(() => sendRequest(config));
+        },
+      });
+      return () => resume();
+    },
     getPendingCount: () => pendingResponses.size,
     /** A terminated app never receives the responses to its requests in flight. */
     discardPendingResponses: () => pendingResponses.clear(),
