@@ -1,3 +1,4 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { Share } from "react-native";
@@ -16,6 +17,7 @@ import {
   createConfirmedBooking,
   createPendingBooking,
   createRequestedBooking,
+  createRequestedSeries,
   payBooking,
 } from "../../support/factories/bookings";
 import { advanceClock, advanceClockTo, runDueJobs } from "../../support/factories/clock";
@@ -39,6 +41,34 @@ describe("status", () => {
 
     expect(await screen.findByText(/^The advertiser answers by /)).toBeOnTheScreen();
     expect(screen.queryByLabelText("Pix QR code")).toBeNull();
+  });
+
+  it("stops polling once the booking has expired", async () => {
+    const startTimer = jest.spyOn(timeoutManager, "setInterval");
+    const stopTimer = jest.spyOn(timeoutManager, "clearInterval");
+    const listActiveIntervals = () =>
+      startTimer.mock.calls
+        .filter(
+          (_, index) => !stopTimer.mock.calls.flat().includes(startTimer.mock.results[index].value),
+        )
+        .map(([, intervalMs]) => intervalMs);
+    const { dentist, booking } = await createPendingBooking(server);
+    await openBooking(dentist, booking);
+    expect(listActiveIntervals()).toContain(3_000);
+
+    await advanceClockTo(server, booking.holdExpiresAt);
+    await runDueJobs(server);
+    await screen.findByText("The payment did not arrive in time");
+
+    expect(listActiveIntervals()).not.toContain(3_000);
+  });
+
+  it("names the R$660.00 paid for three dates on the first date of a requested series", async () => {
+    const { dentist, series } = await createRequestedSeries(server, { weekCount: 3 });
+
+    await openBooking(dentist, series.bookings[0]);
+
+    expect(screen.getByText("You paid R$660.00 for all 3 dates")).toBeOnTheScreen();
   });
 
   it("explains a refund that needs the operator, without calling it refunded", async () => {

@@ -103,6 +103,15 @@ describe("the advertiser's Bookings", () => {
     expect(await screen.findByText("Payout paid")).toBeOnTheScreen();
   });
 
+  it("names the dentist whose request was accepted", async () => {
+    const { owner } = await createRequestedBooking(server);
+    await openRequests(owner);
+
+    await pressControl("Accept");
+
+    expect(await screen.findByText(/^You accepted the request from Ana Souza/)).toBeOnTheScreen();
+  });
+
   it("declines a whole series after showing its refund of R$660.00", async () => {
     const { owner, series } = await createRequestedSeries(server, { weekCount: 3 });
     await openRequests(owner);

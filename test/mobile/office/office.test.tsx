@@ -110,6 +110,18 @@ describe("calendar", () => {
     });
   });
 
+  it.each([
+    ["selects the searched evening of one date", "date=2027-03-09&period=evening", "R$275.00"],
+    ["shows the searched period's price instead of the lowest", "period=evening", "from R$250"],
+  ])("%s", async (_name, query, expectedText) => {
+    const { office } = await createPublishedOffice(server);
+    const signedInAs = await createDentist(server);
+
+    await renderApp(server, { signedInAs, route: `/offices/${office.id}?${query}` });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it("replaces a date's periods with the full day in the running total", async () => {
     await openNewOffice(server);
     await pressControl("Morning", "checkbox");

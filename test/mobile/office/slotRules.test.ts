@@ -1,6 +1,6 @@
 import { listDates, PERIODS, type Availability, type Period } from "@meumocho/contracts";
 
-import { getInitialDate } from "@/helpers/office/availability";
+import { getInitialDate, listSearchedSlots } from "@/helpers/office/availability";
 import { toggleSlot } from "@/helpers/office/slots";
 import { calculateSeriesTotal, planWeeklySeries } from "@/helpers/office/weeklySeries";
 
@@ -21,8 +21,16 @@ it.each([
   [{ date: "2027-03-09", endDate: "2027-03-12" }, "2027-03-09"],
   [{ date: "2027-03-09", endDate: "2027-03-12", period: "evening" }, "2027-03-10"],
   [{ date: "2027-02-10" }, "2027-03-02"],
-] as const)("opens the calendar for the search %j on %s", (searchedDates, expectedDate) => {
-  expect(getInitialDate(availability, searchedDates)).toBe(expectedDate);
+] as const)("opens the calendar for the search %j on %s", (slotFilter, expectedDate) => {
+  expect(getInitialDate(availability, slotFilter)).toBe(expectedDate);
+});
+
+it.each([
+  ["has no period", { date: "2027-03-10" }],
+  ["spans two dates", { date: "2027-03-10", endDate: "2027-03-11", period: "evening" }],
+  ["names a taken slot", { date: "2027-03-09", period: "evening" }],
+] as const)("selects no slot for a search that %s", (_case, slotFilter) => {
+  expect(listSearchedSlots(availability, slotFilter)).toEqual([]);
 });
 
 it.each([

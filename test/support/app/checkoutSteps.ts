@@ -26,3 +26,7 @@ export async function submitPayment(methodName = "Pix") {
   await pressControl(methodName, "radio");
   await pressControl(/^Pay R\$/);
 }
+
+export async function fetchUpcomingBookings(dentist) {
+  return (await dentist.get("/bookings?segment=upcoming")).body.items;
+}

@@ -11,7 +11,7 @@ import {
   SegmentedControl,
   TabHeader,
 } from "@/components/ui";
-import { useBookingActions } from "@/hooks/bookings/useBookingActions";
+import { useBookingActions, type BookingAction } from "@/hooks/bookings/useBookingActions";
 import { useBookingList } from "@/hooks/bookings/useBookingList";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
@@ -28,9 +28,6 @@ export function AdvertiserBookingsScreen(): ReactNode {
   const [segment, setSegment] = useState<Segment>("requests");
   const { query, groups } = useBookingList("advertiser", segment);
   const actions = useBookingActions();
-  const answerType = actions.succeededAction?.type;
-  const outcome = answerType && t(answerType === "accept" ? "accept.done" : "decline.done");
-  useAnnouncement(outcome);
 
   function handleSegmentChange(value: Segment): void {
     actions.resetActions();
@@ -50,12 +47,12 @@ export function AdvertiserBookingsScreen(): ReactNode {
         className="mx-4 my-1"
       />
       <ActionFeedback actions={actions} />
+      {actions.succeededAction && <AnswerNotice answer={actions.succeededAction} />}
       <PagedList
         key={segment}
         query={query}
         items={groups}
         label={t(`segments.${segment}`)}
-        header={outcome === undefined ? undefined : <Notice tone="success" message={outcome} />}
         renderItem={(group) =>
           segment === "requests" ? (
             <RequestCard group={group} actions={actions} />
@@ -73,4 +70,14 @@ export function AdvertiserBookingsScreen(): ReactNode {
       />
     </Screen>
   );
+}
+
+/** Names the dentist, because the answered card is gone and another request is under this notice. */
+function AnswerNotice({ answer }: { answer: BookingAction }): ReactNode {
+  const { t } = useTranslation("bookings");
+  const name = answer.group.bookings[0].dentist.fullName ?? t("party.deleted");
+  const message = t(answer.type === "accept" ? "accept.done" : "decline.done", { name });
+  useAnnouncement(message);
+
+  return <Notice tone="success" message={message} className="mx-4 my-2" />;
 }

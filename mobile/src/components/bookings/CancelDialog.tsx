@@ -2,11 +2,11 @@ import type { Booking } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmDialog, DetailRow, DetailSection, Text } from "@/components/ui";
-import { sumCancellationRefunds, type BookingGroup } from "@/helpers/bookings/groups";
+import { ConfirmDialog } from "@/components/ui";
+import type { BookingGroup } from "@/helpers/bookings/groups";
 import { getCancellationScope } from "@/helpers/bookings/status";
-import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
-import { useFormatter } from "@/hooks/ui/useFormatter";
+
+import { RefundSummary } from "./RefundSummary";
 
 export interface ActionDialogProps {
   group: BookingGroup;
@@ -27,8 +27,6 @@ function getConsequence(booking: Booking): Consequence {
 
 export function CancelDialog({ group, ...dialogProps }: ActionDialogProps): ReactNode {
   const { t } = useTranslation("bookings");
-  const { formatMoney } = useFormatter();
-  const { formatSlots } = useSlotFormatter();
   const [booking] = group.bookings;
   const scope = getCancellationScope(booking);
   const scopeText = t(`cancel.scope.${scope}`, { dateCount: booking.series?.bookingCount });
@@ -44,19 +42,7 @@ export function CancelDialog({ group, ...dialogProps }: ActionDialogProps): Reac
       requiresNetwork
       {...dialogProps}
     >
-      {booking.paidAt !== null && (
-        <DetailSection>
-          <Text className="pb-3 font-medium">{formatSlots(booking.slots)}</Text>
-          {booking.viewerRole === "dentist" && (
-            <DetailRow label={t("cancel.paid")} value={formatMoney(booking.totalCents)} />
-          )}
-          <DetailRow
-            label={t("amounts.refund")}
-            value={formatMoney(sumCancellationRefunds(group))}
-            isEmphasized
-          />
-        </DetailSection>
-      )}
+      {booking.paidAt !== null && <RefundSummary group={group} />}
     </ConfirmDialog>
   );
 }

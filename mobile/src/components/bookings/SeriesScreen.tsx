@@ -14,7 +14,7 @@ import {
   StackHeader,
   Text,
 } from "@/components/ui";
-import { groupBookings } from "@/helpers/bookings/groups";
+import { groupBookings, listSlots } from "@/helpers/bookings/groups";
 import { canAnswer } from "@/helpers/bookings/status";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useBookingActions, type BookingActions } from "@/hooks/bookings/useBookingActions";
@@ -26,7 +26,7 @@ import { AnswerButtons } from "./AnswerButtons";
 import { BookingHint } from "./BookingHint";
 import { CalendarExportRow } from "./CalendarExportRow";
 import { DentistSummary } from "./DentistSummary";
-import { OfficeSummary } from "./OfficeSummary";
+import { OfficeLink } from "./OfficeLink";
 import { RequestTerms } from "./RequestTerms";
 import { SeriesDateRow } from "./SeriesDateRow";
 
@@ -74,13 +74,13 @@ function SeriesContent({
   return (
     <>
       <ScrollArea onRefresh={onRefresh}>
-        <OfficeSummary booking={firstBooking} />
+        <OfficeLink booking={firstBooking} />
         {!isDentist && <DentistSummary dentist={firstBooking.dentist} />}
         {!hasAllDates && !isOnline && <Notice tone="neutral" message={t("series.incomplete")} />}
         <Card className="pb-1">
           <View className="gap-1 pb-3">
             <Text role="heading" className="font-semibold">
-              {formatWeeklyPattern(bookings.flatMap((booking) => booking.slots))}
+              {formatWeeklyPattern(listSlots({ bookings }))}
             </Text>
             {isDentist && waitingBooking && <BookingHint booking={waitingBooking} />}
             {(request || confirmedBookings.length > 0) && (

@@ -23,7 +23,7 @@ interface PaymentSheetProps {
 }
 
 export function PaymentSheet({ checkout, quote }: PaymentSheetProps): ReactNode {
-  const { t } = useTranslation(["checkout", "errors"]);
+  const { t } = useTranslation(["checkout", "bookings", "errors"]);
   const { formatMoney } = useFormatter();
   const { error, isPaying, outdatedTotalCents = quote.totalCents } = checkout;
   const hasNewTotal = outdatedTotalCents !== quote.totalCents;
@@ -82,7 +82,7 @@ export function PaymentSheet({ checkout, quote }: PaymentSheetProps): ReactNode 
             />
           ))}
         </View>
-        <DetailRow label={t("price.total")} value={amount} isEmphasized />
+        <DetailRow label={t("bookings:amounts.total")} value={amount} isEmphasized />
       </DetailSection>
     </Sheet>
   );

@@ -1,24 +1,16 @@
 import type { Office, Quote } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import {
-  DetailRow,
-  DetailSection,
-  EmptyState,
-  Notice,
-  RemoteImage,
-  ScrollArea,
-  Text,
-} from "@/components/ui";
+import { PriceSection } from "@/components/bookings/PriceSection";
+import { SlotsSection } from "@/components/bookings/SlotsSection";
+import { OfficeRow } from "@/components/office/OfficeRow";
+import { EmptyState, Notice, ScrollArea } from "@/components/ui";
 import { openBookingsTab } from "@/helpers/checkout/navigation";
 import { formatLocality } from "@/helpers/office/address";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
-import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { CheckoutTerms, NoRefundWarning } from "./CheckoutTerms";
-import { QuoteSlots } from "./QuoteSlots";
 import { TakenSlotsNotice } from "./TakenSlotsNotice";
 
 interface QuoteSummaryProps {
@@ -34,14 +26,14 @@ export function QuoteSummary({
   isSeries,
   hasUnansweredAttempt,
 }: QuoteSummaryProps): ReactNode {
-  const { t } = useTranslation("checkout");
-  const { formatMoney } = useFormatter();
+  const { t } = useTranslation(["checkout", "bookings"]);
   const goBack = useGoBack();
   const hasSlots = quote.slots.length > 0;
+  const countText = t("periodCount", { count: quote.slots.length });
 
   return (
     <ScrollArea>
-      {office && <OfficeRow office={office} />}
+      {office && <QuotedOffice office={office} />}
       <TakenSlotsNotice slots={quote.unavailableSlots} hasOtherSlots={hasSlots} />
       {hasUnansweredAttempt && quote.unavailableSlots.length > 0 && (
         <Notice
@@ -52,16 +44,11 @@ export function QuoteSummary({
       {hasSlots ? (
         <>
           <NoRefundWarning quote={quote} isSeries={isSeries} />
-          <QuoteSlots slots={quote.slots} isSeries={isSeries} />
-          <DetailSection title={t("price.title")}>
-            <DetailRow label={t("price.subtotal")} value={formatMoney(quote.subtotalCents)} />
-            <DetailRow label={t("price.fee")} value={formatMoney(quote.feeCents)} />
-            <DetailRow
-              label={t("price.total")}
-              value={formatMoney(quote.totalCents)}
-              isEmphasized
-            />
-          </DetailSection>
+          <SlotsSection
+            title={isSeries ? `${t("bookings:series.title")} · ${countText}` : countText}
+            slots={quote.slots}
+          />
+          <PriceSection title={t("priceTitle")} price={quote} />
           <CheckoutTerms quote={quote} isSeries={isSeries} />
         </>
       ) : (
@@ -76,26 +63,16 @@ export function QuoteSummary({
   );
 }
 
-function OfficeRow({ office }: { office: Office }): ReactNode {
+function QuotedOffice({ office }: { office: Office }): ReactNode {
   const cover = office.media.find((media) => media.kind === "photo");
+
   return (
-    <View className="flex-row items-center gap-3">
-      <RemoteImage
-        url={cover?.thumbnailUrl ?? null}
-        thumbhash={cover?.thumbhash}
-        className="size-[72px] rounded-card"
-      />
-      <View className="flex-1">
-        <Text numberOfLines={2} className="font-semibold">
-          {office.title}
-        </Text>
-        {/* After a move, the server sends the locality of the dentist's earlier booking. */}
-        {!office.hasMoved && (
-          <Text variant="label" color="muted">
-            {formatLocality(office)}
-          </Text>
-        )}
-      </View>
-    </View>
+    <OfficeRow
+      title={office.title}
+      // After a move, the server sends the locality of the dentist's earlier booking.
+      locality={office.hasMoved ? null : formatLocality(office)}
+      coverUrl={cover?.thumbnailUrl ?? null}
+      coverThumbhash={cover?.thumbhash ?? null}
+    />
   );
 }

@@ -1,15 +1,11 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { OFFICE_CARD_SKELETON, OfficeListCard } from "@/components/search/OfficeListCard";
 import { EmptyState, PagedList, Screen, StackHeader } from "@/components/ui";
+import { openOffice } from "@/helpers/office/navigation";
 import { useFavourites } from "@/hooks/favourites/useFavourites";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
-
-function openOffice(id: string): void {
-  router.navigate({ pathname: "/offices/[id]", params: { id } });
-}
 
 export function FavouritesScreen(): ReactNode {
   const { t } = useTranslation("search");

@@ -11,7 +11,7 @@ import {
   Skeleton,
   SkeletonList,
 } from "@/components/ui";
-import type { SearchedDates } from "@/helpers/office/availability";
+import type { SlotFilter } from "@/helpers/office/availability";
 import { sortPrices } from "@/helpers/office/slots";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import type { SlotSelection } from "@/hooks/office/useSlotSelection";
@@ -24,7 +24,7 @@ interface AvailabilitySectionProps {
   office: Office;
   isPreview: boolean;
   query: UseQueryResult<Availability>;
-  searchedDates: SearchedDates;
+  slotFilter: SlotFilter;
   selection: SlotSelection;
 }
 

@@ -1,4 +1,4 @@
-import { calculatePriceBreakdown, type Office, type Slot } from "@meumocho/contracts";
+import { calculatePriceBreakdown, type Office, type Period, type Slot } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,10 +12,17 @@ interface BookBarProps {
   office: Office;
   isPreview: boolean;
   slots: Slot[];
+  searchedPeriod: Period | undefined;
   onBook(): void;
 }
 
-export function BookBar({ office, isPreview, slots, onBook }: BookBarProps): ReactNode {
+export function BookBar({
+  office,
+  isPreview,
+  slots,
+  searchedPeriod,
+  onBook,
+}: BookBarProps): ReactNode {
   const { t } = useTranslation("office");
   const { formatCompactMoney, formatMoney } = useFormatter();
   const { prices, isBookable } = office;
@@ -25,7 +32,11 @@ export function BookBar({ office, isPreview, slots, onBook }: BookBarProps): Rea
       return formatMoney(calculatePriceBreakdown(priceSlots(slots, prices)).totalCents);
     if (prices.length === 0) return undefined;
     const lowestPriceCents = Math.min(...prices.map((price) => price.priceCents));
-    return t("bar.from", { price: formatCompactMoney(lowestPriceCents) });
+    // The office's card in Search shows the price of the searched period.
+    const searchedPrice = prices.find(({ period }) => period === searchedPeriod);
+    return t("bar.from", {
+      price: formatCompactMoney(searchedPrice?.priceCents ?? lowestPriceCents),
+    });
   }
 
   function getCaption(): string {

@@ -1,34 +1,18 @@
-import {
-  EQUIPMENT_BY_GROUP,
-  EQUIPMENT_GROUPS,
-  type Equipment,
-  type EquipmentGroup,
-  type Office,
-} from "@meumocho/contracts";
+import type { Office } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Notice, Star, Text, Touchable } from "@/components/ui";
-import type { IconName } from "@/constants/icons";
 import { formatLocality } from "@/helpers/office/address";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
-import { IconRow } from "./IconRow";
+import { EquipmentList } from "./EquipmentList";
 import { OfficeSection } from "./OfficeSection";
 
 /** A longer description starts collapsed. On a phone it exceeds `COLLAPSED_LINE_COUNT` lines. */
 const MAX_EXPANDED_LENGTH = 400;
 const COLLAPSED_LINE_COUNT = 6;
-
-const EQUIPMENT_GROUP_ICONS: Record<EquipmentGroup, IconName> = {
-  clinical: "dentist",
-  imaging: "camera",
-  specialty: "equipment",
-  sterilisation: "sterilisation",
-  services: "person",
-  amenities: "office",
-};
 
 interface OfficeOverviewProps {
   office: Office;
@@ -73,9 +57,7 @@ export function OfficeOverview({ office, isPreview }: OfficeOverviewProps): Reac
       {office.description !== null && <Description text={office.description} />}
       {office.equipment.length > 0 && (
         <OfficeSection title={t("equipment")}>
-          {EQUIPMENT_GROUPS.map((group) => (
-            <EquipmentList key={group} group={group} equipment={office.equipment} />
-          ))}
+          <EquipmentList equipment={office.equipment} />
         </OfficeSection>
       )}
     </>
@@ -98,25 +80,5 @@ function Description({ text }: { text: string }): ReactNode {
         </Touchable>
       )}
     </OfficeSection>
-  );
-}
-
-interface EquipmentListProps {
-  group: EquipmentGroup;
-  /** All of the office's equipment. */
-  equipment: Equipment[];
-}
-
-function EquipmentList({ group, equipment }: EquipmentListProps): ReactNode {
-  const { t } = useTranslation();
-  const items = EQUIPMENT_BY_GROUP[group].filter((item) => equipment.includes(item));
-  if (items.length === 0) return null;
-
-  return (
-    <IconRow
-      icon={EQUIPMENT_GROUP_ICONS[group]}
-      title={t(`equipmentGroups.${group}`)}
-      message={items.map((item) => t(`equipment.${item}`)).join(", ")}
-    />
   );
 }

@@ -12,7 +12,7 @@ import {
   StackHeader,
 } from "@/components/ui";
 import { openCheckout } from "@/helpers/checkout/navigation";
-import type { SearchedDates } from "@/helpers/office/availability";
+import type { SlotFilter } from "@/helpers/office/availability";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useAvailability } from "@/hooks/office/useAvailability";
@@ -40,18 +40,18 @@ const OFFICE_SKELETON = (
 
 interface OfficeScreenProps {
   officeId: string;
-  searchedDates: SearchedDates;
+  slotFilter: SlotFilter;
 }
 
 /** For the office's owner, this is the preview of what a dentist sees. */
-export function OfficeScreen({ officeId, searchedDates }: OfficeScreenProps): ReactNode {
+export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): ReactNode {
   const { t } = useTranslation("office");
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const officeQuery = useOffice(officeId);
   const availabilityQuery = useAvailability(officeId);
   const reviewsQuery = useOfficeReviews(officeId);
-  const selection = useSlotSelection(officeId, availabilityQuery.data);
+  const selection = useSlotSelection(officeId, availabilityQuery.data, slotFilter);
   const refetchAll = (): Promise<unknown> =>
     Promise.all([officeQuery.refetch(), availabilityQuery.refetch(), reviewsQuery.refetch()]);
   const refreshControl = useRefreshControl(refetchAll);
@@ -104,7 +104,7 @@ export function OfficeScreen({ officeId, searchedDates }: OfficeScreenProps): Re
               office={office}
               isPreview={isPreview}
               query={availabilityQuery}
-              searchedDates={searchedDates}
+              slotFilter={slotFilter}
               selection={selection}
             />
           </View>
@@ -112,7 +112,13 @@ export function OfficeScreen({ officeId, searchedDates }: OfficeScreenProps): Re
           <ReviewsSection office={office} query={reviewsQuery} />
         </ScrollView>
       </View>
-      <BookBar office={office} isPreview={isPreview} slots={selection.slots} onBook={handleBook} />
+      <BookBar
+        office={office}
+        isPreview={isPreview}
+        slots={selection.slots}
+        searchedPeriod={slotFilter.period}
+        onBook={handleBook}
+      />
     </Screen>
   );
 }

@@ -27,6 +27,7 @@ interface RepeatWeeklySheetProps {
   office: Office;
   availability: Availability;
   startDate: string;
+  defaultWeekdays: number[];
   defaultPeriod: Period | undefined;
   isOpen: boolean;
   onClose(): void;
@@ -36,15 +37,17 @@ export function RepeatWeeklySheet({
   office,
   availability,
   startDate,
+  defaultWeekdays,
   defaultPeriod,
   isOpen,
   onClose,
 }: RepeatWeeklySheetProps): ReactNode {
   const { t } = useTranslation(["office", "common"]);
   const { formatDate, formatMoney } = useFormatter();
-  const [weekdays, setWeekdays] = useState<number[]>([]);
+  const [chosenWeekdays, setChosenWeekdays] = useState<number[]>();
   const [chosenPeriod, setChosenPeriod] = useState<Period>();
   const [weekCount, setWeekCount] = useState(4);
+  const weekdays = chosenWeekdays ?? defaultWeekdays;
   const period = chosenPeriod ?? defaultPeriod;
   const series = planWeeklySeries(availability, { startDate, weekCount, weekdays, period });
   const { slots, skippedDates } = series;
@@ -84,7 +87,7 @@ export function RepeatWeeklySheet({
         {t("weekly.start", { date: formatDate(startDate, "short") })}
       </Text>
       <FieldGroup title={t("weekly.weekdays")}>
-        <WeekdayPicker weekdays={weekdays} onChange={setWeekdays} />
+        <WeekdayPicker weekdays={weekdays} onChange={setChosenWeekdays} />
       </FieldGroup>
       <FieldGroup title={t("weekly.period")}>
         <PeriodGrid

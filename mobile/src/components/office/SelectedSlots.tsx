@@ -23,7 +23,7 @@ export function SelectedSlots({ selection }: { selection: SlotSelection }): Reac
           variant="ghost"
           size="compact"
           className="-mr-3"
-          onPress={selection.clear}
+          onPress={selection.clearSlots}
         />
       </View>
       <View className="flex-row flex-wrap gap-x-2">
@@ -35,7 +35,7 @@ export function SelectedSlots({ selection }: { selection: SlotSelection }): Reac
             accessibilityLabel={t("availability.remove", { slot: formatSlots([slot]) })}
             trailingIcon="close"
             isSelected
-            onPress={() => selection.toggle(slot)}
+            onPress={() => selection.toggleSlot(slot)}
           />
         ))}
       </View>

@@ -1,4 +1,9 @@
-import { MAX_SLOTS_PER_CHECKOUT, type Availability, type Office } from "@meumocho/contracts";
+import {
+  getIsoWeekday,
+  MAX_SLOTS_PER_CHECKOUT,
+  type Availability,
+  type Office,
+} from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,7 +20,7 @@ import {
   getAvailablePeriods,
   getInitialDate,
   isSlotAvailable,
-  type SearchedDates,
+  type SlotFilter,
 } from "@/helpers/office/availability";
 import { includesSlot } from "@/helpers/office/slots";
 import type { SlotSelection } from "@/hooks/office/useSlotSelection";
@@ -29,7 +34,7 @@ interface SlotPickerProps {
   office: Office;
   isPreview: boolean;
   availability: Availability;
-  searchedDates: SearchedDates;
+  slotFilter: SlotFilter;
   selection: SlotSelection;
 }
 
@@ -37,12 +42,12 @@ export function SlotPicker({
   office,
   isPreview,
   availability,
-  searchedDates,
+  slotFilter,
   selection,
 }: SlotPickerProps): ReactNode {
   const { t } = useTranslation("office");
   const { formatDate } = useFormatter();
-  const [date, setDate] = useState(() => getInitialDate(availability, searchedDates));
+  const [date, setDate] = useState(() => getInitialDate(availability, slotFilter));
   const [month, setMonth] = useState(date.slice(0, 7));
   const [isWeeklySheetOpen, setIsWeeklySheetOpen] = useState(false);
 
@@ -77,9 +82,9 @@ export function SlotPicker({
         getState={(period) => ({
           isChecked: includesSlot(selection.slots, { date, period }),
           isUnavailable: !isSlotAvailable(availability, { date, period }),
-          isDisabled: !selection.canToggle({ date, period }),
+          isDisabled: !selection.canToggleSlot({ date, period }),
         })}
-        onPress={(period) => selection.toggle({ date, period })}
+        onPress={(period) => selection.toggleSlot({ date, period })}
       />
       {selection.slots.length === MAX_SLOTS_PER_CHECKOUT && (
         <Notice message={t("availability.limit", { limit: MAX_SLOTS_PER_CHECKOUT })} />
@@ -97,8 +102,9 @@ export function SlotPicker({
       <RepeatWeeklySheet
         office={office}
         availability={availability}
-        startDate={date}
-        defaultPeriod={selection.slots[0]?.period ?? searchedDates.period}
+        startDate={selection.slots[0]?.date ?? date}
+        defaultWeekdays={selection.slots.map((slot) => getIsoWeekday(slot.date))}
+        defaultPeriod={selection.slots[0]?.period ?? slotFilter.period}
         isOpen={isWeeklySheetOpen}
         onClose={() => setIsWeeklySheetOpen(false)}
       />

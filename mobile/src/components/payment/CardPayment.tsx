@@ -3,20 +3,21 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, ErrorNotice, Notice, Text } from "@/components/ui";
-import { useCardPage } from "@/hooks/payment/useCardPage";
+import { useCardPage, useCardPageState } from "@/hooks/payment/useCardPage";
 
 export function CardPayment({ checkoutUrl }: { checkoutUrl: string }): ReactNode {
   const { t } = useTranslation("checkout");
-  const { mutate: openCardPage, isPending, isSuccess: hasReturned, error } = useCardPage();
+  const { mutate: openCardPage } = useCardPage();
+  const pageState = useCardPageState(checkoutUrl);
 
   return (
     <View className="gap-3">
-      {hasReturned && <Notice tone="neutral" message={t("card.notReceived")} />}
-      <ErrorNotice error={error} />
+      {pageState?.status === "success" && <Notice tone="neutral" message={t("card.notReceived")} />}
+      <ErrorNotice error={pageState?.error} />
       <Button
         label={t("card.open")}
         icon="card"
-        isLoading={isPending}
+        isLoading={pageState?.status === "pending"}
         requiresNetwork
         onPress={() => openCardPage(checkoutUrl)}
       />

@@ -1,4 +1,4 @@
-import { sumCents, type Booking } from "@meumocho/contracts";
+import { sumCents, type Booking, type BookingSlot } from "@meumocho/contracts";
 
 import { getViewerAmountCents } from "./status";
 
@@ -27,6 +27,10 @@ export function groupBookings(bookings: readonly Booking[]): BookingGroup[] {
 /** When true, `group.id` is the id of the series. */
 export function hasSeveralDates(group: BookingGroup): boolean {
   return group.bookings.length > 1;
+}
+
+export function listSlots({ bookings }: { bookings: readonly Booking[] }): BookingSlot[] {
+  return bookings.flatMap((booking) => booking.slots);
 }
 
 export function sumViewerAmounts({ bookings }: BookingGroup): number {

@@ -1,6 +1,8 @@
 import type { Booking } from "@meumocho/contracts";
 import { router } from "expo-router";
 
+import { openOffice } from "@/helpers/office/navigation";
+
 export function openBooking(id: string): void {
   router.navigate({ pathname: "/bookings/[id]", params: { id } });
 }
@@ -10,8 +12,5 @@ export function openSeries(id: string): void {
 }
 
 export function openBookedOffice({ officeId, slots }: Booking): void {
-  router.navigate({
-    pathname: "/offices/[id]",
-    params: { id: officeId, period: slots[0]?.period },
-  });
+  openOffice(officeId, { period: slots[0]?.period });
 }

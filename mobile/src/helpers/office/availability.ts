@@ -1,7 +1,7 @@
 import type { Availability, Period, Slot } from "@meumocho/contracts";
 
 /** The filters of the search that led to an office. */
-export interface SearchedDates {
+export interface SlotFilter {
   date?: string;
   endDate?: string;
   period?: Period;
@@ -18,7 +18,7 @@ export function isSlotAvailable(availability: Availability, { date, period }: Sl
 /** The first free date among the searched ones, or among all of them if none was searched. */
 export function getInitialDate(
   { days, firstDate, lastDate }: Availability,
-  { date, endDate, period }: SearchedDates,
+  { date, endDate, period }: SlotFilter,
 ): string {
   const rangeStart = date ?? firstDate;
   const rangeEnd = endDate ?? date ?? lastDate;
@@ -27,4 +27,13 @@ export function getInitialDate(
     period ? availablePeriods.includes(period) : availablePeriods.length > 0,
   );
   return (freeDay ?? searchedDays[0])?.date ?? firstDate;
+}
+
+/** The slot that a search for one date and one period names, if it is free. */
+export function listSearchedSlots(
+  availability: Availability,
+  { date, endDate = date, period }: SlotFilter,
+): Slot[] {
+  if (!date || !period || endDate !== date) return [];
+  return isSlotAvailable(availability, { date, period }) ? [{ date, period }] : [];
 }

@@ -8,6 +8,7 @@ import {
 } from "@meumocho/contracts";
 
 import { formatCity } from "@/helpers/office/address";
+import type { SlotFilter } from "@/helpers/office/availability";
 import type { Coordinates, MapBounds } from "@/services/types";
 
 import type { DateRange } from "./dateRange";
@@ -55,11 +56,7 @@ export function toggleEquipment(equipment: Equipment[], code: Equipment): Equipm
     : [...equipment, code];
 }
 
-/** The route parameters with which Office detail opens on the searched dates and period. */
-export function buildSlotParams({
-  dateRange,
-  period,
-}: Filters): Partial<DateRange & { period: Period }> {
+export function buildSlotFilter({ dateRange, period }: Filters): SlotFilter {
   return { ...dateRange, ...(period && { period }) };
 }
 
@@ -71,7 +68,7 @@ export function buildSearchQuery(
     uf: filters.uf,
     city: filters.city,
     equipment: filters.equipment.join(","),
-    ...buildSlotParams(filters),
+    ...buildSlotFilter(filters),
     ...position,
     ...bounds,
   };

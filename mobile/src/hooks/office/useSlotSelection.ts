@@ -1,6 +1,6 @@
 import { MAX_SLOTS_PER_CHECKOUT, type Availability, type Slot } from "@meumocho/contracts";
 
-import { isSlotAvailable } from "@/helpers/office/availability";
+import { isSlotAvailable, listSearchedSlots, type SlotFilter } from "@/helpers/office/availability";
 import { toggleSlot } from "@/helpers/office/slots";
 import { setSelectedSlots, useCheckoutStore } from "@/stores/checkoutStore";
 
@@ -9,16 +9,20 @@ export interface SlotSelection {
   slots: Slot[];
   /** Picked, and no longer available. The next change of the selection forgets them. */
   takenSlots: Slot[];
-  canToggle(slot: Slot): boolean;
-  toggle(slot: Slot): void;
-  clear(): void;
+  canToggleSlot(slot: Slot): boolean;
+  toggleSlot(slot: Slot): void;
+  clearSlots(): void;
 }
 
+/** Until the dentist changes it, the selection is the slot that they searched for. */
 export function useSlotSelection(
   officeId: string,
   availability: Availability | undefined,
+  slotFilter: SlotFilter,
 ): SlotSelection {
-  const pickedSlots = useCheckoutStore((state) => state.slotsByOfficeId[officeId]) ?? [];
+  const storedSlots = useCheckoutStore((state) => state.slotsByOfficeId[officeId]);
+  const pickedSlots =
+    storedSlots ?? (availability ? listSearchedSlots(availability, slotFilter) : []);
   const takenSlots = pickedSlots.filter(
     (slot) => availability && !isSlotAvailable(availability, slot),
   );
@@ -27,8 +31,8 @@ export function useSlotSelection(
   return {
     slots,
     takenSlots,
-    canToggle: (slot) => toggleSlot(slots, slot).length <= MAX_SLOTS_PER_CHECKOUT,
-    toggle: (slot) => setSelectedSlots(officeId, toggleSlot(slots, slot)),
-    clear: () => setSelectedSlots(officeId, []),
+    canToggleSlot: (slot) => toggleSlot(slots, slot).length <= MAX_SLOTS_PER_CHECKOUT,
+    toggleSlot: (slot) => setSelectedSlots(officeId, toggleSlot(slots, slot)),
+    clearSlots: () => setSelectedSlots(officeId, []),
   };
 }

@@ -1,12 +1,12 @@
 import type { OfficeCard } from "@meumocho/contracts";
 import { hashKey } from "@tanstack/react-query";
-import { router } from "expo-router";
 
 import { queryKeys } from "@/api/queryKeys";
 import { PERSISTED_QUERY } from "@/api/queryPersistence";
+import { openOffice } from "@/helpers/office/navigation";
 import {
   buildSearchQuery,
-  buildSlotParams,
+  buildSlotFilter,
   countFilters,
   hasCoordinates,
 } from "@/helpers/search/filters";
@@ -46,7 +46,6 @@ export function useOfficeSearch(): OfficeSearch {
     offices: removeDuplicateOffices(query.data ?? []),
     searchKey: hashKey(queryKey),
     hasFilters: countFilters(filters) > 0 || area.bounds !== null,
-    openOffice: (id) =>
-      router.navigate({ pathname: "/offices/[id]", params: { id, ...buildSlotParams(filters) } }),
+    openOffice: (id) => openOffice(id, buildSlotFilter(filters)),
   };
 }

@@ -6,12 +6,12 @@ import { z } from "zod";
 import { OfficeScreen } from "@/components/office/OfficeScreen";
 
 // A deep link can carry any text.
-const searchedDatesSchema = z
+const slotFilterSchema = z
   .object({ date: dateField, endDate: dateField, period: periodSchema })
   .partial()
   .catch({});
 
 export default function OfficeRoute(): ReactNode {
   const params = useLocalSearchParams<"/offices/[id]">();
-  return <OfficeScreen officeId={params.id} searchedDates={searchedDatesSchema.parse(params)} />;
+  return <OfficeScreen officeId={params.id} slotFilter={slotFilterSchema.parse(params)} />;
 }

@@ -5,20 +5,16 @@ import { useTranslation } from "react-i18next";
 import { DetailRow, DetailSection } from "@/components/ui";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
+import { PriceSection } from "../PriceSection";
+
 export function AmountsSection({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatMoney } = useFormatter();
   const { subtotalCents, feeCents, totalCents, payoutCents, payoutStatus, method } = booking;
 
   if (booking.viewerRole === "dentist") {
-    return (
-      <DetailSection title={t(booking.series ? "amounts.dateTitle" : "amounts.title")}>
-        <DetailRow label={t("amounts.method")} value={t(`amounts.methods.${method}`)} />
-        <DetailRow label={t("amounts.subtotal")} value={formatMoney(subtotalCents)} />
-        <DetailRow label={t("amounts.fee")} value={formatMoney(feeCents)} />
-        <DetailRow label={t("amounts.total")} value={formatMoney(totalCents)} isEmphasized />
-      </DetailSection>
-    );
+    const title = t(booking.series ? "amounts.dateTitle" : "amounts.title");
+    return <PriceSection title={title} price={booking} method={method} />;
   }
 
   if (payoutStatus === null || payoutCents === null) return null;

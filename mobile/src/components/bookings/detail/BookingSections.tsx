@@ -1,5 +1,6 @@
 import type { BookingDetail } from "@meumocho/contracts";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { PendingPayment } from "@/components/payment/PendingPayment";
@@ -7,18 +8,18 @@ import { createGroup } from "@/helpers/bookings/groups";
 import { canCancel } from "@/helpers/bookings/status";
 import type { BookingActions } from "@/hooks/bookings/useBookingActions";
 
-import { OfficeSummary } from "../OfficeSummary";
+import { OfficeLink } from "../OfficeLink";
+import { SlotsSection } from "../SlotsSection";
 import { AddressSection } from "./AddressSection";
 import { AmountsSection } from "./AmountsSection";
 import { CancellationSection } from "./CancellationSection";
 import { ContactActions } from "./ContactActions";
 import { ExportGroup } from "./ExportGroup";
-import { OfficeTerms } from "./OfficeTerms";
+import { OfficeSnapshot } from "./OfficeSnapshot";
 import { PartySection } from "./PartySection";
 import { RefundNotice } from "./RefundNotice";
 import { ReviewSection } from "./ReviewSection";
 import { SeriesLink } from "./SeriesLink";
-import { SlotsSection } from "./SlotsSection";
 import { StatusCard } from "./StatusCard";
 import { Timeline } from "./Timeline";
 
@@ -29,10 +30,12 @@ interface BookingSectionsProps {
 
 /** Most urgent first. A section that does not apply to the booking renders nothing. */
 export function BookingSections({ booking, actions }: BookingSectionsProps): ReactNode {
+  const { t } = useTranslation("bookings");
+
   return (
     <>
       {booking.status === "pending_payment" && <PendingPayment booking={booking} />}
-      <OfficeSummary booking={booking} />
+      <OfficeLink booking={booking} />
       <View className="gap-3">
         <StatusCard booking={booking} />
         <RefundNotice booking={booking} />
@@ -42,7 +45,7 @@ export function BookingSections({ booking, actions }: BookingSectionsProps): Rea
       <ReviewSection booking={booking} />
       {booking.viewerRole === "dentist" && <AddressSection booking={booking} />}
       <PartySection booking={booking} />
-      <SlotsSection slots={booking.slots} />
+      <SlotsSection title={t("slots.title")} slots={booking.slots} />
       <AmountsSection booking={booking} />
       <ExportGroup booking={booking} />
       {canCancel(booking) && (
@@ -52,7 +55,7 @@ export function BookingSections({ booking, actions }: BookingSectionsProps): Rea
         />
       )}
       <Timeline events={booking.events} />
-      <OfficeTerms office={booking.office} />
+      <OfficeSnapshot office={booking.office} />
     </>
   );
 }

@@ -5,11 +5,18 @@ import { useTranslation } from "react-i18next";
 import { ActionRow, SettingsGroup } from "@/components/ui";
 import { openSeries } from "@/helpers/bookings/navigation";
 import { canAnswer } from "@/helpers/bookings/status";
+import { useFormatter } from "@/hooks/ui/useFormatter";
 
 export function SeriesLink({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation("bookings");
+  const { formatMoney } = useFormatter();
   const { series } = booking;
   if (series === null || series.bookingCount === 1) return null;
+
+  // Checkout ends on the first date's screen, whose amounts are not what the dentist has just paid.
+  const requestDescription = canAnswer(booking)
+    ? t("series.answerAll")
+    : t("series.paid", { amount: formatMoney(series.totalCents), dateCount: series.bookingCount });
 
   return (
     <SettingsGroup>
@@ -17,7 +24,7 @@ export function SeriesLink({ booking }: { booking: Booking }): ReactNode {
         icon="repeat"
         label={t("series.title")}
         valueText={t("series.position", series)}
-        description={canAnswer(booking) ? t("series.answerAll") : undefined}
+        description={booking.status === "requested" ? requestDescription : undefined}
         onPress={() => openSeries(series.id)}
       />
     </SettingsGroup>

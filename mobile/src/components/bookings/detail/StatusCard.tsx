@@ -1,6 +1,5 @@
 import type { Booking } from "@meumocho/contracts";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Card, Text } from "@/components/ui";
 import { STATUS_TONES } from "@/helpers/bookings/status";
@@ -11,9 +10,9 @@ import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { BookingStatusBadge } from "../BookingStatusBadge";
 
 export function StatusCard({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useTranslation("bookings");
   const { title, message } = useStatusText(booking);
   const { formatSlots } = useSlotFormatter();
+  const hasDateInTitle = booking.status === "confirmed" || booking.status === "completed";
   useAnnouncement(title);
 
   return (
@@ -22,9 +21,9 @@ export function StatusCard({ booking }: { booking: Booking }): ReactNode {
       <Text role="heading" variant="heading" className="pt-1">
         {title}
       </Text>
-      {booking.status === "requested" && (
+      {!hasDateInTitle && (
         <Text variant="label" className="font-medium">
-          {t("request.slots", { slots: formatSlots(booking.slots) })}
+          {formatSlots(booking.slots)}
         </Text>
       )}
       <Text variant="label" color="muted">

@@ -3,7 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Text } from "@/components/ui";
-import { hasSeveralDates, sumViewerAmounts, type BookingGroup } from "@/helpers/bookings/groups";
+import {
+  hasSeveralDates,
+  listSlots,
+  sumViewerAmounts,
+  type BookingGroup,
+} from "@/helpers/bookings/groups";
 import { openBooking } from "@/helpers/bookings/navigation";
 import { STATUS_TONES } from "@/helpers/bookings/status";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
@@ -23,10 +28,7 @@ export function BookingCard({ group }: { group: BookingGroup }): ReactNode {
 
   return (
     <Card railTone={STATUS_TONES[status]} onPress={() => openBooking(booking.id)} className="gap-2">
-      <CardHeader
-        booking={booking}
-        title={formatSlots(group.bookings.flatMap(({ slots }) => slots))}
-      />
+      <CardHeader booking={booking} title={formatSlots(listSlots(group))} />
       <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">
         <BookingStatusBadge status={status} />
         <Text className="font-semibold">{formatMoney(sumViewerAmounts(group))}</Text>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Card, Icon, Text, Touchable } from "@/components/ui";
-import { hasSeveralDates, type BookingGroup } from "@/helpers/bookings/groups";
+import { hasSeveralDates, listSlots, type BookingGroup } from "@/helpers/bookings/groups";
 import { openBooking, openSeries } from "@/helpers/bookings/navigation";
 import type { BookingActions } from "@/hooks/bookings/useBookingActions";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
@@ -21,7 +21,7 @@ export function RequestCard({ group, actions }: RequestCardProps): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatSlots, formatWeeklyPattern } = useSlotFormatter();
   const [booking] = group.bookings;
-  const slots = group.bookings.flatMap((request) => request.slots);
+  const slots = listSlots(group);
   const isSeries = hasSeveralDates(group);
 
   function handleOpen(): void {

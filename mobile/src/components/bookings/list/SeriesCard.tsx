@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Card } from "@/components/ui";
-import type { BookingGroup } from "@/helpers/bookings/groups";
+import { listSlots, type BookingGroup } from "@/helpers/bookings/groups";
 import { openSeries } from "@/helpers/bookings/navigation";
 import { STATUS_TONES } from "@/helpers/bookings/status";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
@@ -19,7 +19,7 @@ export function SeriesCard({ group }: { group: BookingGroup }): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatWeeklyPattern } = useSlotFormatter();
   const [firstBooking] = group.bookings;
-  const slots = group.bookings.flatMap((booking) => booking.slots);
+  const slots = listSlots(group);
 
   return (
     <Card railTone={STATUS_TONES[firstBooking.status]}>

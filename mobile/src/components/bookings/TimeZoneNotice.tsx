@@ -1,0 +1,27 @@
+import { PERIOD_HOURS, type BookingSlot } from "@meumocho/contracts";
+import dayjs from "dayjs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Notice } from "@/components/ui";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+
+/** Periods are in the office's time zone and deadlines in the phone's. It says so if they differ. */
+export function TimeZoneNotice({ slot }: { slot: BookingSlot }): ReactNode {
+  const { t } = useTranslation("bookings");
+  const { formatDuration } = useFormatter();
+  // dayjs reads a time without an offset in the phone's time zone.
+  const offsetMs = dayjs(`${slot.date}T${PERIOD_HOURS[slot.period].start}`).diff(slot.startsAt);
+  if (offsetMs === 0) return null;
+
+  return (
+    <Notice
+      tone="neutral"
+      icon="clock"
+      title={t(offsetMs < 0 ? "timeZone.behind" : "timeZone.ahead", {
+        duration: formatDuration(Math.abs(offsetMs)),
+      })}
+      message={t("timeZone.message")}
+    />
+  );
+}
