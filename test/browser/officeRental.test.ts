@@ -17,7 +17,7 @@ const { openPreview } = setUpPreview(server);
 async function enterAddress({ page, t, fillField, pressControl }) {
   await pressControl(t("editor:address.city"));
   await fillField(t("editor:address.cityQuery"), "sao paulo");
-  await pressControl("São Paulo, SP");
+  await pressControl("São Paulo - SP");
   await pressControl(t("editor:address.street"));
   await fillField(t("editor:address.streetQuery"), STREET);
   await pressControl(t("editor:address.useTypedStreet", { street: STREET }));
@@ -52,7 +52,7 @@ async function publishOffice(driver) {
 async function bookAfternoonByPix({ page, t, fillField, pressControl }) {
   await pressControl(t("search:bar.label"));
   await fillField(t("search:filters.city"), "sao paulo");
-  await pressControl("São Paulo, SP");
+  await pressControl("São Paulo - SP");
   await pressControl(t("search:filters.apply"));
   await page.getByText(TITLE).click();
   await pressControl(t("periods.afternoon"), "checkbox");
