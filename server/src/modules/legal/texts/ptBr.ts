@@ -32,7 +32,7 @@ export function buildTerms(config: Config): LegalDocument {
       heading: "Sua conta",
       paragraphs: [
         "Você precisa ter 18 anos ou mais, informar dados verdadeiros e não compartilhar sua senha, suas chaves de acesso nem os códigos enviados por e-mail. Para reservar, é preciso informar o número e o estado do seu CRO. Não conferimos esse dado com o conselho.",
-        "Você pode excluir sua conta a qualquer momento, desde que não tenha reserva confirmada ainda não encerrada. As solicitações que aguardam resposta são então reembolsadas integralmente.",
+        "Você pode excluir sua conta a qualquer momento, desde que não tenha reserva confirmada ainda não encerrada. Os pedidos que aguardam resposta são então reembolsados integralmente.",
       ],
     },
     {
