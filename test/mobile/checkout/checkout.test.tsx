@@ -105,6 +105,18 @@ describe("failures", () => {
     expect(screen.getByLabelText("Total: R$275.00")).toBeOnTheScreen();
   });
 
+  it("leads back to Search when the office is paused during checkout", async () => {
+    const { office, owner } = await openNewOffice(server);
+    await bookPeriods("Afternoon");
+    await screen.findByLabelText("Total: R$220.00");
+    await owner.patch(`/offices/${office.id}`, { status: "paused" });
+
+    await submitPayment();
+    await pressControl("Find another office");
+
+    expect(await screen.findByRole("button", { name: "Search filters" })).toBeOnTheScreen();
+  });
+
   it("books at a raised price only after the dentist accepts the new total", async () => {
     const { dentist, office, owner } = await openNewOffice(server);
     await bookPeriods("Afternoon");

@@ -1,10 +1,12 @@
 import type { QuoteRequest } from "@meumocho/contracts";
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { hasErrorCode } from "@/api/ApiError";
 import { HomeRedirect } from "@/components/navigation/HomeRedirect";
 import { RunningTotal } from "@/components/office/RunningTotal";
-import { ActionBar, QueryState, Screen, StackHeader } from "@/components/ui";
+import { ActionBar, EmptyState, QueryState, Screen, StackHeader } from "@/components/ui";
 import { useCheckout } from "@/hooks/checkout/useCheckout";
 import { useOffice } from "@/hooks/office/useOffice";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -24,6 +26,24 @@ function CheckoutContent({ request }: { request: QuoteRequest }): ReactNode {
   const { formatMoney } = useFormatter();
   const { data: office } = useOffice(request.officeId);
   const checkout = useCheckout(request);
+
+  if (hasErrorCode(checkout.quoteQuery.error, "office_unavailable")) {
+    return (
+      <Screen>
+        <StackHeader title={t("title")} />
+        <EmptyState
+          icon="office"
+          tone="warning"
+          title={t("unavailable.title")}
+          message={t("unavailable.message")}
+          action={{
+            label: t("unavailable.search"),
+            onPress: () => router.dismissTo("/dentist/search"),
+          }}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen>

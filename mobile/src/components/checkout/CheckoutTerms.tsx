@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { IconRow } from "@/components/office/IconRow";
 import { Notice, Text } from "@/components/ui";
+import { isBeforeRefundDeadline } from "@/helpers/bookings/status";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
@@ -14,11 +15,11 @@ interface TermsProps {
 }
 
 /** Null once the deadline has passed, also if that happens while the screen is open. */
-function useRefundDeadlineText({ refundDeadlineAt }: Quote): string | null {
+function useRefundDeadlineText(quote: Quote): string | null {
   const { formatInstant } = useFormatter();
   const now = useServerTime(10_000);
-  if (refundDeadlineAt === null || now >= Date.parse(refundDeadlineAt)) return null;
-  return formatInstant(refundDeadlineAt);
+  if (!isBeforeRefundDeadline(quote, now)) return null;
+  return quote.refundDeadlineAt && formatInstant(quote.refundDeadlineAt);
 }
 
 export function NoRefundWarning({ quote, isSeries }: TermsProps): ReactNode {

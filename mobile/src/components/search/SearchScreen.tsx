@@ -35,13 +35,16 @@ export function SearchScreen(): ReactNode {
       <SearchControls filters={search.filters} area={search.area} />
       <View className="flex-1">
         <Results search={search} bottomOffset={TOGGLE_CLEARANCE} />
-        <Button
-          label={t(isMapShown ? "map.hide" : "map.show")}
-          icon={isMapShown ? "list" : "map"}
-          size="compact"
-          onPress={() => setIsMapShown(!isMapShown)}
-          className="absolute bottom-3 self-center rounded-full px-5"
-        />
+        {/* On a small phone the toggle would touch Retry. */}
+        {(isMapShown || !search.query.isLoadingError) && (
+          <Button
+            label={t(isMapShown ? "map.hide" : "map.show")}
+            icon={isMapShown ? "list" : "map"}
+            size="compact"
+            onPress={() => setIsMapShown(!isMapShown)}
+            className="absolute bottom-3 self-center rounded-full px-5"
+          />
+        )}
       </View>
     </Screen>
   );

@@ -27,12 +27,13 @@ export function SearchSummaryButton({
 }: SearchSummaryButtonProps): ReactNode {
   const { t } = useTranslation(["search", "common"]);
   const { dateRange, period } = filters;
+  const filterCount = countFilters(filters);
   const dateText = useDateRangeText(dateRange) ?? t("dates.any");
 
   function getLocationText(): string {
     if (area.bounds) return t("map.area");
     if (area.position) return t("bar.currentLocation");
-    return formatLocation(filters) ?? t("bar.anywhere");
+    return formatLocation(filters) ?? t(filterCount > 0 ? "bar.anyLocation" : "bar.prompt");
   }
 
   const locationText = getLocationText();
@@ -56,7 +57,7 @@ export function SearchSummaryButton({
         </Text>
       </View>
       <View className="flex-row items-center gap-1">
-        <CountBadge count={countFilters(filters)} />
+        <CountBadge count={filterCount} />
         <Icon name="filter" size={22} />
       </View>
     </Touchable>

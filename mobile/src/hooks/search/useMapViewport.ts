@@ -12,7 +12,7 @@ import type { MapBounds, MapRegion, MapViewHandle } from "@/services/types";
 import { useSearchAreaStore } from "@/stores/searchStore";
 
 /** How far above the centre a selected marker stays, as a fraction of the map's width. */
-const MARKER_OFFSET = 0.1;
+const MARKER_OFFSET = 0.2;
 
 interface MapViewport {
   mapRef: RefObject<MapViewHandle | null>;
