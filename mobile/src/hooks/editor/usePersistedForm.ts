@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useWatch, type DefaultValues, type FieldValues } from "react-hook-form";
+import { useWatch, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
 import type { z } from "zod";
 
 import type { EditorStep } from "@/helpers/editor/steps";
@@ -57,6 +57,16 @@ export function usePersistedForm<Input extends FieldValues, Output>({
     setUnsavedValues(officeId, step, pickChangedValues(form.getValues(), savedValues)),
   );
   useEffect(() => persistChanges(), [serializedValues]);
+
+  // A form can open on a cached office. Saving its stale fields would undo another phone's edit.
+  const serializedSavedValues = JSON.stringify(savedValues);
+  const refreshUneditedFields = useEffectEvent(() => {
+    const values = { ...savedValues, ...getUnsavedValues(officeId, step) };
+    for (const [field, value] of Object.entries(pickChangedValues(values, form.getValues()))) {
+      form.setValue(field as Path<Input>, value);
+    }
+  });
+  useEffect(() => refreshUneditedFields(), [serializedSavedValues]);
 
   return { ...form, hasUnsavedChanges, discardChanges: () => form.reset(savedValues) };
 }
