@@ -4,7 +4,6 @@ import {
   fillFields,
   goOffline,
   pressControl,
-  renderApp,
   restartApp,
   setUpAppTests,
   waitUntilIdle,
@@ -17,6 +16,7 @@ import {
 import { createPendingBooking, createRequestedBooking } from "../../support/factories/bookings";
 import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
 import { createOwner } from "../../support/factories/users";
+import { openCalendar } from "./openCalendar";
 
 const server = setUpAppTests();
 
@@ -25,14 +25,8 @@ const DATE = "2027-03-10";
 const DATE_LABEL = "Wednesday, March 10, 2027";
 const AFTERNOON_SLOTS = [{ date: DATE, period: "afternoon" }];
 
-async function openCalendar({ owner }) {
-  const device = await renderApp(server, { signedInAs: owner, route: "/advertiser/calendar" });
-  await waitUntilIdle();
-  return device;
-}
-
 async function openDay(listing) {
-  const device = await openCalendar(listing);
+  const device = await openCalendar(server, listing);
   await pressControl(DATE_LABEL);
   return device;
 }
@@ -48,7 +42,7 @@ async function fetchAvailablePeriods({ owner, office }) {
 
 describe("month view", () => {
   it("offers to list an office when the owner has none", async () => {
-    await openCalendar({ owner: await createOwner(server) });
+    await openCalendar(server, { owner: await createOwner(server) });
 
     expect(screen.getByText("No calendar yet")).toBeVisible();
     expect(screen.getByRole("button", { name: "List your first office" })).toBeEnabled();
@@ -60,7 +54,7 @@ describe("month view", () => {
     await createRequestedBooking(server, { ...listing, slots: AFTERNOON_SLOTS });
     await createPendingBooking(server, { ...listing, slots: [{ date: DATE, period: "evening" }] });
 
-    await openCalendar(listing);
+    await openCalendar(server, listing);
 
     expect(getDayDescription()).toBe("Morning: Blocked, Afternoon: Booked, Evening: Held");
   });
@@ -68,7 +62,7 @@ describe("month view", () => {
   it("names a holiday of the next month on which the office is closed", async () => {
     const listing = await createPublishedOffice(server);
     await setSchedule(listing, { closedOnHolidays: true });
-    await openCalendar(listing);
+    await openCalendar(server, listing);
 
     await pressControl("Next month");
 
@@ -80,7 +74,7 @@ describe("month view", () => {
 
   it("shows a hold that started while another tab was open", async () => {
     const listing = await createPublishedOffice(server);
-    await openCalendar(listing);
+    await openCalendar(server, listing);
     await pressControl("Profile", "tab");
     await createPendingBooking(server, { ...listing, slots: AFTERNOON_SLOTS });
 
@@ -94,7 +88,7 @@ describe("month view", () => {
     const { owner } = await createDraftOffice(server, { title: "Sala Ipê" });
     for (let index = 1; index < 200; index++)
       await owner.post("/offices", { title: `Sala ${index}` });
-    await openCalendar({ owner });
+    await openCalendar(server, { owner });
 
     await pressControl("Office");
     await fillFields({ "Search by name or place": "ipe" });
@@ -106,7 +100,7 @@ describe("month view", () => {
     const listing = await createPublishedOffice(server, { title: "Sala 1" });
     const draft = await createDraftOffice(server, { owner: listing.owner, title: "Sala 2" });
     await blockPeriods(draft, DATE, ["evening"]);
-    const device = await openCalendar(listing);
+    const device = await openCalendar(server, listing);
     await pressControl("Office");
     await pressControl("Sala 2", "radio");
 

@@ -2,23 +2,13 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { listUnpricedPeriods, toggleCells } from "@/helpers/calendar/weeklySchedule";
 
-import { pressControl, renderApp, setUpAppTests, waitUntilIdle } from "../../support/app";
-import {
-  blockPeriods,
-  getAvailablePeriods,
-  setSchedule,
-} from "../../support/factories/availability";
-import { createConfirmedBooking, createPendingBooking } from "../../support/factories/bookings";
-import { advanceClock } from "../../support/factories/clock";
+import { pressControl, setUpAppTests, waitUntilIdle } from "../../support/app";
+import { setSchedule } from "../../support/factories/availability";
+import { createConfirmedBooking } from "../../support/factories/bookings";
 import { createPublishedOffice } from "../../support/factories/offices";
+import { openCalendar } from "./openCalendar";
 
 const server = setUpAppTests();
-
-async function openCalendar({ owner }) {
-  const device = await renderApp(server, { signedInAs: owner, route: "/advertiser/calendar" });
-  await waitUntilIdle();
-  return device;
-}
 
 async function enableSwitch(name: string) {
   await fireEventAsync(await screen.findByRole("switch", { name }), "valueChange", true);
@@ -27,7 +17,7 @@ async function enableSwitch(name: string) {
 describe("weekly schedule", () => {
   it("sets Fridays and weekday evenings, closed on holidays, in at most 15 taps", async () => {
     const { owner, office } = await createPublishedOffice(server);
-    await openCalendar({ owner });
+    await openCalendar(server, { owner });
     const taps = [
       () => pressControl("Weekly schedule"),
       () => pressControl("Weekday evenings", "radio"),
@@ -54,7 +44,7 @@ describe("weekly schedule", () => {
 
   it("shows a booking on the calendar after its weekday closes", async () => {
     const slots = [{ date: "2027-03-10", period: "afternoon" }];
-    await openCalendar(await createConfirmedBooking(server, { slots }));
+    await openCalendar(server, await createConfirmedBooking(server, { slots }));
     await pressControl("Weekly schedule");
 
     await pressControl("Wednesday", "checkbox");
@@ -68,8 +58,19 @@ describe("weekly schedule", () => {
     });
   });
 
+  it("opens from a date that it closes", async () => {
+    const listing = await createPublishedOffice(server);
+    await setSchedule(listing, { weekdays: [] });
+    await openCalendar(server, listing);
+
+    await pressControl("Tuesday, March 30, 2027");
+    await pressControl("Change the schedule");
+
+    expect(await screen.findByRole("heading", { name: "Weekly schedule" })).toBeOnTheScreen();
+  });
+
   it("keeps the changes when saving fails", async () => {
-    const device = await openCalendar(await createPublishedOffice(server));
+    const device = await openCalendar(server, await createPublishedOffice(server));
     device.network.failRequests(/^PUT/);
     await pressControl("Weekly schedule");
 
@@ -81,7 +82,7 @@ describe("weekly schedule", () => {
   });
 
   it("asks before leaving with unsaved changes", async () => {
-    await openCalendar(await createPublishedOffice(server));
+    await openCalendar(server, await createPublishedOffice(server));
     await pressControl("Weekly schedule");
     await pressControl("Sunday", "checkbox");
 
@@ -112,104 +113,5 @@ describe("weekly schedule", () => {
     );
 
     expect(periods).toEqual(["evening"]);
-  });
-});
-
-describe("date range", () => {
-  /** Selects 2027-03-30 to 2027-04-01. */
-  async function selectRange(listing) {
-    await openCalendar(listing);
-    await pressControl("Block dates");
-    await pressSheetControl("Tuesday, March 30, 2027");
-    await pressSheetControl("Next month");
-    await pressSheetControl("Thursday, April 1, 2027");
-  }
-
-  /** The month view behind the sheet has controls with the same names. */
-  async function pressSheetControl(name: string) {
-    await fireEventAsync.press(screen.getAllByRole("button", { name }).at(-1)!);
-  }
-
-  async function submitRange(label: string) {
-    await pressControl(label);
-    await screen.findByRole("button", { name: "Done" });
-  }
-
-  function countAvailablePeriods({ owner, office }, dates: string[]) {
-    return Promise.all(
-      dates.map(async (date) => (await getAvailablePeriods(owner, office, date)).length),
-    );
-  }
-
-  it("blocks exactly the dates of a range across two months", async () => {
-    const listing = await createPublishedOffice(server);
-    await selectRange(listing);
-
-    await submitRange("Block these dates");
-
-    const dates = ["2027-03-29", "2027-03-30", "2027-03-31", "2027-04-01", "2027-04-02"];
-    expect(await countAvailablePeriods(listing, dates)).toEqual([4, 0, 0, 0, 4]);
-  });
-
-  it.each([
-    ["only the shown office", [], [4, 0]],
-    ["both offices", ["In all my 2 offices"], [0, 0]],
-  ])("blocks %s with the options %j", async (_scope, options, expectedPeriodCounts) => {
-    const olderListing = await createPublishedOffice(server);
-    await advanceClock(server, { minutes: 1 });
-    const shownListing = await createPublishedOffice(server, { owner: olderListing.owner });
-    await selectRange(shownListing);
-
-    for (const option of options) await pressControl(option, "checkbox");
-    await submitRange("Block these dates");
-
-    expect([
-      ...(await countAvailablePeriods(olderListing, ["2027-03-31"])),
-      ...(await countAvailablePeriods(shownListing, ["2027-03-31"])),
-    ]).toEqual(expectedPeriodCounts);
-  });
-
-  it("reports the held and booked periods that it leaves alone", async () => {
-    const listing = await createPublishedOffice(server);
-    await createConfirmedBooking(server, {
-      ...listing,
-      slots: [{ date: "2027-03-31", period: "morning" }],
-    });
-    await createPendingBooking(server, {
-      ...listing,
-      slots: [{ date: "2027-04-01", period: "evening" }],
-    });
-    await selectRange(listing);
-
-    await submitRange("Block these dates");
-
-    expect(screen.getByText("2 held or booked periods stay as they are")).toBeVisible();
-    expect(await countAvailablePeriods(listing, ["2027-03-31", "2027-04-01"])).toEqual([0, 0]);
-  });
-
-  it("keeps a range blocked when the schedule later opens its weekdays", async () => {
-    const listing = await createPublishedOffice(server);
-    await setSchedule(listing, { weekdays: [] });
-    await selectRange(listing);
-    await submitRange("Block these dates");
-
-    await setSchedule(listing, {});
-
-    expect(await getAvailablePeriods(listing.owner, listing.office, "2027-03-31")).toEqual([]);
-  });
-
-  it("unblocks only the chosen periods", async () => {
-    const listing = await createPublishedOffice(server);
-    await blockPeriods(listing, "2027-03-31", ["full_day"]);
-    await selectRange(listing);
-
-    await pressControl("Unblock", "tab");
-    await pressControl("Morning", "checkbox");
-    await submitRange("Unblock these dates");
-
-    expect(await getAvailablePeriods(listing.owner, listing.office, "2027-03-31")).toEqual([
-      "afternoon",
-      "evening",
-    ]);
   });
 });

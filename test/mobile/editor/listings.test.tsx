@@ -6,6 +6,7 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  returnToForeground,
   setUpAppTests,
 } from "../../support/app";
 import { setSchedule } from "../../support/factories/availability";
@@ -105,6 +106,19 @@ describe("prices", () => {
     expect(screen.getByText("You receive R$1,200 · The dentist pays R$1,320")).toBeOnTheScreen();
   });
 
+  it("follows another phone's change of the evening price, and keeps the typed morning price", async () => {
+    const { owner, office } = await createDraftOffice(server);
+    await openEditor(server, { owner, office }, "prices");
+    await fillFields({ [MORNING_FIELD]: "180" });
+    const prices = [{ period: "evening", priceCents: 30_000 }];
+    await owner.patch(`/offices/${office.id}`, { prices });
+
+    await returnToForeground();
+
+    expect(await screen.findByDisplayValue("300.00")).toBeOnTheScreen();
+    expect(screen.getByLabelText(MORNING_FIELD)).toHaveDisplayValue("180");
+  });
+
   it.each([
     ["1,200", /can be read in two ways/],
     ["", "Set the price of at least one period."],
@@ -175,6 +189,16 @@ describe("overview", () => {
 
     expect(await screen.findByText("Suspended")).toBeOnTheScreen();
     expect(screen.queryByText("Resume listing")).toBeNull();
+  });
+
+  it("leads from a suspended office to Support", async () => {
+    const listing = await createPublishedOffice(server);
+    await server.suspendOffice(listing.office.id);
+    await openEditor(server, listing);
+
+    await pressControl("Ask support for a review");
+
+    expect(await screen.findByText("suporte@meumocho.invalid")).toBeOnTheScreen();
   });
 
   it("summarises a schedule of Monday and Tuesday evenings and all of Friday", async () => {

@@ -1,22 +1,13 @@
-import { countDaysBetween, MAX_DATES_PER_REQUEST, type OwnOffice } from "@meumocho/contracts";
+import { MAX_DATES_PER_REQUEST, type OwnOffice } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import {
-  Button,
-  DetailSection,
-  ErrorNotice,
-  IconCircle,
-  Notice,
-  Sheet,
-  Text,
-} from "@/components/ui";
+import { Button, DetailSection, ErrorNotice, Notice, Sheet, Text } from "@/components/ui";
 import type { BlockChange, SkippedSlot } from "@/helpers/calendar/blockPlan";
 import { useBlockRangeForm } from "@/hooks/calendar/useBlockRangeForm";
 import type { BlockMutation } from "@/hooks/calendar/useChangeBlocks";
 import type { CalendarPosition } from "@/hooks/calendar/useOfficeCalendar";
-import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { useRangeDescription } from "@/hooks/calendar/useRangeDescription";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { BlockRangeFields } from "./BlockRangeFields";
@@ -28,30 +19,46 @@ interface BlockRangeSheetProps {
   position: CalendarPosition;
   blockMutation: BlockMutation;
   isOpen: boolean;
+  onApplied(change: BlockChange): void;
   onClose(): void;
 }
 
+/** Closes after a change, unless it has held or booked slots to list. */
 export function BlockRangeSheet({
   officeId,
   offices,
   position,
   blockMutation,
   isOpen,
+  onApplied,
   onClose,
 }: BlockRangeSheetProps): ReactNode {
-  const { t } = useTranslation("calendar");
+  const { t } = useTranslation(["calendar", "common"]);
+  const { formatDate } = useFormatter();
+  const describeRange = useRangeDescription();
   const form = useBlockRangeForm(officeId, offices);
   const { change, issue } = form;
   const sheetProps = { title: t("range.title"), isFullHeight: true, isOpen, onClose };
 
-  if (blockMutation.isSuccess) {
+  function handleSuccess(skippedSlots: SkippedSlot[], appliedChange: BlockChange): void {
+    onApplied(appliedChange);
+    if (skippedSlots.length === 0) onClose();
+  }
+
+  if (blockMutation.isSuccess && blockMutation.data.length > 0) {
+    const skippedSlots = blockMutation.data;
     return (
-      <Sheet {...sheetProps} footer={<Button label={t("range.done")} onPress={onClose} />}>
-        <RangeResult
-          change={blockMutation.variables}
-          skippedSlots={blockMutation.data}
-          onNavigate={onClose}
+      <Sheet {...sheetProps} footer={<Button label={t("common:actions.done")} onPress={onClose} />}>
+        <Notice
+          tone="warning"
+          title={t(`range.result.${blockMutation.variables.action}`)}
+          message={t("range.skipped", { count: skippedSlots.length })}
         />
+        <DetailSection>
+          {skippedSlots.map((slot, index) => (
+            <SlotRow key={index} slot={slot} detail={formatDate(slot.date)} onNavigate={onClose} />
+          ))}
+        </DetailSection>
       </Sheet>
     );
   }
@@ -65,19 +72,19 @@ export function BlockRangeSheet({
           message={t(`range.issues.${issue}`, { limit: MAX_DATES_PER_REQUEST })}
         />
       )}
-      {change ? (
-        <RangeSummary change={change} />
-      ) : (
-        <Text variant="label" color="muted" className="text-center">
-          {t("range.pickStart")}
-        </Text>
-      )}
+      <Text
+        variant="label"
+        color={change ? "foreground" : "muted"}
+        className="text-center font-medium"
+      >
+        {change ? describeRange(change) : t("range.pickStart")}
+      </Text>
       <Button
         label={t(`range.submit.${form.action}`)}
         requiresNetwork
         isDisabled={change === null || issue !== null}
         isLoading={blockMutation.isPending}
-        onPress={() => change && blockMutation.mutate(change)}
+        onPress={() => change && blockMutation.mutate(change, { onSuccess: handleSuccess })}
       />
     </>
   );
@@ -85,56 +92,5 @@ export function BlockRangeSheet({
     <Sheet {...sheetProps} footer={footer}>
       <BlockRangeFields form={form} officeCount={offices.length} position={position} />
     </Sheet>
-  );
-}
-
-function RangeSummary({ change }: { change: BlockChange }): ReactNode {
-  const { t } = useTranslation("calendar");
-  const { formatDate } = useFormatter();
-  const { date: startDate, endDate } = change.range;
-  const officeCount = change.officeIds.length;
-  const style = startDate.slice(0, 4) === endDate.slice(0, 4) ? "short" : "year";
-  return (
-    <Text variant="label" className="text-center font-semibold">
-      {t("range.summary", {
-        startDate: formatDate(startDate, style),
-        endDate: formatDate(endDate, style),
-        count: countDaysBetween(startDate, endDate) + 1,
-      })}
-      {officeCount > 1 && ` · ${t("range.officeCount", { officeCount })}`}
-    </Text>
-  );
-}
-
-interface RangeResultProps {
-  change: BlockChange;
-  skippedSlots: SkippedSlot[];
-  onNavigate(): void;
-}
-
-function RangeResult({ change, skippedSlots, onNavigate }: RangeResultProps): ReactNode {
-  const { t } = useTranslation("calendar");
-  const { formatDate } = useFormatter();
-  const title = t(`range.result.${change.action}`);
-  useAnnouncement(title);
-
-  return (
-    <>
-      <View className="items-center gap-1 py-4">
-        <IconCircle icon="check" tone="success" size="large" />
-        <Text role="heading" variant="heading" className="pt-3 text-center">
-          {title}
-        </Text>
-        <RangeSummary change={change} />
-      </View>
-      {skippedSlots.length > 0 && (
-        <Notice tone="warning" message={t("range.skipped", { count: skippedSlots.length })} />
-      )}
-      <DetailSection>
-        {skippedSlots.map((slot, index) => (
-          <SlotRow key={index} slot={slot} detail={formatDate(slot.date)} onNavigate={onNavigate} />
-        ))}
-      </DetailSection>
-    </>
   );
 }

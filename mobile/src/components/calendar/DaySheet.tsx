@@ -1,4 +1,5 @@
 import { getIsoWeekday, type CalendarDay, type CalendarPeriod } from "@meumocho/contracts";
+import { router } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -47,6 +48,11 @@ export function DaySheet({
       isLoading: isPending && variables.periods.join() === periods.join(),
       onPress: () => changeBlocks({ officeIds: [officeId], action, range, periods }),
     };
+  }
+
+  function handleSchedulePress(): void {
+    onClose();
+    router.navigate(`/schedule/${officeId}`);
   }
 
   function renderSlotButton(slot: CalendarPeriod): ReactNode {
@@ -102,6 +108,13 @@ export function DaySheet({
           </SlotRow>
         ))}
       </DetailSection>
+      {editableSlots.some((slot) => slot.state === "closed") && (
+        <Notice
+          tone="neutral"
+          message={t("day.closedReason")}
+          action={{ label: t("day.editSchedule"), onPress: handleSchedulePress }}
+        />
+      )}
     </Sheet>
   );
 }

@@ -4,7 +4,8 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ActionRow, ErrorNotice, Notice, ScrollArea, SettingsGroup, Text } from "@/components/ui";
+import { Button, ErrorNotice, Notice, ScrollArea, Text } from "@/components/ui";
+import type { BlockChange } from "@/helpers/calendar/blockPlan";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useChangeBlocks } from "@/hooks/calendar/useChangeBlocks";
 import { useOfficeCalendar } from "@/hooks/calendar/useOfficeCalendar";
@@ -15,6 +16,7 @@ import { CalendarSkeleton } from "./CalendarSkeleton";
 import { DaySheet } from "./DaySheet";
 import { OfficeMonthCard } from "./OfficeMonthCard";
 import { OfficePicker } from "./OfficePicker";
+import { RangeResultNotice } from "./RangeResultNotice";
 
 interface OfficeCalendarViewProps {
   office: OwnOffice;
@@ -30,18 +32,28 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
   const [openSheet, setOpenSheet] = useState<"day" | "range" | null>(null);
   const [selectedDate, setSelectedDate] = useState<string>();
   const [rangeSheetKey, setRangeSheetKey] = useState(0);
+  const [appliedRange, setAppliedRange] = useState<BlockChange>();
   const selectedDay = query.data?.days.find((day) => day.date === selectedDate);
 
-  function handleDayPress(date: string): void {
+  function showSheet(sheet: "day" | "range"): void {
     blockMutation.reset();
+    setAppliedRange(undefined);
+    setOpenSheet(sheet);
+  }
+
+  function handleDayPress(date: string): void {
     setSelectedDate(date);
-    setOpenSheet("day");
+    showSheet("day");
   }
 
   function handleRangePress(): void {
-    blockMutation.reset();
     setRangeSheetKey(rangeSheetKey + 1);
-    setOpenSheet("range");
+    showSheet("range");
+  }
+
+  function handleRangeApplied(change: BlockChange): void {
+    setAppliedRange(change);
+    selectMonth(change.range.date.slice(0, 7));
   }
 
   return (
@@ -52,6 +64,29 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
             <OfficePicker offices={offices} officeId={office.id} onChange={setCalendarOfficeId} />
           ) : (
             <Text color="muted">{office.title}</Text>
+          )}
+          <View className="flex-row gap-3">
+            <Button
+              label={t("schedule.shortTitle")}
+              accessibilityLabel={t("schedule.title")}
+              icon="repeat"
+              variant="tinted"
+              size="compact"
+              className="shrink grow"
+              onPress={() => router.navigate(`/schedule/${office.id}`)}
+            />
+            <Button
+              label={t("range.title")}
+              icon="block"
+              variant="tinted"
+              size="compact"
+              className="shrink grow"
+              isDisabled={!position}
+              onPress={handleRangePress}
+            />
+          </View>
+          {appliedRange?.officeIds.includes(office.id) && (
+            <RangeResultNotice change={appliedRange} />
           )}
           {!office.isBookable && <Notice tone="warning" message={t("notBookable")} />}
           {!isOnline && !query.data && (
@@ -70,21 +105,6 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
               />
             </View>
           )}
-          <SettingsGroup>
-            <ActionRow
-              icon="repeat"
-              label={t("schedule.title")}
-              description={t("schedule.description")}
-              onPress={() => router.navigate(`/schedule/${office.id}`)}
-            />
-            <ActionRow
-              icon="block"
-              label={t("range.title")}
-              description={t("range.description")}
-              isDisabled={!position}
-              onPress={handleRangePress}
-            />
-          </SettingsGroup>
         </View>
       </ScrollArea>
       {position && selectedDay && (
@@ -105,6 +125,7 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
           position={position}
           blockMutation={blockMutation}
           isOpen={openSheet === "range"}
+          onApplied={handleRangeApplied}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QueryState, Screen, ScrollArea, StackHeader } from "@/components/ui";
-import { useOffice } from "@/hooks/office/useOffice";
 
 import { ListingActions } from "./overview/ListingActions";
 import { ListingHeader } from "./overview/ListingHeader";
@@ -13,11 +12,10 @@ import { OwnOfficeLoader } from "./OwnOfficeLoader";
 
 export function OfficeOverviewScreen({ officeId }: { officeId: string }): ReactNode {
   const { t } = useTranslation("editor");
-  const query = useOffice(officeId);
 
   return (
     <OwnOfficeLoader officeId={officeId} title={t("overview.title")}>
-      {(office) => (
+      {(office, query) => (
         <Screen>
           <StackHeader title={t("overview.title")} />
           <QueryState query={query}>

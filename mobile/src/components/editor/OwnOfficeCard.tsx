@@ -23,11 +23,11 @@ export const OWN_OFFICE_SKELETON = (
   </Card>
 );
 
-/** Why dentists cannot book `office`. Null if they can. */
+/** Why dentists cannot book `office`. Null if they can, or if the list's notice says why. */
 function describeUnavailability(office: OwnOffice, t: TFunction<"editor">): string | null {
   const state = getListingState(office);
-  if (state === "published") return null;
-  if (state === "hidden" || state === "suspended" || office.unmetPublishChecks.length === 0) {
+  if (state === "published" || state === "hidden") return null;
+  if (state === "suspended" || office.unmetPublishChecks.length === 0) {
     return t(`list.hints.${state}`);
   }
   const items = office.unmetPublishChecks.map((check) => t(`list.missingItems.${check}`));

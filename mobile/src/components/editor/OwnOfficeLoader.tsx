@@ -1,4 +1,5 @@
 import type { Office } from "@meumocho/contracts";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -12,7 +13,7 @@ interface OwnOfficeLoaderProps {
   officeId: string;
   /** The header of the loading, error and offline states. */
   title: string;
-  children(office: Office): ReactNode;
+  children(office: Office, query: UseQueryResult<Office>): ReactNode;
 }
 
 /** Renders the screen that `children` returns. Another user's office opens as Office detail. */
@@ -29,5 +30,5 @@ export function OwnOfficeLoader({ officeId, title, children }: OwnOfficeLoaderPr
     );
   }
   if (query.data.ownerId !== user.id) return <Redirect href={`/offices/${officeId}`} />;
-  return children(query.data);
+  return children(query.data, query);
 }

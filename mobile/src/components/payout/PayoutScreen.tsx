@@ -3,15 +3,17 @@ import { useTranslation } from "react-i18next";
 
 import { ActionBar, Button, ErrorNotice, Screen, ScrollArea, StackHeader } from "@/components/ui";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { usePayoutAccount } from "@/hooks/payout/usePayoutAccount";
 
 import { PayoutStatusCard } from "./PayoutStatusCard";
 import { PayoutTerms } from "./PayoutTerms";
 
 export function PayoutScreen(): ReactNode {
-  const { t } = useTranslation("payout");
+  const { t } = useTranslation(["payout", "common"]);
   const isOnline = useIsOnline();
   const { status, syncQuery, onboarding } = usePayoutAccount();
+  const goBack = useGoBack();
 
   return (
     <Screen>
@@ -43,6 +45,7 @@ export function PayoutScreen(): ReactNode {
           isLoading={onboarding.isPending}
           onPress={() => onboarding.mutate()}
         />
+        {status === "verified" && <Button label={t("common:actions.done")} onPress={goBack} />}
       </ActionBar>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui";
+import { Button, Text } from "@/components/ui";
 import { isPinConfirmed } from "@/helpers/editor/addressForm";
 import { useAddressForm } from "@/hooks/editor/useAddressForm";
 import type { StepProps } from "@/hooks/editor/useStepForm";
@@ -34,6 +34,9 @@ export function AddressStep(props: StepProps): ReactNode {
       {hasConfirmedPin && (
         <Button label={t("address.adjustPin")} icon="map" variant="outline" onPress={openMap} />
       )}
+      <Text variant="label" color="muted">
+        {t("address.lockHint")}
+      </Text>
     </StepForm>
   );
 }

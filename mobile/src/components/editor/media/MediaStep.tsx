@@ -35,7 +35,7 @@ export function MediaStep({ office, step, isWizard }: StepProps): ReactNode {
       isWizard={isWizard}
       footer={
         <Button
-          label={isWizard ? t("common:actions.continue") : t("media.done")}
+          label={isWizard ? t("common:actions.continue") : t("common:actions.done")}
           onPress={() => finishStep(office.id)}
         />
       }

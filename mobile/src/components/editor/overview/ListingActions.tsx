@@ -12,7 +12,7 @@ import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { DuplicateForm } from "./DuplicateForm";
 
 export function ListingActions({ office }: { office: Office }): ReactNode {
-  const { t } = useTranslation("editor");
+  const { t } = useTranslation(["editor", "calendar"]);
   return (
     <View className="flex-row">
       <QuickAction
@@ -22,7 +22,7 @@ export function ListingActions({ office }: { office: Office }): ReactNode {
       />
       <QuickAction
         icon="calendar"
-        label={t("overview.scheduleAction")}
+        label={t("calendar:schedule.shortTitle")}
         onPress={() => router.navigate(`/schedule/${office.id}`)}
       />
       {!office.isSuspended && <DuplicateAction office={office} />}

@@ -1,4 +1,5 @@
 import type { Office } from "@meumocho/contracts";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -39,7 +40,16 @@ export function ListingHeader({ office }: { office: Office }): ReactNode {
       </View>
       {state === "hidden" && <HiddenListingNotice />}
       {state === "paused" && <Notice tone="neutral" icon="pause" message={t("notices.paused")} />}
-      {state === "suspended" && <Notice tone="danger" message={t("notices.suspended")} />}
+      {state === "suspended" && (
+        <Notice
+          tone="danger"
+          message={t("notices.suspended")}
+          action={{
+            label: t("notices.openSupport"),
+            onPress: () => router.navigate("/account/support"),
+          }}
+        />
+      )}
       <UnsavedWorkNotices officeId={office.id} />
     </View>
   );

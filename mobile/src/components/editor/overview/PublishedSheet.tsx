@@ -14,7 +14,7 @@ interface PublishedSheetProps {
 }
 
 export function PublishedSheet({ office, isOpen, onClose }: PublishedSheetProps): ReactNode {
-  const { t } = useTranslation("editor");
+  const { t } = useTranslation(["editor", "common"]);
 
   function handleSchedulePress(): void {
     onClose();
@@ -35,7 +35,7 @@ export function PublishedSheet({ office, isOpen, onClose }: PublishedSheetProps)
       ) : (
         <>
           <Text>{t("published.hasSchedule")}</Text>
-          <Button label={t("published.done")} onPress={onClose} />
+          <Button label={t("common:actions.done")} onPress={onClose} />
         </>
       )}
     </Sheet>

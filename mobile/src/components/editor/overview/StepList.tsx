@@ -18,7 +18,7 @@ const STEP_ICONS: Record<EditorStep, IconName> = {
 };
 
 export function StepList({ office }: { office: Office }): ReactNode {
-  const { t } = useTranslation("editor");
+  const { t } = useTranslation(["editor", "calendar"]);
   const summaries = useOfficeSummaries(office);
 
   return (
@@ -34,7 +34,7 @@ export function StepList({ office }: { office: Office }): ReactNode {
       ))}
       <ActionRow
         icon="calendar"
-        label={t("overview.schedule")}
+        label={t("calendar:schedule.title")}
         description={summaries.schedule}
         onPress={() => router.navigate(`/schedule/${office.id}`)}
       />

@@ -1,0 +1,129 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+
+import { pressControl, setUpAppTests, waitUntilIdle } from "../../support/app";
+import {
+  blockPeriods,
+  getAvailablePeriods,
+  setSchedule,
+} from "../../support/factories/availability";
+import { createConfirmedBooking, createPendingBooking } from "../../support/factories/bookings";
+import { advanceClock } from "../../support/factories/clock";
+import { createPublishedOffice } from "../../support/factories/offices";
+import { openCalendar } from "./openCalendar";
+
+const server = setUpAppTests();
+
+describe("date range", () => {
+  /** Selects 2027-03-30 to 2027-04-01. */
+  async function selectRange(listing) {
+    await openCalendar(server, listing);
+    await pressControl("Block dates");
+    await pressSheetControl("Tuesday, March 30, 2027");
+    await pressSheetControl("Next month");
+    await pressSheetControl("Thursday, April 1, 2027");
+  }
+
+  /** The month view behind the sheet has controls with the same names. */
+  async function pressSheetControl(name: string) {
+    await fireEventAsync.press(screen.getAllByRole("button", { name }).at(-1)!);
+  }
+
+  async function submitRange(label: string) {
+    await pressControl(label);
+    await screen.findAllByText(/^Dates (un)?blocked$/);
+  }
+
+  function countAvailablePeriods({ owner, office }, dates: string[]) {
+    return Promise.all(
+      dates.map(async (date) => (await getAvailablePeriods(owner, office, date)).length),
+    );
+  }
+
+  it("blocks exactly the dates of a range across two months", async () => {
+    const listing = await createPublishedOffice(server);
+    await selectRange(listing);
+
+    await submitRange("Block these dates");
+
+    const dates = ["2027-03-29", "2027-03-30", "2027-03-31", "2027-04-01", "2027-04-02"];
+    expect(await countAvailablePeriods(listing, dates)).toEqual([4, 0, 0, 0, 4]);
+  });
+
+  it("closes its sheet on the month of the blocked date", async () => {
+    await openCalendar(server, await createPublishedOffice(server));
+    await pressControl("Block dates");
+    await pressSheetControl("Next month");
+    await pressSheetControl("Thursday, April 1, 2027");
+
+    await submitRange("Block these dates");
+
+    await waitUntilIdle();
+    expect(
+      screen.getByRole("button", { name: "Thursday, April 1, 2027" }),
+    ).toHaveAccessibilityValue({
+      text: "Morning: Blocked, Afternoon: Blocked, Evening: Blocked",
+    });
+  });
+
+  it.each([
+    ["only the shown office", [], [4, 0]],
+    ["both offices", ["In all my 2 offices"], [0, 0]],
+  ])("blocks %s with the options %j", async (_scope, options, expectedPeriodCounts) => {
+    const olderListing = await createPublishedOffice(server);
+    await advanceClock(server, { minutes: 1 });
+    const shownListing = await createPublishedOffice(server, { owner: olderListing.owner });
+    await selectRange(shownListing);
+
+    for (const option of options) await pressControl(option, "checkbox");
+    await submitRange("Block these dates");
+
+    expect([
+      ...(await countAvailablePeriods(olderListing, ["2027-03-31"])),
+      ...(await countAvailablePeriods(shownListing, ["2027-03-31"])),
+    ]).toEqual(expectedPeriodCounts);
+  });
+
+  it("reports the held and booked periods that it leaves alone", async () => {
+    const listing = await createPublishedOffice(server);
+    await createConfirmedBooking(server, {
+      ...listing,
+      slots: [{ date: "2027-03-31", period: "morning" }],
+    });
+    await createPendingBooking(server, {
+      ...listing,
+      slots: [{ date: "2027-04-01", period: "evening" }],
+    });
+    await selectRange(listing);
+
+    await submitRange("Block these dates");
+
+    expect(screen.getByText("2 held or booked periods stay as they are")).toBeVisible();
+    expect(await countAvailablePeriods(listing, ["2027-03-31", "2027-04-01"])).toEqual([0, 0]);
+  });
+
+  it("keeps a range blocked when the schedule later opens its weekdays", async () => {
+    const listing = await createPublishedOffice(server);
+    await setSchedule(listing, { weekdays: [] });
+    await selectRange(listing);
+    await submitRange("Block these dates");
+
+    await setSchedule(listing, {});
+
+    expect(await getAvailablePeriods(listing.owner, listing.office, "2027-03-31")).toEqual([]);
+  });
+
+  it("unblocks only the chosen periods", async () => {
+    const listing = await createPublishedOffice(server);
+    await blockPeriods(listing, "2027-03-31", ["full_day"]);
+    await selectRange(listing);
+
+    await pressControl("Unblock", "tab");
+    await pressControl("Morning", "checkbox");
+    await submitRange("Unblock these dates");
+
+    expect(await getAvailablePeriods(listing.owner, listing.office, "2027-03-31")).toEqual([
+      "afternoon",
+      "evening",
+    ]);
+  });
+});
