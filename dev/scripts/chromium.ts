@@ -34,3 +34,14 @@ export async function addVirtualAuthenticator(page: Page): Promise<void> {
     },
   });
 }
+
+export async function throttleUploads(page: Page, bytesPerSecond: number): Promise<void> {
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send("Network.enable");
+  await cdpSession.send("Network.emulateNetworkConditions", {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: bytesPerSecond,
+  });
+}

@@ -12,12 +12,12 @@ export const calendarScenes: Scene[] = [
     name: "calendar",
     login: "owner",
     async run(context) {
-      const { page, t, pressControl, saveScreenshot } = context;
+      const { t, pressControl, saveScreenshot } = context;
       await pressControl(t("tabs.calendar"), "tab");
       await pressControl(t("calendar:picker.title"));
       await saveScreenshot("picker");
       // This office has a weekly series that reaches into the next month.
-      await page.getByRole("radio").nth(-2).click();
+      await pressControl(/^Sala para endodontia/, "radio");
       await pressControl(t("actions.nextMonth"));
       await saveScreenshot("month");
 
@@ -33,7 +33,7 @@ export const calendarScenes: Scene[] = [
       await saveScreenshot("range");
       await pressControl(t("calendar:range.submit.block"));
       await saveScreenshot("range-result");
-      await pressControl(t("calendar:range.done"));
+      await pressControl(t("actions.done"));
       await saveScreenshot("blocked");
       await pressControl(String(startLabel));
       await saveScreenshot("day");
@@ -43,7 +43,7 @@ export const calendarScenes: Scene[] = [
       await selectRange();
       await pressControl(t("calendar:actions.unblock"), "tab");
       await pressControl(t("calendar:range.submit.unblock"));
-      await pressControl(t("calendar:range.done"));
+      await pressControl(t("actions.done"));
 
       await pressControl(t("calendar:schedule.title"));
       await pressControl(t("calendar:schedule.presets.weekdayEvenings"), "radio");

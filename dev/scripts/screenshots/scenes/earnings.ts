@@ -29,7 +29,10 @@ export const earningsScenes: Scene[] = [
 
       await sendRequest(client, "post", `${accountPath}/restrict`);
       try {
-        await page.goto("/payout");
+        await page.reload();
+        await page.getByText(t("editor:notices.hidden")).waitFor();
+        await saveScreenshot("hidden-offices");
+        await pressControl(t("editor:notices.openPayout"));
         await page.getByText(t("payout:statuses.restricted.title")).waitFor();
         await saveScreenshot("restricted");
       } finally {

@@ -1,12 +1,17 @@
 import { readFile } from "node:fs/promises";
 
+import type { Office } from "@meumocho/contracts";
+import type { Page } from "playwright-core";
+
 import { loadSeedData } from "../../../server/seed/data/loadSeedData";
 import { renderRoomPicture } from "../../../server/seed/pictures/renderRoomPicture";
 import { TEST_LOGINS } from "../../../server/testLogins";
+import { throttleUploads } from "../../chromium";
 import { pickMediaFiles, signIn } from "../../previewDriver";
 import type { Scene, SceneContext } from "../scene";
 
 const UPLOAD_URL_PATTERN = "**/offices/*/media";
+const UPLOAD_BYTES_PER_SECOND = 20_000;
 const VIDEO_URL = new URL("../../../server/seed/pictures/tour.mp4", import.meta.url);
 
 async function signUpAsAdvertiser({ t, fillField, pressControl }: SceneContext): Promise<void> {
@@ -52,11 +57,24 @@ async function fillMediaStep(context: SceneContext): Promise<void> {
   await saveScreenshot("media-actions");
   await pressControl(t("actions.close"));
 
-  await page.route(UPLOAD_URL_PATTERN, (route) => route.abort());
+  await page.route(UPLOAD_URL_PATTERN, (route) => route.abort(), { times: 1 });
   await pickMediaFiles(context, "image/jpeg", photos.slice(2));
   await page.getByRole("button", { name: t("actions.retry") }).scrollIntoViewIfNeeded();
-  await saveScreenshot("media");
+  await saveScreenshot("media-failed");
+
+  await throttleUploads(page, UPLOAD_BYTES_PER_SECOND);
+  await pressControl(t("actions.retry"));
+  await saveScreenshot("media-uploading");
   await pressControl(t("actions.continue"));
+}
+
+/** Overrides `fields` in the API's answer, for a state that no short path through the app reaches. */
+async function reloadWithOfficeFields(page: Page, fields: Partial<Office>): Promise<void> {
+  await page.route("**/offices/*", async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+  await page.reload();
 }
 
 export const editorScenes: Scene[] = [
@@ -105,19 +123,36 @@ export const editorScenes: Scene[] = [
       await saveScreenshot("list");
       await page.getByText(t("officeStatuses.published")).first().click();
       await saveScreenshot("overview");
-      await pressControl(t("editor:steps.address.name"));
-      await saveScreenshot("address");
-      await pressControl(t("actions.back"));
       await pressControl(t("editor:duplicate.action"));
       await saveScreenshot("duplicate");
       await pressControl(t("editor:duplicate.submit"));
       await pressControl(t("editor:publish.action"));
       await saveScreenshot("published");
-      await pressControl(t("editor:published.dismiss"));
+      await pressControl(t("actions.close"));
       await pressControl(t("editor:pause.action"));
       await saveScreenshot("pause");
       await pressControl(t("editor:pause.confirm"));
       await saveScreenshot("paused");
+      await pressControl(t("editor:steps.address.name"));
+      await saveScreenshot("address");
+    },
+  },
+  {
+    name: "editor-states",
+    login: "owner",
+    async run({ page, t, pressControl, saveScreenshot }) {
+      await page.getByText(t("officeStatuses.published")).first().click();
+      await pressControl(t("editor:steps.address.name"));
+      await saveScreenshot("address-locked");
+
+      await reloadWithOfficeFields(page, { isAddressLocked: false, lat: -22.9, lng: -43.2 });
+      await pressControl(t("editor:address.adjustPin"));
+      await saveScreenshot("distant-pin");
+
+      await page.goBack();
+      await reloadWithOfficeFields(page, { status: "paused", isSuspended: true });
+      await page.getByText(t("editor:notices.suspended")).waitFor();
+      await saveScreenshot("suspended");
     },
   },
 ];
