@@ -10,7 +10,6 @@ import { useEffect } from "react";
 import { AppProviders } from "@/providers/AppProviders";
 
 import type { FakeDevice } from "./fakes/createFakeDevice";
-import { resetInMemoryStores } from "./mocks/zustand";
 
 const routeContext = getMockContext(path.join(__dirname, "../../../mobile/src/app"));
 // With a cold cache, transforming the routes inside a test would use up its timeout.
@@ -70,5 +69,4 @@ export async function terminateApp() {
   runningApp = null;
   for (const timer of queryTimers) clearTimeout(timer);
   queryTimers.clear();
-  resetInMemoryStores();
 }

@@ -57,4 +57,3 @@ jest.mock("@tanstack/query-async-storage-persister", () => {
       actual.createAsyncStoragePersister({ ...options, throttleTime: 0 }),
   };
 });
-jest.mock("zustand/vanilla", () => require("./mocks/zustand"));

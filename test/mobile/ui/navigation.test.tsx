@@ -1,0 +1,27 @@
+import { screen } from "@testing-library/react-native";
+
+import { goOnline, renderApp, setUpAppTests } from "../../support/app";
+import { createDentist } from "../../support/factories/users";
+
+const server = setUpAppTests();
+
+it.each([
+  ["dentist", ["Search", "Bookings", "Notifications", "Profile"]],
+  ["advertiser", ["My offices", "Calendar", "Bookings", "Profile"]],
+] as const)("shows the %s the tabs %j", async (role, expectedLabels) => {
+  const user = await createDentist(server, { roles: ["dentist", "advertiser"] });
+
+  await renderApp(server, { signedInAs: user, role });
+
+  const tabs = await screen.findAllByRole("tab");
+  expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(expectedLabels);
+});
+
+it("removes the offline banner when the connection returns", async () => {
+  await renderApp(server, { isOffline: true });
+  await screen.findByText("You are offline");
+
+  await goOnline();
+
+  expect(screen.queryByText("You are offline")).toBeNull();
+});
