@@ -58,7 +58,7 @@ function FigureCard({
     >
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={16} color={textColor} />
-        <Text variant="label" color={textColor} className="font-medium">
+        <Text variant="label" color={textColor} className="shrink font-medium">
           {label}
         </Text>
       </View>
