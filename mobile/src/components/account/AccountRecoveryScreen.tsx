@@ -4,8 +4,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ResetCodeStep } from "@/components/auth/ResetCodeStep";
-import { SubmitButton } from "@/components/auth/SubmitButton";
-import { EmptyState, FormScreen, StackHeader } from "@/components/ui";
+import { EmptyState, FormScreen, StackHeader, SubmitButton } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useResetEmailForm } from "@/hooks/auth/usePasswordResetForms";
 import { useSessionManager } from "@/providers/ApiContext";

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmailCodeField } from "@/components/auth/EmailCodeField";
-import { SubmitButton } from "@/components/auth/SubmitButton";
-import { EmptyState, Sheet, Text } from "@/components/ui";
+import { EmptyState, Sheet, SubmitButton, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useEmailConfirmationForm } from "@/hooks/account/useEmailConfirmationForm";
 import { useApi } from "@/providers/ApiContext";

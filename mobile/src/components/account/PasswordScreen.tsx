@@ -2,8 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NewPasswordField } from "@/components/auth/NewPasswordField";
-import { SubmitButton } from "@/components/auth/SubmitButton";
-import { FormScreen, StackHeader, Text } from "@/components/ui";
+import { FormScreen, StackHeader, SubmitButton, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { usePasswordForm } from "@/hooks/account/usePasswordForm";
 

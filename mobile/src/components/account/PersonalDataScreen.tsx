@@ -5,8 +5,13 @@ import { useTranslation } from "react-i18next";
 import { ContactFields } from "@/components/auth/ContactFields";
 import { CroFields } from "@/components/auth/CroFields";
 import { FormSectionHeading } from "@/components/auth/FormSectionHeading";
-import { SubmitButton } from "@/components/auth/SubmitButton";
-import { FormScreen, FormTextField, StackHeader, UnsavedChangesGuard } from "@/components/ui";
+import {
+  FormScreen,
+  FormTextField,
+  StackHeader,
+  SubmitButton,
+  UnsavedChangesGuard,
+} from "@/components/ui";
 import { usePersonalDataForm } from "@/hooks/account/usePersonalDataForm";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Sheet, Text } from "@/components/ui";
+import { Sheet, SubmitButton, Text } from "@/components/ui";
 import { useCroForm } from "@/hooks/account/useCroForm";
 
 import { CroFields } from "./CroFields";
-import { SubmitButton } from "./SubmitButton";
 
 interface CroSheetProps {
   isOpen: boolean;

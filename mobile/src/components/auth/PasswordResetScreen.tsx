@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FormScreen, StackHeader, Text } from "@/components/ui";
+import { FormScreen, StackHeader, SubmitButton, Text } from "@/components/ui";
 import { useResetEmailForm } from "@/hooks/auth/usePasswordResetForms";
 import { useSessionManager } from "@/providers/ApiContext";
 
 import { EmailField } from "./EmailField";
 import { ResetCodeStep } from "./ResetCodeStep";
-import { SubmitButton } from "./SubmitButton";
 
 export function PasswordResetScreen({ initialEmail }: { initialEmail: string }): ReactNode {
   const { t } = useTranslation("auth");

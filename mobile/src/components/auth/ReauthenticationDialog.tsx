@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, DialogFrame, FormPasswordField } from "@/components/ui";
+import { Button, DialogFrame, FormPasswordField, SubmitButton } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { usePasskeyCeremonies } from "@/hooks/auth/usePasskeyCeremonies";
 import { useReauthenticationForm } from "@/hooks/auth/useReauthenticationForm";
@@ -11,7 +11,6 @@ import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { finishReauthentication } from "@/stores/reauthenticationStore";
 
 import { PasskeyButton } from "./PasskeyButton";
-import { SubmitButton } from "./SubmitButton";
 
 function cancelReauthentication(): void {
   finishReauthentication(false);

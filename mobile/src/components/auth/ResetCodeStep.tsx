@@ -3,14 +3,13 @@ import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FormScreen, Notice, StackHeader, Text } from "@/components/ui";
+import { FormScreen, Notice, StackHeader, SubmitButton, Text } from "@/components/ui";
 import { useResetCodeForm } from "@/hooks/auth/usePasswordResetForms";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { useApi } from "@/providers/ApiContext";
 
 import { EmailCodeField } from "./EmailCodeField";
 import { NewPasswordField } from "./NewPasswordField";
-import { SubmitButton } from "./SubmitButton";
 
 interface ResetCodeStepProps {
   email: string;

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, FormPasswordField, FormScreen, Notice, Text } from "@/components/ui";
+import { Button, FormPasswordField, FormScreen, Notice, SubmitButton, Text } from "@/components/ui";
 import { usePasskeyCeremonies } from "@/hooks/auth/usePasskeyCeremonies";
 import { useSignInForm } from "@/hooks/auth/useSignInForm";
 import { useSignOutReason } from "@/stores/signOutReasonStore";
@@ -11,7 +11,6 @@ import { useSignOutReason } from "@/stores/signOutReasonStore";
 import { EmailField } from "./EmailField";
 import { Logo } from "./Logo";
 import { PasskeyButton } from "./PasskeyButton";
-import { SubmitButton } from "./SubmitButton";
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation("auth");

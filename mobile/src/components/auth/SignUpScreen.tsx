@@ -7,6 +7,7 @@ import {
   Notice,
   SegmentedControl,
   StackHeader,
+  SubmitButton,
   UnsavedChangesGuard,
 } from "@/components/ui";
 import { usePasskeyCeremonies } from "@/hooks/auth/usePasskeyCeremonies";
@@ -16,7 +17,6 @@ import { ContactFields } from "./ContactFields";
 import { CroFields } from "./CroFields";
 import { FormSectionHeading } from "./FormSectionHeading";
 import { NewPasswordField } from "./NewPasswordField";
-import { SubmitButton } from "./SubmitButton";
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation("auth");

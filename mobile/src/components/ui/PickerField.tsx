@@ -14,7 +14,6 @@ export interface PickerFieldProps extends FieldProps {
   onPress(): void;
   placeholder?: string;
   icon?: IconName;
-  isDisabled?: boolean;
 }
 
 /** Looks like a text field, and opens a sheet or a screen in which the value is picked. */
@@ -23,7 +22,6 @@ export function PickerField({
   onPress,
   placeholder,
   icon,
-  isDisabled,
   ...fieldProps
 }: PickerFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +33,6 @@ export function PickerField({
         aria-label={fieldProps.label}
         aria-valuetext={text}
         accessibilityHint={fieldProps.error}
-        disabled={isDisabled}
         onPress={() => onPress()}
         className={mergeClassNames(
           FIELD_BOX_CLASSES,

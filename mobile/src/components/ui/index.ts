@@ -38,6 +38,7 @@ export { Sheet } from "./Sheet";
 export { Skeleton, SkeletonList } from "./Skeleton";
 export { StackHeader } from "./StackHeader";
 export { StatusBadge } from "./StatusBadge";
+export { SubmitButton } from "./SubmitButton";
 export { SwitchRow } from "./SwitchRow";
 export { TabHeader } from "./TabHeader";
 export { Text } from "./Text";

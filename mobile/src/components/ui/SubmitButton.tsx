@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
-import { Button, ErrorNotice } from "@/components/ui";
+import { Button } from "./Button";
+import { ErrorNotice } from "./ErrorNotice";
 
 interface SubmitButtonProps {
   label: string;
