@@ -1,9 +1,11 @@
 import type { Page } from "@meumocho/contracts";
 import { fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { ApiError } from "@/api/ApiError";
 import { Button, MonthCalendar, PagedList, Text, TextField } from "@/components/ui";
+import { SheetContainer, SheetHost } from "@/components/ui/SheetHost";
 import { usePagedQuery } from "@/hooks/api/usePagedQuery";
 import { AppProviders } from "@/providers/AppProviders";
 
@@ -54,6 +56,25 @@ describe("TextField", () => {
       "Next",
     );
   });
+});
+
+describe("SheetHost", () => {
+  it.each([
+    { sheet: <SheetContainer />, state: "an open sheet", expectedCount: 0 },
+    { sheet: null, state: "no sheet", expectedCount: 1 },
+  ])(
+    "exposes $expectedCount screen(s) to TalkBack with $state",
+    async ({ sheet, expectedCount }) => {
+      await renderAsync(
+        <SheetHost>
+          <Text>Screen</Text>
+          <View>{sheet}</View>
+        </SheetHost>,
+      );
+
+      expect(screen.queryAllByText("Screen")).toHaveLength(expectedCount);
+    },
+  );
 });
 
 describe("MonthCalendar", () => {

@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DefaultTheme, Stack, ThemeProvider, type Theme } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ReauthenticationDialog } from "@/components/auth/ReauthenticationDialog";
+import { SheetHost } from "@/components/ui";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { useIsReauthenticating } from "@/stores/reauthenticationStore";
 import { useActiveRole, useIsSignedIn } from "@/stores/sessionStore";
@@ -36,7 +36,7 @@ export function RootNavigator(): ReactNode {
   return (
     <ThemeProvider value={navigationTheme}>
       <View aria-hidden={isReauthenticating} collapsable={false} className="flex-1">
-        <BottomSheetModalProvider>
+        <SheetHost>
           <OfflineBannerFrame>
             <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
               <Stack.Protected guard={!isSignedIn}>
@@ -50,7 +50,7 @@ export function RootNavigator(): ReactNode {
               </Stack.Protected>
             </Stack>
           </OfflineBannerFrame>
-        </BottomSheetModalProvider>
+        </SheetHost>
       </View>
       {isReauthenticating && <ReauthenticationDialog />}
     </ThemeProvider>

@@ -17,6 +17,7 @@ import { SPACING } from "@/tokens/metrics";
 
 import { ActionBar } from "./ActionBar";
 import { IconButton } from "./IconButton";
+import { SheetContainer } from "./SheetHost";
 import { Text } from "./Text";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
@@ -99,15 +100,6 @@ export function Sheet({ isOpen, isFullHeight = false, ...contentProps }: SheetPr
         <SheetContent {...contentProps} />
       </IsInsideSheetContext>
     </BottomSheetModal>
-  );
-}
-
-/** VoiceOver ignores only the siblings of a modal view, and here the navigator is one. */
-function SheetContainer({ children }: { children?: ReactNode }): ReactNode {
-  return (
-    <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
-      {children}
-    </View>
   );
 }
 

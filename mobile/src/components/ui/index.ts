@@ -35,6 +35,7 @@ export { SelectField } from "./SelectField";
 export { SelectRow } from "./SelectRow";
 export { SettingsGroup } from "./SettingsGroup";
 export { Sheet } from "./Sheet";
+export { SheetHost } from "./SheetHost";
 export { Skeleton, SkeletonList } from "./Skeleton";
 export { StackHeader } from "./StackHeader";
 export { StatusBadge } from "./StatusBadge";
