@@ -1,7 +1,12 @@
 import { describe, expect, it } from "vitest";
 
-import { createPendingBooking, createRequestedBooking } from "../../support/factories/bookings";
-import { createUser } from "../../support/factories/users";
+import {
+  createPendingBooking,
+  createRequestedBooking,
+  createRequestedSeries,
+} from "../../support/factories/bookings";
+import { createDraftOffice } from "../../support/factories/offices";
+import { createDentist, createUser } from "../../support/factories/users";
 import { createFullAccount } from "../../support/server/fullAccount";
 import { addPasskey } from "../../support/server/passkeys";
 import { setUpTestServer } from "../../support/server/testServer";
@@ -35,21 +40,39 @@ describe("GET /me/export", () => {
       periodPrices: containing({ period: "full_day", priceCents: 50_000 }),
       blocks: [{ date: "2027-03-31", period: "morning" }],
       bookings: [
-        { id: asOwner.booking.id, payoutCents: 20_000 },
         {
           id: asDentist.booking.id,
           method: "pix",
           totalCents: 22_000,
           slots: [{ date: "2027-03-15" }],
+          events: containing({ type: "completed" }),
         },
+        { id: asOwner.booking.id, payoutCents: 20_000 },
       ],
-      bookingEvents: containing({ bookingId: asDentist.booking.id, type: "completed" }),
       reviews: [{ stars: 4 }],
       reports: [{ reason: "other" }],
       favourites: [{ officeId: asDentist.office.id }],
       userBlocks: [{ officeTitle: "Consultório na Paulista" }],
       notifications: containing({ type: "booking_confirmed" }),
     });
+  });
+
+  it("holds all of 125 bookings, which are more than a page", async () => {
+    const dentist = await createDentist(server);
+    for (let index = 0; index < 5; index += 1) {
+      await createRequestedSeries(server, { dentist, weekCount: 25 });
+    }
+
+    const { bookings } = (await dentist.get("/me/export")).body;
+
+    expect(new Set(bookings.map(({ id }) => id)).size).toBe(125);
+  });
+
+  it("keeps quotes, backslashes, line breaks and emoji in a text", async () => {
+    const description = 'Sala "A" \\ B\n🦷 ação';
+    const { owner } = await createDraftOffice(server, { description });
+
+    expect((await owner.get("/me/export")).body.offices[0].description).toBe(description);
   });
 
   it("holds no record of another user", async () => {

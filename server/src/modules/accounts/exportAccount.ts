@@ -1,35 +1,39 @@
-import { bookingSchema, userSchema } from "@meumocho/contracts";
+import { Readable } from "node:stream";
 
-import type { Transaction } from "../../db/database";
+import { userSchema } from "@meumocho/contracts";
+import { JsonStreamStringify } from "json-stream-stringify";
+
+import type { Database } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import type { CurrentUser } from "../../http/route";
-import { selectBookingRecords } from "../bookings/bookingRecords";
-import { toBooking, type Viewer } from "../bookings/bookingView";
-import { isVisibleTo } from "../bookings/visibility";
+import type { Viewer } from "../bookings/bookingView";
 import { toMedia } from "../media/mediaRows";
+import { iterateBookings, iterateNotifications } from "./exportHistory";
+
+const CHUNK_SIZE = 16_384;
 
 /** Lists of records, by their key in the exported file. */
 type ExportSections = Record<string, object[]>;
 
 /** Columns are listed, so that no hash or key is exported. */
-async function exportAccess(transaction: Transaction, userId: string): Promise<ExportSections> {
+async function exportAccess(db: Database, userId: string): Promise<ExportSections> {
   return {
-    termsAcceptances: await transaction
+    termsAcceptances: await db
       .selectFrom("termsAcceptances")
       .select(["version", "acceptedAt"])
       .where("userId", "=", userId)
       .execute(),
-    sessions: await transaction
+    sessions: await db
       .selectFrom("sessions")
       .select(["authenticatedAt", "expiresAt"])
       .where("userId", "=", userId)
       .execute(),
-    passkeys: await transaction
+    passkeys: await db
       .selectFrom("passkeys")
       .select(["deviceName", "createdAt", "lastUsedAt"])
       .where("userId", "=", userId)
       .execute(),
-    devices: await transaction
+    devices: await db
       .selectFrom("devices")
       .select(["pushId", "platform", "registeredAt"])
       .where("userId", "=", userId)
@@ -37,14 +41,11 @@ async function exportAccess(transaction: Transaction, userId: string): Promise<E
   };
 }
 
-async function exportOffices(
-  transaction: Transaction,
-  { user, origin }: Viewer,
-): Promise<ExportSections> {
-  const ownOffices = transaction.selectFrom("offices").where("ownerId", "=", user.id);
+async function exportOffices(db: Database, { user, origin }: Viewer): Promise<ExportSections> {
+  const ownOffices = db.selectFrom("offices").where("ownerId", "=", user.id);
   const officeIds = ownOffices.select("id");
   const officeRows = await ownOffices.selectAll().orderBy("createdAt").execute();
-  const mediaRows = await transaction
+  const mediaRows = await db
     .selectFrom("media")
     .selectAll()
     .where("officeId", "in", officeIds)
@@ -54,12 +55,12 @@ async function exportOffices(
       ({ approximateVector, idempotencyKey, ratingScore, ...office }) => office,
     ),
     media: mediaRows.map((row) => toMedia(row, origin)),
-    periodPrices: await transaction
+    periodPrices: await db
       .selectFrom("periodPrices")
       .selectAll()
       .where("officeId", "in", officeIds)
       .execute(),
-    blocks: await transaction
+    blocks: await db
       .selectFrom("slotOccupancies")
       .select(["officeId", "date", "period"])
       .where("officeId", "in", officeIds)
@@ -68,77 +69,47 @@ async function exportOffices(
   };
 }
 
-/** Uses the API's own view of a booking, which withholds what the user may not see. */
-async function exportBookings(
-  transaction: Transaction,
-  viewer: Viewer,
-  now: Date,
-): Promise<ExportSections> {
-  const isVisible = isVisibleTo(viewer.user.id);
-  const records = await selectBookingRecords(transaction)
-    .where(isVisible)
-    .orderBy("bookings.startsAt")
-    .execute();
+async function exportActivity(db: Database, userId: string): Promise<ExportSections> {
   return {
-    bookings: records.map((record) => bookingSchema.parse(toBooking(record, viewer, now))),
-    bookingEvents: await transaction
-      .selectFrom("bookingEvents")
-      .innerJoin("bookings", "bookings.id", "bookingEvents.bookingId")
-      .select(["bookingId", "type", "amountCents", "bookingEvents.createdAt"])
-      .where(isVisible)
-      .orderBy("bookingEvents.id")
-      .execute(),
-  };
-}
-
-async function exportActivity(transaction: Transaction, userId: string): Promise<ExportSections> {
-  return {
-    reviews: await transaction
+    reviews: await db
       .selectFrom("reviews")
       .select(["id", "bookingId", "officeId", "stars", "text", "createdAt", "hiddenAt"])
       .where("authorId", "=", userId)
       .execute(),
-    reports: await transaction
+    reports: await db
       .selectFrom("reports")
       .select(["officeId", "reviewId", "reason", "text", "createdAt"])
       .where("reporterId", "=", userId)
       .execute(),
-    favourites: await transaction
+    favourites: await db
       .selectFrom("favourites")
       .select(["officeId", "createdAt"])
       .where("userId", "=", userId)
       .execute(),
     // Without blockedId, which would identify the author of a review.
-    userBlocks: await transaction
+    userBlocks: await db
       .selectFrom("userBlocks")
       .select(["id", "officeTitle", "createdAt"])
       .where("blockerId", "=", userId)
       .execute(),
-    notifications: await transaction
-      .selectFrom("notifications")
-      .select(["id", "type", "bookingId", "createdAt", "readAt"])
-      .where("userId", "=", userId)
-      .orderBy("sequenceNumber")
-      .execute(),
   };
 }
 
-export function exportAccount(
-  { clock, db }: Dependencies,
+/** Returns the text of the JSON file. */
+export async function exportAccount(
+  dependencies: Dependencies,
   user: CurrentUser,
   origin: string,
-): Promise<object> {
-  const now = clock.now();
-  // One snapshot, so that the sections agree with each other.
-  return db
-    .transaction()
-    .setIsolationLevel("repeatable read")
-    .execute(async (transaction) => ({
-      exportedAt: now,
-      user: userSchema.parse(user),
-      ...(await exportAccess(transaction, user.id)),
-      ...(await exportOffices(transaction, { user, origin })),
-      ...(await exportBookings(transaction, { user, origin }, now)),
-      ...(await exportActivity(transaction, user.id)),
-    }));
+): Promise<Readable> {
+  const { clock, db } = dependencies;
+  const accountData = {
+    exportedAt: clock.now(),
+    user: userSchema.parse(user),
+    ...(await exportAccess(db, user.id)),
+    ...(await exportOffices(db, { user, origin })),
+    ...(await exportActivity(db, user.id)),
+    bookings: Readable.from(iterateBookings(dependencies, { user, origin })),
+    notifications: Readable.from(iterateNotifications(dependencies, user.id)),
+  };
+  return new JsonStreamStringify(accountData, undefined, 2, false, CHUNK_SIZE);
 }

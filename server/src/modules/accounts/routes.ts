@@ -3,6 +3,7 @@ import { endpoints } from "@meumocho/contracts";
 import { setProblemStatus } from "../../http/errorHandler";
 import { negotiateLanguage } from "../../http/language";
 import { defineRoute } from "../../http/route";
+import { sendStream } from "../../http/sendStream";
 import { deleteOwnAccount } from "./deleteAccount";
 import { EMPTY_DELETION_FORM, submitCodeStep, submitEmailStep } from "./deletionForm";
 import {
@@ -15,8 +16,8 @@ import { exportAccount } from "./exportAccount";
 
 export const accountRoutes = [
   defineRoute(endpoints.exportAccount, async (dependencies, { user, origin, response }) => {
-    const accountData = await exportAccount(dependencies, user, origin);
-    response.attachment("meu-mocho.json").send(JSON.stringify(accountData, null, 2));
+    const content = await exportAccount(dependencies, user, origin);
+    await sendStream(response.attachment("meu-mocho.json"), content);
   }),
   defineRoute(endpoints.deleteAccount, (dependencies, { user }) =>
     deleteOwnAccount(dependencies, user),

@@ -1,10 +1,9 @@
-import { pipeline } from "node:stream/promises";
-
 import type { Request, Response } from "express";
 
 import type { ByteRange } from "../../adapters/mediaStorage";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, ProblemError } from "../../http/problem";
+import { sendStream } from "../../http/sendStream";
 import { getContentType } from "./fileKeys";
 import { callStorage } from "./storageCall";
 
@@ -51,8 +50,5 @@ export async function serveFile(
     response.end();
     return;
   }
-  await pipeline(content, response).catch((error) => {
-    // A video player closes the connection whenever it seeks.
-    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
-  });
+  await sendStream(response, content);
 }
