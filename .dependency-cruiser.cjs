@@ -1,19 +1,19 @@
-function forbid(name, from, to, extra = {}) {
+function createRule(name, from, to, extra = {}) {
   return { name, severity: "error", from, to, ...extra };
 }
 
 module.exports = {
   forbidden: [
-    forbid(
+    createRule(
       "product-imports-tooling",
       { path: "^(contracts|server|mobile)/" },
       { path: "^(dev|test|benchmarks)/" },
     ),
-    forbid("contracts-imports-a-side", { path: "^contracts/" }, { path: "^(server|mobile)/" }),
-    forbid("server-imports-app", { path: "^server/" }, { path: "^mobile/" }),
-    forbid("app-imports-server", { path: "^mobile/" }, { path: "^server/" }),
-    forbid("file-cycle", {}, { circular: true }),
-    forbid(
+    createRule("contracts-imports-a-side", { path: "^contracts/" }, { path: "^(server|mobile)/" }),
+    createRule("server-imports-app", { path: "^server/" }, { path: "^mobile/" }),
+    createRule("app-imports-server", { path: "^mobile/" }, { path: "^server/" }),
+    createRule("file-cycle", {}, { circular: true }),
+    createRule(
       "server-module-cycle",
       { path: "^server/src/modules/[^/]+$" },
       { circular: true },

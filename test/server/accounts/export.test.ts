@@ -25,7 +25,7 @@ describe("GET /me/export", () => {
 
   it("holds the user's records from every table", async () => {
     const { client, asOwner, asDentist } = await createFullAccount(server);
-    const containing = (record) => expect.arrayContaining([expect.objectContaining(record)]);
+    const matchAnyItem = (record) => expect.arrayContaining([expect.objectContaining(record)]);
 
     const response = await client.get("/me/export");
 
@@ -36,8 +36,8 @@ describe("GET /me/export", () => {
       passkeys: [{ deviceName: "iPhone de Zuleica" }],
       devices: [{ pushId: "push-zuleica" }],
       offices: [{ street: "Avenida Paulista" }, { street: "Avenida Paulista" }],
-      media: containing({ url: asOwner.office.media[0].url }),
-      periodPrices: containing({ period: "full_day", priceCents: 50_000 }),
+      media: matchAnyItem({ url: asOwner.office.media[0].url }),
+      periodPrices: matchAnyItem({ period: "full_day", priceCents: 50_000 }),
       blocks: [{ date: "2027-03-31", period: "morning" }],
       bookings: [
         {
@@ -45,7 +45,7 @@ describe("GET /me/export", () => {
           method: "pix",
           totalCents: 22_000,
           slots: [{ date: "2027-03-15" }],
-          events: containing({ type: "completed" }),
+          events: matchAnyItem({ type: "completed" }),
         },
         { id: asOwner.booking.id, payoutCents: 20_000 },
       ],
@@ -53,7 +53,7 @@ describe("GET /me/export", () => {
       reports: [{ reason: "other" }],
       favourites: [{ officeId: asDentist.office.id }],
       userBlocks: [{ officeTitle: "Consultório na Paulista" }],
-      notifications: containing({ type: "booking_confirmed" }),
+      notifications: matchAnyItem({ type: "booking_confirmed" }),
     });
   });
 
@@ -77,10 +77,10 @@ describe("GET /me/export", () => {
 
   it("holds no record of another user", async () => {
     await createFullAccount(server);
-    const stranger = await createUser(server);
+    const otherUser = await createUser(server);
 
     const { exportedAt, user, sessions, termsAcceptances, ...sections } = (
-      await stranger.get("/me/export")
+      await otherUser.get("/me/export")
     ).body;
 
     expect([sessions.length, termsAcceptances.length]).toEqual([1, 1]);

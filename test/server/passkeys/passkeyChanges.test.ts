@@ -126,9 +126,9 @@ describe("DELETE /me/passkeys/:id", () => {
 
   it("answers 404 for another user's passkey", async () => {
     const passkey = await addPasskey(await createUser(server));
-    const stranger = await createUser(server);
+    const otherUser = await createUser(server);
 
-    expect((await stranger.delete(`/me/passkeys/${passkey.id}`)).status).toBe(404);
+    expect((await otherUser.delete(`/me/passkeys/${passkey.id}`)).status).toBe(404);
   });
 
   it("requires recent authentication", async () => {

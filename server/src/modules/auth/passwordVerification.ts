@@ -10,7 +10,7 @@ export interface PasswordAttempt {
   clientAddress: string;
 }
 
-/** The key includes `clientAddress`, so that a stranger cannot lock the account's owner out. */
+/** The key includes `clientAddress`, so that another client cannot lock the account's owner out. */
 export function buildFailedLoginLimit(email: string, clientAddress: string): RateLimit {
   return {
     problemCode: "too_many_failed_logins",
