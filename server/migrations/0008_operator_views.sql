@@ -10,6 +10,7 @@ select
   events.operator_note,
   bookings.status as current_status,
   bookings.office_title,
+  (bookings.starts_at at time zone bookings.time_zone)::date as booked_date,
   bookings.total_cents,
   payments.payment_intent_id,
   dentists.email as dentist_email,

@@ -82,6 +82,14 @@ describe("settleRefundManually", () => {
   });
 });
 
+describe("operator.booking_history", () => {
+  it("has the booked date", async () => {
+    await createRequestedBooking(server, { slots: [{ date: "2027-03-09", period: "evening" }] });
+
+    expect((await selectView("booking_history"))[0].booked_date).toBe("2027-03-09");
+  });
+});
+
 describe("operator.unreconciled_payments", () => {
   it("is empty after a cancellation that refunds only the subtotal", async () => {
     const { dentist, booking } = await createConfirmedBooking(server);
