@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { Modal, Platform, View } from "react-native";
 
 import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
 import { useIsReauthenticating } from "@/stores/reauthenticationStore";
@@ -57,7 +57,8 @@ export function ConfirmDialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS presents no Modal while one fades out, and a retry can reopen a dialog at once.
+      animationType={Platform.OS === "ios" ? "none" : "fade"}
       onRequestClose={handleDismiss}
     >
       <ThemeScope>
