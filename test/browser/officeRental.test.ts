@@ -65,8 +65,9 @@ async function bookAfternoonByPix({ page, t, fillField, pressControl }) {
 
 async function acceptRequest({ page, t, pressControl }) {
   await pressControl(new RegExp(`^${t("tabs.bookings")}`), "tab");
-  await pressControl(new RegExp(`^${t("bookings:accept.action.booking")}`));
-  await page.getByText(t("bookings:accept.done")).waitFor();
+  const acceptButton = page.getByRole("button", { name: t("bookings:accept.action.booking") });
+  await acceptButton.click();
+  await acceptButton.waitFor({ state: "detached" });
 }
 
 function waitForStatus({ page, t }, status) {
