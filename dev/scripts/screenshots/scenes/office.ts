@@ -114,7 +114,11 @@ export const officeScenes: Scene[] = [
       await pressControl(t("checkout:continue"));
       await pressControl(t("checkout:payment.methods.card"), "radio");
       await saveScreenshot("sheet");
-      await submitPayment(context);
+      const [cardPage] = await Promise.all([
+        context.page.waitForEvent("popup"),
+        submitPayment(context),
+      ]);
+      await cardPage.close();
       await saveScreenshot("pending");
       await expireHold(context);
     },
@@ -138,7 +142,14 @@ export const officeScenes: Scene[] = [
       await updateOffice({ prices: prices.filter(({ period }) => period !== "morning") });
       await pressControl(PAY_BUTTON_NAME);
       await saveScreenshot("slot-taken");
-      await updateOffice({ prices });
+      await updateOffice({ prices, status: "paused" });
+      await pressControl(t("checkout:continue"));
+      await pressControl(PAY_BUTTON_NAME);
+      await saveScreenshot("unavailable");
+      await pressControl(t("actions.back"));
+      await scrollToHeading(context, t("office:availability.title"));
+      await saveScreenshot("paused-office");
+      await updateOffice({ status: "published" });
     },
   },
   {

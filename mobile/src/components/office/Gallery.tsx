@@ -1,17 +1,17 @@
 import type { Media } from "@meumocho/contracts";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { FlatList, useWindowDimensions, View } from "react-native";
 
 import { Icon, RemoteImage, Text, Touchable } from "@/components/ui";
 
-import { MediaPager } from "./MediaPager";
 import { MediaViewer } from "./MediaViewer";
 
 export const GALLERY_ASPECT_RATIO = 4 / 3;
 
 export function Gallery({ media }: { media: Media[] }): ReactNode {
   const { t } = useTranslation("office");
+  const { width } = useWindowDimensions();
   const [visibleIndex, setVisibleIndex] = useState(0);
   const [openedIndex, setOpenedIndex] = useState<number | null>(null);
   const total = media.length;
@@ -24,7 +24,8 @@ export function Gallery({ media }: { media: Media[] }): ReactNode {
       <Touchable
         aria-label={t(`gallery.${item.kind}`, { position: index + 1, total })}
         onPress={() => setOpenedIndex(index)}
-        className="flex-1 active:opacity-90"
+        className="active:opacity-90"
+        style={{ width, height: width / GALLERY_ASPECT_RATIO }}
       >
         <RemoteImage url={photo?.url ?? null} thumbhash={photo?.thumbhash} className="flex-1" />
         {item.kind === "video" && (
@@ -47,11 +48,21 @@ export function Gallery({ media }: { media: Media[] }): ReactNode {
         <RemoteImage url={null} className="flex-1" />
       ) : (
         <>
-          <MediaPager
-            label={t("gallery.label")}
-            media={media}
-            onIndexChange={setVisibleIndex}
-            renderPage={renderPage}
+          <FlatList
+            accessibilityLabel={t("gallery.label")}
+            horizontal
+            pagingEnabled
+            bounces={false}
+            showsHorizontalScrollIndicator={false}
+            data={media}
+            renderItem={({ item, index }) => renderPage(item, index)}
+            // Only the neighbours of the visible page are downloaded.
+            initialNumToRender={2}
+            windowSize={3}
+            getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
+            onScroll={(event) =>
+              setVisibleIndex(Math.round(event.nativeEvent.contentOffset.x / width))
+            }
           />
           <View aria-hidden className="absolute bottom-3 right-3 rounded-full bg-scrim px-2.5 py-1">
             <Text variant="caption" color="on-fill" className="font-semibold">

@@ -1,17 +1,16 @@
 import type { Media } from "@meumocho/contracts";
 import { StatusBar } from "expo-status-bar";
-import { useVideoPlayer, VideoView } from "expo-video";
-import { useState, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { Modal } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
-import { IconButton, RemoteImage, Text, ThemeScope } from "@/components/ui";
+import { ThemeScope } from "@/components/ui";
 import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
 import { ColorSchemeContext } from "@/hooks/ui/useTheme";
 import { COLORS } from "@/tokens/colors";
 
-import { MediaPager } from "./MediaPager";
+import { ZoomablePager } from "./ZoomablePager";
 
 interface MediaViewerProps {
   media: Media[];
@@ -21,27 +20,7 @@ interface MediaViewerProps {
 
 /** The full-screen gallery, which is dark in both themes. */
 export function MediaViewer({ media, initialIndex, onClose }: MediaViewerProps): ReactNode {
-  const { t } = useTranslation(["office", "common"]);
-  const [visibleIndex, setVisibleIndex] = useState(initialIndex);
-  const total = media.length;
   useDismissOnBlur(true, onClose);
-
-  function renderPage(item: Media, index: number): ReactElement {
-    const label = t(`gallery.${item.kind}`, { position: index + 1, total });
-    if (item.kind === "photo") {
-      return (
-        <RemoteImage
-          url={item.url}
-          thumbhash={item.thumbhash}
-          label={label}
-          contentFit="contain"
-          className="flex-1 bg-page"
-        />
-      );
-    }
-    // Unmounting releases the player, so a video stops when it is swiped away.
-    return index === visibleIndex ? <VideoPage url={item.url} label={label} /> : <View />;
-  }
 
   return (
     <Modal
@@ -53,22 +32,12 @@ export function MediaViewer({ media, initialIndex, onClose }: MediaViewerProps):
       <StatusBar style="light" />
       <ColorSchemeContext value="dark">
         <ThemeScope>
-          {/* A Modal is a native root of its own, with its own insets. */}
+          {/* A Modal is a native root of its own, with its own insets and gestures. */}
           <SafeAreaProvider>
-            <SafeAreaView style={styles.page}>
-              <View className="min-h-14 flex-row items-center justify-between pl-2 pr-4">
-                <IconButton icon="close" label={t("common:actions.close")} onPress={onClose} />
-                <Text className="font-medium">
-                  {t("gallery.position", { position: visibleIndex + 1, total })}
-                </Text>
-              </View>
-              <MediaPager
-                label={t("gallery.fullScreenLabel")}
-                media={media}
-                initialIndex={initialIndex}
-                onIndexChange={setVisibleIndex}
-                renderPage={renderPage}
-              />
+            <SafeAreaView style={{ flex: 1, backgroundColor: COLORS.dark.page }}>
+              <GestureHandlerRootView>
+                <ZoomablePager media={media} initialIndex={initialIndex} onClose={onClose} />
+              </GestureHandlerRootView>
             </SafeAreaView>
           </SafeAreaProvider>
         </ThemeScope>
@@ -76,23 +45,3 @@ export function MediaViewer({ media, initialIndex, onClose }: MediaViewerProps):
     </Modal>
   );
 }
-
-function VideoPage({ url, label }: { url: string; label: string }): ReactNode {
-  const player = useVideoPlayer(url, (newPlayer) => newPlayer.play());
-  return (
-    <VideoView
-      accessibilityLabel={label}
-      player={player}
-      nativeControls
-      fullscreenOptions={{ enable: false }}
-      // Android's default surface does not move with a scrolling list.
-      surfaceType="textureView"
-      style={styles.video}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: COLORS.dark.page },
-  video: { width: "100%", height: "100%" },
-});

@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from "expo-image";
+import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +13,8 @@ interface RemoteImageProps {
   thumbhash?: string | null;
   /** Leave it out when the text beside the image says the same. */
   label?: string;
-  contentFit?: ImageContentFit;
+  /** Keeps every pixel. Otherwise the image is decoded at the size of its view. */
+  isZoomable?: boolean;
   /** Gives the size and the corners. */
   className: string;
 }
@@ -22,7 +23,7 @@ export function RemoteImage({
   url,
   thumbhash,
   label,
-  contentFit = "cover",
+  isZoomable = false,
   className,
 }: RemoteImageProps): ReactNode {
   return (
@@ -39,8 +40,8 @@ export function RemoteImage({
           source={{ uri: url }}
           recyclingKey={url}
           placeholder={thumbhash ? { thumbhash } : undefined}
-          contentFit={contentFit}
-          placeholderContentFit={contentFit}
+          placeholderContentFit="cover"
+          allowDownscaling={!isZoomable}
           transition={150}
           accessible={label !== undefined}
           accessibilityLabel={label}

@@ -3,24 +3,22 @@ import { useState } from "react";
 
 export { View as VideoView } from "react-native";
 
-function createPlayer() {
-  return {
+function createPlayer(source: unknown, setUpPlayer?: (player: object) => void) {
+  const player = {
+    source,
     playing: false,
     status: "readyToPlay",
-    play: jest.fn(),
-    pause: jest.fn(),
+    play: () => void (player.playing = true),
+    pause: () => void (player.playing = false),
     addListener: () => ({ remove: () => {} }),
   };
+  setUpPlayer?.(player);
+  return player;
 }
 
-export function useVideoPlayer(
-  _source: unknown,
-  setUpPlayer?: (player: ReturnType<typeof createPlayer>) => void,
-) {
-  const [player] = useState(() => {
-    const newPlayer = createPlayer();
-    setUpPlayer?.(newPlayer);
-    return newPlayer;
-  });
+/** As in the library, a new `source` creates a new player. */
+export function useVideoPlayer(source: unknown, setUpPlayer?: (player: object) => void) {
+  const [player, setPlayer] = useState(() => createPlayer(source, setUpPlayer));
+  if (player.source !== source) setPlayer(createPlayer(source, setUpPlayer));
   return player;
 }
