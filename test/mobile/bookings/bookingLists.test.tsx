@@ -124,6 +124,24 @@ describe("the advertiser's Bookings", () => {
     expect(await fetchStatuses(owner, series)).toEqual(["declined", "declined", "declined"]);
   });
 
+  it("shows that declining a R$220.00 request takes R$200.00 from the owner", async () => {
+    const { owner } = await createRequestedBooking(server);
+    await openRequests(owner);
+
+    await pressControl("Decline");
+
+    expect(screen.getByLabelText("You return: R$200.00")).toBeOnTheScreen();
+  });
+
+  it("groups a confirmed series of three dates in one card", async () => {
+    const { owner } = await createConfirmedSeries(server, { weekCount: 3 });
+    await openRequests(owner);
+
+    await pressControl("Confirmed", "tab");
+
+    expect(await screen.findByText("See all 3 dates")).toBeOnTheScreen();
+  });
+
   it("declines one date of a series and accepts the others at once", async () => {
     const { owner, series } = await createRequestedSeries(server, { weekCount: 3 });
     await openRequests(owner);

@@ -141,6 +141,7 @@ describe("map", () => {
   });
 
   it("returns to the list on Android's back button", async () => {
+    await createPublishedOffice(server);
     await openSearch(server);
     const addBackListener = jest.spyOn(BackHandler, "addEventListener");
     await pressControl("Map");

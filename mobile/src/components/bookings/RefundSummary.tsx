@@ -20,9 +20,10 @@ export function RefundSummary({ group }: { group: BookingGroup }): ReactNode {
   return (
     <DetailSection>
       <Text className="pb-3 font-medium">{formatSlots(listSlots(group))}</Text>
-      {group.bookings[0].viewerRole === "dentist" && (
-        <DetailRow label={t("cancel.paid")} value={formatMoney(sumViewerAmounts(group))} />
-      )}
+      <DetailRow
+        label={t(`cancel.viewerAmount.${group.bookings[0].viewerRole}`)}
+        value={formatMoney(sumViewerAmounts(group))}
+      />
       <DetailRow
         label={t("amounts.refund")}
         value={formatMoney(sumCancellationRefunds(group))}

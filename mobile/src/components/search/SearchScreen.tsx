@@ -20,6 +20,8 @@ export function SearchScreen(): ReactNode {
   const isFocused = useIsFocused();
   const [isMapShown, setIsMapShown] = useState(false);
   const Results = isMapShown ? ResultsMap : ResultsList;
+  // On a small phone the toggle would cover the button of an empty or failed list.
+  const hasToggle = isMapShown || search.query.isLoading || search.offices.length > 0;
 
   useHardwareBack(isFocused && isMapShown, () => setIsMapShown(false));
 
@@ -35,8 +37,7 @@ export function SearchScreen(): ReactNode {
       <SearchControls filters={search.filters} area={search.area} />
       <View className="flex-1">
         <Results search={search} bottomOffset={TOGGLE_CLEARANCE} />
-        {/* On a small phone the toggle would touch Retry. */}
-        {(isMapShown || !search.query.isLoadingError) && (
+        {hasToggle && (
           <Button
             label={t(isMapShown ? "map.hide" : "map.show")}
             icon={isMapShown ? "list" : "map"}

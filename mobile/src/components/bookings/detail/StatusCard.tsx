@@ -21,7 +21,7 @@ export function StatusCard({ booking }: { booking: Booking }): ReactNode {
       <Text role="heading" variant="heading" className="pt-1">
         {title}
       </Text>
-      {!hasDateInTitle && (
+      {(!hasDateInTitle || booking.slots.length > 1) && (
         <Text variant="label" className="font-medium">
           {formatSlots(booking.slots)}
         </Text>
