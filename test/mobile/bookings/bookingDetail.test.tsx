@@ -1,16 +1,7 @@
 import { timeoutManager } from "@tanstack/react-query";
-import { screen, waitFor } from "@testing-library/react-native";
-import { openURL } from "expo-linking";
-import { Share } from "react-native";
+import { screen } from "@testing-library/react-native";
 
-import {
-  fillFields,
-  pressControl,
-  renderApp,
-  restartApp,
-  setUpAppTests,
-  waitUntilIdle,
-} from "../../support/app";
+import { fillFields, pressControl, setUpAppTests } from "../../support/app";
 import { createApiClient } from "../../support/factories/apiClient";
 import {
   createCompletedBooking,
@@ -21,21 +12,14 @@ import {
   payBooking,
 } from "../../support/factories/bookings";
 import { advanceClock, advanceClockTo, runDueJobs } from "../../support/factories/clock";
-
-const FULL_ADDRESS = "Avenida Paulista, 1578, Sala 42 - Bela Vista, São Paulo - SP, 01310-200";
+import { openBooking } from "./openBooking";
 
 const server = setUpAppTests();
-
-async function openBooking(signedInAs, booking) {
-  const device = await renderApp(server, { signedInAs, route: `/bookings/${booking.id}` });
-  await screen.findByText("Timeline");
-  return device;
-}
 
 describe("status", () => {
   it("moves on by itself when the payment lands", async () => {
     const { dentist, booking } = await createPendingBooking(server);
-    await openBooking(dentist, booking);
+    await openBooking(server, dentist, booking);
 
     await payBooking(server, booking);
 
@@ -53,7 +37,7 @@ describe("status", () => {
         )
         .map(([, intervalMs]) => intervalMs);
     const { dentist, booking } = await createPendingBooking(server);
-    await openBooking(dentist, booking);
+    await openBooking(server, dentist, booking);
     expect(listActiveIntervals()).toContain(3_000);
 
     await advanceClockTo(server, booking.holdExpiresAt);
@@ -66,9 +50,31 @@ describe("status", () => {
   it("names the R$660.00 paid for three dates on the first date of a requested series", async () => {
     const { dentist, series } = await createRequestedSeries(server, { weekCount: 3 });
 
-    await openBooking(dentist, series.bookings[0]);
+    await openBooking(server, dentist, series.bookings[0]);
 
     expect(screen.getByText("You paid R$660.00 for all 3 dates")).toBeOnTheScreen();
+  });
+
+  it("lists creation, payment and acceptance in the timeline, oldest first", async () => {
+    const { dentist, booking } = await createConfirmedBooking(server);
+
+    await openBooking(server, dentist, booking);
+
+    const events = screen.getAllByText(/^(Booking created|Payment received|Accepted by .*)$/);
+    expect(events.map((event) => event.props.children)).toEqual([
+      "Booking created",
+      "Payment received",
+      "Accepted by the advertiser",
+    ]);
+  });
+
+  it("shows neither the address nor the contact of an unanswered request", async () => {
+    const { dentist, booking } = await createRequestedBooking(server);
+
+    await openBooking(server, dentist, booking);
+
+    expect(screen.getByText("Bela Vista, São Paulo - SP")).toBeOnTheScreen();
+    expect(screen.queryByText(/Avenida Paulista|4821|91234-5678/)).toBeNull();
   });
 
   it("explains a refund that needs the operator, without calling it refunded", async () => {
@@ -80,7 +86,7 @@ describe("status", () => {
     await owner.post(`/bookings/${booking.id}/decline`);
     await runDueJobs(server);
 
-    await openBooking(dentist, booking);
+    await openBooking(server, dentist, booking);
 
     expect(screen.getByText("Refund of R$220.00 is with our team")).toBeOnTheScreen();
     expect(screen.queryByText(/refunded/i)).toBeNull();
@@ -90,7 +96,7 @@ describe("status", () => {
 describe("cancellation", () => {
   it("asks again with R$0.00 when the 48 h deadline passes while the dialog is open", async () => {
     const { dentist, booking } = await createConfirmedBooking(server);
-    await openBooking(dentist, booking);
+    await openBooking(server, dentist, booking);
     await pressControl("Cancel booking");
     await advanceClockTo(server, booking.refundDeadlineAt);
 
@@ -104,7 +110,7 @@ describe("cancellation", () => {
 
   it("closes the dialog and shows the new status when the owner cancelled first", async () => {
     const { dentist, owner, booking } = await createConfirmedBooking(server);
-    await openBooking(dentist, booking);
+    await openBooking(server, dentist, booking);
     await pressControl("Cancel booking");
     await owner.post(`/bookings/${booking.id}/cancel`, {});
 
@@ -117,7 +123,7 @@ describe("cancellation", () => {
 
   it("refunds the total of R$220.00 and reverses the payout when the owner cancels", async () => {
     const { owner, booking } = await createConfirmedBooking(server);
-    await openBooking(owner, booking);
+    await openBooking(server, owner, booking);
 
     await pressControl("Cancel booking");
     await pressControl("Yes, cancel");
@@ -127,64 +133,10 @@ describe("cancellation", () => {
   });
 });
 
-describe("a confirmed booking", () => {
-  it("hands the address and the phone to the map, phone and WhatsApp apps", async () => {
-    const { dentist, booking } = await createConfirmedBooking(server);
-    await openBooking(dentist, booking);
-
-    for (const label of ["Directions", "Call", "WhatsApp"]) await pressControl(label);
-    await waitUntilIdle();
-
-    expect(jest.mocked(openURL).mock.calls.map(([url]) => decodeURIComponent(url))).toEqual([
-      "https://maps.apple.com/?ll=-23.561414,-46.655881&q=Avenida Paulista, 1578 - Bela Vista, São Paulo - SP, 01310-200",
-      "tel:+5511912345678",
-      "https://wa.me/5511912345678",
-    ]);
-  });
-
-  it("shares the address without the arrival instructions", async () => {
-    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
-    const { dentist, booking } = await createConfirmedBooking(server);
-    await openBooking(dentist, booking);
-
-    await pressControl("Share address");
-    await waitUntilIdle();
-
-    expect(share).toHaveBeenCalledWith({
-      message: `The address of your appointment: ${FULL_ADDRESS}`,
-    });
-  });
-
-  it("adds its slot to the calendar once, and asks before adding a duplicate", async () => {
-    const { dentist, booking } = await createConfirmedBooking(server);
-    const device = await openBooking(dentist, booking);
-
-    await pressControl("Add to calendar");
-    await screen.findByText("Added");
-    await restartApp(device, { route: `/bookings/${booking.id}` });
-    await pressControl("Add to calendar");
-
-    expect(screen.getByText("Add it again?")).toBeOnTheScreen();
-    expect(device.calendarEvents).toMatchObject([
-      { startsAt: new Date(`${booking.slots[0].date}T16:00:00Z`), location: FULL_ADDRESS },
-    ]);
-  });
-
-  it("shares the receipt as a PDF", async () => {
-    const { dentist, booking } = await createConfirmedBooking(server);
-    const device = await openBooking(dentist, booking);
-
-    await pressControl("Share receipt");
-
-    await waitFor(() => expect(device.sharedFiles).toHaveLength(1));
-    expect(device.sharedFiles[0].content.subarray(0, 5).toString()).toBe("%PDF-");
-  });
-});
-
 describe("a completed booking", () => {
   it("keeps a review of 1,001 characters without stars, and names both errors", async () => {
     const { dentist, booking } = await createCompletedBooking(server);
-    await openBooking(dentist, booking);
+    await openBooking(server, dentist, booking);
 
     await fillFields({ "Comment (optional)": "a".repeat(1001) });
     await pressControl("Send review");
@@ -198,7 +150,7 @@ describe("a completed booking", () => {
     const { dentist, booking } = await createCompletedBooking(server);
     await advanceClock(server, { days: 30 });
 
-    await openBooking(dentist, booking);
+    await openBooking(server, dentist, booking);
 
     expect(screen.getByText("The 30 days to review this booking have passed.")).toBeOnTheScreen();
     expect(screen.queryByText("Send review")).toBeNull();
@@ -206,7 +158,7 @@ describe("a completed booking", () => {
 
   it("opens its office with Book again", async () => {
     const { dentist, booking } = await createCompletedBooking(server);
-    await openBooking(dentist, booking);
+    await openBooking(server, dentist, booking);
 
     await pressControl("Book again");
 

@@ -2,7 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { openAuthSessionAsync } from "expo-web-browser";
 
-import { pressControl, renderApp, setUpAppTests } from "../../support/app";
+import { synchronizeServerClock } from "@/api/serverClock";
+
+import { goOffline, pressControl, renderApp, setUpAppTests } from "../../support/app";
 import {
   bookPeriods,
   fetchUpcomingBookings,
@@ -33,6 +35,18 @@ it("counts a Pix hold down by the server's clock", async () => {
   await renderApp(server, { signedInAs: dentist, route: `/bookings/${booking.id}` });
 
   expect(await screen.findByRole("timer")).toHaveTextContent(/^Expires in 09:\d\d$/);
+});
+
+it("removes the Pix code when the hold ends while the phone is offline", async () => {
+  const { booking, dentist } = await createPendingBooking(server);
+  await renderApp(server, { signedInAs: dentist, route: `/bookings/${booking.id}` });
+  await waitUntilIdle();
+  await goOffline();
+
+  synchronizeServerClock(booking.holdExpiresAt);
+
+  expect(await screen.findByText(/^The time to pay has ended/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Pix QR code")).toBeNull();
 });
 
 it("copies the Pix code", async () => {

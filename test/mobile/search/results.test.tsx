@@ -129,6 +129,18 @@ describe("results", () => {
     });
   });
 
+  it("keeps the filters after a 500, and lists their results on Retry", async () => {
+    await createPublishedOffice(server, { title: "Sala Paulista" });
+    const { device } = await openSearch(server);
+    const stopFailing = device.network.failRequests("GET /offices");
+    await applyFilters({ period: "Evening" });
+    stopFailing();
+
+    await pressControl("Retry");
+
+    expect(await screen.findByText("from R$250")).toBeOnTheScreen();
+  });
+
   it("loads the 21st office at the end of the first page", async () => {
     const owner = await createOwner(server);
     await Promise.all(Array.from({ length: 21 }, () => createPublishedOffice(server, { owner })));
