@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach } from "vitest";
+import { beforeAll, beforeEach } from "vitest";
 
 import { launchChromium } from "../../dev/scripts/chromium";
 
@@ -8,14 +8,13 @@ export function setUpBrowser() {
 
   beforeAll(async () => {
     browser.chromium = await launchChromium();
+    return () => browser.chromium.close();
   });
 
   beforeEach(async () => {
     browser.page = await browser.chromium.newPage({ locale: "pt-BR" });
     return () => browser.page.close();
   });
-
-  afterAll(() => browser.chromium.close());
 
   return browser;
 }

@@ -52,6 +52,14 @@ describe("Payout setup", () => {
     expect(await screen.findByText("Verified")).toBeVisible();
   });
 
+  it("returns to My offices on Done once the account is verified", async () => {
+    await openRoute(await createOwner(server), "/payout");
+
+    await pressControl("Done");
+
+    expect(await screen.findByText("No offices yet")).toBeVisible();
+  });
+
   it("opens a new link to continue an abandoned onboarding", async () => {
     await openRoute(await createAdvertiser(server), "/payout");
     await pressControl("Set up payouts");
