@@ -4,7 +4,13 @@ import { openAuthSessionAsync } from "expo-web-browser";
 
 import { synchronizeServerClock } from "@/api/serverClock";
 
-import { goOffline, pressControl, renderApp, setUpAppTests } from "../../support/app";
+import {
+  goOffline,
+  pressControl,
+  renderApp,
+  setUpAppTests,
+  waitUntilIdle,
+} from "../../support/app";
 import {
   bookPeriods,
   fetchUpcomingBookings,
