@@ -33,7 +33,7 @@ export function buildReceipt(config: Config, dentist: User, booking: Booking): R
     { label: text.owner, value: booking.owner.fullName },
     {
       label: text.office,
-      value: `${office.title}\n${office.neighbourhood}, ${office.city}/${office.uf}`,
+      value: `${office.title}\n${office.neighbourhood}, ${office.city} - ${office.uf}`,
     },
     { label: text.payment, value: `${text.methods[booking.method]}, ${paymentDate}` },
     { label: text.booking, value: booking.id },
