@@ -1,5 +1,6 @@
 import type { Clock } from "@meumocho/server/adapters/clock";
 import { addMilliseconds } from "@meumocho/server/time/durations";
+import pLimit from "p-limit";
 import pg from "pg";
 
 const RECONNECT_DELAY_MS = 500;
@@ -14,6 +15,8 @@ export async function openFakeClock(pool: pg.Pool, baseClock: Clock): Promise<Fa
   let offsetMs = 0;
   let listener: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
+  // pg deprecates concurrent queries on one connection.
+  const listenerMutex = pLimit(1);
 
   async function listenForOffset(): Promise<void> {
     listener = new pg.Client(pool.options.connectionString);
@@ -38,9 +41,11 @@ export async function openFakeClock(pool: pg.Pool, baseClock: Clock): Promise<Fa
     now: () => addMilliseconds(baseClock.now(), offsetMs),
     async advance(milliseconds) {
       // On the listening connection, this instance's own notification arrives before the result.
-      await listener.query(
-        "update fake_clock.state set offset_ms = offset_ms + $1 returning pg_notify('clock_offset', offset_ms::text)",
-        [milliseconds],
+      await listenerMutex(() =>
+        listener.query(
+          "update fake_clock.state set offset_ms = offset_ms + $1 returning pg_notify('clock_offset', offset_ms::text)",
+          [milliseconds],
+        ),
       );
       // pg-boss schedules retries by the database's clock.
       await pool.query(

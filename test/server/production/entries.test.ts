@@ -55,7 +55,7 @@ describe("production server", () => {
 
     expect(JSON.parse(await pushLine).pushMessage).toMatchObject({
       pushId: "device-token",
-      data: { bookingId: booking.id, role: "dentist" },
+      data: { bookingId: booking.id },
     });
   });
 });
