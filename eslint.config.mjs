@@ -29,6 +29,7 @@ export default defineConfig(
   {
     files: ["**/*.{ts,tsx}"],
     rules: {
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       "no-nested-ternary": "error",
       "@typescript-eslint/no-explicit-any": "error",

@@ -14,8 +14,9 @@ function findChromiumOnPath(): string | undefined {
 
 export function launchChromium(): Promise<Browser> {
   const executablePath = process.env.CHROMIUM_PATH || findChromiumOnPath();
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
+  }
   // Playwright's handler exits the process before the caller can clean up.
   return chromium.launch({ executablePath, handleSIGINT: false });
 }

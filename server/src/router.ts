@@ -31,8 +31,9 @@ function parseRequest(endpoint: Endpoint, request: Request): Record<string, unkn
     const schema = endpoint[part];
     if (!schema) continue;
     const result = validateInput(schema, request[part] ?? {});
-    if (!result.success)
+    if (!result.success) {
       throw createValidationError(result.errors.slice(0, MAX_REPORTED_FIELD_ERRORS));
+    }
     parsedParts[part] = result.value;
   }
   return parsedParts;

@@ -74,8 +74,9 @@ async function findMediaViolations({ devServer, mediaDirectory }, acknowledged) 
   const violations = [];
   for (const { id, url } of acknowledged.media) {
     const { ok } = await createApiClient(devServer).get(new URL(url).pathname);
-    if (!ok || !rows.some((row) => row.id === id))
+    if (!ok || !rows.some((row) => row.id === id)) {
       violations.push(`acknowledged photo is lost: ${id}`);
+    }
   }
   for (const entry of await readdir(mediaDirectory, { recursive: true, withFileTypes: true })) {
     if (entry.isFile() && !rows.some((row) => entry.name.startsWith(row.file_id))) {

@@ -84,8 +84,9 @@ export async function injectOutages(run) {
   const names = Array.from({ length: roundCount }, () => Object.keys(OUTAGES)).flat();
   for (const [index, name] of names.entries()) {
     await waitForProgress(run, (index + 1) / (names.length + 1));
-    if (index % 4 === 0)
+    if (index % 4 === 0) {
       armProviderTimeouts(run, index % 8 === 0 ? "timeoutAfter" : "timeoutBefore");
+    }
     await OUTAGES[name](run);
     run.report.count("Other faults", name);
   }

@@ -79,11 +79,12 @@ export async function answerCheckout(client, checkout, event: "owner_accepted" |
   const path = `/booking-series/${checkout.seriesId}/${verb}`;
   const { ok } = await postWithRetries(client, checkout.owner.session, path);
   countOperation(client, verb);
-  if (ok)
+  if (ok) {
     client.run.acknowledged.events.push({
       bookingIds: checkout.bookings.map(({ id }) => id),
       event,
     });
+  }
 }
 
 export async function uploadPhoto(client) {

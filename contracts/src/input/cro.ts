@@ -31,8 +31,9 @@ export function parseCro(text: string, selectedUf?: Uf | null): ParseResult<Cro>
   }
   const typedUf = parseUf(ufText);
   if (!typedUf.success) return { success: false, code: "cro_invalid" };
-  if (selectedUf && selectedUf !== typedUf.value)
+  if (selectedUf && selectedUf !== typedUf.value) {
     return { success: false, code: "cro_uf_mismatch" };
+  }
   return { success: true, value: { cro, croUf: typedUf.value } };
 }
 

@@ -72,6 +72,6 @@ async function runSelectedScenes(urls: ServerUrls): Promise<void> {
 
 const { "preview-url": previewUrl, "api-url": apiUrl } = options;
 if (previewUrl && apiUrl) await runSelectedScenes({ previewUrl, apiUrl });
-else if (previewUrl || apiUrl)
+else if (previewUrl || apiUrl) {
   throw new Error("--preview-url and --api-url must be given together");
-else await runWithServers(runSelectedScenes);
+} else await runWithServers(runSelectedScenes);

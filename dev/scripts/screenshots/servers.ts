@@ -57,8 +57,9 @@ export async function runWithServers(task: (urls: ServerUrls) => Promise<void>):
   try {
     // Expo starts only after the API is ready.
     while (!(await isResponding(previewUrl))) {
-      if (child.exitCode !== null)
+      if (child.exitCode !== null) {
         throw new Error(`startDev.ts exited with code ${child.exitCode}`);
+      }
       await setTimeout(POLL_INTERVAL_MS);
     }
     await task({ apiUrl: `http://localhost:${apiPort}`, previewUrl });

@@ -20,10 +20,12 @@ const clockSchema = z.object({
 const availabilitySchema = z.object({ isAvailable: z.boolean() });
 
 const translateError: ErrorRequestHandler = (error, request, _response, next) => {
-  if (error instanceof z.ZodError)
+  if (error instanceof z.ZodError) {
     throw new ProblemError("validation_failed", z.prettifyError(error));
-  if (error instanceof NoResultError)
+  }
+  if (error instanceof NoResultError) {
     throw new ProblemError("not_found", `No record for ${request.path}`);
+  }
   next(error);
 };
 

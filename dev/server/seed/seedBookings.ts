@@ -52,9 +52,9 @@ async function confirmBooking(
   weekCount = 1,
 ): Promise<Booking> {
   const booking = await requestBooking(dentist, office, minDaysAhead, weekCount);
-  if (booking.series)
+  if (booking.series) {
     await callEndpoint(office.owner, endpoints.acceptBookingSeries, { params: booking.series });
-  else await callEndpoint(office.owner, endpoints.acceptBooking, { params: booking });
+  } else await callEndpoint(office.owner, endpoints.acceptBooking, { params: booking });
   return booking;
 }
 

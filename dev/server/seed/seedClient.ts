@@ -26,8 +26,9 @@ export async function sendRequest(
     },
     body: isUpload ? body : JSON.stringify(body),
   });
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
+  }
   return response.status === 204 ? undefined : response.json();
 }
 

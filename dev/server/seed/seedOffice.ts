@@ -30,8 +30,9 @@ export async function seedOffice(
     form.set("file", new Blob([new Uint8Array(file)]));
     await sendRequest(owner, "post", `/offices/${id}/media`, form);
   }
-  if (schedule)
+  if (schedule) {
     await callEndpoint(owner, endpoints.replaceSchedule, { params: { id }, body: schedule });
+  }
   await callEndpoint(owner, endpoints.updateOffice, {
     params: { id },
     body: { status: "published" },

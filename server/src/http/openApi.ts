@@ -39,8 +39,9 @@ function describeParameters(location: "path" | "query" | "header", schema?: z.Zo
 }
 
 function describeRequestBody({ body, isUpload }: Endpoint): object | undefined {
-  if (isUpload)
+  if (isUpload) {
     return { required: true, content: { "multipart/form-data": { schema: UPLOAD_SCHEMA } } };
+  }
   if (!body) return undefined;
   return {
     // The router reads a missing body as an empty object.

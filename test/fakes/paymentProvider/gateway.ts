@@ -17,8 +17,9 @@ export function createFakePaymentGateway(provider: FakeProvider): PaymentGateway
         .executeTakeFirstOrThrow();
       if (!behaviour.isAvailable) throw new Error(`${operation.name} failed: isAvailable is false`);
       const result = await operation(provider, input);
-      if (behaviour.losesResponses)
+      if (behaviour.losesResponses) {
         throw new Error(`${operation.name} failed: losesResponses is true`);
+      }
       return result;
     };
   }

@@ -18,8 +18,9 @@ export async function getPaymentLedger(
   paymentIntentId: string,
 ): Promise<PaymentLedger> {
   const payment = await getFakePayment(provider, paymentIntentId);
-  if (payment.status !== "succeeded")
+  if (payment.status !== "succeeded") {
     return { paidCents: 0, refundedCents: 0, ownerCents: 0, platformCents: 0 };
+  }
 
   const refunds = await listRefunds(provider, paymentIntentId);
   const splits = refunds

@@ -86,8 +86,9 @@ describe("month view", () => {
 
   it("finds the oldest of 200 offices by a word without its accent", async () => {
     const { owner } = await createDraftOffice(server, { title: "Sala Ipê" });
-    for (let index = 1; index < 200; index++)
+    for (let index = 1; index < 200; index++) {
       await owner.post("/offices", { title: `Sala ${index}` });
+    }
     await openCalendar(server, { owner });
 
     await pressControl("Office");

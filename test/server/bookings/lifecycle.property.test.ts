@@ -127,8 +127,9 @@ async function bookSlots({ dentists, office, owner, scenarios }, step) {
 function runStep(state, step) {
   if (step.type === "book") return bookSlots(state, step);
   if (step.type === "advanceClock") return advanceClock(server, step);
-  if (step.type === "setBehaviour")
+  if (step.type === "setBehaviour") {
     return setProviderBehaviour(server.provider, { ...HEALTHY_PROVIDER, ...step.changes });
+  }
   const scenario = state.scenarios[step.index % state.scenarios.length];
   return scenario && BOOKING_STEPS[step.type](scenario, step);
 }

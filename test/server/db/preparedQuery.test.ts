@@ -30,8 +30,9 @@ async function bookAndReadStatuses() {
 async function addColumnToEveryTable() {
   const { pool } = server.dependencies;
   const { rows } = await pool.query("select tablename from pg_tables where schemaname = 'public'");
-  for (const { tablename } of rows)
+  for (const { tablename } of rows) {
     await pool.query(`alter table ${tablename} add new_column text`);
+  }
 }
 
 it("binds the values of each execution by name", async () => {

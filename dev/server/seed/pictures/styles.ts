@@ -172,8 +172,9 @@ const STYLE_ROWS: StyleRow[] = [
 /** Returns the item at `index`, wrapping around at the end of `items`. */
 export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
   const item = items[index % items.length];
-  if (item === undefined)
+  if (item === undefined) {
     throw new RangeError(`index must be a non-negative integer, got ${index}`);
+  }
   return item;
 }
 

@@ -15,13 +15,16 @@ export function BookingHint({ booking }: { booking: Booking }): ReactNode {
   const { payoutStatus, holdExpiresAt, responseDeadlineAt, refundStatus, refundCents } = booking;
 
   function getHint(): string | null {
-    if (booking.viewerRole === "advertiser")
+    if (booking.viewerRole === "advertiser") {
       return payoutStatus && t(`hints.payout.${payoutStatus}`);
+    }
     if (holdExpiresAt) return t("hints.payBy", { deadline: formatInstant(holdExpiresAt) });
-    if (responseDeadlineAt)
+    if (responseDeadlineAt) {
       return t("hints.answerBy", { deadline: formatInstant(responseDeadlineAt) });
-    if (refundStatus)
+    }
+    if (refundStatus) {
       return t(`refund.title.${refundStatus}`, { amount: formatMoney(refundCents ?? 0) });
+    }
     return canReview(booking, now) ? t("hints.review") : null;
   }
 

@@ -49,8 +49,9 @@ export function AvailabilitySection({
     }
     if (availability) return <SlotPicker availability={availability} {...pickerProps} />;
     if (isOnline && error) return <ErrorNotice error={error} onRetry={refetch} />;
-    if (isOnline)
+    if (isOnline) {
       return <SkeletonList count={1} item={<Skeleton className="h-96 rounded-card" />} />;
+    }
     return (
       <>
         <Notice tone="neutral" icon="offline" message={t("availability.offline")} />

@@ -28,8 +28,9 @@ export function BookBar({
   const { prices, isBookable } = office;
 
   function getAmountText(): string | undefined {
-    if (slots.length > 0)
+    if (slots.length > 0) {
       return formatMoney(calculatePriceBreakdown(priceSlots(slots, prices)).totalCents);
+    }
     if (prices.length === 0) return undefined;
     const lowestPriceCents = Math.min(...prices.map((price) => price.priceCents));
     // The office's card in Search shows the price of the searched period.

@@ -62,10 +62,11 @@ export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): React
   const galleryEnd = useWindowDimensions().width / GALLERY_ASPECT_RATIO - OFFICE_HEADER_HEIGHT;
 
   function handleBook(): void {
-    if (selection.slots.length > 0)
+    if (selection.slots.length > 0) {
       openCheckout({ officeId, slots: selection.slots, isSeries: false });
-    else
+    } else {
       scrollViewRef.current?.scrollTo({ y: availabilityOffsetRef.current - OFFICE_HEADER_HEIGHT });
+    }
   }
 
   const { data: office, error } = officeQuery;

@@ -57,8 +57,9 @@ export function RepeatWeeklySheet({
     isEmpty ? t("weekly.hint") : t("bar.summary", { count: slots.length }),
   ];
   // On a small phone, the list of skipped dates is scrolled out of view.
-  if (skippedDates.length > 0)
+  if (skippedDates.length > 0) {
     captionLines.push(t("weekly.skippedCount", { count: skippedDates.length }));
+  }
 
   function handleContinue(): void {
     onClose();

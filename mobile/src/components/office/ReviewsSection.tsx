@@ -41,15 +41,17 @@ export function ReviewsSection({ office, query }: ReviewsSectionProps): ReactNod
   }
 
   function renderFooter(): ReactNode {
-    if (!isOnline)
+    if (!isOnline) {
       return !reviews && <Notice tone="neutral" icon="offline" message={t("reviews.offline")} />;
-    if (error)
+    }
+    if (error) {
       return (
         <ErrorNotice
           error={error}
           onRetry={isFetchNextPageError ? query.fetchNextPage : query.refetch}
         />
       );
+    }
     if (!reviews) return <SkeletonList count={1} />;
     return (
       hasNextPage && (

@@ -55,8 +55,9 @@ export function PagedList<Item extends { id: string }>({
 
   function renderFooter(): ReactElement | null {
     if (!hasNextPage || !isOnline || isRefetchError) return null;
-    if (isFetchNextPageError && !isFetching)
+    if (isFetchNextPageError && !isFetching) {
       return <ErrorNotice error={error} onRetry={fetchNextPage} />;
+    }
     return <SkeletonList count={1} item={itemSkeleton} />;
   }
 

@@ -115,7 +115,8 @@ export function evictOutdatedBookings(
     if (detail && isOutdated(detail)) queryClient.removeQueries({ queryKey, type: "inactive" });
   }
   for (const [queryKey, series] of queryClient.getQueriesData<BookingSeries>(SERIES_QUERIES)) {
-    if (series?.bookings.some(isOutdated))
+    if (series?.bookings.some(isOutdated)) {
       queryClient.removeQueries({ queryKey, type: "inactive" });
+    }
   }
 }

@@ -26,8 +26,9 @@ export async function authenticateRequest(
 ): Promise<CurrentUser> {
   const accessToken = authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
   const claims = accessToken && verifyAccessToken(dependencies, accessToken);
-  if (!claims)
+  if (!claims) {
     throw new ProblemError("unauthenticated", "The access token is missing, invalid or expired");
+  }
 
   const [row] = await selectSessionUser(dependencies.db, claims);
   if (!row) throw new ProblemError("unauthenticated", "The session has ended");

@@ -16,8 +16,9 @@ export function calculateRefundSplit(
   rule: RefundRule | undefined,
   now: Date,
 ): Split {
-  if (rule === "total")
+  if (rule === "total") {
     return { ownerCents: booking.subtotalCents, platformCents: booking.feeCents };
+  }
   if (rule === "subtotal_until_deadline" && now < getRefundDeadline(booking.startsAt)) {
     return { ownerCents: booking.subtotalCents, platformCents: 0 };
   }

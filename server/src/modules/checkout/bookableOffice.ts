@@ -75,7 +75,8 @@ export async function getBookableOffice(
     );
   }
   const { id, ownerId, payoutAccountId, prices, ...snapshot } = row;
-  if (ownerId === dentistId)
+  if (ownerId === dentistId) {
     throw new ProblemError("own_office", `Office ${officeId} belongs to the caller`);
+  }
   return { id, ownerId, payoutAccountId, prices, snapshot };
 }

@@ -74,8 +74,9 @@ export async function listEarningsRows(
     .orderBy("movedAt", "desc")
     .orderBy("movements.id", "desc");
   if (page) query = query.limit(page.limit);
-  if (page?.after)
+  if (page?.after) {
     query = query.where(sql<boolean>`(moved_at, movements.id) < (${sql.join(page.after)})`);
+  }
 
   return (await query.execute()).map(({ movedAt, startsAt, timeZone, ...row }) => ({
     ...row,

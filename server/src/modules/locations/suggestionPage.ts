@@ -7,8 +7,9 @@ export async function getSuggestionPage<Item>(
   { cursor = "0", limit }: PageQuery,
   listFirstItems: (itemCount: number) => Promise<Item[]>,
 ): Promise<Page<Item>> {
-  if (!/^\d{0,4}$/.test(cursor))
+  if (!/^\d{0,4}$/.test(cursor)) {
     throw createValidationError([{ field: "cursor", code: "invalid" }]);
+  }
 
   const startIndex = Number(cursor);
   const endIndex = startIndex + limit;

@@ -34,8 +34,9 @@ export async function listUserBlocks(
     .orderBy("blocks.createdAt", "desc")
     .orderBy("blocks.id", "desc")
     .limit(limit + 1);
-  if (lastKey)
+  if (lastKey) {
     query = query.where(sql<boolean>`(blocks.created_at, blocks.id) < (${sql.join(lastKey)})`);
+  }
   const rows = await query.execute();
 
   const blocks = rows.map((row) => ({

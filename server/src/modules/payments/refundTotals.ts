@@ -65,8 +65,9 @@ export async function updateRefundTotals(
   for (const [index, booking] of bookings.entries()) {
     const refundCents = refundAmounts[index];
     const ownerRefundCents = ownerRefundAmounts[index];
-    if (refundCents === booking.refundCents && ownerRefundCents === booking.ownerRefundCents)
+    if (refundCents === booking.refundCents && ownerRefundCents === booking.ownerRefundCents) {
       continue;
+    }
     await transaction
       .updateTable("bookings")
       .set({ refundCents, ownerRefundCents })

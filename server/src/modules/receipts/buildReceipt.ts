@@ -18,8 +18,9 @@ export function buildReceipt(config: Config, dentist: User, booking: Booking): R
   if (booking.viewerRole !== "dentist") {
     throw new ProblemError("wrong_party", "Only the booking's dentist can download its receipt");
   }
-  if (booking.paidAt === null)
+  if (booking.paidAt === null) {
     throw new ProblemError("booking_not_paid", `Booking ${booking.id} is not paid`);
+  }
 
   const { office, refundCents } = booking;
   const { language, taxId } = dentist;

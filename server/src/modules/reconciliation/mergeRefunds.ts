@@ -20,8 +20,9 @@ function updateFromProvider(refund: RefundRow, providerRefund: ProviderRefund, n
   if (
     refund.failureCode !== null ||
     (isKnown && (status === "pending" || status === refund.status))
-  )
+  ) {
     return;
+  }
 
   refund.providerRefundId = refundId;
   refund.ownerCents = split.ownerCents;

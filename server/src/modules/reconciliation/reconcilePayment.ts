@@ -20,8 +20,9 @@ async function recoverPaymentIntentId(
   dependencies: Dependencies,
   payment: PaymentRow,
 ): Promise<string | null> {
-  if (dependencies.clock.now() >= addMilliseconds(payment.createdAt, IDEMPOTENCY_WINDOW_MS))
+  if (dependencies.clock.now() >= addMilliseconds(payment.createdAt, IDEMPOTENCY_WINDOW_MS)) {
     return null;
+  }
   const payer = await dependencies.db
     .selectFrom("users")
     .select(["fullName", "email", "phone", "taxId"])

@@ -28,8 +28,9 @@ async function refundLatePayment(
 ): Promise<void> {
   const takenBookings: BookingRow[] = [];
   for (const booking of bookings) {
-    if (booking.status === "expired" && (await hasTakenSlot(transaction, booking)))
+    if (booking.status === "expired" && (await hasTakenSlot(transaction, booking))) {
       takenBookings.push(booking);
+    }
   }
   const otherBookings = bookings.filter((booking) => !takenBookings.includes(booking));
   await applyTransition(dependencies, transaction, takenBookings, "late_payment_for_taken_slot");

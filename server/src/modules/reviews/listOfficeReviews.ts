@@ -35,8 +35,9 @@ export async function listOfficeReviews(
     .orderBy("reviews.createdAt", "desc")
     .orderBy("reviews.id", "desc")
     .limit(limit + 1);
-  if (lastKey)
+  if (lastKey) {
     query = query.where(sql<boolean>`(reviews.created_at, reviews.id) < (${sql.join(lastKey)})`);
+  }
   const rows = await query.execute();
   // A draft has no reviews, so only an empty page can be a 404.
   if (rows.length === 0) await getVisibleOffice(db, viewerId, officeId);

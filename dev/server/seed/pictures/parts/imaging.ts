@@ -51,8 +51,9 @@ export function drawMicroscope(context: Context): void {
   drawRoundedBox(context, [0, 1.2, 0], [0.16, 0.3, 0.16], context.style.upholstery);
   drawDisc(context, [0.25, 1.86, 0.03], 0.05, STEEL);
   drawTube(context, 0.04, STEEL, [0.55, 1.7, 0], [0.55, 1.5, 0]);
-  for (const z of [-0.06, 0.06])
+  for (const z of [-0.06, 0.06]) {
     drawTube(context, 0.04, GRAPHITE, [0.5, 1.5 + z / 2, z], [0.37, 1.57 + z / 2, z]);
+  }
   drawCylinder(context, [0.55, 1.3, 0], [0.09, 0.08], GRAPHITE);
   drawRoundedBox(context, [0.55, 1.36, 0], [0.16, 0.19, 0.15], ENAMEL, PROFILES.cushion);
   drawDisc(context, [0.55, 1.45, 0.08], 0.03, GRAPHITE);

@@ -10,8 +10,9 @@ export function AddressSection({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation("bookings");
   const { address, arrivalInstructions, office, status } = booking;
 
-  if (status === "requested")
+  if (status === "requested") {
     return <Notice tone="neutral" icon="lock" message={t("address.hidden")} />;
+  }
   if (address === null) return null;
   return (
     <DetailSection title={t("address.title")}>

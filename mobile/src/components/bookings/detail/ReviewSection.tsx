@@ -25,7 +25,8 @@ export function ReviewSection({ booking }: { booking: Booking }): ReactNode {
     );
   }
   if (viewerRole === "advertiser" || reviewDeadlineAt === null) return null;
-  if (canReview(booking, now))
+  if (canReview(booking, now)) {
     return <ReviewForm booking={booking} deadlineAt={reviewDeadlineAt} />;
+  }
   return <Notice tone="neutral" icon="star" message={t("errors:request.review_window_closed")} />;
 }

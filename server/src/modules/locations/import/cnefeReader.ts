@@ -65,8 +65,9 @@ function parseAddress(header: string[], line: string, lineNumber: number): Cnefe
   }
 
   const ibgeCode = Number(readField("COD_MUNICIPIO"));
-  if (!findCityByCode(ibgeCode))
+  if (!findCityByCode(ibgeCode)) {
     throw createError(`COD_MUNICIPIO ${ibgeCode} is not a municipality`);
+  }
 
   const lat = Number(readField("LATITUDE"));
   const lng = Number(readField("LONGITUDE"));
