@@ -15,7 +15,6 @@ const COLUMN_TYPES = {
   "bookings.uf": "Uf",
   "email_codes.purpose": "EmailCodePurpose",
   "media.kind": '"photo" | "video"',
-  "notifications.role": "Role",
   "notifications.type": "NotificationType",
   "offices.equipment": "Generated<Equipment[]>",
   "offices.status": 'Generated<"draft" | "published" | "paused">',

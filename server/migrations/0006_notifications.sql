@@ -5,8 +5,6 @@ create table notifications (
   sequence_number bigint not null generated always as identity,
   user_id uuid not null references users,
   booking_id uuid not null references bookings,
-  -- The recipient's role in the booking.
-  role text not null check (role in ('dentist', 'advertiser')),
   type text not null,
   -- Above 1 when the row stands for several dates of a series.
   booking_count integer not null check (booking_count > 0),

@@ -9,7 +9,6 @@ import {
   pageQuerySchema,
 } from "./common";
 import type { EndpointTable } from "./endpoint";
-import { ROLES } from "./roles";
 
 const REMINDER_TYPES = ["response_reminder", "booking_reminder", "review_reminder"] as const;
 
@@ -39,8 +38,6 @@ const notificationSchema = z.object({
   id: idSchema,
   type: z.enum(NOTIFICATION_TYPES),
   bookingId: idSchema,
-  /** The user's role in that booking. */
-  role: z.enum(ROLES),
   /** `title` and `body` are in the user's current language. */
   title: z.string(),
   body: z.string(),

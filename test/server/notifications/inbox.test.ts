@@ -21,7 +21,7 @@ async function createCancelledRequest() {
 }
 
 describe("GET /notifications", () => {
-  it("returns a paid request with its booking, role and text", async () => {
+  it("returns a paid request with its booking and text", async () => {
     const { owner, booking } = await createRequestedBooking(server, {
       slots: [{ date: "2027-03-09", period: "afternoon" }],
     });
@@ -33,7 +33,6 @@ describe("GET /notifications", () => {
         id: expect.any(String),
         type: "booking_requested",
         bookingId: booking.id,
-        role: "advertiser",
         title: "Novo pedido de reserva",
         body: "Você recebeu um pedido já pago para Consultório na Paulista (9 de março). Responda até 2 de março, às 12:00.",
         readAt: null,

@@ -101,7 +101,6 @@ describe("push delivery", () => {
       createNotification({ ...server.dependencies, pushSender: null }, transaction, {
         type: "booking_expired",
         userId: dentist.id,
-        role: "dentist",
         bookingId: booking.id,
         bookingCount: 1,
       }),

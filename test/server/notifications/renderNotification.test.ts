@@ -7,7 +7,6 @@ function renderRow(overrides: Partial<NotificationRow>) {
   return renderNotification({
     id: "notification-id",
     type: "booking_requested",
-    role: "dentist",
     bookingId: "booking-id",
     bookingCount: 1,
     slotStartsAt: null,

@@ -98,7 +98,7 @@ describe("notifications of booking transitions", () => {
     await advanceClock(server, { hours: 24 });
 
     expect(await listNotifications(owner, "request_missed")).toMatchObject([
-      { bookingId: booking.id, role: "advertiser" },
+      { bookingId: booking.id },
     ]);
   });
 

@@ -70,7 +70,6 @@ export async function applyTransition(
     await createNotification(dependencies, transaction, {
       type,
       userId,
-      role,
       bookingId,
       bookingCount: bookings.length,
     });

@@ -1,4 +1,4 @@
-import type { NotificationType, Role } from "@meumocho/contracts";
+import type { NotificationType } from "@meumocho/contracts";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Transaction } from "../../db/database";
@@ -13,8 +13,6 @@ const MAX_PUSH_DEVICES = 10;
 export interface NewNotification {
   type: NotificationType;
   userId: string;
-  /** The recipient's role in the booking. */
-  role: Role;
   bookingId: string;
   /** Above 1 when the notification stands for several dates of a series. */
   bookingCount: number;

@@ -27,7 +27,6 @@ export async function listNotifications(
     id: row.id,
     type: row.type,
     bookingId: row.bookingId,
-    role: row.role,
     ...renderNotification(row),
     readAt: row.readAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),

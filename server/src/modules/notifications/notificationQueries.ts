@@ -1,4 +1,4 @@
-import type { BookingStatusReason, Language, NotificationType, Role } from "@meumocho/contracts";
+import type { BookingStatusReason, Language, NotificationType } from "@meumocho/contracts";
 import type { SelectQueryBuilder } from "kysely";
 
 import type { Database } from "../../db/database";
@@ -8,7 +8,6 @@ import type { DB } from "../../db/schema";
 export interface NotificationRow {
   id: string;
   type: NotificationType;
-  role: Role;
   bookingId: string;
   bookingCount: number;
   slotStartsAt: Date | null;
@@ -34,7 +33,6 @@ export function selectNotifications(
     .select(({ selectFrom }) => [
       "notifications.id",
       "notifications.type",
-      "notifications.role",
       "notifications.bookingId",
       "notifications.bookingCount",
       "notifications.slotStartsAt",

@@ -41,7 +41,6 @@ const sendResponseReminder: ReminderSender = async (dependencies, transaction, r
   await createNotification(dependencies, transaction, {
     type: "response_reminder",
     userId: reminder.ownerId,
-    role: "advertiser",
     bookingId: openRequests[0].id,
     bookingCount: openRequests.length,
   });
@@ -54,7 +53,6 @@ const sendBookingReminder: ReminderSender = async (dependencies, transaction, re
   await createNotification(dependencies, transaction, {
     type: "booking_reminder",
     userId: dentistId,
-    role: "dentist",
     bookingId,
     bookingCount: 1,
     slotStartsAt,
@@ -87,7 +85,6 @@ const sendReviewReminder: ReminderSender = async (dependencies, transaction, rem
   await createNotification(dependencies, transaction, {
     type: "review_reminder",
     userId: dentistId,
-    role: "dentist",
     bookingId,
     bookingCount: 1,
   });

@@ -28,7 +28,6 @@ export async function recordRefundEvents(
   await createNotification(dependencies, transaction, {
     type: type === "refund_failed" ? "refund_needs_attention" : "refund_succeeded",
     userId: payment.dentistId,
-    role: "dentist",
     bookingId: firstAmount.bookingId,
     bookingCount: amounts.length,
   });
