@@ -7,9 +7,9 @@ import { cleanupAsync, configure } from "@testing-library/react-native";
 // A wait ends as soon as its condition holds, so only a failing test takes this long.
 configure({ asyncUtilTimeout: 20_000 });
 
-// The library's own hook yields to the event loop before it unmounts, which lets a response
-// render outside act(). Opting out of that hook also leaves this flag to us.
-globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+// A real server's response can render at any time, so act() cannot wrap every update. The library
+// still sets this flag around each render and event. Its own clean-up hook would leave it set.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 afterEach(cleanupAsync);
 
 jest.mock("@gorhom/bottom-sheet", () => require("./mocks/bottomSheet").bottomSheetMock);
