@@ -8,6 +8,7 @@ import { OfficeRow } from "@/components/office/OfficeRow";
 import { EmptyState, Notice, ScrollArea } from "@/components/ui";
 import { openBookingsTab } from "@/helpers/checkout/navigation";
 import { formatLocality } from "@/helpers/office/address";
+import { findCover } from "@/helpers/office/cover";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 
 import { CheckoutTerms, NoRefundWarning } from "./CheckoutTerms";
@@ -64,7 +65,7 @@ export function QuoteSummary({
 }
 
 function QuotedOffice({ office }: { office: Office }): ReactNode {
-  const cover = office.media.find((media) => media.kind === "photo");
+  const cover = findCover(office.media);
 
   return (
     <OfficeRow

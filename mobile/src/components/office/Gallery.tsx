@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, useWindowDimensions, View } from "react-native";
 
 import { Icon, RemoteImage, Text, Touchable } from "@/components/ui";
+import { findCover } from "@/helpers/office/cover";
 
 import { MediaViewer } from "./MediaViewer";
 
@@ -15,7 +16,7 @@ export function Gallery({ media }: { media: Media[] }): ReactNode {
   const [visibleIndex, setVisibleIndex] = useState(0);
   const [openedIndex, setOpenedIndex] = useState<number | null>(null);
   const total = media.length;
-  const cover = media.find((item) => item.kind === "photo");
+  const cover = findCover(media);
 
   function renderPage(item: Media, index: number): ReactElement {
     // A video has no thumbnail, and is downloaded only in the full-screen view.

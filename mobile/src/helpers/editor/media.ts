@@ -35,10 +35,6 @@ export function validateSelection(files: PickedMedia[], freeCount: number): Vali
   return { acceptedFiles, rejectionCounts };
 }
 
-export function findCover(media: Media[]): Media | undefined {
-  return media.find((item) => item.kind === "photo");
-}
-
 export function countPhotos(media: Media[]): number {
   return media.filter((item) => item.kind === "photo").length;
 }

@@ -1,7 +1,7 @@
 import type { Media } from "@meumocho/contracts";
 import { useTranslation } from "react-i18next";
 
-import { findCover } from "@/helpers/editor/media";
+import { findCover } from "@/helpers/office/cover";
 
 /** `Photo 1 of 5 · Cover` or `Video 4 of 5`. */
 export function useMediaLabel(media: Media[], item: Media): string {

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ConfirmDialog, ErrorNotice, Notice, QuickAction, Sheet } from "@/components/ui";
-import { canDeleteMedia, findCover, reorderMediaIds } from "@/helpers/editor/media";
+import { canDeleteMedia, reorderMediaIds } from "@/helpers/editor/media";
+import { findCover } from "@/helpers/office/cover";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useMediaLabel } from "@/hooks/editor/useMediaLabel";
 import { useDeleteMedia, useReorderMedia } from "@/hooks/editor/useMediaMutations";

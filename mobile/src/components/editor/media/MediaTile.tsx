@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
-import { findCover } from "@/helpers/editor/media";
+import { findCover } from "@/helpers/office/cover";
 import { useMediaLabel } from "@/hooks/editor/useMediaLabel";
 
 import { MediaThumbnail } from "./MediaThumbnail";

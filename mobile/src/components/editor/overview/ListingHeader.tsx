@@ -6,7 +6,7 @@ import { View } from "react-native";
 
 import { Notice, RemoteImage, Text } from "@/components/ui";
 import { getListingState } from "@/helpers/editor/listing";
-import { findCover } from "@/helpers/editor/media";
+import { findCover } from "@/helpers/office/cover";
 import { formatLocality } from "@/helpers/office/address";
 
 import { HiddenListingNotice } from "../HiddenListingNotice";
