@@ -18,6 +18,7 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Database } from "../../db/database";
 import type { OfficeRow } from "../../db/locks";
 import type { DB } from "../../db/schema";
+import { getAverageRating } from "./averageRating";
 
 interface ExtendedOfficeRow extends Omit<
   OfficeRow,
@@ -77,7 +78,7 @@ export function computeOfficeFields(row: ExtendedOfficeRow): ComputedFields {
     createdAt: row.createdAt.toISOString(),
     isBookable: row.status === "published" && payoutVerified,
     isSuspended: row.suspendedAt !== null,
-    ratingAvg: row.ratingCount === 0 ? null : row.ratingSum / row.ratingCount,
+    ratingAvg: getAverageRating(row),
     unmetPublishChecks: listUnmetPublishChecks({ ...row, priceCount, payoutVerified }),
   };
 }

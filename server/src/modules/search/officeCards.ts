@@ -5,6 +5,7 @@ import type { Database } from "../../db/database";
 import type { OfficeRow } from "../../db/locks";
 import type { DB } from "../../db/schema";
 import { selectCover, toCoverFields, type Cover } from "../media/cover";
+import { getAverageRating } from "../offices/averageRating";
 import { hasRow } from "./hasRow";
 
 /** The public columns of a published office. The exact point is never among them. */
@@ -97,7 +98,7 @@ export function toOfficeCard(
     lat: row.lat,
     lng: row.lng,
     lowestPriceCents: row.lowestPriceCents,
-    ratingAvg: row.ratingCount === 0 ? null : row.ratingSum / row.ratingCount,
+    ratingAvg: getAverageRating(row),
     ratingCount: row.ratingCount,
     distanceMeters,
     isFavourite: row.isFavourite,
