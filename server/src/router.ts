@@ -4,7 +4,7 @@ import { z } from "zod";
 
 import type { Dependencies } from "./dependencies";
 import { authenticateRequest } from "./modules/auth/authentication";
-import { requireRecentAuthentication } from "./modules/users/recentAuthentication";
+import { assertRecentAuthentication } from "./modules/users/recentAuthentication";
 import { createValidationError, ProblemError } from "./http/problem";
 import type { CurrentUser, Route } from "./http/route";
 
@@ -21,7 +21,7 @@ async function authorizeRequest(
   if (endpoint.access !== "user" && !user.roles.includes(endpoint.access)) {
     throw new ProblemError("role_required", `This call requires the role "${endpoint.access}"`);
   }
-  if (endpoint.requiresRecentAuthentication) requireRecentAuthentication(dependencies, user);
+  if (endpoint.requiresRecentAuthentication) assertRecentAuthentication(dependencies, user);
   return user;
 }
 

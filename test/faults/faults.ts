@@ -98,7 +98,7 @@ export async function injectKills(run) {
   const random = createRandom(`${seed} kills`);
   for (let killIndex = 0; killIndex < kills; killIndex += 1) {
     await waitForProgress(run, (killIndex + 1) / (kills + 1));
-    const instanceIndex = random.drawInteger(0, run.instances.length - 1);
+    const instanceIndex = random.sampleInteger(0, run.instances.length - 1);
     const instance = run.instances[instanceIndex];
     const method = KILL_POINTS[killIndex % KILL_POINTS.length];
     if (method) sendMessage(instance, { gatewayFault: { method, effect: "killAfter" } });

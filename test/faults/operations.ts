@@ -22,18 +22,18 @@ export async function createCheckout(client, { isSeries }) {
   const { run, random } = client;
   const { dentists, firstDate, listings } = run.population;
   run.checkoutCount += 1;
-  const dayIndex = run.checkoutCount + random.drawInteger(1, CONTENDED_DAY_COUNT);
+  const dayIndex = run.checkoutCount + random.sampleInteger(1, CONTENDED_DAY_COUNT);
   const { office, owner } = listings[dayIndex % listings.length];
   const date = addDays(firstDate, Math.floor(dayIndex / listings.length) % DATE_COUNT);
-  const period = random.drawItem(PERIODS);
+  const period = random.sampleItem(PERIODS);
   const slots = (isSeries ? [0, 7, 14] : [0]).map((days) => ({
     date: addDays(date, days),
     period,
   }));
-  const dentist = random.drawItem(dentists);
+  const dentist = random.sampleItem(dentists);
 
   const path = isSeries ? "/booking-series" : "/bookings";
-  const request = { officeId: office.id, slots, method: random.drawItem(["pix", "card"]) };
+  const request = { officeId: office.id, slots, method: random.sampleItem(["pix", "card"]) };
   const { ok, body } = await postWithRetries(client, dentist.session, path, request);
   countOperation(client, isSeries ? "book a series" : "book");
   if (!ok) return undefined;
@@ -63,7 +63,7 @@ const ACTIONS = {
 
 export async function changeBooking(client, checkout, event: keyof typeof ACTIONS) {
   const { party, verb } = ACTIONS[event];
-  const { id } = client.random.drawItem(checkout.bookings);
+  const { id } = client.random.sampleItem(checkout.bookings);
   const path = `/bookings/${id}/${verb}`;
   const { ok, body } = await postWithRetries(client, checkout[party].session, path);
   countOperation(client, verb);
@@ -88,7 +88,7 @@ export async function answerCheckout(client, checkout, event: "owner_accepted" |
 }
 
 export async function uploadPhoto(client) {
-  const { office, owner } = client.random.drawItem(client.run.population.listings);
+  const { office, owner } = client.random.sampleItem(client.run.population.listings);
   const form = new FormData();
   form.set("file", new Blob([TINY_PHOTO]), "photo.png");
   const path = `/offices/${office.id}/media`;

@@ -29,7 +29,7 @@ function recordProblem(run, instance, path, response, problem) {
 
 /** One attempt, at a running instance as a load balancer would choose. Status 0 means no response. */
 export async function postOnce({ run, random }, path, { body, headers }) {
-  const instance = random.drawItem(run.instances.filter(({ child }) => child.connected));
+  const instance = random.sampleItem(run.instances.filter(({ child }) => child.connected));
   let response;
   let text;
   try {

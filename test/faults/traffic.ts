@@ -12,35 +12,36 @@ const POLLING_DELAY_MS = 20_000;
 
 async function continueAfterPayment(client, checkout) {
   const { random } = client;
-  const answer = random.drawBoolean(0.7) ? "owner_accepted" : "owner_declined";
+  const answer = random.sampleBoolean(0.7) ? "owner_accepted" : "owner_declined";
   await Promise.all([
     answerCheckout(client, checkout, answer),
-    random.drawBoolean(0.15) && changeBooking(client, checkout, "dentist_cancelled"),
+    random.sampleBoolean(0.15) && changeBooking(client, checkout, "dentist_cancelled"),
   ]);
   if (answer === "owner_declined") return;
   await Promise.all([
-    random.drawBoolean(0.3) && changeBooking(client, checkout, "dentist_cancelled"),
-    random.drawBoolean(0.2) && changeBooking(client, checkout, "owner_cancelled"),
+    random.sampleBoolean(0.3) && changeBooking(client, checkout, "dentist_cancelled"),
+    random.sampleBoolean(0.2) && changeBooking(client, checkout, "owner_cancelled"),
   ]);
 }
 
 async function runCheckoutScenario(client) {
   const { random } = client;
-  const checkout = await createCheckout(client, { isSeries: random.drawBoolean(0.2) });
+  const checkout = await createCheckout(client, { isSeries: random.sampleBoolean(0.2) });
   if (!checkout) return;
 
-  const isAbandoned = random.drawBoolean(0.03);
+  const isAbandoned = random.sampleBoolean(0.03);
   if (isAbandoned) return;
 
-  const isCancelledUnpaid = random.drawBoolean(0.15);
+  const isCancelledUnpaid = random.sampleBoolean(0.15);
   if (isCancelledUnpaid) {
     await changeBooking(client, checkout, "dentist_cancelled");
-    const isPaidLate = random.drawBoolean(0.4);
-    if (isPaidLate) await payCheckout(client, checkout, { webhookCount: random.drawInteger(0, 1) });
+    const isPaidLate = random.sampleBoolean(0.4);
+    if (isPaidLate)
+      await payCheckout(client, checkout, { webhookCount: random.sampleInteger(0, 1) });
     return;
   }
 
-  const webhookCount = random.drawItem([0, 1, 1, 1, 2]);
+  const webhookCount = random.sampleItem([0, 1, 1, 1, 2]);
   await payCheckout(client, checkout, { webhookCount });
   if (webhookCount > 0) await continueAfterPayment(client, checkout);
   else client.deferredCheckouts.push({ ...checkout, resumeAt: Date.now() + POLLING_DELAY_MS });
@@ -53,7 +54,7 @@ export async function runClient(run, clientIndex: number) {
   while (run.operationCount < run.options.operations || run.isInjectingFaults) {
     if (client.deferredCheckouts[0]?.resumeAt <= Date.now()) {
       await continueAfterPayment(client, client.deferredCheckouts.shift());
-    } else if (random.drawBoolean(run.isStorageFailing ? 0.3 : 0.03)) {
+    } else if (random.sampleBoolean(run.isStorageFailing ? 0.3 : 0.03)) {
       await uploadPhoto(client);
     } else {
       await runCheckoutScenario(client);

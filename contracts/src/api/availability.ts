@@ -18,7 +18,7 @@ export const CALENDAR_STATES = ["free", "blocked", "closed", "held", "booked"] a
 const basePeriodSchema = z.enum(BASE_PERIODS);
 const periodListField = z.array(periodSchema).max(PERIODS.length);
 
-export function refuseReversedDateRange(
+export function validateDateOrder(
   { date, endDate }: { date?: string | null; endDate?: string | null },
   context: z.RefinementCtx,
 ): void {
@@ -26,7 +26,7 @@ export function refuseReversedDateRange(
 }
 
 /** Two entries with the same `key` could contradict each other. */
-function refuseDuplicates<Key extends string>(
+function createUniqueKeyValidator<Key extends string>(
   key: Key,
 ): (entries: Record<Key, unknown>[], context: z.RefinementCtx) => void {
   return (entries, context) => {
@@ -43,7 +43,7 @@ const availabilityQuerySchema = z
     date: dateField.optional().describe("Defaults to the first date of the booking window"),
     endDate: dateField.optional().describe("Defaults to the last date of the booking window"),
   })
-  .superRefine(refuseReversedDateRange);
+  .superRefine(validateDateOrder);
 
 const availabilitySchema = z.object({
   firstDate: dateSchema.describe("The first date of the booking window: the office's tomorrow"),
@@ -55,7 +55,7 @@ const blocksBodySchema = z.object({
   days: z
     .array(z.object({ date: dateField, periods: periodListField }))
     .max(MAX_DATES_PER_REQUEST)
-    .superRefine(refuseDuplicates("date")),
+    .superRefine(createUniqueKeyValidator("date")),
 });
 
 const blocksSchema = z.object({
@@ -66,7 +66,7 @@ const scheduleBodySchema = z.object({
   weekdays: z
     .array(z.object({ weekday: z.int().min(1).max(7), periods: periodListField }))
     .max(ISO_WEEKDAYS.length)
-    .superRefine(refuseDuplicates("weekday")),
+    .superRefine(createUniqueKeyValidator("weekday")),
   closedOnHolidays: z.boolean(),
 });
 

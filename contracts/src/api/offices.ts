@@ -71,7 +71,7 @@ export const officeFields = {
 };
 
 /** `lat` and `lng` are both numbers, both null or both absent. */
-function requireCoordinatePair(
+function validateCoordinatePair(
   { lat, lng }: { lat?: number | null; lng?: number | null },
   context: z.RefinementCtx,
 ): void {
@@ -84,11 +84,11 @@ const optionalFieldsSchema = z.object(officeFields).partial();
 
 const newOfficeSchema = optionalFieldsSchema
   .extend({ title: officeFields.title })
-  .superRefine(requireCoordinatePair);
+  .superRefine(validateCoordinatePair);
 
 const officeChangesSchema = optionalFieldsSchema
   .extend({ status: officeStatusSchema.optional() })
-  .superRefine(requireCoordinatePair);
+  .superRefine(validateCoordinatePair);
 
 export type NewOffice = z.output<typeof newOfficeSchema>;
 export type OfficeChanges = z.output<typeof officeChangesSchema>;

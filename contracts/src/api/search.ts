@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { addFieldError } from "../input/fieldErrors";
 import { allowBlank, createLineField, dateField, ufField } from "../input/fields";
-import { refuseReversedDateRange } from "./availability";
+import { validateDateOrder } from "./availability";
 import {
   centsSchema,
   createPageSchema,
@@ -72,7 +72,7 @@ function validateCoordinates(filters: SearchFilters, context: z.RefinementCtx): 
 
 const searchQuerySchema = searchFiltersSchema
   .extend(pageQuerySchema.shape)
-  .superRefine(refuseReversedDateRange)
+  .superRefine(validateDateOrder)
   .superRefine(validateCoordinates);
 
 export type SearchQuery = z.output<typeof searchQuerySchema>;

@@ -11,18 +11,18 @@ import { parseUf } from "./uf";
 
 const MAX_PARSED_FIELD_LENGTH = 320;
 
-function refuseInvalidCharacters(text: string, context: z.RefinementCtx): void {
+function validateCharacters(text: string, context: z.RefinementCtx): void {
   if (hasInvalidCharacters(text)) addFieldError(context, "invalid_characters");
 }
 
 /** Single-line text of at most `maxLength` code points. Add `.min(1)` to require it. */
 export function createLineField(maxLength: number): z.ZodString {
-  return z.string().overwrite(normalizeLine).max(maxLength).superRefine(refuseInvalidCharacters);
+  return z.string().overwrite(normalizeLine).max(maxLength).superRefine(validateCharacters);
 }
 
 /** Multi-line text of at most `maxLength` code points. */
 export function createTextField(maxLength: number): z.ZodString {
-  return z.string().overwrite(normalizeText).max(maxLength).superRefine(refuseInvalidCharacters);
+  return z.string().overwrite(normalizeText).max(maxLength).superRefine(validateCharacters);
 }
 
 /** Accepts a value as people type it, and outputs what `parse` returns. */
@@ -58,11 +58,7 @@ export const cepField = createParsedField(parseCep);
 export const taxIdField = createParsedField(parseTaxId);
 
 // NFC, because keyboards differ in how they encode an accented letter. Spaces are significant.
-export const passwordField = z
-  .string()
-  .normalize("NFC")
-  .max(128)
-  .superRefine(refuseInvalidCharacters);
+export const passwordField = z.string().normalize("NFC").max(128).superRefine(validateCharacters);
 export const newPasswordField = passwordField.min(8);
 
 export const idField = z.guid().toLowerCase();

@@ -19,7 +19,7 @@ const MAX_QUERY_AGE_MS = 200 * 24 * 60 * 60 * 1000;
 /** Spread into a query's options to keep its data across restarts, while the cache has room. */
 export const PERSISTED_QUERY = { gcTime: Infinity, meta: { persistencePriority: 1 } };
 /** `PERSISTED_QUERY` for data that must be readable offline: it is the last to be evicted. */
-export const ESSENTIAL_QUERY = { gcTime: Infinity, meta: { persistencePriority: 2 } };
+export const HIGH_PRIORITY_PERSISTED_QUERY = { gcTime: Infinity, meta: { persistencePriority: 2 } };
 
 type SavedQuery = DehydratedState["queries"][number];
 

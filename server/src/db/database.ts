@@ -44,7 +44,7 @@ function getSocket(client: pg.PoolClient): Socket {
  * Closes a checked-out connection that has no traffic, as after a failover or a network partition.
  * pg's `query_timeout` would only reject the query, and return the dead connection to the pool.
  */
-function enforceSocketTimeout(pool: pg.Pool): void {
+function configureSocketTimeout(pool: pg.Pool): void {
   pool.on("connect", (client) => {
     const socket = getSocket(client);
     socket.on("timeout", () =>
@@ -76,7 +76,7 @@ export function createPool(databaseUrl: string, logger: Logger, poolSize?: numbe
     logger.warn({ error }, "database connection lost");
   pool.on("error", logConnectionError);
   pool.on("connect", (client) => client.on("error", logConnectionError));
-  enforceSocketTimeout(pool);
+  configureSocketTimeout(pool);
   return pool;
 }
 

@@ -34,7 +34,7 @@ function createOutcome(
   };
 }
 
-function findRefusalCode(
+function findFailureCode(
   payment: Selectable<FakeProviderTables["payments"]>,
   splits: Split[],
   now: Date,
@@ -93,7 +93,7 @@ export function createRefund(
       .select("refundOutcome")
       .executeTakeFirstOrThrow();
     const acceptedRefunds = refunds.filter((refund) => refund.status !== "failed");
-    const refusalCode = findRefusalCode(payment, [...acceptedRefunds, split], now);
+    const refusalCode = findFailureCode(payment, [...acceptedRefunds, split], now);
     const outcome = refusalCode
       ? createOutcome("failed", now, refusalCode)
       : createOutcome(refundOutcome, now);

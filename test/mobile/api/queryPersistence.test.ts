@@ -1,7 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient } from "@tanstack/react-query";
 
-import { createQueryPersistence, ESSENTIAL_QUERY, PERSISTED_QUERY } from "@/api/queryPersistence";
+import {
+  createQueryPersistence,
+  HIGH_PRIORITY_PERSISTED_QUERY,
+  PERSISTED_QUERY,
+} from "@/api/queryPersistence";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -36,29 +40,29 @@ it("restores only the queries that opt in", async () => {
 });
 
 it("restores a query after 180 days", async () => {
-  await fetchData("booking", "confirmed", ESSENTIAL_QUERY);
+  await fetchData("booking", "confirmed", HIGH_PRIORITY_PERSISTED_QUERY);
 
   expect(await restoreCache({ elapsedDays: 180 })).toEqual({ booking: "confirmed" });
 });
 
 it("restores the data of a query whose last refetch failed", async () => {
-  await fetchData("booking", "confirmed", ESSENTIAL_QUERY);
+  await fetchData("booking", "confirmed", HIGH_PRIORITY_PERSISTED_QUERY);
   await expect(
-    fetchData("booking", Promise.reject(new Error("timeout")), ESSENTIAL_QUERY),
+    fetchData("booking", Promise.reject(new Error("timeout")), HIGH_PRIORITY_PERSISTED_QUERY),
   ).rejects.toThrow();
 
   expect(await restoreCache()).toEqual({ booking: "confirmed" });
 });
 
 it("restores nothing for another user", async () => {
-  await fetchData("booking", "confirmed", ESSENTIAL_QUERY);
+  await fetchData("booking", "confirmed", HIGH_PRIORITY_PERSISTED_QUERY);
 
   expect(await restoreCache({ userId: "beatriz" })).toEqual({});
 });
 
 it("evicts the oldest non-essential query when three of 400 kB exceed the limit", async () => {
   const data = "x".repeat(400_000);
-  await fetchData("booking", data, ESSENTIAL_QUERY);
+  await fetchData("booking", data, HIGH_PRIORITY_PERSISTED_QUERY);
   jest.advanceTimersByTime(1);
   await fetchData("olderOffice", data, PERSISTED_QUERY);
   jest.advanceTimersByTime(1);
@@ -76,7 +80,11 @@ it("keeps the first 5 of 7 pages", async () => {
 
 it("keeps the first 5 of 10 list items of 100 kB that exceed the limit", async () => {
   const items = Array.from({ length: 10 }, (_, id) => ({ id, text: "x".repeat(100_000) }));
-  await fetchData("list", { pages: [{ items }], pageParams: [undefined] }, ESSENTIAL_QUERY);
+  await fetchData(
+    "list",
+    { pages: [{ items }], pageParams: [undefined] },
+    HIGH_PRIORITY_PERSISTED_QUERY,
+  );
 
   const [page] = (await restoreCache()).list.pages;
 

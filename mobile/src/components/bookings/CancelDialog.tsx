@@ -16,9 +16,9 @@ export interface ActionDialogProps {
   onCancel(): void;
 }
 
-type Consequence = "unpaid" | "advertiser" | "request" | "feeKept" | "noRefund";
+type CancellationTextKey = "unpaid" | "advertiser" | "request" | "feeKept" | "noRefund";
 
-function getConsequence(booking: Booking): Consequence {
+function getCancellationTextKey(booking: Booking): CancellationTextKey {
   if (booking.status === "pending_payment") return "unpaid";
   if (booking.viewerRole === "advertiser") return "advertiser";
   if (booking.status === "requested") return "request";
@@ -35,7 +35,7 @@ export function CancelDialog({ group, ...dialogProps }: ActionDialogProps): Reac
     <ConfirmDialog
       isOpen
       title={t(`cancel.title.${scope}`)}
-      message={`${scopeText} ${t(`cancel.consequence.${getConsequence(booking)}`)}`}
+      message={`${scopeText} ${t(`cancel.textKey.${getCancellationTextKey(booking)}`)}`}
       confirmLabel={t("cancel.confirm")}
       cancelLabel={t("cancel.dismiss")}
       tone="danger"

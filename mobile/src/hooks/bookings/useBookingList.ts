@@ -9,7 +9,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
 import { queryKeys } from "@/api/queryKeys";
-import { ESSENTIAL_QUERY, PERSISTED_QUERY } from "@/api/queryPersistence";
+import { HIGH_PRIORITY_PERSISTED_QUERY, PERSISTED_QUERY } from "@/api/queryPersistence";
 import {
   evictOutdatedBookings,
   listPageItems,
@@ -60,7 +60,7 @@ function useSegmentQuery(
   }
 
   return usePagedQuery({
-    ...(isEssential ? ESSENTIAL_QUERY : PERSISTED_QUERY),
+    ...(isEssential ? HIGH_PRIORITY_PERSISTED_QUERY : PERSISTED_QUERY),
     ...options,
     queryKey: queryKeys.bookings.list(role, segment),
     async queryFn({ pageParam, signal }) {

@@ -16,7 +16,7 @@ import { createValidationError, ProblemError } from "../../http/problem";
 import { toLocalDate } from "../../time/timeZones";
 import { DEFAULT_TIME_ZONE } from "./bookingWindow";
 
-function refuseDatesOutOfRange(days: BlocksBody["days"], today: string): void {
+function assertDatesInRange(days: BlocksBody["days"], today: string): void {
   const lastDate = addDays(today, BLOCKING_WINDOW_DAYS);
   const errors = days.flatMap(({ date }, index): FieldError[] =>
     date < today || date > lastDate
@@ -26,7 +26,7 @@ function refuseDatesOutOfRange(days: BlocksBody["days"], today: string): void {
   if (errors.length > 0) throw createValidationError(errors);
 }
 
-async function refuseBookedSlots(
+async function assertNoBookedSlots(
   transaction: Transaction,
   officeId: string,
   days: BlocksBody["days"],
@@ -84,8 +84,8 @@ export function replaceBlocks(
     const office = await lockOwnOffice(transaction, ownerId, officeId);
     if (days.length === 0) return { days: [] };
 
-    refuseDatesOutOfRange(days, toLocalDate(clock.now(), office.timeZone ?? DEFAULT_TIME_ZONE));
-    await refuseBookedSlots(transaction, officeId, days);
+    assertDatesInRange(days, toLocalDate(clock.now(), office.timeZone ?? DEFAULT_TIME_ZONE));
+    await assertNoBookedSlots(transaction, officeId, days);
 
     const blockedDays = days.map(({ date, periods }) => ({
       date,

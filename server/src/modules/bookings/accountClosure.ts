@@ -33,7 +33,10 @@ async function lockOfficesOfUser(transaction: Transaction, userId: string): Prom
     .execute();
 }
 
-function createRefusal(userId: string, confirmedBookings: BookingRow[]): ProblemError {
+function createConfirmedBookingsError(
+  userId: string,
+  confirmedBookings: BookingRow[],
+): ProblemError {
   return new ProblemError(
     "has_confirmed_bookings",
     `The user has ${confirmedBookings.length} confirmed future bookings`,
@@ -67,7 +70,7 @@ export async function closeBookingsOfUser(
   const confirmedBookings = activeBookings.filter(
     ({ status, endsAt }) => status === "confirmed" && endsAt > dependencies.clock.now(),
   );
-  if (confirmedBookings.length > 0) throw createRefusal(user.id, confirmedBookings);
+  if (confirmedBookings.length > 0) throw createConfirmedBookingsError(user.id, confirmedBookings);
 
   const dentistIdByPaymentId = new Map(
     activeBookings.map((booking) => [booking.paymentId, booking.dentistId]),

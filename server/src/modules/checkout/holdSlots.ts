@@ -47,7 +47,7 @@ const selectUnpaidCheckouts = prepareQuery(
       .where("status", "=", sql.lit("pending_payment" as const)),
 );
 
-async function enforceUnpaidCheckoutLimit(
+async function assertBelowUnpaidCheckoutLimit(
   transaction: Transaction,
   dentistId: string,
 ): Promise<void> {
@@ -101,7 +101,7 @@ export function holdSlots({ clock, db }: Dependencies, checkout: Checkout): Prom
     const office = await getBookableOffice(transaction, checkout.officeId, checkout.dentistId);
     const plan = await planCheckout(transaction, office, checkout, now);
     assertPlanMatchesRequest(plan, checkout);
-    await enforceUnpaidCheckoutLimit(transaction, checkout.dentistId);
+    await assertBelowUnpaidCheckoutLimit(transaction, checkout.dentistId);
     return insertCheckout(transaction, {
       checkout,
       requestHash: hashCheckout(checkout),

@@ -29,7 +29,7 @@ function findPreviousAttempt(rows: MediaRow[], upload: Upload): MediaRow | undef
   return rows.find((row) => row.idempotencyKey === upload.idempotencyKey);
 }
 
-function requireMediaCapacity(rows: MediaRow[]): void {
+function assertMediaCapacity(rows: MediaRow[]): void {
   if (rows.length < MAX_MEDIA_PER_OFFICE) return;
   throw new ProblemError(
     "media_limit_reached",
@@ -64,7 +64,7 @@ function insertMedia(
     const rows = await listMediaRows(transaction, officeId);
     const previousAttempt = findPreviousAttempt(rows, upload);
     if (previousAttempt) return previousAttempt;
-    requireMediaCapacity(rows);
+    assertMediaCapacity(rows);
 
     if (!(await claimPendingUpload(transaction, fileId))) {
       throw new ProblemError("service_unavailable", "The upload timed out");
@@ -89,7 +89,7 @@ export async function uploadMedia(dependencies: Dependencies, upload: Upload): P
   const rows = await listMediaRows(db, upload.officeId);
   const previousAttempt = findPreviousAttempt(rows, upload);
   if (previousAttempt) return previousAttempt;
-  requireMediaCapacity(rows);
+  assertMediaCapacity(rows);
 
   const fileId = await insertPendingUpload(dependencies);
   try {

@@ -47,14 +47,14 @@ function toPinColumns({ lat = null, lng = null }: OfficeChanges): PinColumns {
   };
 }
 
-function requirePinInBrazil({ lat = null, lng = null }: OfficeChanges): void {
+function assertPinInBrazil({ lat = null, lng = null }: OfficeChanges): void {
   if (lat === null || lng === null || isInBrazil({ lat, lng })) return;
   throw createValidationError([{ field: "lat", code: "pin_outside_brazil" }]);
 }
 
 /** A new street, number or city clears the pin, unless `changes` confirms one. */
 export function applyAddressChanges(current: Address, changes: OfficeChanges): Address {
-  requirePinInBrazil(changes);
+  assertPinInBrazil(changes);
   const { street, number, complement, neighbourhood, cep } = { ...current, ...changes };
   const city = applyCityChanges(current, changes);
   const hasMoved =

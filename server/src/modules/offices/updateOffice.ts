@@ -21,7 +21,7 @@ const PUBLISH_CHECK_FIELDS: Record<PublishCheck, string> = {
   payout_required: "payoutAccount",
 };
 
-function requireValidStatusChange(office: OfficeRow, status: OfficeStatus): void {
+function assertValidStatusChange(office: OfficeRow, status: OfficeStatus): void {
   if (status !== NEXT_STATUS[office.status]) {
     throw new ProblemError(
       "office_status_conflict",
@@ -33,7 +33,7 @@ function requireValidStatusChange(office: OfficeRow, status: OfficeStatus): void
   }
 }
 
-async function requireNoActiveBookings(
+async function assertNoActiveBookings(
   transaction: Transaction,
   officeId: string,
   now: Date,
@@ -53,7 +53,7 @@ async function requireNoActiveBookings(
 }
 
 /** Checks the stored prices and media, together with an `address` that is not stored yet. */
-async function requirePublishChecks(
+async function assertPublishChecksPass(
   transaction: Transaction,
   officeId: string,
   address: Address,
@@ -83,15 +83,15 @@ export function updateOffice(
     const office = await lockOwnOffice(transaction, ownerId, officeId);
 
     const status = changes.status ?? office.status;
-    if (status !== office.status) requireValidStatusChange(office, status);
+    if (status !== office.status) assertValidStatusChange(office, status);
 
     const address = applyAddressChanges(office, changes);
     if (!isSameAddress(address, office)) {
-      await requireNoActiveBookings(transaction, officeId, clock.now());
+      await assertNoActiveBookings(transaction, officeId, clock.now());
     }
 
     if (prices) await replacePrices(transaction, officeId, prices);
-    if (status === "published") await requirePublishChecks(transaction, officeId, address);
+    if (status === "published") await assertPublishChecksPass(transaction, officeId, address);
     await transaction
       .updateTable("offices")
       .set({ ...changes, ...address })

@@ -42,7 +42,7 @@ function readChallenge(clientDataJson: string): string {
  * The options request no attestation, so a client sends none or a self-signed one. For a certificate
  * chain, the verifier would download revocation lists from URLs that the client chose.
  */
-function refuseAttestationCertificates(attestationObject: string): void {
+function assertNoAttestationCertificates(attestationObject: string): void {
   const attestation = decodeAttestationObject(isoBase64URL.toBuffer(attestationObject));
   const format = attestation.get("fmt");
   if ((format !== "none" && format !== "packed") || attestation.get("attStmt").get("x5c")) {
@@ -55,7 +55,7 @@ export function parseRegistration(
   credential: WebAuthnJson,
 ): ParsedCredential<RegistrationResponseJSON> {
   const registration = registrationSchema.parse(credential);
-  refuseAttestationCertificates(registration.response.attestationObject);
+  assertNoAttestationCertificates(registration.response.attestationObject);
   return { response: registration, challenge: readChallenge(registration.response.clientDataJSON) };
 }
 

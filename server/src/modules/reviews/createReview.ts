@@ -8,7 +8,7 @@ import { lockOwnBooking } from "../bookings/bookingLock";
 import type { BookingRow } from "../bookings/bookingRows";
 import { adjustOfficeRating } from "./officeRating";
 
-function requireReviewable(booking: BookingRow, authorId: string, now: Date): void {
+function assertReviewable(booking: BookingRow, authorId: string, now: Date): void {
   if (booking.dentistId !== authorId) {
     throw new ProblemError("wrong_party", "Only the booking's dentist can review it");
   }
@@ -37,7 +37,7 @@ export function createReview(
     await lockUser(transaction, authorId);
     const booking = await lockOwnBooking(dependencies, transaction, authorId, bookingId);
     const now = dependencies.clock.now();
-    requireReviewable(booking, authorId, now);
+    assertReviewable(booking, authorId, now);
 
     const review = await transaction
       .insertInto("reviews")

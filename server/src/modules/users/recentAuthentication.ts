@@ -5,7 +5,7 @@ import { addMilliseconds, MINUTE_MS } from "../../time/durations";
 
 const RECENT_AUTHENTICATION_MINUTES = 10;
 
-export function requireRecentAuthentication({ clock }: Dependencies, user: CurrentUser): void {
+export function assertRecentAuthentication({ clock }: Dependencies, user: CurrentUser): void {
   if (
     clock.now() > addMilliseconds(user.authenticatedAt, RECENT_AUTHENTICATION_MINUTES * MINUTE_MS)
   ) {

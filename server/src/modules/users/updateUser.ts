@@ -5,7 +5,7 @@ import { createValidationError } from "../../http/problem";
 import type { CurrentUser } from "../../http/route";
 import { issueConfirmationCode } from "../emailCodes/issueCode";
 import { lockCurrentUser } from "./lockCurrentUser";
-import { requireRecentAuthentication } from "./recentAuthentication";
+import { assertRecentAuthentication } from "./recentAuthentication";
 import { toUser, updateUserRow } from "./userRows";
 
 export async function updateUser(
@@ -24,7 +24,7 @@ export async function updateUser(
       return toUser(await updateUserRow(transaction, user.id, changes));
     }
 
-    requireRecentAuthentication(dependencies, user);
+    assertRecentAuthentication(dependencies, user);
     const userRow = await updateUserRow(transaction, user.id, {
       ...changes,
       emailConfirmedAt: null,
