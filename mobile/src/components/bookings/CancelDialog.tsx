@@ -35,7 +35,7 @@ export function CancelDialog({ group, ...dialogProps }: ActionDialogProps): Reac
     <ConfirmDialog
       isOpen
       title={t(`cancel.title.${scope}`)}
-      message={`${scopeText} ${t(`cancel.textKey.${getCancellationTextKey(booking)}`)}`}
+      message={`${scopeText} ${t(`cancel.consequence.${getCancellationTextKey(booking)}`)}`}
       confirmLabel={t("cancel.confirm")}
       cancelLabel={t("cancel.dismiss")}
       tone="danger"
