@@ -1,5 +1,30 @@
+/** The directories of mobile/src, lowest first. Each may import only those that precede it. */
+const APP_LAYERS = [
+  "tokens",
+  "constants",
+  "storage",
+  "services",
+  "i18n",
+  "helpers",
+  "stores",
+  "api",
+  "providers",
+  "hooks",
+  "components",
+  "app",
+];
+
 function createRule(name, from, to, extra = {}) {
   return { name, severity: "error", from, to, ...extra };
+}
+
+function createLayerRule(layer, index) {
+  const allowedLayers = APP_LAYERS.slice(0, index + 1);
+  return createRule(
+    `${layer}-imports-higher-layer`,
+    { path: `^mobile/src/${layer}/` },
+    { path: "^mobile/src/", pathNot: `^mobile/src/(${allowedLayers.join("|")})/` },
+  );
 }
 
 module.exports = {
@@ -19,6 +44,13 @@ module.exports = {
       { circular: true },
       { scope: "folder" },
     ),
+    createRule(
+      "app-domain-cycle",
+      { path: "^mobile/src/(components|hooks|helpers)/[^/]+$" },
+      { circular: true },
+      { scope: "folder" },
+    ),
+    ...APP_LAYERS.map(createLayerRule),
   ],
   options: {
     exclude: "node_modules",

@@ -62,13 +62,13 @@ export default defineConfig(
   },
   {
     files: ["mobile/src/**"],
-    ignores: ["mobile/src/stores/persistedStore.ts"],
+    ignores: ["mobile/src/storage/persistedStore.ts"],
     rules: {
       "no-restricted-imports": [
         "error",
         {
           name: "zustand",
-          message: "Use a factory of stores/persistedStore.ts, so that sign-out clears the state.",
+          message: "Use a factory of storage/persistedStore.ts, so that sign-out clears the state.",
         },
       ],
     },

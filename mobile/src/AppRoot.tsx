@@ -4,8 +4,9 @@ import { ExpoRoot } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 
-import { AppProviders } from "@/providers/AppProviders";
 import type { Services } from "@/services/types";
+
+import { AppProviders } from "./AppProviders";
 
 const routeContext = require.context("./app");
 

@@ -1,7 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 
 import type { Services } from "@/services/types";
-import { clearAccountStorage } from "@/stores/persistedStore";
+import { clearAccountStorage } from "@/storage/persistedStore";
 
 import { createApi, type Api } from "./apiFunctions";
 import { createCrashReporter, type CrashReporter } from "./crashReporter";

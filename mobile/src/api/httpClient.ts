@@ -1,10 +1,10 @@
 import { SERVER_TIME_HEADER, type Endpoint, type EndpointResponse } from "@meumocho/contracts";
 import axios, { AxiosError, isAxiosError } from "axios";
 
+import { synchronizeServerClock } from "@/services/serverClock";
 import type { Services } from "@/services/types";
 
 import { ApiError, createResponseError } from "./ApiError";
-import { synchronizeServerClock } from "./serverClock";
 
 const REQUEST_TIMEOUT_MS = 20_000;
 

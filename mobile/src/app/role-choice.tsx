@@ -1,1 +1,1 @@
-export { RoleChoiceScreen as default } from "@/components/auth/RoleChoiceScreen";
+export { RoleChoiceScreen as default } from "@/components/account/RoleChoiceScreen";

@@ -11,7 +11,7 @@ import {
 import dayjs from "dayjs";
 import type { TFunction } from "i18next";
 
-import { getServerTime } from "@/api/serverClock";
+import { getServerTime } from "@/services/serverClock";
 
 const DAYJS_LOCALES: Record<Language, string> = { "pt-BR": "pt-br", en: "en" };
 

@@ -5,8 +5,8 @@ import { AppState } from "react-native";
 
 import { createApiClient, type ApiClient } from "@/api/apiClient";
 import type { QueryPersistence } from "@/api/queryPersistence";
-import { subscribeToUncaughtErrors } from "@/helpers/diagnostics/subscribeToUncaughtErrors";
-import { restoreStores } from "@/stores/persistedStore";
+import { subscribeToUncaughtErrors } from "@/api/subscribeToUncaughtErrors";
+import { restoreStores } from "@/storage/persistedStore";
 import { useSessionStore } from "@/stores/sessionStore";
 
 import { ApiContext } from "./ApiContext";

@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 
-import { useLanguage } from "@/hooks/ui/useLanguage";
 import { createI18n } from "@/i18n";
+
+import { useLanguage } from "./useLanguage";
 
 export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
   const language = useLanguage();

@@ -4,10 +4,11 @@ import { colorScheme as nativeColorScheme } from "nativewind";
 import { useEffect, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 
-import { ThemeScope } from "@/components/ui/ThemeScope";
-import { ColorSchemeContext } from "@/hooks/ui/useTheme";
 import { usePreferencesStore } from "@/stores/preferencesStore";
 import { COLORS } from "@/tokens/colors";
+
+import { ColorSchemeContext } from "./ColorSchemeContext";
+import { ThemeScope } from "./ThemeScope";
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const preference = usePreferencesStore((state) => state.theme);

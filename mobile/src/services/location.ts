@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
 
-import { createDeviceStore } from "@/stores/persistedStore";
+import { createDeviceStore } from "@/storage/persistedStore";
 
 import type { Coordinates, LocationService, PermissionStatus } from "./types";
 

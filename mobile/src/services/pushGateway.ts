@@ -2,7 +2,7 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { z } from "zod";
 
-import { createDeviceStore } from "@/stores/persistedStore";
+import { createDeviceStore } from "@/storage/persistedStore";
 
 import { PushPermissionError } from "./PushPermissionError";
 import type { PushGateway, PushMessage } from "./types";

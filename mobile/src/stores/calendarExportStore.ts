@@ -1,4 +1,4 @@
-import { createAccountStore } from "./persistedStore";
+import { createAccountStore } from "@/storage/persistedStore";
 
 /** More than the booking window can hold for one dentist. */
 const MAX_BOOKING_COUNT = 600;

@@ -1,4 +1,4 @@
-import { createAccountStore } from "./persistedStore";
+import { createAccountStore } from "@/storage/persistedStore";
 
 const useCalendarStore = createAccountStore<{ officeId?: string }>("calendar", {});
 

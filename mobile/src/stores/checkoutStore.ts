@@ -1,6 +1,6 @@
 import type { QuoteRequest, Slot } from "@meumocho/contracts";
 
-import { createMemoryStore } from "./persistedStore";
+import { createMemoryStore } from "@/storage/persistedStore";
 
 interface CheckoutState {
   /** What the dentist has picked on each office's calendar. */

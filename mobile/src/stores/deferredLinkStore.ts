@@ -1,4 +1,5 @@
-import { createMemoryStore } from "./persistedStore";
+import { createMemoryStore } from "@/storage/persistedStore";
+
 import { selectActiveRole, useSessionStore } from "./sessionStore";
 
 const APP_SCHEME_PATTERN = /^meumocho:\/*/;

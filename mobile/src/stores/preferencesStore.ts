@@ -1,8 +1,7 @@
 import type { Language } from "@meumocho/contracts";
 
+import { createDeviceStore } from "@/storage/persistedStore";
 import type { ColorScheme } from "@/tokens/colors";
-
-import { createDeviceStore } from "./persistedStore";
 
 export interface Preferences {
   language: Language | "system";

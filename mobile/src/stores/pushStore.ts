@@ -1,4 +1,4 @@
-import { createDeviceStore } from "./persistedStore";
+import { createDeviceStore } from "@/storage/persistedStore";
 
 const usePushStore = createDeviceStore("push", { isActivated: false });
 

@@ -1,4 +1,4 @@
-import { createMemoryStore } from "./persistedStore";
+import { createMemoryStore } from "@/storage/persistedStore";
 
 interface ReauthenticationState {
   /** One for each API call that waits for the dialog. */

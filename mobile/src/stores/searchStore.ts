@@ -1,6 +1,5 @@
 import { EMPTY_AREA, EMPTY_FILTERS, type Filters, type SearchArea } from "@/helpers/search/filters";
-
-import { createAccountStore, createMemoryStore } from "./persistedStore";
+import { createAccountStore, createMemoryStore } from "@/storage/persistedStore";
 
 export const useSearchFiltersStore = createAccountStore("searchFilters", EMPTY_FILTERS);
 

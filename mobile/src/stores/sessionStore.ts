@@ -1,6 +1,6 @@
 import type { Role, User } from "@meumocho/contracts";
 
-import { createAccountStore } from "./persistedStore";
+import { createAccountStore } from "@/storage/persistedStore";
 
 interface SessionState {
   /** The last known user, which keeps a cold start without a network signed in. */

@@ -1,4 +1,4 @@
-import { createMemoryStore } from "./persistedStore";
+import { createMemoryStore } from "@/storage/persistedStore";
 
 type SignOutReason = "sessionEnded" | "accountDeleted";
 

@@ -1,8 +1,7 @@
 import type { FieldValues } from "react-hook-form";
 
 import { EDITOR_STEPS, type EditorStep } from "@/helpers/editor/steps";
-
-import { createAccountStore } from "./persistedStore";
+import { createAccountStore } from "@/storage/persistedStore";
 
 /** The fields of one editor step whose values differ from the server's. */
 interface UnsavedEdit {

@@ -1,6 +1,5 @@
 import type { PickedMedia } from "@/services/types";
-
-import { createAccountStore, createMemoryStore } from "./persistedStore";
+import { createAccountStore, createMemoryStore } from "@/storage/persistedStore";
 
 /** A picked file that the server has not confirmed yet. */
 export interface Upload {

@@ -2,7 +2,7 @@ import { endpoints } from "@meumocho/contracts";
 import { waitFor } from "@testing-library/react-native";
 
 import { createApiClient } from "@/api/apiClient";
-import { getServerTime } from "@/api/serverClock";
+import { getServerTime } from "@/services/serverClock";
 import { useSessionStore } from "@/stores/sessionStore";
 
 import { createFakeDevice } from "../../support/app/fakes/createFakeDevice";

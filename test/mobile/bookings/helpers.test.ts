@@ -3,7 +3,7 @@ import { QueryClient } from "@tanstack/react-query";
 import { Platform } from "react-native";
 
 import { queryKeys } from "@/api/queryKeys";
-import { updateCachedBookings } from "@/helpers/bookings/cache";
+import { updateCachedBookings } from "@/api/bookingCache";
 import { buildDirectionsUrl } from "@/helpers/bookings/links";
 import { getDetailPollInterval } from "@/helpers/bookings/polling";
 import { en } from "@/i18n/locales/en";

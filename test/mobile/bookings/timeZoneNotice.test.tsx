@@ -1,7 +1,7 @@
 import { renderAsync, screen } from "@testing-library/react-native";
 
 import { TimeZoneNotice } from "@/components/bookings/TimeZoneNotice";
-import { AppProviders } from "@/providers/AppProviders";
+import { AppProviders } from "@/AppProviders";
 
 import { createFakeDevice } from "../../support/app/fakes/createFakeDevice";
 

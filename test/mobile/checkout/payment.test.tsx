@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { openAuthSessionAsync } from "expo-web-browser";
 
-import { synchronizeServerClock } from "@/api/serverClock";
+import { synchronizeServerClock } from "@/services/serverClock";
 
 import {
   goOffline,

@@ -1,4 +1,4 @@
-import { synchronizeServerClock } from "@/api/serverClock";
+import { synchronizeServerClock } from "@/services/serverClock";
 import { createI18n } from "@/i18n";
 import { createFormatter } from "@/i18n/formatter";
 

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 
 import { pushGateway } from "@/services/pushGateway";
-import { restoreStores } from "@/stores/persistedStore";
+import { restoreStores } from "@/storage/persistedStore";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },

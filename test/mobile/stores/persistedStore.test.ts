@@ -6,7 +6,7 @@ import {
   createDeviceStore,
   createMemoryStore,
   restoreStores,
-} from "@/stores/persistedStore";
+} from "@/storage/persistedStore";
 
 beforeEach(async () => {
   await AsyncStorage.clear();

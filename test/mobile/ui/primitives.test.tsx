@@ -7,7 +7,7 @@ import { ApiError } from "@/api/ApiError";
 import { Button, MonthCalendar, PagedList, Text, TextField } from "@/components/ui";
 import { SheetContainer, SheetHost } from "@/components/ui/SheetHost";
 import { usePagedQuery } from "@/hooks/api/usePagedQuery";
-import { AppProviders } from "@/providers/AppProviders";
+import { AppProviders } from "@/AppProviders";
 
 import { createFakeDevice } from "../../support/app/fakes/createFakeDevice";
 import { pressControl } from "../../support/app/interactions";

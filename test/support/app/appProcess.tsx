@@ -7,7 +7,7 @@ import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 import { useEffect } from "react";
 
-import { AppProviders } from "@/providers/AppProviders";
+import { AppProviders } from "@/AppProviders";
 
 import type { FakeDevice } from "./fakes/createFakeDevice";
 

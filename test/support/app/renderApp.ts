@@ -4,7 +4,7 @@ import { act } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 
 import type { PushMessage } from "@/services/types";
-import { restoreStores } from "@/stores/persistedStore";
+import { restoreStores } from "@/storage/persistedStore";
 import { setActiveRole, setSessionUser } from "@/stores/sessionStore";
 
 import { createApiClient, getSuccessBody } from "../factories/apiClient";

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { PriceSection } from "@/components/bookings/PriceSection";
 import { SlotsSection } from "@/components/bookings/SlotsSection";
 import { OfficeRow } from "@/components/office/OfficeRow";
+import { TakenSlotsNotice } from "@/components/office/TakenSlotsNotice";
 import { EmptyState, Notice, ScrollArea } from "@/components/ui";
 import { openBookingsTab } from "@/helpers/checkout/navigation";
 import { formatLocality } from "@/helpers/office/address";
@@ -12,7 +13,6 @@ import { findCover } from "@/helpers/office/cover";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 
 import { CheckoutTerms, NoRefundWarning } from "./CheckoutTerms";
-import { TakenSlotsNotice } from "./TakenSlotsNotice";
 
 interface QuoteSummaryProps {
   quote: Quote;

@@ -5,9 +5,9 @@ import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
-import { ThemeScope } from "@/components/ui";
 import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
-import { ColorSchemeContext } from "@/hooks/ui/useTheme";
+import { ColorSchemeContext } from "@/providers/ColorSchemeContext";
+import { ThemeScope } from "@/providers/ThemeScope";
 import { COLORS } from "@/tokens/colors";
 
 import { ZoomablePager } from "./ZoomablePager";

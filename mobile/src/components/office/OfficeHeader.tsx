@@ -3,11 +3,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { ModerationMenu } from "@/components/moderation/ModerationMenu";
 import { IconButton, Text } from "@/components/ui";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
+
+import { FavouriteButton } from "./FavouriteButton";
 
 export const OFFICE_HEADER_HEIGHT = 56;
 

@@ -20,6 +20,7 @@ import { useOffice } from "@/hooks/office/useOffice";
 import { useOfficeReviews } from "@/hooks/office/useOfficeReviews";
 import { useSlotSelection } from "@/hooks/office/useSlotSelection";
 import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
+import { setCheckoutRequest } from "@/stores/checkoutStore";
 
 import { AvailabilitySection } from "./AvailabilitySection";
 import { BookBar } from "./BookBar";
@@ -63,7 +64,8 @@ export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): React
 
   function handleBook(): void {
     if (selection.slots.length > 0) {
-      openCheckout({ officeId, slots: selection.slots, isSeries: false });
+      setCheckoutRequest({ officeId, slots: selection.slots, isSeries: false });
+      openCheckout();
     } else {
       scrollViewRef.current?.scrollTo({ y: availabilityOffsetRef.current - OFFICE_HEADER_HEIGHT });
     }

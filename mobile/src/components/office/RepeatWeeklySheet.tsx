@@ -17,6 +17,7 @@ import {
   type WeeklySeries,
 } from "@/helpers/office/weeklySeries";
 import { useFormatter } from "@/hooks/ui/useFormatter";
+import { setCheckoutRequest } from "@/stores/checkoutStore";
 
 import { PeriodGrid } from "./PeriodGrid";
 import { RunningTotal } from "./RunningTotal";
@@ -63,7 +64,8 @@ export function RepeatWeeklySheet({
 
   function handleContinue(): void {
     onClose();
-    openCheckout({ officeId: office.id, slots, isSeries: true });
+    setCheckoutRequest({ officeId: office.id, slots, isSeries: true });
+    openCheckout();
   }
 
   return (

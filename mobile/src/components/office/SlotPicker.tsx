@@ -7,7 +7,6 @@ import {
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { TakenSlotsNotice } from "@/components/checkout/TakenSlotsNotice";
 import {
   ActionRow,
   MonthCalendar,
@@ -29,6 +28,7 @@ import { useFormatter } from "@/hooks/ui/useFormatter";
 import { PeriodGrid } from "./PeriodGrid";
 import { RepeatWeeklySheet } from "./RepeatWeeklySheet";
 import { SelectedSlots } from "./SelectedSlots";
+import { TakenSlotsNotice } from "./TakenSlotsNotice";
 
 interface SlotPickerProps {
   office: Office;

@@ -2,7 +2,7 @@ import type { OfficeCard } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { FavouriteButton } from "@/components/favourites/FavouriteButton";
+import { FavouriteButton } from "@/components/office/FavouriteButton";
 import { Card, RemoteImage, Skeleton } from "@/components/ui";
 
 import { OfficeSummary } from "./OfficeSummary";

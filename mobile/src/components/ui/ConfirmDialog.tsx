@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { Modal, Platform, View } from "react-native";
 
 import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
+import { ThemeScope } from "@/providers/ThemeScope";
 import { useIsReauthenticating } from "@/stores/reauthenticationStore";
 
 import { Button } from "./Button";
 import { DialogFrame } from "./DialogFrame";
 import { ErrorNotice } from "./ErrorNotice";
-import { ThemeScope } from "./ThemeScope";
 
 interface ConfirmDialogProps {
   isOpen: boolean;

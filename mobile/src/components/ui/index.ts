@@ -44,6 +44,5 @@ export { SwitchRow } from "./SwitchRow";
 export { TabHeader } from "./TabHeader";
 export { Text } from "./Text";
 export { TextField } from "./TextField";
-export { ThemeScope } from "./ThemeScope";
 export { Touchable } from "./Touchable";
 export { UnsavedChangesGuard } from "./UnsavedChangesGuard";

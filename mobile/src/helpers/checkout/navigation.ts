@@ -1,10 +1,6 @@
-import type { QuoteRequest } from "@meumocho/contracts";
 import { router } from "expo-router";
 
-import { setCheckoutRequest } from "@/stores/checkoutStore";
-
-export function openCheckout(request: QuoteRequest): void {
-  setCheckoutRequest(request);
+export function openCheckout(): void {
   router.navigate("/checkout");
 }
 

@@ -3,8 +3,8 @@ import { useEffect } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
-import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useApi } from "@/providers/ApiContext";
+import { useLanguage } from "@/providers/useLanguage";
 import { updateSessionUser } from "@/stores/sessionStore";
 
 import { useUpdateUser } from "./useUpdateUser";

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { getServerTime } from "@/api/serverClock";
+import { getServerTime } from "@/services/serverClock";
 
 /** The server's time in epoch milliseconds. Each tick renders the caller, so keep that small. */
 export function useServerTime(intervalMs: number): number {

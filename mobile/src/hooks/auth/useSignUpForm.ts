@@ -1,9 +1,9 @@
 import { endpoints, normalizeCro, signUpProfileFields } from "@meumocho/contracts";
 import { z } from "zod";
 
-import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useValidatedForm, type FormOf } from "@/hooks/ui/useValidatedForm";
 import { useApi, useSessionManager } from "@/providers/ApiContext";
+import { useLanguage } from "@/providers/useLanguage";
 
 import { usePasskeyCeremonies } from "./usePasskeyCeremonies";
 

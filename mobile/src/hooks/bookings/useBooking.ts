@@ -2,12 +2,12 @@ import type { BookingDetail } from "@meumocho/contracts";
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
+import { listCachedBookings, updateCachedBookings } from "@/api/bookingCache";
 import { queryKeys } from "@/api/queryKeys";
 import { PERSISTED_QUERY } from "@/api/queryPersistence";
-import { getServerTime } from "@/api/serverClock";
-import { listCachedBookings, updateCachedBookings } from "@/helpers/bookings/cache";
 import { getDetailPollInterval } from "@/helpers/bookings/polling";
 import { useApi } from "@/providers/ApiContext";
+import { getServerTime } from "@/services/serverClock";
 
 /** Starts from a list's copy, which lacks only the timeline, and polls while its screen is in front. */
 export function useBooking(id: string): UseQueryResult<BookingDetail> {

@@ -4,8 +4,8 @@ import { useState } from "react";
 
 import { hasErrorCode } from "@/api/ApiError";
 import type { Api } from "@/api/apiFunctions";
+import { updateCachedBookings } from "@/api/bookingCache";
 import { queryKeys } from "@/api/queryKeys";
-import { updateCachedBookings } from "@/helpers/bookings/cache";
 import {
   createGroup,
   hasSeveralDates,

@@ -8,13 +8,9 @@ import {
 import { useQueryClient } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
+import { evictOutdatedBookings, listPageItems, updateCachedBookings } from "@/api/bookingCache";
 import { queryKeys } from "@/api/queryKeys";
 import { HIGH_PRIORITY_PERSISTED_QUERY, PERSISTED_QUERY } from "@/api/queryPersistence";
-import {
-  evictOutdatedBookings,
-  listPageItems,
-  updateCachedBookings,
-} from "@/helpers/bookings/cache";
 import { groupBookings, type BookingGroup } from "@/helpers/bookings/groups";
 import { getListPollInterval } from "@/helpers/bookings/polling";
 import { isInSegment } from "@/helpers/bookings/status";

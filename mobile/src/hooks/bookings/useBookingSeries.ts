@@ -2,8 +2,8 @@ import type { BookingSeries } from "@meumocho/contracts";
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
+import { listCachedBookings, updateCachedBookings } from "@/api/bookingCache";
 import { queryKeys } from "@/api/queryKeys";
-import { listCachedBookings, updateCachedBookings } from "@/helpers/bookings/cache";
 import { getListPollInterval } from "@/helpers/bookings/polling";
 import { useApi } from "@/providers/ApiContext";
 

@@ -1,8 +1,8 @@
 import { reviewInputSchema, type Booking } from "@meumocho/contracts";
 import { useQueryClient } from "@tanstack/react-query";
 
+import { updateCachedBookings } from "@/api/bookingCache";
 import { queryKeys } from "@/api/queryKeys";
-import { updateCachedBookings } from "@/helpers/bookings/cache";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useValidatedForm, type FormOf } from "@/hooks/ui/useValidatedForm";
 import { useApi } from "@/providers/ApiContext";

@@ -3,8 +3,8 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { queryKeys } from "@/api/queryKeys";
 import { PERSISTED_QUERY } from "@/api/queryPersistence";
-import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useApi } from "@/providers/ApiContext";
+import { useLanguage } from "@/providers/useLanguage";
 
 export function useLegalTexts(): UseQueryResult<LegalTexts> {
   const api = useApi();

@@ -2,7 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import dayjs from "dayjs";
 import { useSyncExternalStore } from "react";
 
-import { getServerTime } from "@/api/serverClock";
+import { getServerTime } from "@/services/serverClock";
 
 function getTomorrow(): string {
   return dayjs(getServerTime()).add(1, "day").format("YYYY-MM-DD");

@@ -1,8 +1,7 @@
-import { createContext, use } from "react";
+import { use } from "react";
 
-import { COLORS, type ColorScheme, type Palette } from "@/tokens/colors";
-
-export const ColorSchemeContext = createContext<ColorScheme>("light");
+import { ColorSchemeContext } from "@/providers/ColorSchemeContext";
+import { COLORS, type Palette } from "@/tokens/colors";
 
 /** Colour values, for the props that take no class name. */
 export function useTheme(): { colors: Palette; isDark: boolean } {

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { UnconfirmedEmailNotice } from "@/components/account/UnconfirmedEmailNotice";
+import { CroSheet } from "@/components/auth/CroSheet";
+import { Logo } from "@/components/auth/Logo";
 import {
   Button,
   ErrorNotice,
@@ -18,8 +19,7 @@ import { useRoleSwitch } from "@/hooks/account/useRoleSwitch";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useSessionManager } from "@/providers/ApiContext";
 
-import { CroSheet } from "./CroSheet";
-import { Logo } from "./Logo";
+import { UnconfirmedEmailNotice } from "./UnconfirmedEmailNotice";
 
 export function RoleChoiceScreen(): ReactNode {
   const { t } = useTranslation(["auth", "common"]);

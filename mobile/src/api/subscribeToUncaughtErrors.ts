@@ -1,4 +1,4 @@
-import type { CrashReporter } from "@/api/crashReporter";
+import type { CrashReporter } from "./crashReporter";
 
 const SEND_TIMEOUT_MS = 2000;
 

@@ -3,12 +3,11 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { FatalErrorBoundary } from "@/components/diagnostics/FatalErrorBoundary";
+import { ApiProvider } from "@/providers/ApiProvider";
+import { LanguageProvider } from "@/providers/LanguageProvider";
+import { ServicesContext } from "@/providers/ServicesContext";
+import { ThemeProvider } from "@/providers/ThemeProvider";
 import type { Services } from "@/services/types";
-
-import { ApiProvider } from "./ApiProvider";
-import { LanguageProvider } from "./LanguageProvider";
-import { ServicesContext } from "./ServicesContext";
-import { ThemeProvider } from "./ThemeProvider";
 
 interface AppProvidersProps {
   services: Services;

@@ -11,9 +11,9 @@ import type {
 } from "@meumocho/contracts";
 import type { InfiniteData, QueryClient } from "@tanstack/react-query";
 
-import { queryKeys } from "@/api/queryKeys";
+import { isInSegment } from "@/helpers/bookings/status";
 
-import { isInSegment } from "./status";
+import { queryKeys } from "./queryKeys";
 
 type BookingPages = InfiniteData<Page<Booking>>;
 

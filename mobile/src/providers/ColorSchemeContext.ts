@@ -1,0 +1,5 @@
+import { createContext } from "react";
+
+import type { ColorScheme } from "@/tokens/colors";
+
+export const ColorSchemeContext = createContext<ColorScheme>("light");
