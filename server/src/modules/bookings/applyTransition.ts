@@ -3,7 +3,8 @@ import { ROLES, type BookingEventType, type BookingStatus } from "@meumocho/cont
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
-import { createNotification } from "../notifications/createNotification";
+import { createBookingNotification } from "../notifications/createBookingNotification";
+import { scheduleReminders } from "../notifications/reminderSchedule";
 import { createRefunds } from "../payments/createRefunds";
 import { schedulePaymentPoll } from "../payments/paymentRows";
 import type { BookingRow } from "./bookingRows";
@@ -25,7 +26,7 @@ export async function applyTransition(
   const [firstBooking] = bookings;
   if (!firstBooking) return { refundCents: 0 };
 
-  const { id: bookingId, dentistId, ownerId, paymentId, status } = firstBooking;
+  const { dentistId, ownerId, paymentId, status } = firstBooking;
   const transition = findTransition(status, event);
   if (!transition) {
     throw new ProblemError(
@@ -67,12 +68,15 @@ export async function applyTransition(
     const type = transition.notify?.[role];
     if (!type) continue;
     const userId = role === "dentist" ? dentistId : ownerId;
-    await createNotification(dependencies, transaction, {
+    await createBookingNotification(dependencies, transaction, {
       type,
       userId,
-      bookingId,
-      bookingCount: bookings.length,
+      bookingIds,
+      amountCents: refundCents,
     });
+  }
+  for (const type of transition.reminders ?? []) {
+    await scheduleReminders(transaction, type, bookingIds, now);
   }
   return { refundCents };
 }

@@ -3,6 +3,7 @@ import type {
   BookingStatus,
   BookingStatusReason,
   NotificationType,
+  ReminderType,
   Role,
 } from "@meumocho/contracts";
 
@@ -16,6 +17,7 @@ export interface Transition {
   statusReason?: BookingStatusReason;
   refund?: RefundRule;
   notify?: Partial<Record<Role, NotificationType>>;
+  reminders?: ReminderType[];
 }
 
 /** The whole life of a booking. `applyTransition` is the only code that writes a status. */
@@ -25,6 +27,7 @@ const TRANSITIONS: Transition[] = [
     event: "payment_succeeded",
     to: "requested",
     notify: { advertiser: "booking_requested" },
+    reminders: ["response_reminder"],
   },
   {
     from: "pending_payment",
@@ -75,6 +78,7 @@ const TRANSITIONS: Transition[] = [
     event: "owner_accepted",
     to: "confirmed",
     notify: { dentist: "booking_confirmed" },
+    reminders: ["booking_reminder", "review_reminder"],
   },
   {
     from: "requested",

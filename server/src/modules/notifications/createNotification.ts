@@ -5,7 +5,6 @@ import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { enqueueJob } from "../../jobs/jobQueue";
 import { notificationEmailJob, notificationPushJob } from "./deliveryJobs";
-import { scheduleReminders } from "./reminderSchedule";
 
 /** Bounds the work that one user's devices add to the other party's transaction. */
 const MAX_PUSH_DEVICES = 10;
@@ -20,10 +19,7 @@ export interface NewNotification {
   slotStartsAt?: Date;
 }
 
-/**
- * Stores a notification, enqueues its delivery and schedules the reminders that follow it.
- * Call it after the bookings' new status is written.
- */
+/** Stores a notification and enqueues its delivery. */
 export async function createNotification(
   { clock, jobQueue, pushSender }: Dependencies,
   transaction: Transaction,
@@ -48,5 +44,4 @@ export async function createNotification(
       await enqueueJob(jobQueue, transaction, notificationPushJob, { notificationId, sessionId });
     }
   }
-  await scheduleReminders(transaction, notification.type, notification.bookingId, now);
 }

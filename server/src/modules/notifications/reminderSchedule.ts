@@ -1,8 +1,6 @@
-import { addDays, type NotificationType } from "@meumocho/contracts";
-import type { Insertable } from "kysely";
+import { addDays, type ReminderType } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
-import type { Reminders } from "../../db/schema";
 import { addMilliseconds, HOUR_MS } from "../../time/durations";
 import { toInstant, toLocalDate, toLocalTime } from "../../time/timeZones";
 
@@ -14,9 +12,12 @@ const LATEST_REMINDER_TIME = "21:00";
 const BOOKING_REMINDER_TIME = "18:00";
 const REVIEW_REMINDER_TIME = "10:00";
 
-type NewReminder = Insertable<Reminders>;
+type ReminderBuilder = (
+  transaction: Transaction,
+  bookingIds: string[],
+) => Promise<{ bookingId: string; dueAt: Date; slotStartsAt?: Date }[]>;
 
-/** Four hours before `deadlineAt`, or the evening before if that falls at night. */
+/** `deadlineAt` minus the lead time. A time at night moves back to `LATEST_REMINDER_TIME`. */
 function getResponseReminderDueAt(deadlineAt: Date, timeZone: string): Date {
   const dueAt = addMilliseconds(deadlineAt, -RESPONSE_REMINDER_LEAD_MS);
   const date = toLocalDate(dueAt, timeZone);
@@ -26,75 +27,71 @@ function getResponseReminderDueAt(deadlineAt: Date, timeZone: string): Date {
   return toInstant(addDays(date, -1), LATEST_REMINDER_TIME, timeZone);
 }
 
-/** One reminder for the whole series, before its earliest deadline. */
-async function buildOwnerReminders(
-  transaction: Transaction,
-  bookingId: string,
-): Promise<NewReminder[]> {
-  const request = await transaction
+/** One reminder for all of `bookingIds`, before their earliest deadline. */
+const buildResponseReminders: ReminderBuilder = async (transaction, bookingIds) => {
+  const { id, responseDeadlineAt, timeZone } = await transaction
     .selectFrom("bookings")
-    .innerJoin("bookings as series", "series.paymentId", "bookings.paymentId")
-    .select(["series.responseDeadlineAt", "series.timeZone"])
-    .where("bookings.id", "=", bookingId)
-    .where("series.status", "=", "requested")
-    .orderBy("series.startsAt")
-    .executeTakeFirst();
-  if (!request?.responseDeadlineAt) return [];
+    .select(["id", "responseDeadlineAt", "timeZone"])
+    .where("id", "in", bookingIds)
+    .orderBy("startsAt")
+    .executeTakeFirstOrThrow();
+  if (!responseDeadlineAt) return [];
+  return [{ bookingId: id, dueAt: getResponseReminderDueAt(responseDeadlineAt, timeZone) }];
+};
 
-  const dueAt = getResponseReminderDueAt(request.responseDeadlineAt, request.timeZone);
-  return [{ type: "response_reminder", bookingId, dueAt }];
-}
-
-/** For each confirmed booking of the series: one before each booked day, and one after the last. */
-async function buildDentistReminders(
-  transaction: Transaction,
-  bookingId: string,
-): Promise<NewReminder[]> {
-  const bookedDays = await transaction
+/** One reminder on the day before each booked date. */
+const buildBookingReminders: ReminderBuilder = async (transaction, bookingIds) => {
+  const bookedDates = await transaction
     .selectFrom("bookings")
-    .innerJoin("bookings as series", "series.paymentId", "bookings.paymentId")
-    .innerJoin("bookingSlots", "bookingSlots.bookingId", "series.id")
-    .select(["series.id", "series.endsAt", "series.timeZone", "bookingSlots.date"])
+    .innerJoin("bookingSlots", "bookingSlots.bookingId", "bookings.id")
+    .select(["id", "timeZone", "date"])
     .select(({ fn }) => fn.min("bookingSlots.startsAt").as("slotStartsAt"))
-    .where("bookings.id", "=", bookingId)
-    .where("series.status", "=", "confirmed")
-    .groupBy(["series.id", "bookingSlots.date"])
+    .where("id", "in", bookingIds)
+    .groupBy(["id", "date"])
     .execute();
+  return bookedDates.map(({ id, date, slotStartsAt, timeZone }) => ({
+    bookingId: id,
+    dueAt: toInstant(addDays(date, -1), BOOKING_REMINDER_TIME, timeZone),
+    slotStartsAt,
+  }));
+};
 
-  const reminders: NewReminder[] = [];
-  for (const { id, date, endsAt, slotStartsAt, timeZone } of bookedDays) {
-    const eveningBefore = toInstant(addDays(date, -1), BOOKING_REMINDER_TIME, timeZone);
-    reminders.push({ type: "booking_reminder", bookingId: id, dueAt: eveningBefore, slotStartsAt });
-    if (date === toLocalDate(endsAt, timeZone)) {
-      const morningAfter = toInstant(addDays(date, 1), REVIEW_REMINDER_TIME, timeZone);
-      reminders.push({ type: "review_reminder", bookingId: id, dueAt: morningAfter });
-    }
-  }
-  return reminders;
-}
+/** One reminder on the day after each booking's last date. */
+const buildReviewReminders: ReminderBuilder = async (transaction, bookingIds) => {
+  const bookings = await transaction
+    .selectFrom("bookings")
+    .select(["id", "endsAt", "timeZone"])
+    .where("id", "in", bookingIds)
+    .execute();
+  return bookings.map(({ id, endsAt, timeZone }) => ({
+    bookingId: id,
+    dueAt: toInstant(addDays(toLocalDate(endsAt, timeZone), 1), REVIEW_REMINDER_TIME, timeZone),
+  }));
+};
+
+const REMINDER_BUILDERS: Record<ReminderType, ReminderBuilder> = {
+  response_reminder: buildResponseReminders,
+  booking_reminder: buildBookingReminders,
+  review_reminder: buildReviewReminders,
+};
 
 /**
- * Stores the reminders that follow a request or a confirmation, so that polling reads only the
- * due end of one index. Later transitions leave them in place: the job checks the booking again.
+ * Reminders are rows, so that polling is a range scan of the `due_at` index. Later transitions do
+ * not delete them: `reminderJob` checks the booking's status again.
  */
 export async function scheduleReminders(
   transaction: Transaction,
-  type: NotificationType,
-  bookingId: string,
+  type: ReminderType,
+  bookingIds: string[],
   now: Date,
 ): Promise<void> {
-  let reminders: NewReminder[] = [];
-  if (type === "booking_requested") reminders = await buildOwnerReminders(transaction, bookingId);
-  if (type === "booking_confirmed") reminders = await buildDentistReminders(transaction, bookingId);
-
-  // A reminder that is already due would only repeat the notification.
+  const reminders = await REMINDER_BUILDERS[type](transaction, bookingIds);
+  // A reminder that is already due would only repeat the transition's notification.
   const futureReminders = reminders.filter(({ dueAt }) => dueAt > now);
   if (futureReminders.length === 0) return;
 
   await transaction
     .insertInto("reminders")
-    .values(futureReminders)
-    // An owner can accept a series one date at a time.
-    .onConflict((conflict) => conflict.doNothing())
+    .values(futureReminders.map((reminder) => ({ ...reminder, type })))
     .execute();
 }

@@ -1,6 +1,8 @@
+import { sumCents } from "@meumocho/contracts";
+
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
-import { createNotification } from "../notifications/createNotification";
+import { createBookingNotification } from "../notifications/createBookingNotification";
 import type { PaymentRow } from "../payments/paymentRows";
 
 export interface RefundAmount {
@@ -17,18 +19,17 @@ export async function recordRefundEvents(
   type: "refund_succeeded" | "refund_failed" | "refund_settled_manually",
   amounts: RefundAmount[],
 ): Promise<void> {
-  const [firstAmount] = amounts;
-  if (!firstAmount) return;
+  if (amounts.length === 0) return;
 
   const createdAt = dependencies.clock.now();
   await transaction
     .insertInto("bookingEvents")
     .values(amounts.map((amount) => ({ ...amount, type, createdAt })))
     .execute();
-  await createNotification(dependencies, transaction, {
+  await createBookingNotification(dependencies, transaction, {
     type: type === "refund_failed" ? "refund_needs_attention" : "refund_succeeded",
     userId: payment.dentistId,
-    bookingId: firstAmount.bookingId,
-    bookingCount: amounts.length,
+    bookingIds: amounts.map((amount) => amount.bookingId),
+    amountCents: sumCents(amounts.map((amount) => amount.amountCents)),
   });
 }
