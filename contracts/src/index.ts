@@ -44,6 +44,7 @@ export * from "./rules/geography";
 export * from "./rules/languages";
 export * from "./rules/mediaLimits";
 export * from "./rules/money";
+export * from "./rules/payments";
 export * from "./rules/periods";
 export * from "./rules/pricing";
 export * from "./rules/publishChecks";

@@ -1,7 +1,8 @@
 import { z } from "zod";
 
 import { FIELD_ERROR_CODES } from "../input/fieldErrors";
-import { dateSchema, idSchema } from "./common";
+import { PAYMENT_REJECTION_REASONS } from "../rules/payments";
+import { dateSchema, idSchema, instantSchema } from "./common";
 import { ROLES } from "./roles";
 
 /** The HTTP status of each problem code. The app has a translation for each code. */
@@ -49,7 +50,9 @@ export const PROBLEM_STATUS = {
   invalid_transition: 409,
   booking_not_paid: 409,
   too_many_unpaid_checkouts: 429,
+  too_many_abandoned_checkouts: 429,
   idempotency_key_reused: 422,
+  payment_rejected: 422,
   payment_provider_unavailable: 503,
 
   booking_not_completed: 409,
@@ -68,6 +71,10 @@ export const problemSchema = z.object({
   detail: z.string(),
   /** Set by rate limits, and repeated in the Retry-After header. */
   retryAfterSeconds: z.int().optional(),
+  /** For `too_many_abandoned_checkouts`: the instant at which `retryAfterSeconds` ends. */
+  retryAt: instantSchema.optional(),
+  /** For `payment_rejected`. */
+  rejectionReason: z.enum(PAYMENT_REJECTION_REASONS).optional(),
   errors: z
     .array(
       z.object({
