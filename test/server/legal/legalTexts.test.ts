@@ -22,6 +22,13 @@ describe("GET /legal", () => {
     });
   });
 
+  it.each([
+    ["pt-BR", /Marco Civil.*endereço IP.*por 6 meses/],
+    ["en", /Marco Civil.*IP address.*for 6 months/],
+  ])("discloses the access records and their retention in %s", async (language, expectedText) => {
+    expect((await readParagraphs(language, "privacyNotice")).join()).toMatch(expectedText);
+  });
+
   it("credits IBGE and GeoNames", async () => {
     expect((await anonymous.get("/legal")).body.dataCredits).toMatchObject([
       { name: "IBGE" },

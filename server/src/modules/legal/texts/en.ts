@@ -95,7 +95,8 @@ export function buildPrivacyNotice(config: Config): LegalDocument {
       paragraphs: [
         "To perform our contract with you: your name, e-mail, phone, CRO, optional CPF or CNPJ, settings, a hash of your password and the public keys of your passkeys; your offices with their addresses, photos and videos; your bookings, reviews and favourites; and an identifier of your phone for notifications. Your fingerprint or face never leaves the phone.",
         "To perform that contract and meet legal duties: the amount, method and status of payments and refunds, and the identifier of your payout account. You give card and bank details to the payment provider directly, and we never receive them.",
-        "In our legitimate interest in a safe, working service: reports and blocks; crash reports, with your account's identifier and the app's version; and short-lived counts of requests by IP address, which is stored only as a hash.",
+        "In our legitimate interest in a safe, working service: reports and blocks; crash reports, with your account's identifier and the app's version; and short-lived counts of requests by IP address.",
+        "To comply with article 15 of Brazil's Marco Civil da Internet (Law 12.965/2014): access records, with the IP address, source port, date and time.",
         "With your permission: your location, to sort offices by distance. We neither store nor log it, and you can withdraw the permission in the phone's settings. We remove location data from uploaded photos and videos.",
       ],
     },
@@ -117,6 +118,7 @@ export function buildPrivacyNotice(config: Config): LegalDocument {
       heading: "How long we keep it",
       paragraphs: [
         `We keep your data while your account exists. A session expires after ${SESSION_LIFETIME_DAYS} days without use, and an e-mailed code after ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
+        "Access records are kept confidential for 6 months, also after the account is deleted, or for longer if an authority requires it.",
         "Deleting your account erases your name, contacts, CRO, CPF or CNPJ, credentials, devices, favourites, photos and videos, and the texts of your offices, reviews and reports. Your offices leave the search.",
         "Booking and payment records, with the address of the booked office, and the stars that you gave are kept without your name, for the other party and for legal duties. If we still owe you a refund, we keep your e-mail until it is settled.",
       ],
