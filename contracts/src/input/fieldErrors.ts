@@ -19,6 +19,8 @@ export const FIELD_ERROR_CODES = [
   "code_incorrect",
   "phone_invalid",
   "phone_area_code_required",
+  "phone_ninth_digit_required",
+  "name_invalid",
   "cro_invalid",
   "cro_required",
   "cro_uf_required",
