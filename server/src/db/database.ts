@@ -4,15 +4,11 @@ import {
   CamelCasePlugin,
   Kysely,
   PostgresDialect,
-  type PostgresPool,
-  type PostgresPoolClient,
   type Transaction as KyselyTransaction,
 } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
-import { parse as parseArray } from "postgres-array";
 
-import { getStatementName } from "./preparedQuery";
 import type { DB } from "./schema";
 
 /** A connection pool or a transaction. */
@@ -25,16 +21,11 @@ const CONNECTION_TIMEOUT_MS = 3_000;
 const STATEMENT_TIMEOUT_MS = 5_000;
 const SOCKET_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1_000;
 
-const TEXT_ARRAY_TYPE_ID = 1009;
-
 const typeParsers = new pg.TypeOverrides();
 // By default pg turns a date into midnight in the host's time zone.
 typeParsers.setTypeParser(pg.types.builtins.DATE, String);
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
-// These two give the same values as pg's own parsers, several times faster.
-typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
-typeParsers.setTypeParser(TEXT_ARRAY_TYPE_ID, (text) => parseArray(text));
 
 function getSocket(client: pg.PoolClient): Socket {
   return client.connection.stream as Socket;
@@ -80,22 +71,9 @@ export function createPool(databaseUrl: string, logger: Logger, poolSize?: numbe
   return pool;
 }
 
-/** pg prepares a statement that has a name, which Kysely has no option for. */
-function addStatementNames(pool: pg.Pool): PostgresPool {
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]): unknown =>
-        client.query({ name: getStatementName(text), text, values });
-      return { query, release: client.release } as PostgresPoolClient;
-    },
-    end: () => pool.end(),
-  };
-}
-
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: addStatementNames(pool) }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -2,7 +2,6 @@ import type { Selectable } from "kysely";
 
 import { createNotFoundError, ProblemError } from "../http/problem";
 import type { Transaction } from "./database";
-import { prepareQuery, type GetParameter } from "./preparedQuery";
 import type { Offices } from "./schema";
 
 // Lock order, which rules out deadlocks: the user, then offices by ascending id.
@@ -10,18 +9,15 @@ import type { Offices } from "./schema";
 
 export type OfficeRow = Selectable<Offices>;
 
-const selectUserForUpdate = prepareQuery((db, getParameter: GetParameter<{ userId: string }>) =>
-  db
-    .selectFrom("users")
-    .select("id")
-    .where("id", "=", getParameter("userId"))
-    .where("deletedAt", "is", null)
-    .forNoKeyUpdate(),
-);
-
 /** Serialises a user's own writes, and fails if the account was deleted in the meantime. */
 export async function lockUser(transaction: Transaction, userId: string): Promise<void> {
-  const [user] = await selectUserForUpdate(transaction, { userId });
+  const user = await transaction
+    .selectFrom("users")
+    .select("id")
+    .where("id", "=", userId)
+    .where("deletedAt", "is", null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
   if (!user) throw new ProblemError("unauthenticated", "The account is deleted");
 }
 

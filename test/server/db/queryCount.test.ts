@@ -1,10 +1,10 @@
 import { endpoints } from "@meumocho/contracts";
-import pg from "pg";
-import { expect, it, vi } from "vitest";
+import { expect, it } from "vitest";
 
 import { LARGE_OWNER_EMAIL, seedDatabase } from "../../../benchmarks/seed/seedDatabase";
 import { TEST_LOGINS } from "../../../dev/server/testLogins";
 import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
+import { collectSqlStatements } from "../../support/server/sqlStatements";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -43,13 +43,11 @@ async function seedFullLists() {
 }
 
 async function readPage(client, path, limit) {
-  const querySpy = vi.spyOn(pg.Client.prototype, "query");
-  const { items } = await getSuccessBody(
-    client.get(`${path}?${new URLSearchParams({ ...QUERY, limit })}`),
-  );
-  const queryCount = querySpy.mock.calls.length;
-  querySpy.mockRestore();
-  return { itemCount: items.length, queryCount };
+  let page;
+  const statements = await collectSqlStatements(async () => {
+    page = await getSuccessBody(client.get(`${path}?${new URLSearchParams({ ...QUERY, limit })}`));
+  });
+  return { itemCount: page.items.length, queryCount: statements.length };
 }
 
 it("runs as many queries for 20 items as for 1 at every list endpoint", async () => {

@@ -5,5 +5,5 @@ import { vi } from "vitest";
 export async function collectSqlStatements(action) {
   const querySpy = vi.spyOn(pg.Client.prototype, "query").mockClear();
   await action();
-  return querySpy.mock.calls.map(([statement]) => statement.text);
+  return querySpy.mock.calls.map(([statement]) => statement);
 }

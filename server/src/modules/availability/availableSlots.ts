@@ -2,22 +2,7 @@ import { PERIODS, type Period, type Slot } from "@meumocho/contracts";
 import { sql, type RawBuilder, type SqlBool } from "kysely";
 
 import type { Database } from "../../db/database";
-import { prepareQuery, type GetParameter } from "../../db/preparedQuery";
 import { getHolidayName } from "./holidays";
-
-/** Dates, with what the query needs to know of them. */
-interface DateSet {
-  dates: string[];
-  holidays: string[];
-  firstDate: string | undefined;
-  lastDate: string | undefined;
-}
-
-export function toDateSet(dates: string[]): DateSet {
-  const sortedDates = dates.toSorted();
-  const holidays = dates.filter((date) => getHolidayName(date) !== null);
-  return { dates, holidays, firstDate: sortedDates[0], lastDate: sortedDates.at(-1) };
-}
 
 /** True if the weekly schedule closes any base period of `prices.period` on `weekday`. */
 function isClosedBySchedule(weekday: RawBuilder<number>): RawBuilder<SqlBool> {
@@ -33,23 +18,23 @@ function isClosedBySchedule(weekday: RawBuilder<number>): RawBuilder<SqlBool> {
  * The one definition of availability, for both calendars, search and booking: a slot has a price,
  * and none of its base periods is closed or occupied. The booking window is the caller's concern.
  *
- * This is a subquery of the available slots in a `DateSet`, for the enclosing query's `offices` row.
+ * This is a subquery of the available slots on `dates`, for the enclosing query's `offices` row.
  */
-export function selectAvailableSlots(
-  getParameter: (name: keyof DateSet) => unknown,
-): RawBuilder<Slot> {
+export function selectAvailableSlots(dates: string[]): RawBuilder<Slot> {
+  const sortedDates = dates.toSorted();
+  const holidays = dates.filter((date) => getHolidayName(date) !== null);
   // With `offset 0` this stays a subquery, so `not in` reads an office's occupancies once and hashes them.
   return sql`(
     select days.date, prices.period
-    from unnest(${getParameter("dates")}::date[]) as days (date)
+    from unnest(${dates}::date[]) as days (date)
     join period_prices as prices on prices.office_id = offices.id
-    where not (offices.closed_on_holidays and days.date = any (${getParameter("holidays")}::date[]))
+    where not (offices.closed_on_holidays and days.date = any (${holidays}::date[]))
       and not ${isClosedBySchedule(sql`date_part('isodow', days.date)::integer`)}
       and (days.date, prices.period) not in (
         select occupancies.date, unnest(array[occupancies.period, 'full_day'])
         from slot_occupancies as occupancies
         where occupancies.office_id = offices.id
-          and occupancies.date between ${getParameter("firstDate")} and ${getParameter("lastDate")}
+          and occupancies.date between ${sortedDates[0]} and ${sortedDates.at(-1)}
       )
     offset 0
   )`;
@@ -65,27 +50,21 @@ export function selectScheduledPeriods(): RawBuilder<{ period: Period }> {
   )`;
 }
 
-// One row per period: 4 rows decode much faster than the 720 slots of a booking window.
-const selectDatesByPeriod = prepareQuery(
-  (db, getParameter: GetParameter<DateSet & { officeId: string }>) =>
-    db
-      .selectFrom("offices")
-      .crossJoinLateral(selectAvailableSlots(getParameter).as("slots"))
-      .select(["slots.period", sql<string[]>`json_agg(slots.date)`.as("dates")])
-      .where("offices.id", "=", getParameter("officeId"))
-      .groupBy("slots.period"),
-);
-
 /** The office's available periods on each of `dates`, in the order of `PERIODS`. */
 export async function getAvailablePeriodsByDate(
   db: Database,
   officeId: string,
   dates: string[],
 ): Promise<Map<string, Period[]>> {
-  const rows = await selectDatesByPeriod(db, { officeId, ...toDateSet(dates) });
-  const datesByPeriod = new Map(rows.map((row) => [row.period, new Set(row.dates)]));
+  const slots = await db
+    .selectFrom("offices")
+    .crossJoinLateral(selectAvailableSlots(dates).as("slots"))
+    .select(["slots.date", "slots.period"])
+    .where("offices.id", "=", officeId)
+    .execute();
+  const slotKeys = new Set(slots.map(({ date, period }) => `${date} ${period}`));
   return new Map(
-    dates.map((date) => [date, PERIODS.filter((period) => datesByPeriod.get(period)?.has(date))]),
+    dates.map((date) => [date, PERIODS.filter((period) => slotKeys.has(`${date} ${period}`))]),
   );
 }
 

@@ -6,19 +6,10 @@ import {
   type AvailabilityQuery,
 } from "@meumocho/contracts";
 
-import { prepareQuery, type GetParameter } from "../../db/preparedQuery";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, createValidationError } from "../../http/problem";
 import { getAvailablePeriodsByDate } from "./availableSlots";
 import { DEFAULT_TIME_ZONE, getBookingWindow } from "./bookingWindow";
-
-const selectOfficeState = prepareQuery((db, getParameter: GetParameter<{ officeId: string }>) =>
-  db
-    .selectFrom("offices")
-    .innerJoin("users", "users.id", "offices.ownerId")
-    .select(["offices.ownerId", "offices.status", "offices.timeZone", "users.payoutAccountStatus"])
-    .where("offices.id", "=", getParameter("officeId")),
-);
 
 /** The dentist's calendar. The owner previews it as if the office were published. */
 export async function getAvailability(
@@ -27,7 +18,12 @@ export async function getAvailability(
   officeId: string,
   query: AvailabilityQuery,
 ): Promise<Availability> {
-  const [office] = await selectOfficeState(db, { officeId });
+  const office = await db
+    .selectFrom("offices")
+    .innerJoin("users", "users.id", "offices.ownerId")
+    .select(["offices.ownerId", "offices.status", "offices.timeZone", "users.payoutAccountStatus"])
+    .where("offices.id", "=", officeId)
+    .executeTakeFirst();
   if (!office) throw createNotFoundError("office", officeId);
   const isOwner = office.ownerId === viewerId;
   if (office.status === "draft" && !isOwner) throw createNotFoundError("office", officeId);

@@ -8,71 +8,28 @@ import {
   type BookingSeries,
   type BookingStatus,
   type Page,
-  type Role,
 } from "@meumocho/contracts";
 import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
-import { prepareQuery, type GetParameter, type PreparedQuery } from "../../db/preparedQuery";
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
 import { createNotFoundError } from "../../http/problem";
-import { selectBookingRecords, type BookingRecord } from "./bookingRecords";
+import { selectBookingRecords } from "./bookingRecords";
 import { toBooking, type Viewer } from "./bookingView";
 import { isVisibleInRole, isVisibleTo } from "./visibility";
 
-const NIL_UUID = "00000000-0000-0000-0000-000000000000";
-
-interface PageParameters {
-  userId: string;
-  /** Null for the first page. */
-  lastStartsAt: string | null;
-  lastId: string;
-  rowCount: number;
+interface SegmentFilter {
+  statuses: readonly BookingStatus[];
+  order: "asc" | "desc";
 }
 
-type PageQuery = PreparedQuery<PageParameters, BookingRecord>;
-type DetailParameters = { id: string; userId: string };
-type DetailQuery = PreparedQuery<DetailParameters, BookingRecord & Pick<BookingDetail, "events">>;
-
-function preparePageQuery(
-  role: Role,
-  statuses: readonly BookingStatus[],
-  order: "asc" | "desc",
-): PageQuery {
-  const listStart = sql.lit(order === "asc" ? "-infinity" : "infinity");
-  return prepareQuery((db, getParameter: GetParameter<PageParameters>) =>
-    selectBookingRecords(db)
-      .where(isVisibleInRole(getParameter("userId"), role))
-      .where(
-        "bookings.status",
-        "in",
-        statuses.map((status) => sql.lit(status)),
-      )
-      .where(
-        sql`(bookings.starts_at, bookings.id)`,
-        order === "asc" ? ">" : "<",
-        sql`(coalesce(${getParameter("lastStartsAt")}::timestamptz, ${listStart}), ${getParameter("lastId")})`,
-      )
-      .orderBy("bookings.startsAt", order)
-      .orderBy("bookings.id", order)
-      .limit(getParameter("rowCount")),
-  );
-}
-
-function preparePageQueries(role: Role): Record<BookingSegment | "all", PageQuery> {
-  return {
-    all: preparePageQuery(role, BOOKING_STATUSES, "desc"),
-    upcoming: preparePageQuery(role, ACTIVE_BOOKING_STATUSES, "asc"),
-    requests: preparePageQuery(role, ["requested"], "asc"),
-    confirmed: preparePageQuery(role, ["confirmed"], "asc"),
-    past: preparePageQuery(role, ["completed", "declined", "cancelled", "expired"], "desc"),
-  };
-}
-
-const PAGE_QUERIES = {
-  dentist: preparePageQueries("dentist"),
-  advertiser: preparePageQueries("advertiser"),
+const SEGMENT_FILTERS: Record<BookingSegment | "all", SegmentFilter> = {
+  all: { statuses: BOOKING_STATUSES, order: "desc" },
+  upcoming: { statuses: ACTIVE_BOOKING_STATUSES, order: "asc" },
+  requests: { statuses: ["requested"], order: "asc" },
+  confirmed: { statuses: ["confirmed"], order: "asc" },
+  past: { statuses: ["completed", "declined", "cancelled", "expired"], order: "desc" },
 };
 
 export async function listBookings(
@@ -80,46 +37,49 @@ export async function listBookings(
   viewer: Viewer,
   { cursor, limit, role, segment }: BookingListQuery,
 ): Promise<Page<Booking>> {
-  const [lastStartsAt, lastId] = decodeCursor(cursor, instantKeySchema) ?? [null, NIL_UUID];
-  const selectPage = PAGE_QUERIES[role][segment ?? "all"];
-  const records = await selectPage(db, {
-    userId: viewer.user.id,
-    lastStartsAt,
-    lastId,
-    rowCount: limit + 1,
-  });
+  const { statuses, order } = SEGMENT_FILTERS[segment ?? "all"];
+  let query = selectBookingRecords(db)
+    .where(isVisibleInRole(viewer.user.id, role))
+    .where("bookings.status", "in", statuses)
+    .orderBy("bookings.startsAt", order)
+    .orderBy("bookings.id", order)
+    .limit(limit + 1);
+
+  const lastKey = decodeCursor(cursor, instantKeySchema);
+  if (lastKey) {
+    const operator = order === "asc" ? ">" : "<";
+    query = query.where(
+      sql`(bookings.starts_at, bookings.id)`,
+      operator,
+      sql`(${sql.join(lastKey)})`,
+    );
+  }
+
+  const records = await query.execute();
   const page = toPage(records, limit, (record) => [record.startsAt, record.id]);
   const now = clock.now();
   return { ...page, items: page.items.map((record) => toBooking(record, viewer, now)) };
 }
 
-function prepareDetailQuery(column: "bookings.id" | "bookings.paymentId"): DetailQuery {
-  return prepareQuery((db, getParameter: GetParameter<DetailParameters>) =>
-    selectBookingRecords(db)
-      .select((builder) =>
-        jsonArrayFrom(
-          builder
-            .selectFrom("bookingEvents")
-            .select(["type", "amountCents", sql<string>`booking_events.created_at`.as("createdAt")])
-            .whereRef("bookingEvents.bookingId", "=", "bookings.id")
-            .orderBy("bookingEvents.id"),
-        ).as("events"),
-      )
-      .where(column, "=", getParameter("id"))
-      .where(isVisibleTo(getParameter("userId"))),
-  );
-}
-
-const selectDetailById = prepareDetailQuery("bookings.id");
-const selectDetailByPaymentId = prepareDetailQuery("bookings.paymentId");
-
 async function getBookingDetail(
   { clock, db }: Dependencies,
   viewer: Viewer,
-  selectDetail: DetailQuery,
+  column: "bookings.id" | "bookings.paymentId",
   id: string,
 ): Promise<BookingDetail> {
-  const [record] = await selectDetail(db, { id, userId: viewer.user.id });
+  const record = await selectBookingRecords(db)
+    .select((builder) =>
+      jsonArrayFrom(
+        builder
+          .selectFrom("bookingEvents")
+          .select(["type", "amountCents", sql<string>`booking_events.created_at`.as("createdAt")])
+          .whereRef("bookingEvents.bookingId", "=", "bookings.id")
+          .orderBy("bookingEvents.id"),
+      ).as("events"),
+    )
+    .where(column, "=", id)
+    .where(isVisibleTo(viewer.user.id))
+    .executeTakeFirst();
   if (!record) throw createNotFoundError("booking", id);
   return {
     ...toBooking(record, viewer, clock.now()),
@@ -135,7 +95,7 @@ export function getBooking(
   viewer: Viewer,
   bookingId: string,
 ): Promise<BookingDetail> {
-  return getBookingDetail(dependencies, viewer, selectDetailById, bookingId);
+  return getBookingDetail(dependencies, viewer, "bookings.id", bookingId);
 }
 
 /** For a payment that covers one booking. */
@@ -144,7 +104,7 @@ export function getBookingOfPayment(
   viewer: Viewer,
   paymentId: string,
 ): Promise<BookingDetail> {
-  return getBookingDetail(dependencies, viewer, selectDetailByPaymentId, paymentId);
+  return getBookingDetail(dependencies, viewer, "bookings.paymentId", paymentId);
 }
 
 export async function getSeries(

@@ -39,12 +39,7 @@ export function selectBookingRecords(
 ): SelectQueryBuilder<DB, "bookings", BookingRecord> {
   return db
     .selectFrom("bookings")
-    .select(["id", "paymentId", "officeId", "dentistId", "ownerId", "position"])
-    .select(["status", "statusReason", "subtotalCents", "feeCents", "totalCents"])
-    .select(["grantedRefundCents", "refundCents", "ownerRefundCents"])
-    .select(["startsAt", "endsAt", "createdAt", "paidAt", "responseDeadlineAt", "confirmedAt"])
-    .select(["officeTitle", "street", "number", "complement", "neighbourhood", "city", "uf", "cep"])
-    .select(["lat", "lng", "timeZone", "equipment", "rules"])
+    .selectAll()
     .select(({ ref, selectFrom }) => [
       jsonArrayFrom(
         selectFrom("bookingSlots")

@@ -1,7 +1,6 @@
 import { ROLES, type Role } from "@meumocho/contracts";
 import { expressionBuilder, type Expression, type SqlBool } from "kysely";
 
-import type { ValueOrParameter } from "../../db/preparedQuery";
 import type { DB } from "../../db/schema";
 
 const builder = expressionBuilder<DB, "bookings">();
@@ -10,7 +9,7 @@ const builder = expressionBuilder<DB, "bookings">();
  * An owner sees a booking once it is paid. A dentist sees all of theirs, except a checkout that
  * failed before the provider gave a way to pay.
  */
-export function isVisibleInRole(userId: ValueOrParameter<string>, role: Role): Expression<SqlBool> {
+export function isVisibleInRole(userId: string, role: Role): Expression<SqlBool> {
   return role === "advertiser"
     ? builder("bookings.ownerId", "=", userId).and("bookings.paidAt", "is not", null)
     : builder("bookings.dentistId", "=", userId).and(
@@ -20,6 +19,6 @@ export function isVisibleInRole(userId: ValueOrParameter<string>, role: Role): E
       );
 }
 
-export function isVisibleTo(userId: ValueOrParameter<string>): Expression<SqlBool> {
+export function isVisibleTo(userId: string): Expression<SqlBool> {
   return builder.or(ROLES.map((role) => isVisibleInRole(userId, role)));
 }

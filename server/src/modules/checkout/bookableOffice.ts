@@ -3,7 +3,6 @@ import type { NotNull } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Database } from "../../db/database";
-import { prepareQuery, type GetParameter } from "../../db/preparedQuery";
 import { ProblemError } from "../../http/problem";
 import type { BookingRow } from "../bookings/bookingRows";
 
@@ -43,8 +42,12 @@ export interface BookableOffice {
   snapshot: Pick<BookingRow, (typeof COPIED_COLUMNS)[number] | "officeTitle">;
 }
 
-const selectBookableOffice = prepareQuery((db, getParameter: GetParameter<{ officeId: string }>) =>
-  db
+export async function getBookableOffice(
+  db: Database,
+  officeId: string,
+  dentistId: string,
+): Promise<BookableOffice> {
+  const row = await db
     .selectFrom("offices")
     .innerJoin("users", "users.id", "offices.ownerId")
     .select(["offices.id", "ownerId", "payoutAccountId", "title as officeTitle", ...COPIED_COLUMNS])
@@ -53,21 +56,14 @@ const selectBookableOffice = prepareQuery((db, getParameter: GetParameter<{ offi
         builder
           .selectFrom("periodPrices")
           .select(["period", "priceCents"])
-          .where("officeId", "=", getParameter("officeId")),
+          .where("officeId", "=", officeId),
       ).as("prices"),
     )
-    .where("offices.id", "=", getParameter("officeId"))
+    .where("offices.id", "=", officeId)
     .where("status", "=", "published")
     .where("payoutAccountStatus", "=", "verified")
-    .$narrowType<Record<RequiredColumn, NotNull>>(),
-);
-
-export async function getBookableOffice(
-  db: Database,
-  officeId: string,
-  dentistId: string,
-): Promise<BookableOffice> {
-  const [row] = await selectBookableOffice(db, { officeId });
+    .$narrowType<Record<RequiredColumn, NotNull>>()
+    .executeTakeFirst();
   if (!row) {
     throw new ProblemError(
       "office_unavailable",

@@ -1,11 +1,9 @@
 import { hash } from "node:crypto";
 
 import { compareSlots, MAX_UNPAID_CHECKOUTS } from "@meumocho/contracts";
-import { sql } from "kysely";
 
 import type { Transaction } from "../../db/database";
 import { lockOffice, lockUser } from "../../db/locks";
-import { prepareQuery, type GetParameter } from "../../db/preparedQuery";
 import type { Dependencies } from "../../dependencies";
 import { createValidationError, ProblemError } from "../../http/problem";
 import type { PaymentRow } from "../payments/paymentRows";
@@ -37,21 +35,17 @@ async function findRepeatedPayment(
   return payment;
 }
 
-const selectUnpaidCheckouts = prepareQuery(
-  (db, getParameter: GetParameter<{ dentistId: string }>) =>
-    db
-      .selectFrom("bookings")
-      .select("paymentId")
-      .distinct()
-      .where("dentistId", "=", getParameter("dentistId"))
-      .where("status", "=", sql.lit("pending_payment" as const)),
-);
-
 async function assertBelowUnpaidCheckoutLimit(
   transaction: Transaction,
   dentistId: string,
 ): Promise<void> {
-  const unpaidCheckouts = await selectUnpaidCheckouts(transaction, { dentistId });
+  const unpaidCheckouts = await transaction
+    .selectFrom("bookings")
+    .select("paymentId")
+    .distinct()
+    .where("dentistId", "=", dentistId)
+    .where("status", "=", "pending_payment")
+    .execute();
   if (unpaidCheckouts.length >= MAX_UNPAID_CHECKOUTS) {
     throw new ProblemError(
       "too_many_unpaid_checkouts",

@@ -2,7 +2,6 @@ import type { CityQuery, Uf } from "@meumocho/contracts";
 import { sql } from "kysely";
 
 import type { Database } from "../../db/database";
-import { prepareQuery, type GetParameter } from "../../db/preparedQuery";
 import { CITIES, findCitiesByName, toCityKey, type City } from "./cities";
 import { expandTitle, splitNameWords } from "./nameWords";
 
@@ -46,21 +45,26 @@ function listPartialMatches(text: string, uf: Uf | null): City[] {
 }
 
 /** The first `limit` of `cityCodes` that have a published office. */
-const selectCodesWithOffices = prepareQuery(
-  (db, getParameter: GetParameter<{ cityCodes: number[]; limit: number }>) =>
-    db
-      .selectFrom(sql<{ code: number }>`unnest(${getParameter("cityCodes")}::integer[])`.as("code"))
-      // One probe a city. The order selects the B-tree on city_code: the GiST index, which has that
-      // column too, is 100 times slower.
-      .crossJoinLateral(
-        sql`(
+async function findCityCodesWithOffices(
+  db: Database,
+  cityCodes: number[],
+  limit: number,
+): Promise<Set<number>> {
+  const rows = await db
+    .selectFrom(sql<{ code: number }>`unnest(${cityCodes}::integer[])`.as("code"))
+    // One probe a city. The order selects the B-tree on city_code: the GiST index, which has that
+    // column too, is 100 times slower.
+    .crossJoinLateral(
+      sql`(
         select from offices where city_code = code and status = 'published'
         order by rating_score limit 1
       )`.as("office"),
-      )
-      .select("code")
-      .limit(getParameter("limit")),
-);
+    )
+    .select("code")
+    .limit(limit)
+    .execute();
+  return new Set(rows.map(({ code }) => code));
+}
 
 /** Ranks exact matches first, then capitals, then cities that have a published office. */
 export async function suggestCities(db: Database, { q, uf, limit }: CityQuery): Promise<City[]> {
@@ -78,8 +82,7 @@ export async function suggestCities(db: Database, { q, uf, limit }: CityQuery): 
   ];
 
   const cityCodes = matches.map((city) => city.ibgeCode);
-  const rows = await selectCodesWithOffices(db, { cityCodes, limit });
-  const codesWithOffices = new Set(rows.map(({ code }) => code));
+  const codesWithOffices = await findCityCodesWithOffices(db, cityCodes, limit);
   const getScore = (city: City): number =>
     (exactMatches.includes(city) ? 4 : 0) +
     (city.isCapital ? 2 : 0) +

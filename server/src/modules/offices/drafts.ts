@@ -87,7 +87,7 @@ export function duplicateOffice(
     if (existingId) return existingId;
 
     const original = await lockOwnOffice(transaction, ownerId, officeId);
-    // The owner could otherwise publish the same listing again.
+    // The owner could otherwise publish a copy of the suspended office.
     if (original.suspendedAt !== null) {
       throw new ProblemError("office_suspended", "A suspended office cannot be duplicated");
     }

@@ -2,7 +2,6 @@ import type { ProblemCode } from "@meumocho/contracts";
 import { sql } from "kysely";
 
 import type { Database } from "../../db/database";
-import { prepareQuery, type GetParameter } from "../../db/preparedQuery";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { computeKeyedHash } from "../../keyedHash";
@@ -30,26 +29,6 @@ function createRateLimitError(limit: RateLimit, now: Date, expiresAt: Date): Pro
   );
 }
 
-const incrementCounter = prepareQuery(
-  (db, getParameter: GetParameter<{ keyHash: string; now: Date; expiresAt: Date }>) => {
-    const isWindowOpen = sql`rate_limit_counters.expires_at > ${getParameter("now")}`;
-    return db
-      .insertInto("rateLimitCounters")
-      .values({
-        keyHash: getParameter("keyHash"),
-        hitCount: 1,
-        expiresAt: getParameter("expiresAt"),
-      })
-      .onConflict((conflict) =>
-        conflict.column("keyHash").doUpdateSet({
-          hitCount: sql`case when ${isWindowOpen} then rate_limit_counters.hit_count + 1 else 1 end`,
-          expiresAt: sql`case when ${isWindowOpen} then rate_limit_counters.expires_at else excluded.expires_at end`,
-        }),
-      )
-      .returning(["hitCount", "expiresAt"]);
-  },
-);
-
 /** Counts one hit, and throws a 429 if it is over the limit. A rollback of `db` undoes the hit. */
 export async function consumeRateLimit(
   dependencies: Dependencies,
@@ -57,12 +36,20 @@ export async function consumeRateLimit(
   limit: RateLimit,
 ): Promise<void> {
   const now = dependencies.clock.now();
-  const [counter] = await incrementCounter(db, {
-    keyHash: hashKey(dependencies, limit),
-    now,
-    expiresAt: addMilliseconds(now, limit.windowMinutes * MINUTE_MS),
-  });
-  if (counter && counter.hitCount > limit.maxHits) {
+  const expiresAt = addMilliseconds(now, limit.windowMinutes * MINUTE_MS);
+  const isWindowOpen = sql`rate_limit_counters.expires_at > ${now}`;
+  const counter = await db
+    .insertInto("rateLimitCounters")
+    .values({ keyHash: hashKey(dependencies, limit), hitCount: 1, expiresAt })
+    .onConflict((conflict) =>
+      conflict.column("keyHash").doUpdateSet({
+        hitCount: sql`case when ${isWindowOpen} then rate_limit_counters.hit_count + 1 else 1 end`,
+        expiresAt: sql`case when ${isWindowOpen} then rate_limit_counters.expires_at else excluded.expires_at end`,
+      }),
+    )
+    .returning(["hitCount", "expiresAt"])
+    .executeTakeFirstOrThrow();
+  if (counter.hitCount > limit.maxHits) {
     throw createRateLimitError(limit, now, counter.expiresAt);
   }
 }

@@ -2,11 +2,7 @@ import { BOOKING_WINDOW_DAYS, type Period, type SearchFilters } from "@meumocho/
 import { expressionBuilder, sql, type Expression, type SqlBool } from "kysely";
 
 import type { DB } from "../../db/schema";
-import {
-  selectAvailableSlots,
-  selectScheduledPeriods,
-  toDateSet,
-} from "../availability/availableSlots";
+import { selectAvailableSlots, selectScheduledPeriods } from "../availability/availableSlots";
 import { getBookingWindow, listDatesInWindow } from "../availability/bookingWindow";
 import { findCitiesByName } from "../locations/cities";
 import { hasRow } from "./hasRow";
@@ -23,11 +19,10 @@ function hasAvailableSlot({ date, endDate, period }: SearchFilters, now: Date): 
   const dates = listDatesInWindow({ firstDate, lastDate }, startDate, endDate ?? startDate);
   if (dates.length === 0) return sql`false`;
 
-  const dateSet = toDateSet(dates);
   // Around midnight, `dates` can reach one day past either end of an office's own window.
   const officeToday = sql`(${now}::timestamptz at time zone offices.time_zone)::date`;
   return hasRow(sql`
-    ${selectAvailableSlots((name) => dateSet[name])} as slots
+    ${selectAvailableSlots(dates)} as slots
     where slots.date - ${officeToday} not in (0, ${BOOKING_WINDOW_DAYS + 1})
       ${period ? sql`and slots.period = ${period}` : sql``}`);
 }
