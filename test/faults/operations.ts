@@ -20,11 +20,11 @@ function countOperation({ run }, name) {
 /** Returns undefined if the checkout is refused. */
 export async function createCheckout(client, { isSeries }) {
   const { run, random } = client;
-  const { dentists, firstDate, listings } = run.population;
+  const { dentists, firstDate, ownedOffices } = run.population;
   run.checkoutCount += 1;
   const dayIndex = run.checkoutCount + random.sampleInteger(1, CONTENDED_DAY_COUNT);
-  const { office, owner } = listings[dayIndex % listings.length];
-  const date = addDays(firstDate, Math.floor(dayIndex / listings.length) % DATE_COUNT);
+  const { office, owner } = ownedOffices[dayIndex % ownedOffices.length];
+  const date = addDays(firstDate, Math.floor(dayIndex / ownedOffices.length) % DATE_COUNT);
   const period = random.sampleItem(PERIODS);
   const slots = (isSeries ? [0, 7, 14] : [0]).map((days) => ({
     date: addDays(date, days),
@@ -88,7 +88,7 @@ export async function answerCheckout(client, checkout, event: "owner_accepted" |
 }
 
 export async function uploadPhoto(client) {
-  const { office, owner } = client.random.sampleItem(client.run.population.listings);
+  const { office, owner } = client.random.sampleItem(client.run.population.ownedOffices);
   const form = new FormData();
   form.set("file", new Blob([TINY_PHOTO]), "photo.png");
   const path = `/offices/${office.id}/media`;

@@ -16,16 +16,18 @@ async function createItems(count, create) {
 
 /** Enough offices and dentists that free slots and unpaid checkouts last for the whole run. */
 export async function createPopulation(devServer, { clients, operations }) {
-  const listings = await createItems(MIN_OFFICE_COUNT + operations / OPERATIONS_PER_OFFICE, () =>
-    createPublishedOffice(devServer, {
-      // Amounts whose fee needs rounding.
-      prices: [
-        { period: "morning", priceCents: 2_005 },
-        { period: "afternoon", priceCents: 19_999 },
-        { period: "evening", priceCents: 25_054 },
-        { period: "full_day", priceCents: 43_333 },
-      ],
-    }),
+  const ownedOffices = await createItems(
+    MIN_OFFICE_COUNT + operations / OPERATIONS_PER_OFFICE,
+    () =>
+      createPublishedOffice(devServer, {
+        // Amounts whose fee needs rounding.
+        prices: [
+          { period: "morning", priceCents: 2_005 },
+          { period: "afternoon", priceCents: 19_999 },
+          { period: "evening", priceCents: 25_054 },
+          { period: "full_day", priceCents: 43_333 },
+        ],
+      }),
   );
   const dentists = await createItems(2 * clients + operations / OPERATIONS_PER_DENTIST, () =>
     createDentist(devServer),
@@ -38,5 +40,5 @@ export async function createPopulation(devServer, { clients, operations }) {
   // Even a run that is shorter than an access token's lifetime then refreshes tokens.
   for (const { session } of dentists) session.accessToken = "expired";
   // The first dates are inside the 48 hours in which a cancellation refunds nothing.
-  return { listings, dentists, firstDate: await getFutureDate(devServer, 2) };
+  return { ownedOffices, dentists, firstDate: await getFutureDate(devServer, 2) };
 }

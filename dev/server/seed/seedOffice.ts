@@ -21,10 +21,10 @@ function createMediaFiles(styleIndex: number): Promise<Buffer[]> {
 
 export async function seedOffice(
   owner: SeedClient,
-  { listing, schedule }: SeedData["offices"][number],
+  { fields, schedule }: SeedData["offices"][number],
   styleIndex: number,
 ): Promise<SeededOffice> {
-  const { id } = await callEndpoint(owner, endpoints.createOffice, { body: listing });
+  const { id } = await callEndpoint(owner, endpoints.createOffice, { body: fields });
   for (const file of await createMediaFiles(styleIndex)) {
     const form = new FormData();
     form.set("file", new Blob([new Uint8Array(file)]));

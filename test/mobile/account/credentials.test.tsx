@@ -10,7 +10,7 @@ import {
 import { signOut, submitCredentials } from "../../support/app/accountFlows";
 import { advanceClock, runDueJobs } from "../../support/factories/clock";
 import { readEmailCode } from "../../support/factories/emailCodes";
-import { createAdvertiser, PASSWORD } from "../../support/factories/users";
+import { createUnverifiedOwner, PASSWORD } from "../../support/factories/users";
 
 const server = setUpAppTests();
 const EMAIL = "carlos@example.com";
@@ -27,7 +27,7 @@ async function signUpWithPasskey() {
 }
 
 async function openWithPasswordAccount(route: string) {
-  const advertiser = await createAdvertiser(server, { email: EMAIL, language: "en" });
+  const advertiser = await createUnverifiedOwner(server, { email: EMAIL, language: "en" });
   const device = await renderApp(server, { signedInAs: advertiser, route });
   await waitUntilIdle();
   return device;
@@ -101,7 +101,7 @@ describe("passkeys", () => {
 
 describe("password", () => {
   async function openPasswordReset() {
-    await createAdvertiser(server, { email: EMAIL });
+    await createUnverifiedOwner(server, { email: EMAIL });
     await runDueJobs(server);
     await renderApp(server);
     await fillFields({ "E-mail": "Carlos@Example.com " });

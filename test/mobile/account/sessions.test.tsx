@@ -15,7 +15,7 @@ import {
 import { openAsDentist, signOut, submitCredentials } from "../../support/app/accountFlows";
 import { createApiClient } from "../../support/factories/apiClient";
 import { createConfirmedBooking } from "../../support/factories/bookings";
-import { createAdvertiser, createDentist, createUser } from "../../support/factories/users";
+import { createUnverifiedOwner, createDentist, createUser } from "../../support/factories/users";
 
 const server = setUpAppTests();
 
@@ -168,12 +168,12 @@ describe("the next account on the phone", () => {
   });
 
   it("starts without the previous one's unsaved editor title", async () => {
-    await renderApp(server, { signedInAs: await createAdvertiser(server) });
+    await renderApp(server, { signedInAs: await createUnverifiedOwner(server) });
     await pressControl("List your first office");
     await fillFields({ Title: "Sala do Carlos" });
     await pressControl("Back");
 
-    await switchAccount(await createAdvertiser(server));
+    await switchAccount(await createUnverifiedOwner(server));
     await pressControl("List your first office");
 
     expect(await screen.findByLabelText("Title")).toHaveDisplayValue("");

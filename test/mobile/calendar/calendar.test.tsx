@@ -25,8 +25,8 @@ const DATE = "2027-03-10";
 const DATE_LABEL = "Wednesday, March 10, 2027";
 const AFTERNOON_SLOTS = [{ date: DATE, period: "afternoon" }];
 
-async function openDay(listing) {
-  const device = await openCalendar(server, listing);
+async function openDay(ownedOffice) {
+  const device = await openCalendar(server, ownedOffice);
   await pressControl(DATE_LABEL);
   return device;
 }
@@ -49,20 +49,23 @@ describe("month view", () => {
   });
 
   it("names the state of each period of a date", async () => {
-    const listing = await createPublishedOffice(server);
-    await blockPeriods(listing, DATE, ["morning"]);
-    await createRequestedBooking(server, { ...listing, slots: AFTERNOON_SLOTS });
-    await createPendingBooking(server, { ...listing, slots: [{ date: DATE, period: "evening" }] });
+    const ownedOffice = await createPublishedOffice(server);
+    await blockPeriods(ownedOffice, DATE, ["morning"]);
+    await createRequestedBooking(server, { ...ownedOffice, slots: AFTERNOON_SLOTS });
+    await createPendingBooking(server, {
+      ...ownedOffice,
+      slots: [{ date: DATE, period: "evening" }],
+    });
 
-    await openCalendar(server, listing);
+    await openCalendar(server, ownedOffice);
 
     expect(getDayDescription()).toBe("Morning: Blocked, Afternoon: Booked, Evening: Held");
   });
 
   it("names a holiday of the next month on which the office is closed", async () => {
-    const listing = await createPublishedOffice(server);
-    await setSchedule(listing, { closedOnHolidays: true });
-    await openCalendar(server, listing);
+    const ownedOffice = await createPublishedOffice(server);
+    await setSchedule(ownedOffice, { closedOnHolidays: true });
+    await openCalendar(server, ownedOffice);
 
     await pressControl("Next month");
 
@@ -73,10 +76,10 @@ describe("month view", () => {
   });
 
   it("shows a hold that started while another tab was open", async () => {
-    const listing = await createPublishedOffice(server);
-    await openCalendar(server, listing);
+    const ownedOffice = await createPublishedOffice(server);
+    await openCalendar(server, ownedOffice);
     await pressControl("Profile", "tab");
-    await createPendingBooking(server, { ...listing, slots: AFTERNOON_SLOTS });
+    await createPendingBooking(server, { ...ownedOffice, slots: AFTERNOON_SLOTS });
 
     await pressControl("Calendar", "tab");
 
@@ -98,10 +101,10 @@ describe("month view", () => {
   });
 
   it("shows the chosen office's calendar after an offline restart", async () => {
-    const listing = await createPublishedOffice(server, { title: "Sala 1" });
-    const draft = await createDraftOffice(server, { owner: listing.owner, title: "Sala 2" });
+    const ownedOffice = await createPublishedOffice(server, { title: "Sala 1" });
+    const draft = await createDraftOffice(server, { owner: ownedOffice.owner, title: "Sala 2" });
     await blockPeriods(draft, DATE, ["evening"]);
-    const device = await openCalendar(server, listing);
+    const device = await openCalendar(server, ownedOffice);
     await pressControl("Office");
     await pressControl("Sala 2", "radio");
 
@@ -114,23 +117,23 @@ describe("month view", () => {
 
 describe("a date", () => {
   it("blocks one period", async () => {
-    const listing = await createPublishedOffice(server);
-    await openDay(listing);
+    const ownedOffice = await createPublishedOffice(server);
+    await openDay(ownedOffice);
 
     await pressControl("Block Morning");
 
     expect(await screen.findByText("Blocked by you")).toBeVisible();
-    expect(await fetchAvailablePeriods(listing)).toEqual(["afternoon", "evening"]);
+    expect(await fetchAvailablePeriods(ownedOffice)).toEqual(["afternoon", "evening"]);
   });
 
   it("unblocks the full day", async () => {
-    const listing = await createPublishedOffice(server);
-    await blockPeriods(listing, DATE, ["full_day"]);
-    await openDay(listing);
+    const ownedOffice = await createPublishedOffice(server);
+    await blockPeriods(ownedOffice, DATE, ["full_day"]);
+    await openDay(ownedOffice);
 
     await pressControl("Unblock full day");
 
-    expect(await fetchAvailablePeriods(listing)).toEqual([
+    expect(await fetchAvailablePeriods(ownedOffice)).toEqual([
       "morning",
       "afternoon",
       "evening",
@@ -139,20 +142,20 @@ describe("a date", () => {
   });
 
   it("keeps a block that another phone added while the date was open", async () => {
-    const listing = await createPublishedOffice(server);
-    await openDay(listing);
-    await blockPeriods(listing, DATE, ["evening"]);
+    const ownedOffice = await createPublishedOffice(server);
+    await openDay(ownedOffice);
+    await blockPeriods(ownedOffice, DATE, ["evening"]);
 
     await pressControl("Block Morning");
 
-    expect(await fetchAvailablePeriods(listing)).toEqual(["afternoon"]);
+    expect(await fetchAvailablePeriods(ownedOffice)).toEqual(["afternoon"]);
   });
 
   it("opens the booking of a booked period", async () => {
-    const { booking, ...listing } = await createRequestedBooking(server, {
+    const { booking, ...ownedOffice } = await createRequestedBooking(server, {
       slots: AFTERNOON_SLOTS,
     });
-    const device = await openDay(listing);
+    const device = await openDay(ownedOffice);
 
     await pressControl(/Booked by Ana Souza/);
 
@@ -161,9 +164,9 @@ describe("a date", () => {
   });
 
   it("explains that a period was booked while the date was open", async () => {
-    const listing = await createPublishedOffice(server);
-    await openDay(listing);
-    await createRequestedBooking(server, { ...listing, slots: AFTERNOON_SLOTS });
+    const ownedOffice = await createPublishedOffice(server);
+    await openDay(ownedOffice);
+    await createRequestedBooking(server, { ...ownedOffice, slots: AFTERNOON_SLOTS });
 
     await pressControl("Block Afternoon");
 
@@ -172,14 +175,14 @@ describe("a date", () => {
   });
 
   it("blocks the rest of the day when a hold arrives just before the write", async () => {
-    const listing = await createPublishedOffice(server);
-    const device = await openDay(listing);
-    const writeRequest = `PUT /offices/${listing.office.id}/blocks`;
+    const ownedOffice = await createPublishedOffice(server);
+    const device = await openDay(ownedOffice);
+    const writeRequest = `PUT /offices/${ownedOffice.office.id}/blocks`;
     const resumeRequests = device.network.pauseRequests(writeRequest);
     await pressControl("Block full day");
     await waitFor(() => expect(device.network.requests).toContain(writeRequest));
 
-    await createPendingBooking(server, { ...listing, slots: AFTERNOON_SLOTS });
+    await createPendingBooking(server, { ...ownedOffice, slots: AFTERNOON_SLOTS });
     resumeRequests();
 
     await waitUntilIdle();

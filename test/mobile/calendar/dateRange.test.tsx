@@ -15,8 +15,8 @@ const server = setUpAppTests();
 
 describe("date range", () => {
   /** Selects 2027-03-30 to 2027-04-01. */
-  async function selectRange(listing) {
-    await openCalendar(server, listing);
+  async function selectRange(ownedOffice) {
+    await openCalendar(server, ownedOffice);
     await pressControl("Block dates");
     await pressSheetControl("Tuesday, March 30, 2027");
     await pressSheetControl("Next month");
@@ -40,13 +40,13 @@ describe("date range", () => {
   }
 
   it("blocks exactly the dates of a range across two months", async () => {
-    const listing = await createPublishedOffice(server);
-    await selectRange(listing);
+    const ownedOffice = await createPublishedOffice(server);
+    await selectRange(ownedOffice);
 
     await submitRange("Block these dates");
 
     const dates = ["2027-03-29", "2027-03-30", "2027-03-31", "2027-04-01", "2027-04-02"];
-    expect(await countAvailablePeriods(listing, dates)).toEqual([4, 0, 0, 0, 4]);
+    expect(await countAvailablePeriods(ownedOffice, dates)).toEqual([4, 0, 0, 0, 4]);
   });
 
   it("closes its sheet on the month of the blocked date", async () => {
@@ -69,59 +69,61 @@ describe("date range", () => {
     ["only the shown office", [], [4, 0]],
     ["both offices", ["In all my 2 offices"], [0, 0]],
   ])("blocks %s with the options %j", async (_scope, options, expectedPeriodCounts) => {
-    const olderListing = await createPublishedOffice(server);
+    const olderOffice = await createPublishedOffice(server);
     await advanceClock(server, { minutes: 1 });
-    const shownListing = await createPublishedOffice(server, { owner: olderListing.owner });
-    await selectRange(shownListing);
+    const shownOffice = await createPublishedOffice(server, { owner: olderOffice.owner });
+    await selectRange(shownOffice);
 
     for (const option of options) await pressControl(option, "checkbox");
     await submitRange("Block these dates");
 
     expect([
-      ...(await countAvailablePeriods(olderListing, ["2027-03-31"])),
-      ...(await countAvailablePeriods(shownListing, ["2027-03-31"])),
+      ...(await countAvailablePeriods(olderOffice, ["2027-03-31"])),
+      ...(await countAvailablePeriods(shownOffice, ["2027-03-31"])),
     ]).toEqual(expectedPeriodCounts);
   });
 
   it("reports the held and booked periods that it leaves alone", async () => {
-    const listing = await createPublishedOffice(server);
+    const ownedOffice = await createPublishedOffice(server);
     await createConfirmedBooking(server, {
-      ...listing,
+      ...ownedOffice,
       slots: [{ date: "2027-03-31", period: "morning" }],
     });
     await createPendingBooking(server, {
-      ...listing,
+      ...ownedOffice,
       slots: [{ date: "2027-04-01", period: "evening" }],
     });
-    await selectRange(listing);
+    await selectRange(ownedOffice);
 
     await submitRange("Block these dates");
 
     expect(screen.getByText("2 held or booked periods stay as they are")).toBeVisible();
-    expect(await countAvailablePeriods(listing, ["2027-03-31", "2027-04-01"])).toEqual([0, 0]);
+    expect(await countAvailablePeriods(ownedOffice, ["2027-03-31", "2027-04-01"])).toEqual([0, 0]);
   });
 
   it("keeps a range blocked when the schedule later opens its weekdays", async () => {
-    const listing = await createPublishedOffice(server);
-    await setSchedule(listing, { weekdays: [] });
-    await selectRange(listing);
+    const ownedOffice = await createPublishedOffice(server);
+    await setSchedule(ownedOffice, { weekdays: [] });
+    await selectRange(ownedOffice);
     await submitRange("Block these dates");
 
-    await setSchedule(listing, {});
+    await setSchedule(ownedOffice, {});
 
-    expect(await getAvailablePeriods(listing.owner, listing.office, "2027-03-31")).toEqual([]);
+    expect(await getAvailablePeriods(ownedOffice.owner, ownedOffice.office, "2027-03-31")).toEqual(
+      [],
+    );
   });
 
   it("unblocks only the chosen periods", async () => {
-    const listing = await createPublishedOffice(server);
-    await blockPeriods(listing, "2027-03-31", ["full_day"]);
-    await selectRange(listing);
+    const ownedOffice = await createPublishedOffice(server);
+    await blockPeriods(ownedOffice, "2027-03-31", ["full_day"]);
+    await selectRange(ownedOffice);
 
     await pressControl("Unblock", "tab");
     await pressControl("Morning", "checkbox");
     await submitRange("Unblock these dates");
 
-    expect(await getAvailablePeriods(listing.owner, listing.office, "2027-03-31")).toEqual([
+    expect(await getAvailablePeriods(ownedOffice.owner, ownedOffice.office, "2027-03-31")).toEqual([
       "afternoon",
       "evening",
     ]);

@@ -59,9 +59,9 @@ describe("weekly schedule", () => {
   });
 
   it("opens from a date that it closes", async () => {
-    const listing = await createPublishedOffice(server);
-    await setSchedule(listing, { weekdays: [] });
-    await openCalendar(server, listing);
+    const ownedOffice = await createPublishedOffice(server);
+    await setSchedule(ownedOffice, { weekdays: [] });
+    await openCalendar(server, ownedOffice);
 
     await pressControl("Tuesday, March 30, 2027");
     await pressControl("Change the schedule");

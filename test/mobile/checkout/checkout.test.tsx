@@ -47,8 +47,8 @@ describe("Repeat weekly", () => {
   });
 
   it("lists an unavailable date and leaves it out of the total", async () => {
-    const listing = await openNewOffice(server);
-    await blockPeriods(listing, "2027-03-16", ["afternoon"]);
+    const ownedOffice = await openNewOffice(server);
+    await blockPeriods(ownedOffice, "2027-03-16", ["afternoon"]);
     await waitUntilIdle();
     await returnToForeground();
 
@@ -93,10 +93,10 @@ describe("terms", () => {
 
 describe("failures", () => {
   it("names the taken slot and keeps the other one", async () => {
-    const listing = await openNewOffice(server);
+    const ownedOffice = await openNewOffice(server);
     await bookPeriods("Morning", "Evening");
     await screen.findByLabelText("Total: R$495.00");
-    await blockPeriods(listing, "2027-03-09", ["morning"]);
+    await blockPeriods(ownedOffice, "2027-03-09", ["morning"]);
 
     await submitPayment();
 

@@ -14,7 +14,7 @@ import {
 import { createRequestedBooking, createRequestedSeries } from "../../support/factories/bookings";
 import { advanceClock, advanceClockTo, runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
-import { createAdvertiser, createOwner } from "../../support/factories/users";
+import { createUnverifiedOwner, createOwner } from "../../support/factories/users";
 
 const server = setUpAppTests();
 
@@ -40,7 +40,7 @@ describe("Payout setup", () => {
   }
 
   it("shows the account as verified when the browser returns from onboarding", async () => {
-    const owner = await createAdvertiser(server);
+    const owner = await createUnverifiedOwner(server);
     await openRoute(owner, "/payout");
     openBrowser.mockImplementationOnce(async () => {
       await changeAccountStatus(owner, "verify");
@@ -61,7 +61,7 @@ describe("Payout setup", () => {
   });
 
   it("opens a new link to continue an abandoned onboarding", async () => {
-    await openRoute(await createAdvertiser(server), "/payout");
+    await openRoute(await createUnverifiedOwner(server), "/payout");
     await pressControl("Set up payouts");
     await screen.findByText("Pending");
     await waitUntilIdle();
@@ -123,9 +123,12 @@ describe("Earnings", () => {
       server,
       await createPublishedOffice(server, { title: "Sala 1" }),
     );
-    const listing = await createPublishedOffice(server, { owner: first.owner, title: "Sala 2" });
+    const ownedOffice = await createPublishedOffice(server, {
+      owner: first.owner,
+      title: "Sala 2",
+    });
     await createRequestedBooking(server, {
-      ...listing,
+      ...ownedOffice,
       slots: [{ date: "2027-03-10", period: "evening" }],
     });
     return first;

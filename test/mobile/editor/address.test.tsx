@@ -51,7 +51,7 @@ it("saves the street, city and pin that are suggested for CEP 13.025-000", async
   await pressControl("Confirm on the map");
   await pressControl("Confirm location");
 
-  await screen.findByText("Your listing");
+  await screen.findByText("Your ownedOffice");
   expect(await fetchOffice()).toMatchObject({
     street: "Rua Coronel Quirino",
     neighbourhood: "Cambuí",
@@ -148,10 +148,10 @@ it("shows the address without its fields while a confirmed booking locks it", as
 });
 
 it("explains a save that is refused because a booking arrived during the edit", async () => {
-  const listing = await createPublishedOffice(server);
-  await openEditor(server, listing, "address");
+  const ownedOffice = await createPublishedOffice(server);
+  await openEditor(server, ownedOffice, "address");
   await fillFields({ Complement: "Sala 7" });
-  await createConfirmedBooking(server, listing);
+  await createConfirmedBooking(server, ownedOffice);
 
   await pressControl("Save");
 

@@ -2,14 +2,14 @@ import { screen } from "@testing-library/react-native";
 
 import { fillFields, pressControl, renderApp, setUpAppTests } from "../../support/app";
 import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
-import { createAdvertiser } from "../../support/factories/users";
+import { createUnverifiedOwner } from "../../support/factories/users";
 import { openEditor } from "./openEditor";
 
 const server = setUpAppTests();
 
 describe("drafts", () => {
   it("has one draft after the wizard's first step is submitted twice", async () => {
-    await renderApp(server, { signedInAs: await createAdvertiser(server) });
+    await renderApp(server, { signedInAs: await createUnverifiedOwner(server) });
     await pressControl("List your first office");
     for (const title of ["Sala 1", "Sala 2"]) {
       await fillFields({ Title: title });
@@ -25,7 +25,7 @@ describe("drafts", () => {
   });
 
   it("has one draft, with the title as edited, when Retry follows a lost response", async () => {
-    const owner = await createAdvertiser(server);
+    const owner = await createUnverifiedOwner(server);
     const device = await renderApp(server, { signedInAs: owner, route: "/editor/new" });
     const restoreRequests = device.network.failRequests("POST /offices", "lost_response");
     await fillFields({ Title: "Sala 1" });
@@ -45,7 +45,7 @@ describe("drafts", () => {
 
     await pressControl("Duplicate");
     await fillFields({
-      "Title of the new listing": "Sala 2",
+      "Title of the new ownedOffice": "Sala 2",
       "Room or suite in the address": "43",
     });
     await pressControl("Create draft");
@@ -56,8 +56,8 @@ describe("drafts", () => {
   });
 
   it("has one duplicate when Retry follows a lost response", async () => {
-    const listing = await createPublishedOffice(server);
-    const { device } = await openEditor(server, listing);
+    const ownedOffice = await createPublishedOffice(server);
+    const { device } = await openEditor(server, ownedOffice);
     const restoreRequests = device.network.failRequests(/duplicate$/, "lost_response");
     await pressControl("Duplicate");
     await pressControl("Create draft");
@@ -67,7 +67,7 @@ describe("drafts", () => {
     await pressControl("Retry");
 
     await screen.findByText("Draft");
-    expect((await listing.owner.get("/me/offices")).body.items).toHaveLength(2);
+    expect((await ownedOffice.owner.get("/me/offices")).body.items).toHaveLength(2);
   });
 
   it("deletes a draft and returns to My offices", async () => {

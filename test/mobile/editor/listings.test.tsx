@@ -15,7 +15,7 @@ import {
   createPublishedOffice,
   uploadPhotos,
 } from "../../support/factories/offices";
-import { createAdvertiser } from "../../support/factories/users";
+import { createUnverifiedOwner } from "../../support/factories/users";
 import { openEditor } from "./openEditor";
 
 const server = setUpAppTests();
@@ -49,7 +49,7 @@ describe("My offices", () => {
 
 describe("unsaved edits", () => {
   it("restores a title that was typed before the draft existed, after a restart", async () => {
-    const device = await renderApp(server, { signedInAs: await createAdvertiser(server) });
+    const device = await renderApp(server, { signedInAs: await createUnverifiedOwner(server) });
     await pressControl("List your first office");
     await fillFields({ Title: "Sala 2" });
 
@@ -135,7 +135,7 @@ describe("prices", () => {
 
 describe("overview", () => {
   it("leads from the checklist to Payout setup", async () => {
-    const owner = await createAdvertiser(server);
+    const owner = await createUnverifiedOwner(server);
     await openEditor(server, await createDraftOffice(server, { owner }));
 
     await pressControl("Verified payout account");
@@ -174,27 +174,27 @@ describe("overview", () => {
     await openEditor(server, await createPublishedOffice(server));
 
     await pressControl("Pause");
-    await pressControl("Pause listing");
+    await pressControl("Pause ownedOffice");
     expect(await screen.findByText("Paused")).toBeOnTheScreen();
 
-    await pressControl("Resume listing");
+    await pressControl("Resume ownedOffice");
     expect(await screen.findByText("Published")).toBeOnTheScreen();
   });
 
   it("offers no way to resume a suspended office", async () => {
-    const listing = await createPublishedOffice(server);
-    await server.suspendOffice(listing.office.id);
+    const ownedOffice = await createPublishedOffice(server);
+    await server.suspendOffice(ownedOffice.office.id);
 
-    await openEditor(server, listing);
+    await openEditor(server, ownedOffice);
 
     expect(await screen.findByText("Suspended")).toBeOnTheScreen();
-    expect(screen.queryByText("Resume listing")).toBeNull();
+    expect(screen.queryByText("Resume ownedOffice")).toBeNull();
   });
 
   it("leads from a suspended office to Support", async () => {
-    const listing = await createPublishedOffice(server);
-    await server.suspendOffice(listing.office.id);
-    await openEditor(server, listing);
+    const ownedOffice = await createPublishedOffice(server);
+    await server.suspendOffice(ownedOffice.office.id);
+    await openEditor(server, ownedOffice);
 
     await pressControl("Ask support for a review");
 
@@ -202,8 +202,8 @@ describe("overview", () => {
   });
 
   it("summarises a schedule of Monday and Tuesday evenings and all of Friday", async () => {
-    const listing = await createDraftOffice(server);
-    await setSchedule(listing, {
+    const ownedOffice = await createDraftOffice(server);
+    await setSchedule(ownedOffice, {
       weekdays: [
         { weekday: 1, periods: ["evening"] },
         { weekday: 2, periods: ["evening"] },
@@ -211,7 +211,7 @@ describe("overview", () => {
       ],
     });
 
-    await openEditor(server, listing);
+    await openEditor(server, ownedOffice);
 
     expect(await screen.findByText("Mon, Tue: Evening · Fri: All day")).toBeOnTheScreen();
   });

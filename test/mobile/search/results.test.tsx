@@ -22,14 +22,14 @@ import { createOwner } from "../../support/factories/users";
 const server = setUpAppTests();
 
 async function createTwoOffices() {
-  const listing = await createPublishedOffice(server, { title: "Sala Paulista" });
+  const ownedOffice = await createPublishedOffice(server, { title: "Sala Paulista" });
   await createPublishedOffice(server, {
     ...MANAUS,
-    owner: listing.owner,
+    owner: ownedOffice.owner,
     title: "Sala Manaus",
     equipment: ["operating_microscope"],
   });
-  return listing;
+  return ownedOffice;
 }
 
 describe("filters", () => {

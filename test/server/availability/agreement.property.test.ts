@@ -67,22 +67,22 @@ function listExpectedStates(model, day) {
 
 /** Books first, while every period is still open and priced. */
 async function createOfficeFromModel(owner, { days, pricedPeriods, closedOnHolidays }) {
-  const listing = await createPublishedOffice(server, { owner });
+  const ownedOffice = await createPublishedOffice(server, { owner });
   const dentist = await createDentist(server);
   for (const day of days) {
     if (day.booking) {
       const slots = [{ date: day.date, period: day.booking.period }];
-      const { booking } = await createPendingBooking(server, { ...listing, dentist, slots });
+      const { booking } = await createPendingBooking(server, { ...ownedOffice, dentist, slots });
       if (day.booking.state === "booked") await payBooking(server, booking);
       if (day.booking.state === "cancelled") await dentist.post(`/bookings/${booking.id}/cancel`);
     }
     const blockedPeriods = BASE_PERIODS.filter((period) => getOccupancy(day, period) === "blocked");
-    await blockPeriods(listing, day.date, blockedPeriods);
+    await blockPeriods(ownedOffice, day.date, blockedPeriods);
   }
   const weekdays = days.map((day) => ({ weekday: day.weekday, periods: day.openPeriods }));
-  await setSchedule(listing, { weekdays, closedOnHolidays });
+  await setSchedule(ownedOffice, { weekdays, closedOnHolidays });
   const prices = pricedPeriods.map((period) => ({ period, priceCents: 20_000 }));
-  return getSuccessBody(owner.patch(`/offices/${listing.office.id}`, { prices }));
+  return getSuccessBody(owner.patch(`/offices/${ownedOffice.office.id}`, { prices }));
 }
 
 async function listOwnerCalendarStates(owner, office) {

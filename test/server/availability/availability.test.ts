@@ -13,9 +13,9 @@ const server = setUpTestServer();
 const ALL_PERIODS = ["morning", "afternoon", "evening", "full_day"];
 
 async function createScenario(officeFields = {}) {
-  const listing = await createPublishedOffice(server, officeFields);
-  const path = `/offices/${listing.office.id}/availability`;
-  return { ...listing, path, dentist: await createDentist(server) };
+  const ownedOffice = await createPublishedOffice(server, officeFields);
+  const path = `/offices/${ownedOffice.office.id}/availability`;
+  return { ...ownedOffice, path, dentist: await createDentist(server) };
 }
 
 describe("GET /offices/:id/availability", () => {
@@ -61,10 +61,10 @@ describe("GET /offices/:id/availability", () => {
     ["morning", ["afternoon", "evening"]],
     ["full_day", []],
   ])("with %s blocked, leaves %j", async (period, expectedPeriods) => {
-    const { dentist, ...listing } = await createScenario();
-    await blockPeriods(listing, "2027-03-10", [period]);
+    const { dentist, ...ownedOffice } = await createScenario();
+    await blockPeriods(ownedOffice, "2027-03-10", [period]);
 
-    expect(await getAvailablePeriods(dentist, listing.office, "2027-03-10")).toEqual(
+    expect(await getAvailablePeriods(dentist, ownedOffice.office, "2027-03-10")).toEqual(
       expectedPeriods,
     );
   });

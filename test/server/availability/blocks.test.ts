@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 
 import { blockPeriods, getAvailablePeriods } from "../../support/factories/availability";
 import { createDraftOffice } from "../../support/factories/offices";
-import { createAdvertiser } from "../../support/factories/users";
+import { createUnverifiedOwner } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -16,9 +16,9 @@ function putBlocks({ owner, office }, dates, periods = ["full_day"]) {
 
 describe("PUT /offices/:id/blocks", () => {
   it("returns overlapping periods as distinct base periods", async () => {
-    const listing = await createDraftOffice(server);
+    const ownedOffice = await createDraftOffice(server);
 
-    const { body } = await putBlocks(listing, ["2027-03-10"], ["evening", "full_day"]);
+    const { body } = await putBlocks(ownedOffice, ["2027-03-10"], ["evening", "full_day"]);
 
     expect(body.days).toEqual([
       { date: "2027-03-10", periods: ["morning", "afternoon", "evening"] },
@@ -29,33 +29,35 @@ describe("PUT /offices/:id/blocks", () => {
     [["evening"], ["morning", "afternoon"]],
     [[], ["morning", "afternoon", "evening", "full_day"]],
   ])("replaces a blocked morning with %j", async (periods, expectedPeriods) => {
-    const listing = await createDraftOffice(server);
-    await blockPeriods(listing, "2027-03-10", ["morning"]);
+    const ownedOffice = await createDraftOffice(server);
+    await blockPeriods(ownedOffice, "2027-03-10", ["morning"]);
 
-    await blockPeriods(listing, "2027-03-10", periods);
+    await blockPeriods(ownedOffice, "2027-03-10", periods);
 
-    expect(await getAvailablePeriods(listing.owner, listing.office, "2027-03-10")).toEqual(
+    expect(await getAvailablePeriods(ownedOffice.owner, ownedOffice.office, "2027-03-10")).toEqual(
       expectedPeriods,
     );
   });
 
   it.each([[["2027-03-11"]], [[]]])("keeps the block of 10 March when given %j", async (dates) => {
-    const listing = await createDraftOffice(server);
-    await blockPeriods(listing, "2027-03-10", ["full_day"]);
+    const ownedOffice = await createDraftOffice(server);
+    await blockPeriods(ownedOffice, "2027-03-10", ["full_day"]);
 
-    const response = await putBlocks(listing, dates, []);
+    const response = await putBlocks(ownedOffice, dates, []);
 
     expect(response.status).toBe(200);
-    expect(await getAvailablePeriods(listing.owner, listing.office, "2027-03-10")).toEqual([]);
+    expect(await getAvailablePeriods(ownedOffice.owner, ownedOffice.office, "2027-03-10")).toEqual(
+      [],
+    );
   });
 
   it("blocks 366 dates in one call", async () => {
-    const listing = await createDraftOffice(server);
+    const ownedOffice = await createDraftOffice(server);
 
-    await putBlocks(listing, listDates("2027-03-01", "2028-02-29"));
+    await putBlocks(ownedOffice, listDates("2027-03-01", "2028-02-29"));
 
-    const { body } = await listing.owner.get(
-      `/offices/${listing.office.id}/calendar?month=2028-02`,
+    const { body } = await ownedOffice.owner.get(
+      `/offices/${ownedOffice.office.id}/calendar?month=2028-02`,
     );
     expect(body.days[28].periods.map(({ state }) => state)).toEqual([
       "blocked",
@@ -65,11 +67,11 @@ describe("PUT /offices/:id/blocks", () => {
   });
 
   it("completes 10 concurrent replacements of the same dates", async () => {
-    const listing = await createDraftOffice(server);
+    const ownedOffice = await createDraftOffice(server);
     const dates = listDates("2027-03-10", "2027-03-20");
 
     const responses = await Promise.all(
-      Array.from({ length: 10 }, () => putBlocks(listing, dates)),
+      Array.from({ length: 10 }, () => putBlocks(ownedOffice, dates)),
     );
 
     expect(responses.map((response) => response.status)).toEqual(Array(10).fill(200));
@@ -81,16 +83,16 @@ describe("PUT /offices/:id/blocks", () => {
     ["a repeated date", ["2027-03-10", "2027-03-10"], "days.1.date", "duplicate"],
     ["367 dates", listDates("2027-03-01", "2028-03-01"), "days", "too_many_items"],
   ])("refuses %s", async (_name, dates, field, code) => {
-    const listing = await createDraftOffice(server);
+    const ownedOffice = await createDraftOffice(server);
 
-    const { body } = await putBlocks(listing, dates);
+    const { body } = await putBlocks(ownedOffice, dates);
 
     expect(body).toMatchObject({ status: 422, errors: [{ field, code }] });
   });
 
   it("answers 404 for another owner's office", async () => {
     const { office } = await createDraftOffice(server);
-    const owner = await createAdvertiser(server);
+    const owner = await createUnverifiedOwner(server);
 
     expect((await putBlocks({ owner, office }, ["2027-03-10"])).status).toBe(404);
   });

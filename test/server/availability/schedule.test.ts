@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { getAvailablePeriods, setSchedule } from "../../support/factories/availability";
 import { createDraftOffice } from "../../support/factories/offices";
-import { createAdvertiser } from "../../support/factories/users";
+import { createUnverifiedOwner } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -14,9 +14,9 @@ const MONDAY_EVENINGS_AND_FRIDAYS = [
 
 describe("PUT /offices/:id/schedule", () => {
   it("returns the schedule in base periods, ordered by weekday", async () => {
-    const listing = await createDraftOffice(server);
+    const ownedOffice = await createDraftOffice(server);
 
-    const schedule = await setSchedule(listing, {
+    const schedule = await setSchedule(ownedOffice, {
       weekdays: MONDAY_EVENINGS_AND_FRIDAYS,
       closedOnHolidays: true,
     });
@@ -35,11 +35,13 @@ describe("PUT /offices/:id/schedule", () => {
     ["Friday", "2027-03-12", ["morning", "afternoon", "evening", "full_day"]],
     ["Sunday", "2027-03-14", []],
   ])("applies the schedule to %s %s", async (_weekday, date, expectedPeriods) => {
-    const listing = await createDraftOffice(server);
+    const ownedOffice = await createDraftOffice(server);
 
-    await setSchedule(listing, { weekdays: MONDAY_EVENINGS_AND_FRIDAYS });
+    await setSchedule(ownedOffice, { weekdays: MONDAY_EVENINGS_AND_FRIDAYS });
 
-    expect(await getAvailablePeriods(listing.owner, listing.office, date)).toEqual(expectedPeriods);
+    expect(await getAvailablePeriods(ownedOffice.owner, ownedOffice.office, date)).toEqual(
+      expectedPeriods,
+    );
   });
 
   it.each([
@@ -48,13 +50,13 @@ describe("PUT /offices/:id/schedule", () => {
   ])(
     "with closedOnHolidays %s, leaves %i periods on 21 April",
     async (closedOnHolidays, periodCount) => {
-      const listing = await createDraftOffice(server);
+      const ownedOffice = await createDraftOffice(server);
 
-      await setSchedule(listing, { closedOnHolidays });
+      await setSchedule(ownedOffice, { closedOnHolidays });
 
-      expect(await getAvailablePeriods(listing.owner, listing.office, "2027-04-21")).toHaveLength(
-        periodCount,
-      );
+      expect(
+        await getAvailablePeriods(ownedOffice.owner, ownedOffice.office, "2027-04-21"),
+      ).toHaveLength(periodCount);
     },
   );
 
@@ -79,7 +81,7 @@ describe("PUT /offices/:id/schedule", () => {
 
   it("answers 404 for another owner's office", async () => {
     const { office } = await createDraftOffice(server);
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
 
     const response = await advertiser.put(`/offices/${office.id}/schedule`, {
       weekdays: [],

@@ -9,9 +9,9 @@ import { setUpTestServer } from "../../support/server/testServer";
 const server = setUpTestServer();
 
 async function createFavourite(dentist, officeFields = {}) {
-  const listing = await createPublishedOffice(server, officeFields);
-  await dentist.put(`/me/favourites/${listing.office.id}`);
-  return listing;
+  const ownedOffice = await createPublishedOffice(server, officeFields);
+  await dentist.put(`/me/favourites/${ownedOffice.office.id}`);
+  return ownedOffice;
 }
 
 function listFavourites(dentist) {

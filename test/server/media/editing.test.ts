@@ -6,7 +6,7 @@ import {
   createPublishedOffice,
   uploadPhotos,
 } from "../../support/factories/offices";
-import { createAdvertiser } from "../../support/factories/users";
+import { createUnverifiedOwner } from "../../support/factories/users";
 import { createUploadTarget, listStoredFiles, setUpMediaTestServer } from "./mediaFiles";
 
 const server = setUpMediaTestServer();
@@ -49,7 +49,7 @@ describe("reordering media", () => {
 
   it("returns 404 to another advertiser", async () => {
     const { photos, mediaPath } = await createDraftWithPhotos(1);
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
 
     const response = await advertiser.put(`${mediaPath}/order`, buildOrderBody(photos, [0]));
 
@@ -113,7 +113,7 @@ describe("deleting media", () => {
 
   it("returns 404 to another advertiser", async () => {
     const { photos, mediaPath } = await createDraftWithPhotos(1);
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
 
     const response = await advertiser.delete(`${mediaPath}/${photos[0].id}`);
 

@@ -5,7 +5,7 @@ import sharp from "sharp";
 import { beforeEach } from "vitest";
 
 import { createDraftOffice } from "../../support/factories/offices";
-import { createAdvertiser } from "../../support/factories/users";
+import { createUnverifiedOwner } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 /** A test server whose media directory is empty at the start of each test. */
@@ -29,7 +29,7 @@ export function createImage(width, height, background = "teal") {
 /** A draft without media, and a function that uploads to it. Every file is named `file.jpg`. */
 export async function createUploadTarget(server) {
   const { owner, office } = await createDraftOffice(server, {
-    owner: await createAdvertiser(server),
+    owner: await createUnverifiedOwner(server),
   });
   const uploadFile = (content, headers = {}) =>
     owner.upload(`/offices/${office.id}/media`, content, "file.jpg", headers);

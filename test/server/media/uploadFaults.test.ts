@@ -10,7 +10,7 @@ import { describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { advanceClock, runDueJobs } from "../../support/factories/clock";
 import { TINY_PHOTO } from "../../support/factories/offices";
-import { createAdvertiser } from "../../support/factories/users";
+import { createUnverifiedOwner } from "../../support/factories/users";
 import {
   createUploadTarget,
   listStoredFiles,
@@ -56,7 +56,7 @@ function waitForTemporaryFile() {
 describe("before the body has arrived", () => {
   it("an upload to another owner's office gets 404", async () => {
     const { office } = await createUploadTarget(server);
-    const request = startUpload({ owner: await createAdvertiser(server), office });
+    const request = startUpload({ owner: await createUnverifiedOwner(server), office });
 
     const [response] = await once(request, "response");
 

@@ -7,14 +7,14 @@ import {
   createRequestedBooking,
 } from "../../support/factories/bookings";
 import { buildOfficeBody, createDraftOffice } from "../../support/factories/offices";
-import { createAdvertiser } from "../../support/factories/users";
+import { createUnverifiedOwner } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
 
 /** Applies `changes` to a new draft, which is in São Paulo unless `fields` says otherwise. */
 async function patchNewDraft(changes, fields = {}) {
-  const owner = await createAdvertiser(server);
+  const owner = await createUnverifiedOwner(server);
   const { office } = await createDraftOffice(server, { owner, ...fields });
   return (await owner.patch(`/offices/${office.id}`, changes)).body;
 }

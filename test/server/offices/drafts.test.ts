@@ -7,7 +7,7 @@ import {
   createPublishedOffice,
   uploadPhotos,
 } from "../../support/factories/offices";
-import { createAdvertiser, createDentist } from "../../support/factories/users";
+import { createUnverifiedOwner, createDentist } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -18,7 +18,7 @@ describe("POST /offices", () => {
   }
 
   it("creates a draft from a title alone", async () => {
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
 
     const response = await advertiser.post("/offices", { title: "<b>Sala 2</b>" });
 
@@ -29,7 +29,7 @@ describe("POST /offices", () => {
   });
 
   it("creates one draft for two concurrent requests with one Idempotency-Key", async () => {
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
 
     const [first, second] = await Promise.all([postWithKey(advertiser), postWithKey(advertiser)]);
 
@@ -37,14 +37,14 @@ describe("POST /offices", () => {
   });
 
   it("creates a draft with an Idempotency-Key that another owner has used", async () => {
-    await postWithKey(await createAdvertiser(server));
-    const advertiser = await createAdvertiser(server);
+    await postWithKey(await createUnverifiedOwner(server));
+    const advertiser = await createUnverifiedOwner(server);
 
     expect((await postWithKey(advertiser)).body.ownerId).toBe(advertiser.id);
   });
 
   it("stores every editable field", async () => {
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
 
     const response = await advertiser.post("/offices", buildOfficeBody());
 
@@ -52,7 +52,7 @@ describe("POST /offices", () => {
   });
 
   it("accepts a title of 80 emoji", async () => {
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
 
     const response = await advertiser.post("/offices", { title: "🦷".repeat(80) });
 
@@ -127,7 +127,7 @@ describe("another owner's draft", () => {
     ["post", "/duplicate"],
   ])("returns 404 for %s /offices/:id%s", async (method, suffix) => {
     const { office } = await createDraftOffice(server);
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
 
     const response = await advertiser[method](`/offices/${office.id}${suffix}`);
 

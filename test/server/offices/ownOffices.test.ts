@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { advanceClock } from "../../support/factories/clock";
 import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
-import { createAdvertiser } from "../../support/factories/users";
+import { createUnverifiedOwner } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -10,7 +10,7 @@ const server = setUpTestServer();
 describe("GET /me/offices", () => {
   it("leaves out other owners' offices", async () => {
     await createDraftOffice(server);
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
 
     expect((await advertiser.get("/me/offices")).body).toEqual({ items: [], nextCursor: null });
   });
@@ -62,7 +62,7 @@ describe("GET /me/offices", () => {
   });
 
   it("pages through 3 offices with the same creation time", async () => {
-    const owner = await createAdvertiser(server);
+    const owner = await createUnverifiedOwner(server);
     for (const title of ["A", "B", "C"]) await createDraftOffice(server, { owner, title });
 
     const { body: firstPage } = await owner.get("/me/offices?limit=2");

@@ -5,7 +5,7 @@ import {
   createPublishedOffice,
   uploadPhotos,
 } from "../../support/factories/offices";
-import { createAdvertiser } from "../../support/factories/users";
+import { createUnverifiedOwner } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -53,7 +53,7 @@ describe("publishing a draft", () => {
   });
 
   it("reports all four unmet checks at once", async () => {
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
     const { body: office } = await advertiser.post("/offices", { title: "Sala 1" });
 
     const response = await advertiser.patch(`/offices/${office.id}`, { status: "published" });

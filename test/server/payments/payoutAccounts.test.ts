@@ -6,7 +6,7 @@ import { getSuccessBody } from "../../support/factories/apiClient";
 import { createPendingBooking } from "../../support/factories/bookings";
 import { runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
-import { createAdvertiser, createOwner } from "../../support/factories/users";
+import { createUnverifiedOwner, createOwner } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -18,7 +18,7 @@ async function createOnboardingPath(advertiser) {
 
 describe("payout onboarding", () => {
   it("stores a pending account when the first link is created", async () => {
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
 
     await advertiser.post("/me/payout-link");
 
@@ -29,7 +29,7 @@ describe("payout onboarding", () => {
   });
 
   it("verifies the account when the hosted page is completed", async () => {
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
 
     await advertiser.post(await createOnboardingPath(advertiser), { status: "verified" });
 
@@ -37,7 +37,7 @@ describe("payout onboarding", () => {
   });
 
   it("leads from the hosted page back to meumocho://payout", async () => {
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
     const redirect = await advertiser.post(await createOnboardingPath(advertiser), {
       status: "verified",
     });
@@ -48,7 +48,7 @@ describe("payout onboarding", () => {
   });
 
   it("creates a working link after the previous one was used", async () => {
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
     await advertiser.post(await createOnboardingPath(advertiser), { status: "pending" });
 
     await advertiser.post(await createOnboardingPath(advertiser), { status: "verified" });
@@ -59,7 +59,7 @@ describe("payout onboarding", () => {
   it.each([0, 1])(
     "verifies the stored account through link %i of two concurrent first links",
     async (index) => {
-      const advertiser = await createAdvertiser(server);
+      const advertiser = await createUnverifiedOwner(server);
       const paths = await Promise.all([
         createOnboardingPath(advertiser),
         createOnboardingPath(advertiser),
@@ -102,7 +102,7 @@ describe("payout onboarding", () => {
   });
 
   it("returns 503 during a provider outage", async () => {
-    const advertiser = await createAdvertiser(server);
+    const advertiser = await createUnverifiedOwner(server);
     await setProviderBehaviour(server.provider, { isAvailable: false });
 
     const response = await advertiser.post("/me/payout-link");

@@ -31,10 +31,10 @@ describe("hold expiry during faults", () => {
   });
 
   it("waits for a hanging provider once for 12 holds", async () => {
-    const listing = await createPublishedOffice(server);
+    const ownedOffice = await createPublishedOffice(server);
     for (let dayCount = 1; dayCount <= 12; dayCount += 1) {
       const slots = [{ date: await getFutureDate(server, dayCount), period: "morning" }];
-      await createPendingBooking(server, { ...listing, slots });
+      await createPendingBooking(server, { ...ownedOffice, slots });
     }
     const pendingCalls = [];
     vi.spyOn(server.dependencies.paymentGateway, "cancelPayment").mockImplementation(

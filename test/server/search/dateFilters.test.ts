@@ -19,11 +19,11 @@ describe("search by date", () => {
     [{ date: "2027-03-01" }, 0],
     [{ date: "2000-01-01", endDate: "2199-12-31" }, 1],
   ])("with 10 March and the next morning blocked, %j finds %i", async (query, officeCount) => {
-    const listing = await createPublishedOffice(server);
-    await blockPeriods(listing, "2027-03-10", ["full_day"]);
-    await blockPeriods(listing, "2027-03-11", ["morning"]);
+    const ownedOffice = await createPublishedOffice(server);
+    await blockPeriods(ownedOffice, "2027-03-10", ["full_day"]);
+    await blockPeriods(ownedOffice, "2027-03-11", ["morning"]);
 
-    expect(await searchOffices(listing.owner, query)).toHaveLength(officeCount);
+    expect(await searchOffices(ownedOffice.owner, query)).toHaveLength(officeCount);
   });
 
   it.each([
@@ -50,20 +50,20 @@ describe("search by period without a date", () => {
     ["morning", 1],
     ["evening", 0],
   ])("with only Sunday mornings open, period=%s finds %i", async (period, officeCount) => {
-    const listing = await createPublishedOffice(server);
-    await setSchedule(listing, { weekdays: [{ weekday: 7, periods: ["morning"] }] });
+    const ownedOffice = await createPublishedOffice(server);
+    await setSchedule(ownedOffice, { weekdays: [{ weekday: 7, periods: ["morning"] }] });
 
-    expect(await searchOffices(listing.owner, { period })).toHaveLength(officeCount);
+    expect(await searchOffices(ownedOffice.owner, { period })).toHaveLength(officeCount);
   });
 
   it("omits an office from full_day when no one weekday has all three periods", async () => {
-    const listing = await createPublishedOffice(server);
+    const ownedOffice = await createPublishedOffice(server);
     const weekdays = [
       { weekday: 1, periods: ["morning", "afternoon"] },
       { weekday: 2, periods: ["evening"] },
     ];
-    await setSchedule(listing, { weekdays });
+    await setSchedule(ownedOffice, { weekdays });
 
-    expect(await searchOffices(listing.owner, { period: "full_day" })).toEqual([]);
+    expect(await searchOffices(ownedOffice.owner, { period: "full_day" })).toEqual([]);
   });
 });

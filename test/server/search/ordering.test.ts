@@ -87,14 +87,14 @@ describe.each([
   it("returns each of 7 offices once, across two groups of ties", async () => {
     const owner = await createOwner(server);
     const locations = [{}, {}, {}, {}, {}, CAMPINAS, CAMPINAS];
-    const listings = await Promise.all(
+    const ownedOffices = await Promise.all(
       locations.map((location) => createPublishedOffice(server, { owner, ...location })),
     );
 
     const cards = await listAllPages(owner, "/offices", { ...query, limit: 2 });
 
     expect(cards.map((card) => card.id).sort()).toEqual(
-      listings.map(({ office }) => office.id).sort(),
+      ownedOffices.map(({ office }) => office.id).sort(),
     );
   });
 

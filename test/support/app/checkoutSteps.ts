@@ -6,13 +6,13 @@ import { renderApp } from "./renderApp";
 
 /** Opens a new office as a new dentist who has searched for `date`. */
 export async function openNewOffice(server: { url: string }, date = "2027-03-09") {
-  const [listing, dentist] = await Promise.all([
+  const [ownedOffice, dentist] = await Promise.all([
     createPublishedOffice(server),
     createDentist(server),
   ]);
-  const route = `/offices/${listing.office.id}?date=${date}`;
+  const route = `/offices/${ownedOffice.office.id}?date=${date}`;
   const device = await renderApp(server, { signedInAs: dentist, route });
-  return { ...listing, dentist, device, route };
+  return { ...ownedOffice, dentist, device, route };
 }
 
 /** From Office detail to Checkout, with these periods of the calendar's date. */

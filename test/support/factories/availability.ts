@@ -1,6 +1,6 @@
 import { getSuccessBody } from "./apiClient";
 
-// `listing` is the `{ owner, office }` that the office factories return.
+// `ownedOffice` is the `{ owner, office }` that the office factories return.
 
 export function blockPeriods({ owner, office }, date, periods) {
   return getSuccessBody(owner.put(`/offices/${office.id}/blocks`, { days: [{ date, periods }] }));

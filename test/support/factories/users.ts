@@ -30,7 +30,7 @@ export function createDentist(server, overrides = {}) {
 }
 
 /** An advertiser without a payout account. */
-export function createAdvertiser(server, overrides = {}) {
+export function createUnverifiedOwner(server, overrides = {}) {
   return createUser(server, {
     roles: ["advertiser"],
     fullName: "Carlos Lima",
@@ -41,7 +41,7 @@ export function createAdvertiser(server, overrides = {}) {
 
 /** An advertiser with a verified payout account. */
 export async function createOwner(server, overrides = {}) {
-  const owner = await createAdvertiser(server, overrides);
+  const owner = await createUnverifiedOwner(server, overrides);
   await getSuccessBody(owner.post("/me/payout-link"));
   const { payoutAccountId } = await getSuccessBody(owner.get("/me"));
   await getSuccessBody(owner.post(`/dev/payout-accounts/${payoutAccountId}/verify`));

@@ -38,8 +38,8 @@ export async function createLimitBookings(apiUrl: string): Promise<Logins> {
     { period: "morning" as const, priceCents: 500_000 },
     { period: "afternoon" as const, priceCents: 20_000 },
   ];
-  const listing = { ...template.listing, title: LONGEST_TITLE, prices };
-  const office = await seedOffice(owner, { ...template, listing, schedule: null }, 1);
+  const fields = { ...template.fields, title: LONGEST_TITLE, prices };
+  const office = await seedOffice(owner, { ...template, fields, schedule: null }, 1);
   const { days } = await callEndpoint(dentist, endpoints.getAvailability, { params: office });
 
   function createBooking(

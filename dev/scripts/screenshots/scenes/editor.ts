@@ -14,7 +14,7 @@ const UPLOAD_URL_PATTERN = "**/offices/*/media";
 const UPLOAD_BYTES_PER_SECOND = 20_000;
 const VIDEO_URL = new URL("../../../server/seed/pictures/tour.mp4", import.meta.url);
 
-async function signUpAsAdvertiser({ t, fillField, pressControl }: SceneContext): Promise<void> {
+async function signUpAsOwner({ t, fillField, pressControl }: SceneContext): Promise<void> {
   await pressControl(t("auth:signIn.signUp"));
   await fillField(t("auth:fields.fullName"), "Helena Prado");
   await fillField(t("auth:fields.email"), `helena.${Date.now()}@example.com`);
@@ -82,7 +82,7 @@ export const editorScenes: Scene[] = [
     name: "editor-wizard",
     async run(context) {
       const { t, fillField, pressControl, saveScreenshot } = context;
-      await signUpAsAdvertiser(context);
+      await signUpAsOwner(context);
       await saveScreenshot("empty");
 
       await pressControl(t("editor:empty.action"));
@@ -115,7 +115,7 @@ export const editorScenes: Scene[] = [
     },
   },
   {
-    name: "editor-listing",
+    name: "editor-published",
     async run(context) {
       const { page, t, pressControl, saveScreenshot } = context;
       // Not the test owner: the duplicate that this scene publishes would appear in other scenes.

@@ -25,7 +25,7 @@ const officeSchema = z.strictObject({
   /** Null for the offices of the owner's test login. */
   ownerEmail: z.email().nullable(),
   /** The body of `POST /offices`. */
-  listing: z.strictObject({
+  fields: z.strictObject({
     ...locationShape,
     title: z.string(),
     description: z.string(),

@@ -32,7 +32,7 @@ function Consequence({ icon, text }: { icon: IconName; text: string }): ReactNod
 
 function DeletionConsequences(): ReactNode {
   const { t } = useTranslation("account");
-  const isAdvertiser = useCurrentUser().roles.includes("advertiser");
+  const isOwner = useCurrentUser().roles.includes("advertiser");
 
   return (
     <View className="gap-4">
@@ -43,7 +43,7 @@ function DeletionConsequences(): ReactNode {
         <Text color="muted">{t("deletion.message")}</Text>
       </View>
       <Consequence icon="person" text={t("deletion.personalData")} />
-      {isAdvertiser && <Consequence icon="office" text={t("deletion.offices")} />}
+      {isOwner && <Consequence icon="office" text={t("deletion.offices")} />}
       <Consequence icon="refund" text={t("deletion.requests")} />
       <Consequence icon="receipt" text={t("deletion.records")} />
     </View>

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { NotificationsButton } from "@/components/notifications/NotificationsButton";
 import { EmptyState, IconButton, PagedList, Screen, TabHeader } from "@/components/ui";
-import { getListingState } from "@/helpers/editor/listing";
+import { getOfficeState } from "@/helpers/editor/officeState";
 import { useOwnOffices } from "@/hooks/editor/useOwnOffices";
 
-import { HiddenListingNotice } from "./HiddenListingNotice";
+import { HiddenOfficeNotice } from "./HiddenOfficeNotice";
 import { OWN_OFFICE_SKELETON, OwnOfficeCard } from "./OwnOfficeCard";
 
 function openNewOffice(): void {
@@ -17,7 +17,7 @@ function openNewOffice(): void {
 export function MyOfficesScreen(): ReactNode {
   const { t } = useTranslation(["editor", "common"]);
   const query = useOwnOffices();
-  const hasHiddenOffice = query.data?.some((office) => getListingState(office) === "hidden");
+  const hasHiddenOffice = query.data?.some((office) => getOfficeState(office) === "hidden");
 
   return (
     <Screen>
@@ -29,7 +29,7 @@ export function MyOfficesScreen(): ReactNode {
         query={query}
         items={query.data}
         label={t("common:tabs.offices")}
-        header={hasHiddenOffice ? <HiddenListingNotice /> : undefined}
+        header={hasHiddenOffice ? <HiddenOfficeNotice /> : undefined}
         renderItem={(office) => <OwnOfficeCard office={office} />}
         itemSkeleton={OWN_OFFICE_SKELETON}
         emptyState={

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { QueryState, Screen, ScrollArea, StackHeader } from "@/components/ui";
 
-import { ListingActions } from "./overview/ListingActions";
-import { ListingHeader } from "./overview/ListingHeader";
+import { OfficeActions } from "./overview/OfficeActions";
+import { OverviewHeader } from "./overview/OverviewHeader";
 import { PublishBar } from "./overview/PublishBar";
 import { PublishChecklist } from "./overview/PublishChecklist";
 import { StepList } from "./overview/StepList";
@@ -21,8 +21,8 @@ export function OfficeOverviewScreen({ officeId }: { officeId: string }): ReactN
           <QueryState query={query}>
             {() => (
               <ScrollArea onRefresh={query.refetch}>
-                <ListingHeader office={office} />
-                <ListingActions office={office} />
+                <OverviewHeader office={office} />
+                <OfficeActions office={office} />
                 <PublishChecklist office={office} />
                 <StepList office={office} />
               </ScrollArea>

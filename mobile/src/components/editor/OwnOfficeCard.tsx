@@ -6,11 +6,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Icon, RemoteImage, Skeleton, Text } from "@/components/ui";
-import { getListingState } from "@/helpers/editor/listing";
+import { getOfficeState } from "@/helpers/editor/officeState";
 import { formatLocality } from "@/helpers/office/address";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
-import { ListingBadge } from "./ListingBadge";
+import { OfficeStateBadge } from "./OfficeStateBadge";
 
 export const OWN_OFFICE_SKELETON = (
   <Card className="flex-row gap-3 p-3">
@@ -25,7 +25,7 @@ export const OWN_OFFICE_SKELETON = (
 
 /** Why dentists cannot book `office`. Null if they can, or if the list's notice says why. */
 function describeUnavailability(office: OwnOffice, t: TFunction<"editor">): string | null {
-  const state = getListingState(office);
+  const state = getOfficeState(office);
   if (state === "published" || state === "hidden") return null;
   if (state === "suspended" || office.unmetPublishChecks.length === 0) {
     return t(`list.hints.${state}`);
@@ -57,7 +57,7 @@ export function OwnOfficeCard({ office }: { office: OwnOffice }): ReactNode {
             </Text>
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <ListingBadge state={getListingState(office)} />
+            <OfficeStateBadge state={getOfficeState(office)} />
             {office.lowestPriceCents !== null && (
               <Text variant="label" className="font-medium">
                 {t("list.lowestPrice", { price: formatCompactMoney(office.lowestPriceCents) })}

@@ -2,7 +2,7 @@ import { BASE_PERIODS, type Office } from "@meumocho/contracts";
 import { useTranslation } from "react-i18next";
 
 import { groupWeekdaysByPeriods } from "@/helpers/calendar/weeklySchedule";
-import { isOpenEveryPeriod } from "@/helpers/editor/listing";
+import { isOpenEveryPeriod } from "@/helpers/editor/officeState";
 import { countPhotos } from "@/helpers/editor/media";
 import type { EditorStep } from "@/helpers/editor/steps";
 import { formatStreetLine } from "@/helpers/office/address";

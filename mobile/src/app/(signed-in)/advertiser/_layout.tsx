@@ -1,1 +1,1 @@
-export { AdvertiserTabs as default } from "@/components/navigation/AdvertiserTabs";
+export { OwnerTabs as default } from "@/components/navigation/OwnerTabs";

@@ -1,1 +1,1 @@
-export { AdvertiserBookingsScreen as default } from "@/components/bookings/AdvertiserBookingsScreen";
+export { OwnerBookingsScreen as default } from "@/components/bookings/OwnerBookingsScreen";

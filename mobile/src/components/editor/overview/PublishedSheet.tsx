@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Notice, Sheet, Text } from "@/components/ui";
-import { isOpenEveryPeriod } from "@/helpers/editor/listing";
+import { isOpenEveryPeriod } from "@/helpers/editor/officeState";
 
 interface PublishedSheetProps {
   office: Office;

@@ -8,9 +8,9 @@ import {
 import type { Tone } from "@/tokens/tones";
 
 /** `hidden`: published, but absent from search because the payout account is not verified. */
-export type ListingState = OfficeStatus | "hidden" | "suspended";
+export type OfficeState = OfficeStatus | "hidden" | "suspended";
 
-export const LISTING_STATE_TONES: Record<ListingState, Tone> = {
+export const OFFICE_STATE_TONES: Record<OfficeState, Tone> = {
   draft: "warning",
   published: "success",
   paused: "neutral",
@@ -18,7 +18,7 @@ export const LISTING_STATE_TONES: Record<ListingState, Tone> = {
   suspended: "danger",
 };
 
-export function getListingState(office: Office | OwnOffice): ListingState {
+export function getOfficeState(office: Office | OwnOffice): OfficeState {
   if (office.isSuspended) return "suspended";
   return office.status === "published" && !office.isBookable ? "hidden" : office.status;
 }

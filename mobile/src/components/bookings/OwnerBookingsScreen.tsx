@@ -23,7 +23,7 @@ const SEGMENTS = ["requests", "confirmed", "past"] as const;
 
 type Segment = (typeof SEGMENTS)[number];
 
-export function AdvertiserBookingsScreen(): ReactNode {
+export function OwnerBookingsScreen(): ReactNode {
   const { t } = useTranslation(["bookings", "common"]);
   const [segment, setSegment] = useState<Segment>("requests");
   const { query, groups } = useBookingList("advertiser", segment);

@@ -6,7 +6,7 @@ import { useBadges } from "@/hooks/notifications/useBadges";
 
 import { createTabOptions, TabBar } from "./TabBar";
 
-export function AdvertiserTabs(): ReactNode {
+export function OwnerTabs(): ReactNode {
   const { t } = useTranslation();
   const { pendingRequestCount } = useBadges();
 

@@ -11,7 +11,7 @@ import { useGoBack } from "@/hooks/navigation/useGoBack";
 
 import { DuplicateForm } from "./DuplicateForm";
 
-export function ListingActions({ office }: { office: Office }): ReactNode {
+export function OfficeActions({ office }: { office: Office }): ReactNode {
   const { t } = useTranslation(["editor", "calendar"]);
   return (
     <View className="flex-row">

@@ -5,18 +5,18 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Notice, RemoteImage, Text } from "@/components/ui";
-import { getListingState } from "@/helpers/editor/listing";
+import { getOfficeState } from "@/helpers/editor/officeState";
 import { findCover } from "@/helpers/office/cover";
 import { formatLocality } from "@/helpers/office/address";
 
-import { HiddenListingNotice } from "../HiddenListingNotice";
-import { ListingBadge } from "../ListingBadge";
+import { HiddenOfficeNotice } from "../HiddenOfficeNotice";
+import { OfficeStateBadge } from "../OfficeStateBadge";
 import { UnsavedWorkNotices } from "./UnsavedWorkNotices";
 
-export function ListingHeader({ office }: { office: Office }): ReactNode {
+export function OverviewHeader({ office }: { office: Office }): ReactNode {
   const { t } = useTranslation("editor");
   const cover = findCover(office.media);
-  const state = getListingState(office);
+  const state = getOfficeState(office);
 
   return (
     <View className="gap-3">
@@ -32,13 +32,13 @@ export function ListingHeader({ office }: { office: Office }): ReactNode {
           {office.title}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <ListingBadge state={state} />
+          <OfficeStateBadge state={state} />
           <Text variant="label" color="muted" className="shrink">
             {office.city !== null && formatLocality(office)}
           </Text>
         </View>
       </View>
-      {state === "hidden" && <HiddenListingNotice />}
+      {state === "hidden" && <HiddenOfficeNotice />}
       {state === "paused" && <Notice tone="neutral" icon="pause" message={t("notices.paused")} />}
       {state === "suspended" && (
         <Notice

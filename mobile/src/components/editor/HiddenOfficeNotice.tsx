@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui";
 
-export function HiddenListingNotice(): ReactNode {
+export function HiddenOfficeNotice(): ReactNode {
   const { t } = useTranslation("editor");
   return (
     <Notice
