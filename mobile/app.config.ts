@@ -2,11 +2,17 @@
 import "tsx/cjs";
 
 import { createExpoConfig } from "./config/createExpoConfig";
+import { parseBuildNumber, withAndroidMapsKeyAssertion } from "./config/releaseSettings";
 
-export default createExpoConfig({
+const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+
+const config = createExpoConfig({
   assetsDirectory: "./assets",
+  buildNumber: parseBuildNumber(process.env.BUILD_NUMBER || "1"),
   iosMapsKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
-  androidMapsKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+  androidMapsKey,
   passkeyDomain: process.env.PASSKEY_DOMAIN,
   googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
 });
+
+export default withAndroidMapsKeyAssertion(config, androidMapsKey);

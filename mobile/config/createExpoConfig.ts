@@ -20,6 +20,8 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 interface BuildSettings {
   /** `mobile/assets`, relative to the Expo project. */
   assetsDirectory: string;
+  /** Android's `versionCode` and iOS's `CFBundleVersion`. Each store upload needs a greater one. */
+  buildNumber?: number;
   iosMapsKey?: string;
   androidMapsKey?: string;
   /** The host that serves the `.well-known` association files for passkeys. */
@@ -35,6 +37,8 @@ function createPlugins({
 }: BuildSettings): ExpoConfig["plugins"] {
   return [
     "expo-router",
+    // A build made with Xcode 27 crashes at launch without the UIScene lifecycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-calendar", { writeOnlyAccess: true, remindersPermission: false }],
     ["expo-dev-client", { addGeneratedScheme: false }],
     "expo-image-picker",
@@ -54,7 +58,7 @@ function createPlugins({
         defaultChannel: "default",
       },
     ],
-    ["expo-secure-store", { faceIDPermission: false }],
+    "expo-secure-store",
     [
       "expo-splash-screen",
       {
@@ -72,7 +76,7 @@ function createPlugins({
 }
 
 export function createExpoConfig(settings: BuildSettings): ExpoConfig {
-  const { assetsDirectory, passkeyDomain } = settings;
+  const { assetsDirectory, buildNumber = 1, passkeyDomain } = settings;
   return {
     name: "Meu Mocho",
     slug: "meumocho",
@@ -86,6 +90,7 @@ export function createExpoConfig(settings: BuildSettings): ExpoConfig {
     locales: { "pt-BR": { ios: PERMISSION_TEXTS["pt-BR"] }, en: { ios: PERMISSION_TEXTS.en } },
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(buildNumber),
       associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleDevelopmentRegion: "pt-BR", ...PERMISSION_TEXTS["pt-BR"] },
@@ -93,6 +98,7 @@ export function createExpoConfig(settings: BuildSettings): ExpoConfig {
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: buildNumber,
       // The offline cache holds addresses and contact details.
       allowBackup: false,
       adaptiveIcon: {

@@ -5,6 +5,8 @@ const PORTUGUESE_TEXTS = {
     "O Meu Mocho adiciona ao seu calendário os períodos que você reservou.",
   NSCameraUsageDescription:
     "O Meu Mocho usa a câmera para fotografar e filmar o consultório que você anuncia.",
+  // react-native-passkeys queries Face ID through LAContext, and Apple requires a text for that API.
+  NSFaceIDUsageDescription: "O Meu Mocho usa o Face ID para você entrar com sua chave de acesso.",
   NSLocationWhenInUseUsageDescription:
     "O Meu Mocho usa sua localização para mostrar os consultórios perto de você.",
   NSMicrophoneUsageDescription:
@@ -21,6 +23,7 @@ const ENGLISH_TEXTS: typeof PORTUGUESE_TEXTS = {
     "Meu Mocho adds the periods you booked to your calendar.",
   NSCameraUsageDescription:
     "Meu Mocho uses the camera to take photos and videos of the office you list.",
+  NSFaceIDUsageDescription: "Meu Mocho uses Face ID to sign you in with your passkey.",
   NSLocationWhenInUseUsageDescription: "Meu Mocho uses your location to show the offices near you.",
   NSMicrophoneUsageDescription:
     "Meu Mocho uses the microphone to record the sound in videos of your office.",

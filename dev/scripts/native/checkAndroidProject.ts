@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { existsSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 
@@ -75,4 +75,6 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
     Manifest.getMainApplicationMetaDataValue(appManifest, "com.google.android.geo.API_KEY"),
     "android-maps-key",
   );
+  const buildScript = readFileSync(path.join(projectDirectory, "android/app/build.gradle"), "utf8");
+  assert.match(buildScript, /^\s*versionCode 42$/m);
 }

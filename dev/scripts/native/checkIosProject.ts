@@ -11,6 +11,7 @@ const EXPECTED_PERMISSION_KEYS = [
   "NSCalendarsUsageDescription",
   "NSCalendarsWriteOnlyAccessUsageDescription",
   "NSCameraUsageDescription",
+  "NSFaceIDUsageDescription",
   "NSLocationWhenInUseUsageDescription",
   "NSMicrophoneUsageDescription",
   "NSMotionUsageDescription",
@@ -76,10 +77,26 @@ function checkPrivacyManifest(appDirectory: string): void {
   );
 }
 
+/** With the manifest alone, the app starts on a black screen: the scene must start React Native. */
+function checkSceneLifecycle(appDirectory: string): void {
+  const sceneManifest = readPlist(appDirectory, "Info.plist").UIApplicationSceneManifest;
+  assert.match(
+    JSON.stringify(sceneManifest),
+    /"UISceneDelegateClassName":"EXExpoAppSceneDelegate"/,
+  );
+  const appDelegate = readFileSync(path.join(appDirectory, "AppDelegate.swift"), "utf8");
+  assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /startReactNative/);
+  // The react-native-maps plugin edits the same function.
+  assert.match(appDelegate, /GMSServices\.provideAPIKey\("ios-maps-key"\)/);
+}
+
 export function checkIosProject(projectDirectory: string): void {
   const appDirectory = path.join(projectDirectory, "ios/MeuMocho");
   checkPermissionTexts(appDirectory);
   checkPrivacyManifest(appDirectory);
+  checkSceneLifecycle(appDirectory);
+  assert.equal(readPlist(appDirectory, "Info.plist").CFBundleVersion, "42");
   assert.equal(readPlist(appDirectory, "Info.plist").GMSApiKey, "ios-maps-key");
   assert.deepEqual(readPlist(appDirectory, "MeuMocho.entitlements"), {
     "aps-environment": "development",
