@@ -37,6 +37,7 @@ module.exports = {
     createRule("contracts-imports-a-side", { path: "^contracts/" }, { path: "^(server|mobile)/" }),
     createRule("server-imports-app", { path: "^server/" }, { path: "^mobile/" }),
     createRule("app-imports-server", { path: "^mobile/" }, { path: "^server/" }),
+    createRule("unresolved-alias", {}, { path: "^@/", couldNotResolve: true }),
     createRule("file-cycle", {}, { circular: true }),
     createRule(
       "server-module-cycle",
@@ -54,8 +55,9 @@ module.exports = {
   ],
   options: {
     exclude: "node_modules",
-    // Resolves the app's "@/" alias.
-    tsConfig: { fileName: `${__dirname}/mobile/tsconfig.json` },
+    tsPreCompilationDeps: true,
+    // Resolves the app's "@/" alias. `paths` is read relative to the working directory.
+    tsConfig: { fileName: "tsconfig.json" },
     enhancedResolveOptions: { exportsFields: ["exports"], conditionNames: ["import", "default"] },
   },
 };
