@@ -9,8 +9,10 @@ const RULE_QUERIES = {
   "refund did not succeed": `select id from refunds where status <> 'succeeded'`,
   "provider has a refund that we do not": `
     select id from fake_provider.refunds except select provider_refund_id from refunds`,
+  // A payment whose id the server never received cannot be paid, and expires at the provider.
   "payment is still open at the provider": `
-    select id from fake_provider.payments where status = 'pending'`,
+    select id from fake_provider.payments where status = 'pending'
+    intersect select payment_intent_id from payments`,
   "hold expired although it was paid in time": `
     select bookings.id from bookings
     join payments on payments.id = payment_id

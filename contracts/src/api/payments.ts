@@ -27,7 +27,7 @@ export const paymentEndpoints = {
     path: "/webhooks/payments",
     summary: "Receive a signed event from the payment provider",
     access: "public",
-    status: 204,
+    status: 200,
   },
   returnToBooking: {
     method: "get",
@@ -41,7 +41,7 @@ export const paymentEndpoints = {
   returnToPayout: {
     method: "get",
     path: "/return/payout",
-    summary: "Lead from hosted onboarding back to the app",
+    summary: "Complete an OAuth onboarding, and lead from the provider back to the app",
     access: "public",
     status: 200,
     responseContentType: "text/html",

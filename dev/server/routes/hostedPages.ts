@@ -5,10 +5,7 @@ import { Router } from "express";
 import { z } from "zod";
 
 import { getFakePayment, succeedPayment } from "../../../test/fakes/paymentProvider/payments";
-import {
-  consumeOnboardingLink,
-  setPayoutAccountStatus,
-} from "../../../test/fakes/paymentProvider/payoutAccounts";
+import { submitOnboarding } from "../../../test/fakes/paymentProvider/payoutAccounts";
 import { sendWebhook } from "../../../test/fakes/paymentProvider/webhooks";
 import type { DevServer } from "../types";
 
@@ -32,14 +29,13 @@ export function createHostedPageRouter({ provider, url }: DevServer): Router {
 
   router.post("/onboarding/:id", async ({ body, params }, response) => {
     const { status } = onboardingFormSchema.parse(body);
-    const link = await consumeOnboardingLink(provider, params.id);
-    if (!link) {
+    const result = await submitOnboarding(provider, params.id, status);
+    if (!result) {
       response.status(410).send(renderHtmlPage("en", "This link was already used", html``));
       return;
     }
-    await setPayoutAccountStatus(provider, link.payoutAccountId, status);
-    await sendWebhook(url, { payoutAccountIds: [link.payoutAccountId] });
-    response.redirect(303, link.returnUrl);
+    await sendWebhook(url, { payoutAccountIds: [result.payoutAccountId] });
+    response.redirect(303, result.redirectUrl.href);
   });
 
   router.get("/checkout/:id", async ({ params, query }, response) => {

@@ -1,3 +1,4 @@
+import { PAYMENT_REJECTION_REASONS } from "@meumocho/contracts";
 import { Router } from "express";
 import { z } from "zod";
 
@@ -5,17 +6,22 @@ import { getPaymentLedger } from "../../../test/fakes/paymentProvider/ledger";
 import { succeedPayment } from "../../../test/fakes/paymentProvider/payments";
 import { setPayoutAccountStatus } from "../../../test/fakes/paymentProvider/payoutAccounts";
 import { createRefund } from "../../../test/fakes/paymentProvider/refunds";
-import { setProviderBehaviour } from "../../../test/fakes/paymentProvider/state";
+import { DEFAULT_BEHAVIOUR, setProviderBehaviour } from "../../../test/fakes/paymentProvider/state";
 import { sendWebhook } from "../../../test/fakes/paymentProvider/webhooks";
 import type { DevServer } from "../types";
 
 const webhookOptionSchema = z.object({ sendWebhook: z.boolean().default(true) }).prefault({});
 const splitSchema = z.object({ ownerCents: z.int32().min(0), platformCents: z.int32().min(0) });
-const behaviourSchema = z.object({
-  isAvailable: z.boolean(),
-  losesResponses: z.boolean().default(false),
-  refundOutcome: z.enum(["pending", "succeeded", "failed"]).default("succeeded"),
-});
+const behaviourSchema = z
+  .strictObject({
+    isAvailable: z.boolean(),
+    losesResponses: z.boolean(),
+    refundOutcome: z.enum(["pending", "succeeded", "failed"]),
+    rejectionReason: z.enum(PAYMENT_REJECTION_REASONS).nullable(),
+    requiresTaxId: z.boolean(),
+    onboarding: z.enum(["hosted", "oauth"]),
+  })
+  .partial();
 
 /** Controls of the fake payment provider. */
 export function createProviderRouter({ provider, url }: DevServer): Router {
@@ -52,7 +58,7 @@ export function createProviderRouter({ provider, url }: DevServer): Router {
   }
 
   router.put("/payment-gateway", async ({ body }, response) => {
-    const behaviour = behaviourSchema.parse(body);
+    const behaviour = { ...DEFAULT_BEHAVIOUR, ...behaviourSchema.parse(body) };
     await setProviderBehaviour(provider, behaviour);
     response.json(behaviour);
   });

@@ -1,9 +1,9 @@
 import type { PaymentGateway } from "@meumocho/server/modules/payments/paymentGateway";
 
 import { cancelPayment, createPayment, getPayment } from "./payments";
-import { createOnboardingLink, getPayoutAccount } from "./payoutAccounts";
+import { completeOnboarding, createOnboardingLink, getPayoutAccount } from "./payoutAccounts";
 import { createRefund } from "./refunds";
-import type { FakeProvider } from "./state";
+import { getProviderBehaviour, type FakeProvider } from "./state";
 import { parseWebhook } from "./webhooks";
 
 export function createFakePaymentGateway(provider: FakeProvider): PaymentGateway {
@@ -11,10 +11,7 @@ export function createFakePaymentGateway(provider: FakeProvider): PaymentGateway
     operation: (provider: FakeProvider, input: Input) => Promise<Result>,
   ): (input: Input) => Promise<Result> {
     return async (input) => {
-      const behaviour = await provider.db
-        .selectFrom("behaviour")
-        .selectAll()
-        .executeTakeFirstOrThrow();
+      const behaviour = await getProviderBehaviour(provider);
       if (!behaviour.isAvailable) throw new Error(`${operation.name} failed: isAvailable is false`);
       const result = await operation(provider, input);
       if (behaviour.losesResponses) {
@@ -26,11 +23,12 @@ export function createFakePaymentGateway(provider: FakeProvider): PaymentGateway
 
   return {
     createOnboardingLink: applyFaults(createOnboardingLink),
+    completeOnboarding: applyFaults(completeOnboarding),
     getPayoutAccount: applyFaults(getPayoutAccount),
     createPayment: applyFaults(createPayment),
     getPayment: applyFaults(getPayment),
     cancelPayment: applyFaults(cancelPayment),
     createRefund: applyFaults(createRefund),
-    parseWebhook,
+    parseWebhook: (rawBody, headers, url) => parseWebhook(provider, rawBody, headers, url),
   };
 }

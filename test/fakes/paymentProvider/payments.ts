@@ -1,18 +1,27 @@
 import { generatePixPayload } from "@brazilian-utils/brazilian-utils/generate-pix-payload";
+import type { PaymentRejectionReason } from "@meumocho/contracts";
 import type {
   CreatedPayment,
   PaymentRequest,
   ProviderPayment,
+  RejectedPayment,
 } from "@meumocho/server/modules/payments/paymentGateway";
-import { addMilliseconds } from "@meumocho/server/time/durations";
+import { addMilliseconds, MINUTE_MS } from "@meumocho/server/time/durations";
 import type { Selectable } from "kysely";
 
 import { getPayoutAccount } from "./payoutAccounts";
 import { listRefunds } from "./refunds";
-import { IDEMPOTENCY_KEY_LIFETIME_MS, type FakeProvider, type FakeProviderTables } from "./state";
+import {
+  getProviderBehaviour,
+  IDEMPOTENCY_KEY_LIFETIME_MS,
+  type FakeProvider,
+  type FakeProviderTables,
+} from "./state";
 
 // The top-level domain is reserved, so no bank can hold this key.
 const PIX_KEY = "pagamentos@meumocho.invalid";
+/** Some providers accept no expiry under 30 minutes, so a payment outlasts its hold. */
+const EXPIRY_EXTENSION_MS = 30 * MINUTE_MS;
 
 type FakePayment = Selectable<FakeProviderTables["payments"]>;
 
@@ -28,14 +37,25 @@ function createPixCode(payment: FakePayment): string {
   return pixCode;
 }
 
+async function findRejectionReason(
+  provider: FakeProvider,
+  { payer, payoutAccountId, split }: PaymentRequest,
+): Promise<PaymentRejectionReason | null> {
+  const { rejectionReason, requiresTaxId } = await getProviderBehaviour(provider);
+  if (requiresTaxId && payer.taxId === null) return "tax_id_required";
+  if (split.ownerCents + split.platformCents <= 0) return "amount_out_of_range";
+  const { status } = await getPayoutAccount(provider, payoutAccountId);
+  return status === "verified" ? rejectionReason : "payout_account_unavailable";
+}
+
 export async function createPayment(
   provider: FakeProvider,
   request: PaymentRequest,
-): Promise<CreatedPayment> {
+): Promise<CreatedPayment | RejectedPayment> {
   const { clock, db } = provider;
   const { idempotencyKey: deduplicationKey, method, payoutAccountId, returnUrl, split } = request;
-  const { status } = await getPayoutAccount(provider, payoutAccountId);
-  if (status !== "verified") throw new Error(`Payout account ${payoutAccountId} is ${status}`);
+  const rejectionReason = await findRejectionReason(provider, request);
+  if (rejectionReason) return { rejectionReason };
 
   await db
     .updateTable("payments")
@@ -52,6 +72,7 @@ export async function createPayment(
       returnUrl,
       ...split,
       createdAt: clock.now(),
+      expiresAt: addMilliseconds(request.expiresAt, EXPIRY_EXTENSION_MS),
     })
     .onConflict((conflict) => conflict.column("deduplicationKey").doUpdateSet({ deduplicationKey }))
     .returningAll()
@@ -75,11 +96,13 @@ export function getFakePayment(
     .executeTakeFirstOrThrow();
 }
 
-export function listPendingPayments({ db }: FakeProvider): Promise<FakePayment[]> {
+/** The payments that are neither paid, cancelled nor expired. */
+export function listPendingPayments({ clock, db }: FakeProvider): Promise<FakePayment[]> {
   return db
     .selectFrom("payments")
     .selectAll()
     .where("status", "=", "pending")
+    .where("expiresAt", ">", clock.now())
     .orderBy("createdAt", "desc")
     .limit(50)
     .execute();

@@ -51,3 +51,17 @@ create table if not exists fake_provider.refunds (
 );
 
 create index if not exists refunds_payment_id on fake_provider.refunds (payment_id);
+
+-- Columns that a dev database of version 0.1.0 lacks.
+alter table fake_provider.behaviour
+  add column if not exists rejection_reason text,
+  add column if not exists requires_tax_id boolean not null default false,
+  add column if not exists onboarding text not null default 'hosted';
+
+alter table fake_provider.payout_accounts add column if not exists authorization_code text;
+
+alter table fake_provider.onboarding_links add column if not exists state text;
+
+alter table fake_provider.payments
+  add column if not exists charge_id text not null default 'ch_' || gen_random_uuid(),
+  add column if not exists expires_at timestamptz;

@@ -1,6 +1,10 @@
 import { readFile } from "node:fs/promises";
 
-import type { PaymentMethod, PayoutAccountStatus } from "@meumocho/contracts";
+import type {
+  PaymentMethod,
+  PaymentRejectionReason,
+  PayoutAccountStatus,
+} from "@meumocho/contracts";
 import type { Clock } from "@meumocho/server/adapters/clock";
 import type {
   ProviderPayment,
@@ -17,20 +21,48 @@ export interface FakeProviderBehaviour {
   losesResponses: boolean;
   /** The status of a new refund. "failed" stands for an owner's balance that is too low. */
   refundOutcome: ProviderRefund["status"];
+  /** If set, every new payment is rejected with it. */
+  rejectionReason: PaymentRejectionReason | null;
+  /** True rejects a payment whose payer has no `taxId`. */
+  requiresTaxId: boolean;
+  /** With "oauth", the account id is revealed only in exchange for the return's `code`. */
+  onboarding: "hosted" | "oauth";
 }
+
+export const DEFAULT_BEHAVIOUR: FakeProviderBehaviour = {
+  isAvailable: true,
+  losesResponses: false,
+  refundOutcome: "succeeded",
+  rejectionReason: null,
+  requiresTaxId: false,
+  onboarding: "hosted",
+};
 
 export interface FakeProviderTables {
   behaviour: FakeProviderBehaviour;
-  payoutAccounts: { id: Generated<string>; status: Generated<PayoutAccountStatus> };
-  onboardingLinks: { id: Generated<string>; payoutAccountId: string; returnUrl: string };
+  payoutAccounts: {
+    id: Generated<string>;
+    status: Generated<PayoutAccountStatus>;
+    authorizationCode: string | null;
+  };
+  onboardingLinks: {
+    id: Generated<string>;
+    payoutAccountId: string;
+    returnUrl: string;
+    /** Null for hosted onboarding. */
+    state: string | null;
+  };
   payments: Split & {
     id: Generated<string>;
+    /** What some webhooks carry in place of `id`. */
+    chargeId: Generated<string>;
     deduplicationKey: string | null;
     method: PaymentMethod;
     payoutAccountId: string;
     returnUrl: string;
     status: Generated<ProviderPayment["status"]>;
     createdAt: Date;
+    expiresAt: Date | null;
     paidAt: Date | null;
   };
   refunds: Split &
@@ -57,6 +89,10 @@ export async function openFakeProvider(pool: pg.Pool, clock: Clock): Promise<Fak
     plugins: [new CamelCasePlugin()],
   });
   return { db: db.withSchema("fake_provider"), clock };
+}
+
+export function getProviderBehaviour({ db }: FakeProvider): Promise<FakeProviderBehaviour> {
+  return db.selectFrom("behaviour").selectAll().executeTakeFirstOrThrow();
 }
 
 export async function setProviderBehaviour(

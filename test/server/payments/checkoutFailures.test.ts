@@ -69,15 +69,57 @@ describe.each([
     expect(await listPendingPayments(server.provider)).toEqual([]);
   });
 
-  it("does not repeat createPayment once the provider has forgotten the key", async () => {
+  it("does not repeat createPayment after expiresAt", async () => {
     await failCheckout();
-    await advanceClock(server, { hours: 24 });
+    await advanceClock(server, { minutes: 30 });
     await restoreProvider();
     const createPaymentSpy = vi.spyOn(server.dependencies.paymentGateway, "createPayment");
 
     await advanceClock(server, { minutes: 5 });
 
     expect(createPaymentSpy).not.toHaveBeenCalled();
+  });
+});
+
+describe("a payment that the provider rejects", () => {
+  async function rejectCheckout(behaviour) {
+    const request = await createCheckoutRequest();
+    await setProviderBehaviour(server.provider, behaviour);
+    return { ...request, response: await request.postBooking() };
+  }
+
+  it("answers 422 with the rejectionReason", async () => {
+    const { response } = await rejectCheckout({ rejectionReason: "payer_rejected" });
+
+    expect(response.body).toMatchObject({
+      status: 422,
+      code: "payment_rejected",
+      rejectionReason: "payer_rejected",
+    });
+  });
+
+  it("leaves no booking in the dentist's list", async () => {
+    const { dentist } = await rejectCheckout({ rejectionReason: "payer_rejected" });
+
+    expect((await dentist.get("/bookings")).body.items).toEqual([]);
+  });
+
+  it("is not repeated by polling", async () => {
+    await rejectCheckout({ rejectionReason: "payer_rejected" });
+    const createPaymentSpy = vi.spyOn(server.dependencies.paymentGateway, "createPayment");
+
+    await advanceClock(server, { minutes: 1 });
+
+    expect(createPaymentSpy).not.toHaveBeenCalled();
+  });
+
+  it("succeeds with the same Idempotency-Key once the required taxId is saved", async () => {
+    const { dentist, postBooking } = await rejectCheckout({ requiresTaxId: true });
+    await dentist.patch("/me", { taxId: "529.982.247-25" });
+
+    const response = await postBooking();
+
+    expect(response.body).toMatchObject({ status: "pending_payment", pixCode: expect.any(String) });
   });
 });
 
@@ -100,6 +142,14 @@ describe("a crash between the commit and createPayment", () => {
     const response = await postBooking();
 
     expect(response.body).toMatchObject({ status: "pending_payment", pixCode: expect.any(String) });
+  });
+
+  it("answers the client's retry with the rejection that polling met first", async () => {
+    const { postBooking } = await crashCheckout();
+    await setProviderBehaviour(server.provider, { requiresTaxId: true });
+    await advanceClock(server, { seconds: 15 });
+
+    expect((await postBooking()).body.rejectionReason).toBe("tax_id_required");
   });
 
   it("is resumed by polling", async () => {

@@ -94,7 +94,9 @@ describe("payout onboarding", () => {
   it("re-reads the account after the provider refuses a checkout when the webhook is lost", async () => {
     const { owner, office } = await createPublishedOffice(server);
     await setPayoutAccountStatus(server.provider, owner.user.payoutAccountId, "restricted");
-    await expect(createPendingBooking(server, { owner, office })).rejects.toThrow("503");
+    await expect(createPendingBooking(server, { owner, office })).rejects.toThrow(
+      "payout_account_unavailable",
+    );
 
     await runDueJobs(server);
 

@@ -1,7 +1,11 @@
 import { describe, expect, it, vi } from "vitest";
 
-import { createPayment } from "../../fakes/paymentProvider/payments";
-import { createWebhook, sendWebhook } from "../../fakes/paymentProvider/webhooks";
+import { createPayment, getFakePayment } from "../../fakes/paymentProvider/payments";
+import {
+  createChargeWebhook,
+  createWebhook,
+  sendWebhook,
+} from "../../fakes/paymentProvider/webhooks";
 import { createApiClient } from "../../support/factories/apiClient";
 import {
   createPendingBooking,
@@ -22,6 +26,34 @@ describe("payment webhooks", () => {
     const response = await createApiClient(server).post("/webhooks/payments", body, headers);
 
     expect(response.status).toBe(400);
+  });
+
+  it("answers 200", async () => {
+    expect(await sendWebhook(server.url, {})).toBe(200);
+  });
+
+  it("finds a payment by the charge that a signed query parameter names", async () => {
+    const { dentist, booking } = await createPendingBooking(server);
+    await payBooking(server, booking, { sendWebhook: false });
+    const { chargeId } = await getFakePayment(server.provider, booking.paymentIntentId);
+    const { search, body, headers } = createChargeWebhook(chargeId);
+
+    await createApiClient(server).post(`/webhooks/payments${search}`, body, headers);
+
+    expect((await fetchBooking(dentist, booking)).status).toBe("requested");
+  });
+
+  it("accepts a synchronous parseWebhook", async () => {
+    const { dentist, booking } = await createPendingBooking(server);
+    await payBooking(server, booking, { sendWebhook: false });
+    vi.spyOn(server.dependencies.paymentGateway, "parseWebhook").mockReturnValueOnce({
+      paymentIntentIds: [booking.paymentIntentId],
+      payoutAccountIds: [],
+    });
+
+    await createApiClient(server).post("/webhooks/payments");
+
+    expect((await fetchBooking(dentist, booking)).status).toBe("requested");
   });
 
   it("applies a payment once when its webhook arrives five times together", async () => {

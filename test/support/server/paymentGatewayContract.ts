@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { isValidPixPayload } from "@brazilian-utils/brazilian-utils/is-valid-pix-payload";
+import { HOLD_MINUTES } from "@meumocho/contracts";
 import type { PaymentGateway, Split } from "@meumocho/server/modules/payments/paymentGateway";
 import { describe, expect, it } from "vitest";
 
@@ -8,33 +9,65 @@ import { describe, expect, it } from "vitest";
 interface GatewaySandbox {
   gateway: PaymentGateway;
   verifyPayoutAccount(payoutAccountId: string): Promise<void>;
-  /** Pays as the payer would, and returns the webhook that the provider sends. */
+  /** For OAuth. Grants access at `linkUrl` as the owner would, and returns the redirect's URL. */
+  grantAccess?(linkUrl: string): Promise<URL>;
+  /** Pays as the payer would, and returns the provider's webhook. `search` is its URL's query. */
   succeedPayment(
     paymentIntentId: string,
-  ): Promise<{ body: string; headers: Record<string, string> }>;
+  ): Promise<{ body: string; headers: Record<string, string>; search?: string }>;
   refundFromDashboard(paymentIntentId: string, split: Split): Promise<unknown>;
+}
+
+/** Selects the cases in which providers differ. */
+interface ProviderOptions {
+  onboarding?: "hosted" | "oauth";
+  requiresTaxId?: boolean;
 }
 
 const CUSTOMER = {
   fullName: "Ana Souza",
   email: "ana@example.com",
   phone: "+5511987654321",
-  taxId: null,
+  taxId: "52998224725",
 };
 const RETURN_URL = "https://api.example.com/return";
+const WEBHOOK_URL = "https://api.example.com/webhooks/payments";
 const SUBTOTAL_SPLIT = { ownerCents: 20_000, platformCents: 0 };
 
 /** Declares the tests that every `PaymentGateway` adapter must pass. */
-export function describePaymentGatewayContract(name: string, getSandbox: () => GatewaySandbox) {
+export function describePaymentGatewayContract(
+  name: string,
+  getSandbox: () => GatewaySandbox,
+  { onboarding = "hosted", requiresTaxId = false }: ProviderOptions = {},
+) {
   const getGateway = () => getSandbox().gateway;
 
-  function createLink(payoutAccountId = null) {
+  function createLink({ payoutAccountId = null, state = randomUUID() } = {}) {
     const owner = { id: randomUUID(), ...CUSTOMER };
-    return getGateway().createOnboardingLink({ owner, payoutAccountId, returnUrl: RETURN_URL });
+    return getGateway().createOnboardingLink({
+      owner,
+      payoutAccountId,
+      returnUrl: RETURN_URL,
+      state,
+    });
+  }
+
+  function completeOnboarding(query) {
+    return getGateway().completeOnboarding({ returnUrl: RETURN_URL, query });
+  }
+
+  async function createPayoutAccount() {
+    const link = await createLink();
+    if (onboarding === "hosted") return link;
+    return completeOnboarding((await getSandbox().grantAccess(link.url)).searchParams);
+  }
+
+  async function parseWebhook({ body, headers, search = "" }) {
+    return getGateway().parseWebhook(Buffer.from(body), headers, new URL(WEBHOOK_URL + search));
   }
 
   async function buildPaymentRequest(method = "pix") {
-    const { payoutAccountId } = await createLink();
+    const { payoutAccountId } = await createPayoutAccount();
     await getSandbox().verifyPayoutAccount(payoutAccountId);
     return {
       idempotencyKey: randomUUID(),
@@ -42,7 +75,7 @@ export function describePaymentGatewayContract(name: string, getSandbox: () => G
       payoutAccountId,
       split: { ownerCents: 20_000, platformCents: 2_000 },
       payer: CUSTOMER,
-      expiresAt: new Date(Date.now() + 30 * 60_000),
+      expiresAt: new Date(Date.now() + HOLD_MINUTES[method] * 60_000),
       returnUrl: RETURN_URL,
     };
   }
@@ -62,20 +95,34 @@ export function describePaymentGatewayContract(name: string, getSandbox: () => G
   }
 
   describe(`PaymentGateway contract: ${name}`, () => {
-    it("creates a pending payout account", async () => {
-      const { payoutAccountId } = await createLink();
+    if (onboarding === "hosted") {
+      it("creates a pending payout account", async () => {
+        const { payoutAccountId } = await createLink();
 
-      expect(await getGateway().getPayoutAccount(payoutAccountId)).toEqual({ status: "pending" });
-    });
+        expect(await getGateway().getPayoutAccount(payoutAccountId)).toEqual({ status: "pending" });
+      });
 
-    it("returns a new link for an existing payout account", async () => {
-      const firstLink = await createLink();
+      it("returns a new link for an existing payout account", async () => {
+        const { payoutAccountId, url } = await createLink();
 
-      const secondLink = await createLink(firstLink.payoutAccountId);
+        const secondLink = await createLink({ payoutAccountId });
 
-      expect(secondLink.payoutAccountId).toBe(firstLink.payoutAccountId);
-      expect(secondLink.url).not.toBe(firstLink.url);
-    });
+        expect(secondLink.payoutAccountId).toBe(payoutAccountId);
+        expect(secondLink.url).not.toBe(url);
+      });
+    } else {
+      it("returns state to returnUrl", async () => {
+        const { url } = await createLink({ state: "state-1" });
+
+        const redirectUrl = await getSandbox().grantAccess(url);
+
+        expect(redirectUrl.searchParams.get("state")).toBe("state-1");
+      });
+
+      it("resolves a return without a code as null", async () => {
+        expect(await completeOnboarding(new URLSearchParams("error=access_denied"))).toBeNull();
+      });
+    }
 
     it("reports a verified payout account", async () => {
       const { payoutAccountId } = await buildPaymentRequest();
@@ -101,6 +148,33 @@ export function describePaymentGatewayContract(name: string, getSandbox: () => G
 
       expect(await getGateway().createPayment(request)).toEqual(firstPayment);
     });
+
+    it(`${requiresTaxId ? "rejects" : "accepts"} a payer without a taxId`, async () => {
+      const request = { ...(await buildPaymentRequest()), payer: { ...CUSTOMER, taxId: null } };
+
+      const { rejectionReason } = await getGateway().createPayment(request);
+
+      expect(rejectionReason).toBe(requiresTaxId ? "tax_id_required" : undefined);
+    });
+
+    it("resolves a payment of 0 cents as rejected with amount_out_of_range", async () => {
+      const split = { ownerCents: 0, platformCents: 0 };
+
+      const result = await getGateway().createPayment({ ...(await buildPaymentRequest()), split });
+
+      expect(result).toEqual({ rejectionReason: "amount_out_of_range" });
+    });
+
+    it.each(["pix", "card"])(
+      "creates and cancels a %s payment that expires in 1 minute",
+      async (method) => {
+        const expiresAt = new Date(Date.now() + 60_000);
+        const request = { ...(await buildPaymentRequest(method)), expiresAt };
+        const { paymentIntentId } = await getGateway().createPayment(request);
+
+        expect((await getGateway().cancelPayment(paymentIntentId)).status).toBe("cancelled");
+      },
+    );
 
     it("reports an unpaid payment as pending", async () => {
       const payment = await getGateway().getPayment(await createPendingPayment());
@@ -162,17 +236,28 @@ export function describePaymentGatewayContract(name: string, getSandbox: () => G
 
     it("reads the payment's id from its webhook", async () => {
       const paymentIntentId = await createPendingPayment();
-      const { body, headers } = await getSandbox().succeedPayment(paymentIntentId);
 
-      expect(getGateway().parseWebhook(Buffer.from(body), headers).paymentIntentIds).toEqual([
-        paymentIntentId,
-      ]);
+      const changes = await parseWebhook(await getSandbox().succeedPayment(paymentIntentId));
+
+      expect(changes.paymentIntentIds).toEqual([paymentIntentId]);
     });
 
-    it("throws on a webhook whose body was altered", async () => {
-      const { body, headers } = await getSandbox().succeedPayment(await createPendingPayment());
+    it("refuses a webhook without the provider's headers and query", async () => {
+      const { body } = await getSandbox().succeedPayment(await createPendingPayment());
 
-      expect(() => getGateway().parseWebhook(Buffer.from(`${body} `), headers)).toThrow();
+      await expect(parseWebhook({ body, headers: {} })).rejects.toThrow();
+    });
+
+    it("refuses a webhook whose header values were altered", async () => {
+      const webhook = await getSandbox().succeedPayment(await createPendingPayment());
+      const headers = Object.fromEntries(
+        Object.entries(webhook.headers).map(([key, value]) => [
+          key,
+          `${value.slice(0, -8)}00000000`,
+        ]),
+      );
+
+      await expect(parseWebhook({ ...webhook, headers })).rejects.toThrow();
     });
   });
 }

@@ -12,7 +12,7 @@ import {
 } from "../../../dev/server/databases";
 import { startDevServer } from "../../../dev/server/devServer";
 import type { DevServer } from "../../../dev/server/types";
-import { setProviderBehaviour } from "../../fakes/paymentProvider/state";
+import { DEFAULT_BEHAVIOUR, setProviderBehaviour } from "../../fakes/paymentProvider/state";
 
 /** Monday 1 March 2027, 12:00 in São Paulo. The clock stands still until a test advances it. */
 const START_TIME = new Date("2027-03-01T15:00:00Z");
@@ -34,11 +34,7 @@ async function deleteAllRows({ dependencies: { pool } }: TestServer) {
 export async function resetTestServer(server: TestServer) {
   await deleteAllRows(server);
   await server.clock.advance(START_TIME.getTime() - server.clock.now().getTime());
-  await setProviderBehaviour(server.provider, {
-    isAvailable: true,
-    losesResponses: false,
-    refundOutcome: "succeeded",
-  });
+  await setProviderBehaviour(server.provider, DEFAULT_BEHAVIOUR);
   server.smtpServer.setAvailable(true);
   server.smtpServer.emails.length = 0;
   server.pushSender.messages.length = 0;

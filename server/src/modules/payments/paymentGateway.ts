@@ -1,6 +1,10 @@
 import type { IncomingHttpHeaders } from "node:http";
 
-import type { PaymentMethod, PayoutAccountStatus } from "@meumocho/contracts";
+import type {
+  PaymentMethod,
+  PaymentRejectionReason,
+  PayoutAccountStatus,
+} from "@meumocho/contracts";
 
 /** An amount, by the party that receives it (a payment) or returns it (a refund). */
 export interface Split {
@@ -21,7 +25,23 @@ export interface OnboardingRequest {
   owner: Customer & { id: string };
   /** Null asks the provider to create the account. */
   payoutAccountId: string | null;
+  /** The same for every owner, so it can be registered as an OAuth redirect URI. */
   returnUrl: string;
+  /** For OAuth. The provider must return it to `returnUrl` as the query parameter `state`. */
+  state: string;
+}
+
+export interface OnboardingLink {
+  /** Null if it is known only after the return, as with OAuth: see `completeOnboarding`. */
+  payoutAccountId: string | null;
+  url: string;
+}
+
+export interface OnboardingReturn {
+  /** As in `OnboardingRequest`. */
+  returnUrl: string;
+  /** The parameters that the provider added to `returnUrl`. The server has verified `state`. */
+  query: URLSearchParams;
 }
 
 export interface PaymentRequest {
@@ -30,6 +50,10 @@ export interface PaymentRequest {
   payoutAccountId: string;
   split: Split;
   payer: Customer;
+  /**
+   * The end of the hold, at which the server calls `cancelPayment`. An adapter may extend it by a
+   * fixed duration, to reach the provider's minimum.
+   */
   expiresAt: Date;
   returnUrl: string;
 }
@@ -40,6 +64,11 @@ export interface CreatedPayment {
   pixCode?: string;
   /** For a card. */
   checkoutUrl?: string;
+}
+
+/** The provider created nothing, and would refuse the same request again. */
+export interface RejectedPayment {
+  rejectionReason: PaymentRejectionReason;
 }
 
 export interface RefundRequest {
@@ -76,16 +105,21 @@ export interface WebhookChanges {
 /** A method that rejects may or may not have taken effect. */
 export interface PaymentGateway {
   /** Returns a new link on every call. */
-  createOnboardingLink(
-    request: OnboardingRequest,
-  ): Promise<{ payoutAccountId: string; url: string }>;
+  createOnboardingLink(request: OnboardingRequest): Promise<OnboardingLink>;
+  /** For OAuth only. Resolves with null if the owner denied access or the code is invalid. */
+  completeOnboarding?(request: OnboardingReturn): Promise<{ payoutAccountId: string } | null>;
   getPayoutAccount(payoutAccountId: string): Promise<{ status: PayoutAccountStatus }>;
-  createPayment(request: PaymentRequest): Promise<CreatedPayment>;
+  /** Resolves with `rejectionReason` if the provider refuses; rejects only if a retry can succeed. */
+  createPayment(request: PaymentRequest): Promise<CreatedPayment | RejectedPayment>;
   getPayment(paymentIntentId: string): Promise<ProviderPayment>;
   /** Leaves a succeeded payment as it is, and returns it. */
   cancelPayment(paymentIntentId: string): Promise<ProviderPayment>;
   /** Resolves with status "failed" if the provider refuses; rejects only if the outcome is unknown. */
   createRefund(request: RefundRequest): Promise<ProviderRefund>;
-  /** Throws if the signature is invalid. */
-  parseWebhook(rawBody: Buffer, headers: IncomingHttpHeaders): WebhookChanges;
+  /** Throws or rejects if the signature is invalid. It may call the provider to resolve an id. */
+  parseWebhook(
+    rawBody: Buffer,
+    headers: IncomingHttpHeaders,
+    url: URL,
+  ): WebhookChanges | Promise<WebhookChanges>;
 }

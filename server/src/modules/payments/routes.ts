@@ -1,7 +1,8 @@
 import { endpoints } from "@meumocho/contracts";
 
 import { defineRoute } from "../../http/route";
-import { createPayoutLink, syncPayoutAccount } from "./payoutAccounts";
+import { completeOnboarding, createPayoutLink } from "./onboarding";
+import { syncPayoutAccount } from "./payoutAccounts";
 import { renderReturnPage } from "./returnPage";
 
 export const paymentRoutes = [
@@ -16,7 +17,9 @@ export const paymentRoutes = [
   defineRoute(endpoints.returnToBooking, async (_dependencies, { params, request, response }) => {
     response.send(renderReturnPage(request, `bookings/${params.id}`));
   }),
-  defineRoute(endpoints.returnToPayout, async (_dependencies, { request, response }) => {
-    response.send(renderReturnPage(request, "payout"));
+  defineRoute(endpoints.returnToPayout, async (dependencies, { origin, request, response }) => {
+    const { searchParams } = new URL(request.originalUrl, origin);
+    const failure = await completeOnboarding(dependencies, origin, searchParams);
+    response.send(renderReturnPage(request, "payout", failure));
   }),
 ];

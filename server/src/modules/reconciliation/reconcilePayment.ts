@@ -1,6 +1,6 @@
 import type { Dependencies } from "../../dependencies";
-import { addMilliseconds, HOUR_MS } from "../../time/durations";
 import { listBookingRows } from "../bookings/bookingRows";
+import { releaseUnpayableHold } from "../bookings/unpayableHold";
 import type { ProviderRefund } from "../payments/paymentGateway";
 import { getPaymentRow, type PaymentRow, type RefundRow } from "../payments/paymentRows";
 import { callProvider } from "../payments/providerCall";
@@ -9,27 +9,30 @@ import { isUnsentRefund } from "./mergeRefunds";
 import { getRetryTime } from "./pollSchedule";
 import { recordPayment } from "./recordPayment";
 
-/** Providers forget an idempotency key after about 24 hours. */
-const IDEMPOTENCY_WINDOW_MS = 23 * HOUR_MS;
-
 /**
  * After a crash or a timeout, repeating `createPayment` is the only way to learn the provider's id.
- * Returns null when that is no longer possible; nobody was given a way to pay such a payment.
+ * Returns null after a rejection, and from `expiresAt` on: nobody received a Pix code or a checkout
+ * URL for such a payment, and it expires at the provider.
  */
 async function recoverPaymentIntentId(
   dependencies: Dependencies,
   payment: PaymentRow,
 ): Promise<string | null> {
-  if (dependencies.clock.now() >= addMilliseconds(payment.createdAt, IDEMPOTENCY_WINDOW_MS)) {
-    return null;
-  }
+  if (payment.status !== "pending" || payment.expiresAt <= dependencies.clock.now()) return null;
   const payer = await dependencies.db
     .selectFrom("users")
     .select(["fullName", "email", "phone", "taxId"])
     .where("id", "=", payment.dentistId)
     .where("deletedAt", "is", null)
     .executeTakeFirst();
-  return payer ? registerPayment(dependencies, payment, payer) : null;
+  if (!payer) return null;
+
+  const result = await registerPayment(dependencies, payment, payer);
+  if ("rejectionReason" in result) {
+    await releaseUnpayableHold(dependencies, payment.id, "rejected");
+    return null;
+  }
+  return result.paymentIntentId;
 }
 
 async function isCancellationDue(

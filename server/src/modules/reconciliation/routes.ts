@@ -4,7 +4,7 @@ import { defineRoute } from "../../http/route";
 import { handleWebhook } from "./webhook";
 
 export const reconciliationRoutes = [
-  defineRoute(endpoints.receivePaymentWebhook, (dependencies, { request }) =>
-    handleWebhook(dependencies, request),
+  defineRoute(endpoints.receivePaymentWebhook, (dependencies, { request, origin }) =>
+    handleWebhook(dependencies, request, origin),
   ),
 ];

@@ -4,19 +4,33 @@ import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import type { WebhookChanges } from "../payments/paymentGateway";
 import { syncPayoutAccount } from "../payments/payoutAccounts";
+import { callProvider } from "../payments/providerCall";
 import { reconcilePayment } from "./reconcilePayment";
 
-function verifyWebhook({ paymentGateway }: Dependencies, request: Request): WebhookChanges {
+/** A failed lookup in the adapter also answers 400. Providers resend after any error status. */
+async function verifyWebhook(
+  dependencies: Dependencies,
+  request: Request,
+  origin: string,
+): Promise<WebhookChanges> {
+  // Express leaves `body` undefined if the request has none.
+  const { body = Buffer.alloc(0), headers, originalUrl } = request;
   try {
-    return paymentGateway.parseWebhook(request.body, request.headers);
+    return await callProvider(dependencies, async (gateway) =>
+      gateway.parseWebhook(body, headers, new URL(originalUrl, origin)),
+    );
   } catch {
-    throw new ProblemError("malformed_request", "The webhook signature is missing or invalid");
+    throw new ProblemError("malformed_request", "The payment adapter could not verify the webhook");
   }
 }
 
 /** Webhooks arrive twice, late or out of order, so one only triggers a read of the current state. */
-export async function handleWebhook(dependencies: Dependencies, request: Request): Promise<void> {
-  const { paymentIntentIds, payoutAccountIds } = verifyWebhook(dependencies, request);
+export async function handleWebhook(
+  dependencies: Dependencies,
+  request: Request,
+  origin: string,
+): Promise<void> {
+  const { paymentIntentIds, payoutAccountIds } = await verifyWebhook(dependencies, request, origin);
   for (const paymentIntentId of paymentIntentIds) {
     const payment = await dependencies.db
       .selectFrom("payments")
