@@ -1,7 +1,7 @@
 import { endpoints, getIsoWeekday, type Booking } from "@meumocho/contracts";
 
+import { getCyclicItem } from "./cyclicItem";
 import type { SeedData } from "./data/loadSeedData";
-import { getCyclicItem } from "./pictures/styles";
 import { callEndpoint, sendRequest, type SeedClient } from "./seedClient";
 import type { SeededOffice } from "./seedOffice";
 

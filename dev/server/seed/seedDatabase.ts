@@ -1,19 +1,16 @@
 import { endpoints } from "@meumocho/contracts";
 import { insertStreets } from "@meumocho/server/modules/locations/streets";
 import { addMilliseconds, DAY_MS } from "@meumocho/server/time/durations";
-import pLimit from "p-limit";
 import pg from "pg";
 
 import { startDevServer, type DevServerOptions } from "../devServer";
 import { TEST_LOGINS } from "../testLogins";
 import type { DevServer } from "../types";
 import { loadSeedData } from "./data/loadSeedData";
+import { ROOM_SET_COUNT } from "./media/readSeedMedia";
 import { seedCurrentBookings, seedPastBookings, type SeedContext } from "./seedBookings";
 import { callEndpoint, signUp } from "./seedClient";
-import { seedOffice } from "./seedOffice";
-
-/** Pictures render in Node's four-thread pool, which the seed server needs too. */
-const OFFICE_CONCURRENCY = 3;
+import { copyRoomPhotos, seedOffice, type SeededOffice } from "./seedOffice";
 
 const TEST_DENTIST = {
   ...TEST_LOGINS.dentist,
@@ -39,10 +36,15 @@ async function insertSeedData(
   );
 
   await insertStreets(dependencies.db, data.streets);
-  const offices = await pLimit(OFFICE_CONCURRENCY).map(data.offices, (office, index) => {
+  const offices: SeededOffice[] = [];
+  for (const [index, office] of data.offices.entries()) {
     const ownerIndex = data.owners.findIndex(({ email }) => email === office.ownerEmail);
-    return seedOffice(owners[ownerIndex] ?? testOwner, office, index);
-  });
+    const owner = owners[ownerIndex] ?? testOwner;
+    const source = offices[index % ROOM_SET_COUNT];
+    const addRoomPhotos =
+      source && ((target: SeededOffice) => copyRoomPhotos(dependencies.db, source, target));
+    offices.push(await seedOffice(owner, office, index, addRoomPhotos));
+  }
   for (const office of offices.slice(4, 6)) {
     await callEndpoint(testDentist, endpoints.addFavourite, { params: office });
   }

@@ -1,9 +1,9 @@
-import { readFile } from "node:fs/promises";
-
 import { endpoints } from "@meumocho/contracts";
+import type { Database } from "@meumocho/server/db/database";
+import { listMediaRows } from "@meumocho/server/modules/media/mediaRows";
 
 import type { SeedData } from "./data/loadSeedData";
-import { renderRoomPicture } from "./pictures/renderRoomPicture";
+import { readSeedPhoto, readSeedVideo, ROOM_SET_COUNT } from "./media/readSeedMedia";
 import { callEndpoint, sendRequest, type SeedClient } from "./seedClient";
 
 export interface SeededOffice {
@@ -11,25 +11,43 @@ export interface SeededOffice {
   owner: SeedClient;
 }
 
-function createMediaFiles(styleIndex: number): Promise<Buffer[]> {
-  const rooms = ["treatment", "reception", "sterilisation"] as const;
-  const files = rooms.map((room) => renderRoomPicture({ room, styleIndex }));
-  // The video is a pan across the first office's treatment room.
-  if (styleIndex === 0) files.push(readFile(new URL("pictures/tour.mp4", import.meta.url)));
-  return Promise.all(files);
+async function uploadFile({ id, owner }: SeededOffice, file: Buffer): Promise<void> {
+  const form = new FormData();
+  form.set("file", new Blob([new Uint8Array(file)]));
+  await sendRequest(owner, "post", `/offices/${id}/media`, form);
 }
 
+async function uploadRoomPhotos(office: SeededOffice, officeIndex: number): Promise<void> {
+  await uploadFile(office, await readSeedPhoto("reception", officeIndex % ROOM_SET_COUNT));
+  await uploadFile(office, await readSeedPhoto("sterilisation", officeIndex % ROOM_SET_COUNT));
+}
+
+/** Shares the files of the second and third photos of `source`, which saves two conversions. */
+export async function copyRoomPhotos(
+  db: Database,
+  source: SeededOffice,
+  target: SeededOffice,
+): Promise<void> {
+  const rows = await listMediaRows(db, source.id);
+  await db
+    .insertInto("media")
+    .values(rows.slice(1, 3).map(({ id, ...row }) => ({ ...row, officeId: target.id })))
+    .execute();
+}
+
+/** Creates a published office. `officeIndex` selects its cover, and index 0 also gets the video. */
 export async function seedOffice(
   owner: SeedClient,
   { fields, schedule }: SeedData["offices"][number],
-  styleIndex: number,
+  officeIndex: number,
+  addRoomPhotos = uploadRoomPhotos,
 ): Promise<SeededOffice> {
   const { id } = await callEndpoint(owner, endpoints.createOffice, { body: fields });
-  for (const file of await createMediaFiles(styleIndex)) {
-    const form = new FormData();
-    form.set("file", new Blob([new Uint8Array(file)]));
-    await sendRequest(owner, "post", `/offices/${id}/media`, form);
-  }
+  const office = { id, owner };
+  await uploadFile(office, await readSeedPhoto("treatment", officeIndex));
+  await addRoomPhotos(office, officeIndex);
+  if (officeIndex === 0) await uploadFile(office, await readSeedVideo());
+
   if (schedule) {
     await callEndpoint(owner, endpoints.replaceSchedule, { params: { id }, body: schedule });
   }
@@ -37,5 +55,5 @@ export async function seedOffice(
     params: { id },
     body: { status: "published" },
   });
-  return { id, owner };
+  return office;
 }

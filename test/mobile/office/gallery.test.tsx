@@ -12,7 +12,7 @@ const server = setUpAppTests();
 /** Opens the full-screen view on the first photo of an office whose second item is a video. */
 async function openViewer() {
   const { office, owner } = await createPublishedOffice(server);
-  const file = readFileSync("dev/server/seed/pictures/tour.mp4");
+  const file = readFileSync("dev/server/seed/media/tour.mp4");
   const { body: video } = await owner.upload(`/offices/${office.id}/media`, file, "tour.mp4");
   const [coverId, ...otherIds] = office.media.map((media) => media.id);
   await owner.put(`/offices/${office.id}/media/order`, {

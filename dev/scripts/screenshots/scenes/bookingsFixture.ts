@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { addDays, endpoints, type Booking, type Period, type Role } from "@meumocho/contracts";
 
+import { getCyclicItem } from "../../../server/seed/cyclicItem";
 import { loadSeedData } from "../../../server/seed/data/loadSeedData";
-import { getCyclicItem } from "../../../server/seed/pictures/styles";
 import { callEndpoint, sendRequest, signUp } from "../../../server/seed/seedClient";
 import { seedOffice } from "../../../server/seed/seedOffice";
 

@@ -1,10 +1,8 @@
-import { readFile } from "node:fs/promises";
-
 import type { Office } from "@meumocho/contracts";
 import type { Page } from "playwright-core";
 
 import { loadSeedData } from "../../../server/seed/data/loadSeedData";
-import { renderRoomPicture } from "../../../server/seed/pictures/renderRoomPicture";
+import { readSeedPhoto, readSeedVideo } from "../../../server/seed/media/readSeedMedia";
 import { TEST_LOGINS } from "../../../server/testLogins";
 import { throttleUploads } from "../../chromium";
 import { pickMediaFiles, signIn } from "../../previewDriver";
@@ -12,7 +10,6 @@ import type { Scene, SceneContext } from "../scene";
 
 const UPLOAD_URL_PATTERN = "**/offices/*/media";
 const UPLOAD_BYTES_PER_SECOND = 20_000;
-const VIDEO_URL = new URL("../../../server/seed/pictures/tour.mp4", import.meta.url);
 
 async function signUpAsOwner({ t, fillField, pressControl }: SceneContext): Promise<void> {
   await pressControl(t("auth:signIn.signUp"));
@@ -48,11 +45,11 @@ async function fillAddressStep({
 async function fillMediaStep(context: SceneContext): Promise<void> {
   const { page, t, pressControl, saveScreenshot } = context;
   const rooms = ["treatment", "reception", "sterilisation"] as const;
-  const photos = await Promise.all(rooms.map((room) => renderRoomPicture({ room, styleIndex: 2 })));
+  const photos = await Promise.all(rooms.map((room) => readSeedPhoto(room, 2)));
 
   await saveScreenshot("media-empty");
   await pickMediaFiles(context, "image/jpeg", photos.slice(0, 2));
-  await pickMediaFiles(context, "video/mp4", [await readFile(VIDEO_URL)]);
+  await pickMediaFiles(context, "video/mp4", [await readSeedVideo()]);
   await pressControl(t("editor:media.position.photo", { number: 2, total: 3 }));
   await saveScreenshot("media-actions");
   await pressControl(t("actions.close"));

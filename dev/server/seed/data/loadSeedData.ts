@@ -53,7 +53,7 @@ const reviewSchema = z.strictObject({ stars: z.int(), text: z.string() });
 const streetSchema = z.strictObject({ ibgeCode: z.int(), ...locationShape });
 
 export interface SeedData {
-  /** An office's index is the `styleIndex` of its pictures, whose window view suits its city. */
+  /** An office's index selects its photos in `../media/`. */
   offices: z.infer<typeof officeSchema>[];
   owners: z.infer<typeof userSchema>[];
   dentists: z.infer<typeof userSchema>[];
