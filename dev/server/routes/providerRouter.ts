@@ -5,13 +5,17 @@ import { z } from "zod";
 import { getPaymentLedger } from "../../../test/fakes/paymentProvider/ledger";
 import { succeedPayment } from "../../../test/fakes/paymentProvider/payments";
 import { setPayoutAccountStatus } from "../../../test/fakes/paymentProvider/payoutAccounts";
-import { createRefund } from "../../../test/fakes/paymentProvider/refunds";
+import { createRefund, reverseLastRefund } from "../../../test/fakes/paymentProvider/refunds";
 import { DEFAULT_BEHAVIOUR, setProviderBehaviour } from "../../../test/fakes/paymentProvider/state";
 import { sendWebhook } from "../../../test/fakes/paymentProvider/webhooks";
 import type { DevServer } from "../types";
 
 const webhookOptionSchema = z.object({ sendWebhook: z.boolean().default(true) }).prefault({});
-const splitSchema = z.object({ ownerCents: z.int32().min(0), platformCents: z.int32().min(0) });
+const refundSchema = z.object({
+  ownerCents: z.int32().min(0),
+  platformCents: z.int32().min(0),
+  isChargeback: z.boolean().optional(),
+});
 const behaviourSchema = z
   .strictObject({
     isAvailable: z.boolean(),
@@ -40,8 +44,19 @@ export function createProviderRouter({ provider, url }: DevServer): Router {
 
   // A refund from the provider's dashboard, or a chargeback.
   router.post("/payments/:id/refund", async ({ body, params }, response) => {
-    const split = splitSchema.parse(body);
-    await createRefund(provider, { idempotencyKey: null, paymentIntentId: params.id, split });
+    const { isChargeback, ...split } = refundSchema.parse(body);
+    await createRefund(provider, {
+      idempotencyKey: null,
+      paymentIntentId: params.id,
+      split,
+      isChargeback,
+    });
+    await sendWebhook(url, { paymentIntentIds: [params.id] });
+    response.json(await getPaymentLedger(provider, params.id));
+  });
+
+  router.post("/payments/:id/reverse-refund", async ({ params }, response) => {
+    await reverseLastRefund(provider, params.id);
     await sendWebhook(url, { paymentIntentIds: [params.id] });
     response.json(await getPaymentLedger(provider, params.id));
   });

@@ -15,6 +15,7 @@ function toProviderRefund(refund: FakeRefund): ProviderRefund {
   return {
     refundId: id,
     idempotencyKey,
+    isChargeback: refund.isChargeback,
     split: { ownerCents, platformCents },
     status,
     failureCode,
@@ -62,12 +63,17 @@ export async function listRefunds(
   return refunds.map(toProviderRefund);
 }
 
-/** With a null `idempotencyKey`, this is a refund from the provider's dashboard. */
+/** With a null `idempotencyKey`, this is a refund from the provider's dashboard or a chargeback. */
 export function createRefund(
   { clock, db }: FakeProvider,
-  request: { idempotencyKey: string | null; paymentIntentId: string; split: Split },
+  request: {
+    idempotencyKey: string | null;
+    paymentIntentId: string;
+    split: Split;
+    isChargeback?: boolean;
+  },
 ): Promise<ProviderRefund> {
-  const { idempotencyKey, paymentIntentId: paymentId, split } = request;
+  const { idempotencyKey, paymentIntentId: paymentId, split, isChargeback = false } = request;
   const now = clock.now();
   return db.transaction().execute(async (transaction) => {
     const payment = await transaction
@@ -99,7 +105,7 @@ export function createRefund(
       : createOutcome(refundOutcome, now);
     const refund = await transaction
       .insertInto("refunds")
-      .values({ paymentId, idempotencyKey, ...split, ...outcome, createdAt: now })
+      .values({ paymentId, idempotencyKey, isChargeback, ...split, ...outcome, createdAt: now })
       .returningAll()
       .executeTakeFirstOrThrow();
     return toProviderRefund(refund);
@@ -115,5 +121,20 @@ export async function settlePendingRefunds(
     .updateTable("refunds")
     .set(createOutcome(status, clock.now()))
     .where("status", "=", "pending")
+    .execute();
+}
+
+/** Fails the payment's newest succeeded refund, as a won chargeback or a closed card does. */
+export async function reverseLastRefund(
+  provider: FakeProvider,
+  paymentIntentId: string,
+): Promise<void> {
+  const refunds = await listRefunds(provider, paymentIntentId);
+  const refund = refunds.findLast(({ status }) => status === "succeeded");
+  if (!refund) return;
+  await provider.db
+    .updateTable("refunds")
+    .set(createOutcome("failed", provider.clock.now(), "reversed"))
+    .where("id", "=", refund.refundId)
     .execute();
 }

@@ -65,3 +65,5 @@ alter table fake_provider.onboarding_links add column if not exists state text;
 alter table fake_provider.payments
   add column if not exists charge_id text not null default 'ch_' || gen_random_uuid(),
   add column if not exists expires_at timestamptz;
+
+alter table fake_provider.refunds add column if not exists is_chargeback boolean not null default false;

@@ -22,10 +22,17 @@ export function payBooking(server, booking, { sendWebhook = true } = {}) {
   );
 }
 
-/** A refund from the fake provider's dashboard. */
+/** A refund from the fake provider's dashboard, or with `split.isChargeback` a chargeback. */
 export function refundExternally(server, booking, split) {
   return getSuccessBody(
     createApiClient(server).post(`/dev/payments/${booking.paymentIntentId}/refund`, split),
+  );
+}
+
+/** Fails the newest succeeded refund of the booking's payment. */
+export function reverseRefund(server, booking) {
+  return getSuccessBody(
+    createApiClient(server).post(`/dev/payments/${booking.paymentIntentId}/reverse-refund`),
   );
 }
 

@@ -84,7 +84,10 @@ export interface ProviderRefund {
    * (store it in the refund's metadata). Null for a dashboard refund or a chargeback.
    */
   idempotencyKey: string | null;
+  /** Defaults to false. */
+  isChargeback?: boolean;
   split: Split;
+  /** "succeeded" becomes "failed" when the money comes back, as after a won chargeback. */
   status: "pending" | "succeeded" | "failed";
   failureCode: string | null;
   settledAt: Date | null;
