@@ -1,14 +1,10 @@
 import type { Transaction } from "../../db/database";
 import type { JobQueue } from "../../jobs/jobQueue";
+import { ERASED_BOOKING_VALUES } from "../bookings/bookingColumns";
 import { deleteOfficeMedia } from "../media/editMedia";
-import { EMPTY_ADDRESS } from "../offices/address";
+import { ERASED_OFFICE_VALUES } from "../offices/officeColumns";
+import { ERASED_USER_VALUES } from "../users/userColumns";
 import { updateUserRow } from "../users/userRows";
-
-// Every text that the user typed is erased, because any of them can hold a name or a contact:
-// "Consultório da Dra. Ana" is a typical title.
-
-/** Titles are stored as typed and never translated, so the replacement is in Portuguese. */
-const ANONYMOUS_OFFICE_TITLE = "Consultório";
 
 /** Deletes the drafts and all media. Other offices stay, paused, because bookings refer to them. */
 export async function anonymizeOffices(
@@ -30,14 +26,7 @@ export async function anonymizeOffices(
     .execute();
   await transaction
     .updateTable("offices")
-    .set({
-      ...EMPTY_ADDRESS,
-      status: "paused",
-      title: ANONYMOUS_OFFICE_TITLE,
-      description: null,
-      rules: null,
-      arrivalInstructions: null,
-    })
+    .set(ERASED_OFFICE_VALUES)
     .where("ownerId", "=", userId)
     .execute();
 }
@@ -49,7 +38,7 @@ export async function anonymizeBookings(transaction: Transaction, userId: string
     .where(({ or }) => or({ dentistId: userId, ownerId: userId }));
   await transaction
     .updateTable("bookings")
-    .set({ officeTitle: ANONYMOUS_OFFICE_TITLE, rules: null, complement: null })
+    .set(ERASED_BOOKING_VALUES)
     .where("ownerId", "=", userId)
     .execute();
   // A provider can put the name of the payer or of the payee in either field.
@@ -94,20 +83,5 @@ export async function anonymizeUser(
     .set({ text: null })
     .where("reporterId", "=", userId)
     .execute();
-  await updateUserRow(transaction, userId, {
-    fullName: "",
-    email: "",
-    emailConfirmedAt: null,
-    phone: "",
-    cro: null,
-    croUf: null,
-    taxId: null,
-    roles: [],
-    passwordHash: null,
-    hasPasskey: false,
-    // Refunds use the copy in `payments`.
-    payoutAccountId: null,
-    payoutAccountStatus: null,
-    deletedAt: now,
-  });
+  await updateUserRow(transaction, userId, { ...ERASED_USER_VALUES, deletedAt: now });
 }

@@ -3,11 +3,13 @@ import { Readable } from "node:stream";
 import { userSchema } from "@meumocho/contracts";
 import { JsonStreamStringify } from "json-stream-stringify";
 
+import { pickColumns } from "../../db/columnPolicy";
 import type { Database } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import type { CurrentUser } from "../../http/route";
 import type { Viewer } from "../bookings/bookingView";
 import { toMedia } from "../media/mediaRows";
+import { OWN_OFFICE_COLUMNS } from "../offices/officeColumns";
 import { iterateBookings, iterateNotifications } from "./exportHistory";
 
 const CHUNK_SIZE = 16_384;
@@ -51,9 +53,7 @@ async function exportOffices(db: Database, { user, origin }: Viewer): Promise<Ex
     .where("officeId", "in", officeIds)
     .execute();
   return {
-    offices: officeRows.map(
-      ({ approximateVector, idempotencyKey, ratingScore, ...office }) => office,
-    ),
+    offices: officeRows.map((row) => pickColumns(row, OWN_OFFICE_COLUMNS)),
     media: mediaRows.map((row) => toMedia(row, origin)),
     periodPrices: await db
       .selectFrom("periodPrices")

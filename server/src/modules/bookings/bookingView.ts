@@ -6,9 +6,11 @@ import {
   type Role,
 } from "@meumocho/contracts";
 
+import { pickColumns } from "../../db/columnPolicy";
 import { getReviewDeadline } from "../../time/reviewDeadline";
 import { toCoverFields } from "../media/cover";
 import { capSplit, getHeldSplit, getSplitTotal } from "../payments/splits";
+import { CONFIRMED_BOOKING_COLUMNS } from "./bookingColumns";
 import type { BookingRecord } from "./bookingRecords";
 import { calculateRefundSplit, getRefundDeadline } from "./refundRules";
 import { findTransition } from "./transitionTable";
@@ -26,13 +28,13 @@ function selectPrivateFields(
   record: BookingRecord,
   viewerRole: Role,
 ): Pick<Booking, "address" | "arrivalInstructions" | "owner" | "dentist"> {
-  const { street, number, complement, cep, lat, lng, status } = record;
+  const { status } = record;
   const isAccepted = status === "confirmed" || status === "completed";
   const dentist = record.dentist ?? ANONYMOUS_PARTY;
   return {
     address:
       isAccepted || viewerRole === "advertiser"
-        ? { street, number, complement, cep, lat, lng }
+        ? pickColumns(record, CONFIRMED_BOOKING_COLUMNS)
         : null,
     arrivalInstructions: status === "confirmed" ? record.arrivalInstructions : null,
     owner: isAccepted && record.owner ? record.owner : ANONYMOUS_PARTY,

@@ -6,6 +6,7 @@ import {
 } from "@meumocho/contracts";
 import type { Insertable } from "kysely";
 
+import { pickColumns } from "../../db/columnPolicy";
 import type { Transaction } from "../../db/database";
 import { lockOwnOffice, lockUser } from "../../db/locks";
 import type { Offices } from "../../db/schema";
@@ -13,6 +14,7 @@ import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { copyOfficeMedia, deleteOfficeMedia } from "../media/editMedia";
 import { applyAddressChanges, EMPTY_ADDRESS } from "./address";
+import { COPIED_OFFICE_COLUMNS } from "./officeColumns";
 import { replacePrices } from "./prices";
 
 /** The caller holds the owner's lock, which makes the count exact. Returns the office's id. */
@@ -73,7 +75,7 @@ export function createDraft(
   });
 }
 
-/** Returns the draft's id. Blocks, bookings and ratings stay with the original. */
+/** Returns the draft's id. Blocks, bookings and ratings are not copied. */
 export function duplicateOffice(
   { clock, db }: Dependencies,
   ownerId: string,
@@ -97,16 +99,9 @@ export function duplicateOffice(
       .where("officeId", "=", officeId)
       .execute();
     const values = {
-      ...applyAddressChanges(original, changes),
-      ownerId,
+      ...pickColumns(original, COPIED_OFFICE_COLUMNS),
+      ...changes,
       idempotencyKey,
-      title: changes.title ?? original.title,
-      description: original.description,
-      rules: original.rules,
-      arrivalInstructions: original.arrivalInstructions,
-      equipment: original.equipment,
-      closedWeeklyPeriods: original.closedWeeklyPeriods,
-      closedOnHolidays: original.closedOnHolidays,
       createdAt: clock.now(),
     };
     const draftId = await insertDraft(transaction, values, prices);

@@ -1,9 +1,11 @@
 import type { OwnOffice, Page, PageQuery } from "@meumocho/contracts";
 import { sql } from "kysely";
 
+import { pickColumns } from "../../db/columnPolicy";
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
 import { selectCover, toCoverFields } from "../media/cover";
+import { OWN_OFFICE_COLUMNS } from "./officeColumns";
 import { computeOfficeFields, selectOffices } from "./officeRows";
 
 export async function listOwnOffices(
@@ -26,7 +28,7 @@ export async function listOwnOffices(
   const offices = (await query.execute()).map((row): OwnOffice => {
     const amounts = row.prices.map((price) => price.priceCents);
     return {
-      ...row,
+      ...pickColumns(row, OWN_OFFICE_COLUMNS),
       ...computeOfficeFields(row),
       ...toCoverFields(row.cover, origin),
       lowestPriceCents: amounts.length === 0 ? null : Math.min(...amounts),

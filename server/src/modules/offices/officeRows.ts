@@ -20,10 +20,7 @@ import type { OfficeRow } from "../../db/locks";
 import type { DB } from "../../db/schema";
 import { getAverageRating } from "./averageRating";
 
-interface ExtendedOfficeRow extends Omit<
-  OfficeRow,
-  "approximateVector" | "idempotencyKey" | "ratingScore"
-> {
+export interface ExtendedOfficeRow extends OfficeRow {
   payoutAccountStatus: PayoutAccountStatus | null;
   photoCount: number;
   prices: PeriodPrice[];
@@ -36,11 +33,7 @@ export function selectOffices(
   return db
     .selectFrom("offices")
     .innerJoin("users", "users.id", "offices.ownerId")
-    .select(["offices.id", "ownerId", "status", "title", "description", "rules", "equipment"])
-    .select(["street", "number", "complement", "neighbourhood", "cityCode", "city", "uf", "cep"])
-    .select(["lat", "lng", "approximateLat", "approximateLng", "timeZone", "arrivalInstructions"])
-    .select(["closedWeeklyPeriods", "closedOnHolidays", "ratingSum", "ratingCount"])
-    .select(["suspendedAt", "offices.createdAt"])
+    .selectAll("offices")
     .select(({ selectFrom }) => [
       "users.payoutAccountStatus",
       sql<number>`(select count(*) from media where office_id = offices.id and kind = 'photo')`.as(
@@ -56,7 +49,7 @@ export function selectOffices(
 }
 
 /** A condition on the enclosing query's `offices` row. While it holds, the address cannot change. */
-export function hasActiveFutureBookings(now: Expression<Date> | Date): Expression<SqlBool> {
+export function hasActiveFutureBookings(now: Date): Expression<SqlBool> {
   const { exists, selectFrom } = expressionBuilder<DB, "offices">();
   return exists(
     selectFrom("bookings")

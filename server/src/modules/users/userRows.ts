@@ -1,18 +1,20 @@
 import type { User } from "@meumocho/contracts";
 import type { Selectable, Updateable } from "kysely";
 
+import { pickColumns } from "../../db/columnPolicy";
 import type { Database, Transaction } from "../../db/database";
 import { isConstraintViolation } from "../../db/errors";
 import type { Users } from "../../db/schema";
 import { createValidationError, ProblemError } from "../../http/problem";
+import { OWN_USER_COLUMNS } from "./userColumns";
 
 export type UserRow = Selectable<Users>;
 
-export function toUser({ passwordHash, deletedAt, emailConfirmedAt, ...row }: UserRow): User {
+export function toUser(row: UserRow): User {
   return {
-    ...row,
-    isEmailConfirmed: emailConfirmedAt !== null,
-    hasPassword: passwordHash !== null,
+    ...pickColumns(row, OWN_USER_COLUMNS),
+    isEmailConfirmed: row.emailConfirmedAt !== null,
+    hasPassword: row.passwordHash !== null,
     payoutVerified: row.payoutAccountStatus === "verified",
     createdAt: row.createdAt.toISOString(),
   };
