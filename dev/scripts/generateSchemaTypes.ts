@@ -5,7 +5,7 @@ import { Cli } from "kysely-codegen";
 
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from "../server/databases";
 
-/** Text columns that hold a narrower type. Capitalised names are exports of the contracts. */
+/** Text and JSON columns that hold a narrower type. Capitalised names are exports of the contracts. */
 const COLUMN_TYPES = {
   "booking_events.type": "BookingEventType",
   "booking_slots.period": "Period",
@@ -15,6 +15,8 @@ const COLUMN_TYPES = {
   "bookings.uf": "Uf",
   "email_codes.purpose": "EmailCodePurpose",
   "media.kind": '"photo" | "video"',
+  "notifications.slots": "Generated<Slot[]>",
+  "notifications.status_reason": "BookingStatusReason | null",
   "notifications.type": "NotificationType",
   "offices.equipment": "Generated<Equipment[]>",
   "offices.status": 'Generated<"draft" | "published" | "paused">',
