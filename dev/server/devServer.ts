@@ -66,8 +66,13 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       await Promise.all([smtpServer.stop(), clock.close(), fakesPool.end()]);
     },
   };
-  // The browser preview runs on another port. Phones need no CORS.
-  app.use(cors({ exposedHeaders: [SERVER_TIME_HEADER] }));
+  // The browser preview runs on another port. A phone sends no Origin, and gets no CORS headers.
+  app.use(
+    cors({
+      origin: (origin, callback) => callback(null, origin),
+      exposedHeaders: [SERVER_TIME_HEADER],
+    }),
+  );
   app.use("/dev", createDevRouter(devServer));
   app.use(createApp(dependencies));
   return devServer;

@@ -1,4 +1,5 @@
 import { endpoints, SERVER_TIME_HEADER } from "@meumocho/contracts";
+import compression from "compression";
 import express, { type Express } from "express";
 import helmet from "helmet";
 
@@ -12,14 +13,15 @@ import { routes } from "./routes";
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
-  // Responses are private and never cached, so hashing them for an ETag is wasted work.
-  app.set("etag", false);
   app.set("trust proxy", dependencies.config.TRUST_PROXY);
 
   app.use(createRequestLogger(dependencies.logger));
-  app.use(helmet());
+  app.use(compression());
+  // The router adds helmet's other headers to HTML pages. They are 600 bytes that the app ignores.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), helmet.xPoweredBy());
   app.use((_request, response, next) => {
     response.setHeader(SERVER_TIME_HEADER, dependencies.clock.now().toISOString());
+    // The phone's HTTP cache outlives sign-out, so the app revalidates from memory, by ETag.
     response.setHeader("cache-control", "no-store");
     next();
   });

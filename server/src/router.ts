@@ -1,5 +1,6 @@
 import { validateInput, type Endpoint } from "@meumocho/contracts";
 import { Router, type Request } from "express";
+import helmet from "helmet";
 import { z } from "zod";
 
 import type { Dependencies } from "./dependencies";
@@ -43,7 +44,8 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
   const router = Router();
   for (const { endpoint, handle } of routes) {
     const responseSchema = endpoint.response && z.compile(endpoint.response);
-    router[endpoint.method](endpoint.path, async (request, response) => {
+    const middleware = endpoint.responseContentType === "text/html" ? [helmet()] : [];
+    router[endpoint.method](endpoint.path, ...middleware, async (request, response) => {
       const user = await authorizeRequest(dependencies, endpoint, request);
       const origin = `${request.protocol}://${request.host}`;
       const context = { ...parseRequest(endpoint, request), user, origin, request, response };

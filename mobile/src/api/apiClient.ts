@@ -8,6 +8,7 @@ import { createCrashReporter, type CrashReporter } from "./crashReporter";
 import { createFileTransfer, type FileTransfer } from "./fileTransfer";
 import { createHttpClient } from "./httpClient";
 import { createQueryPersistence, type QueryPersistence } from "./queryPersistence";
+import { createResponseCache } from "./responseCache";
 import { createSessionManager, type SessionManager } from "./sessionManager";
 
 export interface ApiClient {
@@ -29,12 +30,14 @@ export function createApiClient(services: Services): ApiClient {
     },
   });
   const queryPersistence = createQueryPersistence(queryClient);
-  const httpClient = createHttpClient(services);
+  const responseCache = createResponseCache();
+  const httpClient = createHttpClient(services, responseCache);
   const sessionManager = createSessionManager({
     httpClient,
     tokenStorage: services.tokenStorage,
     async clearAccountData() {
       await Promise.all([clearAccountStorage(), queryPersistence.clearCache()]);
+      responseCache.clear();
       services.clearCachedFiles();
       await services.dismissNotifications();
     },

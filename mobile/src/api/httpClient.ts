@@ -5,6 +5,7 @@ import { synchronizeServerClock } from "@/services/serverClock";
 import type { Services } from "@/services/types";
 
 import { ApiError, createResponseError } from "./ApiError";
+import type { ResponseCache } from "./responseCache";
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -31,7 +32,10 @@ function throwTransportError(error: unknown): never {
   throw new ApiError(error.code === AxiosError.ETIMEDOUT ? "timeout" : "network");
 }
 
-export function createHttpClient({ apiUrl, httpAdapter }: Services): HttpClient {
+export function createHttpClient(
+  { apiUrl, httpAdapter }: Services,
+  responseCache: ResponseCache,
+): HttpClient {
   const instance = axios.create({
     adapter: httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
@@ -48,11 +52,14 @@ export function createHttpClient({ apiUrl, httpAdapter }: Services): HttpClient 
   };
 
   const sendRequest: HttpClient["sendRequest"] = async (endpoint, request) => {
+    const url = buildUrl(endpoint, request);
+    const isRead = endpoint.method === "get";
+    const cachedResponse = isRead ? responseCache.get(url) : undefined;
     const response = await instance
       .request({
         method: endpoint.method,
-        url: buildUrl(endpoint, request),
-        headers: request.headers,
+        url,
+        headers: { ...request.headers, "if-none-match": cachedResponse?.etag },
         data: request.body,
         signal: request.signal,
       })
@@ -60,9 +67,11 @@ export function createHttpClient({ apiUrl, httpAdapter }: Services): HttpClient 
 
     const serverInstant: string | undefined = response.headers[SERVER_TIME_HEADER];
     if (serverInstant) synchronizeServerClock(serverInstant);
+    if (response.status === 304 && cachedResponse) return cachedResponse.body;
     if (response.status >= 300) throw createResponseError(response.status, response.data);
     // A Wi-Fi login page answers 200 to any request, and must not be cached as data.
     if (!serverInstant) throw new ApiError("network");
+    if (isRead) responseCache.set(url, { etag: response.headers.etag, body: response.data });
     return response.status === 204 ? undefined : response.data;
   };
 
