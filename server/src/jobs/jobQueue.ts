@@ -45,3 +45,22 @@ export async function enqueueJob<Payload extends object>(
   });
   if (jobId === null) throw new Error(`Queue "${job.name}" is missing from jobRegistry.ts`);
 }
+
+/** pg-boss's `fetch` discards a query's error and returns no jobs. This rethrows the error. */
+export async function fetchJobs(
+  jobQueue: JobQueue,
+  pool: pg.Pool,
+  queueName: string,
+  batchSize: number,
+): Promise<PgBoss.Job[]> {
+  let query: Promise<pg.QueryResult> | undefined;
+  const db: PgBoss.Db = {
+    executeSql(text, values) {
+      query = pool.query(text, values);
+      return query;
+    },
+  };
+  const jobs = await jobQueue.fetch<object>(queueName, { batchSize, db });
+  await query;
+  return jobs;
+}

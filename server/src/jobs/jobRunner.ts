@@ -5,6 +5,7 @@ import pLimit from "p-limit";
 
 import type { Dependencies } from "../dependencies";
 import { pollingJobs, queueJobs } from "../jobRegistry";
+import { fetchJobs } from "./jobQueue";
 import type { PollingJob, QueueJob } from "./types";
 
 const POLL_INTERVAL_MS = 2_000;
@@ -40,9 +41,9 @@ async function runQueueJob(
   job: QueueJob,
   signal: AbortSignal,
 ): Promise<void> {
-  const { jobQueue, logger } = dependencies;
+  const { jobQueue, logger, pool } = dependencies;
   while (!signal.aborted) {
-    const batch = await jobQueue.fetch<object>(job.name, { batchSize: JOB_CONCURRENCY });
+    const batch = await fetchJobs(jobQueue, pool, job.name, JOB_CONCURRENCY);
     if (batch.length === 0) return;
     await Promise.all(
       batch.map(async ({ id, data }) => {
