@@ -4,8 +4,6 @@ import utc from "dayjs/plugin/utc.js";
 // Calendar dates are `YYYY-MM-DD` strings. Arithmetic in UTC makes the host's time zone irrelevant.
 dayjs.extend(utc);
 
-const DAY_MS = 86_400_000;
-
 export function addDays(date: string, dayCount: number): string {
   return dayjs.utc(date).add(dayCount, "day").format("YYYY-MM-DD");
 }
@@ -15,19 +13,10 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), "day");
 }
 
-/** Several times faster than dayjs and `toISOString`, which matters for a whole booking window. */
-function formatUtcDate(date: Date): string {
-  const year = String(date.getUTCFullYear()).padStart(4, "0");
-  const month = String(date.getUTCMonth() + 1).padStart(2, "0");
-  const day = String(date.getUTCDate()).padStart(2, "0");
-  return `${year}-${month}-${day}`;
-}
-
 /** Both ends are included. */
 export function listDates(startDate: string, endDate: string): string[] {
   const length = countDaysBetween(startDate, endDate) + 1;
-  const startTime = Date.parse(startDate);
-  return Array.from({ length }, (_, index) => formatUtcDate(new Date(startTime + index * DAY_MS)));
+  return Array.from({ length }, (_, index) => addDays(startDate, index));
 }
 
 /** 1 is Monday and 7 is Sunday. */
@@ -42,5 +31,5 @@ export function addMonths(month: string, monthCount: number): string {
 
 /** `DD/MM/YYYY`, as on Brazilian documents. */
 export function formatBrazilianDate(date: string): string {
-  return date.split("-").reverse().join("/");
+  return dayjs.utc(date).format("DD/MM/YYYY");
 }

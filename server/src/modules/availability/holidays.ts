@@ -1,15 +1,11 @@
 import { getHolidays } from "@brazilian-utils/brazilian-utils";
+import dayjs from "dayjs";
 
 const holidayNamesByYear = new Map<number, Map<string, string>>();
 
 /** The library returns midnight in the host's time zone. */
 function toCalendarDate(localMidnight: Date): string {
-  const utcMidnight = Date.UTC(
-    localMidnight.getFullYear(),
-    localMidnight.getMonth(),
-    localMidnight.getDate(),
-  );
-  return new Date(utcMidnight).toISOString().slice(0, 10);
+  return dayjs(localMidnight).format("YYYY-MM-DD");
 }
 
 function buildHolidayNames(year: number): Map<string, string> {
