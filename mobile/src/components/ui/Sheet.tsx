@@ -49,19 +49,21 @@ export function Sheet({ isOpen, isFullHeight = false, ...contentProps }: SheetPr
   const { onClose } = contentProps;
   const { colors } = useTheme();
   const modalRef = useRef<BottomSheetModal>(null);
-  // Dismissing a modal that is not presented would stop it from opening again.
+  // `dismiss()` on a modal that has not opened makes the library ignore every later `present()`.
   const isPresentedRef = useRef(false);
+  const [hasOpened, setHasOpened] = useState(false);
 
   useHardwareBack(isOpen, onClose);
   useDismissOnBlur(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
+    if (!isOpen && !hasOpened) return;
     isPresentedRef.current = isOpen;
     Keyboard.dismiss();
     if (isOpen) modalRef.current?.present();
     else modalRef.current?.dismiss();
-  }, [isOpen]);
+  }, [isOpen, hasOpened]);
 
   // The library also reports the dismissal of a sheet that was unmounted while open.
   useEffect(() => {
@@ -71,6 +73,7 @@ export function Sheet({ isOpen, isFullHeight = false, ...contentProps }: SheetPr
   }, []);
 
   function handleDismiss(): void {
+    setHasOpened(false);
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
     onClose();
@@ -94,6 +97,7 @@ export function Sheet({ isOpen, isFullHeight = false, ...contentProps }: SheetPr
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      onChange={(index) => setHasOpened(index >= 0)}
       onDismiss={handleDismiss}
     >
       <IsInsideSheetContext value>
