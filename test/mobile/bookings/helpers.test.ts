@@ -44,10 +44,10 @@ it("does not restore a cancelled booking's address from a delayed response", () 
   });
 });
 
-it("builds a geo: URL for Directions on Android, with the address escaped", () => {
+it("builds a geo: URL for Directions on Android, with the pin as the query and the address as its label", () => {
   jest.replaceProperty(Platform, "OS", "android");
   const address = {
-    street: "Rua A&B",
+    street: "Rua A&B (Sul)",
     number: "#1",
     complement: "Sala 2",
     cep: null,
@@ -57,7 +57,9 @@ it("builds a geo: URL for Directions on Android, with the address escaped", () =
 
   const url = buildDirectionsUrl(address, { neighbourhood: "Centro", city: "Manaus", uf: "AM" });
 
-  expect(url).toBe("geo:-3.1,-60?q=Rua%20A%26B%2C%20%231%20-%20Centro%2C%20Manaus%20-%20AM");
+  expect(url).toBe(
+    "geo:-3.1,-60?q=-3.1,-60(Rua%20A%26B%20Sul%2C%20%231%20-%20Centro%2C%20Manaus%20-%20AM)",
+  );
 });
 
 it("explains every status reason", () => {

@@ -2,14 +2,17 @@ import { Platform } from "react-native";
 
 import { formatFullAddress, type Address, type Locality } from "@/helpers/office/address";
 
-/** Opens Apple Maps on iOS, and the map app that the user prefers on Android. */
+/** Opens the confirmed pin in Apple Maps on iOS, and in the user's default map app on Android. */
 export function buildDirectionsUrl(address: Address, locality: Locality): string {
   const point = `${address.lat},${address.lng}`;
-  // A map app can mistake a room number for the street number.
-  const query = encodeURIComponent(formatFullAddress({ ...address, complement: null }, locality));
+  // The label omits `complement`, which a map app can mistake for the street number.
+  // In a geo: URI, parentheses delimit the label, and a `q` without the point is a text search.
+  const label = encodeURIComponent(
+    formatFullAddress({ ...address, complement: null }, locality).replace(/[()]/g, ""),
+  );
   return Platform.OS === "ios"
-    ? `https://maps.apple.com/?ll=${point}&q=${query}`
-    : `geo:${point}?q=${query}`;
+    ? `https://maps.apple.com/?ll=${point}&q=${label}`
+    : `geo:${point}?q=${point}(${label})`;
 }
 
 /** `phone` is in E.164. */
