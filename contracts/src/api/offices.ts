@@ -1,7 +1,14 @@
 import { z } from "zod";
 
 import { addFieldError } from "../input/fieldErrors";
-import { allowBlank, cepField, createLineField, createTextField, ufField } from "../input/fields";
+import {
+  allowBlank,
+  cepField,
+  createLineField,
+  createTextField,
+  MAX_LIST_FIELD_LENGTH,
+  ufField,
+} from "../input/fields";
 import { EQUIPMENT } from "../rules/equipment";
 import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from "../rules/pricing";
 import { PUBLISH_CHECKS } from "../rules/publishChecks";
@@ -66,8 +73,9 @@ export const officeFields = {
   lng: z.number().min(-180).max(180).nullable(),
   equipment: z
     .array(equipmentSchema)
+    .max(MAX_LIST_FIELD_LENGTH)
     .transform((equipment) => EQUIPMENT.filter((item) => equipment.includes(item))),
-  prices: z.array(periodPriceSchema).superRefine(validatePrices),
+  prices: z.array(periodPriceSchema).max(MAX_LIST_FIELD_LENGTH).superRefine(validatePrices),
 };
 
 /** `lat` and `lng` are both numbers, both null or both absent. */

@@ -6,10 +6,13 @@ import { parseEmailCode } from "./emailCode";
 import { addFieldError, type ParseResult } from "./fieldErrors";
 import { parsePhone } from "./phone";
 import { parseTaxId } from "./taxId";
-import { hasInvalidCharacters, normalizeLine, normalizeText } from "./text";
+import { composeAccents, hasInvalidCharacters, normalizeLine, normalizeText } from "./text";
 import { parseUf } from "./uf";
 
 const MAX_PARSED_FIELD_LENGTH = 320;
+
+/** For a list with no smaller limit. zod checks an array's `max` before it parses the items. */
+export const MAX_LIST_FIELD_LENGTH = 100;
 
 function validateCharacters(text: string, context: z.RefinementCtx): void {
   if (hasInvalidCharacters(text)) addFieldError(context, "invalid_characters");
@@ -50,6 +53,12 @@ export function allowBlank<Value>(
     .pipe(field.nullable());
 }
 
+export const fullNameField = createLineField(120)
+  .min(1)
+  .superRefine((name, context) => {
+    if (name !== "" && !/\p{L}/u.test(name)) addFieldError(context, "name_invalid");
+  });
+
 export const emailField = createParsedField(parseEmail);
 export const emailCodeField = createParsedField(parseEmailCode);
 export const phoneField = createParsedField(parsePhone);
@@ -58,7 +67,11 @@ export const cepField = createParsedField(parseCep);
 export const taxIdField = createParsedField(parseTaxId);
 
 // NFC, because keyboards differ in how they encode an accented letter. Spaces are significant.
-export const passwordField = z.string().normalize("NFC").max(128).superRefine(validateCharacters);
+export const passwordField = z
+  .string()
+  .overwrite(composeAccents)
+  .max(128)
+  .superRefine(validateCharacters);
 export const newPasswordField = passwordField.min(8);
 
 export const idField = z.guid().toLowerCase();

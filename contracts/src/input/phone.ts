@@ -12,6 +12,11 @@ const EXTENSION = /\b(?:ramal|r)[.:]? ?\d+\)?$/i; // 3456-7890 ramal 12
 // A landline or a mobile without its area code.
 const SUBSCRIBER_NUMBER = /^(?:[2-9]\d{7}|9\d{8})$/;
 
+// E.164 of an area code and a mobile number of 8 digits, as mobiles had until 2016.
+const EIGHT_DIGIT_MOBILE = /^\+55[1-9]{2}[6-9]\d{7}$/;
+// 98765-432 has 8 digits too, but the missing one is not the leading 9.
+const COMPLETE_LAST_GROUP = /\d{4}\D*$/;
+
 /** Returns E.164. A number without a country code is read as Brazilian. */
 export function parsePhone(text: string): ParseResult<string> {
   const numberText = text
@@ -19,6 +24,9 @@ export function parsePhone(text: string): ParseResult<string> {
     .replace(INTERNATIONAL_PREFIX, "+")
     .replace(EXTENSION, "");
   const phone = parsePhoneNumberFromString(numberText, "BR");
+  if (phone && EIGHT_DIGIT_MOBILE.test(phone.number) && COMPLETE_LAST_GROUP.test(numberText)) {
+    return { success: false, code: "phone_ninth_digit_required" };
+  }
   if (phone?.isValid() && PERSONAL_LINE_TYPES.has(phone.getType() ?? "")) {
     return { success: true, value: phone.number };
   }

@@ -1,9 +1,29 @@
-// Pasting from a contact card or a chat brings direction marks and zero-width spaces along.
-const FORMAT_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+// Pasted text can hold direction marks, zero-width spaces and the placeholder of an inline image.
+const FORMAT_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/g;
 
-/** Composes accents, drops invisible format characters, converts CRLF to LF and trims. */
+// Every Unicode line terminator. Slides and word processors paste a manual line break as U+000B.
+const LINE_BREAKS = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+
+// Word pastes its list bullets as private-use code points of the Symbol and Wingdings fonts.
+const PRIVATE_USE_BULLETS = /[\uf0a7\uf0b7]/g;
+
+// Unicode's stream-safe text format (UAX #15) allows 30 consecutive combining marks.
+const EXCESS_COMBINING_MARKS = /\p{M}{31}/u;
+
+/**
+ * Converts to NFC, whose cost is quadratic in the number of consecutive combining marks. Text with
+ * `EXCESS_COMBINING_MARKS` is therefore returned unchanged, and `hasInvalidCharacters` refuses it.
+ */
+export function composeAccents(text: string): string {
+  return EXCESS_COMBINING_MARKS.test(text) ? text : text.normalize("NFC");
+}
+
+/** Drops invisible format characters, composes accents, converts line breaks to LF and trims. */
 export function normalizeText(text: string): string {
-  return text.normalize("NFC").replace(FORMAT_CHARACTERS, "").replace(/\r\n?/g, "\n").trim();
+  return composeAccents(text.replace(FORMAT_CHARACTERS, ""))
+    .replace(LINE_BREAKS, "\n")
+    .replace(PRIVATE_USE_BULLETS, "•")
+    .trim();
 }
 
 /** `normalizeText`, with every run of whitespace collapsed to one space. */
@@ -26,8 +46,9 @@ export function toSearchText(text: string): string {
     .trim();
 }
 
-/** True for control characters other than tab and line feed, and for lone surrogates. */
+/** True for controls other than tab and line feed, lone surrogates and `EXCESS_COMBINING_MARKS`. */
 export function hasInvalidCharacters(text: string): boolean {
+  if (EXCESS_COMBINING_MARKS.test(text)) return true;
   return Array.from(text).some((character) => {
     const codePoint = character.codePointAt(0) ?? 0;
     const isControl = codePoint < 0x20 && character !== "\n" && character !== "\t";

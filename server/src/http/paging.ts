@@ -31,5 +31,8 @@ export function toPage<Item>(
   };
 }
 
-/** The key of a list that is ordered by an instant, then by id. */
-export const instantKeySchema = z.tuple([z.iso.datetime().startsWith("2"), z.guid()]);
+/** The key of a list that is ordered by an instant, as `Date.toJSON` writes it, then by id. */
+export const instantKeySchema = z.tuple([
+  z.iso.datetime({ precision: 3 }).startsWith("2"),
+  z.guid(),
+]);

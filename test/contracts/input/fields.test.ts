@@ -5,11 +5,12 @@ import {
   createLineField,
   createTextField,
   dateField,
+  fullNameField,
   passwordField,
   personalDataFields,
   validateInput,
 } from "@meumocho/contracts";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { z } from "zod";
 
 describe("text fields", () => {
@@ -29,6 +30,7 @@ describe("text fields", () => {
   it.each([
     ["  Ana \u00a0 Souza\n", "Ana Souza"],
     ["Jose\u0301", "José"],
+    ["Jose\u200b\u0301", "José"],
     ["\u200eAna\u200b", "Ana"],
   ])("normalises the line %j to %j", (text, expected) => {
     expect(createLineField(80).parse(text)).toBe(expected);
@@ -36,6 +38,44 @@ describe("text fields", () => {
 
   it("keeps the line breaks of multi-line text, as LF", () => {
     expect(createTextField(80).parse("Ótima.\r\n\r\nVolto.")).toBe("Ótima.\n\nVolto.");
+  });
+
+  it.each(["\v", "\f", "\r", "\u0085", "\u2028", "\u2029"])(
+    "converts the line terminator %j to LF",
+    (terminator) => {
+      expect(createTextField(80).parse(`Cadeira nova${terminator}Sala ampla`)).toBe(
+        "Cadeira nova\nSala ampla",
+      );
+    },
+  );
+
+  it("converts Word's private-use bullet to U+2022", () => {
+    expect(createTextField(80).parse("\uf0b7 Autoclave")).toBe("• Autoclave");
+  });
+
+  it.each(["1", "...", "🦷"])("refuses the name %j, which has no letter", (name) => {
+    expect(validateInput(fullNameField, name).errors).toEqual([
+      { field: "", code: "name_invalid" },
+    ]);
+  });
+
+  it("refuses 31 consecutive combining marks as invalid_characters", () => {
+    expect(validateInput(createLineField(80), `a${"\u0316".repeat(31)}`).errors).toEqual([
+      { field: "", code: "invalid_characters" },
+    ]);
+  });
+
+  it.each([
+    ["line", createLineField(80)],
+    ["optional", allowBlank(createTextField(4000))],
+    ["parsed", cepField],
+    ["password", passwordField],
+  ])("refuses 48,000 combining marks in a %s field without normalising them", (_kind, field) => {
+    const normalize = vi.spyOn(String.prototype, "normalize");
+
+    const { errors } = validateInput(field, `a${"\u0301\u0316".repeat(24_000)}`);
+
+    expect([errors[0].code, normalize.mock.calls.length]).toEqual(["too_long", 0]);
   });
 
   it("accepts 1,000 characters of which 500 are emoji", () => {

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { endpoints } from "@meumocho/contracts";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
@@ -92,6 +94,27 @@ describe("malformed input", () => {
         await fc.assert(property, { seed: (seed += 1), numRuns: RUNS_PER_FIELD, unbiased: true });
       }
     }
+  });
+
+  it("answers a cursor whose instant has 200 fractional digits with 422 on every list", async () => {
+    const resources = await createSampleResources(server);
+    const key = [`2027-03-01T00:00:00.${"1".repeat(200)}Z`, randomUUID()];
+    const cursor = Buffer.from(JSON.stringify(key)).toString("base64url");
+
+    for (const [name, { access }] of Object.entries(endpoints)) {
+      const request = buildSampleRequest(name, resources);
+      if (!request.query || !("cursor" in request.query)) continue;
+      const client = access === "advertiser" ? resources.owner : resources.dentist;
+
+      const response = await sendEndpointRequest(
+        client,
+        name,
+        replaceValue(request, ["query", "cursor"], cursor),
+      );
+
+      expect.soft(response.body.errors, name).toEqual([{ field: "cursor", code: "invalid" }]);
+    }
+    expect.hasAssertions();
   });
 
   it("answers a JSON body over 100 kB with a 413 that names the limit", async () => {

@@ -14,6 +14,22 @@ describe("formatAuthorName", () => {
     ["Prof.ª Drª Ana Souza", "Ana S."],
     ["Drauzio Varella", "Drauzio V."],
     ["Ana", "Ana"],
+    ["Doutora Ana Prado", "Ana P."],
+    ["Professor Doutor Carlos Lima", "Carlos L."],
+    ["Dr(a). Ana Prado", "Ana P."],
+    ["Cirurgiã-Dentista Ana Prado", "Ana P."],
+    ["Carlos Almeida Filho", "Carlos A."],
+    ["Carlos Almeida Jr.", "Carlos A."],
+    ["CARLOS ALMEIDA JÚNIOR", "CARLOS A."],
+    ["Carlos Neto", "Carlos N."],
+    ["Ana Prado (ortodontista)", "Ana P."],
+    ["Ana Prado - Endodontia", "Ana P."],
+    ["Ana Prado, MSc", "Ana P."],
+    ["Ana Prado CRO-SP 12345", "Ana P."],
+    ["Ana Prado 🦷", "Ana P."],
+    ["Ana Crozara", "Ana C."],
+    ["Doutora", "Doutora"],
+    ["1", null],
   ])("shortens %s to %s", (fullName, expected) => {
     expect(formatAuthorName({ fullName, deletedAt: null })).toBe(expected);
   });

@@ -10,6 +10,12 @@ import { z } from "zod";
 /** WebAuthn allows 1,023 bytes. */
 const MAX_CREDENTIAL_ID_LENGTH = 1364;
 
+/**
+ * Bounds the CBOR and JSON decoding, which precedes authentication. An attestation with the longest
+ * credential id, an RSA-4096 key and its signature has under 3,000 characters.
+ */
+const encodedDataField = z.string().max(8192);
+
 const credentialSchema = z.object({
   id: z.base64url().max(MAX_CREDENTIAL_ID_LENGTH),
   rawId: z.string(),
@@ -18,14 +24,14 @@ const credentialSchema = z.object({
 });
 
 const registrationSchema = credentialSchema.extend({
-  response: z.object({ clientDataJSON: z.string(), attestationObject: z.string() }),
+  response: z.object({ clientDataJSON: encodedDataField, attestationObject: encodedDataField }),
 });
 
 const assertionSchema = credentialSchema.extend({
   response: z.object({
-    clientDataJSON: z.string(),
-    authenticatorData: z.string(),
-    signature: z.string(),
+    clientDataJSON: encodedDataField,
+    authenticatorData: encodedDataField,
+    signature: encodedDataField,
   }),
 });
 
