@@ -149,6 +149,22 @@ describe("GET /addresses by street", () => {
   );
 
   it.each([
+    ["luis carl ber", ["Avenida Engenheiro Luís Carlos Berrini Neto"]],
+    ["engenheiro l c b n", ["Avenida Engenheiro Luís Carlos Berrini Neto"]],
+    ["engenh l c b n", []],
+  ])("reads only the last 4 words of %j as prefixes", async (q, expected) => {
+    await createStreets(["Avenida Engenheiro Luís Carlos Berrini Neto"]);
+
+    expect(await listStreetNames(q)).toEqual(expected);
+  });
+
+  it("refuses a cursor past the first 500 suggestions", async () => {
+    expect((await getAddresses({ q: "paulista", cursor: "500" })).body.errors).toEqual([
+      { field: "cursor", code: "invalid" },
+    ]);
+  });
+
+  it.each([
     ["", "required"],
     ["Atlântida do Norte", "city_unknown"],
     ["Rio Branco", "city_ambiguous"],

@@ -83,11 +83,18 @@ describe("resolveCity", () => {
     ["N. Sra. do Socorro", 2804805],
     ["Conceição do Pará", 3117603],
     ["Assis Brasil", 1200054],
+    ["Ceilândia - DF", 5300108],
+    ["Taguatinga", 1720903],
   ])("resolves %j to %i", (cityText, ibgeCode) => {
     expect(resolveCity(cityText, null).ibgeCode).toBe(ibgeCode);
   });
 
+  it("resolves the region Taguatinga in DF to Brasília", () => {
+    expect(resolveCity("Taguatinga", "DF").name).toBe("Brasília");
+  });
+
   it.each([
+    ["Parati", "RJ", "city_unknown"],
     ["Rio Branco", null, "city_ambiguous"],
     ["Atlântida do Norte", null, "city_unknown"],
     ["São Pau", "SP", "city_unknown"],

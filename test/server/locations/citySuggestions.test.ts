@@ -53,6 +53,34 @@ describe("GET /cities", () => {
     expect(await listCityLabels({ q, limit: 1 })).toEqual([expected]);
   });
 
+  it.each([
+    ["Parati", "RJ", "Paraty/RJ"],
+    ["Parati - RJ", "", "Paraty/RJ"],
+    ["São José Rio Preto", "SP", "São José do Rio Preto/SP"],
+    ["sao jose rio pr", "SP", "São José do Rio Preto/SP"],
+    ["Campos de Goytacazes", "", "Campos dos Goytacazes/RJ"],
+    ["Florianopólys", "", "Florianópolis/SC"],
+    ["Ortolandia", "SP", "Hortolândia/SP"],
+    ["Taguatinga", "DF", "Brasília/DF"],
+    ["ceil", "", "Brasília/DF"],
+    ["BH", "", "Belo Horizonte/MG"],
+  ])("suggests for the inexact name %j with uf %j the city %s", async (q, uf, expected) => {
+    expect(await listCityLabels({ q, uf, limit: 1 })).toEqual([expected]);
+  });
+
+  it("suggests both the municipality and Brasília for Taguatinga without uf", async () => {
+    expect(await listCityLabels({ q: "Taguatinga" })).toEqual(["Taguatinga/TO", "Brasília/DF"]);
+  });
+
+  it("ranks the near match Paraty after names that start with Parati", async () => {
+    expect(await listCityLabels({ q: "Parati" })).toEqual([
+      "Paratinga/BA",
+      "Paraí/RS",
+      "Parari/PB",
+      "Paraty/RJ",
+    ]);
+  });
+
   it.each(["%", "_", "\\", "🦷", "xyzzy"])("matches nothing for %j", async (q) => {
     expect((await getCities({ q })).body).toEqual({ items: [], nextCursor: null });
   });

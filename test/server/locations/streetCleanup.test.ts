@@ -94,10 +94,17 @@ describe("mergeAdjacentSegments", () => {
 describe("toProperCase", () => {
   it.each([
     ["RUA VINTE E CINCO DE MARCO", "Rua Vinte e Cinco de Março"],
-    ["RUA MARCO AURELIO", "Rua Marco Aurelio"],
+    ["RUA MARCO AURELIO", "Rua Marco Aurélio"],
+    ["PRACA DA SE", "Praça da Sé"],
+    ["SE", "Sé"],
+    ["BUTANTA", "Butantã"],
+    ["RUA DA NAVEGACAO", "Rua da Navegação"],
+    ["RUA FALCAO", "Rua Falcão"],
     ["PRACA SAO JOAO XXIII", "Praça São João XXIII"],
     ["RUA MENDONCA GONCALVES", "Rua Mendonça Gonçalves"],
     ["RUA E", "Rua E"],
+    ["QUADRA A 2", "Quadra A 2"],
+    ["AVENIDA PAULO VI", "Avenida Paulo VI"],
     ["RUA 12A", "Rua 12A"],
     ["RODOVIA BA 099", "Rodovia BA 099"],
     ["PRACA JK", "Praça JK"],

@@ -5,6 +5,7 @@ import { parse } from "csv-parse/sync";
 import { z } from "zod";
 
 import { createValidationError } from "../../http/problem";
+import { BRASILIA_CODE, FEDERAL_DISTRICT_REGIONS } from "./cityAliases";
 import { groupBy } from "./groupBy";
 import { expandTitle, splitNameWords } from "./nameWords";
 
@@ -35,19 +36,25 @@ export function toCityKey(name: string): string {
 
 const citiesByCode = new Map(CITIES.map((city) => [city.ibgeCode, city]));
 const citiesByKey = groupBy(CITIES, (city) => toCityKey(city.name));
+const federalDistrictRegionKeys = new Set(FEDERAL_DISTRICT_REGIONS.map(toCityKey));
 
 const UF_PATTERN = [...UFS, ...Object.values(UF_NAMES)].map(toSearchText).join("|");
 const UF_SUFFIX_PATTERN = new RegExp(`^(.+?) (${UF_PATTERN})(?: bra[sz]il)?$`);
 
 /** Reads `Campinas/SP` or `Campinas, São Paulo, Brasil`. Null if `cityText` does not end in a UF. */
-function splitUfSuffix(cityText: string): { name: string; uf: Uf } | null {
+export function splitUfSuffix(cityText: string): { name: string; uf: Uf } | null {
   const [, name = "", ufText = ""] = UF_SUFFIX_PATTERN.exec(toSearchText(cityText)) ?? [];
   const uf = parseUf(ufText);
   return uf.success ? { name, uf: uf.value } : null;
 }
 
 function listHomonyms(name: string, uf: Uf | null): City[] {
-  return (citiesByKey.get(toCityKey(name)) ?? []).filter((city) => uf === null || city.uf === uf);
+  const key = toCityKey(name);
+  // Only with the UF: Taguatinga, Guará and other regions are also municipalities elsewhere.
+  if (uf === "DF" && federalDistrictRegionKeys.has(key)) {
+    return CITIES.filter((city) => city.ibgeCode === BRASILIA_CODE);
+  }
+  return (citiesByKey.get(key) ?? []).filter((city) => uf === null || city.uf === uf);
 }
 
 /** Cities whose whole name is `cityText`. A UF at the end of `cityText` must agree with `uf`. */

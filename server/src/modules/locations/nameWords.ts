@@ -38,10 +38,16 @@ const TITLES = new Map(
   }),
 );
 
+const CONNECTIVES = new Set(["d", "da", "das", "de", "do", "dos", "e"]);
+
+export function isConnective(word: string): boolean {
+  return CONNECTIVES.has(word);
+}
+
 /** Splits a name into search words: `N. Sra. do Ó` is `nossa`, `senhora`, `do`, `o`. */
 export function splitNameWords(name: string): string[] {
   return toSearchText(name)
-    .replace(/\bn(?:sa)? ?(?:s|sra|senhora)\b/, "nossa senhora")
+    .replace(/\bn(?:sa)? ?(?:s|sra|senhora)\b/g, "nossa senhora")
     .split(" ")
     .filter((word) => word !== "");
 }

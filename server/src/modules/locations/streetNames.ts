@@ -1,6 +1,7 @@
 import { convertNumberToWords } from "@brazilian-utils/brazilian-utils/convert-number-to-words";
+import { toSearchText } from "@meumocho/contracts";
 
-import { expandTitle, splitNameWords } from "./nameWords";
+import { expandTitle, isConnective, splitNameWords } from "./nameWords";
 
 const STREET_TYPE_ABBREVIATIONS = {
   alameda: ["al"],
@@ -26,8 +27,6 @@ const STREET_TYPES = new Map(
     [streetType, ...abbreviations].map((word) => [word, streetType] as const),
   ),
 );
-
-const CONNECTIVES = new Set(["d", "da", "das", "de", "do", "dos", "e"]);
 
 // Streets named after a date are written "25 de Março", "Vinte e Cinco de Março" or "XV de Novembro".
 const DAY_SPELLINGS = Array.from({ length: 31 }, (_, index): [string, string] => {
@@ -58,10 +57,6 @@ export interface StreetName {
   words: string[];
 }
 
-export function isConnective(word: string): boolean {
-  return CONNECTIVES.has(word);
-}
-
 export function expandStreetType(word: string): string {
   return STREET_TYPES.get(word) ?? word;
 }
@@ -69,7 +64,7 @@ export function expandStreetType(word: string): string {
 /** A lone word is never the type: "al" may be the start of Alvorada. */
 export function parseStreetName(text: string): StreetName {
   // "BR040" and "BR-40" have the same words.
-  const words = splitNameWords(text.replace(/(?<=[a-z])(?=\d)/gi, " ")).map((word) =>
+  const words = splitNameWords(toSearchText(text).replace(/(?<=[a-z])(?=\d)/g, " ")).map((word) =>
     word.replace(/^0+(?=\d)/, ""),
   );
   const streetType = STREET_TYPES.get(words[0] ?? "");

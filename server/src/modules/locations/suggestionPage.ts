@@ -2,18 +2,24 @@ import type { Page, PageQuery } from "@meumocho/contracts";
 
 import { createValidationError } from "../../http/problem";
 
-/** Suggestions are ranked, not sorted by a key, so their cursor is an offset of up to 4 digits. */
+const MAX_SUGGESTION_COUNT = 500;
+
+/**
+ * Suggestions are ranked, not sorted by a key, so their cursor is an offset. A page reads all the
+ * items before it, and `maxItemCount` bounds that cost.
+ */
 export async function getSuggestionPage<Item>(
   { cursor = "0", limit }: PageQuery,
   listFirstItems: (itemCount: number) => Promise<Item[]>,
+  maxItemCount = MAX_SUGGESTION_COUNT,
 ): Promise<Page<Item>> {
-  if (!/^\d{0,4}$/.test(cursor)) {
+  const startIndex = Number(cursor);
+  if (!/^\d*$/.test(cursor) || startIndex >= maxItemCount) {
     throw createValidationError([{ field: "cursor", code: "invalid" }]);
   }
 
-  const startIndex = Number(cursor);
   const endIndex = startIndex + limit;
-  const items = await listFirstItems(endIndex + 1);
+  const items = await listFirstItems(Math.min(endIndex + 1, maxItemCount));
   return {
     items: items.slice(startIndex, endIndex),
     nextCursor: items.length > endIndex ? String(endIndex) : null,
