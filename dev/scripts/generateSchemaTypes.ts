@@ -28,10 +28,12 @@ const COLUMN_TYPES = {
   "reminders.type": "ReminderType",
   "reports.reason": "ReportReason",
   "reports.resolution": '"dismissed" | "review_hidden" | "office_suspended" | null',
+  "security_notices.type": '"email_changed" | "password_changed"',
   "slot_occupancies.period": "BasePeriod",
   "users.cro_uf": "Uf | null",
   "users.language": "Language",
   "users.payout_account_status": "PayoutAccountStatus | null",
+  "users.preferred_role": "Role | null",
   "users.roles": "Generated<Role[]>",
 };
 

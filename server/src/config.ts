@@ -44,6 +44,12 @@ export const configSchema = z.object({
     .transform((url) => new URL(url).origin)
     .optional(),
   APPLE_TEAM_ID: z.string().regex(/^[0-9A-Z]{10}$/, "must be 10 capital letters or digits"),
+  /** The app's number in the App Store, for the link that an outdated iOS app opens. */
+  APPLE_APP_ID: z.string().regex(/^\d+$/, "must be digits only").optional(),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, "must be a version such as 1.4.0")
+    .default("0.0.0"),
   ANDROID_CERTIFICATE_FINGERPRINTS: createListSetting(certificateFingerprintSchema),
   COMPANY_NAME: z.string(),
   COMPANY_TAX_ID: z.string(),

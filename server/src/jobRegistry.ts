@@ -7,6 +7,7 @@ import { notificationEmailJob, notificationPushJob } from "./modules/notificatio
 import { reminderJob } from "./modules/notifications/reminderJob";
 import { syncPayoutAccountJob } from "./modules/payments/payoutAccounts";
 import { holdExpiryJob, paymentReconciliationJob } from "./modules/reconciliation/jobs";
+import { sendSecurityNoticeJob } from "./modules/securityNotices/securityNotices";
 import type { PollingJob, QueueJob } from "./jobs/types";
 
 /** A job comes after the jobs that can make its rows due. */
@@ -21,6 +22,7 @@ export const pollingJobs: PollingJob[] = [
 
 export const queueJobs: QueueJob[] = [
   sendEmailCodeJob,
+  sendSecurityNoticeJob,
   notificationEmailJob,
   notificationPushJob,
   deleteUnusedFilesJob,

@@ -7,6 +7,8 @@ import { PERIODS } from "../rules/periods";
 
 /** Every response carries the server's clock in this header, as an ISO 8601 instant. */
 export const SERVER_TIME_HEADER = "x-server-time";
+/** Every request of the app carries its version in this header, such as `1.4.0`. */
+export const APP_VERSION_HEADER = "x-app-version";
 
 export const MAX_PAGE_SIZE = 100;
 

@@ -12,17 +12,21 @@ const legalDocumentSchema = z.object({
   sections: z.array(z.object({ heading: z.string(), paragraphs: z.array(z.string()) })),
 });
 
-const legalTextsSchema = z.object({
-  /** The date of the last change to `terms` or `privacyNotice`. Signing up accepts this version. */
-  version: dateSchema,
+const supportContactSchema = z.object({
   company: z.object({ name: z.string(), taxId: z.string(), address: z.string() }),
   supportEmail: z.string(),
+});
+
+const legalTextsSchema = supportContactSchema.extend({
+  /** The date of the last change to `terms` or `privacyNotice`. Signing up accepts this version. */
+  version: dateSchema,
   terms: legalDocumentSchema,
   privacyNotice: legalDocumentSchema,
   dataCredits: z.array(z.object({ name: z.string(), description: z.string(), url: z.string() })),
 });
 
 export type LegalDocument = z.output<typeof legalDocumentSchema>;
+export type SupportContact = z.output<typeof supportContactSchema>;
 export type LegalTexts = z.output<typeof legalTextsSchema>;
 
 export const legalEndpoints = {
@@ -34,6 +38,14 @@ export const legalEndpoints = {
     query: languageQuerySchema,
     status: 200,
     response: legalTextsSchema,
+  },
+  getSupportContact: {
+    method: "get",
+    path: "/support-contact",
+    summary: "Read the support address and the company's details",
+    access: "public",
+    status: 200,
+    response: supportContactSchema,
   },
   getTermsPage: {
     method: "get",

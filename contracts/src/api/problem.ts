@@ -11,6 +11,7 @@ export const PROBLEM_STATUS = {
   validation_failed: 422,
   payload_too_large: 413,
   not_found: 404,
+  app_update_required: 426,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,
@@ -28,6 +29,8 @@ export const PROBLEM_STATUS = {
   too_many_codes: 429,
   too_many_code_attempts: 429,
   has_confirmed_bookings: 409,
+  has_active_bookings: 409,
+  has_published_offices: 409,
 
   publish_blocked: 422,
   office_limit_reached: 422,
@@ -84,6 +87,10 @@ export const problemSchema = z.object({
       }),
     )
     .optional(),
+  /** For `invalid_refresh_token`: whether the deletion of the account ended the session. */
+  isAccountDeleted: z.boolean().optional(),
+  /** For `app_update_required`: the app's page in each store. */
+  storeUrls: z.object({ android: z.string(), ios: z.string().nullable() }).optional(),
   /** For `has_confirmed_bookings`: the bookings that prevent the deletion. */
   bookings: z
     .array(

@@ -7,6 +7,8 @@ import {
   createLineField,
   emailCodeField,
   emailField,
+  fullNameField,
+  MAX_LIST_FIELD_LENGTH,
   phoneField,
   taxIdField,
   ufField,
@@ -27,6 +29,8 @@ export const userSchema = z.object({
   fullName: z.string(),
   email: z.string(),
   isEmailConfirmed: z.boolean(),
+  /** Replaces `email` once it is confirmed. Until then, sign-in and password reset use `email`. */
+  pendingEmail: z.string().nullable(),
   hasPassword: z.boolean(),
   hasPasskey: z.boolean(),
   phone: z.string(),
@@ -34,6 +38,8 @@ export const userSchema = z.object({
   croUf: ufSchema.nullable(),
   taxId: z.string().nullable(),
   roles: z.array(z.enum(ROLES)),
+  /** The role that the user last switched to. A sign-in opens it if it is in `roles`. */
+  preferredRole: z.enum(ROLES).nullable(),
   language: z.enum(LANGUAGES),
   isPushEnabled: z.boolean(),
   isEmailEnabled: z.boolean(),
@@ -46,9 +52,18 @@ export const userSchema = z.object({
 
 export type User = z.output<typeof userSchema>;
 
+/** The address that a confirmation code is sent to, or null if none needs confirmation. */
+export function getUnconfirmedEmail({
+  email,
+  isEmailConfirmed,
+  pendingEmail,
+}: User): string | null {
+  return pendingEmail ?? (isEmailConfirmed ? null : email);
+}
+
 /** Pass an object with these fields through `normalizeCro`. */
 export const personalDataFields = {
-  fullName: createLineField(120).min(1),
+  fullName: fullNameField,
   email: emailField,
   phone: phoneField,
   cro: allowBlank(createLineField(60)).optional(),
@@ -76,7 +91,9 @@ const userChangesSchema = z
     roles: z
       .array(z.enum(ROLES))
       .min(1)
+      .max(MAX_LIST_FIELD_LENGTH)
       .transform((roles) => ROLES.filter((role) => roles.includes(role))),
+    preferredRole: z.enum(ROLES),
     language: z.enum(LANGUAGES),
     isPushEnabled: z.boolean(),
     isEmailEnabled: z.boolean(),
@@ -86,6 +103,8 @@ const userChangesSchema = z
   .transform(normalizeCro);
 
 export type UserChanges = z.output<typeof userChangesSchema>;
+
+const roleParamsSchema = z.object({ role: z.enum(ROLES) });
 
 export const userEndpoints = {
   getCurrentUser: {
@@ -99,23 +118,58 @@ export const userEndpoints = {
   updateCurrentUser: {
     method: "patch",
     path: "/me",
-    summary: "Edit personal data, roles and settings; a new e-mail needs recent authentication",
+    summary:
+      "Edit personal data, roles and settings; a new e-mail needs recent authentication, and is pending until confirmed",
     access: "user",
     body: userChangesSchema,
     status: 200,
     response: userSchema,
   },
+  addRole: {
+    method: "put",
+    path: "/me/roles/:role",
+    summary: "Add one role, and keep the others",
+    access: "user",
+    params: roleParamsSchema,
+    status: 200,
+    response: userSchema,
+  },
+  removeRole: {
+    method: "delete",
+    path: "/me/roles/:role",
+    summary: "Remove one role, unless it has an active booking or a published office",
+    access: "user",
+    params: roleParamsSchema,
+    status: 200,
+    response: userSchema,
+  },
+  cancelEmailChange: {
+    method: "delete",
+    path: "/me/pending-email",
+    summary: "Discard the pending e-mail address",
+    access: "user",
+    status: 200,
+    response: userSchema,
+  },
+  ensureEmailConfirmationCode: {
+    method: "put",
+    path: "/me/email-confirmation/code",
+    summary: "E-mail a confirmation code, unless the last one is still valid",
+    access: "user",
+    status: 200,
+    response: z.object({ isNewCode: z.boolean() }),
+  },
   requestEmailConfirmationCode: {
     method: "post",
     path: "/me/email-confirmation/code",
-    summary: "E-mail a new confirmation code, unless the address is confirmed",
+    summary: "E-mail a new confirmation code, if an address is pending or unconfirmed",
     access: "user",
     status: 204,
   },
   confirmEmail: {
     method: "post",
     path: "/me/email-confirmation",
-    summary: "Confirm the e-mail address with the code sent to it",
+    summary: "Confirm the pending or unconfirmed e-mail address with the code sent to it",
     access: "user",
     body: z.object({ code: emailCodeField }),
     status: 200,

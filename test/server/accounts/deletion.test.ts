@@ -32,6 +32,23 @@ describe("DELETE /me", () => {
     expect((await client.get("/me")).status).toBe(401);
   });
 
+  it.each([
+    ["the deletion", true, (client) => client.delete("/me")],
+    ["a sign-out", false, (client) => client.post("/auth/logout", client.session)],
+  ])(
+    "refuses a refresh after %s with isAccountDeleted %s",
+    async (_cause, isAccountDeleted, endSession) => {
+      const client = await createUser(server);
+
+      await endSession(client);
+
+      expect((await client.post("/auth/refresh", client.session)).body).toMatchObject({
+        code: "invalid_refresh_token",
+        isAccountDeleted,
+      });
+    },
+  );
+
   it("stops the password from signing in", async () => {
     const client = await createUser(server, { email: "ana@example.com" });
     await client.delete("/me");
@@ -157,6 +174,7 @@ describe("the schema", () => {
       "payments",
       "reports",
       "reviews",
+      "security_notices",
       "sessions",
       "terms_acceptances",
       "user_blocks",

@@ -30,10 +30,15 @@ describe("GET /me/export", () => {
     const response = await client.get("/me/export");
 
     expect(response.body).toMatchObject({
-      user: { fullName: "Zuleica Quintanilha", taxId: "52998224725" },
+      user: {
+        fullName: "Zuleica Quintanilha",
+        taxId: "52998224725",
+        pendingEmail: "zuleica@example.com",
+      },
       termsAcceptances: [{ acceptedAt: "2027-03-01T15:00:00.000Z" }],
       sessions: [{ authenticatedAt: "2027-03-15T21:00:00.000Z" }],
       passkeys: [{ deviceName: "iPhone de Zuleica" }],
+      unsentSecurityNotices: [{ type: "password_changed", email: "zq.odonto@example.com" }],
       devices: [{ pushId: "push-zuleica" }],
       offices: [{ street: "Avenida Paulista" }, { street: "Avenida Paulista" }],
       media: matchAnyItem({ url: asOwner.office.media[0].url }),

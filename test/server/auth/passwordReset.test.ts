@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from "vitest";
 import { createAuthenticator } from "../../fakes/authenticator";
 import { createApiClient } from "../../support/factories/apiClient";
 import { runDueJobs } from "../../support/factories/clock";
-import { readEmailCode, requestResetCode } from "../../support/factories/emailCodes";
+import { confirmEmail, readEmailCode, requestResetCode } from "../../support/factories/emailCodes";
 import { createUser, PASSWORD } from "../../support/factories/users";
 import { countRows, findTablesContaining } from "../../support/server/databaseScan";
 import { raceForRowLock } from "../../support/server/lockQueue";
@@ -132,6 +132,7 @@ describe("password reset code", () => {
       const code = await requestResetCode(server, EMAIL);
 
       await client.patch("/me", { email: "new@example.com" });
+      await confirmEmail(server, client, "new@example.com");
 
       expect((await resetPassword(code, email)).status).toBe(422);
     },

@@ -22,6 +22,7 @@ const EXPECTED_STATUSES = {
   getAppleAppSiteAssociation: [200, 200],
   getAndroidAssetLinks: [200, 200],
   getLegalTexts: [200, 200],
+  getSupportContact: [200, 200],
   getTermsPage: [200, 200],
   getPrivacyNoticePage: [200, 200],
   getAccountDeletionPage: [200, 200],
@@ -51,6 +52,8 @@ const EXPECTED_STATUSES = {
   listPasskeys: [401, 200],
   removePasskey: [401, 404, { owner: 404 }],
   setPassword: [401, 200],
+  cancelEmailChange: [401, 200],
+  ensureEmailConfirmationCode: [401, 200],
   requestEmailConfirmationCode: [401, 204],
   confirmEmail: [401, 422],
 
@@ -110,6 +113,8 @@ const EXPECTED_STATUSES = {
 
   getCurrentUser: [401, 200],
   updateCurrentUser: [401, 200],
+  removeRole: [401, 200],
+  addRole: [401, 200],
   exportAccount: [401, 200],
   deleteAccount: [401, 204],
 };

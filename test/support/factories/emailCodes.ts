@@ -11,8 +11,8 @@ export async function readEmailCode(server, address) {
     .at(-1);
 }
 
-export async function confirmEmail(server, client) {
-  const code = await readEmailCode(server, client.user.email);
+export async function confirmEmail(server, client, email = client.user.email) {
+  const code = await readEmailCode(server, email);
   return getSuccessBody(client.post("/me/email-confirmation", { code }));
 }
 

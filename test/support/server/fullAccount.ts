@@ -65,6 +65,7 @@ export async function createFullAccount(server) {
   const asOwner = await actAsOwner(server, client);
   const asDentist = await actAsDentist(server, client);
   await getSuccessBody(client.post("/auth/reauthenticate", { password: PASSWORD }));
-  await getSuccessBody(client.post("/me/email-confirmation/code"));
+  await getSuccessBody(client.patch("/me", { email: "zuleica@example.com" }));
+  await getSuccessBody(client.put("/me/password", { password: PASSWORD }));
   return { client, asOwner, asDentist };
 }

@@ -49,6 +49,7 @@ export async function createSampleResources(server) {
       "reviews/:id": review.id,
       "notifications/:id": await getFirstId("/notifications"),
       "user-blocks/:id": await getFirstId("/me/user-blocks"),
+      "roles/:role": "advertiser",
       "passkeys/:id": (await addPasskey(dentist)).id,
     },
   };
@@ -67,6 +68,7 @@ function buildFieldValues({ office }) {
     }),
     taxId: "52998224725",
     language: "en",
+    preferredRole: "dentist",
     isPushEnabled: true,
     isEmailEnabled: true,
     areRemindersEnabled: true,

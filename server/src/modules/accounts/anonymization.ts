@@ -57,7 +57,14 @@ export async function anonymizeBookings(transaction: Transaction, userId: string
 
 /** Devices are deleted with their sessions. */
 export async function deletePrivateRows(transaction: Transaction, userId: string): Promise<void> {
-  const tables = ["sessions", "passkeys", "emailCodes", "favourites", "notifications"] as const;
+  const tables = [
+    "sessions",
+    "passkeys",
+    "emailCodes",
+    "securityNotices",
+    "favourites",
+    "notifications",
+  ] as const;
   for (const table of tables) {
     await transaction.deleteFrom(table).where("userId", "=", userId).execute();
   }

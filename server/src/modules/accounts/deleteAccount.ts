@@ -1,6 +1,7 @@
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import type { CurrentUser } from "../../http/route";
+import { recordDeletedAccountSessions } from "../auth/sessions";
 import { closeBookingsOfUser } from "../bookings/accountClosure";
 import { redeemEmailCode } from "../emailCodes/redeemCode";
 import { lockCurrentUser } from "../users/lockCurrentUser";
@@ -20,6 +21,7 @@ async function deleteAccount(
   await closeBookingsOfUser(dependencies, transaction, user);
   await anonymizeOffices(dependencies.jobQueue, transaction, user.id);
   await anonymizeBookings(transaction, user.id);
+  await recordDeletedAccountSessions(transaction, user.id);
   await deletePrivateRows(transaction, user.id);
   await anonymizeUser(transaction, user.id, dependencies.clock.now());
 }

@@ -35,6 +35,11 @@ async function exportAccess(db: Database, userId: string): Promise<ExportSection
       .select(["deviceName", "createdAt", "lastUsedAt"])
       .where("userId", "=", userId)
       .execute(),
+    unsentSecurityNotices: await db
+      .selectFrom("securityNotices")
+      .select(["type", "email"])
+      .where("userId", "=", userId)
+      .execute(),
     devices: await db
       .selectFrom("devices")
       .select(["pushId", "platform", "registeredAt"])

@@ -2,10 +2,17 @@ import { sql } from "kysely";
 
 import type { PollingJob } from "../../jobs/types";
 
-const EXPIRING_TABLES = ["sessions", "email_codes", "passkey_challenges", "rate_limit_counters"];
+const EXPIRING_TABLES = [
+  "sessions",
+  "deleted_account_sessions",
+  "email_codes",
+  "security_notices",
+  "passkey_challenges",
+  "rate_limit_counters",
+];
 const BATCH_SIZE = 5_000;
 
-/** Only frees space: every reader checks `expires_at` itself. The job's ids are table names. */
+/** Code that depends on an expiry checks `expires_at` itself. The job's ids are table names. */
 export const deleteExpiredRowsJob: PollingJob = {
   name: "delete-expired-rows",
   findDueIds: async () => EXPIRING_TABLES.map((tableName) => ({ id: tableName })),

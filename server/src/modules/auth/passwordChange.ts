@@ -1,33 +1,62 @@
 import type { PasswordReset, Session, User } from "@meumocho/contracts";
 import * as argon2 from "@node-rs/argon2";
 
+import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import type { CurrentUser } from "../../http/route";
 import { redeemEmailCode } from "../emailCodes/redeemCode";
-import { resetRateLimit } from "../rateLimits/counters";
+import { consumeRateLimit, resetRateLimit, type RateLimit } from "../rateLimits/counters";
+import { enqueueSecurityNotice } from "../securityNotices/securityNotices";
 import { lockCurrentUser } from "../users/lockCurrentUser";
-import { toUser, updateUserRow } from "../users/userRows";
+import { toUser, updateUserRow, type UserRow } from "../users/userRows";
 import { buildFailedLoginLimit } from "./passwordVerification";
 import { createSession } from "./sessions";
 
+/** Each change sends an e-mail, and an unconfirmed address can belong to another person. */
+function buildPasswordChangeLimit(userId: string): RateLimit {
+  return {
+    problemCode: "rate_limited",
+    description: "password changes per account",
+    key: ["password_change", userId],
+    maxHits: 5,
+    windowMinutes: 60,
+  };
+}
+
+async function replacePassword(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  userId: string,
+  passwordHash: string,
+): Promise<UserRow> {
+  const userRow = await updateUserRow(transaction, userId, { passwordHash });
+  await enqueueSecurityNotice(dependencies, transaction, {
+    userId,
+    type: "password_changed",
+    email: userRow.email,
+  });
+  return userRow;
+}
+
 export async function setPassword(
-  { db }: Dependencies,
+  dependencies: Dependencies,
   user: CurrentUser,
   password: string,
 ): Promise<User> {
   const passwordHash = await argon2.hash(password);
-  return db.transaction().execute(async (transaction) => {
+  return dependencies.db.transaction().execute(async (transaction) => {
     await lockCurrentUser(transaction, user);
+    await consumeRateLimit(dependencies, transaction, buildPasswordChangeLimit(user.id));
     await transaction
       .deleteFrom("sessions")
       .where("userId", "=", user.id)
       .where("id", "!=", user.sessionId)
       .execute();
-    return toUser(await updateUserRow(transaction, user.id, { passwordHash }));
+    return toUser(await replacePassword(dependencies, transaction, user.id, passwordHash));
   });
 }
 
-/** Revokes the passkeys too, because whoever knew the old password could have added one. */
+/** Also discards the passkeys and `pendingEmail`, which a holder of the old password could have set. */
 export async function resetPassword(
   dependencies: Dependencies,
   { email, code, password }: PasswordReset,
@@ -39,12 +68,13 @@ export async function resetPassword(
     await transaction.deleteFrom("sessions").where("userId", "=", userId).execute();
     await transaction.deleteFrom("passkeys").where("userId", "=", userId).execute();
     await resetRateLimit(dependencies, transaction, buildFailedLoginLimit(email, clientAddress));
-    const userRow = await updateUserRow(transaction, userId, {
-      passwordHash,
+    await updateUserRow(transaction, userId, {
       hasPasskey: false,
-      // The code proves that the user reads this address.
+      pendingEmail: null,
+      // A valid `code` proves access to `email`.
       emailConfirmedAt: dependencies.clock.now(),
     });
+    const userRow = await replacePassword(dependencies, transaction, userId, passwordHash);
     return createSession(dependencies, transaction, userRow);
   });
 }

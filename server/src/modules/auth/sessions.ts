@@ -2,7 +2,7 @@ import { hash, randomBytes, randomUUID } from "node:crypto";
 
 import { SESSION_LIFETIME_DAYS, type Session, type TokenPair } from "@meumocho/contracts";
 
-import type { Database } from "../../db/database";
+import type { Database, Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { computeKeyedHash } from "../../keyedHash";
@@ -54,6 +54,15 @@ export async function createSession(
   return { accessToken, refreshToken, user: toUser(userRow) };
 }
 
+async function belongsToDeletedAccount(db: Database, refreshToken: string): Promise<boolean> {
+  const row = await db
+    .selectFrom("deletedAccountSessions")
+    .select("familyKeyHash")
+    .where("familyKeyHash", "=", hashToken(getFamilyKey(refreshToken)))
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /**
  * Accepts the session's current token, or the one before it, which is what a client holds after a
  * lost response. An older token is a replay, and revokes the session.
@@ -80,7 +89,13 @@ export async function refreshSession(
     .executeTakeFirst();
   if (!claims) {
     await revokeSession(db, refreshToken);
-    throw new ProblemError("invalid_refresh_token", "refreshToken is unknown, expired or replayed");
+    throw new ProblemError(
+      "invalid_refresh_token",
+      "refreshToken is unknown, expired or replayed",
+      {
+        isAccountDeleted: await belongsToDeletedAccount(db, refreshToken),
+      },
+    );
   }
   return {
     accessToken: signAccessToken(dependencies, claims),
@@ -92,6 +107,19 @@ export async function revokeSession(db: Database, refreshToken: string): Promise
   await db
     .deleteFrom("sessions")
     .where("familyKeyHash", "=", hashToken(getFamilyKey(refreshToken)))
+    .execute();
+}
+
+/** Call it before the sessions of `userId` are deleted, so that `refreshSession` can report the cause. */
+export async function recordDeletedAccountSessions(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const columns = ["familyKeyHash", "expiresAt"] as const;
+  await transaction
+    .insertInto("deletedAccountSessions")
+    .columns(columns)
+    .expression(transaction.selectFrom("sessions").select(columns).where("userId", "=", userId))
     .execute();
 }
 

@@ -51,6 +51,32 @@ export async function issueConfirmationCode(
   await issueCode(dependencies, transaction, "email_confirmation", user.email);
 }
 
+export async function hasValidConfirmationCode(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<boolean> {
+  const row = await transaction
+    .selectFrom("emailCodes")
+    .select("id")
+    .where("userId", "=", userId)
+    .where("purpose", "=", "email_confirmation")
+    .where("expiresAt", ">", now)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function deleteConfirmationCode(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom("emailCodes")
+    .where("userId", "=", userId)
+    .where("purpose", "=", "email_confirmation")
+    .execute();
+}
+
 /** For a caller who is not signed in. The outcome does not show whether `email` has an account. */
 export function issueAnonymousCode(
   dependencies: Dependencies,

@@ -9,13 +9,21 @@ import { buildCodeAttemptLimit } from "./limits";
 
 interface EmailCode {
   purpose: EmailCodePurpose;
+  /** Identifies the account. */
   email: string;
+  pendingEmail?: string | null;
   code: string;
 }
 
-/** The hash covers the address, so a code stops working when the account's address changes. */
-export function hashEmailCode(authSecret: string, { purpose, email, code }: EmailCode): string {
-  return computeKeyedHash(authSecret, ["email_code", purpose, email, code]);
+/** Only a confirmation code is sent to `pendingEmail`, which has no access to the account yet. */
+export function getCodeRecipient({ purpose, email, pendingEmail }: EmailCode): string {
+  return purpose === "email_confirmation" ? (pendingEmail ?? email) : email;
+}
+
+/** The hash covers the recipient, so a code is invalid once that address is replaced. */
+export function hashEmailCode(authSecret: string, emailCode: EmailCode): string {
+  const { purpose, code } = emailCode;
+  return computeKeyedHash(authSecret, ["email_code", purpose, getCodeRecipient(emailCode), code]);
 }
 
 function createIncorrectCodeError(): ProblemError {

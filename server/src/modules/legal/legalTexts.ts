@@ -1,4 +1,4 @@
-import type { Language, LegalTexts } from "@meumocho/contracts";
+import type { Language, LegalTexts, SupportContact } from "@meumocho/contracts";
 
 import type { Config } from "../../config";
 import * as english from "./texts/en";
@@ -9,16 +9,22 @@ export const LEGAL_TEXTS_VERSION = "2027-01-08";
 
 const TRANSLATIONS = { "pt-BR": portuguese, en: english };
 
-export function buildLegalTexts(config: Config, language: Language): LegalTexts {
-  const translation = TRANSLATIONS[language];
+export function buildSupportContact(config: Config): SupportContact {
   return {
-    version: LEGAL_TEXTS_VERSION,
     company: {
       name: config.COMPANY_NAME,
       taxId: config.COMPANY_TAX_ID,
       address: config.COMPANY_ADDRESS,
     },
     supportEmail: config.SUPPORT_EMAIL,
+  };
+}
+
+export function buildLegalTexts(config: Config, language: Language): LegalTexts {
+  const translation = TRANSLATIONS[language];
+  return {
+    version: LEGAL_TEXTS_VERSION,
+    ...buildSupportContact(config),
     terms: translation.buildTerms(config),
     privacyNotice: translation.buildPrivacyNotice(config),
     dataCredits: translation.DATA_CREDITS,

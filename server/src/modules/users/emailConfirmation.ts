@@ -1,9 +1,10 @@
-import type { User } from "@meumocho/contracts";
+import { getUnconfirmedEmail, type User } from "@meumocho/contracts";
 
 import type { Dependencies } from "../../dependencies";
 import type { CurrentUser } from "../../http/route";
-import { issueConfirmationCode } from "../emailCodes/issueCode";
+import { hasValidConfirmationCode, issueConfirmationCode } from "../emailCodes/issueCode";
 import { redeemEmailCode } from "../emailCodes/redeemCode";
+import { replaceEmail } from "./emailChange";
 import { lockCurrentUser } from "./lockCurrentUser";
 import { toUser, updateUserRow } from "./userRows";
 
@@ -12,8 +13,24 @@ export function requestEmailConfirmationCode(
   user: CurrentUser,
 ): Promise<void> {
   return dependencies.db.transaction().execute(async (transaction) => {
-    const userRow = await lockCurrentUser(transaction, user);
-    if (!userRow.emailConfirmedAt) await issueConfirmationCode(dependencies, transaction, userRow);
+    const lockedUser = toUser(await lockCurrentUser(transaction, user));
+    if (getUnconfirmedEmail(lockedUser) !== null) {
+      await issueConfirmationCode(dependencies, transaction, lockedUser);
+    }
+  });
+}
+
+export function ensureEmailConfirmationCode(
+  dependencies: Dependencies,
+  user: CurrentUser,
+): Promise<{ isNewCode: boolean }> {
+  return dependencies.db.transaction().execute(async (transaction) => {
+    const lockedUser = toUser(await lockCurrentUser(transaction, user));
+    const isNewCode =
+      getUnconfirmedEmail(lockedUser) !== null &&
+      !(await hasValidConfirmationCode(transaction, user.id, dependencies.clock.now()));
+    if (isNewCode) await issueConfirmationCode(dependencies, transaction, lockedUser);
+    return { isNewCode };
   });
 }
 
@@ -22,14 +39,17 @@ export async function confirmEmail(
   user: CurrentUser,
   code: string,
 ): Promise<User> {
-  // A retry after a lost response succeeds, although the code is used.
-  if (user.isEmailConfirmed) return user;
+  // A retry after a lost response succeeds, although `code` has been redeemed.
+  if (getUnconfirmedEmail(user) === null) return user;
 
+  const { email, pendingEmail } = user;
   const userRow = await redeemEmailCode(
     dependencies,
-    { purpose: "email_confirmation", email: user.email, code },
-    (transaction, userId) =>
-      updateUserRow(transaction, userId, { emailConfirmedAt: dependencies.clock.now() }),
+    { purpose: "email_confirmation", email, pendingEmail, code },
+    (transaction) =>
+      pendingEmail === null
+        ? updateUserRow(transaction, user.id, { emailConfirmedAt: dependencies.clock.now() })
+        : replaceEmail(dependencies, transaction, user, pendingEmail),
   );
   return toUser(userRow);
 }

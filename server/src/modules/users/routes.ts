@@ -1,13 +1,31 @@
 import { endpoints } from "@meumocho/contracts";
 
 import { defineRoute } from "../../http/route";
-import { confirmEmail, requestEmailConfirmationCode } from "./emailConfirmation";
+import { cancelEmailChange } from "./emailChange";
+import {
+  confirmEmail,
+  ensureEmailConfirmationCode,
+  requestEmailConfirmationCode,
+} from "./emailConfirmation";
+import { addRole, removeRole } from "./roles";
 import { updateUser } from "./updateUser";
 
 export const userRoutes = [
   defineRoute(endpoints.getCurrentUser, async (_dependencies, { user }) => user),
   defineRoute(endpoints.updateCurrentUser, (dependencies, { user, body }) =>
     updateUser(dependencies, user, body),
+  ),
+  defineRoute(endpoints.addRole, (dependencies, { user, params }) =>
+    addRole(dependencies, user, params.role),
+  ),
+  defineRoute(endpoints.removeRole, (dependencies, { user, params }) =>
+    removeRole(dependencies, user, params.role),
+  ),
+  defineRoute(endpoints.cancelEmailChange, (dependencies, { user }) =>
+    cancelEmailChange(dependencies, user),
+  ),
+  defineRoute(endpoints.ensureEmailConfirmationCode, (dependencies, { user }) =>
+    ensureEmailConfirmationCode(dependencies, user),
   ),
   defineRoute(endpoints.requestEmailConfirmationCode, (dependencies, { user }) =>
     requestEmailConfirmationCode(dependencies, user),

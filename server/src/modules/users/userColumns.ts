@@ -16,11 +16,13 @@ export const USER_POLICIES = {
   croUf: { visibleTo: "parties", onDeletion: null },
 
   email: { visibleTo: "confirmedParties", onDeletion: "" },
+  pendingEmail: { visibleTo: "self", onDeletion: null },
   phone: { visibleTo: "confirmedParties", onDeletion: "" },
 
   authSubject: { visibleTo: "self", onDeletion: KEEP },
   taxId: { visibleTo: "self", onDeletion: null },
   roles: { visibleTo: "self", onDeletion: [] },
+  preferredRole: { visibleTo: "self", onDeletion: null },
   language: { visibleTo: "self", onDeletion: KEEP },
   isPushEnabled: { visibleTo: "self", onDeletion: KEEP },
   isEmailEnabled: { visibleTo: "self", onDeletion: KEEP },
