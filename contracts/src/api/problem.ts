@@ -38,6 +38,7 @@ export const PROBLEM_STATUS = {
   office_suspended: 409,
   address_locked: 409,
   media_limit_reached: 422,
+  storage_quota_reached: 422,
   file_too_large: 413,
   photo_too_large: 413,
   video_too_long: 413,
@@ -62,6 +63,9 @@ export const PROBLEM_STATUS = {
   already_reviewed: 409,
   review_window_closed: 409,
   own_content: 403,
+  favourite_limit_reached: 422,
+  block_limit_reached: 422,
+  report_limit_reached: 422,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

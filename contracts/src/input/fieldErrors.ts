@@ -36,6 +36,9 @@ export const FIELD_ERROR_CODES = [
   "price_ambiguous",
   "price_out_of_range",
   "file_unsupported",
+  "video_codec_unsupported",
+  "audio_codec_unsupported",
+  "video_trim_unsupported",
 
   "photos_required",
   "price_required",
