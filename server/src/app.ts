@@ -4,6 +4,7 @@ import express, { type Express } from "express";
 import helmet from "helmet";
 
 import type { Dependencies } from "./dependencies";
+import { createAppVersionGuard } from "./http/appVersion";
 import { handleError, MAX_JSON_BODY_SIZE } from "./http/errorHandler";
 import { ProblemError } from "./http/problem";
 import { createRequestLogger } from "./http/requestLogger";
@@ -25,6 +26,7 @@ export function createApp(dependencies: Dependencies): Express {
     response.setHeader("cache-control", "no-store");
     next();
   });
+  app.use(createAppVersionGuard(dependencies.config));
   app.use(createRequestLimiter(dependencies));
   // The webhook's signature covers the exact bytes.
   app.use(
