@@ -8,6 +8,13 @@ const ACCOUNT_KEY_PREFIX = `${STORE_KEY_PREFIX}account:`;
 
 type Store<State> = UseBoundStore<StoreApi<State>>;
 
+interface StoreMigration<State> {
+  /** The version of `State`. A store without a migration has version 0. */
+  version: number;
+  /** Converts the state that an earlier version saved. */
+  migrate(savedState: unknown, savedVersion: number): State;
+}
+
 // A copy of AsyncStorage in memory. Route modules load lazily, and with it a store that is created
 // after launch has its saved state on the first render.
 let savedValues = new Map<string, string | null>();
@@ -28,9 +35,11 @@ const storage: StateStorage = {
 function createPersistedStore<State extends object>(
   key: string,
   initialState: State,
+  migration?: StoreMigration<State>,
 ): Store<State> {
   const store = create<State>()(
     persist(() => initialState, {
+      ...migration,
       name: key,
       storage: createJSONStorage(() => storage),
       merge: (savedState) => ({ ...initialState, ...(savedState as Partial<State> | undefined) }),
@@ -44,8 +53,9 @@ function createPersistedStore<State extends object>(
 export function createAccountStore<State extends object>(
   name: string,
   initialState: State,
+  migration?: StoreMigration<State>,
 ): Store<State> {
-  return createPersistedStore(ACCOUNT_KEY_PREFIX + name, initialState);
+  return createPersistedStore(ACCOUNT_KEY_PREFIX + name, initialState, migration);
 }
 
 /** State that is lost on a restart, and returns to `initialState` on sign-out. */

@@ -22,6 +22,8 @@ interface ValidatedFormOptions<Input, Output> {
   schema: z.ZodType<Output, Input>;
   /** Give every field a value: a server error for any other field becomes `submitError`. */
   defaultValues: NoInfer<DefaultValues<Input>>;
+  /** The server's values. When they change, the fields that the user has not edited follow. */
+  values?: NoInfer<Input>;
   onSubmit(values: Output): unknown;
 }
 
@@ -48,6 +50,7 @@ export type FormOf<Schema extends z.ZodType<unknown, FieldValues>> = ValidatedFo
 export function useValidatedForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
+  values: serverValues,
   onSubmit,
 }: ValidatedFormOptions<Input, Output>): ValidatedForm<Input, Output> {
   const { getFieldErrorMessage } = useErrorMessages();
@@ -69,7 +72,12 @@ export function useValidatedForm<Input extends FieldValues, Output>({
     return { values: {}, errors };
   }
 
-  const form = useForm<Input, unknown, Output>({ defaultValues, resolver: validateValues });
+  const form = useForm<Input, unknown, Output>({
+    defaultValues,
+    values: serverValues,
+    resetOptions: { keepDirtyValues: serverValues !== undefined },
+    resolver: validateValues,
+  });
 
   function showFailure(failure: unknown): void {
     const fieldErrors = failure instanceof ApiError ? failure.fieldErrors : [];
@@ -84,7 +92,7 @@ export function useValidatedForm<Input extends FieldValues, Output>({
     const typedValues = form.getValues();
     await onSubmit(values);
     // A navigation from `onSubmit` is dispatched after the submission, and must find a clean form.
-    form.reset(typedValues, { keepValues: true });
+    form.reset(typedValues, { keepValues: true, keepDirtyValues: false });
   }
 
   async function submit(): Promise<void> {
