@@ -69,7 +69,7 @@ async function exportOffices(db: Database, { user, origin }: Viewer): Promise<Ex
       .selectFrom("slotOccupancies")
       .select(["officeId", "date", "period"])
       .where("officeId", "in", officeIds)
-      .where("bookingId", "is", null)
+      .where((eb) => eb("bookingId", "is", null).or("isBlockedOnRelease", "=", true))
       .execute(),
   };
 }
