@@ -10,8 +10,10 @@ import {
   ufField,
 } from "../input/fields";
 import { EQUIPMENT } from "../rules/equipment";
+import { BASE_PERIODS, PERIODS } from "../rules/periods";
 import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from "../rules/pricing";
 import { PUBLISH_CHECKS } from "../rules/publishChecks";
+import { ISO_WEEKDAYS } from "../rules/schedule";
 import { scheduleSchema } from "./availability";
 import {
   centsSchema,
@@ -45,9 +47,13 @@ const periodPriceSchema = z.object({ period: periodSchema, priceCents: centsSche
 
 export type PeriodPrice = z.output<typeof periodPriceSchema>;
 
+function isPriceInRange(priceCents: number): boolean {
+  return priceCents >= MIN_PRICE_CENTS && priceCents <= MAX_PRICE_CENTS;
+}
+
 function validatePrices(prices: PeriodPrice[], context: z.RefinementCtx): void {
   prices.forEach(({ period, priceCents }, index) => {
-    if (priceCents < MIN_PRICE_CENTS || priceCents > MAX_PRICE_CENTS) {
+    if (!isPriceInRange(priceCents)) {
       addFieldError(context, "price_out_of_range", [index, "priceCents"]);
     }
     if (prices.findIndex((price) => price.period === period) < index) {
@@ -94,8 +100,40 @@ const newOfficeSchema = optionalFieldsSchema
   .extend({ title: officeFields.title })
   .superRefine(validateCoordinatePair);
 
+const priceChangeField = centsSchema
+  .superRefine((priceCents, context) => {
+    if (!isPriceInRange(priceCents)) addFieldError(context, "price_out_of_range", []);
+  })
+  .nullable();
+
+const scheduleChangesSchema = z.object({
+  periods: z
+    .array(
+      z.object({
+        weekday: z.int().min(1).max(7),
+        period: z.enum(BASE_PERIODS),
+        isOpen: z.boolean(),
+      }),
+    )
+    .max(ISO_WEEKDAYS.length * BASE_PERIODS.length)
+    .optional()
+    .describe("An unlisted period is unchanged"),
+  closedOnHolidays: z.boolean().optional(),
+});
+
 const officeChangesSchema = optionalFieldsSchema
-  .extend({ status: officeStatusSchema.optional() })
+  .extend({
+    status: officeStatusSchema.optional(),
+    priceChanges: z
+      .partialRecord(z.enum(PERIODS), priceChangeField)
+      .optional()
+      .describe("Cents by period. Null removes a price, and an absent period keeps its own"),
+    equipmentChanges: z
+      .partialRecord(z.enum(EQUIPMENT), z.boolean())
+      .optional()
+      .describe("True adds an item, false removes it, and an absent item is unchanged"),
+    scheduleChanges: scheduleChangesSchema.optional(),
+  })
   .superRefine(validateCoordinatePair);
 
 export type NewOffice = z.output<typeof newOfficeSchema>;
@@ -110,7 +148,7 @@ const officeBaseSchema = z.object({
   uf: ufSchema.nullable(),
   ratingAvg: z.number().nullable(),
   ratingCount: z.int(),
-  /** The office is published, and its owner's payout account is verified. */
+  /** Published, with a verified payout account and a priced period that the schedule opens. */
   isBookable: z.boolean(),
   createdAt: instantSchema,
 });

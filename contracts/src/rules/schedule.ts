@@ -39,3 +39,28 @@ export function toSchedule({ closedWeeklyPeriods, closedOnHolidays }: StoredSche
   }));
   return { weekdays: weekdays.filter(({ periods }) => periods.length > 0), closedOnHolidays };
 }
+
+/** An edit that leaves everything it does not name unchanged. */
+export interface ScheduleChanges {
+  periods?: { weekday: number; period: BasePeriod; isOpen: boolean }[];
+  closedOnHolidays?: boolean;
+}
+
+export function applyScheduleChanges(
+  schedule: StoredSchedule,
+  { periods = [], closedOnHolidays = schedule.closedOnHolidays }: ScheduleChanges,
+): StoredSchedule {
+  const closedWeeklyPeriods = new Set(schedule.closedWeeklyPeriods);
+  for (const { weekday, period, isOpen } of periods) {
+    if (isOpen) closedWeeklyPeriods.delete(toWeeklyPeriod(weekday, period));
+    else closedWeeklyPeriods.add(toWeeklyPeriod(weekday, period));
+  }
+  return { closedWeeklyPeriods: [...closedWeeklyPeriods], closedOnHolidays };
+}
+
+/** True if some weekday opens every base period of a period in `prices`. */
+export function hasBookablePeriod({ weekdays }: Schedule, prices: { period: Period }[]): boolean {
+  return weekdays.some((day) =>
+    prices.some(({ period }) => getBasePeriods(period).every((part) => day.periods.includes(part))),
+  );
+}

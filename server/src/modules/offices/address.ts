@@ -52,11 +52,21 @@ function assertPinInBrazil({ lat = null, lng = null }: OfficeChanges): void {
   throw createValidationError([{ field: "lat", code: "pin_outside_brazil" }]);
 }
 
-/** A new street, number or city clears the pin, unless `changes` confirms one. */
+function isReplaced<Value>(oldValue: Value | null, newValue: Value | null): boolean {
+  return oldValue !== null && newValue !== oldValue;
+}
+
+/**
+ * A new street, number or city clears the pin, and a replaced street or city clears the CEP,
+ * unless `changes` has the new value.
+ */
 export function applyAddressChanges(current: Address, changes: OfficeChanges): Address {
   assertPinInBrazil(changes);
-  const { street, number, complement, neighbourhood, cep } = { ...current, ...changes };
+  const { street, number, complement, neighbourhood } = { ...current, ...changes };
   const city = applyCityChanges(current, changes);
+  const isCepStale =
+    isReplaced(current.street, street) || isReplaced(current.cityCode, city.cityCode);
+  const { cep = isCepStale ? null : current.cep } = changes;
   const hasMoved =
     street !== current.street || number !== current.number || city.cityCode !== current.cityCode;
   const pin = toPinColumns(hasMoved || changes.lat !== undefined ? changes : current);

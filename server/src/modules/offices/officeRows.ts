@@ -1,7 +1,9 @@
 import {
   ACTIVE_BOOKING_STATUSES,
+  hasBookablePeriod,
   listUnmetPublishChecks,
   PERIODS,
+  toSchedule,
   type OwnOffice,
   type PayoutAccountStatus,
   type PeriodPrice,
@@ -69,7 +71,10 @@ export function computeOfficeFields(row: ExtendedOfficeRow): ComputedFields {
   const priceCount = row.prices.length;
   return {
     createdAt: row.createdAt.toISOString(),
-    isBookable: row.status === "published" && payoutVerified,
+    isBookable:
+      row.status === "published" &&
+      payoutVerified &&
+      hasBookablePeriod(toSchedule(row), row.prices),
     isSuspended: row.suspendedAt !== null,
     ratingAvg: getAverageRating(row),
     unmetPublishChecks: listUnmetPublishChecks({ ...row, priceCount, payoutVerified }),

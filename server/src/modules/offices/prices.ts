@@ -1,4 +1,4 @@
-import type { PeriodPrice } from "@meumocho/contracts";
+import { PERIODS, type Period, type PeriodPrice } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
 
@@ -13,4 +13,27 @@ export async function replacePrices(
     .insertInto("periodPrices")
     .values(prices.map((price) => ({ ...price, officeId })))
     .execute();
+}
+
+export function listPrices(transaction: Transaction, officeId: string): Promise<PeriodPrice[]> {
+  return transaction
+    .selectFrom("periodPrices")
+    .select(["period", "priceCents"])
+    .where("officeId", "=", officeId)
+    .execute();
+}
+
+/** A null in `centsByPeriod` removes the period's price, and an absent period keeps it. */
+export async function changePrices(
+  transaction: Transaction,
+  officeId: string,
+  centsByPeriod: Partial<Record<Period, number | null>>,
+): Promise<void> {
+  const currentPrices = await listPrices(transaction, officeId);
+  const keptPrices = currentPrices.filter(({ period }) => centsByPeriod[period] === undefined);
+  const newPrices = PERIODS.flatMap((period) => {
+    const priceCents = centsByPeriod[period];
+    return priceCents ? [{ period, priceCents }] : [];
+  });
+  await replacePrices(transaction, officeId, [...keptPrices, ...newPrices]);
 }

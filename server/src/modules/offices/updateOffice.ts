@@ -1,4 +1,10 @@
-import { type OfficeChanges, type OfficeStatus, type PublishCheck } from "@meumocho/contracts";
+import {
+  applyScheduleChanges,
+  EQUIPMENT,
+  type OfficeChanges,
+  type OfficeStatus,
+  type PublishCheck,
+} from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
 import { lockOwnOffice, lockUser, type OfficeRow } from "../../db/locks";
@@ -6,7 +12,7 @@ import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { applyAddressChanges, isSameAddress, type Address } from "./address";
 import { computeOfficeFields, hasActiveFutureBookings, selectOffices } from "./officeRows";
-import { replacePrices } from "./prices";
+import { changePrices, replacePrices } from "./prices";
 
 const NEXT_STATUS: Record<OfficeStatus, OfficeStatus> = {
   draft: "published",
@@ -76,7 +82,7 @@ export function updateOffice(
   { clock, db }: Dependencies,
   ownerId: string,
   officeId: string,
-  { prices, ...changes }: OfficeChanges,
+  { prices, priceChanges, equipmentChanges, scheduleChanges = {}, ...changes }: OfficeChanges,
 ): Promise<void> {
   return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, ownerId);
@@ -91,10 +97,15 @@ export function updateOffice(
     }
 
     if (prices) await replacePrices(transaction, officeId, prices);
+    if (priceChanges) await changePrices(transaction, officeId, priceChanges);
     if (status === "published") await assertPublishChecksPass(transaction, officeId, address);
+
+    const equipment = EQUIPMENT.filter(
+      (item) => equipmentChanges?.[item] ?? (changes.equipment ?? office.equipment).includes(item),
+    );
     await transaction
       .updateTable("offices")
-      .set({ ...changes, ...address })
+      .set({ ...changes, ...address, ...applyScheduleChanges(office, scheduleChanges), equipment })
       .where("id", "=", officeId)
       .execute();
   });
