@@ -17,6 +17,7 @@ export const NOTIFICATION_TYPES = [
   "booking_requested",
   "request_missed",
   "cancelled_by_dentist",
+  "payout_account_restricted",
   // To the dentist.
   "booking_confirmed",
   "booking_declined",
@@ -37,7 +38,8 @@ export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 const notificationSchema = z.object({
   id: idSchema,
   type: z.enum(NOTIFICATION_TYPES),
-  bookingId: idSchema,
+  bookingId: idSchema.nullable(),
+  officeId: idSchema.nullable(),
   /** `title` and `body` are in the user's current language. */
   title: z.string(),
   body: z.string(),

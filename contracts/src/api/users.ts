@@ -41,6 +41,8 @@ export const userSchema = z.object({
   /** The role that the user last switched to. A sign-in opens it if it is in `roles`. */
   preferredRole: z.enum(ROLES).nullable(),
   language: z.enum(LANGUAGES),
+  /** The IANA time zone of the phone that was used last. Notifications give deadlines in it. */
+  deviceTimeZone: z.string().nullable(),
   isPushEnabled: z.boolean(),
   isEmailEnabled: z.boolean(),
   areRemindersEnabled: z.boolean(),
@@ -84,6 +86,15 @@ export function normalizeCro<Fields extends { cro?: string | null; croUf?: Uf | 
   return z.NEVER;
 }
 
+const timeZoneField = createLineField(64).transform((timeZone, context) => {
+  try {
+    return new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    addFieldError(context, "invalid");
+    return z.NEVER;
+  }
+});
+
 const userChangesSchema = z
   .object({
     ...personalDataFields,
@@ -95,6 +106,7 @@ const userChangesSchema = z
       .transform((roles) => ROLES.filter((role) => roles.includes(role))),
     preferredRole: z.enum(ROLES),
     language: z.enum(LANGUAGES),
+    deviceTimeZone: timeZoneField,
     isPushEnabled: z.boolean(),
     isEmailEnabled: z.boolean(),
     areRemindersEnabled: z.boolean(),

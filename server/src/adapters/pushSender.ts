@@ -4,8 +4,8 @@ export interface PushMessage {
   platform: string;
   title: string;
   body: string;
-  /** The app opens this booking when the message is tapped. */
-  data: { bookingId: string };
+  /** A tap on the message opens `bookingId`, or the inbox if it is absent. */
+  data: { bookingId?: string };
 }
 
 export interface PushSender {

@@ -1,11 +1,11 @@
 import { describe, expect, it } from "vitest";
 
-import { createConfirmedBooking } from "../../support/factories/bookings";
+import { createConfirmedBooking, createRequestedBooking } from "../../support/factories/bookings";
 import { advanceClock, advanceClockTo, runDueJobs } from "../../support/factories/clock";
 import { confirmEmail } from "../../support/factories/emailCodes";
 import { registerDevice } from "../../support/factories/notifications";
 import { createPublishedOffice } from "../../support/factories/offices";
-import { createDentist } from "../../support/factories/users";
+import { createDentist, createOwner } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -18,15 +18,17 @@ async function createConfirmedDentist(overrides = {}) {
   return dentist;
 }
 
-/** Leaves out the messages that carry a confirmation code. */
+/** Excludes confirmation codes, and the notices to an unconfirmed address. */
 function listBookingEmails() {
-  return server.smtpServer.emails.filter(({ text }) => /ver a reserva|see the booking/.test(text));
+  return server.smtpServer.emails.filter(({ text }) =>
+    /desativar estes e-mails|turn these e-mails off/.test(text),
+  );
 }
 
 describe("notification e-mail", () => {
   it.each([
-    ["pt-BR", "Reserva confirmada (9 de março)", "Sua reserva de Consultório na Paulista"],
-    ["en", "Booking confirmed (9 March)", "Your booking of Consultório na Paulista"],
+    ["pt-BR", "Reserva confirmada (9 de março, tarde)", "Sua reserva de Consultório na Paulista"],
+    ["en", "Booking confirmed (9 March, afternoon)", "Your booking of Consultório na Paulista"],
   ])("is sent in the recipient's language %s", async (language, subject, text) => {
     const dentist = await createConfirmedDentist({ language });
 
@@ -36,14 +38,6 @@ describe("notification e-mail", () => {
     expect(listBookingEmails()).toEqual([
       { to: dentist.user.email, subject, text: expect.stringContaining(text) },
     ]);
-  });
-
-  it("is not sent to an unconfirmed address", async () => {
-    await createConfirmedBooking(server);
-
-    await runDueJobs(server);
-
-    expect(listBookingEmails()).toEqual([]);
   });
 
   it("is not sent when isEmailEnabled is false", async () => {
@@ -78,7 +72,7 @@ describe("notification e-mail", () => {
     await runDueJobs(server);
 
     expect(listBookingEmails()).toMatchObject([
-      { subject: "Reserva confirmada (9 de março)", text: expect.stringContaining(title) },
+      { subject: "Reserva confirmada (9 de março, tarde)", text: expect.stringContaining(title) },
     ]);
   });
 
@@ -90,6 +84,44 @@ describe("notification e-mail", () => {
     const contents = listBookingEmails().map(({ subject, text }) => `${subject} ${text}`);
     expect(contents).toHaveLength(2);
     expect(contents.join()).not.toMatch(/Avenida|1578|Sala 42|01310|4821|91234|@/);
+  });
+});
+
+describe("an unconfirmed address", () => {
+  /** The first e-mail to each address is its confirmation code. */
+  function listEmailsAfterCode({ user }) {
+    return server.smtpServer.emails.filter(({ to }) => to === user.email).slice(1);
+  }
+
+  it("gets a notice of a request with no office, date, amount or name", async () => {
+    const { owner } = await createRequestedBooking(server);
+
+    await runDueJobs(server);
+
+    expect(listEmailsAfterCode(owner)).toMatchObject([
+      {
+        subject: "Novo pedido de reserva",
+        text: "Novo pedido de reserva.\n\nAbra o Meu Mocho para ver os detalhes. Para recebê-los por e-mail, confirme este endereço no Perfil.\nSe você não tem conta no Meu Mocho, ignore esta mensagem.\n",
+      },
+    ]);
+  });
+
+  it("gets no notice when isEmailEnabled is false", async () => {
+    const owner = await createOwner(server);
+    await owner.patch("/me", { isEmailEnabled: false });
+
+    await createRequestedBooking(server, { owner });
+    await runDueJobs(server);
+
+    expect(listEmailsAfterCode(owner)).toEqual([]);
+  });
+
+  it("gets no notice of a notification that requires no action", async () => {
+    const { dentist } = await createConfirmedBooking(server);
+
+    await runDueJobs(server);
+
+    expect(listEmailsAfterCode(dentist)).toEqual([]);
   });
 });
 
@@ -118,7 +150,9 @@ describe("an SMTP outage", () => {
     await advanceClock(server, { hours: 1 });
     await advanceClock(server, { hours: 1 });
 
-    expect(listBookingEmails()).toMatchObject([{ subject: "Reserva confirmada (9 de março)" }]);
+    expect(listBookingEmails()).toMatchObject([
+      { subject: "Reserva confirmada (9 de março, tarde)" },
+    ]);
   });
 
   it("does not repeat the push message when the e-mail is retried", async () => {

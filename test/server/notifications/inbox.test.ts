@@ -9,6 +9,7 @@ import {
 } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
+import { createUser } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -33,8 +34,9 @@ describe("GET /notifications", () => {
         id: expect.any(String),
         type: "booking_requested",
         bookingId: booking.id,
+        officeId: booking.officeId,
         title: "Novo pedido de reserva",
-        body: "Você recebeu um pedido já pago para Consultório na Paulista (9 de março). Responda até 2 de março, às 12:00.",
+        body: "Você recebeu um pedido já pago para Consultório na Paulista (9 de março, tarde). Responda até 2 de março, às 12:00 (horário do consultório).",
         readAt: null,
         createdAt: "2027-03-01T15:00:00.000Z",
       },
@@ -53,6 +55,31 @@ describe("GET /notifications", () => {
     await dentist.patch("/me", { language: "en" });
 
     expect((await dentist.get("/notifications")).body.items[0].title).toBe("Booking confirmed");
+  });
+
+  it("renders a deadline in the user's current deviceTimeZone", async () => {
+    const { owner } = await createRequestedBooking(server);
+
+    await owner.patch("/me", { deviceTimeZone: "America/Manaus" });
+
+    expect((await owner.get("/notifications")).body.items[0].body).toContain("às 11:00.");
+  });
+
+  it.each(["", "Mars/Olympus_Mons"])("refuses the deviceTimeZone %j", async (deviceTimeZone) => {
+    const user = await createUser(server);
+
+    const response = await user.patch("/me", { deviceTimeZone });
+
+    expect(response.body.errors).toEqual([{ field: "deviceTimeZone", code: "invalid" }]);
+  });
+
+  it("replaces the office's title once its owner has deleted the account", async () => {
+    const { owner, dentist } = await createRequestedBooking(server);
+
+    await owner.delete("/me");
+
+    const [notification] = await listNotifications(dentist, "booking_declined");
+    expect(notification.body).toContain("para Consultório (8 de março, tarde)");
   });
 
   it("pages newest first through notifications of the same instant", async () => {

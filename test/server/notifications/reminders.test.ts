@@ -54,7 +54,10 @@ describe("the response reminder", () => {
     await advanceClock(server, { hours: 20 });
 
     expect(await listNotifications(owner, "response_reminder")).toMatchObject([
-      { bookingId: series.bookings[1].id, body: expect.stringContaining("(2 datas)") },
+      {
+        bookingId: series.bookings[1].id,
+        body: expect.stringContaining("(15 e 22 de março, tarde)"),
+      },
     ]);
   });
 
@@ -105,8 +108,12 @@ describe("the booking reminder", () => {
     await advanceClockTo(server, "2027-03-10T18:00:00-03:00");
 
     expect(await listNotifications(dentist, "booking_reminder")).toMatchObject([
-      { body: expect.stringContaining("11 de março, às 13:00") },
-      { body: expect.stringContaining("9 de março, às 07:00") },
+      { body: expect.stringContaining("(11 de março, tarde) espera por você a partir das 13:00") },
+      {
+        body: expect.stringContaining(
+          "(9 de março, manhã e noite) espera por você a partir das 07:00",
+        ),
+      },
     ]);
   });
 

@@ -1,25 +1,18 @@
-import { LANGUAGES, NOTIFICATION_TYPES } from "@meumocho/contracts";
-import type { NotificationRow } from "@meumocho/server/modules/notifications/notificationQueries";
+import { addDays, LANGUAGES, NOTIFICATION_TYPES } from "@meumocho/contracts";
 import { renderNotification } from "@meumocho/server/modules/notifications/renderNotification";
 import { describe, expect, it } from "vitest";
 
-function renderRow(overrides: Partial<NotificationRow>) {
+function renderRow(overrides) {
   return renderNotification({
-    id: "notification-id",
     type: "booking_requested",
-    bookingId: "booking-id",
-    bookingCount: 1,
-    slotStartsAt: null,
     language: "en",
+    deviceTimeZone: "America/Sao_Paulo",
     officeTitle: "Sala 1",
-    timeZone: "America/Sao_Paulo",
-    startsAt: new Date("2027-03-09T18:00:00-03:00"),
-    endsAt: new Date("2027-03-09T22:00:00-03:00"),
-    responseDeadlineAt: new Date("2027-03-02T03:30:00Z"),
+    officeTimeZone: "America/Sao_Paulo",
+    slots: [{ date: "2027-03-09", period: "evening" }],
+    deadlineAt: new Date("2027-03-02T03:30:00Z"),
     statusReason: null,
-    subtotalCents: 20_000,
-    ownerRefundCents: 20_000,
-    refundCents: 22_000,
+    amountCents: 22_000,
     ...overrides,
   });
 }
@@ -30,38 +23,65 @@ describe("renderNotification", () => {
     ["America/Sao_Paulo", "2 March at 00:30"],
     ["America/Manaus", "1 March at 23:30"],
     ["America/Rio_Branco", "1 March at 22:30"],
-  ])("gives a deadline of 03:30 UTC in %s as %s", (timeZone, expected) => {
-    expect(renderRow({ timeZone }).body).toContain(`Answer by ${expected}.`);
+  ])("gives a deadline of 03:30 UTC to a phone in %s as %s", (deviceTimeZone, expected) => {
+    expect(renderRow({ deviceTimeZone }).body).toContain(`Answer by ${expected}.`);
   });
 
-  it("gives one date for an evening that ends on the next UTC day", () => {
-    expect(renderRow({}).body).toContain("Sala 1 (9 March)");
-  });
+  it("labels a deadline as the office's time when deviceTimeZone is null", () => {
+    const { body } = renderRow({ deviceTimeZone: null, officeTimeZone: "America/Manaus" });
 
-  it("gives the range of a booking with several dates", () => {
-    const endsAt = new Date("2027-04-02T12:00:00-03:00");
-
-    expect(renderRow({ endsAt }).body).toContain("Sala 1 (9 March to 2 April)");
+    expect(body).toContain("Answer by 1 March at 23:30 (office time).");
   });
 
   it.each([
-    [1, "Your refund of R$220.00 for Sala 1 (9 March) has been sent."],
-    [12, "Your refund for Sala 1 (12 dates) has been sent."],
-  ])("states a refund amount only for one booking: bookingCount %i", (bookingCount, expected) => {
-    expect(renderRow({ type: "refund_succeeded", bookingCount }).body).toBe(expected);
+    ["01-22 evening", "22 de janeiro, noite"],
+    ["01-22 morning, 01-22 evening", "22 de janeiro, manhã e noite"],
+    ["01-22 afternoon, 02-12 afternoon", "22 de janeiro e 12 de fevereiro, tarde"],
+    ["01-01 full_day, 01-08 full_day, 01-15 full_day", "1, 8 e 15 de janeiro, diária"],
+    ["01-01 morning, 01-02 evening, 01-08 morning", "1 e 8 de janeiro, manhã; 2 de janeiro, noite"],
+  ])("names the slots %s as %s", (slotList, expected) => {
+    const slots = slotList.split(", ").map((slot) => {
+      const [monthAndDay, period] = slot.split(" ");
+      return { date: `2027-${monthAndDay}`, period };
+    });
+
+    expect(renderRow({ language: "pt-BR", slots }).body).toContain(`Sala 1 (${expected})`);
   });
 
   it.each([
-    [0, "You keep R$200.00."],
-    [20_000, "Its payout will be reversed."],
+    [6, "(1, 2, 3, 4, 5 and 6 March, morning)"],
+    [7, "(1, 2, 3, 4, 5 and 6 March, morning, and 1 more date)"],
+    [30, "(1, 2, 3, 4, 5 and 6 March, morning, and 24 more dates)"],
+  ])("names at most 6 of %i dates", (length, expected) => {
+    const slots = Array.from({ length }, (_, index) => ({
+      date: addDays("2027-03-01", index),
+      period: "morning",
+    }));
+
+    expect(renderRow({ slots }).body).toContain(expected);
+  });
+
+  it.each([
+    [20_000, "You keep R$200.00."],
+    [0, "Its payout will be reversed."],
   ])(
-    "gives the owner's outcome of a cancellation that reverses %i cents",
-    (ownerRefundCents, expected) => {
-      expect(renderRow({ type: "cancelled_by_dentist", ownerRefundCents }).body).toContain(
-        expected,
-      );
+    "gives the outcome of a cancellation that leaves the owner %i cents",
+    (amountCents, expected) => {
+      expect(renderRow({ type: "cancelled_by_dentist", amountCents }).body).toContain(expected);
     },
   );
+
+  it.each(LANGUAGES)("names the amount in every refund notification in %s", (language) => {
+    const refundTypes = NOTIFICATION_TYPES.filter((type) =>
+      /refund|charge|declined|timed_out|by_owner|late_payment/.test(type),
+    );
+
+    const typesWithoutAmount = refundTypes.filter(
+      (type) => !renderRow({ type, language }).body.includes("220"),
+    );
+
+    expect(typesWithoutAmount).toEqual([]);
+  });
 
   it.each([
     ["slot_unavailable", "This period was just taken"],

@@ -32,8 +32,8 @@ describe("notifications of booking transitions", () => {
     await runDueJobs(server);
 
     expect(await listEnglishBodies(dentist)).toEqual([
-      "The advertiser declined your request for Consultório na Paulista (9 March). You will get R$220.00 back.",
-      "Your refund of R$220.00 for Consultório na Paulista (9 March) has been sent.",
+      "The advertiser declined your request for Consultório na Paulista (9 March, afternoon). You will get R$220.00 back.",
+      "Your refund of R$220.00 for Consultório na Paulista (9 March, afternoon) has been sent.",
     ]);
   });
 
@@ -45,7 +45,7 @@ describe("notifications of booking transitions", () => {
     await runDueJobs(server);
 
     expect((await listEnglishBodies(dentist)).at(-1)).toBe(
-      "Your booking of Consultório na Paulista (9 March) was cancelled. You will get R$220.00 back.",
+      "Your booking of Consultório na Paulista (9 March, afternoon) was cancelled. You will get R$220.00 back.",
     );
   });
 
@@ -57,7 +57,7 @@ describe("notifications of booking transitions", () => {
     await runDueJobs(server);
 
     expect((await listEnglishBodies(dentist)).at(-1)).toBe(
-      "Your refund of R$220.00 for Consultório na Paulista (9 March) could not be made automatically. Our team will handle it.",
+      "Your refund of R$220.00 for Consultório na Paulista (9 March, afternoon) could not be made automatically. Our team will handle it.",
     );
   });
 
@@ -87,8 +87,8 @@ describe("notifications of booking transitions", () => {
     await payBooking(server, booking);
 
     expect((await listEnglishBodies(dentist)).slice(0, 2)).toEqual([
-      "The payment for Consultório na Paulista (9 March) did not arrive in time. You can book again.",
-      "Your payment for Consultório na Paulista (9 March) arrived when the booking was no longer open. You will get R$220.00 back.",
+      "The payment for Consultório na Paulista (9 March, afternoon) did not arrive in time. You can book again.",
+      "Your payment for Consultório na Paulista (9 March, afternoon) arrived when the booking was no longer open. You will get R$220.00 back.",
     ]);
   });
 
@@ -111,14 +111,29 @@ describe("notifications of booking transitions", () => {
     expect(await listNotifications(dentist, "cancelled_by_refund")).toHaveLength(1);
   });
 
+  it("keeps R$50 in the text of an external refund after a later refund of R$170 fails", async () => {
+    const { owner, dentist, booking } = await createConfirmedBooking(server, { slots });
+    await refundExternally(server, booking, { ownerCents: 5_000, platformCents: 0 });
+    await setProviderBehaviour(server.provider, { refundOutcome: "failed" });
+
+    await owner.post(`/bookings/${booking.id}/cancel`);
+    await runDueJobs(server);
+
+    expect((await listEnglishBodies(dentist)).slice(1)).toEqual([
+      "Your refund of R$50.00 for Consultório na Paulista (9 March, afternoon) has been sent.",
+      expect.stringContaining("You will get R$170.00 back."),
+      expect.stringMatching(/^Your refund of R\$170.00 .* could not be made/),
+    ]);
+  });
+
   it("sends the dentist 2 notifications when a series of 12 dates times out", async () => {
     const { dentist } = await createRequestedSeries(server, { weekCount: 12 });
 
     await advanceClock(server, { hours: 24 });
 
     expect(await listEnglishBodies(dentist)).toEqual([
-      "Your request for Consultório na Paulista (12 dates) was not answered in time. You will get the full amount back.",
-      "Your refund for Consultório na Paulista (12 dates) has been sent.",
+      "Your request for Consultório na Paulista (8, 15, 22 and 29 March and 5 and 12 April, afternoon, and 6 more dates) was not answered in time. You will get R$2,640.00 back.",
+      "Your refund of R$2,640.00 for Consultório na Paulista (8, 15, 22 and 29 March and 5 and 12 April, afternoon, and 6 more dates) has been sent.",
     ]);
   });
 });

@@ -12,6 +12,7 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, { icon: IconName; tone: Tone 
   booking_requested: { icon: "calendarAdd", tone: "warning" },
   request_missed: { icon: "history", tone: "neutral" },
   cancelled_by_dentist: { icon: "block", tone: "danger" },
+  payout_account_restricted: { icon: "bank", tone: "danger" },
   booking_confirmed: { icon: "success", tone: "success" },
   booking_declined: { icon: "block", tone: "danger" },
   request_timed_out: { icon: "history", tone: "neutral" },

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useCalendars } from "expo-localization";
 import { useEffect } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
@@ -9,10 +10,11 @@ import { updateSessionUser } from "@/stores/sessionStore";
 
 import { useUpdateUser } from "./useUpdateUser";
 
-/** Keeps the session's user current, and tells the server which language to notify the user in. */
+/** Keeps the session's user current, and saves the language and time zone for notifications. */
 export function useUserSynchronization(): void {
   const api = useApi();
   const language = useLanguage();
+  const [{ timeZone }] = useCalendars();
   const isOnline = useIsOnline();
   const { mutate: updateUser } = useUpdateUser();
   const { data: user } = useQuery({
@@ -20,6 +22,7 @@ export function useUserSynchronization(): void {
     queryFn: ({ signal }) => api.getCurrentUser({ signal }),
   });
   const isLanguageOutdated = user !== undefined && user.language !== language;
+  const isTimeZoneOutdated = user !== undefined && user.deviceTimeZone !== timeZone;
 
   useEffect(() => {
     if (user) updateSessionUser(user);
@@ -28,4 +31,8 @@ export function useUserSynchronization(): void {
   useEffect(() => {
     if (isOnline && isLanguageOutdated) updateUser({ language });
   }, [isOnline, isLanguageOutdated, language, updateUser]);
+
+  useEffect(() => {
+    if (isOnline && isTimeZoneOutdated && timeZone) updateUser({ deviceTimeZone: timeZone });
+  }, [isOnline, isTimeZoneOutdated, timeZone, updateUser]);
 }

@@ -11,7 +11,7 @@ import { useApi } from "@/providers/ApiContext";
 interface Inbox {
   query: PagedQuery<InboxNotification>;
   markAllRead: UseMutationResult<void, Error, void>;
-  /** Opens the booking even if the notification cannot be marked as read, such as offline. */
+  /** Navigates to its subject even if marking it as read fails, as it does offline. */
   openNotification(notification: InboxNotification): void;
 }
 
@@ -40,9 +40,10 @@ export function useInbox(): Inbox {
     onSuccess: refreshNotifications,
   });
 
-  function openNotification({ id, bookingId, readAt }: InboxNotification): void {
+  function openNotification({ id, type, bookingId, readAt }: InboxNotification): void {
     if (readAt === null) markRead(id);
-    router.navigate({ pathname: "/bookings/[id]", params: { id: bookingId } });
+    if (bookingId) router.navigate({ pathname: "/bookings/[id]", params: { id: bookingId } });
+    else if (type === "payout_account_restricted") router.navigate("/payout");
   }
 
   return { query, markAllRead, openNotification };

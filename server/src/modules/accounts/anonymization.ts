@@ -2,7 +2,7 @@ import type { Transaction } from "../../db/database";
 import type { JobQueue } from "../../jobs/jobQueue";
 import { ERASED_BOOKING_VALUES } from "../bookings/bookingColumns";
 import { deleteOfficeMedia } from "../media/editMedia";
-import { ERASED_OFFICE_VALUES } from "../offices/officeColumns";
+import { ANONYMOUS_OFFICE_TITLE, ERASED_OFFICE_VALUES } from "../offices/officeColumns";
 import { ERASED_USER_VALUES } from "../users/userColumns";
 import { updateUserRow } from "../users/userRows";
 
@@ -12,12 +12,10 @@ export async function anonymizeOffices(
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
-  const offices = await transaction
-    .selectFrom("offices")
-    .select("id")
-    .where("ownerId", "=", userId)
-    .execute();
-  for (const { id } of offices) await deleteOfficeMedia(jobQueue, transaction, id);
+  const officeIds = transaction.selectFrom("offices").select("id").where("ownerId", "=", userId);
+  for (const { id } of await officeIds.execute()) {
+    await deleteOfficeMedia(jobQueue, transaction, id);
+  }
 
   await transaction
     .deleteFrom("offices")
@@ -28,6 +26,11 @@ export async function anonymizeOffices(
     .updateTable("offices")
     .set(ERASED_OFFICE_VALUES)
     .where("ownerId", "=", userId)
+    .execute();
+  await transaction
+    .updateTable("notifications")
+    .set({ officeTitle: ANONYMOUS_OFFICE_TITLE })
+    .where("officeId", "in", officeIds)
     .execute();
 }
 

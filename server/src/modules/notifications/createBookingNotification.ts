@@ -1,4 +1,5 @@
 import type { NotificationType } from "@meumocho/contracts";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
@@ -7,25 +8,44 @@ import { createNotification } from "./createNotification";
 interface BookingNotification {
   type: NotificationType;
   userId: string;
-  /** Bookings of one payment. */
+  /** One or more bookings of the same payment. The app opens the earliest. */
   bookingIds: string[];
-  /** The refund that the text names, summed over `bookingIds`. */
+  /** The amount that the text names, summed over `bookingIds`. */
   amountCents?: number;
+  /** Limits the slots that the text names to this date. */
+  date?: string;
 }
 
-/** Call it after the bookings' new status and refund totals are written. */
+/** Copies the bookings' current values, so call it after their new status is written. */
 export async function createBookingNotification(
   dependencies: Dependencies,
   transaction: Transaction,
-  { type, userId, bookingIds }: BookingNotification,
+  { bookingIds, date, ...notification }: BookingNotification,
 ): Promise<void> {
-  const [bookingId] = bookingIds;
-  if (!bookingId) return;
+  let slots = transaction
+    .selectFrom("bookingSlots")
+    .select(["date", "period"])
+    .where("bookingId", "in", bookingIds)
+    .orderBy("bookingSlots.startsAt");
+  if (date) slots = slots.where("date", "=", date);
 
-  await createNotification(dependencies, transaction, {
-    type,
-    userId,
-    bookingId,
-    bookingCount: bookingIds.length,
-  });
+  const bookingValues = await transaction
+    .selectFrom("bookings")
+    .select(["id as bookingId", "officeId", "officeTitle", "timeZone as officeTimeZone"])
+    .select(["responseDeadlineAt as deadlineAt", "statusReason", jsonArrayFrom(slots).as("slots")])
+    .where("id", "in", bookingIds)
+    .orderBy("startsAt")
+    .limit(1)
+    .executeTakeFirstOrThrow();
+  if (notification.type === "cancelled_by_dentist") {
+    const { payoutCents } = await transaction
+      .selectFrom("bookings")
+      .select(({ eb, fn, ref }) =>
+        fn.sum<number>(eb("subtotalCents", "-", ref("ownerRefundCents"))).as("payoutCents"),
+      )
+      .where("id", "in", bookingIds)
+      .executeTakeFirstOrThrow();
+    notification.amountCents = payoutCents;
+  }
+  await createNotification(dependencies, transaction, { ...notification, ...bookingValues });
 }

@@ -1,4 +1,5 @@
-import type { NotificationType } from "@meumocho/contracts";
+import type { BookingStatusReason, NotificationType, Slot } from "@meumocho/contracts";
+import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Transaction } from "../../db/database";
@@ -9,23 +10,29 @@ import { notificationEmailJob, notificationPushJob } from "./deliveryJobs";
 /** Bounds the work that one user's devices add to the other party's transaction. */
 const MAX_PUSH_DEVICES = 10;
 
-export interface NewNotification {
+/** The optional fields are the values that the text of `type` names. They are stored as given. */
+interface NewNotification {
   type: NotificationType;
   userId: string;
-  bookingId: string;
-  /** Above 1 when the notification stands for several dates of a series. */
-  bookingCount: number;
-  /** The start of the booked day that a `booking_reminder` is about. */
-  slotStartsAt?: Date;
+  /** The booking that the app opens. */
+  bookingId?: string;
+  /** Required with `officeTitle`: account deletion finds the title by it. */
+  officeId?: string;
+  officeTitle?: string;
+  officeTimeZone?: string;
+  /** In chronological order. */
+  slots?: Slot[];
+  amountCents?: number;
+  deadlineAt?: Date | null;
+  statusReason?: BookingStatusReason | null;
 }
 
 /** Stores a notification and enqueues its delivery. */
 export async function createNotification(
   { clock, jobQueue, pushSender }: Dependencies,
   transaction: Transaction,
-  notification: NewNotification,
+  { slots = [], ...notification }: NewNotification,
 ): Promise<void> {
-  const now = clock.now();
   const newestDevices = transaction
     .selectFrom("devices")
     .select("sessionId")
@@ -34,7 +41,8 @@ export async function createNotification(
     .limit(MAX_PUSH_DEVICES);
   const { notificationId, devices } = await transaction
     .insertInto("notifications")
-    .values({ ...notification, createdAt: now })
+    // pg would encode an array parameter as a PostgreSQL array, not as JSON.
+    .values({ ...notification, slots: sql`${JSON.stringify(slots)}`, createdAt: clock.now() })
     .returning(["id as notificationId", jsonArrayFrom(newestDevices).as("devices")])
     .executeTakeFirstOrThrow();
 

@@ -1,25 +1,42 @@
+import type { NotificationType } from "@meumocho/contracts";
 import pTimeout from "p-timeout";
 
 import type { QueueJob } from "../../jobs/types";
 import { selectNotifications } from "./notificationQueries";
-import { renderNotification, renderNotificationEmail } from "./renderNotification";
+import {
+  renderNotification,
+  renderNotificationEmail,
+  renderUnconfirmedAddressEmail,
+} from "./renderNotification";
 
 // Each job sends one message, so that its retry repeats no other. It reads the recipient's
 // settings when it runs, because a retry can come days later.
 
 const PUSH_TIMEOUT_MS = 10_000;
 
+/** An owner who misses one of these loses bookings, so they reach an unconfirmed address too. */
+const ACTION_REQUIRED_TYPES: NotificationType[] = [
+  "booking_requested",
+  "response_reminder",
+  "payout_account_restricted",
+];
+
 export const notificationEmailJob: QueueJob<{ notificationId: string }> = {
   name: "send-notification-email",
   async process({ db, mailer }, { notificationId }) {
     const row = await selectNotifications(db)
-      .select("users.email")
+      .select(["users.email", "users.emailConfirmedAt"])
       .where("notifications.id", "=", notificationId)
       .where("users.isEmailEnabled", "=", true)
-      .where("users.emailConfirmedAt", "is not", null)
       .where("users.deletedAt", "is", null)
       .executeTakeFirst();
-    if (row) await mailer.send({ to: row.email, ...renderNotificationEmail(row) });
+    if (!row) return;
+
+    if (row.emailConfirmedAt) {
+      await mailer.send({ to: row.email, ...renderNotificationEmail(row) });
+    } else if (ACTION_REQUIRED_TYPES.includes(row.type)) {
+      await mailer.send({ to: row.email, ...renderUnconfirmedAddressEmail(row) });
+    }
   },
 };
 
@@ -38,7 +55,8 @@ export const notificationPushJob: QueueJob<{ notificationId: string; sessionId: 
     if (!row || !pushSender) return;
 
     const { pushId, platform, bookingId } = row;
-    const message = { pushId, platform, ...renderNotification(row), data: { bookingId } };
+    const data = bookingId ? { bookingId } : {};
+    const message = { pushId, platform, ...renderNotification(row), data };
     const result = await pTimeout(pushSender.send(message), { milliseconds: PUSH_TIMEOUT_MS });
     if (result === "unregistered") {
       await db.deleteFrom("devices").where("pushId", "=", pushId).execute();

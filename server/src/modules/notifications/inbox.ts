@@ -16,7 +16,6 @@ export async function listNotifications(
 ): Promise<Page<InboxNotification>> {
   const lastSequenceNumber = decodeCursor(cursor, sequenceNumberSchema);
   let query = selectNotifications(db)
-    .select(["sequenceNumber", "readAt", "notifications.createdAt"])
     .where("notifications.userId", "=", userId)
     .orderBy("sequenceNumber", "desc")
     .limit(limit + 1);
@@ -27,6 +26,7 @@ export async function listNotifications(
     id: row.id,
     type: row.type,
     bookingId: row.bookingId,
+    officeId: row.officeId,
     ...renderNotification(row),
     readAt: row.readAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),

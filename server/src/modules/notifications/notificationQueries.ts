@@ -1,53 +1,21 @@
-import type { BookingStatusReason, Language, NotificationType } from "@meumocho/contracts";
-import type { SelectQueryBuilder } from "kysely";
+import type { Language } from "@meumocho/contracts";
+import type { Selectable, SelectQueryBuilder } from "kysely";
 
 import type { Database } from "../../db/database";
-import type { DB } from "../../db/schema";
+import type { DB, Notifications } from "../../db/schema";
 
-/** A notification with what its text is rendered from. */
-export interface NotificationRow {
-  id: string;
-  type: NotificationType;
-  bookingId: string;
-  bookingCount: number;
-  slotStartsAt: Date | null;
+/** A notification's stored values, and its recipient's current settings. */
+export interface NotificationRow extends Selectable<Notifications> {
   language: Language;
-  officeTitle: string;
-  timeZone: string;
-  startsAt: Date;
-  endsAt: Date;
-  responseDeadlineAt: Date | null;
-  statusReason: BookingStatusReason | null;
-  subtotalCents: number;
-  ownerRefundCents: number;
-  refundCents: number | null;
+  deviceTimeZone: string | null;
 }
 
 export function selectNotifications(
   db: Database,
-): SelectQueryBuilder<DB, "notifications" | "users" | "bookings", NotificationRow> {
+): SelectQueryBuilder<DB, "notifications" | "users", NotificationRow> {
   return db
     .selectFrom("notifications")
     .innerJoin("users", "users.id", "notifications.userId")
-    .innerJoin("bookings", "bookings.id", "notifications.bookingId")
-    .select(({ selectFrom }) => [
-      "notifications.id",
-      "notifications.type",
-      "notifications.bookingId",
-      "notifications.bookingCount",
-      "notifications.slotStartsAt",
-      "users.language",
-      "bookings.officeTitle",
-      "bookings.timeZone",
-      "bookings.startsAt",
-      "bookings.endsAt",
-      "bookings.responseDeadlineAt",
-      "bookings.statusReason",
-      "bookings.subtotalCents",
-      "bookings.ownerRefundCents",
-      selectFrom("refunds")
-        .select("promisedCents")
-        .whereRef("refunds.bookingId", "=", "bookings.id")
-        .as("refundCents"),
-    ]);
+    .selectAll("notifications")
+    .select(["users.language", "users.deviceTimeZone"]);
 }

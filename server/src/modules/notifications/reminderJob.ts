@@ -5,7 +5,8 @@ import { lockOffice } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import type { PollingJob } from "../../jobs/types";
 import { getReviewDeadline } from "../../time/reviewDeadline";
-import { createNotification } from "./createNotification";
+import { toLocalDate } from "../../time/timeZones";
+import { createBookingNotification } from "./createBookingNotification";
 
 const BATCH_SIZE = 1000;
 
@@ -19,6 +20,7 @@ interface DueReminder {
   ownerId: string;
   status: BookingStatus;
   endsAt: Date;
+  timeZone: string;
 }
 
 type ReminderSender = (
@@ -34,38 +36,35 @@ const sendResponseReminder: ReminderSender = async (dependencies, transaction, r
     .where("paymentId", "=", reminder.paymentId)
     .where("status", "=", "requested")
     .where("responseDeadlineAt", ">", dependencies.clock.now())
-    .orderBy("startsAt")
     .execute();
-  if (!openRequests[0]) return;
+  if (openRequests.length === 0) return;
 
-  await createNotification(dependencies, transaction, {
+  await createBookingNotification(dependencies, transaction, {
     type: "response_reminder",
     userId: reminder.ownerId,
-    bookingId: openRequests[0].id,
-    bookingCount: openRequests.length,
+    bookingIds: openRequests.map((booking) => booking.id),
   });
 };
 
 const sendBookingReminder: ReminderSender = async (dependencies, transaction, reminder) => {
-  const { bookingId, dentistId, slotStartsAt, status } = reminder;
+  const { bookingId, dentistId, slotStartsAt, status, timeZone } = reminder;
   if (status !== "confirmed" || !slotStartsAt || slotStartsAt <= dependencies.clock.now()) return;
 
-  await createNotification(dependencies, transaction, {
+  await createBookingNotification(dependencies, transaction, {
     type: "booking_reminder",
     userId: dentistId,
-    bookingId,
-    bookingCount: 1,
-    slotStartsAt,
+    bookingIds: [bookingId],
+    date: toLocalDate(slotStartsAt, timeZone),
   });
 };
 
 const sendReviewReminder: ReminderSender = async (dependencies, transaction, reminder) => {
   const { bookingId, dentistId, endsAt, paymentId, status } = reminder;
-  // The reminder falls due after the last slot, but the completion job can be behind.
+  // `dueAt` is after `endsAt`, but `bookingDeadlineJob` may not have completed the booking yet.
   const isCompleted = status === "completed" || status === "confirmed";
   if (!isCompleted || getReviewDeadline(endsAt) <= dependencies.clock.now()) return;
 
-  // A dentist who rents the same chair every week is asked once.
+  // A series gets at most one review reminder.
   const seriesIds = transaction
     .selectFrom("bookings")
     .select("id")
@@ -82,11 +81,10 @@ const sendReviewReminder: ReminderSender = async (dependencies, transaction, rem
     .executeTakeFirst();
   if (review) return;
 
-  await createNotification(dependencies, transaction, {
+  await createBookingNotification(dependencies, transaction, {
     type: "review_reminder",
     userId: dentistId,
-    bookingId,
-    bookingCount: 1,
+    bookingIds: [bookingId],
   });
 };
 
@@ -117,7 +115,7 @@ async function claimReminder(
     .whereRef("bookings.id", "=", "reminders.bookingId")
     .where("reminders.id", "=", reminderId)
     .returning(["type", "bookingId", "slotStartsAt"])
-    .returning(["paymentId", "dentistId", "ownerId", "status", "endsAt"])
+    .returning(["paymentId", "dentistId", "ownerId", "status", "endsAt", "timeZone"])
     .executeTakeFirst();
 }
 

@@ -1,7 +1,8 @@
-import { formatMoney, type Language } from "@meumocho/contracts";
+import { formatMoney, PERIOD_HOURS, type Language } from "@meumocho/contracts";
 
 import type { Email } from "../../adapters/mailer";
 import { toLocalDate, toLocalTime } from "../../time/timeZones";
+import { formatSlots } from "./formatSlots";
 import type { NotificationRow } from "./notificationQueries";
 import { englishTemplates } from "./templates/en";
 import { portugueseTemplates } from "./templates/ptBr";
@@ -12,47 +13,46 @@ const TEMPLATES: Record<Language, Templates> = {
   "pt-BR": portugueseTemplates,
 };
 
-function formatDate({ language, timeZone }: NotificationRow, instant: Date): string {
-  return TEMPLATES[language].dateFormat.format(new Date(toLocalDate(instant, timeZone)));
+/** Uses the phone's time zone, as Booking detail does. Without one, it names the zone that it uses. */
+function formatDeadline(row: NotificationRow): string {
+  const timeZone = row.deviceTimeZone ?? row.officeTimeZone;
+  if (!row.deadlineAt || !timeZone) return "";
+
+  const { dateFormat, formatDateTime, officeTimeLabel } = TEMPLATES[row.language];
+  const date = dateFormat.format(new Date(toLocalDate(row.deadlineAt, timeZone)));
+  const text = formatDateTime(date, toLocalTime(row.deadlineAt, timeZone));
+  return row.deviceTimeZone ? text : `${text} (${officeTimeLabel})`;
 }
 
-function formatDateTime(row: NotificationRow, instant: Date): string {
-  const time = toLocalTime(instant, row.timeZone);
-  return TEMPLATES[row.language].formatDateTime(formatDate(row, instant), time);
-}
-
-function formatBookingDates(row: NotificationRow): string {
-  const templates = TEMPLATES[row.language];
-  if (row.bookingCount > 1) return templates.formatDateCount(row.bookingCount);
-
-  const firstDate = formatDate(row, row.startsAt);
-  const lastDate = formatDate(row, row.endsAt);
-  return firstDate === lastDate ? firstDate : templates.formatDateRange(firstDate, lastDate);
-}
-
-/** The row has the amounts of one booking, which would be wrong for several. */
-function formatBookingAmount(row: NotificationRow, cents: number | null): string | null {
-  return row.bookingCount === 1 && cents ? formatMoney(cents, row.language) : null;
-}
-
-/** The one wording of a notification, for the inbox, push and e-mail. */
+/** The inbox, push messages and e-mails all use this text. */
 export function renderNotification(row: NotificationRow): NotificationText {
-  return TEMPLATES[row.language].notifications[row.type]({
-    office: row.officeTitle,
-    dates: formatBookingDates(row),
-    start: formatDateTime(row, row.slotStartsAt ?? row.startsAt),
-    responseDeadline: row.responseDeadlineAt ? formatDateTime(row, row.responseDeadlineAt) : "",
-    refund: formatBookingAmount(row, row.refundCents),
-    payout: formatBookingAmount(row, row.subtotalCents - row.ownerRefundCents),
-    isSlotTaken: row.statusReason === "slot_unavailable",
+  const templates = TEMPLATES[row.language];
+  const [firstSlot] = row.slots;
+  return templates.notifications[row.type]({
+    office: row.officeTitle ?? "",
+    dates: formatSlots(row.slots, templates),
+    startTime: firstSlot ? PERIOD_HOURS[firstSlot.period].start : "",
+    deadline: formatDeadline(row),
+    amount: row.amountCents ? formatMoney(row.amountCents, row.language) : null,
+    statusReason: row.statusReason,
   });
 }
 
 export function renderNotificationEmail(row: NotificationRow): Omit<Email, "to"> {
+  const templates = TEMPLATES[row.language];
   const { title, body } = renderNotification(row);
   return {
-    // Without the office's title: mail clients would decode an RFC 2047 encoded word in it.
-    subject: `${title} (${formatBookingDates(row)})`,
-    text: `${body}\n\n${TEMPLATES[row.language].emailFooter}\n`,
+    // Without `officeTitle`: mail clients would decode an RFC 2047 encoded word in it.
+    subject: row.slots.length > 0 ? `${title} (${formatSlots(row.slots, templates)})` : title,
+    text: `${body}\n\n${templates.emailFooter}\n`,
+  };
+}
+
+/** Has none of the stored values, because an unconfirmed address can belong to someone else. */
+export function renderUnconfirmedAddressEmail(row: NotificationRow): Omit<Email, "to"> {
+  const { title } = renderNotification(row);
+  return {
+    subject: title,
+    text: `${title}.\n\n${TEMPLATES[row.language].unconfirmedAddressText}\n`,
   };
 }

@@ -24,6 +24,7 @@ export const USER_POLICIES = {
   roles: { visibleTo: "self", onDeletion: [] },
   preferredRole: { visibleTo: "self", onDeletion: null },
   language: { visibleTo: "self", onDeletion: KEEP },
+  deviceTimeZone: { visibleTo: "self", onDeletion: null },
   isPushEnabled: { visibleTo: "self", onDeletion: KEEP },
   isEmailEnabled: { visibleTo: "self", onDeletion: KEEP },
   areRemindersEnabled: { visibleTo: "self", onDeletion: KEEP },

@@ -9,3 +9,11 @@ export function getLocales() {
 }
 
 export const useLocales = () => getLocales();
+
+let timeZone: string | null = null;
+
+export function setDeviceTimeZone(newTimeZone: string | null) {
+  timeZone = newTimeZone;
+}
+
+export const useCalendars = () => [{ timeZone }];

@@ -1,78 +1,88 @@
 import type { Templates } from "./types";
 
-function formatRefundPromise(refund: string | null): string {
-  return `You will get ${refund ?? "the full amount"} back.`;
+function formatRefundPromise(amount: string | null): string {
+  return `You will get ${amount ?? "the full amount"} back.`;
 }
 
-function formatRefundName(refund: string | null): string {
-  return refund ? `refund of ${refund}` : "refund";
+function formatRefundName(amount: string | null): string {
+  return amount ? `refund of ${amount}` : "refund";
 }
 
 export const englishTemplates: Templates = {
   dateFormat: new Intl.DateTimeFormat("en-GB", { day: "numeric", month: "long", timeZone: "UTC" }),
+  listFormat: new Intl.ListFormat("en-GB"),
+  periods: { morning: "morning", afternoon: "afternoon", evening: "evening", full_day: "full day" },
   formatDateTime: (date, time) => `${date} at ${time}`,
-  formatDateRange: (firstDate, lastDate) => `${firstDate} to ${lastDate}`,
-  formatDateCount: (dateCount) => `${dateCount} dates`,
-  emailFooter:
-    "Open Meu Mocho to see the booking. Times are in the office's time zone.\nYou can turn these e-mails off in Profile.",
+  formatOmittedDates: (dateCount) => `and ${dateCount} more ${dateCount === 1 ? "date" : "dates"}`,
+  officeTimeLabel: "office time",
+  emailFooter: "Open Meu Mocho to see the details.\nYou can turn these e-mails off in Profile.",
+  unconfirmedAddressText:
+    "Open Meu Mocho to see the details. To get them by e-mail, confirm this address in Profile.\nIf you have no Meu Mocho account, ignore this message.",
   notifications: {
-    booking_requested: ({ office, dates, responseDeadline }) => ({
+    booking_requested: ({ office, dates, deadline }) => ({
       title: "New booking request",
-      body: `A dentist has paid for ${office} (${dates}). Answer by ${responseDeadline}.`,
+      body: `A dentist has paid for ${office} (${dates}). Answer by ${deadline}.`,
     }),
-    response_reminder: ({ office, dates, responseDeadline }) => ({
+    response_reminder: ({ office, dates, deadline }) => ({
       title: "A request is waiting for you",
-      body: `Answer the request for ${office} (${dates}) by ${responseDeadline}, or it will be declined.`,
+      body: `Answer the request for ${office} (${dates}) by ${deadline}, or it will be declined.`,
     }),
     request_missed: ({ office, dates }) => ({
       title: "Request not answered in time",
       body: `The request for ${office} (${dates}) was declined automatically. The dentist will get the payment back.`,
     }),
-    cancelled_by_dentist: ({ office, dates, payout }) => ({
+    cancelled_by_dentist: ({ office, dates, amount }) => ({
       title: "The dentist cancelled",
-      body: payout
-        ? `The booking of ${office} (${dates}) was cancelled. You keep ${payout}.`
+      body: amount
+        ? `The booking of ${office} (${dates}) was cancelled. You keep ${amount}.`
         : `The booking of ${office} (${dates}) was cancelled. Its payout will be reversed.`,
+    }),
+    payout_account_restricted: () => ({
+      title: "Your payout account needs attention",
+      body: "Our payment partner restricted your account. Your offices are hidden from search and take no new bookings until you resolve it.",
     }),
     booking_confirmed: ({ office, dates }) => ({
       title: "Booking confirmed",
       body: `Your booking of ${office} (${dates}) is confirmed. The address is in the app.`,
     }),
-    booking_declined: ({ office, dates, refund }) => ({
+    booking_declined: ({ office, dates, amount }) => ({
       title: "Request declined",
-      body: `The advertiser declined your request for ${office} (${dates}). ${formatRefundPromise(refund)}`,
+      body: `The advertiser declined your request for ${office} (${dates}). ${formatRefundPromise(amount)}`,
     }),
-    request_timed_out: ({ office, dates, refund }) => ({
+    request_timed_out: ({ office, dates, amount }) => ({
       title: "The advertiser did not answer",
-      body: `Your request for ${office} (${dates}) was not answered in time. ${formatRefundPromise(refund)}`,
+      body: `Your request for ${office} (${dates}) was not answered in time. ${formatRefundPromise(amount)}`,
     }),
-    cancelled_by_owner: ({ office, dates, refund }) => ({
+    cancelled_by_owner: ({ office, dates, amount }) => ({
       title: "The advertiser cancelled",
-      body: `Your booking of ${office} (${dates}) was cancelled. ${formatRefundPromise(refund)}`,
+      body: `Your booking of ${office} (${dates}) was cancelled. ${formatRefundPromise(amount)}`,
     }),
     booking_expired: ({ office, dates }) => ({
       title: "Booking expired",
       body: `The payment for ${office} (${dates}) did not arrive in time. You can book again.`,
     }),
-    late_payment_received: ({ office, dates, refund, isSlotTaken }) => ({
-      title: isSlotTaken ? "This period was just taken" : "Your payment arrived too late",
-      body: `Your payment for ${office} (${dates}) arrived when the booking was no longer open. ${formatRefundPromise(refund)}`,
+    late_payment_received: ({ office, dates, amount, statusReason }) => ({
+      title:
+        statusReason === "slot_unavailable"
+          ? "This period was just taken"
+          : "Your payment arrived too late",
+      body: `Your payment for ${office} (${dates}) arrived when the booking was no longer open. ${formatRefundPromise(amount)}`,
     }),
-    refund_succeeded: ({ office, dates, refund }) => ({
+    refund_succeeded: ({ office, dates, amount }) => ({
       title: "Refund completed",
-      body: `Your ${formatRefundName(refund)} for ${office} (${dates}) has been sent.`,
+      body: `Your ${formatRefundName(amount)} for ${office} (${dates}) has been sent.`,
     }),
-    refund_needs_attention: ({ office, dates, refund }) => ({
+    refund_needs_attention: ({ office, dates, amount }) => ({
       title: "Your refund is delayed",
-      body: `Your ${formatRefundName(refund)} for ${office} (${dates}) could not be made automatically. Our team will handle it.`,
+      body: `Your ${formatRefundName(amount)} for ${office} (${dates}) could not be made automatically. Our team will handle it.`,
     }),
-    cancelled_by_refund: ({ office, dates }) => ({
+    cancelled_by_refund: ({ office, dates, amount }) => ({
       title: "Booking cancelled",
-      body: `The booking of ${office} (${dates}) was cancelled because its payment was refunded outside the app.`,
+      body: `The booking of ${office} (${dates}) was cancelled because ${amount ?? "its payment"} was refunded outside the app.`,
     }),
-    booking_reminder: ({ office, start }) => ({
+    booking_reminder: ({ office, dates, startTime }) => ({
       title: "Your booking is coming up",
-      body: `${office} is yours on ${start}. The address and arrival instructions are in the app.`,
+      body: `${office} (${dates}) is yours from ${startTime}. The address and arrival instructions are in the app.`,
     }),
     review_reminder: ({ office, dates }) => ({
       title: "How was the office?",

@@ -1,78 +1,89 @@
 import type { Templates } from "./types";
 
-function formatRefundPromise(refund: string | null): string {
-  return `Você vai receber ${refund ?? "o valor integral"} de volta.`;
+function formatRefundPromise(amount: string | null): string {
+  return `Você vai receber ${amount ?? "o valor integral"} de volta.`;
 }
 
-function formatRefundName(refund: string | null): string {
-  return refund ? `reembolso de ${refund}` : "reembolso";
+function formatRefundName(amount: string | null): string {
+  return amount ? `reembolso de ${amount}` : "reembolso";
 }
 
 export const portugueseTemplates: Templates = {
   dateFormat: new Intl.DateTimeFormat("pt-BR", { day: "numeric", month: "long", timeZone: "UTC" }),
+  listFormat: new Intl.ListFormat("pt-BR"),
+  periods: { morning: "manhã", afternoon: "tarde", evening: "noite", full_day: "diária" },
   formatDateTime: (date, time) => `${date}, às ${time}`,
-  formatDateRange: (firstDate, lastDate) => `${firstDate} a ${lastDate}`,
-  formatDateCount: (dateCount) => `${dateCount} datas`,
+  formatOmittedDates: (dateCount) => `e mais ${dateCount} ${dateCount === 1 ? "data" : "datas"}`,
+  officeTimeLabel: "horário do consultório",
   emailFooter:
-    "Abra o Meu Mocho para ver a reserva. Os horários seguem o fuso do consultório.\nVocê pode desativar estes e-mails no Perfil.",
+    "Abra o Meu Mocho para ver os detalhes.\nVocê pode desativar estes e-mails no Perfil.",
+  unconfirmedAddressText:
+    "Abra o Meu Mocho para ver os detalhes. Para recebê-los por e-mail, confirme este endereço no Perfil.\nSe você não tem conta no Meu Mocho, ignore esta mensagem.",
   notifications: {
-    booking_requested: ({ office, dates, responseDeadline }) => ({
+    booking_requested: ({ office, dates, deadline }) => ({
       title: "Novo pedido de reserva",
-      body: `Você recebeu um pedido já pago para ${office} (${dates}). Responda até ${responseDeadline}.`,
+      body: `Você recebeu um pedido já pago para ${office} (${dates}). Responda até ${deadline}.`,
     }),
-    response_reminder: ({ office, dates, responseDeadline }) => ({
+    response_reminder: ({ office, dates, deadline }) => ({
       title: "Um pedido aguarda sua resposta",
-      body: `Responda ao pedido para ${office} (${dates}) até ${responseDeadline}, ou ele será recusado.`,
+      body: `Responda ao pedido para ${office} (${dates}) até ${deadline}, ou ele será recusado.`,
     }),
     request_missed: ({ office, dates }) => ({
       title: "Pedido sem resposta no prazo",
       body: `O pedido para ${office} (${dates}) foi recusado automaticamente. O pagamento será devolvido a quem reservou.`,
     }),
-    cancelled_by_dentist: ({ office, dates, payout }) => ({
+    cancelled_by_dentist: ({ office, dates, amount }) => ({
       title: "O dentista cancelou",
-      body: payout
-        ? `A reserva de ${office} (${dates}) foi cancelada. Você fica com ${payout}.`
+      body: amount
+        ? `A reserva de ${office} (${dates}) foi cancelada. Você fica com ${amount}.`
         : `A reserva de ${office} (${dates}) foi cancelada. O repasse será estornado.`,
+    }),
+    payout_account_restricted: () => ({
+      title: "Sua conta de recebimento tem uma pendência",
+      body: "Nosso parceiro de pagamentos restringiu sua conta. Seus consultórios ficam fora da busca e sem novas reservas até você resolver a pendência.",
     }),
     booking_confirmed: ({ office, dates }) => ({
       title: "Reserva confirmada",
       body: `Sua reserva de ${office} (${dates}) está confirmada. O endereço está no app.`,
     }),
-    booking_declined: ({ office, dates, refund }) => ({
+    booking_declined: ({ office, dates, amount }) => ({
       title: "Pedido recusado",
-      body: `O anunciante recusou seu pedido para ${office} (${dates}). ${formatRefundPromise(refund)}`,
+      body: `O anunciante recusou seu pedido para ${office} (${dates}). ${formatRefundPromise(amount)}`,
     }),
-    request_timed_out: ({ office, dates, refund }) => ({
+    request_timed_out: ({ office, dates, amount }) => ({
       title: "O anunciante não respondeu",
-      body: `Seu pedido para ${office} (${dates}) não foi respondido no prazo. ${formatRefundPromise(refund)}`,
+      body: `Seu pedido para ${office} (${dates}) não foi respondido no prazo. ${formatRefundPromise(amount)}`,
     }),
-    cancelled_by_owner: ({ office, dates, refund }) => ({
+    cancelled_by_owner: ({ office, dates, amount }) => ({
       title: "O anunciante cancelou",
-      body: `Sua reserva de ${office} (${dates}) foi cancelada. ${formatRefundPromise(refund)}`,
+      body: `Sua reserva de ${office} (${dates}) foi cancelada. ${formatRefundPromise(amount)}`,
     }),
     booking_expired: ({ office, dates }) => ({
       title: "Reserva expirada",
       body: `O pagamento de ${office} (${dates}) não chegou a tempo. Você pode reservar de novo.`,
     }),
-    late_payment_received: ({ office, dates, refund, isSlotTaken }) => ({
-      title: isSlotTaken ? "Este período acabou de ser reservado" : "Seu pagamento chegou tarde",
-      body: `Seu pagamento de ${office} (${dates}) chegou com a reserva já encerrada. ${formatRefundPromise(refund)}`,
+    late_payment_received: ({ office, dates, amount, statusReason }) => ({
+      title:
+        statusReason === "slot_unavailable"
+          ? "Este período acabou de ser reservado"
+          : "Seu pagamento chegou tarde",
+      body: `Seu pagamento de ${office} (${dates}) chegou com a reserva já encerrada. ${formatRefundPromise(amount)}`,
     }),
-    refund_succeeded: ({ office, dates, refund }) => ({
+    refund_succeeded: ({ office, dates, amount }) => ({
       title: "Reembolso concluído",
-      body: `Seu ${formatRefundName(refund)} referente a ${office} (${dates}) foi enviado.`,
+      body: `Seu ${formatRefundName(amount)} referente a ${office} (${dates}) foi enviado.`,
     }),
-    refund_needs_attention: ({ office, dates, refund }) => ({
+    refund_needs_attention: ({ office, dates, amount }) => ({
       title: "Seu reembolso está atrasado",
-      body: `Seu ${formatRefundName(refund)} referente a ${office} (${dates}) não pôde ser feito automaticamente. Nossa equipe vai cuidar dele.`,
+      body: `Seu ${formatRefundName(amount)} referente a ${office} (${dates}) não pôde ser feito automaticamente. Nossa equipe vai cuidar dele.`,
     }),
-    cancelled_by_refund: ({ office, dates }) => ({
+    cancelled_by_refund: ({ office, dates, amount }) => ({
       title: "Reserva cancelada",
-      body: `A reserva de ${office} (${dates}) foi cancelada porque o pagamento foi reembolsado fora do app.`,
+      body: `A reserva de ${office} (${dates}) foi cancelada porque o ${amount ? `valor de ${amount}` : "pagamento"} foi reembolsado fora do app.`,
     }),
-    booking_reminder: ({ office, start }) => ({
+    booking_reminder: ({ office, dates, startTime }) => ({
       title: "Sua reserva está chegando",
-      body: `${office} espera por você em ${start}. O endereço e as instruções de chegada estão no app.`,
+      body: `${office} (${dates}) espera por você a partir das ${startTime}. O endereço e as instruções de chegada estão no app.`,
     }),
     review_reminder: ({ office, dates }) => ({
       title: "O que achou do consultório?",

@@ -1,4 +1,4 @@
-import type { NotificationType } from "@meumocho/contracts";
+import type { BookingStatusReason, NotificationType, Period } from "@meumocho/contracts";
 
 export interface NotificationText {
   title: string;
@@ -9,25 +9,26 @@ export interface NotificationText {
 export interface TemplateValues {
   /** The office's title. */
   office: string;
-  /** The booking's date or date range, or the number of dates of a series. */
+  /** The dates with their periods. */
   dates: string;
-  /** When the booked day starts. */
-  start: string;
-  responseDeadline: string;
-  /** Null when the notification stands for several bookings, whose amounts can differ. */
-  refund: string | null;
-  /** What the owner keeps of a single booking. Null when that is nothing. */
-  payout: string | null;
-  /** True when another dentist took the slot before a late payment arrived. */
-  isSlotTaken: boolean;
+  /** The start of the first period, in the office's time zone. */
+  startTime: string;
+  deadline: string;
+  /** Null when `amountCents` is 0 or absent. */
+  amount: string | null;
+  statusReason: BookingStatusReason | null;
 }
 
 export interface Templates {
   dateFormat: Intl.DateTimeFormat;
+  listFormat: Intl.ListFormat;
+  periods: Record<Period, string>;
   formatDateTime(date: string, time: string): string;
-  formatDateRange(firstDate: string, lastDate: string): string;
-  formatDateCount(dateCount: number): string;
+  formatOmittedDates(dateCount: number): string;
+  officeTimeLabel: string;
   emailFooter: string;
+  /** Replaces the body and the footer in an e-mail to an unconfirmed address. */
+  unconfirmedAddressText: string;
   /** Only `refund_succeeded` and `cancelled_by_refund` may say that money was returned. */
   notifications: Record<NotificationType, (values: TemplateValues) => NotificationText>;
 }
