@@ -5,6 +5,7 @@ import { AppState } from "react-native";
 
 import { createApiClient, type ApiClient } from "@/api/apiClient";
 import type { QueryPersistence } from "@/api/queryPersistence";
+import { subscribeToResume } from "@/api/subscribeToResume";
 import { subscribeToUncaughtErrors } from "@/api/subscribeToUncaughtErrors";
 import { restoreStores } from "@/storage/persistedStore";
 import { useSessionStore } from "@/stores/sessionStore";
@@ -27,19 +28,10 @@ function subscribeToAppState(): () => void {
 
 /** Sends queued sign-outs and crash reports now, on reconnection and on return to the foreground. */
 function startQueueDelivery({ sessionManager, crashReporter }: ApiClient): () => void {
-  function flushQueues(): void {
-    if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
+  return subscribeToResume(() => {
     void sessionManager.sendQueuedSignOuts();
     void crashReporter.sendSavedReports();
-  }
-
-  flushQueues();
-  const unsubscribeFromConnectivity = onlineManager.subscribe(flushQueues);
-  const unsubscribeFromFocus = focusManager.subscribe(flushQueues);
-  return () => {
-    unsubscribeFromConnectivity();
-    unsubscribeFromFocus();
-  };
+  });
 }
 
 async function restoreSavedState(queryPersistence: QueryPersistence): Promise<void> {
