@@ -1,24 +1,24 @@
 import { setStringAsync } from "expo-clipboard";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
-import { Button, Notice, Text } from "@/components/ui";
+import { Button, Text } from "@/components/ui";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
-import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { showSnackbar } from "@/stores/snackbarStore";
 import { COLORS } from "@/tokens/colors";
 
 const QR_CODE_SIZE = 168;
 
 export function PixPayment({ pixCode }: { pixCode: string }): ReactNode {
   const { t } = useTranslation("checkout");
-  const [isCopied, setIsCopied] = useState(false);
-  useAnnouncement(isCopied ? t("pix.copied") : undefined);
 
   async function handleCopy(): Promise<void> {
-    setIsCopied(await setStringAsync(pixCode));
+    const isCopied = await setStringAsync(pixCode);
+    if (!isCopied) return;
     playSuccessHaptic();
+    showSnackbar(t("pix.copied"));
   }
 
   return (
@@ -32,7 +32,6 @@ export function PixPayment({ pixCode }: { pixCode: string }): ReactNode {
         </Text>
       </View>
       <Button label={t("pix.copy")} icon="copy" onPress={handleCopy} />
-      {isCopied && <Notice tone="success" message={t("pix.copied")} />}
       {/* Scanners need dark modules inside a light margin, so this ignores the theme. */}
       <View
         accessible
