@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { FlatList } from "react-native";
 
-import { goOnline, renderApp, setUpAppTests } from "../../support/app";
+import { goOnline, pressControl, renderApp, setUpAppTests } from "../../support/app";
 import { createDentist } from "../../support/factories/users";
 
 const server = setUpAppTests();
@@ -15,6 +16,15 @@ it.each([
 
   const tabs = await screen.findAllByRole("tab");
   expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(expectedLabels);
+});
+
+it("scrolls the list to offset 0 on a press of the selected tab", async () => {
+  const scrollToOffset = jest.spyOn(FlatList.prototype, "scrollToOffset");
+  await renderApp(server, { signedInAs: await createDentist(server), route: "/dentist/bookings" });
+
+  await pressControl("Bookings", "tab");
+
+  await waitFor(() => expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true }));
 });
 
 it("removes the offline banner when the connection returns", async () => {

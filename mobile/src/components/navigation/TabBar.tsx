@@ -31,6 +31,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       {state.routes.map((route, index) => {
         const { title, tabBarIcon, tabBarBadge = 0 } = descriptors[route.key]?.options ?? {};
         const isSelected = index === state.index;
+
+        function handlePress(): void {
+          // `useScrollToTop` handles this event for the selected tab.
+          navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+          if (!isSelected) navigation.navigate(route.name, route.params);
+        }
+
         return (
           <Touchable
             key={route.key}
@@ -38,7 +45,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             aria-label={title}
             aria-selected={isSelected}
             aria-valuetext={tabBarBadge ? String(tabBarBadge) : undefined}
-            onPress={() => navigation.navigate(route.name, route.params)}
+            onPress={handlePress}
             className="min-w-16 shrink grow items-center gap-0.5 pb-1.5 pt-2"
           >
             <View

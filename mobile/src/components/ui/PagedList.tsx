@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useScrollToTop } from "expo-router";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList } from "react-native";
 
 import { useIsOnline } from "@/hooks/api/useIsOnline";
@@ -42,6 +43,8 @@ export function PagedList<Item extends { id: string }>({
   const isOnline = useIsOnline();
   const contentStyle = useScrollContentStyle(SPACING.item, bottomOffset);
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
 
   // FlatList reports each end once. Keeping it as state lets paging resume after a refetch, and
   // continue after a page that adds no row.
@@ -67,6 +70,7 @@ export function PagedList<Item extends { id: string }>({
         <ErrorNotice error={error} onRetry={query.refetch} className="mx-4 my-2" />
       )}
       <FlatList
+        ref={listRef}
         accessibilityLabel={label}
         data={items}
         keyExtractor={(item) => item.id}

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useScrollToTop } from "expo-router";
+import { useRef, type ReactNode } from "react";
 import { ScrollView } from "react-native";
 
 import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
@@ -15,8 +16,12 @@ interface ScrollAreaProps {
 export function ScrollArea({ onRefresh, children }: ScrollAreaProps): ReactNode {
   const contentStyle = useScrollContentStyle(SPACING.section);
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
