@@ -70,13 +70,29 @@ export function createFakeNetwork() {
     return () => void interceptions.delete(interception);
   }
 
+  /** Fails the matching requests, uploads included, until the returned function is called. */
+  function failRequests(pattern: RequestPattern, failure: RequestFailure = 500) {
+    return addInterception({ pattern, send: (config) => simulateFailure(config, failure) });
+  }
+
   return {
     httpAdapter,
     /** Every request that the app attempted, oldest first, such as `POST /bookings`. */
     requests,
-    /** Fails the matching requests, uploads included, until the returned function is called. */
-    failRequests(pattern: RequestPattern, failure: RequestFailure = 500) {
-      return addInterception({ pattern, send: (config) => simulateFailure(config, failure) });
+    failRequests,
+    /** Loses the response to the next matching request, and fails every later request until `end`. */
+    startOutageAfter(pattern: RequestPattern) {
+      let lostStatus: number | undefined;
+      let removeInterception = addInterception({
+        pattern,
+        async send(config) {
+          lostStatus = (await sendRequest(config)).status;
+          removeInterception();
+          removeInterception = failRequests(/./, "network");
+          return simulateFailure(config, "timeout");
+        },
+      });
+      return { getLostStatus: () => lostStatus, end: () => removeInterception() };
     },
     /** Keeps the matching requests pending until the returned function is called. */
     pauseRequests(pattern: RequestPattern) {
