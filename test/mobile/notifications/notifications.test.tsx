@@ -1,5 +1,5 @@
 import { timeoutManager } from "@tanstack/react-query";
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 
 import { PushPermissionError } from "@/services/PushPermissionError";
@@ -36,8 +36,8 @@ async function openNotificationSettings() {
   return { dentist, device: await launchAs(dentist, { route: "/account/notifications" }) };
 }
 
-async function setSwitch(name, value) {
-  await fireEventAsync(screen.getByRole("switch", { name }), "valueChange", value);
+async function toggleSwitch(name) {
+  await pressControl(name, "switch");
   await waitUntilIdle();
 }
 
@@ -172,7 +172,7 @@ describe("settings", () => {
   ])("saves the %s switch as %s", async (name, field) => {
     const { dentist } = await openNotificationSettings();
 
-    await setSwitch(name, false);
+    await toggleSwitch(name);
 
     expect((await dentist.get("/me")).body[field]).toBe(false);
   });
@@ -181,7 +181,7 @@ describe("settings", () => {
     const { device } = await openNotificationSettings();
     device.network.failRequests("PATCH /me");
 
-    await setSwitch("Reminders", false);
+    await toggleSwitch("Reminders");
 
     expect(screen.getByRole("alert")).toBeOnTheScreen();
     expect(screen.getByRole("switch", { name: "Reminders" })).toBeChecked();
@@ -196,7 +196,7 @@ describe("settings", () => {
   async function denyPushPermission() {
     const { device } = await openNotificationSettings();
     jest.spyOn(device.pushGateway, "register").mockRejectedValueOnce(new PushPermissionError());
-    await setSwitch("Push notifications", true);
+    await toggleSwitch("Push notifications");
     return device;
   }
 

@@ -24,6 +24,7 @@ export function WeekCountStepper({ weekCount, onChange }: WeekCountStepperProps)
           icon="remove"
           label={t("weekly.fewerWeeks")}
           isDisabled={weekCount <= MIN_WEEK_COUNT}
+          isRepeatable
           onPress={() => onChange(weekCount - 1)}
         />
         <Text
@@ -38,6 +39,7 @@ export function WeekCountStepper({ weekCount, onChange }: WeekCountStepperProps)
           icon="add"
           label={t("weekly.moreWeeks")}
           isDisabled={weekCount >= MAX_WEEK_COUNT}
+          isRepeatable
           onPress={() => onChange(weekCount + 1)}
         />
       </View>

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { useSinglePress } from "@/hooks/ui/useSinglePress";
 import { useTheme } from "@/hooks/ui/useTheme";
 
 import { Icon } from "./Icon";
@@ -21,7 +20,6 @@ export function ActionRow({
   ...labelProps
 }: ActionRowProps): ReactNode {
   const { colors } = useTheme();
-  const handlePress = useSinglePress(onPress);
 
   return (
     <Touchable
@@ -30,7 +28,7 @@ export function ActionRow({
       aria-busy={isLoading}
       accessibilityHint={labelProps.description}
       disabled={isDisabled || isLoading}
-      onPress={handlePress}
+      onPress={onPress}
       className={ROW_CLASSES}
     >
       <RowLabel {...labelProps} />

@@ -5,7 +5,6 @@ import { ActivityIndicator } from "react-native";
 import type { IconName } from "@/constants/icons";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
-import { useSinglePress } from "@/hooks/ui/useSinglePress";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { TONES } from "@/tokens/tones";
 
@@ -58,7 +57,6 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const handlePress = useSinglePress(onPress);
   const color = variant === "solid" ? "on-fill" : TONES[tone].textColor;
 
   return (
@@ -66,7 +64,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading || (requiresNetwork && !isOnline)}
-      onPress={handlePress}
+      onPress={onPress}
       className={mergeClassNames(
         getButtonClasses({ variant, tone, size }),
         isLoading && "opacity-80",

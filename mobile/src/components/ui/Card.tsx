@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
-import { useSinglePress } from "@/hooks/ui/useSinglePress";
 import { TONES, type Tone } from "@/tokens/tones";
 
 import { Touchable } from "./Touchable";
@@ -24,7 +23,6 @@ export function Card({
   className,
   children,
 }: CardProps): ReactNode {
-  const handlePress = useSinglePress(() => onPress?.());
   const cardClassName = mergeClassNames(
     "overflow-hidden rounded-card border border-divider bg-card p-4",
     railTone && "pl-7",
@@ -37,7 +35,7 @@ export function Card({
   );
 
   return onPress ? (
-    <Touchable aria-label={accessibilityLabel} onPress={handlePress} className={cardClassName}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} className={cardClassName}>
       {rail}
       {children}
     </Touchable>

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
+import { useSinglePress } from "@/hooks/ui/useSinglePress";
+
 import { Text } from "./Text";
 
 interface DialogFrameProps {
@@ -13,6 +15,7 @@ interface DialogFrameProps {
 
 /** The scrim and the centred card of a dialog. It covers its parent. */
 export function DialogFrame({ title, message, onDismiss, children }: DialogFrameProps): ReactNode {
+  const handleScrimPress = useSinglePress(onDismiss);
   return (
     <View
       accessibilityViewIsModal
@@ -25,7 +28,7 @@ export function DialogFrame({ title, message, onDismiss, children }: DialogFrame
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="grow items-center justify-center px-6 py-16"
         >
-          <Pressable aria-hidden onPress={onDismiss} className="absolute inset-0" />
+          <Pressable aria-hidden onPress={handleScrimPress} className="absolute inset-0" />
           <View className="w-full max-w-sm gap-4 rounded-sheet border border-divider bg-card p-5">
             <View className="gap-2">
               <Text role="heading" variant="heading">

@@ -17,6 +17,7 @@ interface IconButtonProps {
   color?: ColorName;
   badgeCount?: number;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   className?: string;
 }
 
@@ -27,13 +28,15 @@ export function IconButton({
   color,
   badgeCount = 0,
   isDisabled,
+  isRepeatable,
   className,
 }: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={mergeClassNames("size-11 items-center justify-center rounded-full", className)}
     >
       <Icon name={icon} size={22} color={color} />

@@ -37,6 +37,7 @@ export function MonthStepper({
         icon="chevronLeft"
         label={t("actions.previousMonth")}
         isDisabled={minMonth !== undefined && month <= minMonth}
+        isRepeatable
         onPress={() => addMonths(-1)}
       />
       <Text role="heading" className="flex-1 text-center font-semibold">
@@ -46,6 +47,7 @@ export function MonthStepper({
         icon="chevronRight"
         label={t("actions.nextMonth")}
         isDisabled={maxMonth !== undefined && month >= maxMonth}
+        isRepeatable
         onPress={() => addMonths(1)}
       />
     </View>

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import type { IconName } from "@/constants/icons";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
-import { useSinglePress } from "@/hooks/ui/useSinglePress";
 import { TONES, type Tone } from "@/tokens/tones";
 
 import { Icon } from "./Icon";
@@ -37,7 +36,6 @@ export function Notice({
   className,
 }: NoticeProps): ReactNode {
   const { tintClassName, textColor } = TONES[tone];
-  const handleActionPress = useSinglePress(() => action?.onPress());
   useAnnouncement(tone === "danger" ? message : undefined);
 
   return (
@@ -55,10 +53,7 @@ export function Notice({
           {message}
         </Text>
         {action && (
-          <Touchable
-            onPress={handleActionPress}
-            className="-mb-3 -mt-1.5 justify-center self-start"
-          >
+          <Touchable onPress={action.onPress} className="-mb-3 -mt-1.5 justify-center self-start">
             <Text variant="label" color={textColor} className="font-semibold underline">
               {action.label}
             </Text>

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
 import type { IconName } from "@/constants/icons";
-import { useSinglePress } from "@/hooks/ui/useSinglePress";
 
 import { IconCircle } from "./IconCircle";
 import { Text } from "./Text";
@@ -16,12 +15,11 @@ interface QuickActionProps {
 
 /** Up to four of these share the width of a `flex-row`. */
 export function QuickAction({ icon, label, onPress, isDisabled }: QuickActionProps): ReactNode {
-  const handlePress = useSinglePress(onPress);
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={handlePress}
+      onPress={onPress}
       className="flex-1 items-center gap-1.5"
     >
       <IconCircle icon={icon} />

@@ -4,6 +4,7 @@ import { Switch, View } from "react-native";
 import { useTheme } from "@/hooks/ui/useTheme";
 
 import { ROW_CLASSES, RowLabel, type RowLabelProps } from "./RowLabel";
+import { Touchable } from "./Touchable";
 
 interface SwitchRowProps extends Pick<RowLabelProps, "label" | "description" | "icon"> {
   value: boolean;
@@ -11,6 +12,7 @@ interface SwitchRowProps extends Pick<RowLabelProps, "label" | "description" | "
   isDisabled?: boolean;
 }
 
+/** The whole row is the control. The native Switch only displays `value`. */
 export function SwitchRow({
   value,
   onChange,
@@ -19,16 +21,23 @@ export function SwitchRow({
 }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View className={ROW_CLASSES}>
+    <Touchable
+      role="switch"
+      aria-label={labelProps.label}
+      aria-checked={value}
+      accessibilityHint={labelProps.description}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      className={ROW_CLASSES}
+    >
       <RowLabel {...labelProps} />
-      <Switch
-        accessibilityLabel={labelProps.label}
-        value={value}
-        onValueChange={onChange}
-        disabled={isDisabled}
-        thumbColor={colors["on-fill"]}
-        trackColor={{ false: colors.outline, true: colors["brand-fill"] }}
-      />
-    </View>
+      <View aria-hidden pointerEvents="none">
+        <Switch
+          value={value}
+          thumbColor={colors["on-fill"]}
+          trackColor={{ false: colors.outline, true: colors["brand-fill"] }}
+        />
+      </View>
+    </Touchable>
   );
 }

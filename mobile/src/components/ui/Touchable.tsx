@@ -2,12 +2,27 @@ import type { ReactNode } from "react";
 import { Pressable, type PressableProps } from "react-native";
 
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
+import { useSinglePress } from "@/hooks/ui/useSinglePress";
 
-/** The base of every control: a 44-point target that dims when it is pressed or disabled. */
-export function Touchable({ className, ...props }: PressableProps): ReactNode {
+export interface TouchableProps extends PressableProps {
+  /** Return the promise of a request, so that presses are ignored until it settles. */
+  onPress(): unknown;
+  /** For a stepper, where each tap of a quick sequence counts. */
+  isRepeatable?: boolean;
+}
+
+/** The base of every control: a 44-point target that dims when pressed, and acts once per double tap. */
+export function Touchable({
+  className,
+  onPress,
+  isRepeatable,
+  ...props
+}: TouchableProps): ReactNode {
+  const handlePress = useSinglePress(onPress, isRepeatable);
   return (
     <Pressable
       role="button"
+      onPress={handlePress}
       className={mergeClassNames(
         "min-h-11 min-w-11 active:opacity-60",
         props.disabled && "opacity-40",

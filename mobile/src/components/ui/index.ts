@@ -44,5 +44,5 @@ export { SwitchRow } from "./SwitchRow";
 export { TabHeader } from "./TabHeader";
 export { Text } from "./Text";
 export { TextField } from "./TextField";
-export { Touchable } from "./Touchable";
+export { Touchable, type TouchableProps } from "./Touchable";
 export { UnsavedChangesGuard } from "./UnsavedChangesGuard";
