@@ -6,6 +6,7 @@ export const queryKeys = {
   addressSuggestions: (query: object) => ["addressSuggestions", query],
   legalTexts: (language: string) => ["legalTexts", language],
   passkeys: ["passkeys"],
+  supportContact: ["supportContact"],
   checkoutQuote: (request: object) => ["checkoutQuote", request],
   currentUser: ["currentUser"],
   payoutAccount: ["payoutAccount"],
