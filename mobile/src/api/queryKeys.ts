@@ -48,5 +48,6 @@ export const queryKeys = {
   },
   pushRegistration: ["pushRegistration"],
   locationPermission: ["locationPermission"],
+  locationSuggestions: (query: object) => ["locationSuggestions", query],
   citySuggestions: (query: object) => ["citySuggestions", query],
 } as const;

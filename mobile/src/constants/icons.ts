@@ -74,6 +74,7 @@ export const ICONS = {
   share: { sf: "square.and.arrow.up", material: "share" },
   show: { sf: "eye", material: "visibility" },
   signOut: { sf: "rectangle.portrait.and.arrow.right", material: "logout" },
+  sort: { sf: "arrow.up.arrow.down", material: "swap_vert" },
   star: { sf: "star", material: "star" },
   sterilisation: { sf: "sparkles", material: "sanitizer" },
   success: { sf: "checkmark.circle", material: "check_circle" },

@@ -22,6 +22,7 @@ export type { DayAppearance } from "./MonthCalendarDay";
 export { MonthStepper } from "./MonthStepper";
 export { Notice } from "./Notice";
 export { OptionRow } from "./OptionRow";
+export { OptionSheet } from "./OptionSheet";
 export { PagedList } from "./PagedList";
 export { PickerField } from "./PickerField";
 export { QueryFallback, QueryState } from "./QueryState";
