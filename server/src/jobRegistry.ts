@@ -6,7 +6,7 @@ import { cleanUpAbandonedUploadsJob } from "./modules/media/pendingUploads";
 import { notificationEmailJob, notificationPushJob } from "./modules/notifications/deliveryJobs";
 import { reminderJob } from "./modules/notifications/reminderJob";
 import { syncPayoutAccountJob } from "./modules/payments/payoutAccounts";
-import { holdExpiryJob, paymentReconciliationJob } from "./modules/reconciliation/jobs";
+import { holdExpiryJob, reconciliationJobs } from "./modules/reconciliation/jobs";
 import { sendSecurityNoticeJob } from "./modules/securityNotices/securityNotices";
 import type { PollingJob, QueueJob } from "./jobs/types";
 
@@ -14,7 +14,7 @@ import type { PollingJob, QueueJob } from "./jobs/types";
 export const pollingJobs: PollingJob[] = [
   holdExpiryJob,
   bookingDeadlineJob,
-  paymentReconciliationJob,
+  ...reconciliationJobs,
   reminderJob,
   cleanUpAbandonedUploadsJob,
   deleteExpiredRowsJob,

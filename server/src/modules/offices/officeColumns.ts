@@ -47,6 +47,7 @@ export const OFFICE_POLICIES = {
   suspendedAt: { visibleTo: "self", onDeletion: KEEP, isCopied: false },
 
   idempotencyKey: { visibleTo: "server", onDeletion: KEEP, isCopied: false },
+  requestHash: { visibleTo: "server", onDeletion: null, isCopied: false },
   // Generated columns, which follow their inputs.
   approximateVector: { visibleTo: "server", onDeletion: KEEP, isCopied: false },
   ratingScore: { visibleTo: "server", onDeletion: KEEP, isCopied: false },
