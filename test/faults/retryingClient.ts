@@ -15,6 +15,7 @@ const EXPECTED_PROBLEM_CODES = [
   "payment_provider_unavailable",
   "service_unavailable",
   "slot_unavailable",
+  "too_many_abandoned_checkouts",
   "too_many_unpaid_checkouts",
   "unauthenticated",
 ];

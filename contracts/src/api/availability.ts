@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { addFieldError } from "../input/fieldErrors";
 import { dateField, monthField } from "../input/fields";
+import { BOOKING_STATUSES } from "../rules/bookings";
 import { BASE_PERIODS, PERIODS } from "../rules/periods";
 import { ISO_WEEKDAYS } from "../rules/schedule";
 import { dateSchema, idParamsSchema, idSchema, periodSchema } from "./common";
@@ -45,10 +46,18 @@ const availabilityQuerySchema = z
   })
   .superRefine(validateDateOrder);
 
-const availabilitySchema = z.object({
+/** The bookings of a series that share a status are one entry, with the first one's `id`. */
+const ownBookingSchema = z.object({
+  id: idSchema,
+  status: z.enum(BOOKING_STATUSES),
+  slots: z.array(z.object({ date: dateSchema, period: periodSchema })),
+});
+
+export const availabilitySchema = z.object({
   firstDate: dateSchema.describe("The first date of the booking window: the office's tomorrow"),
   lastDate: dateSchema.describe("The last date of the booking window"),
   days: z.array(z.object({ date: dateSchema, availablePeriods: z.array(periodSchema) })),
+  ownBookings: z.array(ownBookingSchema).describe("The caller's active bookings, latest first"),
 });
 
 const blocksBodySchema = z.object({
@@ -95,6 +104,7 @@ const calendarSchema = z.object({
 });
 
 export type AvailabilityQuery = z.output<typeof availabilityQuerySchema>;
+export type OwnBooking = z.output<typeof ownBookingSchema>;
 export type Availability = z.output<typeof availabilitySchema>;
 export type BlocksBody = z.output<typeof blocksBodySchema>;
 export type Blocks = z.output<typeof blocksSchema>;

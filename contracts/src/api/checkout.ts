@@ -4,6 +4,7 @@ import { addFieldError } from "../input/fieldErrors";
 import { dateField, idField } from "../input/fields";
 import { PAYMENT_METHODS } from "../rules/bookings";
 import { areSlotsOverlapping, MAX_SLOTS_PER_CHECKOUT } from "../rules/periods";
+import { availabilitySchema } from "./availability";
 import { bookingDetailSchema, bookingSeriesSchema, bookingSlotSchema } from "./bookings";
 import { centsSchema, idempotencyHeadersSchema, instantSchema, periodSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
@@ -38,11 +39,16 @@ const checkoutRequestSchema = selectionSchema.extend({
 const quoteSchema = z.object({
   slots: z.array(bookingSlotSchema),
   unavailableSlots: z.array(slotSchema),
+  // These two explain why a slot is unavailable.
+  firstDate: availabilitySchema.shape.firstDate,
+  ownBookings: availabilitySchema.shape.ownBookings,
   subtotalCents: centsSchema,
   feeCents: centsSchema,
   totalCents: centsSchema,
   /** Of the first date, in a series. It can be in the past. */
   refundDeadlineAt: instantSchema.nullable(),
+  /** A slot ends more than `PIX_REFUND_WINDOW_DAYS` from now. */
+  exceedsPixRefundWindow: z.boolean(),
 });
 
 export type QuoteRequest = z.output<typeof quoteRequestSchema>;

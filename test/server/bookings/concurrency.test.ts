@@ -61,7 +61,7 @@ describe("concurrent checkouts", () => {
           checkout,
           office,
           now,
-          requestHash: period,
+          requestIdentity: { idempotencyKey: null, requestHash: period },
           plan: await planCheckout(db, office, checkout, now),
         };
       }),
@@ -73,8 +73,8 @@ describe("concurrent checkouts", () => {
       ),
     );
 
-    expect(results.map((result) => result.reason?.constraint ?? "booked").sort()).toEqual([
-      "booked",
+    expect(results.map((result) => result.reason?.constraint ?? result.status).sort()).toEqual([
+      "fulfilled",
       "slot_occupancies_pkey",
     ]);
   });

@@ -33,6 +33,15 @@ describe("the limit of 20 media items", () => {
 });
 
 describe("an upload that repeats an Idempotency-Key", () => {
+  it("answers 422 if the file differs", async () => {
+    const { uploadFile } = await createUploadTarget(server);
+    await uploadFile(TINY_PHOTO, RETRY_HEADERS);
+
+    const response = await uploadFile(Buffer.concat([TINY_PHOTO, Buffer.of(0)]), RETRY_HEADERS);
+
+    expect(response.body).toMatchObject({ status: 422, code: "idempotency_key_reused" });
+  });
+
   it("returns the first record, also when that was the 20th", async () => {
     const { owner, office, uploadFile } = await createUploadTarget(server);
     await uploadPhotos(owner, office.id, 19);

@@ -36,6 +36,27 @@ describe("POST /offices", () => {
     expect(second).toMatchObject({ status: 201, body: { id: first.body.id } });
   });
 
+  it("answers 422 to a used Idempotency-Key with another title", async () => {
+    const owner = await createUnverifiedOwner(server);
+    await postWithKey(owner);
+
+    const response = await owner.post(
+      "/offices",
+      { title: "Sala 3" },
+      { "idempotency-key": "key-1" },
+    );
+
+    expect(response.body).toMatchObject({ status: 422, code: "idempotency_key_reused" });
+  });
+
+  it("returns a draft without a requestHash, as 0.1.0 stored it, for its Idempotency-Key", async () => {
+    const owner = await createUnverifiedOwner(server);
+    const { id } = (await postWithKey(owner)).body;
+    await server.dependencies.db.updateTable("offices").set({ requestHash: null }).execute();
+
+    expect((await postWithKey(owner)).body.id).toBe(id);
+  });
+
   it("creates a draft with an Idempotency-Key that another owner has used", async () => {
     await postWithKey(await createUnverifiedOwner(server));
     const advertiser = await createUnverifiedOwner(server);

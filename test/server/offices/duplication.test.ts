@@ -32,6 +32,16 @@ describe("POST /offices/:id/duplicate", () => {
     expect(response).toMatchObject({ status: 201, body: firstResponse.body });
   });
 
+  it("answers 422 to an Idempotency-Key that duplicated another office", async () => {
+    const { owner, office } = await createDraftOffice(server);
+    const headers = { "idempotency-key": "key-1" };
+    const { body: copy } = await owner.post(`/offices/${office.id}/duplicate`, {}, headers);
+
+    const response = await owner.post(`/offices/${copy.id}/duplicate`, {}, headers);
+
+    expect(response.body).toMatchObject({ status: 422, code: "idempotency_key_reused" });
+  });
+
   it("makes an unrated draft of a published and rated office", async () => {
     const { owner, office } = await createPublishedOffice(server);
     await server.dependencies.db

@@ -10,6 +10,7 @@ import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, createValidationError } from "../../http/problem";
 import { getAvailablePeriodsByDate } from "./availableSlots";
 import { DEFAULT_TIME_ZONE, getBookingWindow } from "./bookingWindow";
+import { listOwnBookings } from "./ownBookings";
 
 /** The dentist's calendar. The owner previews it as if the office were published. */
 export async function getAvailability(
@@ -45,5 +46,5 @@ export async function getAvailability(
     date,
     availablePeriods: periodsByDate.get(date) ?? [],
   }));
-  return { ...window, days };
+  return { ...window, days, ownBookings: await listOwnBookings(db, viewerId, officeId) };
 }

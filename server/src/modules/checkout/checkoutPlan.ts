@@ -21,6 +21,8 @@ interface PlannedSlot extends Slot {
 }
 
 export interface CheckoutPlan extends PriceBreakdown {
+  /** The first date of the booking window. */
+  firstDate: string;
   /** The slots of each booking, in chronological order. */
   slotGroups: PlannedSlot[][];
   slotsOutsideWindow: Slot[];
@@ -68,6 +70,7 @@ export async function planCheckout(
   const slotGroups = request.isSeries ? groupSlotsByDate(plannedSlots) : [plannedSlots];
   return {
     ...sumPriceBreakdowns(slotGroups.map(calculatePriceBreakdown)),
+    firstDate,
     slotGroups,
     slotsOutsideWindow,
     unavailableSlots,

@@ -1,58 +1,17 @@
-import { hash } from "node:crypto";
+import { compareSlots } from "@meumocho/contracts";
 
-import { compareSlots, MAX_UNPAID_CHECKOUTS } from "@meumocho/contracts";
-
-import type { Transaction } from "../../db/database";
 import { lockOffice, lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
+import { findPreviousResult, identifyRequest } from "../../http/idempotency";
 import { createValidationError, ProblemError } from "../../http/problem";
 import type { PaymentRow } from "../payments/paymentRows";
 import { getBookableOffice } from "./bookableOffice";
+import {
+  assertBelowAbandonedCheckoutLimit,
+  assertBelowUnpaidCheckoutLimit,
+} from "./checkoutLimits";
 import { planCheckout, type CheckoutPlan } from "./checkoutPlan";
 import { insertCheckout, type Checkout } from "./insertCheckout";
-
-function hashCheckout({ officeId, method, isSeries, slots }: Checkout): string {
-  return hash("sha256", JSON.stringify([officeId, method, isSeries, slots.toSorted(compareSlots)]));
-}
-
-async function findRepeatedPayment(
-  transaction: Transaction,
-  checkout: Checkout,
-): Promise<PaymentRow | undefined> {
-  if (checkout.idempotencyKey === undefined) return undefined;
-  const payment = await transaction
-    .selectFrom("payments")
-    .selectAll()
-    .where("dentistId", "=", checkout.dentistId)
-    .where("idempotencyKey", "=", checkout.idempotencyKey)
-    .executeTakeFirst();
-  if (payment && payment.requestHash !== hashCheckout(checkout)) {
-    throw new ProblemError(
-      "idempotency_key_reused",
-      "Idempotency-Key was already used for a different request",
-    );
-  }
-  return payment;
-}
-
-async function assertBelowUnpaidCheckoutLimit(
-  transaction: Transaction,
-  dentistId: string,
-): Promise<void> {
-  const unpaidCheckouts = await transaction
-    .selectFrom("bookings")
-    .select("paymentId")
-    .distinct()
-    .where("dentistId", "=", dentistId)
-    .where("status", "=", "pending_payment")
-    .execute();
-  if (unpaidCheckouts.length >= MAX_UNPAID_CHECKOUTS) {
-    throw new ProblemError(
-      "too_many_unpaid_checkouts",
-      `A dentist can have at most ${MAX_UNPAID_CHECKOUTS} unpaid checkouts`,
-    );
-  }
-}
 
 function assertPlanMatchesRequest(
   plan: CheckoutPlan,
@@ -85,23 +44,25 @@ function assertPlanMatchesRequest(
 
 /** Commits the payment, its bookings and their occupancies. A repeated request finds its payment. */
 export function holdSlots({ clock, db }: Dependencies, checkout: Checkout): Promise<PaymentRow> {
-  return db.transaction().execute(async (transaction) => {
-    await lockUser(transaction, checkout.dentistId);
-    const repeatedPayment = await findRepeatedPayment(transaction, checkout);
-    if (repeatedPayment) return repeatedPayment;
+  const { dentistId, idempotencyKey, isSeries, method, officeId } = checkout;
+  const slots = checkout.slots.toSorted(compareSlots);
+  const requestIdentity = identifyRequest(idempotencyKey, [officeId, method, isSeries, slots]);
 
-    await lockOffice(transaction, checkout.officeId);
+  return db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, dentistId);
+    const previousPayment = await findPreviousResult(
+      transaction.selectFrom("payments").selectAll().where("dentistId", "=", dentistId),
+      requestIdentity,
+    );
+    if (previousPayment) return previousPayment;
+    await assertBelowAbandonedCheckoutLimit(transaction, dentistId, clock.now());
+    await assertBelowUnpaidCheckoutLimit(transaction, dentistId);
+
+    await lockOffice(transaction, officeId);
     const now = clock.now();
-    const office = await getBookableOffice(transaction, checkout.officeId, checkout.dentistId);
+    const office = await getBookableOffice(transaction, officeId, dentistId);
     const plan = await planCheckout(transaction, office, checkout, now);
     assertPlanMatchesRequest(plan, checkout);
-    await assertBelowUnpaidCheckoutLimit(transaction, checkout.dentistId);
-    return insertCheckout(transaction, {
-      checkout,
-      requestHash: hashCheckout(checkout),
-      office,
-      plan,
-      now,
-    });
+    return insertCheckout(transaction, { checkout, requestIdentity, office, plan, now });
   });
 }

@@ -1,21 +1,15 @@
 import { randomUUID } from "node:crypto";
 
-import {
-  calculatePriceBreakdown,
-  getBasePeriods,
-  HOLD_MINUTES,
-  type CheckoutRequest,
-} from "@meumocho/contracts";
+import type { CheckoutRequest } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
-import { addMilliseconds, MINUTE_MS, SECOND_MS } from "../../time/durations";
+import type { RequestIdentity } from "../../http/idempotency";
+import { insertBookings } from "../bookings/insertBookings";
+import { insertPayment } from "../payments/insertPayment";
 import type { PaymentRow } from "../payments/paymentRows";
 import { buildBookingReturnUrl } from "../payments/returnPage";
 import type { BookableOffice } from "./bookableOffice";
 import type { CheckoutPlan } from "./checkoutPlan";
-
-/** Longer than the provider timeout, so that polling does not overlap the request's own call. */
-const FIRST_POLL_DELAY_MS = 15 * SECOND_MS;
 
 export interface Checkout extends CheckoutRequest {
   dentistId: string;
@@ -26,73 +20,45 @@ export interface Checkout extends CheckoutRequest {
 
 interface NewCheckout {
   checkout: Checkout;
-  requestHash: string;
+  requestIdentity: RequestIdentity;
   office: BookableOffice;
   plan: CheckoutPlan;
   now: Date;
 }
 
-/** One statement for all five tables, because the office lock is held meanwhile. */
-export function insertCheckout(
+export async function insertCheckout(
   transaction: Transaction,
-  { checkout, requestHash, office, plan, now }: NewCheckout,
+  { checkout, requestIdentity, office, plan, now }: NewCheckout,
 ): Promise<PaymentRow> {
-  const { dentistId, idempotencyKey, isSeries, method, officeId } = checkout;
-  const paymentId = randomUUID();
+  const { dentistId, isSeries, method, officeId } = checkout;
   const firstBookingId = randomUUID();
   const bookings = plan.slotGroups.map((slots, index) => ({
     id: index === 0 ? firstBookingId : randomUUID(),
     slots,
   }));
 
-  const bookingRows = bookings.map(({ id, slots }, index) => ({
-    id,
-    paymentId,
+  const payment = await insertPayment(transaction, {
+    ...requestIdentity,
+    id: randomUUID(),
+    officeId,
+    dentistId,
+    isSeries,
+    bookingCount: bookings.length,
+    method,
+    payoutAccountId: office.payoutAccountId,
+    ownerCents: plan.subtotalCents,
+    platformCents: plan.feeCents,
+    returnUrl: buildBookingReturnUrl(checkout.origin, firstBookingId),
+    createdAt: now,
+  });
+  const sharedValues = {
+    ...office.snapshot,
+    paymentId: payment.id,
     officeId,
     dentistId,
     ownerId: office.ownerId,
-    position: index + 1,
-    ...calculatePriceBreakdown(slots),
-    startsAt: new Date(Math.min(...slots.map((slot) => slot.startsAt.getTime()))),
-    endsAt: new Date(Math.max(...slots.map((slot) => slot.endsAt.getTime()))),
     createdAt: now,
-    ...office.snapshot,
-  }));
-  const slotRows = bookings.flatMap(({ id, slots }) =>
-    slots.map((slot) => ({ bookingId: id, ...slot })),
-  );
-  const occupancyRows = slotRows.flatMap(({ bookingId, date, period }) =>
-    getBasePeriods(period).map((basePeriod) => ({ officeId, date, period: basePeriod, bookingId })),
-  );
-  const eventRows = bookings.map(({ id }) => ({
-    bookingId: id,
-    type: "created" as const,
-    createdAt: now,
-  }));
-
-  return transaction
-    .with("newBookings", (db) => db.insertInto("bookings").values(bookingRows))
-    .with("newSlots", (db) => db.insertInto("bookingSlots").values(slotRows))
-    .with("newOccupancies", (db) => db.insertInto("slotOccupancies").values(occupancyRows))
-    .with("newEvents", (db) => db.insertInto("bookingEvents").values(eventRows))
-    .insertInto("payments")
-    .values({
-      id: paymentId,
-      officeId,
-      dentistId,
-      isSeries,
-      bookingCount: bookings.length,
-      method,
-      payoutAccountId: office.payoutAccountId,
-      ownerCents: plan.subtotalCents,
-      platformCents: plan.feeCents,
-      idempotencyKey,
-      requestHash,
-      returnUrl: buildBookingReturnUrl(checkout.origin, firstBookingId),
-      createdAt: now,
-      expiresAt: addMilliseconds(now, HOLD_MINUTES[method] * MINUTE_MS),
-      nextPollAt: addMilliseconds(now, FIRST_POLL_DELAY_MS),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  };
+  await insertBookings(transaction, sharedValues, bookings);
+  return payment;
 }

@@ -1,6 +1,8 @@
-import type { Quote, QuoteRequest } from "@meumocho/contracts";
+import { PIX_REFUND_WINDOW_DAYS, type Quote, type QuoteRequest } from "@meumocho/contracts";
 
 import type { Dependencies } from "../../dependencies";
+import { addMilliseconds, DAY_MS } from "../../time/durations";
+import { listOwnBookings } from "../availability/ownBookings";
 import { getRefundDeadline } from "../bookings/refundRules";
 import { getBookableOffice } from "./bookableOffice";
 import { planCheckout } from "./checkoutPlan";
@@ -11,7 +13,9 @@ export async function quoteCheckout(
   request: QuoteRequest,
 ): Promise<Quote> {
   const office = await getBookableOffice(db, request.officeId, dentistId);
-  const plan = await planCheckout(db, office, request, clock.now());
+  const now = clock.now();
+  const plan = await planCheckout(db, office, request, now);
+  const pixRefundWindowEnd = addMilliseconds(now, PIX_REFUND_WINDOW_DAYS * DAY_MS);
   const slots = plan.slotGroups.flat();
   return {
     ...plan,
@@ -21,6 +25,8 @@ export async function quoteCheckout(
       endsAt: slot.endsAt.toISOString(),
     })),
     unavailableSlots: [...plan.slotsOutsideWindow, ...plan.unavailableSlots],
+    ownBookings: await listOwnBookings(db, dentistId, office.id),
+    exceedsPixRefundWindow: slots.some(({ endsAt }) => endsAt > pixRefundWindowEnd),
     refundDeadlineAt: slots[0] ? getRefundDeadline(slots[0].startsAt).toISOString() : null,
   };
 }

@@ -82,6 +82,11 @@ export async function copyOfficeMedia(
   if (rows.length === 0) return;
   await transaction
     .insertInto("media")
-    .values(rows.map(({ id, idempotencyKey, ...row }) => ({ ...row, officeId: targetOfficeId })))
+    .values(
+      rows.map(({ id, idempotencyKey, requestHash, ...row }) => ({
+        ...row,
+        officeId: targetOfficeId,
+      })),
+    )
     .execute();
 }

@@ -7,7 +7,7 @@ import { buildFileUrl } from "./fileKeys";
 
 export type MediaRow = Selectable<DB["media"]>;
 
-export function toMedia({ idempotencyKey, ...row }: MediaRow, origin: string): Media {
+export function toMedia({ idempotencyKey, requestHash, ...row }: MediaRow, origin: string): Media {
   return {
     ...row,
     url: buildFileUrl(origin, row.fileId, row.kind),

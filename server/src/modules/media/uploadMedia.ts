@@ -1,9 +1,13 @@
+import { createHash } from "node:crypto";
+import { createReadStream } from "node:fs";
 import { mkdir } from "node:fs/promises";
 
 import { MAX_MEDIA_PER_OFFICE } from "@meumocho/contracts";
 
+import type { Database } from "../../db/database";
 import { lockOwnOffice, lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
+import { findPreviousResult, identifyRequest, type RequestIdentity } from "../../http/idempotency";
 import { createNotFoundError, ProblemError } from "../../http/problem";
 import type { ConvertedFile } from "./convertedFile";
 import { convertFile } from "./convertFile";
@@ -25,8 +29,13 @@ interface Upload {
   receiveFile(directory: string): Promise<string>;
 }
 
-function findPreviousAttempt(rows: MediaRow[], upload: Upload): MediaRow | undefined {
-  return rows.find((row) => row.idempotencyKey === upload.idempotencyKey);
+function findPreviousMedia(
+  db: Database,
+  officeId: string,
+  requestIdentity: RequestIdentity,
+): Promise<MediaRow | undefined> {
+  const officeMedia = db.selectFrom("media").selectAll().where("officeId", "=", officeId);
+  return findPreviousResult(officeMedia, requestIdentity);
 }
 
 function assertMediaCapacity(rows: MediaRow[]): void {
@@ -37,14 +46,25 @@ function assertMediaCapacity(rows: MediaRow[]): void {
   );
 }
 
-async function storeFiles(
-  { mediaStorage }: Dependencies,
+async function receiveUpload(
   upload: Upload,
   fileId: string,
-): Promise<ConvertedFile["attributes"]> {
+): Promise<{ inputPath: string; requestIdentity: RequestIdentity }> {
   const directory = getTemporaryDirectory(fileId);
   await mkdir(directory, { mode: 0o700 });
-  const { attributes, outputs } = await convertFile(await upload.receiveFile(directory));
+  const inputPath = await upload.receiveFile(directory);
+  const fileHash = createHash("sha256");
+  for await (const chunk of createReadStream(inputPath)) fileHash.update(chunk);
+  const requestIdentity = identifyRequest(upload.idempotencyKey, [fileHash.digest("hex")]);
+  return { inputPath, requestIdentity };
+}
+
+async function storeFiles(
+  { mediaStorage }: Dependencies,
+  inputPath: string,
+  fileId: string,
+): Promise<ConvertedFile["attributes"]> {
+  const { attributes, outputs } = await convertFile(inputPath);
   for (const { variant, path } of outputs) {
     await mediaStorage.putFile(buildFileKey(fileId, variant), path);
   }
@@ -53,25 +73,23 @@ async function storeFiles(
 
 function insertMedia(
   { db }: Dependencies,
-  upload: Upload,
-  fileId: string,
-  attributes: ConvertedFile["attributes"],
+  { ownerId, officeId }: Upload,
+  values: ConvertedFile["attributes"] & RequestIdentity & { fileId: string },
 ): Promise<MediaRow> {
-  const { ownerId, officeId, idempotencyKey } = upload;
   return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, ownerId);
     await lockOwnOffice(transaction, ownerId, officeId);
+    const previousMedia = await findPreviousMedia(transaction, officeId, values);
+    if (previousMedia) return previousMedia;
     const rows = await listMediaRows(transaction, officeId);
-    const previousAttempt = findPreviousAttempt(rows, upload);
-    if (previousAttempt) return previousAttempt;
     assertMediaCapacity(rows);
 
-    if (!(await claimPendingUpload(transaction, fileId))) {
+    if (!(await claimPendingUpload(transaction, values.fileId))) {
       throw new ProblemError("service_unavailable", "The upload timed out");
     }
     return transaction
       .insertInto("media")
-      .values({ ...attributes, officeId, fileId, idempotencyKey, position: rows.length })
+      .values({ ...values, officeId, position: rows.length })
       .returningAll()
       .executeTakeFirstOrThrow();
   });
@@ -87,14 +105,19 @@ export async function uploadMedia(dependencies: Dependencies, upload: Upload): P
     .where("ownerId", "=", upload.ownerId)
     .executeTakeFirstOrThrow(() => createNotFoundError("office", upload.officeId));
   const rows = await listMediaRows(db, upload.officeId);
-  const previousAttempt = findPreviousAttempt(rows, upload);
-  if (previousAttempt) return previousAttempt;
-  assertMediaCapacity(rows);
+  // A retry does not count the item that its first attempt created.
+  assertMediaCapacity(rows.filter((row) => row.idempotencyKey !== upload.idempotencyKey));
 
   const fileId = await insertPendingUpload(dependencies);
   try {
-    const attributes = await callStorage(logger, () => storeFiles(dependencies, upload, fileId));
-    return await insertMedia(dependencies, upload, fileId, attributes);
+    const { inputPath, requestIdentity } = await callStorage(logger, () =>
+      receiveUpload(upload, fileId),
+    );
+    const previousMedia = await findPreviousMedia(db, upload.officeId, requestIdentity);
+    if (previousMedia) return previousMedia;
+
+    const attributes = await callStorage(logger, () => storeFiles(dependencies, inputPath, fileId));
+    return await insertMedia(dependencies, upload, { ...attributes, ...requestIdentity, fileId });
   } finally {
     // A failure here must not replace the upload's result. The polling job repeats the clean-up.
     await cleanUpUpload(dependencies, fileId).catch((error) =>

@@ -11,6 +11,7 @@ import type { Transaction } from "../../db/database";
 import { lockOwnOffice, lockUser } from "../../db/locks";
 import type { Offices } from "../../db/schema";
 import type { Dependencies } from "../../dependencies";
+import { findPreviousResult, identifyRequest, type RequestIdentity } from "../../http/idempotency";
 import { ProblemError } from "../../http/problem";
 import { copyOfficeMedia, deleteOfficeMedia } from "../media/editMedia";
 import { applyAddressChanges, EMPTY_ADDRESS } from "./address";
@@ -44,19 +45,16 @@ async function insertDraft(
 }
 
 /** The id of the office that an earlier attempt created. The caller holds the owner's lock. */
-async function findOfficeIdByKey(
+async function findPreviousOfficeId(
   transaction: Transaction,
   ownerId: string,
-  idempotencyKey: string | undefined,
+  requestIdentity: RequestIdentity,
 ): Promise<string | undefined> {
-  if (idempotencyKey === undefined) return undefined;
-  const office = await transaction
+  const ownOffices = transaction
     .selectFrom("offices")
-    .select("id")
-    .where("ownerId", "=", ownerId)
-    .where("idempotencyKey", "=", idempotencyKey)
-    .executeTakeFirst();
-  return office?.id;
+    .select(["id", "requestHash"])
+    .where("ownerId", "=", ownerId);
+  return (await findPreviousResult(ownOffices, requestIdentity))?.id;
 }
 
 /** Returns the draft's id. */
@@ -66,12 +64,13 @@ export function createDraft(
   { prices = [], ...fields }: NewOffice,
   idempotencyKey: string | undefined,
 ): Promise<string> {
+  const requestIdentity = identifyRequest(idempotencyKey, [fields, prices]);
   const address = applyAddressChanges(EMPTY_ADDRESS, fields);
-  const values = { ...fields, ...address, ownerId, idempotencyKey, createdAt: clock.now() };
+  const values = { ...fields, ...address, ...requestIdentity, ownerId, createdAt: clock.now() };
   return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, ownerId);
-    const existingId = await findOfficeIdByKey(transaction, ownerId, idempotencyKey);
-    return existingId ?? insertDraft(transaction, values, prices);
+    const previousId = await findPreviousOfficeId(transaction, ownerId, requestIdentity);
+    return previousId ?? insertDraft(transaction, values, prices);
   });
 }
 
@@ -83,10 +82,11 @@ export function duplicateOffice(
   changes: Pick<OfficeChanges, "title" | "complement">,
   idempotencyKey: string | undefined,
 ): Promise<string> {
+  const requestIdentity = identifyRequest(idempotencyKey, [officeId, changes]);
   return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, ownerId);
-    const existingId = await findOfficeIdByKey(transaction, ownerId, idempotencyKey);
-    if (existingId) return existingId;
+    const previousId = await findPreviousOfficeId(transaction, ownerId, requestIdentity);
+    if (previousId) return previousId;
 
     const original = await lockOwnOffice(transaction, ownerId, officeId);
     // The owner could otherwise publish a copy of the suspended office.
@@ -101,7 +101,7 @@ export function duplicateOffice(
     const values = {
       ...pickColumns(original, COPIED_OFFICE_COLUMNS),
       ...changes,
-      idempotencyKey,
+      ...requestIdentity,
       createdAt: clock.now(),
     };
     const draftId = await insertDraft(transaction, values, prices);
