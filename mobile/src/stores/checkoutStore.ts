@@ -3,20 +3,19 @@ import type { QuoteRequest, Slot } from "@meumocho/contracts";
 import { createMemoryStore } from "@/storage/persistedStore";
 
 interface CheckoutState {
-  /** What the dentist has picked on each office's calendar. */
-  slotsByOfficeId: Record<string, Slot[]>;
-  /** What the Checkout screen is about. */
+  /** The selected slots, by `getSelectionKey`. */
+  selections: Record<string, Slot[]>;
+  /** The request that the Checkout screen quotes. */
   request: QuoteRequest | null;
 }
 
-export const useCheckoutStore = createMemoryStore<CheckoutState>({
-  slotsByOfficeId: {},
-  request: null,
-});
+const INITIAL_STATE: CheckoutState = { selections: {}, request: null };
 
-export function setSelectedSlots(officeId: string, slots: Slot[]): void {
-  useCheckoutStore.setState(({ slotsByOfficeId }) => ({
-    slotsByOfficeId: { ...slotsByOfficeId, [officeId]: slots },
+export const useCheckoutStore = createMemoryStore(INITIAL_STATE);
+
+export function setSelectedSlots(selectionKey: string, slots: Slot[]): void {
+  useCheckoutStore.setState(({ selections }) => ({
+    selections: { ...selections, [selectionKey]: slots },
   }));
 }
 
@@ -24,7 +23,6 @@ export function setCheckoutRequest(request: QuoteRequest): void {
   useCheckoutStore.setState({ request });
 }
 
-export function clearCheckout(officeId: string): void {
-  setSelectedSlots(officeId, []);
-  useCheckoutStore.setState({ request: null });
+export function clearCheckout(): void {
+  useCheckoutStore.setState(INITIAL_STATE);
 }

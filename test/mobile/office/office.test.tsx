@@ -1,6 +1,7 @@
 import { listDates } from "@meumocho/contracts";
 import { act, screen } from "@testing-library/react-native";
 
+import { getSelectionKey } from "@/helpers/office/availability";
 import { setSelectedSlots } from "@/stores/checkoutStore";
 
 import {
@@ -111,7 +112,8 @@ describe("calendar", () => {
       date,
       period: "morning" as const,
     }));
-    await act(async () => setSelectedSlots(office.id, slots));
+    const selectionKey = getSelectionKey(office.id, { date: "2027-03-09" });
+    await act(async () => setSelectedSlots(selectionKey, slots));
 
     await pressControl("Morning", "checkbox");
 

@@ -57,7 +57,6 @@ function CheckoutContent({ request }: { request: QuoteRequest }): ReactNode {
               quote={quote}
               office={office}
               isSeries={request.isSeries}
-              hasUnansweredAttempt={checkout.hasUnansweredAttempt}
             />
             {quote.slots.length > 0 && (
               <ActionBar>

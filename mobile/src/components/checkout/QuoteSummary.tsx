@@ -5,9 +5,8 @@ import { useTranslation } from "react-i18next";
 import { PriceSection } from "@/components/bookings/PriceSection";
 import { SlotsSection } from "@/components/bookings/SlotsSection";
 import { OfficeRow } from "@/components/office/OfficeRow";
-import { TakenSlotsNotice } from "@/components/office/TakenSlotsNotice";
-import { EmptyState, Notice, ScrollArea } from "@/components/ui";
-import { openBookingsTab } from "@/helpers/checkout/navigation";
+import { UnavailableSlotsNotice } from "@/components/office/UnavailableSlotsNotice";
+import { EmptyState, ScrollArea } from "@/components/ui";
 import { formatLocality } from "@/helpers/office/address";
 import { findCover } from "@/helpers/office/cover";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
@@ -18,15 +17,9 @@ interface QuoteSummaryProps {
   quote: Quote;
   office: Office | undefined;
   isSeries: boolean;
-  hasUnansweredAttempt: boolean;
 }
 
-export function QuoteSummary({
-  quote,
-  office,
-  isSeries,
-  hasUnansweredAttempt,
-}: QuoteSummaryProps): ReactNode {
+export function QuoteSummary({ quote, office, isSeries }: QuoteSummaryProps): ReactNode {
   const { t } = useTranslation(["checkout", "bookings"]);
   const goBack = useGoBack();
   const hasSlots = quote.slots.length > 0;
@@ -35,13 +28,12 @@ export function QuoteSummary({
   return (
     <ScrollArea>
       {office && <QuotedOffice office={office} />}
-      <TakenSlotsNotice slots={quote.unavailableSlots} hasOtherSlots={hasSlots} />
-      {hasUnansweredAttempt && quote.unavailableSlots.length > 0 && (
-        <Notice
-          message={t("taken.maybeOwn")}
-          action={{ label: t("openBookings"), onPress: openBookingsTab }}
-        />
-      )}
+      <UnavailableSlotsNotice
+        slots={quote.unavailableSlots}
+        hasOtherSlots={hasSlots}
+        firstDate={quote.firstDate}
+        ownBookings={quote.ownBookings}
+      />
       {hasSlots ? (
         <>
           <NoRefundWarning quote={quote} isSeries={isSeries} />

@@ -1,17 +1,26 @@
-import { calculatePriceBreakdown, type Office, type Period, type Slot } from "@meumocho/contracts";
+import {
+  calculatePriceBreakdown,
+  type Office,
+  type OwnBooking,
+  type Period,
+  type Slot,
+} from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionBar } from "@/components/ui";
 import { priceSlots } from "@/helpers/office/slots";
+import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
+import { OwnBookingNotice } from "./OwnBookingNotice";
 import { RunningTotal } from "./RunningTotal";
 
 interface BookBarProps {
   office: Office;
   isPreview: boolean;
   slots: Slot[];
+  ownHold: OwnBooking | undefined;
   searchedPeriod: Period | undefined;
   onBook(): void;
 }
@@ -20,11 +29,13 @@ export function BookBar({
   office,
   isPreview,
   slots,
+  ownHold,
   searchedPeriod,
   onBook,
 }: BookBarProps): ReactNode {
   const { t } = useTranslation("office");
   const { formatCompactMoney, formatMoney } = useFormatter();
+  const { formatSlots } = useSlotFormatter();
   const { prices, isBookable } = office;
 
   function getAmountText(): string | undefined {
@@ -41,13 +52,16 @@ export function BookBar({
   }
 
   function getCaption(): string {
-    if (slots.length > 0) return t("bar.summary", { count: slots.length });
+    if (slots.length > 0) {
+      return `${formatSlots(slots)}\n${t("bar.feeIncluded")}`;
+    }
     if (isPreview) return t("bar.preview");
     return t(isBookable ? "bar.hint" : "bar.notBookable");
   }
 
   return (
     <ActionBar>
+      {ownHold && <OwnBookingNotice booking={ownHold} />}
       <RunningTotal
         amountText={getAmountText()}
         caption={getCaption()}

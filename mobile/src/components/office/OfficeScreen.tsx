@@ -12,7 +12,7 @@ import {
   StackHeader,
 } from "@/components/ui";
 import { openCheckout } from "@/helpers/checkout/navigation";
-import type { SlotFilter } from "@/helpers/office/availability";
+import { findOwnHold, type SlotFilter } from "@/helpers/office/availability";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useAvailability } from "@/hooks/office/useAvailability";
@@ -29,6 +29,7 @@ import { OFFICE_HEADER_HEIGHT, OfficeHeader } from "./OfficeHeader";
 import { OfficeOverview } from "./OfficeOverview";
 import { OfficeTerms } from "./OfficeTerms";
 import { ReviewsSection } from "./ReviewsSection";
+import { UnmatchedSearchNotice } from "./UnmatchedSearchNotice";
 
 const OFFICE_SKELETON = (
   <View className="gap-3">
@@ -52,7 +53,8 @@ export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): React
   const officeQuery = useOffice(officeId);
   const availabilityQuery = useAvailability(officeId);
   const reviewsQuery = useOfficeReviews(officeId);
-  const selection = useSlotSelection(officeId, availabilityQuery.data, slotFilter);
+  const availability = availabilityQuery.data;
+  const selection = useSlotSelection(officeId, availability, slotFilter);
   const refetchAll = (): Promise<unknown> =>
     Promise.all([officeQuery.refetch(), availabilityQuery.refetch(), reviewsQuery.refetch()]);
   const refreshControl = useRefreshControl(refetchAll);
@@ -62,12 +64,16 @@ export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): React
   const [isPastGallery, setIsPastGallery] = useState(false);
   const galleryEnd = useWindowDimensions().width / GALLERY_ASPECT_RATIO - OFFICE_HEADER_HEIGHT;
 
+  function scrollToCalendar(): void {
+    scrollViewRef.current?.scrollTo({ y: availabilityOffsetRef.current - OFFICE_HEADER_HEIGHT });
+  }
+
   function handleBook(): void {
     if (selection.slots.length > 0) {
       setCheckoutRequest({ officeId, slots: selection.slots, isSeries: false });
       openCheckout();
     } else {
-      scrollViewRef.current?.scrollTo({ y: availabilityOffsetRef.current - OFFICE_HEADER_HEIGHT });
+      scrollToCalendar();
     }
   }
 
@@ -97,6 +103,13 @@ export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): React
         >
           <Gallery media={office.media} />
           {isOnline && <ErrorNotice error={error} onRetry={refetchAll} className="mx-4 mt-4" />}
+          {availability && office.isBookable && (
+            <UnmatchedSearchNotice
+              availability={availability}
+              slotFilter={slotFilter}
+              onShowCalendar={scrollToCalendar}
+            />
+          )}
           <OfficeOverview office={office} isPreview={isPreview} />
           <View
             onLayout={(event) => {
@@ -119,6 +132,7 @@ export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): React
         office={office}
         isPreview={isPreview}
         slots={selection.slots}
+        ownHold={availability && findOwnHold(availability)}
         searchedPeriod={slotFilter.period}
         onBook={handleBook}
       />

@@ -3,7 +3,6 @@ import {
   MAX_SLOTS_PER_CHECKOUT,
   type Availability,
   type Office,
-  type Period,
 } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +13,7 @@ import { openCheckout } from "@/helpers/checkout/navigation";
 import {
   calculateSeriesTotal,
   planWeeklySeries,
+  type PatternDefaults,
   type WeeklySeries,
 } from "@/helpers/office/weeklySeries";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -27,9 +27,8 @@ import { WeekdayPicker } from "./WeekdayPicker";
 interface RepeatWeeklySheetProps {
   office: Office;
   availability: Availability;
-  startDate: string;
-  defaultWeekdays: number[];
-  defaultPeriod: Period | undefined;
+  /** Read on mount only. */
+  defaults: PatternDefaults;
   isOpen: boolean;
   onClose(): void;
 }
@@ -37,19 +36,16 @@ interface RepeatWeeklySheetProps {
 export function RepeatWeeklySheet({
   office,
   availability,
-  startDate,
-  defaultWeekdays,
-  defaultPeriod,
+  defaults,
   isOpen,
   onClose,
 }: RepeatWeeklySheetProps): ReactNode {
   const { t } = useTranslation(["office", "common"]);
   const { formatDate, formatMoney } = useFormatter();
-  const [chosenWeekdays, setChosenWeekdays] = useState<number[]>();
-  const [chosenPeriod, setChosenPeriod] = useState<Period>();
+  const { startDate, hasMixedPeriods } = defaults;
+  const [weekdays, setWeekdays] = useState(defaults.weekdays);
+  const [period, setPeriod] = useState(defaults.period);
   const [weekCount, setWeekCount] = useState(4);
-  const weekdays = chosenWeekdays ?? defaultWeekdays;
-  const period = chosenPeriod ?? defaultPeriod;
   const series = planWeeklySeries(availability, { startDate, weekCount, weekdays, period });
   const { slots, skippedDates } = series;
   const isEmpty = slots.length === 0;
@@ -90,14 +86,15 @@ export function RepeatWeeklySheet({
         {t("weekly.start", { date: formatDate(startDate, "short") })}
       </Text>
       <FieldGroup title={t("weekly.weekdays")}>
-        <WeekdayPicker weekdays={weekdays} onChange={setChosenWeekdays} />
+        <WeekdayPicker weekdays={weekdays} onChange={setWeekdays} />
       </FieldGroup>
       <FieldGroup title={t("weekly.period")}>
+        {hasMixedPeriods && <Notice message={t("weekly.mixedPeriods")} />}
         <PeriodGrid
           role="radio"
           prices={office.prices}
           getState={(option) => ({ isChecked: option === period })}
-          onPress={setChosenPeriod}
+          onPress={setPeriod}
         />
       </FieldGroup>
       <FieldGroup title={t("weekly.duration")}>

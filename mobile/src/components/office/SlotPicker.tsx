@@ -1,9 +1,4 @@
-import {
-  getIsoWeekday,
-  MAX_SLOTS_PER_CHECKOUT,
-  type Availability,
-  type Office,
-} from "@meumocho/contracts";
+import { MAX_SLOTS_PER_CHECKOUT, type Availability, type Office } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -22,13 +17,14 @@ import {
   type SlotFilter,
 } from "@/helpers/office/availability";
 import { includesSlot } from "@/helpers/office/slots";
+import { getPatternDefaults } from "@/helpers/office/weeklySeries";
 import type { SlotSelection } from "@/hooks/office/useSlotSelection";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { PeriodGrid } from "./PeriodGrid";
 import { RepeatWeeklySheet } from "./RepeatWeeklySheet";
 import { SelectedSlots } from "./SelectedSlots";
-import { TakenSlotsNotice } from "./TakenSlotsNotice";
+import { UnavailableSlotsNotice } from "./UnavailableSlotsNotice";
 
 interface SlotPickerProps {
   office: Office;
@@ -50,6 +46,7 @@ export function SlotPicker({
   const [date, setDate] = useState(() => getInitialDate(availability, slotFilter));
   const [month, setMonth] = useState(date.slice(0, 7));
   const [isWeeklySheetOpen, setIsWeeklySheetOpen] = useState(false);
+  const patternDefaults = getPatternDefaults(date, selection.slots, slotFilter.period);
 
   function getDayAppearance(dayDate: string): DayAppearance {
     const count = selection.slots.filter((slot) => slot.date === dayDate).length;
@@ -64,7 +61,12 @@ export function SlotPicker({
 
   return (
     <>
-      <TakenSlotsNotice slots={selection.takenSlots} hasOtherSlots={selection.slots.length > 0} />
+      <UnavailableSlotsNotice
+        slots={selection.unavailableSlots}
+        hasOtherSlots={selection.slots.length > 0}
+        firstDate={availability.firstDate}
+        ownBookings={availability.ownBookings}
+      />
       <MonthCalendar
         month={month}
         onMonthChange={setMonth}
@@ -100,11 +102,11 @@ export function SlotPicker({
       </SettingsGroup>
       {selection.slots.length > 0 && <SelectedSlots selection={selection} />}
       <RepeatWeeklySheet
+        // New defaults discard the choices that were made in the sheet.
+        key={JSON.stringify(patternDefaults)}
         office={office}
         availability={availability}
-        startDate={selection.slots[0]?.date ?? date}
-        defaultWeekdays={selection.slots.map((slot) => getIsoWeekday(slot.date))}
-        defaultPeriod={selection.slots[0]?.period ?? slotFilter.period}
+        defaults={patternDefaults}
         isOpen={isWeeklySheetOpen}
         onClose={() => setIsWeeklySheetOpen(false)}
       />

@@ -1,4 +1,10 @@
-import type { Availability, Period, Slot } from "@meumocho/contracts";
+import {
+  areSlotsOverlapping,
+  type Availability,
+  type OwnBooking,
+  type Period,
+  type Slot,
+} from "@meumocho/contracts";
 
 /** The filters of the search that led to an office. */
 export interface SlotFilter {
@@ -15,25 +21,56 @@ export function isSlotAvailable(availability: Availability, { date, period }: Sl
   return getAvailablePeriods(availability, date).includes(period);
 }
 
-/** The first free date among the searched ones, or among all of them if none was searched. */
-export function getInitialDate(
-  { days, firstDate, lastDate }: Availability,
-  { date, endDate, period }: SlotFilter,
-): string {
-  const rangeStart = date ?? firstDate;
-  const rangeEnd = endDate ?? date ?? lastDate;
-  const searchedDays = days.filter((day) => day.date >= rangeStart && day.date <= rangeEnd);
-  const freeDay = searchedDays.find(({ availablePeriods }) =>
-    period ? availablePeriods.includes(period) : availablePeriods.length > 0,
-  );
-  return (freeDay ?? searchedDays[0])?.date ?? firstDate;
+/** A selection belongs to one search, so another search for the office starts from its own dates. */
+export function getSelectionKey(officeId: string, { date, endDate, period }: SlotFilter): string {
+  return [officeId, date, endDate, period].join();
 }
 
-/** The slot that a search for one date and one period names, if it is free. */
+/** The first date with an available slot that matches the filter. */
+export function findMatchingDate(
+  { days, firstDate, lastDate }: Availability,
+  { date, endDate = date ?? lastDate, period }: SlotFilter,
+): string | undefined {
+  return days
+    .filter((day) => day.date >= (date ?? firstDate) && day.date <= endDate)
+    .find(({ availablePeriods }) =>
+      period ? availablePeriods.includes(period) : availablePeriods.length > 0,
+    )?.date;
+}
+
+/** The first matching date, or else the searched date if it is in the booking window. */
+export function getInitialDate(availability: Availability, slotFilter: SlotFilter): string {
+  const searchedDay = availability.days.find((day) => day.date === slotFilter.date);
+  return findMatchingDate(availability, slotFilter) ?? searchedDay?.date ?? availability.firstDate;
+}
+
+/** The slot that a search for one date and one period names, if it is available. */
 export function listSearchedSlots(
   availability: Availability,
   { date, endDate = date, period }: SlotFilter,
 ): Slot[] {
   if (!date || !period || endDate !== date) return [];
   return isSlotAvailable(availability, { date, period }) ? [{ date, period }] : [];
+}
+
+export function isOccupiedBy(booking: OwnBooking, slot: Slot): boolean {
+  return booking.slots.some((bookedSlot) => areSlotsOverlapping(bookedSlot, slot));
+}
+
+/** The dentist's latest unpaid booking of the office. */
+export function findOwnHold({ ownBookings }: Availability): OwnBooking | undefined {
+  return ownBookings.find(({ status }) => status === "pending_payment");
+}
+
+/** A booking of the dentist that occupies a slot of the searched dates and period. */
+export function findMatchingOwnBooking(
+  { firstDate, ownBookings }: Availability,
+  { date = firstDate, endDate = date, period = "full_day" }: SlotFilter,
+): OwnBooking | undefined {
+  return ownBookings.find(({ slots }) =>
+    slots.some(
+      (slot) =>
+        slot.date >= date && slot.date <= endDate && areSlotsOverlapping(slot, { ...slot, period }),
+    ),
+  );
 }

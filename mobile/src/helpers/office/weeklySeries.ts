@@ -1,6 +1,7 @@
 import {
   addDays,
   calculatePriceBreakdown,
+  countDaysBetween,
   getIsoWeekday,
   listDates,
   MAX_SLOTS_PER_CHECKOUT,
@@ -27,6 +28,32 @@ export interface WeeklySeries {
   skippedDates: string[];
   /** The limit that ended the series before its last week. */
   limit: "slot_count" | "booking_window" | null;
+}
+
+export interface PatternDefaults extends Omit<WeeklyPattern, "weekCount"> {
+  /** The selection has several periods. A series repeats one, so `period` is undefined. */
+  hasMixedPeriods: boolean;
+}
+
+/**
+ * A series starts on `markedDate`. If that date has a selected slot, the series also repeats the
+ * selected slots less than 7 days from it, and starts with the first of them.
+ */
+export function getPatternDefaults(
+  markedDate: string,
+  selectedSlots: readonly Slot[],
+  searchedPeriod: Period | undefined,
+): PatternDefaults {
+  const slots = selectedSlots.some(({ date }) => date === markedDate)
+    ? selectedSlots.filter(({ date }) => Math.abs(countDaysBetween(date, markedDate)) < 7)
+    : [];
+  const hasMixedPeriods = new Set(slots.map(({ period }) => period)).size > 1;
+  return {
+    startDate: slots[0]?.date ?? markedDate,
+    weekdays: slots.map(({ date }) => getIsoWeekday(date)),
+    period: hasMixedPeriods ? undefined : (slots[0]?.period ?? searchedPeriod),
+    hasMixedPeriods,
+  };
 }
 
 export function planWeeklySeries(

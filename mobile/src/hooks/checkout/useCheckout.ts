@@ -1,9 +1,15 @@
-import type { Booking, PaymentMethod, Quote, QuoteRequest } from "@meumocho/contracts";
+import type {
+  Booking,
+  PaymentMethod,
+  PaymentRejectionReason,
+  Quote,
+  QuoteRequest,
+} from "@meumocho/contracts";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
 
-import { ApiError, hasErrorCode, isRetryable } from "@/api/ApiError";
+import { hasErrorCode, isRetryable } from "@/api/ApiError";
 import { getSlotKey } from "@/helpers/office/slots";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useCardPage } from "@/hooks/payment/useCardPage";
@@ -14,7 +20,7 @@ import { useQuote } from "./useQuote";
 export interface Checkout {
   quoteQuery: UseQueryResult<Quote>;
   method: PaymentMethod;
-  setMethod(method: PaymentMethod): void;
+  selectMethod(method: PaymentMethod): void;
   isSheetOpen: boolean;
   setIsSheetOpen(isOpen: boolean): void;
   /** Books the slots of `quote` at its total, then replaces Checkout with Booking detail. */
@@ -23,8 +29,8 @@ export interface Checkout {
   error: Error | null;
   /** The total that the server refused because the price had changed. */
   outdatedTotalCents: number | undefined;
-  /** An attempt got no answer, so it may have created a booking. */
-  hasUnansweredAttempt: boolean;
+  /** Why the payment provider refused the last attempt. */
+  rejectionReason: PaymentRejectionReason | undefined;
 }
 
 function haveSameSlots(first: Quote, second: Quote): boolean {
@@ -37,7 +43,15 @@ export function useCheckout(request: QuoteRequest): Checkout {
   const { mutate: openCardPage } = useCardPage();
   const [method, setMethod] = useState<PaymentMethod>("pix");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [hasUnansweredAttempt, setHasUnansweredAttempt] = useState(false);
+  const rejectionReason = hasErrorCode(creation.error, "payment_rejected")
+    ? creation.error.problem?.rejectionReason
+    : undefined;
+
+  function selectMethod(newMethod: PaymentMethod): void {
+    // A rejection applies to the method that was tried.
+    if (rejectionReason && newMethod !== method) creation.reset();
+    setMethod(newMethod);
+  }
 
   function handleCreated({ id, checkoutUrl }: Booking): void {
     playSuccessHaptic();
@@ -48,7 +62,6 @@ export function useCheckout(request: QuoteRequest): Checkout {
 
   async function handleFailure(error: unknown, quote: Quote): Promise<void> {
     setIsSheetOpen(true);
-    if (error instanceof ApiError && !error.problem) setHasUnansweredAttempt(true);
     if (isRetryable(error)) return;
 
     const { data: newQuote = quote } = await quoteQuery.refetch();
@@ -75,7 +88,7 @@ export function useCheckout(request: QuoteRequest): Checkout {
   return {
     quoteQuery,
     method,
-    setMethod,
+    selectMethod,
     isSheetOpen,
     setIsSheetOpen,
     payQuote,
@@ -84,6 +97,6 @@ export function useCheckout(request: QuoteRequest): Checkout {
     outdatedTotalCents: hasErrorCode(creation.error, "price_changed")
       ? creation.variables?.expectedTotalCents
       : undefined,
-    hasUnansweredAttempt,
+    rejectionReason,
   };
 }

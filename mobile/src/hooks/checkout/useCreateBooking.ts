@@ -1,9 +1,9 @@
 import type { BookingDetail, CheckoutRequest } from "@meumocho/contracts";
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { useRef } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
+import { isActive } from "@/helpers/bookings/status";
+import { useIdempotencyKeys } from "@/hooks/api/useIdempotencyKeys";
 import { useApi } from "@/providers/ApiContext";
 import { clearCheckout } from "@/stores/checkoutStore";
 
@@ -13,18 +13,10 @@ export function useCreateBooking(
 ): UseMutationResult<BookingDetail, Error, CheckoutRequest> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const keysByBodyRef = useRef(new Map<string, string>());
+  const idempotencyKeys = useIdempotencyKeys();
 
-  /** The same body gets the same key, so a retry after a lost response finds its booking. */
-  function getIdempotencyKey(body: CheckoutRequest): string {
-    const bodyJson = JSON.stringify(body);
-    const key = keysByBodyRef.current.get(bodyJson) ?? randomUUID();
-    keysByBodyRef.current.set(bodyJson, key);
-    return key;
-  }
-
-  async function createBooking(body: CheckoutRequest): Promise<BookingDetail> {
-    const request = { body, headers: { "idempotency-key": getIdempotencyKey(body) } };
+  async function postCheckout(body: CheckoutRequest): Promise<BookingDetail> {
+    const request = { body, headers: idempotencyKeys.getHeaders(body) };
     if (!isSeries) return api.createBooking(request);
 
     const { id, bookings } = await api.createBookingSeries(request);
@@ -32,11 +24,20 @@ export function useCreateBooking(
     return { ...bookings[0], events: [] };
   }
 
+  async function createBooking(body: CheckoutRequest): Promise<BookingDetail> {
+    const booking = await postCheckout(body);
+    if (isActive(booking)) return booking;
+
+    // An attempt whose response was lost created `booking`, and its hold has ended since.
+    idempotencyKeys.discardKey(body);
+    return postCheckout(body);
+  }
+
   return useMutation({
     mutationFn: createBooking,
     onSuccess(booking) {
       queryClient.setQueryData(queryKeys.bookings.detail(booking.id), booking);
-      clearCheckout(booking.officeId);
+      clearCheckout();
     },
     // Also after a failure: somebody else took a slot, or only the response was lost.
     onSettled() {

@@ -1,9 +1,8 @@
 import type { NewOffice, Office, OfficeChanges } from "@meumocho/contracts";
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { useState } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
+import { useIdempotencyKeys } from "@/hooks/api/useIdempotencyKeys";
 import { useApi } from "@/providers/ApiContext";
 import { deleteUnsavedEdits } from "@/stores/unsavedEditsStore";
 import { cancelOfficeUploads } from "@/stores/uploadsStore";
@@ -24,34 +23,17 @@ function useOfficeMutation<Variables>(
 
 type DraftFields = Pick<NewOffice, "title" | "description" | "complement">;
 
-interface DraftRequest {
-  body: DraftFields;
-  headers: { "idempotency-key": string };
-}
-
-/** All attempts share one key, so a retry after a lost response creates no second draft. */
-function useDraftMutation(
-  createDraft: (request: DraftRequest) => Promise<Office>,
-): OfficeMutation<DraftFields> {
-  const api = useApi();
-  const [idempotencyKey] = useState(randomUUID);
-  return useOfficeMutation(async (body) => {
-    const draft = await createDraft({ body, headers: { "idempotency-key": idempotencyKey } });
-    // `draft` has the first attempt's values, which the owner may have edited since.
-    const fields = Object.keys(body) as (keyof DraftFields)[];
-    if (fields.every((field) => draft[field] === body[field])) return draft;
-    return api.updateOffice({ params: { id: draft.id }, body });
-  });
-}
-
 export function useCreateOffice(): OfficeMutation<DraftFields> {
-  return useDraftMutation(useApi().createOffice);
+  const api = useApi();
+  const { getHeaders } = useIdempotencyKeys();
+  return useOfficeMutation((body) => api.createOffice({ body, headers: getHeaders(body) }));
 }
 
 export function useDuplicateOffice(officeId: string): OfficeMutation<DraftFields> {
   const api = useApi();
-  return useDraftMutation((request) =>
-    api.duplicateOffice({ ...request, params: { id: officeId } }),
+  const { getHeaders } = useIdempotencyKeys();
+  return useOfficeMutation((body) =>
+    api.duplicateOffice({ params: { id: officeId }, body, headers: getHeaders(body) }),
   );
 }
 

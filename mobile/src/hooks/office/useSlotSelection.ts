@@ -1,14 +1,21 @@
 import { MAX_SLOTS_PER_CHECKOUT, type Availability, type Slot } from "@meumocho/contracts";
 
-import { isSlotAvailable, listSearchedSlots, type SlotFilter } from "@/helpers/office/availability";
+import {
+  findOwnHold,
+  getSelectionKey,
+  isOccupiedBy,
+  isSlotAvailable,
+  listSearchedSlots,
+  type SlotFilter,
+} from "@/helpers/office/availability";
 import { toggleSlot } from "@/helpers/office/slots";
 import { setSelectedSlots, useCheckoutStore } from "@/stores/checkoutStore";
 
 export interface SlotSelection {
   /** In chronological order. */
   slots: Slot[];
-  /** Picked, and no longer available. The next change of the selection forgets them. */
-  takenSlots: Slot[];
+  /** Selected, and neither available nor in the dentist's hold. The next change removes them. */
+  unavailableSlots: Slot[];
   canToggleSlot(slot: Slot): boolean;
   toggleSlot(slot: Slot): void;
   clearSlots(): void;
@@ -20,19 +27,22 @@ export function useSlotSelection(
   availability: Availability | undefined,
   slotFilter: SlotFilter,
 ): SlotSelection {
-  const storedSlots = useCheckoutStore((state) => state.slotsByOfficeId[officeId]);
-  const pickedSlots =
+  const selectionKey = getSelectionKey(officeId, slotFilter);
+  const storedSlots = useCheckoutStore((state) => state.selections[selectionKey]);
+  const selectedSlots =
     storedSlots ?? (availability ? listSearchedSlots(availability, slotFilter) : []);
-  const takenSlots = pickedSlots.filter(
-    (slot) => availability && !isSlotAvailable(availability, slot),
+  const slots = selectedSlots.filter(
+    (slot) => !availability || isSlotAvailable(availability, slot),
   );
-  const slots = pickedSlots.filter((slot) => !takenSlots.includes(slot));
+  const ownHold = availability && findOwnHold(availability);
 
   return {
     slots,
-    takenSlots,
+    unavailableSlots: selectedSlots.filter(
+      (slot) => !slots.includes(slot) && !(ownHold && isOccupiedBy(ownHold, slot)),
+    ),
     canToggleSlot: (slot) => toggleSlot(slots, slot).length <= MAX_SLOTS_PER_CHECKOUT,
-    toggleSlot: (slot) => setSelectedSlots(officeId, toggleSlot(slots, slot)),
-    clearSlots: () => setSelectedSlots(officeId, []),
+    toggleSlot: (slot) => setSelectedSlots(selectionKey, toggleSlot(slots, slot)),
+    clearSlots: () => setSelectedSlots(selectionKey, []),
   };
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { z } from "zod";
 
 import { OfficeScreen } from "@/components/office/OfficeScreen";
+import { getSelectionKey } from "@/helpers/office/availability";
 
 // A deep link can carry any text.
 const slotFilterSchema = z
@@ -13,5 +14,8 @@ const slotFilterSchema = z
 
 export default function OfficeRoute(): ReactNode {
   const params = useLocalSearchParams<"/offices/[id]">();
-  return <OfficeScreen officeId={params.id} slotFilter={slotFilterSchema.parse(params)} />;
+  const slotFilter = slotFilterSchema.parse(params);
+  // A link to the open route changes only its parameters, and the calendar must start again.
+  const key = getSelectionKey(params.id, slotFilter);
+  return <OfficeScreen key={key} officeId={params.id} slotFilter={slotFilter} />;
 }

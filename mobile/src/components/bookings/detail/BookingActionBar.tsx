@@ -6,8 +6,11 @@ import { ActionBar, Button } from "@/components/ui";
 import { createGroup } from "@/helpers/bookings/groups";
 import { openBookedOffice } from "@/helpers/bookings/navigation";
 import { canAnswer, canReview, isActive } from "@/helpers/bookings/status";
+import { getSelectionKey } from "@/helpers/office/availability";
+import { openOffice } from "@/helpers/office/navigation";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import type { BookingActions } from "@/hooks/bookings/useBookingActions";
+import { setSelectedSlots } from "@/stores/checkoutStore";
 
 import { AnswerButtons } from "../AnswerButtons";
 import { RequestTerms } from "../RequestTerms";
@@ -15,6 +18,20 @@ import { RequestTerms } from "../RequestTerms";
 interface BookingActionBarProps {
   booking: Booking;
   actions: BookingActions;
+}
+
+/** After an expired hold, the office opens with the booking's future slots selected. */
+function openOfficeToRebook(booking: Booking, now: number): void {
+  const slots = booking.slots
+    .filter(({ startsAt }) => Date.parse(startsAt) > now)
+    .map(({ date, period }) => ({ date, period }));
+  const [firstSlot] = slots;
+  if (booking.status === "expired" && firstSlot) {
+    setSelectedSlots(getSelectionKey(booking.officeId, firstSlot), slots);
+    openOffice(booking.officeId, firstSlot);
+  } else {
+    openBookedOffice(booking);
+  }
 }
 
 export function BookingActionBar({ booking, actions }: BookingActionBarProps): ReactNode {
@@ -37,7 +54,7 @@ export function BookingActionBar({ booking, actions }: BookingActionBarProps): R
         label={t("bookAgain")}
         variant={canReview(booking, now) ? "tinted" : "solid"}
         requiresNetwork
-        onPress={() => openBookedOffice(booking)}
+        onPress={() => openOfficeToRebook(booking, now)}
       />
     </ActionBar>
   );
