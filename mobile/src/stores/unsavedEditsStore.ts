@@ -1,5 +1,8 @@
+import type { Office } from "@meumocho/contracts";
 import type { FieldValues } from "react-hook-form";
 
+import { toEquipmentValues } from "@/helpers/editor/equipmentForm";
+import { omitSavedFields } from "@/helpers/editor/savedFields";
 import { EDITOR_STEPS, type EditorStep } from "@/helpers/editor/steps";
 import { createAccountStore } from "@/storage/persistedStore";
 
@@ -11,9 +14,25 @@ interface UnsavedEdit {
   values: FieldValues;
 }
 
-const useUnsavedEditsStore = createAccountStore<{ edits: UnsavedEdit[] }>("unsavedEdits", {
-  edits: [],
-});
+interface UnsavedEditsState {
+  edits: UnsavedEdit[];
+}
+
+/** Version 0 stored the equipment step as the list `equipment`, not as one field for each item. */
+function migrateState(savedState: unknown): UnsavedEditsState {
+  const edits = (savedState as UnsavedEditsState).edits.map((edit) =>
+    edit.step === "equipment"
+      ? { ...edit, values: toEquipmentValues(edit.values.equipment) }
+      : edit,
+  );
+  return { edits };
+}
+
+const useUnsavedEditsStore = createAccountStore<UnsavedEditsState>(
+  "unsavedEdits",
+  { edits: [] },
+  { version: 1, migrate: migrateState },
+);
 
 function findEdit(
   edits: UnsavedEdit[],
@@ -39,6 +58,13 @@ export function setUnsavedValues(
     const isEmpty = Object.keys(values).length === 0;
     return { edits: isEmpty ? otherEdits : [...otherEdits, { officeId, step, values }] };
   });
+}
+
+/** Deletes the edited fields whose values `office` has, such as after a lost response. */
+export function pruneUnsavedEdits(office: Office): void {
+  for (const { officeId, step, values } of useUnsavedEditsStore.getState().edits) {
+    if (officeId === office.id) setUnsavedValues(officeId, step, omitSavedFields(values, office));
+  }
 }
 
 export function deleteUnsavedEdits(officeId: string): void {

@@ -1,6 +1,12 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
-import { fillFields, pressControl, setUpAppTests, waitUntilIdle } from "../../support/app";
+import {
+  fillFields,
+  pressControl,
+  restartApp,
+  setUpAppTests,
+  waitUntilIdle,
+} from "../../support/app";
 import { createConfirmedBooking } from "../../support/factories/bookings";
 import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
 import { openEditor } from "./openEditor";
@@ -43,6 +49,18 @@ async function dragPin(lat: number, lng: number) {
   await fireEventAsync(await screen.findByTestId("map"), "pinDragEnd", { lat, lng });
 }
 
+async function selectTypedStreet(street: string) {
+  await pressControl("Street");
+  await fillFields({ [STREET_QUERY_FIELD]: street });
+  await pressControl(`Use “${street}”`);
+}
+
+async function selectCampinas() {
+  await pressControl("City");
+  await fillFields({ "City name": "campinas" });
+  await pressControl("Campinas - SP");
+}
+
 it("saves the street, city and pin that are suggested for CEP 13.025-000", async () => {
   const { fetchOffice } = await openEditor(server, await createPublishedOffice(server), "address");
 
@@ -51,7 +69,7 @@ it("saves the street, city and pin that are suggested for CEP 13.025-000", async
   await pressControl("Confirm on the map");
   await pressControl("Confirm location");
 
-  await screen.findByText("Your ownedOffice");
+  await screen.findByText("Your listing");
   expect(await fetchOffice()).toMatchObject({
     street: "Rua Coronel Quirino",
     neighbourhood: "Cambuí",
@@ -88,13 +106,61 @@ it("accepts a typed street while the suggestions fail", async () => {
   const { device } = await openEditor(server, await createDraftOffice(server), "address");
   device.network.failRequests("GET /addresses");
 
-  await pressControl("Street");
-  await fillFields({ [STREET_QUERY_FIELD]: "Rua Nova" });
-  await pressControl("Use “Rua Nova”");
+  await selectTypedStreet("Rua Nova");
+
+  expect(screen.getByText("Rua Nova")).toBeOnTheScreen();
+});
+
+it("saves a typed street with its own pin, and without the previous CEP", async () => {
+  const { fetchOffice } = await openEditor(server, await createDraftOffice(server), "address");
+
+  await selectTypedStreet("Rua Nova");
+  await fillFields({ Neighbourhood: "Santana" });
   await pressControl("Confirm on the map");
+  await fireEventAsync(await screen.findByTestId("map"), "mapPress", { lat: -23.5, lng: -46.62 });
   await pressControl("Confirm location");
 
-  expect(await screen.findByText("Rua Nova, 1578, Sala 42")).toBeOnTheScreen();
+  await screen.findByText("Your listing");
+  expect(await fetchOffice()).toMatchObject({
+    street: "Rua Nova",
+    cep: null,
+    lat: -23.5,
+    lng: -46.62,
+  });
+});
+
+describe.each([
+  ["street", () => selectTypedStreet("Rua Nova")],
+  ["city", selectCampinas],
+])("a new %s", (_field, changeLocation) => {
+  it("clears the CEP and the neighbourhood", async () => {
+    await openEditor(server, await createDraftOffice(server), "address");
+
+    await changeLocation();
+
+    expect(screen.getByLabelText("CEP (optional)")).toHaveDisplayValue("");
+    expect(screen.getByLabelText("Neighbourhood")).toHaveDisplayValue("");
+  });
+
+  it("keeps a CEP that was typed just before", async () => {
+    await openEditor(server, await createDraftOffice(server), "address");
+    await fillFields({ "CEP (optional)": "02012-000" });
+
+    await changeLocation();
+
+    expect(screen.getByLabelText("CEP (optional)")).toHaveDisplayValue("02012-000");
+  });
+
+  it("cannot be confirmed with the previous pin", async () => {
+    await openEditor(server, await createDraftOffice(server), "address");
+    await changeLocation();
+    await fillFields({ Neighbourhood: "Centro" });
+
+    await pressControl("Confirm on the map");
+
+    expect((await screen.findByTestId("map")).props.pin).toBeNull();
+    expect(screen.getByRole("button", { name: "Confirm location" })).toBeDisabled();
+  });
 });
 
 it.each([
@@ -108,19 +174,25 @@ it.each([
   expect(screen.getByRole("button", { name: expectedButton })).toBeOnTheScreen();
 });
 
-it("opens the map on a newly chosen city, without the previous pin", async () => {
+it("centres the map on a newly chosen city", async () => {
   await openEditor(server, await createDraftOffice(server), "address");
+  await selectCampinas();
+  await fillFields({ Neighbourhood: "Centro" });
 
-  await pressControl("City");
-  await fillFields({ "City name": "campinas" });
-  await pressControl("Campinas - SP");
   await pressControl("Confirm on the map");
 
-  expect((await screen.findByTestId("map")).props).toMatchObject({
-    region: { lat: -22.9056, lng: -47.0608 },
-    pin: null,
-  });
-  expect(screen.getByRole("button", { name: "Confirm location" })).toBeDisabled();
+  const { region } = (await screen.findByTestId("map")).props;
+  expect(region).toMatchObject({ lat: -22.9056, lng: -47.0608 });
+});
+
+it("restores an unsaved pin after a restart", async () => {
+  const { device, office } = await openEditor(server, await createDraftOffice(server), "address");
+  await dragPin(-23.5, -46.62);
+
+  await restartApp(device, { route: `/editor/${office.id}/address` });
+  await pressControl("Confirm on the map");
+
+  expect((await screen.findByTestId("map")).props.pin).toEqual({ lat: -23.5, lng: -46.62 });
 });
 
 it("warns about a pin in Rio de Janeiro for an office in São Paulo", async () => {

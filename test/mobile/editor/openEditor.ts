@@ -1,6 +1,8 @@
 import { renderApp } from "../../support/app";
 import type { createDraftOffice } from "../../support/factories/offices";
 
+export const MORNING_FIELD = "Morning · 07:00–12:00";
+
 /** Launches the app as the owner, on `step` or else on the office's overview. */
 export async function openEditor(
   server: { url: string },

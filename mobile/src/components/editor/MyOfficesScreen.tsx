@@ -17,7 +17,9 @@ function openNewOffice(): void {
 export function MyOfficesScreen(): ReactNode {
   const { t } = useTranslation(["editor", "common"]);
   const query = useOwnOffices();
-  const hasHiddenOffice = query.data?.some((office) => getOfficeState(office) === "hidden");
+  const hasHiddenOffice = query.data?.some(
+    (office) => getOfficeState(office) === "payout_unverified",
+  );
 
   return (
     <Screen>

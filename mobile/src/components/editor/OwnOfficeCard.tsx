@@ -26,7 +26,7 @@ export const OWN_OFFICE_SKELETON = (
 /** Why dentists cannot book `office`. Null if they can, or if the list's notice says why. */
 function describeUnavailability(office: OwnOffice, t: TFunction<"editor">): string | null {
   const state = getOfficeState(office);
-  if (state === "published" || state === "hidden") return null;
+  if (state === "published" || state === "payout_unverified") return null;
   if (state === "suspended" || office.unmetPublishChecks.length === 0) {
     return t(`list.hints.${state}`);
   }

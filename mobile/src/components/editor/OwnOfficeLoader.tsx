@@ -1,13 +1,14 @@
 import type { Office } from "@meumocho/contracts";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { Redirect } from "expo-router";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 
 import { hasErrorCode } from "@/api/ApiError";
 import { Screen, SkeletonList, StackHeader } from "@/components/ui";
 import { QueryFallback } from "@/components/ui/QueryState";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useOffice } from "@/hooks/office/useOffice";
+import { pruneUnsavedEdits } from "@/stores/unsavedEditsStore";
 
 interface OwnOfficeLoaderProps {
   officeId: string;
@@ -20,6 +21,10 @@ interface OwnOfficeLoaderProps {
 export function OwnOfficeLoader({ officeId, title, children }: OwnOfficeLoaderProps): ReactNode {
   const user = useCurrentUser();
   const query = useOffice(officeId);
+
+  useEffect(() => {
+    if (query.data) pruneUnsavedEdits(query.data);
+  }, [query.data]);
 
   if (!query.data || hasErrorCode(query.error, "not_found")) {
     return (

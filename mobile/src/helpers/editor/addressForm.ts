@@ -6,28 +6,29 @@ import {
   type CitySuggestion,
   type GeoPoint,
   type Office,
+  type OfficeChanges,
 } from "@meumocho/contracts";
 import { z } from "zod";
 
 import type { MapRegion } from "@/services/types";
 
+const BUILDING_FIELDS = ["street", "number", "city", "uf"] as const;
 const MAP_SPAN_DEGREES = { street: 0.006, city: 0.05, state: 8 };
 
 /** The API accepts a partial address in a draft. The form requires what publishing does. */
-export const addressFormSchema = z
-  .object({
-    cep: officeFields.cep,
-    uf: ufSchema.nullable(),
-    city: officeFields.city.pipe(z.string()),
-    street: officeFields.street.pipe(z.string()),
-    number: officeFields.number.pipe(z.string()),
-    complement: officeFields.complement,
-    neighbourhood: officeFields.neighbourhood.pipe(z.string()),
-    pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
-  })
-  .transform(({ pin, ...address }) => ({ ...address, ...pin }));
+export const addressFormSchema = z.object({
+  cep: officeFields.cep,
+  uf: ufSchema.nullable(),
+  city: officeFields.city.pipe(z.string()),
+  street: officeFields.street.pipe(z.string()),
+  number: officeFields.number.pipe(z.string()),
+  complement: officeFields.complement,
+  neighbourhood: officeFields.neighbourhood.pipe(z.string()),
+  pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+});
 
 export type AddressValues = z.input<typeof addressFormSchema>;
+export type ParsedAddress = z.output<typeof addressFormSchema>;
 
 export function toAddressValues(office: Office): AddressValues {
   const { cep, lat, lng } = office;
@@ -43,9 +44,18 @@ export function toAddressValues(office: Office): AddressValues {
   };
 }
 
+/** A new building or pin is sent with the whole location that the owner confirmed on the map. */
+export function toAddressChanges(
+  changedFields: Partial<ParsedAddress>,
+  { pin, complement, ...location }: ParsedAddress,
+): OfficeChanges {
+  const hasMoved = [...BUILDING_FIELDS, "pin"].some((field) => field in changedFields);
+  return hasMoved ? { ...location, ...pin, complement: changedFields.complement } : changedFields;
+}
+
 /** True if `values` has the office's saved pin, and the street, number and city saved with it. */
 export function isPinConfirmed(values: AddressValues, office: Office): boolean {
-  const isSameBuilding = (["street", "number", "city", "uf"] as const).every(
+  const isSameBuilding = BUILDING_FIELDS.every(
     (field) => normalizeLine(values[field] ?? "") === office[field],
   );
   return isSameBuilding && values.pin?.lat === office.lat && values.pin?.lng === office.lng;

@@ -7,20 +7,24 @@ import {
 
 import type { Tone } from "@/tokens/tones";
 
-/** `hidden`: published, but absent from search because the payout account is not verified. */
-export type OfficeState = OfficeStatus | "hidden" | "suspended";
+/** `payout_unverified` and `no_bookable_period` are published offices that search omits. */
+export type OfficeState = OfficeStatus | "payout_unverified" | "no_bookable_period" | "suspended";
 
 export const OFFICE_STATE_TONES: Record<OfficeState, Tone> = {
   draft: "warning",
   published: "success",
   paused: "neutral",
-  hidden: "warning",
+  payout_unverified: "warning",
+  no_bookable_period: "warning",
   suspended: "danger",
 };
 
 export function getOfficeState(office: Office | OwnOffice): OfficeState {
   if (office.isSuspended) return "suspended";
-  return office.status === "published" && !office.isBookable ? "hidden" : office.status;
+  if (office.status !== "published" || office.isBookable) return office.status;
+  return office.unmetPublishChecks?.includes("payout_required")
+    ? "payout_unverified"
+    : "no_bookable_period";
 }
 
 export function isOpenEveryPeriod({ schedule }: Office): boolean {

@@ -4,7 +4,7 @@ import { Keyboard } from "react-native";
 import { getNextStep, type EditorStep } from "@/helpers/editor/steps";
 import { useHomeRoute } from "@/hooks/navigation/useHomeRoute";
 
-/** The returned function opens the wizard's next step, or else the office's overview. */
+/** The returned function opens the wizard's next screen, or returns to the step's opener. */
 export function useFinishStep(step: EditorStep, isWizard: boolean): (officeId: string) => void {
   const navigation = useNavigation();
   const homeRoute = useHomeRoute();
@@ -16,7 +16,8 @@ export function useFinishStep(step: EditorStep, isWizard: boolean): (officeId: s
     Keyboard.dismiss();
 
     if (!isWizard) {
-      router.dismissTo(`/editor/${officeId}`);
+      if (router.canGoBack()) router.back();
+      else router.replace(`/editor/${officeId}`);
     } else if (nextStep) {
       router.push(`/editor/${officeId}/${nextStep}?mode=wizard`);
     } else {

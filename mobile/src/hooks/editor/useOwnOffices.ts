@@ -1,4 +1,6 @@
 import { MAX_PAGE_SIZE, type OwnOffice } from "@meumocho/contracts";
+import { useFocusEffect } from "expo-router";
+import { useCallback } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
 import { PERSISTED_QUERY } from "@/api/queryPersistence";
@@ -7,10 +9,16 @@ import { useApi } from "@/providers/ApiContext";
 
 export function useOwnOffices(): PagedQuery<OwnOffice> {
   const api = useApi();
-  return usePagedQuery({
+  const query = usePagedQuery({
     ...PERSISTED_QUERY,
     queryKey: queryKeys.offices.ownPages,
     queryFn: ({ pageParam, signal }) =>
       api.listOwnOffices({ query: { cursor: pageParam, limit: MAX_PAGE_SIZE }, signal }),
   });
+  const { refetch } = query;
+
+  // A tab stays mounted, and the provider or the operator can hide an office meanwhile.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  return query;
 }

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState } from "react";
-import { useWatch, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
+import { useEffect, useEffectEvent } from "react";
+import type { DefaultValues, FieldValues, Path } from "react-hook-form";
 import type { z } from "zod";
 
 import type { EditorStep } from "@/helpers/editor/steps";
+import { pickChangedFields } from "@/helpers/forms/pickChangedFields";
 import { useValidatedForm, type ValidatedForm } from "@/hooks/ui/useValidatedForm";
 import { getUnsavedValues, setUnsavedValues, useIsStepUnsaved } from "@/stores/unsavedEditsStore";
 
@@ -22,14 +23,6 @@ export interface PersistedForm<Input extends FieldValues, Output> extends Valida
   discardChanges(): void;
 }
 
-function pickChangedValues(values: FieldValues, savedValues: FieldValues): FieldValues {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(savedValues[field]),
-    ),
-  );
-}
-
 /** A form whose changes stay on the phone, across restarts too, until `onSubmit` succeeds. */
 export function usePersistedForm<Input extends FieldValues, Output>({
   officeId,
@@ -39,34 +32,39 @@ export function usePersistedForm<Input extends FieldValues, Output>({
   onSubmit,
 }: PersistedFormOptions<Input, Output>): PersistedForm<Input, Output> {
   const hasUnsavedChanges = useIsStepUnsaved(officeId, step);
-  const [defaultValues] = useState(() => ({ ...savedValues, ...getUnsavedValues(officeId, step) }));
   const form = useValidatedForm({
     schema,
-    defaultValues,
+    defaultValues: savedValues,
+    values: savedValues,
     async onSubmit(values) {
       await onSubmit(values);
       setUnsavedValues(officeId, step, {});
     },
   });
+  const { setValue, subscribe } = form;
 
-  const serializedValues = useWatch({
-    control: form.control,
-    compute: (values: Input) => JSON.stringify(values),
+  const storeField = useEffectEvent((field: string, value: unknown) => {
+    const editedValues = { ...getUnsavedValues(officeId, step), [field]: value };
+    setUnsavedValues(officeId, step, pickChangedFields(editedValues, savedValues));
   });
-  const persistChanges = useEffectEvent(() =>
-    setUnsavedValues(officeId, step, pickChangedValues(form.getValues(), savedValues)),
-  );
-  useEffect(() => persistChanges(), [serializedValues]);
 
-  // A form can open on a cached office. Saving its stale fields would undo another phone's edit.
-  const serializedSavedValues = JSON.stringify(savedValues);
-  const refreshUneditedFields = useEffectEvent(() => {
-    const values = { ...savedValues, ...getUnsavedValues(officeId, step) };
-    for (const [field, value] of Object.entries(pickChangedValues(values, form.getValues()))) {
-      form.setValue(field as Path<Input>, value);
+  // The store is read once, on mount. After that, values flow only from the form to the store.
+  useEffect(() => {
+    for (const [field, value] of Object.entries(getUnsavedValues(officeId, step))) {
+      setValue(field as Path<Input>, value, { shouldDirty: true });
     }
-  });
-  useEffect(() => refreshUneditedFields(), [serializedSavedValues]);
+    return subscribe({
+      formState: { values: true },
+      callback({ name, values }) {
+        if (name) storeField(name, values[name]);
+      },
+    });
+  }, [officeId, step, setValue, subscribe]);
 
-  return { ...form, hasUnsavedChanges, discardChanges: () => form.reset(savedValues) };
+  function discardChanges(): void {
+    form.reset(savedValues, { keepDirtyValues: false, keepFieldsRef: true });
+    setUnsavedValues(officeId, step, {});
+  }
+
+  return { ...form, hasUnsavedChanges, discardChanges };
 }

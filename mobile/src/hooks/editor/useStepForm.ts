@@ -2,7 +2,9 @@ import type { Office, OfficeChanges } from "@meumocho/contracts";
 import type { DefaultValues, FieldValues } from "react-hook-form";
 import type { z } from "zod";
 
+import { getSavedFields } from "@/helpers/editor/savedFields";
 import type { EditorStep } from "@/helpers/editor/steps";
+import { pickChangedFields } from "@/helpers/forms/pickChangedFields";
 
 import { useFinishStep } from "./useFinishStep";
 import { useUpdateOffice } from "./useOfficeMutations";
@@ -15,11 +17,14 @@ export interface StepProps {
   isWizard: boolean;
 }
 
-/** Submitting saves the step's fields on the server, then leaves the step. */
-export function useStepForm<Input extends FieldValues, Output extends OfficeChanges>(
+/** Submitting sends `toOfficeChanges` of the fields that differ from `office`, and leaves the step. */
+export function useStepForm<Input extends FieldValues, Output extends FieldValues>(
   { office, step, isWizard }: StepProps,
   schema: z.ZodType<Output, Input>,
   savedValues: NoInfer<Input & DefaultValues<Input>>,
+  toOfficeChanges: (changedFields: Partial<Output>, values: Output) => OfficeChanges = (
+    changedFields,
+  ) => changedFields,
 ): PersistedForm<Input, Output> {
   const updateOffice = useUpdateOffice(office.id);
   const finishStep = useFinishStep(step, isWizard);
@@ -29,8 +34,9 @@ export function useStepForm<Input extends FieldValues, Output extends OfficeChan
     step,
     schema,
     savedValues,
-    async onSubmit(changes) {
-      await updateOffice.mutateAsync(changes);
+    async onSubmit(values) {
+      const changedFields = pickChangedFields(values, getSavedFields(office));
+      await updateOffice.mutateAsync(toOfficeChanges(changedFields, values));
       finishStep(office.id);
     },
   });

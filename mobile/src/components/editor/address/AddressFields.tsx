@@ -1,5 +1,5 @@
-import { parseCep, type AddressSuggestion, type Uf } from "@meumocho/contracts";
-import { useState, type ReactNode } from "react";
+import { parseCep, type Uf } from "@meumocho/contracts";
+import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -14,15 +14,8 @@ import { StreetField } from "./StreetField";
 
 export function AddressFields({ form }: { form: AddressForm }): ReactNode {
   const { t } = useTranslation("editor");
-  const { control, values } = form;
-  // Only a typed CEP is looked up: one that was saved or suggested already has its street.
-  const [isCepTyped, setIsCepTyped] = useState(false);
+  const { control, values, isCepTyped, setIsCepTyped } = form;
   const cep = parseCep(values.cep ?? "");
-
-  function handleSuggestionSelect(suggestion: AddressSuggestion): void {
-    setIsCepTyped(false);
-    form.selectSuggestion(suggestion);
-  }
 
   return (
     <>
@@ -45,11 +38,12 @@ export function AddressFields({ form }: { form: AddressForm }): ReactNode {
           />
         )}
       />
+      {/* A saved or suggested CEP already has its street, so only a typed one is looked up. */}
       {isCepTyped && cep.success && (
         <AddressSuggestions
           search={{ text: cep.value, city: null, uf: null }}
           onSelect={(suggestion) => {
-            handleSuggestionSelect(suggestion);
+            form.selectSuggestion(suggestion);
             form.setFocus("number");
           }}
         />
@@ -61,7 +55,7 @@ export function AddressFields({ form }: { form: AddressForm }): ReactNode {
         onChange={form.selectUf}
       />
       <CityField form={form} />
-      <StreetField form={form} onSuggestionSelect={handleSuggestionSelect} />
+      <StreetField form={form} />
       <View className="flex-row gap-3">
         <FormTextField
           control={control}

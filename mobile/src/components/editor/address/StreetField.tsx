@@ -1,4 +1,4 @@
-import { normalizeLine, parseCep, type AddressSuggestion } from "@meumocho/contracts";
+import { normalizeLine, parseCep } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -10,13 +10,8 @@ import { canSearchAddresses } from "@/hooks/editor/useAddressSuggestions";
 import { AddressSuggestions } from "./AddressSuggestions";
 import { TypeAheadField } from "./TypeAheadField";
 
-interface StreetFieldProps {
-  form: AddressForm;
-  onSuggestionSelect(suggestion: AddressSuggestion): void;
-}
-
-/** The typed text is always one of the choices, because most streets are not on file. */
-export function StreetField({ form, onSuggestionSelect }: StreetFieldProps): ReactNode {
+/** The typed text is always one of the choices, because the street table is incomplete. */
+export function StreetField({ form }: { form: AddressForm }): ReactNode {
   const { t } = useTranslation("editor");
   const { field, fieldState } = useController({ control: form.control, name: "street" });
   const { city, uf } = form.values;
@@ -31,7 +26,7 @@ export function StreetField({ form, onSuggestionSelect }: StreetFieldProps): Rea
           <AddressSuggestions
             search={search}
             onSelect={(suggestion) => {
-              onSuggestionSelect(suggestion);
+              form.selectSuggestion(suggestion);
               closeSheet();
             }}
           />
@@ -43,7 +38,7 @@ export function StreetField({ form, onSuggestionSelect }: StreetFieldProps): Rea
               label={t("address.useTypedStreet", { street: search.text })}
               description={t("address.useTypedStreetHint")}
               onPress={() => {
-                field.onChange(search.text);
+                form.selectTypedStreet(search.text);
                 closeSheet();
               }}
             />

@@ -38,7 +38,18 @@ export function OverviewHeader({ office }: { office: Office }): ReactNode {
           </Text>
         </View>
       </View>
-      {state === "hidden" && <HiddenOfficeNotice />}
+      {state === "payout_unverified" && <HiddenOfficeNotice />}
+      {state === "no_bookable_period" && (
+        <Notice
+          tone="warning"
+          icon="hide"
+          message={t("notices.noBookablePeriod")}
+          action={{
+            label: t("notices.openSchedule"),
+            onPress: () => router.navigate(`/schedule/${office.id}`),
+          }}
+        />
+      )}
       {state === "paused" && <Notice tone="neutral" icon="pause" message={t("notices.paused")} />}
       {state === "suspended" && (
         <Notice

@@ -6,15 +6,18 @@ import { hasErrorCode } from "@/api/ApiError";
 import { ActionBar, Button, ErrorNotice } from "@/components/ui";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useUpdateOffice } from "@/hooks/editor/useOfficeMutations";
+import { useUnsavedSteps } from "@/stores/unsavedEditsStore";
 
 import { PublishBlockedSheet } from "./PublishBlockedSheet";
 import { PublishedSheet } from "./PublishedSheet";
+import { UnsavedEditsSheet } from "./UnsavedEditsSheet";
 
 /** Publishes a draft or resumes a paused office. The server decides, so a stale cache blocks nothing. */
 export function PublishBar({ office }: { office: Office }): ReactNode {
   const { t } = useTranslation("editor");
   const { mutate: updateOffice, error, isPending } = useUpdateOffice(office.id);
-  const [openSheet, setOpenSheet] = useState<"blocked" | "published" | null>(null);
+  const [openSheet, setOpenSheet] = useState<"unsaved" | "blocked" | "published" | null>(null);
+  const unsavedSteps = useUnsavedSteps(office.id);
   const isDraft = office.status === "draft";
   const isBlocked = hasErrorCode(error, "publish_blocked");
 
@@ -28,22 +31,35 @@ export function PublishBar({ office }: { office: Office }): ReactNode {
   }
 
   function handlePublish(): void {
+    setOpenSheet(null);
     updateOffice({ status: "published" }, { onSuccess: handlePublished, onError: handleFailure });
+  }
+
+  function handlePublishPress(): void {
+    if (unsavedSteps.length > 0) setOpenSheet("unsaved");
+    else handlePublish();
   }
 
   return (
     <>
       {office.status !== "published" && !office.isSuspended && (
         <ActionBar>
-          {!isBlocked && <ErrorNotice error={error} onRetry={handlePublish} />}
+          {!isBlocked && <ErrorNotice error={error} onRetry={handlePublishPress} />}
           <Button
             label={isDraft ? t("publish.action") : t("publish.resume")}
             isLoading={isPending}
             requiresNetwork
-            onPress={handlePublish}
+            onPress={handlePublishPress}
           />
         </ActionBar>
       )}
+      <UnsavedEditsSheet
+        officeId={office.id}
+        unsavedSteps={unsavedSteps}
+        isOpen={openSheet === "unsaved"}
+        onPublish={handlePublish}
+        onClose={() => setOpenSheet(null)}
+      />
       <PublishBlockedSheet
         officeId={office.id}
         fieldErrors={isBlocked ? error.fieldErrors : []}

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Notice, Sheet, Text } from "@/components/ui";
-import { isOpenEveryPeriod } from "@/helpers/editor/officeState";
+import { getOfficeState, isOpenEveryPeriod } from "@/helpers/editor/officeState";
 
 interface PublishedSheetProps {
   office: Office;
@@ -21,6 +21,14 @@ export function PublishedSheet({ office, isOpen, onClose }: PublishedSheetProps)
     router.navigate(`/schedule/${office.id}`);
   }
 
+  if (getOfficeState(office) === "no_bookable_period") {
+    return (
+      <Sheet title={t("published.title")} isOpen={isOpen} onClose={onClose}>
+        <Notice tone="warning" icon="hide" message={t("notices.noBookablePeriod")} />
+        <Button label={t("published.setSchedule")} onPress={handleSchedulePress} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t("published.title")} isOpen={isOpen} onClose={onClose}>
       <Notice tone="success" message={t("published.message")} />

@@ -1,34 +1,24 @@
-import {
-  EQUIPMENT,
-  EQUIPMENT_BY_GROUP,
-  EQUIPMENT_GROUPS,
-  officeFields,
-  type Equipment,
-} from "@meumocho/contracts";
+import { EQUIPMENT_BY_GROUP, EQUIPMENT_GROUPS } from "@meumocho/contracts";
 import type { ReactNode } from "react";
-import { useController } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { z } from "zod";
 
 import { Chip, Text } from "@/components/ui";
+import { equipmentFormSchema, toEquipmentValues } from "@/helpers/editor/equipmentForm";
 import { useStepForm, type StepProps } from "@/hooks/editor/useStepForm";
 
 import { StepForm } from "./StepForm";
 
-const equipmentFormSchema = z.object({ equipment: officeFields.equipment });
-
-/** The result is in catalogue order, as the server's list is. */
-function toggleEquipment(selection: Equipment[], toggledItem: Equipment): Equipment[] {
-  return EQUIPMENT.filter((item) =>
-    item === toggledItem ? !selection.includes(item) : selection.includes(item),
-  );
-}
-
 export function EquipmentStep(props: StepProps): ReactNode {
   const { t } = useTranslation();
-  const form = useStepForm(props, equipmentFormSchema, { equipment: props.office.equipment });
-  const { field } = useController({ control: form.control, name: "equipment" });
+  const form = useStepForm(
+    props,
+    equipmentFormSchema,
+    toEquipmentValues(props.office.equipment),
+    (equipmentChanges) => ({ equipmentChanges }),
+  );
+  const values = useWatch({ control: form.control });
 
   return (
     <StepForm {...props} form={form}>
@@ -42,9 +32,9 @@ export function EquipmentStep(props: StepProps): ReactNode {
               <Chip
                 key={item}
                 label={t(`equipment.${item}`)}
-                isSelected={field.value.includes(item)}
+                isSelected={values[item] === true}
                 icon="add"
-                onPress={() => field.onChange(toggleEquipment(field.value, item))}
+                onPress={() => form.setValue(item, !values[item], { shouldDirty: true })}
               />
             ))}
           </View>

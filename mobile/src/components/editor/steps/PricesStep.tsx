@@ -1,9 +1,10 @@
-import { PERIODS, SERVICE_FEE_PERCENT, type Period } from "@meumocho/contracts";
+import { hasBookablePeriod, PERIODS, SERVICE_FEE_PERCENT, type Period } from "@meumocho/contracts";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui";
-import { priceFormSchema } from "@/helpers/editor/priceForm";
+import { getCentsByPeriod, priceFormSchema } from "@/helpers/editor/priceForm";
 import { useStepForm, type StepProps } from "@/hooks/editor/useStepForm";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
@@ -13,21 +14,33 @@ import { StepForm } from "./StepForm";
 export function PricesStep(props: StepProps): ReactNode {
   const { t } = useTranslation("editor");
   const { formatDecimal } = useFormatter();
+  const { schedule } = props.office;
 
   function formatSavedPrice(period: Period): string {
-    const price = props.office.prices.find((candidate) => candidate.period === period);
-    return price ? formatDecimal(price.priceCents / 100, 2) : "";
+    const priceCents = getCentsByPeriod(props.office)[period];
+    return priceCents === null ? "" : formatDecimal(priceCents / 100, 2);
   }
 
-  const form = useStepForm(props, priceFormSchema, {
+  const savedValues = {
     morning: formatSavedPrice("morning"),
     afternoon: formatSavedPrice("afternoon"),
     evening: formatSavedPrice("evening"),
     full_day: formatSavedPrice("full_day"),
-  });
+  };
+  const form = useStepForm(props, priceFormSchema, savedValues, (priceChanges) => ({
+    priceChanges,
+  }));
+  const texts = useWatch({ control: form.control });
+  const prices = PERIODS.filter((period) => texts[period]?.trim()).map((period) => ({ period }));
+  const isUnbookable =
+    prices.length > 0 && schedule !== null && !hasBookablePeriod(schedule, prices);
 
   return (
-    <StepForm {...props} form={form}>
+    <StepForm
+      {...props}
+      form={form}
+      warning={isUnbookable ? t("prices.noBookablePeriod") : undefined}
+    >
       {PERIODS.map((period) => (
         <PriceField key={period} control={form.control} period={period} />
       ))}
