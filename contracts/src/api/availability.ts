@@ -65,6 +65,10 @@ const blocksBodySchema = z.object({
     .array(z.object({ date: dateField, periods: periodListField }))
     .max(MAX_DATES_PER_REQUEST)
     .superRefine(createUniqueKeyValidator("date")),
+  keepBookings: z
+    .boolean()
+    .optional()
+    .describe("Accepts held and booked periods too, which stay blocked once released"),
 });
 
 const blocksSchema = z.object({
@@ -89,6 +93,10 @@ const calendarPeriodSchema = z.object({
   state: z.enum(CALENDAR_STATES).describe("`closed` by the schedule, a holiday or a missing price"),
   bookingId: idSchema.nullable().describe("Null unless the state is `booked`"),
   dentistName: z.string().nullable().describe("Null unless the state is `booked`"),
+  isBlockedOnRelease: z
+    .literal(true)
+    .optional()
+    .describe("Present on a held or booked period that the owner has also blocked"),
 });
 
 const calendarDaySchema = z.object({
