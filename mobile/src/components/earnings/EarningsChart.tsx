@@ -2,7 +2,8 @@ import type { MonthTotals } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { BarChart } from "react-native-gifted-charts";
+// The package root imports every other chart type too.
+import { BarChart } from "react-native-gifted-charts/dist/BarChart";
 
 import { Card, Text } from "@/components/ui";
 import { getChartScale } from "@/helpers/earnings/chartScale";

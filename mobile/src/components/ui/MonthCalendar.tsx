@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Calendar } from "react-native-calendars";
+// The package root also imports the agenda and timeline views, which add 400 kB to the bundle.
+import Calendar from "react-native-calendars/src/calendar";
 
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
