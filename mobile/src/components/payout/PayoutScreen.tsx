@@ -12,14 +12,14 @@ import { PayoutTerms } from "./PayoutTerms";
 export function PayoutScreen(): ReactNode {
   const { t } = useTranslation(["payout", "common"]);
   const isOnline = useIsOnline();
-  const { status, syncQuery, onboarding } = usePayoutAccount();
+  const { status, syncAccount, isSyncing, syncError, onboarding } = usePayoutAccount();
   const goBack = useGoBack();
 
   return (
     <Screen>
       <StackHeader title={t("title")} />
-      <ScrollArea onRefresh={syncQuery.refetch}>
-        {isOnline && <ErrorNotice error={syncQuery.error} onRetry={syncQuery.refetch} />}
+      <ScrollArea onRefresh={syncAccount}>
+        {isOnline && <ErrorNotice error={syncError} onRetry={syncAccount} />}
         <PayoutStatusCard status={status}>
           {(status === "pending" || status === "restricted") && (
             <Button
@@ -28,8 +28,8 @@ export function PayoutScreen(): ReactNode {
               variant="tinted"
               size="compact"
               requiresNetwork
-              isLoading={syncQuery.isFetching}
-              onPress={syncQuery.refetch}
+              isLoading={isSyncing}
+              onPress={syncAccount}
             />
           )}
         </PayoutStatusCard>

@@ -1,16 +1,12 @@
 import type { PayoutAccountStatus } from "@meumocho/contracts";
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 import { openAuthSessionAsync } from "expo-web-browser";
 
 import { queryKeys } from "@/api/queryKeys";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
+import { useResumeEffect } from "@/hooks/api/useResumeEffect";
 import { useApi } from "@/providers/ApiContext";
+import { updateSessionUser } from "@/stores/sessionStore";
 
 /**
  * The server's return page redirects here. On iOS the browser session consumes the link. On Android
@@ -22,8 +18,10 @@ export type PayoutSetupStatus = PayoutAccountStatus | "not_started";
 
 interface PayoutAccount {
   status: PayoutSetupStatus;
-  /** Re-reads the account from the provider on mount, in the foreground and on reconnection. */
-  syncQuery: UseQueryResult<unknown>;
+  /** Has the server read the status from the provider. A failure sets `syncError`. */
+  syncAccount(): Promise<void>;
+  isSyncing: boolean;
+  syncError: Error | null;
   /** Stays pending until the browser closes. */
   onboarding: UseMutationResult<void, Error, void>;
 }
@@ -33,17 +31,21 @@ export function usePayoutAccount(): PayoutAccount {
   const queryClient = useQueryClient();
   const { payoutAccountStatus } = useCurrentUser();
 
-  const syncQuery = useQuery({
-    queryKey: queryKeys.payoutAccount,
-    async queryFn({ signal }) {
-      const user = await api.syncPayoutAccount({ signal });
-      // A read of the user that started earlier would bring back the previous status.
-      await queryClient.cancelQueries({ queryKey: queryKeys.currentUser });
-      queryClient.setQueryData(queryKeys.currentUser, user);
+  const { mutateAsync, isPending, error } = useMutation({
+    // Mutations of one scope run serially, so an older status never overwrites a newer one.
+    scope: { id: "payoutAccount" },
+    mutationFn: () => api.syncPayoutAccount(),
+    onSuccess(user) {
+      updateSessionUser(user);
       void queryClient.invalidateQueries({ queryKey: queryKeys.offices.all });
-      return user.payoutAccountStatus;
     },
   });
+
+  async function syncAccount(): Promise<void> {
+    await mutateAsync().catch(() => undefined);
+  }
+
+  useResumeEffect(syncAccount);
 
   const onboarding = useMutation({
     async mutationFn() {
@@ -51,9 +53,15 @@ export function usePayoutAccount(): PayoutAccount {
       // An ephemeral session skips the iOS prompt that calls this a sign-in.
       await openAuthSessionAsync(url, RETURN_URL, { preferEphemeralSession: true });
     },
-    // Closing the browser says nothing about the outcome, so the account is read in every case.
-    onSuccess: () => syncQuery.refetch(),
+    // The browser session does not report the outcome of onboarding.
+    onSuccess: syncAccount,
   });
 
-  return { status: payoutAccountStatus ?? "not_started", syncQuery, onboarding };
+  return {
+    status: payoutAccountStatus ?? "not_started",
+    syncAccount,
+    isSyncing: isPending,
+    syncError: error,
+    onboarding,
+  };
 }
