@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useUserSynchronization } from "@/hooks/account/useUserSynchronization";
 import { useDeferredLink } from "@/hooks/auth/useDeferredLink";
 import { useBookingPrefetch } from "@/hooks/bookings/useBookingList";
+import { useRefetchOnNewNotification } from "@/hooks/notifications/useBadges";
 import { useDeviceRegistration } from "@/hooks/notifications/useDeviceRegistration";
 import { usePushActivation } from "@/hooks/notifications/usePushActivation";
 import { usePushMessages } from "@/hooks/notifications/usePushMessages";
@@ -18,6 +19,7 @@ export function SignedInNavigator(): ReactNode {
   usePushActivation();
   useDeviceRegistration();
   usePushMessages();
+  useRefetchOnNewNotification();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -1,5 +1,6 @@
 import type { Badges } from "@meumocho/contracts";
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
 import { PERSISTED_QUERY } from "@/api/queryPersistence";
@@ -8,24 +9,33 @@ import { useApi } from "@/providers/ApiContext";
 const POLL_INTERVAL_MS = 60_000;
 const EMPTY_BADGES: Badges = { unreadNotificationCount: 0, pendingRequestCount: 0 };
 
-export function useBadges(): Badges {
+function useBadgesQuery(): UseQueryResult<Badges> {
   const api = useApi();
-
-  const { data = EMPTY_BADGES } = useQuery({
+  return useQuery({
     ...PERSISTED_QUERY,
     queryKey: queryKeys.notifications.badges,
+    queryFn: ({ signal }) => api.getBadges({ signal }),
     refetchInterval: POLL_INTERVAL_MS,
-    async queryFn({ client, queryKey, signal }) {
-      const badges = await api.getBadges({ signal });
-      const previousBadges = client.getQueryData<Badges>(queryKey) ?? badges;
-      // On a phone without push, a higher count is the only sign that a booking has changed.
-      if (badges.unreadNotificationCount > previousBadges.unreadNotificationCount) {
-        for (const staleKey of [queryKeys.notifications.inboxes, queryKeys.bookings.all]) {
-          void client.invalidateQueries({ queryKey: staleKey }, { cancelRefetch: false });
-        }
-      }
-      return badges;
-    },
   });
-  return data;
+}
+
+export function useBadges(): Badges {
+  return useBadgesQuery().data ?? EMPTY_BADGES;
+}
+
+/** Without push, an increase of `unreadNotificationCount` is the only signal of a booking change. */
+export function useRefetchOnNewNotification(): void {
+  const queryClient = useQueryClient();
+  const unreadNotificationCount = useBadgesQuery().data?.unreadNotificationCount;
+  const previousCountRef = useRef(Infinity);
+
+  useEffect(() => {
+    if (unreadNotificationCount === undefined) return;
+    if (unreadNotificationCount > previousCountRef.current) {
+      for (const queryKey of [queryKeys.notifications.inboxes, queryKeys.bookings.all]) {
+        void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+      }
+    }
+    previousCountRef.current = unreadNotificationCount;
+  }, [queryClient, unreadNotificationCount]);
 }
