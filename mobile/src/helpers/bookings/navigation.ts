@@ -3,8 +3,8 @@ import { router } from "expo-router";
 
 import { openOffice } from "@/helpers/office/navigation";
 
-export function openBooking(id: string): void {
-  router.navigate({ pathname: "/bookings/[id]", params: { id } });
+export function openBooking(id: string, method: "navigate" | "replace" = "navigate"): void {
+  router[method]({ pathname: "/bookings/[id]", params: { id } });
 }
 
 export function openSeries(id: string): void {

@@ -6,10 +6,10 @@ import type {
   QuoteRequest,
 } from "@meumocho/contracts";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useState } from "react";
 
 import { hasErrorCode, isRetryable } from "@/api/ApiError";
+import { openBooking } from "@/helpers/bookings/navigation";
 import { getSlotKey } from "@/helpers/office/slots";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useCardPage } from "@/hooks/payment/useCardPage";
@@ -56,7 +56,7 @@ export function useCheckout(request: QuoteRequest): Checkout {
   function handleCreated({ id, checkoutUrl }: Booking): void {
     playSuccessHaptic();
     setIsSheetOpen(false);
-    router.replace({ pathname: "/bookings/[id]", params: { id } });
+    openBooking(id, "replace");
     if (checkoutUrl !== null) openCardPage(checkoutUrl);
   }
 

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 
 import { queryKeys } from "@/api/queryKeys";
 import { PERSISTED_QUERY } from "@/api/queryPersistence";
+import { openBooking } from "@/helpers/bookings/navigation";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
 import { useApi } from "@/providers/ApiContext";
@@ -42,7 +43,7 @@ export function useInbox(): Inbox {
 
   function openNotification({ id, type, bookingId, readAt }: InboxNotification): void {
     if (readAt === null) markRead(id);
-    if (bookingId) router.navigate({ pathname: "/bookings/[id]", params: { id: bookingId } });
+    if (bookingId) openBooking(bookingId);
     else if (type === "payout_account_restricted") router.navigate("/payout");
   }
 

@@ -3,17 +3,18 @@ import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
+import { openBooking } from "@/helpers/bookings/navigation";
 import { useApi } from "@/providers/ApiContext";
 import { useServices } from "@/providers/ServicesContext";
 import type { PushMessage } from "@/services/types";
 
-/** A push refreshes what a booking can change. A tapped one also opens its booking. */
+/** A push message invalidates the queries that depend on bookings. A tapped one opens `bookingId`. */
 export function usePushMessages(): void {
   const api = useApi();
   const queryClient = useQueryClient();
   const { pushGateway } = useServices();
 
-  // A push names its booking, but not its notification.
+  // A push message has a `bookingId`, but no notification id.
   const { mutate: markBookingNotificationsRead } = useMutation({
     async mutationFn(bookingId: string) {
       const { items } = await api.listNotifications({ query: {} });
@@ -32,7 +33,7 @@ export function usePushMessages(): void {
     if (bookingId === null) {
       router.navigate("/notifications");
     } else {
-      router.navigate({ pathname: "/bookings/[id]", params: { id: bookingId } });
+      openBooking(bookingId);
       markBookingNotificationsRead(bookingId);
     }
   });
