@@ -11,6 +11,7 @@ const RETURN_PAGE_TEXT = {
   "pt-BR": {
     title: "Continue no aplicativo",
     action: "Abrir o Meu Mocho",
+    closeHint: "Você também pode fechar esta página. O aplicativo se atualiza sozinho.",
     failures: {
       invalid_state:
         "Este link expirou ou já foi usado. Veja no aplicativo se a sua conta de recebimento está conectada.",
@@ -24,6 +25,7 @@ const RETURN_PAGE_TEXT = {
   en: {
     title: "Continue in the app",
     action: "Open Meu Mocho",
+    closeHint: "You can also close this page. The app refreshes by itself.",
     failures: {
       invalid_state:
         "This link has expired or was already used. Check in the app whether your payout account is connected.",
@@ -49,7 +51,7 @@ export function buildPayoutReturnUrl(origin: string): string {
 
 /**
  * Links to the app at `appPath`. Without a `failure` to show, the page also redirects there, which
- * some browsers block.
+ * some browsers block. Where neither opens the app, closing the page returns to it.
  */
 export function renderReturnPage(
   request: Request,
@@ -57,7 +59,7 @@ export function renderReturnPage(
   failure: OnboardingFailure | null = null,
 ): string {
   const language = negotiateLanguage(request);
-  const { title, action, failures } = RETURN_PAGE_TEXT[language];
+  const { title, action, closeHint, failures } = RETURN_PAGE_TEXT[language];
   const appLink = `meumocho://${appPath}`;
   const content = failure
     ? html`<p role="alert">${failures[failure]}</p>`
@@ -65,6 +67,7 @@ export function renderReturnPage(
   return renderHtmlPage(
     language,
     title,
-    html`${content} <a class="button" href="${appLink}">${action}</a>`,
+    html`${content} <a class="button" href="${appLink}">${action}</a>
+      <p>${closeHint}</p>`,
   );
 }
