@@ -3,10 +3,12 @@ import { screen } from "@testing-library/react-native";
 
 import { setUpAppTests, waitUntilIdle } from "../../support/app";
 import { favouriteCases } from "./cases/favourites";
+import { officeCases } from "./cases/offices";
 import type { LostResponseCases } from "./lostResponseCase";
 
 const CASES: LostResponseCases = {
   ...favouriteCases,
+  ...officeCases,
 };
 
 const server = setUpAppTests();

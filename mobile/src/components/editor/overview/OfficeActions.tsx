@@ -8,6 +8,7 @@ import { ConfirmDialog, QuickAction, Sheet } from "@/components/ui";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useDeleteDraft, useUpdateOffice } from "@/hooks/editor/useOfficeMutations";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { showSnackbar } from "@/stores/snackbarStore";
 
 import { DuplicateForm } from "./DuplicateForm";
 
@@ -40,6 +41,7 @@ function DuplicateAction({ office }: { office: Office }): ReactNode {
     playSuccessHaptic();
     setIsOpen(false);
     router.replace(`/editor/${draftId}`);
+    showSnackbar(t("duplicate.result"));
   }
 
   return (
