@@ -60,6 +60,13 @@ async function failProvider(run) {
   await setProviderBehaviour(provider, { losesResponses: false });
 }
 
+async function setRefundOutcome(run, refundOutcome) {
+  const { provider } = run.deployment.devServer;
+  await setProviderBehaviour(provider, { refundOutcome });
+  await setTimeout(2_000);
+  await setProviderBehaviour(provider, { refundOutcome: "succeeded" });
+}
+
 function armProviderTimeouts(run, effect) {
   // One call of each method, spread over the instances.
   for (const [index, method] of GATEWAY_METHODS.entries()) {
@@ -76,6 +83,8 @@ const OUTAGES = {
   "provider: all responses lost": failProvider,
   "storage: down": (run) => failStorage(run, "EIO"),
   "database: black hole": (run) => failDatabase(run, "blackHole", 7_000),
+  "provider: refunds stay pending": (run) => setRefundOutcome(run, "pending"),
+  "provider: refunds fail": (run) => setRefundOutcome(run, "failed"),
 };
 
 /** Injects every outage once for each cycle of KILL_POINTS, spread evenly over the operations. */

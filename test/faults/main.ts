@@ -4,7 +4,9 @@ import { parseArgs } from "node:util";
 import { HOUR_MS } from "@meumocho/server/time/durations";
 import { z } from "zod";
 
+import { settlePendingRefunds } from "../fakes/paymentProvider/refunds";
 import { createDeployment } from "../support/production/deployment";
+import { assignAllRefunds } from "../support/server/operator";
 import { auditRun, countTotals } from "./audit";
 import { injectKills, injectOutages } from "./faults";
 import { startInstance } from "./instances";
@@ -34,16 +36,20 @@ async function runTrafficWithFaults(run) {
 }
 
 /** The production clock cannot be moved, so the dev server runs the remaining deadlines and retries. */
-async function settleRemainingWork({ clock, dependencies, jobRunner }) {
+async function settleRemainingWork(devServer) {
+  const { clock, dependencies, jobRunner, provider } = devServer;
   const { jobQueue, pool } = dependencies;
   // pg-boss times out the jobs of a killed instance by the database's clock.
   await pool.query("update pgboss.job set started_on = started_on - interval '1 hour'");
   await jobQueue.expire();
+  await settlePendingRefunds(provider, "succeeded");
   // Past every hold and retry, then past every response deadline.
   for (const hours of [1, 25]) {
     await clock.advance(hours * HOUR_MS);
     await jobRunner.runDueJobs();
   }
+  await assignAllRefunds(devServer);
+  await jobRunner.runDueJobs();
 }
 
 const options = readOptions();

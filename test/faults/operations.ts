@@ -1,6 +1,9 @@
 import { addDays, PERIODS } from "@meumocho/contracts";
+import { isDatabaseUnavailableError } from "@meumocho/server/db/errors";
+import { assignRefundManually } from "@meumocho/server/modules/reconciliation/manualAssignment";
 
 import { succeedPayment } from "../fakes/paymentProvider/payments";
+import { createRefund, reverseLastRefund } from "../fakes/paymentProvider/refunds";
 import { createWebhook } from "../fakes/paymentProvider/webhooks";
 import { TINY_PHOTO } from "../support/factories/offices";
 import { postOnce, postWithRetries } from "./retryingClient";
@@ -43,15 +46,56 @@ export async function createCheckout(client, { isSeries }) {
   return { bookings, dentist, owner, seriesId: isSeries ? body.id : null };
 }
 
-/** The money arrives at the provider. No webhook is retried, so one that fails is lost too. */
+/** No webhook is retried, so one that fails is lost too. */
+function sendWebhooks(client, paymentIntentId, webhookCount) {
+  const webhook = createWebhook({ paymentIntentIds: [paymentIntentId] });
+  return Promise.all(
+    Array.from({ length: webhookCount }, () => postOnce(client, "/webhooks/payments", webhook)),
+  );
+}
+
+/** The payment succeeds at the provider. */
 export async function payCheckout(client, checkout, { webhookCount }) {
   const [{ paymentIntentId }] = checkout.bookings;
   await succeedPayment(client.run.deployment.devServer.provider, paymentIntentId);
-  const webhook = createWebhook({ paymentIntentIds: [paymentIntentId] });
-  await Promise.all(
-    Array.from({ length: webhookCount }, () => postOnce(client, "/webhooks/payments", webhook)),
-  );
+  await sendWebhooks(client, paymentIntentId, webhookCount);
   countOperation(client, `pay, with webhooks sent: ${webhookCount}`);
+}
+
+/** Refunds part of a booking, one booking or the whole payment, in the dashboard or by chargeback. */
+export async function refundExternally(client, { bookings }) {
+  const { random, run } = client;
+  const [{ paymentIntentId, subtotalCents, feeCents }] = bookings;
+  const bookingCount = random.sampleItem([0.25, 1, bookings.length]);
+  const split = {
+    ownerCents: Math.floor(subtotalCents * bookingCount),
+    platformCents: Math.floor(feeCents * bookingCount),
+  };
+  const isChargeback = random.sampleBoolean(0.3);
+  const request = { idempotencyKey: null, paymentIntentId, split, isChargeback };
+  await createRefund(run.deployment.devServer.provider, request);
+  await sendWebhooks(client, paymentIntentId, random.sampleItem([0, 1, 1, 2]));
+  countOperation(client, isChargeback ? "charge back" : "refund in the dashboard");
+}
+
+export async function reverseRefund(client, checkout) {
+  const [{ paymentIntentId }] = checkout.bookings;
+  await reverseLastRefund(client.run.deployment.devServer.provider, paymentIntentId);
+  await sendWebhooks(client, paymentIntentId, client.random.sampleInteger(0, 2));
+  countOperation(client, "reverse a refund");
+}
+
+export async function assignRefund(client, checkout) {
+  const { clock, dependencies } = client.run.deployment.devServer;
+  const { id: bookingId } = client.random.sampleItem(checkout.bookings);
+  try {
+    await assignRefundManually(dependencies.db, { bookingId }, clock.now());
+    countOperation(client, "assign a refund");
+  } catch (error) {
+    const isRefused = /has no unassigned refund|is already refunded/.test(error.message);
+    // An instance that lost its connection holds the office lock for longer than the statement timeout.
+    if (!isRefused && !isDatabaseUnavailableError(error)) throw error;
+  }
 }
 
 const ACTIONS = {
@@ -68,7 +112,8 @@ export async function changeBooking(client, checkout, event: keyof typeof ACTION
   const { ok, body } = await postWithRetries(client, checkout[party].session, path);
   countOperation(client, verb);
   if (ok) {
-    client.run.acknowledged.events.push({ bookingIds: [id], event, refundCents: body.refundCents });
+    const refundCents = body.refunds.find(({ cause }) => cause === "booking_rules")?.amountCents;
+    client.run.acknowledged.events.push({ bookingIds: [id], event, refundCents });
   }
 }
 

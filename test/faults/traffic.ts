@@ -1,14 +1,23 @@
 import {
   answerCheckout,
+  assignRefund,
   changeBooking,
   createCheckout,
   payCheckout,
+  refundExternally,
+  reverseRefund,
   uploadPhoto,
 } from "./operations";
 import { createRandom } from "../support/random";
 
 /** Polling finds a payment whose webhook was lost within about this long. */
 const POLLING_DELAY_MS = 20_000;
+
+async function runExternalRefundScenario(client, checkout) {
+  await refundExternally(client, checkout);
+  if (checkout.seriesId && client.random.sampleBoolean(0.7)) await assignRefund(client, checkout);
+  if (client.random.sampleBoolean(0.3)) await reverseRefund(client, checkout);
+}
 
 async function continueAfterPayment(client, checkout) {
   const { random } = client;
@@ -21,6 +30,8 @@ async function continueAfterPayment(client, checkout) {
   await Promise.all([
     random.sampleBoolean(0.3) && changeBooking(client, checkout, "dentist_cancelled"),
     random.sampleBoolean(0.2) && changeBooking(client, checkout, "owner_cancelled"),
+    random.sampleBoolean(checkout.seriesId ? 0.7 : 0.15) &&
+      runExternalRefundScenario(client, checkout),
   ]);
 }
 

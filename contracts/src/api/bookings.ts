@@ -6,6 +6,8 @@ import {
   BOOKING_STATUSES,
   PAYMENT_METHODS,
   PAYOUT_STATUSES,
+  REFUND_CAUSES,
+  REFUND_ITEM_STATUSES,
   REFUND_STATUSES,
 } from "../rules/bookings";
 import {
@@ -38,9 +40,17 @@ const partySchema = z.object({
   email: z.string().nullable(),
 });
 
+const refundItemSchema = z.object({
+  cause: z.enum(REFUND_CAUSES),
+  status: z.enum(REFUND_ITEM_STATUSES),
+  amountCents: centsSchema,
+});
+
 /** Complete apart from the timeline, so that a cached list can serve Booking detail offline. */
 export const bookingSchema = z.object({
   id: idSchema,
+  /** Increases whenever the status, the refunds or the review change. */
+  version: z.int(),
   officeId: idSchema,
   dentistId: idSchema,
   viewerRole: z.enum(ROLES),
@@ -55,8 +65,13 @@ export const bookingSchema = z.object({
   paymentIntentId: z.string().nullable(),
   pixCode: z.string().nullable(),
   checkoutUrl: z.string().nullable(),
+  /** Oldest first. */
+  refunds: z.array(refundItemSchema),
+  /** The sum of the `refunds` that are not reversed, and the least advanced status among them. */
   refundCents: centsSchema.nullable(),
   refundStatus: z.enum(REFUND_STATUSES).nullable(),
+  /** External refunds of the payment that the operator has not yet assigned to a booking. */
+  unassignedRefundCents: centsSchema,
   payoutStatus: z.enum(PAYOUT_STATUSES).nullable(),
   /** The owner's share, net of refunds. */
   payoutCents: centsSchema.nullable(),
@@ -126,6 +141,7 @@ const bookingListQuerySchema = pageQuerySchema.extend({
 });
 
 export type BookingSlot = z.output<typeof bookingSlotSchema>;
+export type RefundItem = z.output<typeof refundItemSchema>;
 export type Booking = z.output<typeof bookingSchema>;
 export type BookingDetail = z.output<typeof bookingDetailSchema>;
 export type BookingSeries = z.output<typeof bookingSeriesSchema>;

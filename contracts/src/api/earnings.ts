@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idField, monthField } from "../input/fields";
+import { REFUND_CAUSES } from "../rules/bookings";
 import { centsSchema, dateSchema, idSchema, instantSchema, pageQuerySchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 
@@ -12,6 +13,7 @@ const earningsFilterSchema = z.object({
 const monthTotalsSchema = z.object({
   month: z.string(),
   grossCents: centsSchema,
+  /** Net of reversals, so it is negative if they exceed the month's refunds. */
   refundedCents: centsSchema,
   netCents: centsSchema,
 });
@@ -19,12 +21,16 @@ const monthTotalsSchema = z.object({
 /** One movement of the owner's share of a booking. */
 const earningsRowSchema = z.object({
   id: idSchema,
-  kind: z.enum(["payment", "refund"]),
+  kind: z.enum(["payment", "refund", "refund_reversal"]),
+  /** Null for a payment. */
+  refundCause: z.enum(REFUND_CAUSES).nullable(),
   /** Negative for a refund. */
   amountCents: centsSchema,
   movedAt: instantSchema,
   /** The date of `movedAt` in Brasília time. */
   date: dateSchema,
+  /** Set for an unassigned refund, whose `bookingId` is then only the series' first booking. */
+  unassignedSeriesId: idSchema.nullable(),
   bookingId: idSchema,
   /** The date of the booking's first slot. */
   bookingDate: dateSchema,
@@ -46,6 +52,15 @@ export type EarningsFilter = z.output<typeof earningsFilterSchema>;
 export type MonthTotals = z.output<typeof monthTotalsSchema>;
 export type EarningsRow = z.output<typeof earningsRowSchema>;
 export type Earnings = z.output<typeof earningsSchema>;
+
+/** The row's `kind`, with chargebacks distinguished from other refunds. */
+export function getMovementType({
+  kind,
+  refundCause,
+}: EarningsRow): EarningsRow["kind"] | "chargeback" | "chargeback_reversal" {
+  if (refundCause !== "chargeback") return kind;
+  return kind === "refund" ? "chargeback" : "chargeback_reversal";
+}
 
 export const earningsEndpoints = {
   getEarnings: {

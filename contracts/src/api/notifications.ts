@@ -18,6 +18,9 @@ export const NOTIFICATION_TYPES = [
   "request_missed",
   "cancelled_by_dentist",
   "payout_account_restricted",
+  "payout_refunded",
+  "payout_charged_back",
+  "payout_restored",
   // To the dentist.
   "booking_confirmed",
   "booking_declined",
@@ -27,6 +30,10 @@ export const NOTIFICATION_TYPES = [
   "late_payment_received",
   "refund_succeeded",
   "refund_needs_attention",
+  "refund_on_hold",
+  "refund_reversed",
+  "chargeback_received",
+  "chargeback_reversed",
   // To both.
   "cancelled_by_refund",
   ...REMINDER_TYPES,

@@ -40,9 +40,21 @@ export const BOOKING_EVENT_TYPES = [
   "refund_succeeded",
   "refund_failed",
   "refund_settled_manually",
+  "refund_on_hold",
+  "refund_assigned",
+  "refund_reversed",
+  "chargeback_received",
+  "chargeback_reversed",
 ] as const;
 
 export const REFUND_STATUSES = ["pending", "succeeded", "manual_action_required"] as const;
+
+/** "on_hold" is owed, and waits until the operator has assigned another refund of the payment. */
+export const REFUND_ITEM_STATUSES = [...REFUND_STATUSES, "on_hold", "reversed"] as const;
+
+/** "unknown" is a refund that the server sent and has no record of, as after a restore. */
+export const EXTERNAL_REFUND_CAUSES = ["dashboard", "chargeback", "unknown"] as const;
+export const REFUND_CAUSES = ["booking_rules", ...EXTERNAL_REFUND_CAUSES] as const;
 
 /** The state of the owner's share. */
 export const PAYOUT_STATUSES = [
@@ -57,6 +69,8 @@ export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 export type BookingStatusReason = (typeof BOOKING_STATUS_REASONS)[number];
 export type BookingEventType = (typeof BOOKING_EVENT_TYPES)[number];
 export type RefundStatus = (typeof REFUND_STATUSES)[number];
+export type RefundItemStatus = (typeof REFUND_ITEM_STATUSES)[number];
+export type RefundCause = (typeof REFUND_CAUSES)[number];
 export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
 
 /** A booking in one of these holds its slots and can still change status. */
@@ -72,3 +86,8 @@ export const RESPONSE_WINDOW_HOURS = 24;
 export const REFUND_NOTICE_HOURS = 48;
 export const REVIEW_WINDOW_DAYS = 30;
 export const MAX_UNPAID_CHECKOUTS = 3;
+
+/** Returns `endsAt` plus `REVIEW_WINDOW_DAYS`. A review at or after it is refused. */
+export function getReviewDeadline(endsAt: Date): Date {
+  return new Date(endsAt.getTime() + REVIEW_WINDOW_DAYS * 24 * 60 * 60 * 1000);
+}

@@ -8,7 +8,9 @@ import {
   type PersistedClient,
 } from "@tanstack/react-query-persist-client";
 
-/** Increase it when a saved response no longer matches its schema. */
+import { migrateCache } from "./cacheMigration";
+
+/** A new value discards the saved cache. A change to a response belongs in `migrateCache` instead. */
 const CACHE_VERSION = 1;
 /** Android cannot read an AsyncStorage value over 2 MB, and an accented letter takes two bytes. */
 const MAX_CACHE_LENGTH = 900_000;
@@ -98,6 +100,7 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
     storage: AsyncStorage,
     key: "queryCache",
     serialize: serializeCache,
+    deserialize: (text) => migrateCache(JSON.parse(text)),
   });
 
   return {

@@ -4,9 +4,7 @@ import { parseArgs } from "node:util";
 import { idField } from "@meumocho/contracts";
 
 import { systemClock } from "../adapters/clock";
-import { configSchema, readSettings } from "../config";
-import { createDatabase, createPool, type Database } from "../db/database";
-import { createLogger } from "../logger";
+import type { Database } from "../db/database";
 import {
   dismissReport,
   hideReview,
@@ -14,6 +12,7 @@ import {
   listOpenReports,
   suspendOffice,
 } from "../modules/moderation/operatorActions";
+import { runWithDatabase } from "./runWithDatabase";
 
 const USAGE = `Usage, where each ID is a UUID:
   npm run operator:list-reports
@@ -29,7 +28,8 @@ async function printOpenReports(db: Database): Promise<void> {
   console.log(`Open reports: ${reports.length}`);
 }
 
-async function runCommand(db: Database, [command, ...operands]: string[]): Promise<void> {
+async function runCommand(db: Database): Promise<void> {
+  const [command, ...operands] = parseArgs({ allowPositionals: true }).positionals;
   if (command === "list-reports") return printOpenReports(db);
 
   const { data: id } = idField.safeParse(operands[0]);
@@ -53,13 +53,4 @@ async function runCommand(db: Database, [command, ...operands]: string[]): Promi
   }
 }
 
-try {
-  const { positionals } = parseArgs({ allowPositionals: true });
-  const { DATABASE_URL } = readSettings(configSchema.pick({ DATABASE_URL: true }), process.env);
-  const pool = createPool(DATABASE_URL, createLogger("warn"));
-  await runCommand(createDatabase(pool), positionals).finally(() => pool.end());
-} catch (error) {
-  // A refused connection is an AggregateError, whose own message is empty.
-  console.error((error as Error).message || error);
-  process.exitCode = 1;
-}
+await runWithDatabase(runCommand);

@@ -1,3 +1,4 @@
+import { EXTERNAL_REFUND_CAUSES } from "@meumocho/contracts";
 import { sql, type RawBuilder } from "kysely";
 import { Gauge, Registry } from "prom-client";
 
@@ -18,8 +19,11 @@ interface GaugeDefinition {
 function defineGauges(now: Date): GaugeDefinition[] {
   const cutoff = addMilliseconds(now, -OVERDUE_THRESHOLD_MS);
   const unsettledRefunds = sql`
-    unnest(array['pending', 'manual_action_required']) as label
-    left join refunds on status = label and status <> 'succeeded'`;
+    (
+      values ('owed', 'pending'), ('pending', 'pending'), ('manual_action_required', 'manual_action_required')
+    ) as labels (status, label)
+    left join refunds on refunds.status = labels.status
+      and refunds.status in ('owed', 'manual_action_required', 'pending')`;
   const unfinishedJobs = sql`
     unnest(${queueJobs.map((job) => job.name)}::text[]) as label
     left join pgboss.job on name = label and state in ('created', 'retry', 'active')`;
@@ -54,6 +58,16 @@ function defineGauges(now: Date): GaugeDefinition[] {
       query: sql`
         select label, coalesce(extract(epoch from ${now} - min(created_at)), 0) as value
         from ${unsettledRefunds} group by label`,
+    },
+    {
+      name: "meumocho_unassigned_refunds",
+      help: "External refunds that the operator has to assign to a booking",
+      labelName: "cause",
+      query: sql`
+        select label, count(cause) as value
+        from unnest(${EXTERNAL_REFUND_CAUSES}::text[]) as label
+        left join operator.unassigned_refunds on cause = label
+        group by label`,
     },
     {
       name: "meumocho_queue_jobs",

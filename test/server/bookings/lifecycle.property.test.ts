@@ -4,14 +4,19 @@ import { expect, it } from "vitest";
 
 import { getPaymentLedger } from "../../fakes/paymentProvider/ledger";
 import { succeedPayment } from "../../fakes/paymentProvider/payments";
-import { createRefund, settlePendingRefunds } from "../../fakes/paymentProvider/refunds";
+import {
+  createRefund,
+  reverseLastRefund,
+  settlePendingRefunds,
+} from "../../fakes/paymentProvider/refunds";
 import { setProviderBehaviour } from "../../fakes/paymentProvider/state";
 import { sendWebhook } from "../../fakes/paymentProvider/webhooks";
 import { getFutureDate } from "../../support/factories/bookings";
-import { advanceClock } from "../../support/factories/clock";
+import { advanceClock, runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { createDentist } from "../../support/factories/users";
 import { findAuditViolations } from "../../support/server/audit";
+import { assignAllRefunds, assignRefund, selectOperatorView } from "../../support/server/operator";
 import { resetTestServer } from "../../support/server/serverLifecycle";
 import { setUpTestServer } from "../../support/server/testServer";
 
@@ -21,6 +26,7 @@ const SEED = 20_270_301;
 const RUN_COUNT = 12;
 
 const index = fc.nat(5);
+const webhookCount = fc.constantFrom(1, 1, 0, 2);
 
 function defineStep(weight, type, fields = {}) {
   return { weight, arbitrary: fc.record({ type: fc.constant(type), ...fields }) };
@@ -42,18 +48,24 @@ const stepArbitrary = fc.oneof(
       },
     ),
   }),
-  defineStep(5, "pay", { index, webhookCount: fc.constantFrom(1, 1, 0, 2) }),
+  defineStep(5, "pay", { index, webhookCount }),
   defineStep(4, "answer", {
     index,
     action: fc.constantFrom("accept", "accept", "decline"),
     isWholeSeries: fc.boolean(),
   }),
   defineStep(4, "cancel", { index, isByOwner: fc.boolean() }),
-  defineStep(2, "refundExternally", {
+  defineStep(1, "refundPayment", { index, isChargeback: fc.boolean(), webhookCount }),
+  defineStep(4, "refundBooking", {
     index,
-    percent: fc.constantFrom(10, 50, 100),
-    webhookCount: fc.nat(1),
+    percent: fc.constantFrom(10, 50, 100, 100),
+    ownerPercent: fc.constantFrom(91, 91, 100, 0),
+    isChargeback: fc.boolean(),
+    webhookCount,
   }),
+  defineStep(2, "assignRefunds"),
+  defineStep(2, "reverseRefund", { index, webhookCount }),
+  defineStep(1, "settleRefunds", { status: fc.constantFrom("succeeded", "failed") }),
   defineStep(2, "setBehaviour", {
     changes: fc.constantFrom(
       {},
@@ -76,6 +88,39 @@ function sendWebhooks({ paymentIntentId }, length) {
   );
 }
 
+/** The booking's pending and succeeded refunds at the provider, whether or not the server has read them. */
+async function getProviderRefundCents({ booking, intendedRefundIds }) {
+  const { rows } = await server.dependencies.pool.query(
+    `select coalesce(sum(owner_cents + platform_cents), 0) as cents
+    from fake_provider.refunds as actual
+    where status <> 'failed' and (id = any($2) or exists (
+      select from refunds
+      where booking_id = $1 and (provider_refund_id = actual.id or id::text = idempotency_key)
+    ))`,
+    [booking.id, intendedRefundIds],
+  );
+  return rows[0].cents;
+}
+
+/** Rejects if a refund no longer fits its booking, which means that the server paid it again. */
+async function assignIntendedRefunds({ scenarios }) {
+  for (const { booking, intendedRefundIds } of scenarios) {
+    for (const refundId of intendedRefundIds) {
+      const unassignedRefunds = await selectOperatorView(server, "unassigned_refunds");
+      const refund = unassignedRefunds.find((row) => row.provider_refund_id === refundId);
+      if (refund) await assignRefund(server, booking, refund.amount_cents);
+    }
+  }
+}
+
+/** The columns that must never change, of the assigned refunds that the provider has. */
+async function listSentRefunds() {
+  const { rows } = await server.dependencies.pool.query(`
+    select id, booking_id, cause, owner_cents, platform_cents from refunds
+    where booking_id is not null and provider_refund_id is not null`);
+  return rows;
+}
+
 /** Steps that act on one of the most recent bookings. */
 const BOOKING_STEPS = {
   async pay({ booking }, step) {
@@ -92,14 +137,34 @@ const BOOKING_STEPS = {
   cancel({ booking, dentist, owner }, { isByOwner }) {
     return (isByOwner ? owner : dentist).post(`/bookings/${booking.id}/cancel`);
   },
-  async refundExternally({ booking: { paymentIntentId } }, { percent, webhookCount }) {
-    const ledger = await getPaymentLedger(server.provider, paymentIntentId);
-    const split = {
-      ownerCents: Math.floor((ledger.ownerCents * percent) / 100),
-      platformCents: Math.floor((ledger.platformCents * percent) / 100),
-    };
-    await createRefund(server.provider, { idempotencyKey: null, paymentIntentId, split });
+  async refundPayment({ booking: { paymentIntentId } }, { isChargeback, webhookCount }) {
+    const { ownerCents, platformCents } = await getPaymentLedger(server.provider, paymentIntentId);
+    if (ownerCents + platformCents === 0) return;
+    const split = { ownerCents, platformCents };
+    await createRefund(server.provider, {
+      idempotencyKey: null,
+      paymentIntentId,
+      split,
+      isChargeback,
+    });
     await sendWebhooks({ paymentIntentId }, webhookCount);
+  },
+  /** A dashboard refund that the operator intends for one booking, and assigns to it later. */
+  async refundBooking(scenario, { percent, ownerPercent, isChargeback, webhookCount }) {
+    const { paymentIntentId, totalCents } = scenario.booking;
+    const cents = Math.floor(
+      ((totalCents - (await getProviderRefundCents(scenario))) * percent) / 100,
+    );
+    if (cents <= 0) return;
+    const ownerCents = Math.floor((cents * ownerPercent) / 100);
+    const split = { ownerCents, platformCents: cents - ownerCents };
+    const request = { idempotencyKey: null, paymentIntentId, split, isChargeback };
+    scenario.intendedRefundIds.push((await createRefund(server.provider, request)).refundId);
+    await sendWebhooks(scenario.booking, webhookCount);
+  },
+  async reverseRefund({ booking }, { webhookCount }) {
+    await reverseLastRefund(server.provider, booking.paymentIntentId);
+    await sendWebhooks(booking, webhookCount);
   },
 };
 
@@ -117,7 +182,9 @@ async function bookSlots({ dentists, office, owner, scenarios }, step) {
     method: step.method,
   });
   const bookings = response.ok ? (response.body.bookings ?? [response.body]) : [];
-  scenarios.unshift(...bookings.map((booking) => ({ booking, dentist, owner })));
+  scenarios.unshift(
+    ...bookings.map((booking) => ({ booking, dentist, owner, intendedRefundIds: [] })),
+  );
   if (!response.ok || !step.isAcceptedAtOnce) return response;
 
   await BOOKING_STEPS.pay(scenarios[0], { webhookCount: 1 });
@@ -127,6 +194,8 @@ async function bookSlots({ dentists, office, owner, scenarios }, step) {
 function runStep(state, step) {
   if (step.type === "book") return bookSlots(state, step);
   if (step.type === "advanceClock") return advanceClock(server, step);
+  if (step.type === "assignRefunds") return assignIntendedRefunds(state);
+  if (step.type === "settleRefunds") return settlePendingRefunds(server.provider, step.status);
   if (step.type === "setBehaviour") {
     return setProviderBehaviour(server.provider, { ...HEALTHY_PROVIDER, ...step.changes });
   }
@@ -134,11 +203,14 @@ function runStep(state, step) {
   return scenario && BOOKING_STEPS[step.type](scenario, step);
 }
 
-async function finishDueWork() {
+async function finishDueWork(state) {
   await setProviderBehaviour(server.provider, HEALTHY_PROVIDER);
   await settlePendingRefunds(server.provider, "succeeded");
   // A day is the longest interval between two polls of a payment.
-  return advanceClock(server, { days: 1 });
+  await advanceClock(server, { days: 1 });
+  await assignIntendedRefunds(state);
+  await assignAllRefunds(server);
+  return runDueJobs(server);
 }
 
 it(
@@ -160,8 +232,14 @@ it(
           scenarios: [],
         };
 
-        for (const step of steps) expect((await runStep(state, step))?.status).not.toBe(500);
-        const now = await finishDueWork();
+        let sentRefunds = [];
+        for (const step of steps) {
+          expect((await runStep(state, step))?.status).not.toBe(500);
+          const previousRefunds = sentRefunds;
+          sentRefunds = await listSentRefunds();
+          expect(sentRefunds).toEqual(expect.arrayContaining(previousRefunds));
+        }
+        const now = await finishDueWork(state);
 
         expect(await findAuditViolations({ pool: server.dependencies.pool, now })).toEqual([]);
       },

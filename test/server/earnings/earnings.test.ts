@@ -22,6 +22,7 @@ describe("GET /me/earnings", () => {
   it("equals the owner's balance at the provider after a cancellation and an external refund", async () => {
     const { dentist, owner, series } = await createConfirmedSeries(server);
     await dentist.post(`/bookings/${series.bookings[1].id}/cancel`);
+    await runDueJobs(server);
     await refundExternally(server, series.bookings[0], { ownerCents: 1_234, platformCents: 123 });
 
     const response = await owner.get("/me/earnings?month=2027-03");

@@ -1,28 +1,17 @@
-import { execFile } from "node:child_process";
-import path from "node:path";
-import { promisify } from "node:util";
-
 import { listOpenReports } from "@meumocho/server/modules/moderation/operatorActions";
 import { describe, expect, it } from "vitest";
 
 import { createPublishedOffice } from "../../support/factories/offices";
 import { createReviewedBooking } from "../../support/factories/reviews";
+import { runOperatorScript } from "../../support/server/operator";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
 
 const UNKNOWN_ID = "00000000-0000-4000-8000-000000000000";
 
-/** The environment holds DATABASE_URL alone. */
 function runCommand(...commandArguments) {
-  return promisify(execFile)(
-    process.execPath,
-    ["--import", "tsx", "server/src/cli/moderate.ts", ...commandArguments],
-    {
-      cwd: path.join(import.meta.dirname, "../../.."),
-      env: { DATABASE_URL: server.dependencies.config.DATABASE_URL },
-    },
-  );
+  return runOperatorScript(server, "moderate.ts", commandArguments);
 }
 
 async function createReport(text) {

@@ -99,7 +99,7 @@ describe("renderNotification", () => {
         settledPattern.test(JSON.stringify(renderRow({ type, language }))),
       );
 
-      expect(types).toEqual(["refund_succeeded", "cancelled_by_refund"]);
+      expect(types).toEqual(["payout_refunded", "refund_succeeded", "cancelled_by_refund"]);
     },
   );
 });

@@ -5,18 +5,17 @@ import { createRefund } from "../../fakes/paymentProvider/refunds";
 import { setProviderBehaviour } from "../../fakes/paymentProvider/state";
 import {
   createConfirmedBooking,
+  createConfirmedSeries,
   createRequestedBooking,
   fetchBooking,
+  fetchSeries,
   refundExternally,
 } from "../../support/factories/bookings";
 import { advanceClock, runDueJobs } from "../../support/factories/clock";
+import { selectOperatorView } from "../../support/server/operator";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
-
-async function selectView(viewName) {
-  return (await server.dependencies.pool.query(`select * from operator.${viewName}`)).rows;
-}
 
 async function createFailedRefund() {
   const scenario = await createRequestedBooking(server);
@@ -27,11 +26,22 @@ async function createFailedRefund() {
   return scenario;
 }
 
+/** The refunds of the first two of three dates have failed. */
+async function createSeriesWithFailedRefunds() {
+  const scenario = await createConfirmedSeries(server);
+  await setProviderBehaviour(server.provider, { refundOutcome: "failed" });
+  for (const { id } of scenario.series.bookings.slice(0, 2)) {
+    await scenario.owner.post(`/bookings/${id}/cancel`);
+  }
+  await runDueJobs(server);
+  return scenario;
+}
+
 describe("operator.refunds_needing_action", () => {
   it("lists a failed refund with its amount, cause and contact", async () => {
     const { dentist, booking } = await createFailedRefund();
 
-    expect(await selectView("refunds_needing_action")).toMatchObject([
+    expect(await selectOperatorView(server, "refunds_needing_action")).toMatchObject([
       {
         booking_id: booking.id,
         amount_cents: 22_000,
@@ -60,14 +70,14 @@ describe("settleRefundManually", () => {
 
     await settleRefundManually(server.dependencies, booking.id, "Bank transfer 8841");
 
-    expect((await selectView("booking_history")).at(-1)).toMatchObject({
+    expect((await selectOperatorView(server, "booking_history")).at(-1)).toMatchObject({
       event: "refund_settled_manually",
       amount_cents: 22_000,
       operator_note: "Bank transfer 8841",
     });
   });
 
-  it("refuses a refund that was made in the dashboard, although no webhook said so", async () => {
+  it("refuses a refund that was made in the dashboard, before its webhook arrives", async () => {
     const { booking } = await createFailedRefund();
     const split = { ownerCents: 20_000, platformCents: 2_000 };
     await createRefund(server.provider, {
@@ -80,13 +90,46 @@ describe("settleRefundManually", () => {
 
     await expect(settlement).rejects.toThrow('has no refund in status "manual_action_required"');
   });
+
+  it("refuses a refund that was repeated in the dashboard and is pending there", async () => {
+    const { booking } = await createFailedRefund();
+    await setProviderBehaviour(server.provider, { refundOutcome: "pending" });
+    await refundExternally(server, booking, { ownerCents: 20_000, platformCents: 2_000 });
+
+    const settlement = settleRefundManually(server.dependencies, booking.id, "Pix E1");
+
+    await expect(settlement).rejects.toThrow('has no refund in status "manual_action_required"');
+  });
+
+  it("refuses while the payment has an unassigned refund", async () => {
+    const { series } = await createSeriesWithFailedRefunds();
+    const [booking] = series.bookings;
+    await setProviderBehaviour(server.provider, { refundOutcome: "pending" });
+    await refundExternally(server, booking, { ownerCents: 20_000, platformCents: 2_000 });
+
+    const settlement = settleRefundManually(server.dependencies, booking.id, "Pix E1");
+
+    await expect(settlement).rejects.toThrow("has an unassigned refund");
+  });
+
+  it.each([
+    ["booking", ["succeeded", "manual_action_required", null]],
+    ["payment", ["succeeded", "succeeded", null]],
+  ] as const)("with scope %s leaves a series' refunds as %j", async (scope, expectedStatuses) => {
+    const { dentist, series } = await createSeriesWithFailedRefunds();
+
+    await settleRefundManually(server.dependencies, series.bookings[0].id, "Pix E1", scope);
+
+    const { bookings } = await fetchSeries(dentist, series);
+    expect(bookings.map((booking) => booking.refundStatus)).toEqual(expectedStatuses);
+  });
 });
 
 describe("operator.booking_history", () => {
   it("has the booked date", async () => {
     await createRequestedBooking(server, { slots: [{ date: "2027-03-09", period: "evening" }] });
 
-    expect((await selectView("booking_history"))[0].booked_date).toBe("2027-03-09");
+    expect((await selectOperatorView(server, "booking_history"))[0].booked_date).toBe("2027-03-09");
   });
 });
 
@@ -96,7 +139,7 @@ describe("operator.unreconciled_payments", () => {
 
     await dentist.post(`/bookings/${booking.id}/cancel`);
 
-    expect(await selectView("unreconciled_payments")).toEqual([]);
+    expect(await selectOperatorView(server, "unreconciled_payments")).toEqual([]);
   });
 
   it("lists a chargeback on top of a manual refund", async () => {
@@ -105,7 +148,7 @@ describe("operator.unreconciled_payments", () => {
 
     await refundExternally(server, booking, { ownerCents: 20_000, platformCents: 2_000 });
 
-    expect(await selectView("unreconciled_payments")).toMatchObject([
+    expect(await selectOperatorView(server, "unreconciled_payments")).toMatchObject([
       { problem: "refunds_exceed_payment" },
     ]);
   });
@@ -119,7 +162,7 @@ describe("operator.unreconciled_payments", () => {
 
     await server.dependencies.pool.query(statement);
 
-    expect(await selectView("unreconciled_payments")).toMatchObject([{ problem }]);
+    expect(await selectOperatorView(server, "unreconciled_payments")).toMatchObject([{ problem }]);
   });
 
   it("lists a payment after five failed provider calls", async () => {
@@ -128,7 +171,7 @@ describe("operator.unreconciled_payments", () => {
 
     for (let attempt = 0; attempt < 5; attempt += 1) await advanceClock(server, { minutes: 5 });
 
-    expect(await selectView("unreconciled_payments")).toMatchObject([
+    expect(await selectOperatorView(server, "unreconciled_payments")).toMatchObject([
       { problem: "provider_calls_failing" },
     ]);
   });

@@ -69,7 +69,7 @@ describe("refund status", () => {
     expect((await fetchBooking(owner, booking)).refundStatus).toBe("manual_action_required");
   });
 
-  it("tells the dentist once that a failed refund went to the operator", async () => {
+  it("notifies the dentist once of a failed refund", async () => {
     const { dentist } = await declineWithBehaviour({ refundOutcome: "failed" });
     await advanceClock(server, { hours: 1 });
 
@@ -83,7 +83,7 @@ describe("refund status", () => {
 });
 
 describe("refund retries", () => {
-  it("outlast an outage of 20 days", async () => {
+  it("continue through a provider outage of 20 days", async () => {
     const { booking } = await declineWithBehaviour({ isAvailable: false });
     for (let day = 0; day < 20; day += 1) await advanceClock(server, { days: 1 });
 
@@ -102,7 +102,7 @@ describe("refund retries", () => {
     expect(getPaymentSpy).toHaveBeenCalledTimes(3);
   });
 
-  it("do not repeat a refund whose response was lost, after its key is forgotten", async () => {
+  it("do not repeat a refund whose response was lost, after its idempotency key expires", async () => {
     const { owner, series } = await createConfirmedSeries(server);
     const [booking] = series.bookings;
     vi.spyOn(server.dependencies.paymentGateway, "createRefund").mockImplementationOnce(

@@ -5,8 +5,10 @@ import { describe, expect, it } from "vitest";
 import { setProviderBehaviour } from "../../fakes/paymentProvider/state";
 import {
   createConfirmedBooking,
+  createConfirmedSeries,
   createPendingBooking,
   createRequestedBooking,
+  refundExternally,
 } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
 import { createDentist } from "../../support/factories/users";
@@ -62,6 +64,14 @@ describe("backlog metrics", () => {
         `meumocho_oldest_unsettled_refund_age_seconds{status="${status}"} 600`,
       ]),
     );
+  });
+
+  it("counts a partial dashboard refund of a series as unassigned", async () => {
+    const { series } = await createConfirmedSeries(server);
+
+    await refundExternally(server, series.bookings[0], { ownerCents: 5_000, platformCents: 0 });
+
+    expect(await readMetricLines()).toContain('meumocho_unassigned_refunds{cause="dashboard"} 1');
   });
 
   it("counts an e-mail that the SMTP server refused as a queued job", async () => {

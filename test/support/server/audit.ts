@@ -15,13 +15,28 @@ const INVARIANT_QUERIES = {
       when 'requested' then response_deadline_at
       when 'confirmed' then ends_at
     end <= audit.now`,
-  "refund is unsettled": `select id from refunds where status = 'pending'`,
-  "early cancellation lacks its refund": `
-    select bookings.id from bookings
-    join booking_events on booking_id = bookings.id and type = 'dentist_cancelled'
-    where confirmed_at is not null
-      and booking_events.created_at < starts_at - interval '48 hours'
-      and refund_cents < subtotal_cents`,
+  "refund is unsettled": `select id from refunds where status in ('owed', 'pending')`,
+  "refund is unassigned": `select provider_refund_id as id from operator.unassigned_refunds`,
+  "booking's refunds exceed its total": `select id from balances where sent_cents + owed_cents > total_cents`,
+  "booking lacks the refund that the rules grant": `
+    select id from balances where sent_cents + owed_cents < rule_cents`,
+  "server refunded more than the rules grant": `select id from balances where own_cents > rule_cents`,
+  "booking is owed what it was already refunded": `
+    select id from balances where owed_cents > greatest(granted_refund_cents - sent_cents, 0)`,
+  "fully refunded booking is not cancelled": `
+    select id from balances where status in ('requested', 'confirmed') and succeeded_cents >= total_cents`,
+  "booking was cancelled by less than a full refund": `
+    select id from balances where status_reason = 'external_refund' and settled_cents < total_cents`,
+  "refund differs from the provider's": `
+    select id from (
+      select provider_refund_id as id, status,
+        sum(owner_cents) as owner_cents, sum(platform_cents) as platform_cents
+      from refunds where provider_refund_id is not null and status in ('pending', 'succeeded')
+      group by provider_refund_id, status
+    ) as recorded
+    full join (select * from fake_provider.refunds where status <> 'failed') as actual using (id)
+    where (recorded.status, recorded.owner_cents, recorded.platform_cents)
+      is distinct from (actual.status, actual.owner_cents, actual.platform_cents)`,
   "payment does not reconcile": `select payment_id || ' ' || problem as id from operator.unreconciled_payments`,
 };
 
@@ -37,6 +52,29 @@ const COMMON_TABLES = `
   ),
   occupied_periods as (
     select office_id, date, period, booking_id from slot_occupancies where booking_id is not null
+  ),
+  -- rule_cents restates the refund rules from the timeline, independently of the server's code.
+  balances as (
+    select bookings.*, sums.*, case
+      when paid_at is null or status not in ('declined', 'expired', 'cancelled') then 0
+      when status_reason = 'external_refund' then 0
+      when status_reason <> 'dentist_cancelled' or confirmed_at is null then total_cents
+      when exists (
+        select from booking_events where booking_id = bookings.id and type = 'dentist_cancelled'
+          and booking_events.created_at < starts_at - interval '48 hours'
+      ) then subtotal_cents
+      else 0
+    end as rule_cents
+    from bookings, lateral (
+      select
+        coalesce(sum(cents) filter (where status in ('pending', 'succeeded')), 0) as sent_cents,
+        coalesce(sum(cents) filter (where status in ('owed', 'manual_action_required')), 0) as owed_cents,
+        coalesce(sum(cents) filter (where status = 'succeeded'), 0) as succeeded_cents,
+        coalesce(sum(cents) filter (where settled_at is not null), 0) as settled_cents,
+        coalesce(sum(cents) filter (where cause = 'booking_rules' and status not in ('failed', 'reversed')), 0) as own_cents
+      from refunds, lateral (values (owner_cents + platform_cents)) as amount (cents)
+      where refunds.payment_id = bookings.payment_id and booking_id = bookings.id
+    ) as sums
   )`;
 
 /** The net owner and platform cents of each paid payment. Both sides' tables have these columns. */
@@ -54,7 +92,7 @@ async function selectBalances(pool, schema, idColumn) {
 }
 
 /** Checks slots, deadlines and money once all due work has run. Returns one line per violation. */
-export async function findAuditViolations({ pool, providerPool = pool, now }) {
+export async function findAuditViolations({ pool, now }) {
   const violations = [];
   for (const [rule, query] of Object.entries(INVARIANT_QUERIES)) {
     const { rows } = await pool.query(`${COMMON_TABLES} ${query}`, [now]);
@@ -62,7 +100,7 @@ export async function findAuditViolations({ pool, providerPool = pool, now }) {
   }
 
   const recordedBalances = await selectBalances(pool, "public", "payment_intent_id");
-  const providerBalances = await selectBalances(providerPool, "fake_provider", "id");
+  const providerBalances = await selectBalances(pool, "fake_provider", "id");
   for (const id of new Set([...recordedBalances.keys(), ...providerBalances.keys()])) {
     const balances = { recorded: recordedBalances.get(id), provider: providerBalances.get(id) };
     if (!isDeepStrictEqual(balances.recorded, balances.provider)) {

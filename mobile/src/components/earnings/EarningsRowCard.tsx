@@ -1,10 +1,10 @@
-import type { EarningsRow } from "@meumocho/contracts";
+import { getMovementType, type EarningsRow } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Text } from "@/components/ui";
-import { openBooking } from "@/helpers/bookings/navigation";
+import { openBooking, openSeries } from "@/helpers/bookings/navigation";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 export function EarningsRowCard({ row }: { row: EarningsRow }): ReactNode {
@@ -15,7 +15,9 @@ export function EarningsRowCard({ row }: { row: EarningsRow }): ReactNode {
   return (
     <Card
       railTone={isRefund ? "danger" : "success"}
-      onPress={() => openBooking(row.bookingId)}
+      onPress={() =>
+        row.unassignedSeriesId ? openSeries(row.unassignedSeriesId) : openBooking(row.bookingId)
+      }
       className="gap-0.5 py-3"
     >
       <View className="flex-row gap-3">
@@ -31,10 +33,12 @@ export function EarningsRowCard({ row }: { row: EarningsRow }): ReactNode {
       </Text>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption" color="muted">
-          {t("rows.bookingDate", { date: formatDate(row.bookingDate, "short") })}
+          {row.unassignedSeriesId
+            ? t("rows.unassignedDate")
+            : t("rows.bookingDate", { date: formatDate(row.bookingDate, "short") })}
         </Text>
         <Text variant="caption" color="muted">
-          {t(`rows.${row.kind}`, { date: formatDate(row.date, "short") })}
+          {t(`rows.${getMovementType(row)}`, { date: formatDate(row.date, "short") })}
         </Text>
       </View>
     </Card>

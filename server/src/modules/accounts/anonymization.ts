@@ -1,6 +1,5 @@
 import type { Transaction } from "../../db/database";
 import type { JobQueue } from "../../jobs/jobQueue";
-import { ERASED_BOOKING_VALUES } from "../bookings/bookingColumns";
 import { deleteOfficeMedia } from "../media/editMedia";
 import { ANONYMOUS_OFFICE_TITLE, ERASED_OFFICE_VALUES } from "../offices/officeColumns";
 import { ERASED_USER_VALUES } from "../users/userColumns";
@@ -31,30 +30,6 @@ export async function anonymizeOffices(
     .updateTable("notifications")
     .set({ officeTitle: ANONYMOUS_OFFICE_TITLE })
     .where("officeId", "in", officeIds)
-    .execute();
-}
-
-/** The other party keeps each booking's dates, amounts, timeline and street address. */
-export async function anonymizeBookings(transaction: Transaction, userId: string): Promise<void> {
-  const bookings = transaction
-    .selectFrom("bookings")
-    .where(({ or }) => or({ dentistId: userId, ownerId: userId }));
-  await transaction
-    .updateTable("bookings")
-    .set(ERASED_BOOKING_VALUES)
-    .where("ownerId", "=", userId)
-    .execute();
-  // A provider can put the name of the payer or of the payee in either field.
-  await transaction
-    .updateTable("payments")
-    .set({ pixCode: null, checkoutUrl: null })
-    .where("id", "in", bookings.select("paymentId"))
-    .execute();
-  await transaction
-    .updateTable("bookingEvents")
-    .set({ operatorNote: null })
-    .where("bookingId", "in", bookings.select("id"))
-    .where("operatorNote", "is not", null)
     .execute();
 }
 

@@ -5,12 +5,9 @@ import { recordDeletedAccountSessions } from "../auth/sessions";
 import { closeBookingsOfUser } from "../bookings/accountClosure";
 import { redeemEmailCode } from "../emailCodes/redeemCode";
 import { lockCurrentUser } from "../users/lockCurrentUser";
-import {
-  anonymizeBookings,
-  anonymizeOffices,
-  anonymizeUser,
-  deletePrivateRows,
-} from "./anonymization";
+import { anonymizeBookings } from "../bookings/anonymizeBookings";
+import { anonymizePayments } from "../payments/personalData";
+import { anonymizeOffices, anonymizeUser, deletePrivateRows } from "./anonymization";
 
 /** The caller holds the user's lock. `closeBookingsOfUser` takes the locks of the offices. */
 async function deleteAccount(
@@ -21,6 +18,7 @@ async function deleteAccount(
   await closeBookingsOfUser(dependencies, transaction, user);
   await anonymizeOffices(dependencies.jobQueue, transaction, user.id);
   await anonymizeBookings(transaction, user.id);
+  await anonymizePayments(transaction, user.id);
   await recordDeletedAccountSessions(transaction, user.id);
   await deletePrivateRows(transaction, user.id);
   await anonymizeUser(transaction, user.id, dependencies.clock.now());

@@ -4,6 +4,7 @@ import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { toLocalDate } from "../../time/timeZones";
+import { saveRefundContact } from "../payments/personalData";
 import { applyTransition } from "./applyTransition";
 import { applyDueDeadlines } from "./bookingLock";
 import type { BookingRow } from "./bookingRows";
@@ -88,12 +89,5 @@ export async function closeBookingsOfUser(
     }
   }
 
-  await transaction
-    .updateTable("refunds")
-    .from("bookings")
-    .set({ contactEmail: user.email })
-    .whereRef("bookings.id", "=", "refunds.bookingId")
-    .where("bookings.dentistId", "=", user.id)
-    .where("refunds.status", "<>", "succeeded")
-    .execute();
+  await saveRefundContact(transaction, user);
 }

@@ -1,14 +1,15 @@
-import { ROLES, type BookingEventType, type BookingStatus } from "@meumocho/contracts";
+import { ROLES, sumCents, type BookingEventType, type BookingStatus } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
+import { releaseSlots } from "../availability/occupancies";
 import { createBookingNotification } from "../notifications/createBookingNotification";
 import { scheduleReminders } from "../notifications/reminderSchedule";
-import { createRefunds } from "../payments/createRefunds";
 import { schedulePaymentPoll } from "../payments/paymentRows";
-import type { BookingRow } from "./bookingRows";
-import { calculateRefundSplit } from "./refundRules";
+import { grantRefunds } from "./bookingRefunds";
+import { insertBookingEvents, updateBookings, type BookingRow } from "./bookingRows";
+import { recordRefundEvents } from "./refundEvents";
 import { findTransition } from "./transitionTable";
 
 const SLOT_RELEASING_STATUSES: BookingStatus[] = ["expired", "declined", "cancelled"];
@@ -37,32 +38,29 @@ export async function applyTransition(
   const now = dependencies.clock.now();
   const bookingIds = bookings.map((booking) => booking.id);
 
-  await transaction
-    .updateTable("bookings")
-    .set({
-      status: transition.to,
-      statusReason: transition.statusReason,
-      confirmedAt: transition.to === "confirmed" ? now : undefined,
-    })
-    .where("id", "in", bookingIds)
-    .execute();
-  await transaction
-    .insertInto("bookingEvents")
-    .values(bookingIds.map((id) => ({ bookingId: id, type: event, createdAt: now })))
-    .execute();
+  await updateBookings(transaction, bookings, {
+    status: transition.to,
+    statusReason: transition.statusReason,
+    confirmedAt: transition.to === "confirmed" ? now : undefined,
+  });
+  await insertBookingEvents(
+    transaction,
+    bookingIds.map((bookingId) => ({ bookingId, type: event, createdAt: now })),
+  );
 
   if (SLOT_RELEASING_STATUSES.includes(transition.to)) {
-    await transaction.deleteFrom("slotOccupancies").where("bookingId", "in", bookingIds).execute();
+    await releaseSlots(transaction, bookingIds);
     await schedulePaymentPoll(transaction, paymentId, now);
   }
 
-  const claims = bookings.map((booking) => ({
-    bookingId: booking.id,
-    split: calculateRefundSplit(booking, transition.refund, now),
-  }));
-  const refundCents = transition.refund
-    ? await createRefunds(transaction, paymentId, claims, now)
-    : 0;
+  const grant =
+    transition.refund &&
+    (await grantRefunds(transaction, paymentId, bookings, transition.refund, now));
+  const totalCents = sumCents(bookings.map((booking) => booking.totalCents));
+  const amountCentsByRole = {
+    dentist: grant?.refundCents ?? totalCents,
+    advertiser: grant?.payoutCents ?? totalCents,
+  };
 
   for (const role of ROLES) {
     const type = transition.notify?.[role];
@@ -72,11 +70,12 @@ export async function applyTransition(
       type,
       userId,
       bookingIds,
-      amountCents: refundCents,
+      amountCents: amountCentsByRole[role],
     });
   }
+  if (grant) await recordRefundEvents(dependencies, transaction, grant.change);
   for (const type of transition.reminders ?? []) {
     await scheduleReminders(transaction, type, bookingIds, now);
   }
-  return { refundCents };
+  return { refundCents: grant?.refundCents ?? 0 };
 }

@@ -5,6 +5,7 @@ import { ANONYMOUS_OFFICE_TITLE } from "../offices/officeColumns";
 /** `onDeletion` applies when the owner's account is deleted. No column holds a dentist's text. */
 export const BOOKING_POLICIES = {
   id: { visibleTo: "parties", onDeletion: KEEP },
+  version: { visibleTo: "parties", onDeletion: KEEP },
   paymentId: { visibleTo: "parties", onDeletion: KEEP },
   officeId: { visibleTo: "parties", onDeletion: KEEP },
   dentistId: { visibleTo: "parties", onDeletion: KEEP },
@@ -15,8 +16,6 @@ export const BOOKING_POLICIES = {
   subtotalCents: { visibleTo: "parties", onDeletion: KEEP },
   feeCents: { visibleTo: "parties", onDeletion: KEEP },
   totalCents: { visibleTo: "parties", onDeletion: KEEP },
-  refundCents: { visibleTo: "parties", onDeletion: KEEP },
-  ownerRefundCents: { visibleTo: "parties", onDeletion: KEEP },
   startsAt: { visibleTo: "parties", onDeletion: KEEP },
   endsAt: { visibleTo: "parties", onDeletion: KEEP },
   createdAt: { visibleTo: "parties", onDeletion: KEEP },

@@ -5,7 +5,8 @@ import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Database } from "../../db/database";
 import type { DB } from "../../db/schema";
 import { selectCover, type Cover } from "../media/cover";
-import type { PaymentRow, RefundRow } from "../payments/paymentRows";
+import type { PaymentRow } from "../payments/paymentRows";
+import type { RefundAmount } from "../refunds/balances";
 import type { BookingRow } from "./bookingRows";
 
 const PAYMENT_COLUMNS = [
@@ -17,15 +18,14 @@ const PAYMENT_COLUMNS = [
   "checkoutUrl",
   "ownerCents",
   "platformCents",
-  "ownerRefundCents",
-  "platformRefundCents",
 ] as const;
 
 /** Everything that is known about a booking, before `toBooking` withholds what is private. */
 export interface BookingRecord extends BookingRow {
   slots: BookingSlot[];
   payment: Pick<PaymentRow, (typeof PAYMENT_COLUMNS)[number]> & { expiresAt: string };
-  refund: Pick<RefundRow, "status" | "ownerCents"> | null;
+  /** The booking's refunds, and the unassigned ones of its payment. */
+  refunds: RefundAmount[];
   /** Null once the account is deleted. */
   owner: Booking["owner"] | null;
   dentist: Booking["dentist"] | null;
@@ -54,11 +54,16 @@ export function selectBookingRecords(
       )
         .$notNull()
         .as("payment"),
-      jsonObjectFrom(
+      jsonArrayFrom(
         selectFrom("refunds")
-          .select(["refunds.status", "ownerCents"])
-          .whereRef("bookingId", "=", "bookings.id"),
-      ).as("refund"),
+          .select(["bookingId", "cause", "refunds.status", "ownerCents", "platformCents"])
+          .whereRef("refunds.paymentId", "=", "bookings.paymentId")
+          .where((builder) =>
+            builder("bookingId", "=", ref("bookings.id")).or("bookingId", "is", null),
+          )
+          .orderBy("refunds.createdAt")
+          .orderBy("sequenceNumber"),
+      ).as("refunds"),
       jsonObjectFrom(
         selectFrom("users")
           .select(["fullName", "phone", "email"])

@@ -1,7 +1,10 @@
-import type { Selectable } from "kysely";
+import { RESPONSE_WINDOW_HOURS } from "@meumocho/contracts";
+import { sql, type Insertable, type Selectable, type UpdateObject } from "kysely";
 
-import type { Database } from "../../db/database";
-import type { Bookings } from "../../db/schema";
+import type { Database, Transaction } from "../../db/database";
+import type { BookingEvents, Bookings, DB } from "../../db/schema";
+import { createNotFoundError } from "../../http/problem";
+import { addMilliseconds, HOUR_MS } from "../../time/durations";
 
 export type BookingRow = Selectable<Bookings>;
 
@@ -12,4 +15,53 @@ export function listBookingRows(db: Database, paymentId: string): Promise<Bookin
     .where("paymentId", "=", paymentId)
     .orderBy("position")
     .execute();
+}
+
+export function getBookingRow(db: Database, bookingId: string): Promise<BookingRow> {
+  return db
+    .selectFrom("bookings")
+    .selectAll()
+    .where("id", "=", bookingId)
+    .executeTakeFirstOrThrow(() => createNotFoundError("booking", bookingId));
+}
+
+/** Applies `changes` and increments `version`. Other modules use the named functions instead. */
+export async function updateBookings(
+  transaction: Transaction,
+  bookings: BookingRow[],
+  changes: UpdateObject<DB, "bookings">,
+): Promise<void> {
+  const bookingIds = bookings.map(({ id }) => id);
+  await transaction
+    .updateTable("bookings")
+    .set({ ...changes, version: sql`version + 1` })
+    .where("id", "in", bookingIds)
+    .execute();
+}
+
+/** For a change to a row of another table that the bookings' view includes. */
+export function incrementBookingVersions(
+  transaction: Transaction,
+  bookings: BookingRow[],
+): Promise<void> {
+  return updateBookings(transaction, bookings, {});
+}
+
+export function markBookingsPaid(
+  transaction: Transaction,
+  bookings: BookingRow[],
+  paidAt: Date,
+): Promise<void> {
+  const responseWindowEnd = addMilliseconds(paidAt, RESPONSE_WINDOW_HOURS * HOUR_MS);
+  return updateBookings(transaction, bookings, {
+    paidAt,
+    responseDeadlineAt: sql`least(starts_at, ${responseWindowEnd})`,
+  });
+}
+
+export async function insertBookingEvents(
+  transaction: Transaction,
+  events: Insertable<BookingEvents>[],
+): Promise<void> {
+  if (events.length > 0) await transaction.insertInto("bookingEvents").values(events).execute();
 }

@@ -1,18 +1,17 @@
 import {
   ACTIVE_BOOKING_STATUSES,
+  getReviewDeadline,
   type Booking,
-  type PayoutStatus,
-  type RefundStatus,
   type Role,
 } from "@meumocho/contracts";
 
 import { pickColumns } from "../../db/columnPolicy";
-import { getReviewDeadline } from "../../time/reviewDeadline";
 import { toCoverFields } from "../media/cover";
-import { capSplit, getHeldSplit, getSplitTotal } from "../payments/splits";
+import { getSplitTotal } from "../payments/splits";
 import { CONFIRMED_BOOKING_COLUMNS } from "./bookingColumns";
 import type { BookingRecord } from "./bookingRecords";
-import { calculateRefundSplit, getRefundDeadline } from "./refundRules";
+import { calculateRefundCents, getRefundDeadline } from "./refundRules";
+import { toRefundFields } from "./refundView";
 import { findTransition } from "./transitionTable";
 
 export interface Viewer {
@@ -53,30 +52,7 @@ function getCancellationRefundCents(
       : (findTransition(record.status, "owner_cancelled") ??
         findTransition(record.status, "owner_declined"));
   if (!transition) return null;
-  const split = calculateRefundSplit(record, transition.refund, now);
-  return getSplitTotal(capSplit(split, getHeldSplit(record.payment)));
-}
-
-/** Zero for a paid booking that was cancelled too late for a refund; null where none applies. */
-function getRefundCents({ paidAt, refundCents, status }: BookingRecord): number | null {
-  return refundCents > 0 || (paidAt !== null && status === "cancelled") ? refundCents : null;
-}
-
-function getRefundStatus({ refund, refundCents }: BookingRecord): RefundStatus | null {
-  // An amount without a refund of its own comes from an external refund, which has succeeded.
-  return refund?.status ?? (refundCents > 0 ? "succeeded" : null);
-}
-
-function getPayoutStatus({
-  ownerRefundCents,
-  paidAt,
-  refund,
-  subtotalCents,
-}: BookingRecord): PayoutStatus | null {
-  if (paidAt === null) return null;
-  if (refund && refund.status !== "succeeded" && refund.ownerCents > 0) return "reversal_pending";
-  if (ownerRefundCents === 0) return "paid";
-  return ownerRefundCents < subtotalCents ? "partially_reversed" : "reversed";
+  return calculateRefundCents(record, record.refunds, transition.refund, now);
 }
 
 export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Booking {
@@ -85,6 +61,7 @@ export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Boo
   const isPayable = status === "pending_payment";
   return {
     id: record.id,
+    version: record.version,
     officeId: record.officeId,
     dentistId: record.dentistId,
     viewerRole,
@@ -103,10 +80,7 @@ export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Boo
     paymentIntentId: payment.paymentIntentId,
     pixCode: isPayable ? payment.pixCode : null,
     checkoutUrl: isPayable ? payment.checkoutUrl : null,
-    refundCents: getRefundCents(record),
-    refundStatus: getRefundStatus(record),
-    payoutStatus: getPayoutStatus(record),
-    payoutCents: record.paidAt ? record.subtotalCents - record.ownerRefundCents : null,
+    ...toRefundFields(record),
     cancellationRefundCents: getCancellationRefundCents(record, viewerRole, now),
 
     createdAt: record.createdAt.toISOString(),

@@ -1,26 +1,48 @@
 import { REFUND_NOTICE_HOURS } from "@meumocho/contracts";
 
 import { addMilliseconds, HOUR_MS } from "../../time/durations";
-import type { Split } from "../payments/paymentGateway";
+import { sumSplits } from "../payments/splits";
+import {
+  filterByBooking,
+  isOwedOrSent,
+  sumRefundCents,
+  type RefundAmount,
+} from "../refunds/balances";
 import type { BookingRow } from "./bookingRows";
 import type { RefundRule } from "./transitionTable";
 
-/** From this instant on, a dentist who cancels a confirmed booking gets nothing back. */
+/** Returns `startsAt` minus `REFUND_NOTICE_HOURS`. `subtotal_until_deadline` grants 0 from then on. */
 export function getRefundDeadline(startsAt: Date): Date {
   return addMilliseconds(startsAt, -REFUND_NOTICE_HOURS * HOUR_MS);
 }
 
-/** The refund that `rule` grants, before the cap at what each party still holds. */
-export function calculateRefundSplit(
+/** The sum that the booking's refunds must reach under `rule`, including those already made. */
+export function calculateGrantedCents(
   booking: BookingRow,
+  refunds: RefundAmount[],
   rule: RefundRule | undefined,
   now: Date,
-): Split {
-  if (rule === "total") {
-    return { ownerCents: booking.subtotalCents, platformCents: booking.feeCents };
-  }
-  if (rule === "subtotal_until_deadline" && now < getRefundDeadline(booking.startsAt)) {
-    return { ownerCents: booking.subtotalCents, platformCents: 0 };
-  }
-  return { ownerCents: 0, platformCents: 0 };
+): number {
+  if (rule === "total") return booking.totalCents;
+  if (rule === undefined || now >= getRefundDeadline(booking.startsAt)) return 0;
+
+  // The part of the fee that the operator has returned is not deducted from the subtotal.
+  const dashboardRefunds = filterByBooking(refunds, booking).filter(
+    ({ cause, status }) => cause === "dashboard" && status === "succeeded",
+  );
+  return Math.min(
+    booking.subtotalCents + sumSplits(dashboardRefunds).platformCents,
+    booking.totalCents,
+  );
+}
+
+/** The amount that `rule` adds to the booking's owed and sent refunds. */
+export function calculateRefundCents(
+  booking: BookingRow,
+  refunds: RefundAmount[],
+  rule: RefundRule | undefined,
+  now: Date,
+): number {
+  const refundedCents = sumRefundCents(filterByBooking(refunds, booking).filter(isOwedOrSent));
+  return Math.max(0, calculateGrantedCents(booking, refunds, rule, now) - refundedCents);
 }

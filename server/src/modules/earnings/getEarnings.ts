@@ -1,5 +1,6 @@
 import {
   addMonths,
+  sumCents,
   type Earnings,
   type EarningsFilter,
   type MonthTotals,
@@ -36,7 +37,7 @@ export async function getEarnings(
     .select(({ fn }) => [
       sql<string>`to_char(moved_at at time zone ${BRASILIA_TIME_ZONE}, 'YYYY-MM')`.as("month"),
       "kind",
-      fn<number>("abs", [fn.sum("amountCents")]).as("cents"),
+      fn.sum<number>("amountCents").as("cents"),
     ])
     .groupBy(["month", "kind"])
     .execute();
@@ -44,8 +45,8 @@ export async function getEarnings(
   function getMonthTotals(totalsMonth: string): MonthTotals {
     const monthSums = sums.filter((sum) => sum.month === totalsMonth);
     const grossCents = monthSums.find(({ kind }) => kind === "payment")?.cents ?? 0;
-    const refundedCents = monthSums.find(({ kind }) => kind === "refund")?.cents ?? 0;
-    return { month: totalsMonth, grossCents, refundedCents, netCents: grossCents - refundedCents };
+    const netCents = sumCents(monthSums.map(({ cents }) => cents));
+    return { month: totalsMonth, grossCents, refundedCents: grossCents - netCents, netCents };
   }
 
   return {

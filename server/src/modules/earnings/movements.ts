@@ -7,7 +7,10 @@ import { toInstant, toLocalDate } from "../../time/timeZones";
 
 export const BRASILIA_TIME_ZONE = "America/Sao_Paulo";
 
-type Movement = Pick<EarningsRow, "id" | "kind" | "amountCents" | "bookingId"> & {
+type Movement = Pick<
+  EarningsRow,
+  "id" | "kind" | "refundCause" | "amountCents" | "bookingId" | "unassignedSeriesId"
+> & {
   officeId: string;
   movedAt: Date;
 };
@@ -28,28 +31,37 @@ function getMonthStart(month: string): Date {
   return toInstant(`${month}-01`, "00:00", BRASILIA_TIME_ZONE);
 }
 
-/** The owner's share of each capture and of each settled refund. */
+/** The owner's share of each capture, settled refund and reversal of a refund. */
 export function selectMovements(
   db: Database,
   { ownerId, officeId, firstMonth, lastMonth }: MovementFilter,
 ): SelectQueryBuilder<DB & { movements: Movement }, "movements", object> {
-  // An external refund has no booking of its own, and is listed under its payment's first.
+  const refunds = sql`(
+    select
+      refunds.id, cause, refunds.owner_cents, settled_at, reversed_at, office_id,
+      coalesce(
+        booking_id,
+        (select id from bookings where payment_id = payments.id and position = 1)
+      ) as booking_id,
+      case when booking_id is null and is_series then payments.id end as unassigned_series_id
+    from refunds
+    join payments on payments.id = payment_id
+    where owner_id = ${ownerId} and refunds.owner_cents > 0
+  ) as refunds`;
+  // A reversal has no row of its own, so its id is derived from the refund's.
   const movements = sql<Movement>`(
-    select id, 'payment' as kind, subtotal_cents as amount_cents, paid_at as moved_at,
-      id as booking_id, office_id
+    select id, 'payment' as kind, null as refund_cause, subtotal_cents as amount_cents,
+      paid_at as moved_at, office_id, id as booking_id, null::uuid as unassigned_series_id
     from bookings
     where owner_id = ${ownerId} and paid_at is not null
     union all
-    select refunds.id, 'refund', -refunds.owner_cents, refunds.settled_at,
-      coalesce(
-        refunds.booking_id,
-        (select id from bookings where payment_id = payments.id and position = 1)
-      ),
-      payments.office_id
-    from offices
-    join payments on payments.office_id = offices.id and payments.owner_refund_cents > 0
-    join refunds on refunds.payment_id = payments.id and refunds.owner_cents > 0
-    where offices.owner_id = ${ownerId}
+    select id, 'refund', cause, -owner_cents,
+      settled_at, office_id, booking_id, unassigned_series_id
+    from ${refunds}
+    union all
+    select md5(id::text)::uuid, 'refund_reversal', cause, owner_cents,
+      reversed_at, office_id, booking_id, unassigned_series_id
+    from ${refunds}
   )`;
   const query = db
     .selectFrom(movements.as("movements"))
@@ -69,7 +81,8 @@ export async function listEarningsRows(
     .leftJoin("users", (join) =>
       join.onRef("users.id", "=", "bookings.dentistId").on("users.deletedAt", "is", null),
     )
-    .select(["movements.id", "kind", "amountCents", "movedAt", "bookingId"])
+    .select(["movements.id", "kind", "refundCause", "amountCents", "movedAt"])
+    .select(["bookingId", "unassignedSeriesId"])
     .select(["officeTitle", "startsAt", "timeZone", "users.fullName as dentistName"])
     .orderBy("movedAt", "desc")
     .orderBy("movements.id", "desc");

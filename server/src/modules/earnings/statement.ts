@@ -1,4 +1,9 @@
-import { formatBrazilianDate, type EarningsRow, type Language } from "@meumocho/contracts";
+import {
+  formatBrazilianDate,
+  getMovementType,
+  type EarningsRow,
+  type Language,
+} from "@meumocho/contracts";
 import { stringify } from "csv-stringify/sync";
 
 const STATEMENT_TEXT = {
@@ -6,12 +11,20 @@ const STATEMENT_TEXT = {
     header: ["Data", "Tipo", "Consultório", "Dentista", "Data da reserva", "Reserva", "Valor (R$)"],
     payment: "Repasse",
     refund: "Reembolso",
+    refund_reversal: "Reembolso revertido",
+    chargeback: "Contestação",
+    chargeback_reversal: "Contestação revertida",
+    unassignedDate: "Em verificação",
     deletedAccount: "Conta excluída",
   },
   en: {
     header: ["Date", "Type", "Office", "Dentist", "Booking date", "Booking", "Amount (R$)"],
     payment: "Payout",
     refund: "Refund",
+    refund_reversal: "Refund reversed",
+    chargeback: "Chargeback",
+    chargeback_reversal: "Chargeback reversed",
+    unassignedDate: "Being checked",
     deletedAccount: "Deleted account",
   },
 };
@@ -29,11 +42,11 @@ export function renderStatement(rows: EarningsRow[], language: Language): string
   const text = STATEMENT_TEXT[language];
   const records = rows.map((row) => [
     formatBrazilianDate(row.date),
-    text[row.kind],
+    text[getMovementType(row)],
     toTextCell(row.officeTitle),
     toTextCell(row.dentistName ?? text.deletedAccount),
-    formatBrazilianDate(row.bookingDate),
-    row.bookingId,
+    row.unassignedSeriesId ? text.unassignedDate : formatBrazilianDate(row.bookingDate),
+    row.unassignedSeriesId ?? row.bookingId,
     (row.amountCents / 100).toFixed(2).replace(".", ","),
   ]);
   return stringify([text.header, ...records], {

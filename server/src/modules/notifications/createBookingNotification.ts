@@ -37,15 +37,5 @@ export async function createBookingNotification(
     .orderBy("startsAt")
     .limit(1)
     .executeTakeFirstOrThrow();
-  if (notification.type === "cancelled_by_dentist") {
-    const { payoutCents } = await transaction
-      .selectFrom("bookings")
-      .select(({ eb, fn, ref }) =>
-        fn.sum<number>(eb("subtotalCents", "-", ref("ownerRefundCents"))).as("payoutCents"),
-      )
-      .where("id", "in", bookingIds)
-      .executeTakeFirstOrThrow();
-    notification.amountCents = payoutCents;
-  }
   await createNotification(dependencies, transaction, { ...notification, ...bookingValues });
 }

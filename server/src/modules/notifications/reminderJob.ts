@@ -1,10 +1,9 @@
-import type { BookingStatus, ReminderType } from "@meumocho/contracts";
+import { getReviewDeadline, type BookingStatus, type ReminderType } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
 import { lockOffice } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import type { PollingJob } from "../../jobs/types";
-import { getReviewDeadline } from "../../time/reviewDeadline";
 import { toLocalDate } from "../../time/timeZones";
 import { createBookingNotification } from "./createBookingNotification";
 

@@ -1,10 +1,9 @@
 import type { Selectable } from "kysely";
 
 import type { Database } from "../../db/database";
-import type { Payments, Refunds } from "../../db/schema";
+import type { Payments } from "../../db/schema";
 
 export type PaymentRow = Selectable<Payments>;
-export type RefundRow = Selectable<Refunds>;
 
 export function getPaymentRow(db: Database, paymentId: string): Promise<PaymentRow> {
   return db
@@ -14,17 +13,32 @@ export function getPaymentRow(db: Database, paymentId: string): Promise<PaymentR
     .executeTakeFirstOrThrow();
 }
 
-export function listRefundRows(db: Database, paymentId: string): Promise<RefundRow[]> {
-  return db
-    .selectFrom("refunds")
-    .selectAll()
-    .where("paymentId", "=", paymentId)
-    .orderBy("createdAt")
-    .orderBy("id")
+export async function markPaymentPaid(
+  db: Database,
+  paymentId: string,
+  paidAt: Date,
+): Promise<void> {
+  await db
+    .updateTable("payments")
+    .set({ status: "succeeded", paidAt })
+    .where("id", "=", paymentId)
     .execute();
 }
 
-/** Makes the reconciliation job take the payment up, to cancel it or to send its refunds. */
+/** Stores the outcome of a successful read of the provider. */
+export async function recordPollSuccess(
+  db: Database,
+  paymentId: string,
+  outcome: Pick<PaymentRow, "status" | "nextPollAt">,
+): Promise<void> {
+  await db
+    .updateTable("payments")
+    .set({ ...outcome, pollFailureCount: 0 })
+    .where("id", "=", paymentId)
+    .execute();
+}
+
+/** Makes the payment due for reconciliation at `nextPollAt`, which cancels it or sends its refunds. */
 export async function schedulePaymentPoll(
   db: Database,
   paymentId: string,

@@ -28,12 +28,17 @@ export function capSplit(split: Split, limit: Split): Split {
   };
 }
 
-/** What each party still holds of a payment, after the refunds that are owed or settled. */
-export function getHeldSplit(
-  payment: Split & { ownerRefundCents: number; platformRefundCents: number },
+/**
+ * Splits `amountCents`, taking up to `preferred.ownerCents` from the owner and the rest from the
+ * platform. What exceeds one party's part of `available` moves to the other party.
+ */
+export function takeSplit(
+  amountCents: number,
+  { preferred, available }: { preferred: Split; available: Split },
 ): Split {
-  return subtractSplit(payment, {
-    ownerCents: payment.ownerRefundCents,
-    platformCents: payment.platformRefundCents,
-  });
+  const ownerCents = Math.max(
+    Math.min(amountCents, preferred.ownerCents, available.ownerCents),
+    amountCents - available.platformCents,
+  );
+  return { ownerCents, platformCents: amountCents - ownerCents };
 }

@@ -24,7 +24,7 @@ const hasUnsettledRefund = builder.exists(
   builder
     .selectFrom("refunds")
     .whereRef("refunds.paymentId", "=", "payments.id")
-    .where("refunds.status", "in", ["pending"]),
+    .where("refunds.status", "in", ["owed", "pending"]),
 );
 
 async function expireHold(dependencies: Dependencies, paymentId: string): Promise<void> {

@@ -1,50 +1,50 @@
 import type { Dependencies } from "../../dependencies";
-import { createNotFoundError, ProblemError } from "../../http/problem";
 import { lockPaymentBookings } from "../bookings/bookingLock";
-import { getPaymentRow } from "../payments/paymentRows";
-import { getSplitTotal } from "../payments/splits";
+import { balanceRefunds } from "../bookings/bookingRefunds";
+import { getBookingRow } from "../bookings/bookingRows";
+import { recordRefundEvents } from "../bookings/refundEvents";
+import { sumRefundCents, sumUnassignedCents } from "../refunds/balances";
+import { markRefundsSettledManually } from "../refunds/owedRefunds";
+import { listRefundRows } from "../refunds/refundRows";
 import { reconcilePayment } from "./reconcilePayment";
-import { recordRefundEvents } from "./refundEvents";
 
-/** Records that the operator paid a booking's failed refund without the provider. Returns its amount. */
+/**
+ * Records that the operator paid the failed refunds of a booking, or of its whole payment, without
+ * the provider. Returns their sum.
+ */
 export async function settleRefundManually(
   dependencies: Dependencies,
   bookingId: string,
   reason: string,
+  scope: "booking" | "payment" = "booking",
 ): Promise<number> {
-  const { paymentId } = await dependencies.db
-    .selectFrom("bookings")
-    .select("paymentId")
-    .where("id", "=", bookingId)
-    .executeTakeFirstOrThrow(() => createNotFoundError("booking", bookingId));
-  // A refund made in the dashboard settles by itself, and must not be counted a second time.
+  const { paymentId } = await getBookingRow(dependencies.db, bookingId);
+  // Finds a refund that was repeated in the dashboard and whose webhook has not arrived.
   await reconcilePayment(dependencies, paymentId);
 
   return dependencies.db.transaction().execute(async (transaction) => {
     await lockPaymentBookings(transaction, paymentId);
-    const refund = await transaction
-      .updateTable("refunds")
-      .set({
-        status: "succeeded",
-        isSettledManually: true,
-        contactEmail: null,
-        settledAt: dependencies.clock.now(),
-      })
-      .where("bookingId", "=", bookingId)
-      .where("status", "=", "manual_action_required")
-      .returningAll()
-      .executeTakeFirstOrThrow(
-        () =>
-          new ProblemError(
-            "invalid_transition",
-            `Booking ${bookingId} has no refund in status "manual_action_required"`,
-          ),
+    const refunds = await listRefundRows(transaction, paymentId);
+    const failedRefunds = refunds
+      .filter((refund) => scope === "payment" || refund.bookingId === bookingId)
+      .filter(({ status }) => status === "manual_action_required");
+    if (failedRefunds.length === 0) {
+      throw new Error(`Booking ${bookingId} has no refund in status "manual_action_required"`);
+    }
+    if (sumUnassignedCents(refunds) > 0) {
+      throw new Error(
+        `The payment of booking ${bookingId} has an unassigned refund. Run operator:assign-refund first`,
       );
-    const amountCents = getSplitTotal(refund);
-    const payment = await getPaymentRow(transaction, paymentId);
-    await recordRefundEvents(dependencies, transaction, payment, "refund_settled_manually", [
-      { bookingId, amountCents, operatorNote: reason },
-    ]);
-    return amountCents;
+    }
+
+    const now = dependencies.clock.now();
+    await markRefundsSettledManually(
+      transaction,
+      failedRefunds.map(({ id }) => id),
+      now,
+    );
+    const change = await balanceRefunds(transaction, paymentId, refunds, now);
+    await recordRefundEvents(dependencies, transaction, change, reason);
+    return sumRefundCents(failedRefunds);
   });
 }

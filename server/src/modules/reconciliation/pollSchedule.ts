@@ -1,6 +1,7 @@
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../../time/durations";
-import type { PaymentRow, RefundRow } from "../payments/paymentRows";
-import { isUnsentRefund } from "./mergeRefunds";
+import type { PaymentRow } from "../payments/paymentRows";
+import { listSendableRefunds } from "../refunds/balances";
+import type { RefundRow } from "../refunds/refundRows";
 
 const MIN_POLL_DELAY_MS = 10 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
@@ -20,7 +21,7 @@ function addAgeBasedDelay(now: Date, startedAt: Date, maxDelayMs: number): Date 
 /** Null ends the polling. A webhook still triggers a read. */
 export function getNextPollTime(payment: PaymentRow, refunds: RefundRow[], now: Date): Date | null {
   if (payment.status === "pending") return addMilliseconds(now, MIN_POLL_DELAY_MS);
-  if (refunds.some(isUnsentRefund)) return now;
+  if (listSendableRefunds(refunds).length > 0) return now;
 
   const pendingRefund = refunds.findLast((refund) => refund.status === "pending");
   if (pendingRefund) return addAgeBasedDelay(now, pendingRefund.createdAt, HOUR_MS);

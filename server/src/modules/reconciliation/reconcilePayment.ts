@@ -2,10 +2,11 @@ import type { Dependencies } from "../../dependencies";
 import { listBookingRows } from "../bookings/bookingRows";
 import { releaseUnpayableHold } from "../bookings/unpayableHold";
 import type { ProviderRefund } from "../payments/paymentGateway";
-import { getPaymentRow, type PaymentRow, type RefundRow } from "../payments/paymentRows";
+import { getPaymentRow, type PaymentRow } from "../payments/paymentRows";
 import { callProvider } from "../payments/providerCall";
 import { registerPayment } from "../payments/registerPayment";
-import { isUnsentRefund } from "./mergeRefunds";
+import { listSendableRefunds } from "../refunds/balances";
+import type { RefundRow } from "../refunds/refundRows";
 import { getRetryTime } from "./pollSchedule";
 import { recordPayment } from "./recordPayment";
 
@@ -76,13 +77,13 @@ async function syncWithProvider(dependencies: Dependencies, payment: PaymentRow)
   const providerPayment = await callProvider(dependencies, (gateway) =>
     shouldCancel ? gateway.cancelPayment(paymentIntentId) : gateway.getPayment(paymentIntentId),
   );
-  // The read comes first: it finds a refund whose response was lost, even once its key is forgotten.
-  const unsentRefunds = (await recordPayment(dependencies, payment.id, providerPayment)).filter(
-    isUnsentRefund,
+  // Reading first finds a refund whose response was lost, even after its idempotency key expired.
+  const owedRefunds = listSendableRefunds(
+    await recordPayment(dependencies, payment.id, providerPayment),
   );
-  if (unsentRefunds.length === 0) return;
+  if (owedRefunds.length === 0) return;
 
-  const refunds = await sendRefunds(dependencies, paymentIntentId, unsentRefunds);
+  const refunds = await sendRefunds(dependencies, paymentIntentId, owedRefunds);
   await recordPayment(dependencies, payment.id, { ...providerPayment, refunds });
 }
 

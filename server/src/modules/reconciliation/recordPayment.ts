@@ -1,14 +1,12 @@
-import { RESPONSE_WINDOW_HOURS } from "@meumocho/contracts";
-
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
-import { addMilliseconds, HOUR_MS } from "../../time/durations";
 import { findUnavailableSlots } from "../availability/availableSlots";
 import { applyTransition } from "../bookings/applyTransition";
 import { applyDueDeadlines, lockPaymentBookings } from "../bookings/bookingLock";
-import type { BookingRow } from "../bookings/bookingRows";
+import { markBookingsPaid, type BookingRow } from "../bookings/bookingRows";
 import type { ProviderPayment } from "../payments/paymentGateway";
-import { getPaymentRow, listRefundRows, type RefundRow } from "../payments/paymentRows";
+import { getPaymentRow, markPaymentPaid, recordPollSuccess } from "../payments/paymentRows";
+import { listRefundRows, type RefundRow } from "../refunds/refundRows";
 import { getNextPollTime } from "./pollSchedule";
 import { recordRefunds } from "./recordRefunds";
 
@@ -44,20 +42,8 @@ async function recordCapture(
   bookings: BookingRow[],
   paidAt: Date,
 ): Promise<void> {
-  const responseWindowEnd = addMilliseconds(paidAt, RESPONSE_WINDOW_HOURS * HOUR_MS);
-  await transaction
-    .updateTable("payments")
-    .set({ status: "succeeded", paidAt })
-    .where("id", "=", paymentId)
-    .execute();
-  await transaction
-    .updateTable("bookings")
-    .set(({ fn, val }) => ({
-      paidAt,
-      responseDeadlineAt: fn<Date>("least", ["startsAt", val(responseWindowEnd)]),
-    }))
-    .where("paymentId", "=", paymentId)
-    .execute();
+  await markPaymentPaid(transaction, paymentId, paidAt);
+  await markBookingsPaid(transaction, bookings, paidAt);
 
   if (bookings.some((booking) => booking.status !== "pending_payment")) {
     await refundLatePayment(dependencies, transaction, bookings);
@@ -110,15 +96,8 @@ export function recordPayment(
     }
 
     const refunds = await listRefundRows(transaction, paymentId);
-    await transaction
-      .updateTable("payments")
-      .set({
-        status,
-        nextPollAt: getNextPollTime({ ...payment, status }, refunds, now),
-        pollFailureCount: 0,
-      })
-      .where("id", "=", paymentId)
-      .execute();
+    const nextPollAt = getNextPollTime({ ...payment, status }, refunds, now);
+    await recordPollSuccess(transaction, paymentId, { status, nextPollAt });
     return refunds;
   });
 }

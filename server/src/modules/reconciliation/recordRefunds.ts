@@ -1,93 +1,54 @@
-import { isDeepStrictEqual } from "node:util";
-
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { applyTransition } from "../bookings/applyTransition";
 import { applyDueDeadlines } from "../bookings/bookingLock";
-import { listBookingRows } from "../bookings/bookingRows";
+import { balanceRefunds } from "../bookings/bookingRefunds";
+import { recordRefundEvents } from "../bookings/refundEvents";
 import type { ProviderRefund } from "../payments/paymentGateway";
-import { listRefundRows, type PaymentRow, type RefundRow } from "../payments/paymentRows";
-import { updateRefundTotals } from "../payments/refundTotals";
-import { getSplitTotal, sumSplits } from "../payments/splits";
-import { mergeRefunds } from "./mergeRefunds";
-import { recordRefundEvents, type RefundAmount } from "./refundEvents";
-
-async function saveRefund(transaction: Transaction, refund: RefundRow): Promise<void> {
-  const row = refund.status === "succeeded" ? { ...refund, contactEmail: null } : refund;
-  await transaction
-    .insertInto("refunds")
-    .values(row)
-    .onConflict((conflict) => conflict.column("id").doUpdateSet(row))
-    .execute();
-}
+import type { PaymentRow } from "../payments/paymentRows";
+import { filterByBooking, isSent, sumRefundCents } from "../refunds/balances";
+import { saveProviderRefunds } from "../refunds/providerRefunds";
+import { listRefundRows, type RefundRow } from "../refunds/refundRows";
+import { reportUnknownRefund } from "./unknownRecords";
 
 async function cancelRefundedBookings(
   dependencies: Dependencies,
   transaction: Transaction,
   paymentId: string,
+  refunds: RefundRow[],
 ): Promise<void> {
-  const bookings = await applyDueDeadlines(dependencies, transaction, paymentId);
+  const settledRefunds = refunds.filter(({ status }) => status === "succeeded");
+  const refundedBookings = (await applyDueDeadlines(dependencies, transaction, paymentId)).filter(
+    (booking) => sumRefundCents(filterByBooking(settledRefunds, booking)) >= booking.totalCents,
+  );
   for (const status of ["requested", "confirmed"]) {
-    await applyTransition(
-      dependencies,
-      transaction,
-      bookings.filter((booking) => booking.status === status),
-      "external_refund",
-    );
+    const bookings = refundedBookings.filter((booking) => booking.status === status);
+    await applyTransition(dependencies, transaction, bookings, "external_refund");
   }
 }
 
-/** Updates the refund sums, and returns by how much external refunds raised each booking's. */
-async function attributeExternalRefunds(
-  transaction: Transaction,
-  paymentId: string,
-): Promise<RefundAmount[]> {
-  const previousBookings = await listBookingRows(transaction, paymentId);
-  await updateRefundTotals(transaction, paymentId);
-  return (await listBookingRows(transaction, paymentId))
-    .map(({ id, refundCents }, index) => ({
-      bookingId: id,
-      amountCents: refundCents - (previousBookings[index]?.refundCents ?? 0),
-    }))
-    .filter(({ amountCents }) => amountCents > 0);
+function sumUnknownCents(refunds: RefundRow[]): number {
+  return sumRefundCents(refunds.filter(isSent).filter(({ cause }) => cause === "unknown"));
 }
 
-/** Stores the provider's refunds of a payment, and acts on those that changed. */
+/** Stores the provider's refunds of a payment, and applies their effects to its bookings. */
 export async function recordRefunds(
   dependencies: Dependencies,
   transaction: Transaction,
   payment: PaymentRow,
   providerRefunds: ProviderRefund[],
 ): Promise<void> {
-  const storedRefunds = await listRefundRows(transaction, payment.id);
-  // The merged list keeps the stored rows' order, and appends new external refunds.
-  const refunds = mergeRefunds(payment, storedRefunds, providerRefunds, dependencies.clock.now());
-  const changedRefunds = refunds.filter(
-    (refund, index) => !isDeepStrictEqual(refund, storedRefunds[index]),
-  );
-  if (changedRefunds.length === 0) return;
+  const now = dependencies.clock.now();
+  const previousRefunds = await listRefundRows(transaction, payment.id);
+  await saveProviderRefunds(transaction, payment, previousRefunds, providerRefunds, now);
+  const change = await balanceRefunds(transaction, payment.id, previousRefunds, now);
 
-  for (const refund of changedRefunds) await saveRefund(transaction, refund);
-  const externalAmounts = await attributeExternalRefunds(transaction, payment.id);
-  if (getSplitTotal(sumSplits(refunds)) >= getSplitTotal(payment)) {
-    await cancelRefundedBookings(dependencies, transaction, payment.id);
+  await recordRefundEvents(dependencies, transaction, change);
+  await cancelRefundedBookings(dependencies, transaction, payment.id, change.refunds);
+  if (
+    payment.paymentIntentId &&
+    sumUnknownCents(change.refunds) > sumUnknownCents(previousRefunds)
+  ) {
+    await reportUnknownRefund(transaction, payment.paymentIntentId, now);
   }
-
-  const listAmountsWithNewStatus = (newStatus: RefundRow["status"]): RefundAmount[] =>
-    refunds.flatMap(({ bookingId, promisedCents, status }, index) =>
-      bookingId && status === newStatus && storedRefunds[index]?.status !== status
-        ? [{ bookingId, amountCents: promisedCents }]
-        : [],
-    );
-  await recordRefundEvents(dependencies, transaction, payment, "refund_succeeded", [
-    ...listAmountsWithNewStatus("succeeded"),
-    ...externalAmounts,
-  ]);
-  await recordRefundEvents(
-    dependencies,
-    transaction,
-    payment,
-    "refund_failed",
-    listAmountsWithNewStatus("manual_action_required"),
-  );
 }

@@ -6,6 +6,7 @@ import type { WebhookChanges } from "../payments/paymentGateway";
 import { syncPayoutAccount } from "../payments/payoutAccounts";
 import { callProvider } from "../payments/providerCall";
 import { reconcilePayment } from "./reconcilePayment";
+import { reportUnknownPayment } from "./unknownRecords";
 
 /** A failed lookup in the adapter also answers 400. Providers resend after any error status. */
 async function verifyWebhook(
@@ -24,6 +25,21 @@ async function verifyWebhook(
   }
 }
 
+/** An unpaid one is ignored: its webhook arrived before, or without, the `createPayment` response. */
+async function checkUnknownPayment(
+  dependencies: Dependencies,
+  paymentIntentId: string,
+): Promise<void> {
+  const isUnpaid = await callProvider(dependencies, (gateway) =>
+    gateway.getPayment(paymentIntentId),
+  )
+    .then(({ status }) => status !== "succeeded")
+    // No poll will retry this read, so the operator checks the payment instead.
+    .catch(() => false);
+  if (!isUnpaid)
+    await reportUnknownPayment(dependencies.db, paymentIntentId, dependencies.clock.now());
+}
+
 /** Webhooks arrive twice, late or out of order, so one only triggers a read of the current state. */
 export async function handleWebhook(
   dependencies: Dependencies,
@@ -37,8 +53,8 @@ export async function handleWebhook(
       .select("id")
       .where("paymentIntentId", "=", paymentIntentId)
       .executeTakeFirst();
-    // Unknown if the webhook overtook the response to createPayment. Polling covers that case.
     if (payment) await reconcilePayment(dependencies, payment.id);
+    else await checkUnknownPayment(dependencies, paymentIntentId);
   }
   for (const payoutAccountId of payoutAccountIds) {
     await syncPayoutAccount(dependencies, payoutAccountId);

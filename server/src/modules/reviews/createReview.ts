@@ -1,11 +1,10 @@
-import type { Review, ReviewInput } from "@meumocho/contracts";
+import { getReviewDeadline, type Review, type ReviewInput } from "@meumocho/contracts";
 
 import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
-import { getReviewDeadline } from "../../time/reviewDeadline";
 import { lockOwnBooking } from "../bookings/bookingLock";
-import type { BookingRow } from "../bookings/bookingRows";
+import { incrementBookingVersions, type BookingRow } from "../bookings/bookingRows";
 import { adjustOfficeRating } from "./officeRating";
 
 function assertReviewable(booking: BookingRow, authorId: string, now: Date): void {
@@ -47,6 +46,7 @@ export function createReview(
       .executeTakeFirstOrThrow(
         () => new ProblemError("already_reviewed", `Booking ${bookingId} already has a review`),
       );
+    await incrementBookingVersions(transaction, [booking]);
     await adjustOfficeRating(transaction, booking.officeId, { stars, reviewCount: 1 });
     return { ...review, createdAt: now.toISOString() };
   });

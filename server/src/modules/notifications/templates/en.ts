@@ -41,6 +41,18 @@ export const englishTemplates: Templates = {
       title: "Your payout account needs attention",
       body: "Our payment partner restricted your account. Your offices are hidden from search and take no new bookings until you resolve it.",
     }),
+    payout_refunded: ({ office, dates, amount }) => ({
+      title: "Refund taken from your payout",
+      body: `The dentist was refunded for ${office} (${dates}), and ${amount} came out of your payout.`,
+    }),
+    payout_charged_back: ({ office, dates, amount }) => ({
+      title: "Chargeback taken from your payout",
+      body: `The payment for ${office} (${dates}) was disputed with the bank, and ${amount} came out of your payout. Contact support if you disagree.`,
+    }),
+    payout_restored: ({ office, dates, amount }) => ({
+      title: "Payout restored",
+      body: `The ${amount} taken from your payout for ${office} (${dates}) is back in your account.`,
+    }),
     booking_confirmed: ({ office, dates }) => ({
       title: "Booking confirmed",
       body: `Your booking of ${office} (${dates}) is confirmed. The address is in the app.`,
@@ -75,6 +87,22 @@ export const englishTemplates: Templates = {
     refund_needs_attention: ({ office, dates, amount }) => ({
       title: "Your refund is delayed",
       body: `Your ${formatRefundName(amount)} for ${office} (${dates}) could not be made automatically. Our team will handle it.`,
+    }),
+    refund_on_hold: ({ office, dates, amount }) => ({
+      title: "Support is checking your refund",
+      body: `Support is checking whether an earlier refund already covers the ${amount} for ${office} (${dates}). You will get whatever is still due.`,
+    }),
+    refund_reversed: ({ office, dates, amount }) => ({
+      title: "Your refund did not go through",
+      body: `The bank sent back your refund of ${amount} for ${office} (${dates}). Contact support if you do not hear from us.`,
+    }),
+    chargeback_received: ({ office, dates, amount }) => ({
+      title: "Chargeback recorded",
+      body: `Your payment for ${office} (${dates}) was disputed, and your bank returned ${amount} to you.`,
+    }),
+    chargeback_reversed: ({ office, dates, amount }) => ({
+      title: "Chargeback reversed",
+      body: `The bank closed the dispute, and the charge of ${amount} for ${office} (${dates}) stands.`,
     }),
     cancelled_by_refund: ({ office, dates, amount }) => ({
       title: "Booking cancelled",

@@ -42,6 +42,18 @@ export const portugueseTemplates: Templates = {
       title: "Sua conta de recebimento tem uma pendência",
       body: "Nosso parceiro de pagamentos restringiu sua conta. Seus consultórios ficam fora da busca e sem novas reservas até você resolver a pendência.",
     }),
+    payout_refunded: ({ office, dates, amount }) => ({
+      title: "Reembolso descontado do seu repasse",
+      body: `O dentista foi reembolsado por ${office} (${dates}), com desconto de ${amount} no seu repasse.`,
+    }),
+    payout_charged_back: ({ office, dates, amount }) => ({
+      title: "Contestação descontada do seu repasse",
+      body: `O pagamento de ${office} (${dates}) foi contestado no banco, com desconto de ${amount} no seu repasse. Se você discorda, fale com o suporte.`,
+    }),
+    payout_restored: ({ office, dates, amount }) => ({
+      title: "Repasse restituído",
+      body: `O desconto de ${amount} no repasse de ${office} (${dates}) foi revertido, e o valor voltou para a sua conta.`,
+    }),
     booking_confirmed: ({ office, dates }) => ({
       title: "Reserva confirmada",
       body: `Sua reserva de ${office} (${dates}) está confirmada. O endereço está no app.`,
@@ -76,6 +88,22 @@ export const portugueseTemplates: Templates = {
     refund_needs_attention: ({ office, dates, amount }) => ({
       title: "Seu reembolso está atrasado",
       body: `Seu ${formatRefundName(amount)} referente a ${office} (${dates}) não pôde ser feito automaticamente. Nossa equipe vai cuidar dele.`,
+    }),
+    refund_on_hold: ({ office, dates, amount }) => ({
+      title: "O suporte está verificando seu reembolso",
+      body: `O suporte está verificando se um reembolso anterior já cobre o valor de ${amount} de ${office} (${dates}). Você vai receber o que faltar.`,
+    }),
+    refund_reversed: ({ office, dates, amount }) => ({
+      title: "Seu reembolso não foi concluído",
+      body: `O banco devolveu seu reembolso de ${amount} referente a ${office} (${dates}). Se você não receber nosso contato, fale com o suporte.`,
+    }),
+    chargeback_received: ({ office, dates, amount }) => ({
+      title: "Contestação registrada",
+      body: `Seu pagamento de ${office} (${dates}) foi contestado, e o seu banco devolveu ${amount} a você.`,
+    }),
+    chargeback_reversed: ({ office, dates, amount }) => ({
+      title: "Contestação revertida",
+      body: `O banco encerrou a contestação, e a cobrança de ${amount} referente a ${office} (${dates}) voltou a valer.`,
     }),
     cancelled_by_refund: ({ office, dates, amount }) => ({
       title: "Reserva cancelada",

@@ -29,6 +29,6 @@ export interface Templates {
   emailFooter: string;
   /** Replaces the body and the footer in an e-mail to an unconfirmed address. */
   unconfirmedAddressText: string;
-  /** Only `refund_succeeded` and `cancelled_by_refund` may say that money was returned. */
+  /** Only a type that follows a succeeded refund may say that money was returned. */
   notifications: Record<NotificationType, (values: TemplateValues) => NotificationText>;
 }

@@ -1,0 +1,79 @@
+import { isDeepStrictEqual } from "node:util";
+
+import { sumCents } from "@meumocho/contracts";
+
+import type { Transaction } from "../../db/database";
+import { eraseUnusedRefundContact } from "../payments/personalData";
+import { assignUnambiguousRefunds } from "../refunds/assignment";
+import { getRemainingSplit, isOwedOrSent } from "../refunds/balances";
+import { updateOwedRefunds } from "../refunds/owedRefunds";
+import { listRefundRows, type RefundRow } from "../refunds/refundRows";
+import {
+  incrementBookingVersions,
+  listBookingRows,
+  updateBookings,
+  type BookingRow,
+} from "./bookingRows";
+import { calculateGrantedCents, calculateRefundCents } from "./refundRules";
+import type { RefundRule } from "./transitionTable";
+
+/** All the bookings of a payment, and its refunds before and after a write. */
+export interface RefundChange {
+  bookings: BookingRow[];
+  previousRefunds: RefundRow[];
+  refunds: RefundRow[];
+}
+
+interface RefundGrant {
+  change: RefundChange;
+  /** The amount that the grant adds to the bookings' refunds. */
+  refundCents: number;
+  /** The amount that the owner keeps of the bookings. */
+  payoutCents: number;
+}
+
+/**
+ * Ends every write to a payment's refunds or grants: assigns the external refunds that are
+ * unambiguous, and recomputes what each booking is owed. The caller holds the office lock.
+ */
+export async function balanceRefunds(
+  transaction: Transaction,
+  paymentId: string,
+  previousRefunds: RefundRow[],
+  now: Date,
+): Promise<RefundChange> {
+  const bookings = await listBookingRows(transaction, paymentId);
+  await assignUnambiguousRefunds(transaction, paymentId, bookings);
+  await updateOwedRefunds(transaction, paymentId, bookings, now);
+
+  const refunds = await listRefundRows(transaction, paymentId);
+  if (!isDeepStrictEqual(refunds, previousRefunds)) {
+    // Each booking's view includes the unassigned refunds of the whole payment.
+    await incrementBookingVersions(transaction, bookings);
+    await eraseUnusedRefundContact(transaction, paymentId);
+  }
+  return { bookings, previousRefunds, refunds };
+}
+
+/** Records what `rule` grants each of `bookings`. Reconciliation sends it after the commit. */
+export async function grantRefunds(
+  transaction: Transaction,
+  paymentId: string,
+  bookings: BookingRow[],
+  rule: RefundRule,
+  now: Date,
+): Promise<RefundGrant> {
+  const refunds = await listRefundRows(transaction, paymentId);
+  for (const booking of bookings) {
+    const grantedRefundCents = calculateGrantedCents(booking, refunds, rule, now);
+    await updateBookings(transaction, [booking], { grantedRefundCents });
+  }
+  const change = await balanceRefunds(transaction, paymentId, refunds, now);
+  return {
+    change,
+    refundCents: sumCents(
+      bookings.map((booking) => calculateRefundCents(booking, refunds, rule, now)),
+    ),
+    payoutCents: getRemainingSplit(bookings, change.refunds.filter(isOwedOrSent)).ownerCents,
+  };
+}
