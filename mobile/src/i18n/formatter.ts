@@ -11,8 +11,6 @@ import {
 import dayjs from "dayjs";
 import type { TFunction } from "i18next";
 
-import { getServerTime } from "@/services/serverClock";
-
 const DAYJS_LOCALES: Record<Language, string> = { "pt-BR": "pt-br", en: "en" };
 
 /**
@@ -46,7 +44,8 @@ export interface Formatter {
   formatCountdown(durationMs: number): string;
 }
 
-export function createFormatter(language: Language, t: TFunction): Formatter {
+/** `today` is the `YYYY-MM-DD` to which `formatInstant` is relative. */
+export function createFormatter(language: Language, t: TFunction, today: string): Formatter {
   // Unlike `new Date`, dayjs reads a date without a time as local, so it keeps its calendar day.
   function parseDate(value: string | number): dayjs.Dayjs {
     return dayjs(value).locale(DAYJS_LOCALES[language]);
@@ -57,12 +56,11 @@ export function createFormatter(language: Language, t: TFunction): Formatter {
   }
 
   function formatRelativeDate(date: string): string {
-    const now = parseDate(getServerTime());
-    const dayOffset = countDaysBetween(now.format("YYYY-MM-DD"), date);
+    const dayOffset = countDaysBetween(today, date);
     if (dayOffset === -1) return t("time.yesterday");
     if (dayOffset === 0) return t("time.today");
     if (dayOffset === 1) return t("time.tomorrow");
-    return formatDate(date, now.isSame(date, "year") ? "short" : "year");
+    return formatDate(date, parseDate(today).isSame(date, "year") ? "short" : "year");
   }
 
   return {

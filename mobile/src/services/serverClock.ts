@@ -1,7 +1,15 @@
 let offsetMs = 0;
+const listeners = new Set<() => void>();
 
 export function synchronizeServerClock(serverInstant: string): void {
   offsetMs = Date.parse(serverInstant) - Date.now();
+  for (const listener of listeners) listener();
+}
+
+/** Calls `listener` after each synchronisation. Returns the unsubscribe function. */
+export function subscribeToServerClock(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
 }
 
 /** Epoch milliseconds by the server's clock. Compare deadlines with this: the phone's can be wrong. */

@@ -1,9 +1,8 @@
-import { synchronizeServerClock } from "@/services/serverClock";
 import { createI18n } from "@/i18n";
 import { createFormatter } from "@/i18n/formatter";
 
-const portuguese = createFormatter("pt-BR", createI18n("pt-BR").t);
-const english = createFormatter("en", createI18n("en").t);
+const portuguese = createFormatter("pt-BR", createI18n("pt-BR").t, "2027-03-02");
+const english = createFormatter("en", createI18n("en").t, "2027-03-02");
 
 function toInstant(localTime: string) {
   return new Date(localTime).toISOString();
@@ -25,9 +24,7 @@ it.each([
   ["2027-03-03T00:00", "amanhã, 00:00"],
   ["2027-03-04T14:30", "4 de mar, 14:30"],
   ["2026-12-31T14:30", "31 de dez de 2026, 14:30"],
-])("formats %s as %s when the server's date is 2027-03-02", (localTime, expected) => {
-  synchronizeServerClock(toInstant("2027-03-02T23:00"));
-
+])("formats %s as %s when today is 2027-03-02", (localTime, expected) => {
   expect(portuguese.formatInstant(toInstant(localTime))).toBe(expected);
 });
 

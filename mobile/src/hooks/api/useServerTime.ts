@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import { getServerTime } from "@/services/serverClock";
@@ -7,8 +8,14 @@ export function useServerTime(intervalMs: number): number {
   const [serverTime, setServerTime] = useState(getServerTime);
 
   useEffect(() => {
-    const timer = setInterval(() => setServerTime(getServerTime()), intervalMs);
-    return () => clearInterval(timer);
+    const updateTime = (): void => setServerTime(getServerTime());
+    const timer = setInterval(updateTime, intervalMs);
+    // Timers are suspended in the background.
+    const unsubscribeFromFocus = focusManager.subscribe(updateTime);
+    return () => {
+      clearInterval(timer);
+      unsubscribeFromFocus();
+    };
   }, [intervalMs]);
 
   return serverTime;

@@ -1,6 +1,7 @@
 import type { InboxNotification } from "@meumocho/contracts";
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
-import { router } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
 import { PERSISTED_QUERY } from "@/api/queryPersistence";
@@ -27,6 +28,16 @@ export function useInbox(): Inbox {
     queryFn: ({ pageParam, signal }) =>
       api.listNotifications({ query: { cursor: pageParam }, signal }),
   });
+
+  // A tab stays mounted, so opening it again does not refetch by itself.
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.invalidateQueries(
+        { queryKey: queryKeys.notifications.all },
+        { cancelRefetch: false },
+      );
+    }, [queryClient]),
+  );
 
   function refreshNotifications(): Promise<void> {
     return queryClient.invalidateQueries({ queryKey: queryKeys.notifications.all });

@@ -1,0 +1,27 @@
+import { focusManager } from "@tanstack/react-query";
+import dayjs from "dayjs";
+import { useSyncExternalStore } from "react";
+
+import { getServerTime, subscribeToServerClock } from "@/services/serverClock";
+
+function getStartOfToday(): number {
+  return new Date(getServerTime()).setHours(0, 0, 0, 0);
+}
+
+function subscribeToDateChecks(listener: () => void): () => void {
+  const unsubscribeFromFocus = focusManager.subscribe(listener);
+  const unsubscribeFromClock = subscribeToServerClock(listener);
+  return () => {
+    unsubscribeFromFocus();
+    unsubscribeFromClock();
+  };
+}
+
+/**
+ * `YYYY-MM-DD` in the phone's time zone. It is checked on return to the foreground and after each
+ * response, and the caller renders again only if the date has changed.
+ */
+export function useToday(): string {
+  const startOfToday = useSyncExternalStore(subscribeToDateChecks, getStartOfToday);
+  return dayjs(startOfToday).format("YYYY-MM-DD");
+}
