@@ -1,3 +1,4 @@
+import { toPrintableText } from "@meumocho/server/modules/receipts/receiptFonts";
 import { extractText } from "unpdf";
 import { describe, expect, it } from "vitest";
 
@@ -8,6 +9,7 @@ import {
   createRequestedBooking,
 } from "../../support/factories/bookings";
 import { runDueJobs } from "../../support/factories/clock";
+import { createPublishedOffice } from "../../support/factories/offices";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -42,6 +44,13 @@ describe("GET /bookings/:id/receipt", () => {
     expect(await fetchReceiptText(dentist, booking)).not.toMatch(/Avenida Paulista|Carlos Lima/);
   });
 
+  it("prints the title 𝐒𝐚𝐥𝐚 2 🅿️ as Sala 2", async () => {
+    const ownedOffice = await createPublishedOffice(server, { title: "𝐒𝐚𝐥𝐚 2 🅿️" });
+    const { dentist, booking } = await createRequestedBooking(server, ownedOffice);
+
+    expect(await fetchReceiptText(dentist, booking)).toContain("Consultório Sala 2 Bela Vista");
+  });
+
   it("shows a settled refund", async () => {
     const { dentist, booking } = await createConfirmedBooking(server);
     await dentist.post(`/bookings/${booking.id}/cancel`);
@@ -56,5 +65,17 @@ describe("GET /bookings/:id/receipt", () => {
     const response = await dentist.get(`/bookings/${booking.id}/receipt`);
 
     expect(response.body.code).toBe("booking_not_paid");
+  });
+});
+
+describe("toPrintableText", () => {
+  it.each([
+    ["𝓢𝓪𝓵𝓪 Ｎｏｖａ Ⓐ", "Sala Nova A"],
+    ["2º andar, 1ª sala, 30 m² ★ Odonto®", "2º andar, 1ª sala, 30 m² ★ Odonto®"],
+    ["👩🏽‍⚕️ Sala ❤️ 1️⃣ 🇧🇷", "Sala 1"],
+    ["Sala 🅿", "Sala"],
+    ["李 Wei", "? Wei"],
+  ])("converts %j to %j", (text, expected) => {
+    expect(toPrintableText(text)).toBe(expected);
   });
 });

@@ -1,7 +1,8 @@
-import { createRequire } from "node:module";
 import { buffer } from "node:stream/consumers";
 
 import PdfDocument from "pdfkit";
+
+import { BOLD_FONT, REGULAR_FONT, toPrintableText } from "./receiptFonts";
 
 export interface ReceiptRow {
   label: string;
@@ -17,13 +18,6 @@ export interface Receipt {
   footer: string;
 }
 
-// PDF's built-in fonts cover Latin-1 only, and garble any other letter of a name.
-const { resolve } = createRequire(import.meta.url);
-const REGULAR_FONT = resolve("dejavu-fonts-ttf/ttf/DejaVuSans.ttf");
-const BOLD_FONT = resolve("dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf");
-/** The font has no emoji, and would draw boxes. */
-const EMOJI_PATTERN = /\p{Emoji_Presentation}|\u200d|\ufe0f/gu;
-
 const COLORS = { brand: "#08786e", text: "#18181b", muted: "#66666f", divider: "#e4e4e7" };
 const MARGIN = 56;
 const LABEL_WIDTH = 210;
@@ -37,7 +31,7 @@ function drawRow(document: PDFKit.PDFDocument, { label, value, isBold }: Receipt
     .moveUp();
   document
     .fillColor(COLORS.text)
-    .text(value.replace(EMOJI_PATTERN, ""), MARGIN + LABEL_WIDTH, document.y, { align: "right" });
+    .text(toPrintableText(value), MARGIN + LABEL_WIDTH, document.y, { align: "right" });
   document.moveDown(0.4);
 }
 
