@@ -7,8 +7,10 @@ import { insertStreets } from "@meumocho/server/modules/locations/streets";
 import { suspendOffice } from "@meumocho/server/modules/moderation/operatorActions";
 import express from "express";
 
+import { dropDatabase } from "../../../dev/server/databases";
 import createTemplateDatabase from "./globalSetup";
 import { resetTestServer, startTestServer, type TestServer } from "./serverLifecycle";
+import { createUpgradedTemplate, startUpgradedServer } from "./upgradedDatabase";
 
 // Jest closes the IPC channel when it ends, even if it is killed.
 const shutdownRequest = Promise.race(
@@ -26,6 +28,15 @@ const app = express().use(express.json());
 app.post("/servers", async (request, response) => {
   const id = randomUUID();
   const server = await startTestServer(templateName, request.body);
+  servers.set(id, server);
+  response.json({ id, url: server.url });
+});
+
+app.post("/upgraded-servers", async (_request, response) => {
+  const id = randomUUID();
+  const upgradedTemplateName = await createUpgradedTemplate();
+  const server = await startUpgradedServer(upgradedTemplateName);
+  await dropDatabase(upgradedTemplateName);
   servers.set(id, server);
   response.json({ id, url: server.url });
 });
