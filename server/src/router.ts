@@ -5,6 +5,7 @@ import { z } from "zod";
 
 import type { Dependencies } from "./dependencies";
 import { authenticateRequest } from "./modules/auth/authentication";
+import { createEndpointLimiter } from "./modules/rateLimits/endpointLimits";
 import { assertRecentAuthentication } from "./modules/users/recentAuthentication";
 import { createValidationError, ProblemError } from "./http/problem";
 import type { CurrentUser, Route } from "./http/route";
@@ -45,11 +46,12 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
   for (const { endpoint, handle } of routes) {
     const responseSchema = endpoint.response && z.compile(endpoint.response);
     const middleware = endpoint.responseContentType === "text/html" ? [helmet()] : [];
+    const limitCall = createEndpointLimiter(dependencies, endpoint);
     router[endpoint.method](endpoint.path, ...middleware, async (request, response) => {
       const user = await authorizeRequest(dependencies, endpoint, request);
       const origin = `${request.protocol}://${request.host}`;
       const context = { ...parseRequest(endpoint, request), user, origin, request, response };
-      const result = await handle(dependencies, context);
+      const result = await limitCall(user, request, () => handle(dependencies, context));
 
       if (responseSchema) response.status(endpoint.status).json(responseSchema.parse(result));
       else if (!endpoint.responseContentType) response.status(endpoint.status).end();

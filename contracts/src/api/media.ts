@@ -11,7 +11,7 @@ export const mediaSchema = z.object({
   kind: z.enum(["photo", "video"]),
   fileId: idSchema,
   url: z.string(),
-  /** Null for a video, like `thumbhash`. */
+  /** Null for a video without a still image, like `thumbhash`. */
   thumbnailUrl: z.string().nullable(),
   /** A base64 ThumbHash, to show while the photo loads. */
   thumbhash: z.string().nullable(),
@@ -20,9 +20,15 @@ export const mediaSchema = z.object({
   height: z.int(),
   position: z.int(),
   durationSec: z.int().nullable(),
+  idempotencyKey: z
+    .string()
+    .optional()
+    .describe("Of the upload, if it had one. For the owner only"),
 });
 
 export type Media = z.output<typeof mediaSchema>;
+
+const mediaParamsSchema = idParamsSchema.extend({ mediaId: idField });
 
 export const mediaEndpoints = {
   uploadMedia: {
@@ -34,6 +40,16 @@ export const mediaEndpoints = {
     headers: idempotencyHeadersSchema,
     isUpload: true,
     status: 201,
+    response: mediaSchema,
+  },
+  uploadVideoThumbnail: {
+    method: "post",
+    path: "/offices/:id/media/:mediaId/thumbnail",
+    summary: "Set a video's still image (JPEG, PNG, WebP), unless it has one",
+    access: "advertiser",
+    params: mediaParamsSchema,
+    isUpload: true,
+    status: 200,
     response: mediaSchema,
   },
   reorderMedia: {
@@ -51,7 +67,7 @@ export const mediaEndpoints = {
     path: "/offices/:id/media/:mediaId",
     summary: "Delete a photo or video",
     access: "advertiser",
-    params: idParamsSchema.extend({ mediaId: idField }),
+    params: mediaParamsSchema,
     status: 204,
   },
   getMediaFile: {

@@ -73,6 +73,7 @@ const EXPECTED_STATUSES = {
   deleteOffice: [401, 404, { dentist: 404 }],
   duplicateOffice: [401, 404, { dentist: 404 }],
   uploadMedia: [401, 404, { dentist: 404 }],
+  uploadVideoThumbnail: [401, 404, { dentist: 404 }],
   reorderMedia: [401, 404, { dentist: 404 }],
   deleteMedia: [401, 404, { dentist: 404 }],
   replaceBlocks: [401, 404, { dentist: 404 }],

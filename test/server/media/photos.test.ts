@@ -5,6 +5,7 @@ import { thumbHashToAverageRGBA } from "thumbhash";
 import { describe, expect, it } from "vitest";
 
 import { TINY_PHOTO } from "../../support/factories/offices";
+import { repeatLastScan, setPngSize } from "../../support/oversizedMedia";
 import { setUpTestServer } from "../../support/server/testServer";
 import { createImage, downloadFile, uploadToNewOffice } from "./mediaFiles";
 
@@ -27,6 +28,7 @@ async function downloadMetadata(url) {
 describe("an accepted photo", () => {
   it.each([
     ["JPEG", createImage(400, 300).jpeg()],
+    ["progressive JPEG", createImage(400, 300).jpeg({ progressive: true })],
     ["PNG", createImage(400, 300).png()],
     ["WebP", createImage(400, 300).webp()],
     ["greyscale JPEG", createImage(400, 300).toColourspace("b-w").jpeg()],
@@ -36,6 +38,12 @@ describe("an accepted photo", () => {
     const media = await uploadImage(image);
 
     expect(media).toMatchObject({ kind: "photo", width: 400, height: 300, durationSec: null });
+  });
+
+  it("can be a panorama 25,000 pixels wide", async () => {
+    const media = await uploadImage(createImage(25_000, 125).jpeg());
+
+    expect(media).toMatchObject({ width: 1600, height: 8 });
   });
 
   it("is served at 300×400 when stored at 400×300 with EXIF orientation 6", async () => {
@@ -83,6 +91,11 @@ describe("a refused photo", () => {
     ["an SVG", () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
     ["a GIF", () => createImage(40, 30).gif().toBuffer()],
     ["a HEIF image", () => createImage(40, 30).heif({ compression: "av1" }).toBuffer()],
+    [
+      "a JPEG of over 100 scans",
+      async () =>
+        repeatLastScan(await createImage(40, 30).jpeg({ progressive: true }).toBuffer(), 100),
+    ],
     ["an empty file", () => Buffer.alloc(0)],
     [
       "a truncated JPEG",
@@ -107,18 +120,21 @@ describe("a refused photo", () => {
     });
   });
 
-  it("gets 413 at 10,000×5,001 pixels", async () => {
-    const jpeg = await createImage(40, 30).jpeg().toBuffer();
-    const frameHeaderOffset = jpeg.indexOf(Buffer.from("ffc0", "hex"));
-    jpeg.writeUInt16BE(5_001, frameHeaderOffset + 5);
-    jpeg.writeUInt16BE(10_000, frameHeaderOffset + 7);
+  it.each([
+    [10_000, 5_001, false, "50 megapixels"],
+    [5_000, 5_001, true, "25 megapixels"],
+    [30_001, 5, false, "30000 pixels per side"],
+    [9_000_000, 5, false, "30000 pixels per side"],
+    [5, 9_000_000, false, "30000 pixels per side"],
+  ])("gets 413 at %i×%i pixels if progressive is %s", async (width, height, progressive, limit) => {
+    const png = await createImage(40, 30).png({ progressive }).toBuffer();
 
-    const problem = await uploadToNewOffice(server, jpeg);
+    const problem = await uploadToNewOffice(server, setPngSize(png, width, height));
 
     expect(problem).toMatchObject({
       status: 413,
       code: "photo_too_large",
-      detail: "The file exceeds the limit of 50 megapixels",
+      detail: `The file exceeds the limit of ${limit}`,
     });
   });
 });

@@ -40,7 +40,7 @@ describe("GET /media/:key", () => {
     ["bytes=-50", -50, undefined],
     ["bytes=100-99999999", 100, undefined],
   ])("answers %s with those bytes", async (range, start, end) => {
-    const { url } = await uploadToNewOffice(server, VIDEO);
+    const { url } = await uploadToNewOffice(server, TINY_PHOTO);
 
     const response = await fetch(url, { headers: { range } });
 
@@ -52,7 +52,7 @@ describe("GET /media/:key", () => {
     ["bytes=0-1", 206, "bytes 0-1"],
     ["bytes=99999999-", 416, "bytes *"],
   ])("answers %s with %i and the file's size", async (range, status, contentRange) => {
-    const { url } = await uploadToNewOffice(server, VIDEO);
+    const { url } = await uploadToNewOffice(server, TINY_PHOTO);
     const size = (await downloadFile(url)).length;
 
     const response = await fetch(url, { headers: { range } });
@@ -69,6 +69,18 @@ describe("GET /media/:key", () => {
       expect(response.status).toBe(404);
     },
   );
+
+  it.each([
+    ["an unknown file id", () => "00000000-0000-4000-8000-000000000000.jpg"],
+    ["a photo's file id with the video suffix", ({ fileId }) => `${fileId}.mp4`],
+  ])("returns 404 for %s when storage refuses missing keys", async (_description, buildKey) => {
+    const photo = await uploadToNewOffice(server, TINY_PHOTO);
+    vi.spyOn(server.dependencies.mediaStorage, "getFileSize").mockRejectedValue(new Error("403"));
+
+    const response = await fetch(`${server.url}/media/${buildKey(photo)}`);
+
+    expect(response.status).toBe(404);
+  });
 
   it("returns a 503 that is not cacheable while storage is down", async () => {
     const { url } = await uploadToNewOffice(server, TINY_PHOTO);

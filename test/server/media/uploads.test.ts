@@ -1,7 +1,8 @@
 import { describe, expect, it } from "vitest";
 
 import { runDueJobs } from "../../support/factories/clock";
-import { TINY_PHOTO, uploadPhotos } from "../../support/factories/offices";
+import { createPublishedOffice, TINY_PHOTO, uploadPhotos } from "../../support/factories/offices";
+import { createDentist } from "../../support/factories/users";
 import { createUploadTarget, listStoredFiles, setUpMediaTestServer } from "./mediaFiles";
 
 const server = setUpMediaTestServer();
@@ -61,6 +62,21 @@ describe("an upload that repeats an Idempotency-Key", () => {
     ]);
 
     expect(await listMedia()).toHaveLength(1);
+  });
+});
+
+describe("an upload's Idempotency-Key", () => {
+  it.each([
+    ["owner", "upload-1"],
+    ["dentist", undefined],
+  ])("is listed to the %s as %s", async (viewerName, expectedKey) => {
+    const { owner, office } = await createPublishedOffice(server);
+    await owner.upload(`/offices/${office.id}/media`, TINY_PHOTO, "photo.png", RETRY_HEADERS);
+    const viewer = viewerName === "owner" ? owner : await createDentist(server);
+
+    const response = await viewer.get(`/offices/${office.id}`);
+
+    expect(response.body.media[3].idempotencyKey).toBe(expectedKey);
   });
 });
 

@@ -11,6 +11,8 @@ import { toUser, type UserRow } from "../users/userRows";
 import { signAccessToken } from "./accessTokens";
 
 const SESSION_LIFETIME_MS = SESSION_LIFETIME_DAYS * DAY_MS;
+/** Also bounds a user's push devices, of which a session has one. */
+const MAX_SESSIONS_PER_USER = 50;
 
 function hashToken(token: string): string {
   return hash("sha256", token, "base64url");
@@ -27,6 +29,17 @@ function deriveNextRefreshToken(authSecret: string, refreshToken: string): strin
   return `${getFamilyKey(refreshToken)}.${secret}`;
 }
 
+/** Deletes the least recently refreshed sessions, so that one more fits `MAX_SESSIONS_PER_USER`. */
+async function evictSessions(db: Database, userId: string): Promise<void> {
+  const excessIds = db
+    .selectFrom("sessions")
+    .select("id")
+    .where("userId", "=", userId)
+    .orderBy("expiresAt", "desc")
+    .offset(MAX_SESSIONS_PER_USER - 1);
+  await db.deleteFrom("sessions").where("id", "in", excessIds).execute();
+}
+
 export async function createSession(
   dependencies: Dependencies,
   db: Database,
@@ -36,6 +49,7 @@ export async function createSession(
   const sessionId = randomUUID();
   const familyKey = randomBytes(16).toString("base64url");
   const refreshToken = `${familyKey}.${randomBytes(32).toString("base64url")}`;
+  await evictSessions(db, userRow.id);
   await db
     .insertInto("sessions")
     .values({

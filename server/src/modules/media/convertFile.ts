@@ -3,20 +3,29 @@ import { buffer } from "node:stream/consumers";
 
 import pLimit from "p-limit";
 
-import type { ConvertedFile } from "./convertedFile";
+import { createKeyedLimiter } from "../rateLimits/keyedLimiter";
+import { createUnsupportedFileError, type ConvertedFile } from "./convertedFile";
 import { convertPhoto } from "./convertPhoto";
 import { convertVideo } from "./convertVideo";
 
 /** The first bytes of JPEG, PNG and WebP, in hexadecimal. No other format reaches sharp. */
 const PHOTO_SIGNATURES = [/^ffd8ff/, /^89504e470d0a1a0a/, /^52494646.{8}57454250/];
+/** The types of the first box of an MP4 or MOV. No other format starts a remux process. */
+const VIDEO_BOX_TYPES = ["ftyp", "moov", "mdat", "free", "skip", "wide"];
 
-// One conversion of each kind at a time bounds the process's memory. Other uploads wait on disk.
+// One conversion of each kind at a time bounds the memory. Other uploads wait on disk.
 const photoQueue = pLimit(1);
 const videoQueue = pLimit(1);
+// An owner has one file in those queues at most, so owners are served round-robin.
+const limitPerOwner = createKeyedLimiter(1);
 
 /** Chooses the format by content. The file's name and declared media type are ignored. */
-export async function convertFile(sourcePath: string): Promise<ConvertedFile> {
+export async function convertFile(sourcePath: string, ownerId: string): Promise<ConvertedFile> {
   const header = await buffer(createReadStream(sourcePath, { end: 11 }));
   const isPhoto = PHOTO_SIGNATURES.some((signature) => signature.test(header.toString("hex")));
-  return isPhoto ? photoQueue(convertPhoto, sourcePath) : videoQueue(convertVideo, sourcePath);
+  const isVideo = VIDEO_BOX_TYPES.includes(header.toString("latin1", 4, 8));
+  if (!isPhoto && !isVideo) throw createUnsupportedFileError();
+  return limitPerOwner(ownerId, () =>
+    isPhoto ? photoQueue(convertPhoto, sourcePath) : videoQueue(convertVideo, sourcePath),
+  );
 }

@@ -1,10 +1,10 @@
-import { stat, writeFile } from "node:fs/promises";
+import { writeFile } from "node:fs/promises";
 
-import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, MEGABYTE } from "@meumocho/contracts";
 import sharp, { type OutputInfo, type Sharp } from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
 
-import { createFileLimitError, rethrowDecodingError, type ConvertedFile } from "./convertedFile";
+import { rethrowDecodingError, type ConvertedFile } from "./convertedFile";
+import { assertPhotoLimits } from "./photoLimits";
 
 const MAX_DISPLAY_SIDE = 1600;
 const MAX_THUMBHASH_SIDE = 100;
@@ -37,10 +37,7 @@ function openBitmap({ data, info: { width, height, channels } }: Bitmap): Sharp 
 
 /** Decodes to upright sRGB pixels at display size. Raw pixels carry no metadata. */
 async function decodePhoto(sourcePath: string): Promise<Bitmap> {
-  const { width, height } = await sharp(sourcePath, { limitInputPixels: false }).metadata();
-  if (width * height > MAX_PHOTO_PIXELS) {
-    throw createFileLimitError("photo_too_large", MAX_PHOTO_PIXELS / 1_000_000, "megapixels");
-  }
+  await assertPhotoLimits(sourcePath);
   // Some phone cameras write JPEGs that decode with warnings, which sharp refuses by default.
   return sharp(sourcePath, { autoOrient: true, failOn: "error" })
     .resize(MAX_DISPLAY_SIDE, MAX_DISPLAY_SIDE, { fit: "inside", withoutEnlargement: true })
@@ -49,7 +46,7 @@ async function decodePhoto(sourcePath: string): Promise<Bitmap> {
     .toBuffer({ resolveWithObject: true });
 }
 
-/** Cropped to a landscape card, so that no bytes go to parts that a list does not show. */
+/** Crops to 4:3, the aspect ratio of the cards and of the gallery. */
 async function encodeThumbnail(photo: Bitmap): Promise<Buffer> {
   let thumbnail: Buffer = Buffer.alloc(0);
   for (const { width, height, quality } of THUMBNAIL_ENCODINGS) {
@@ -73,9 +70,6 @@ async function encodeThumbhash(photo: Bitmap): Promise<string> {
 
 /** Writes the outputs beside `sourcePath`. */
 export async function convertPhoto(sourcePath: string): Promise<ConvertedFile> {
-  if ((await stat(sourcePath)).size > MAX_PHOTO_BYTES) {
-    throw createFileLimitError("photo_too_large", MAX_PHOTO_BYTES / MEGABYTE, "MB");
-  }
   const photo = await decodePhoto(sourcePath).catch(rethrowDecodingError);
   const { width, height } = photo.info;
   const thumbhash = await encodeThumbhash(photo);

@@ -1,104 +1,60 @@
-import { MAX_VIDEO_SECONDS, MEGABYTE } from "@meumocho/contracts";
-import {
-  Conversion,
-  EncodedPacketSink,
-  FilePathSource,
-  FilePathTarget,
-  Input,
-  Logging,
-  LogLevel,
-  MP4,
-  Mp4OutputFormat,
-  Output,
-  QTFF,
-  type InputTrack,
-} from "mediabunny";
+import { execFile, type ExecFileException } from "node:child_process";
+import path from "node:path";
+import { promisify } from "node:util";
 
-import {
-  createFileLimitError,
-  createUnsupportedFileError,
-  rethrowDecodingError,
-  type ConvertedFile,
-} from "./convertedFile";
+import { MAX_VIDEO_SECONDS } from "@meumocho/contracts";
 
-/** Phones record at most 960 frames a second, so a higher count means a damaged sample table. */
-const MAX_PACKET_COUNT = 1000 * MAX_VIDEO_SECONDS;
+import { createValidationError, type ProblemError } from "../../http/problem";
+import { SECOND_MS } from "../../time/durations";
+import { createFileLimitError, type ConvertedFile } from "./convertedFile";
+import type { RemuxResult } from "./video/remuxProcess";
+import type { RemuxRequest } from "./video/remuxVideo";
+import type { VideoRefusalCode } from "./video/videoRefusal";
 
-// mediabunny writes its warnings about a file to the console, between the JSON log lines.
-Logging.level = LogLevel.Silent;
+// mediabunny parses a whole sample table synchronously, before any limit can apply. A worker thread
+// would not contain that: the server's --max-old-space-size overrides a worker's `resourceLimits`.
+const NODE_ARGUMENTS = [
+  "--max-old-space-size=160",
+  "--max-semi-space-size=4",
+  `--import=${import.meta.resolve("tsx")}`,
+  path.join(import.meta.dirname, "video/remuxProcess.ts"),
+];
+const REMUX_TIMEOUT_MS = 30 * SECOND_MS;
 
-interface TrackExtent {
-  packetCount: number;
-  durationSec: number;
-}
-
-/** Reads the sample table, because the duration in a file's header can be wrong. */
-async function measureTrack(track: InputTrack): Promise<TrackExtent> {
-  const fileSize = await track.input.source.getSize();
-  const packets = new EncodedPacketSink(track).packets(undefined, undefined, {
-    metadataOnly: true,
-  });
-  let packetCount = 0;
-  let byteCount = 0;
-  let durationSec = 0;
-  for await (const packet of packets) {
-    packetCount += 1;
-    byteCount += packet.byteLength;
-    // Rounded, because a camera that is limited to 60 seconds stops a few frames late.
-    durationSec = Math.max(durationSec, Math.round(packet.timestamp + packet.duration));
-    if (durationSec > MAX_VIDEO_SECONDS) {
-      throw createFileLimitError("video_too_long", MAX_VIDEO_SECONDS, "seconds");
-    }
-    if (packetCount > MAX_PACKET_COUNT || byteCount > fileSize) throw createUnsupportedFileError();
+/** Rejects on a timeout, because an overloaded machine can cause one with a valid file. */
+async function runRemuxProcess(request: RemuxRequest): Promise<RemuxResult> {
+  try {
+    const { stdout } = await promisify(execFile)(
+      process.execPath,
+      [...NODE_ARGUMENTS, JSON.stringify(request)],
+      // A core dump goes to `cwd`, which is deleted with the upload.
+      { cwd: path.dirname(request.sourcePath), timeout: REMUX_TIMEOUT_MS, killSignal: "SIGKILL" },
+    );
+    return JSON.parse(stdout) as RemuxResult;
+  } catch (error) {
+    // Node aborts at the heap limit.
+    if ((error as ExecFileException).signal !== "SIGABRT") throw error;
+    return { refusalCode: "file_unsupported" };
   }
-  return { packetCount, durationSec };
 }
 
-/** The index at the start of the output needs room for each packet of `track`. */
-async function getTrackOptions(track: InputTrack): Promise<{ maximumPacketCount: number }> {
-  return { maximumPacketCount: (await measureTrack(track)).packetCount };
+function createRefusalError(code: VideoRefusalCode): ProblemError {
+  return code === "video_too_long"
+    ? createFileLimitError(code, MAX_VIDEO_SECONDS, "seconds")
+    : createValidationError([{ field: "file", code }]);
 }
 
-async function remuxVideo(input: Input, outputPath: string): Promise<ConvertedFile> {
-  const videoTrack = await input.getPrimaryVideoTrack();
-  if (!videoTrack) throw createUnsupportedFileError();
-  const { packetCount, durationSec } = await measureTrack(videoTrack);
-  if (packetCount === 0) throw createUnsupportedFileError();
-
-  const conversion = await Conversion.init({
-    input,
-    output: new Output({
-      // With the index at the start, playback begins before the download ends.
-      format: new Mp4OutputFormat({ fastStart: "reserve" }),
-      target: new FilePathTarget(outputPath, { chunkSize: MEGABYTE }),
-    }),
-    // Cameras store the location in tags and in metadata tracks. Neither is copied.
-    tags: {},
-    tracks: "primary",
-    video: getTrackOptions,
-    audio: getTrackOptions,
-    copy: { mode: "forced" },
+/** Remuxes into an MP4 beside `sourcePath`, in a child process with a heap limit and a timeout. */
+export async function convertVideo(sourcePath: string): Promise<ConvertedFile> {
+  const outputPath = `${sourcePath}.mp4`;
+  const result = await runRemuxProcess({
+    sourcePath,
+    outputPath,
+    maxDurationSec: MAX_VIDEO_SECONDS,
   });
-  if (conversion.discardedTracks.length > 0) {
-    await conversion.output.cancel();
-    throw createUnsupportedFileError();
-  }
-  await conversion.execute();
-
-  const width = await videoTrack.getDisplayWidth();
-  const height = await videoTrack.getDisplayHeight();
+  if ("refusalCode" in result) throw createRefusalError(result.refusalCode);
   return {
-    attributes: { kind: "video", width, height, thumbhash: null, durationSec },
+    attributes: { kind: "video", thumbhash: null, ...result },
     outputs: [{ variant: "video", path: outputPath }],
   };
-}
-
-/** Copies picture and sound, without re-encoding, into an MP4 beside `sourcePath`. */
-export function convertVideo(sourcePath: string): Promise<ConvertedFile> {
-  // By default a failed prefetch ends the process. A read that needs those bytes still rejects.
-  const source = new FilePathSource(sourcePath, { handleUnhandledError: () => {} });
-  const input = new Input({ formats: [MP4, QTFF], source });
-  return remuxVideo(input, `${sourcePath}.mp4`)
-    .catch(rethrowDecodingError)
-    .finally(() => input.dispose());
 }

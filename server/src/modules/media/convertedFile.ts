@@ -1,7 +1,7 @@
 import { createValidationError, ProblemError } from "../../http/problem";
 import type { FileVariant } from "./fileKeys";
 import type { MediaRow } from "./mediaRows";
-import { isSystemError } from "./storageCall";
+import { isSystemError } from "./systemError";
 
 /** An upload in the form in which it is served. */
 export interface ConvertedFile {

@@ -1,4 +1,4 @@
-/** The files that are stored for a file id: two for a photo, one for a video. */
+/** The files that are stored for a file id: a photo or a video, and its thumbnail. */
 const FILE_VARIANTS = {
   photo: { suffix: ".jpg", contentType: "image/jpeg" },
   thumbnail: { suffix: "-thumbnail.webp", contentType: "image/webp" },
@@ -20,8 +20,16 @@ export function buildFileUrl(origin: string, fileId: string, variant: FileVarian
   return `${origin}/media/${buildFileKey(fileId, variant)}`;
 }
 
-/** Returns undefined unless `key` has the form that `buildFileKey` returns. */
-export function getContentType(key: string): string | undefined {
-  const suffix = /^[0-9a-f-]{36}(.+)$/.exec(key)?.[1];
-  return Object.values(FILE_VARIANTS).find((variant) => variant.suffix === suffix)?.contentType;
+const FILE_KEY_PATTERN = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(.+)$/;
+
+export function getContentType(variant: FileVariant): string {
+  return FILE_VARIANTS[variant].contentType;
+}
+
+/** The inverse of `buildFileKey`. Returns null for any other string. */
+export function parseFileKey(key: string): { fileId: string; variant: FileVariant } | null {
+  const [, fileId, suffix] = FILE_KEY_PATTERN.exec(key) ?? [];
+  const variants = Object.keys(FILE_VARIANTS) as FileVariant[];
+  const variant = variants.find((name) => FILE_VARIANTS[name].suffix === suffix);
+  return fileId && variant ? { fileId, variant } : null;
 }

@@ -11,8 +11,12 @@ export function toMedia({ idempotencyKey, requestHash, ...row }: MediaRow, origi
   return {
     ...row,
     url: buildFileUrl(origin, row.fileId, row.kind),
-    thumbnailUrl: row.kind === "photo" ? buildFileUrl(origin, row.fileId, "thumbnail") : null,
+    thumbnailUrl: row.thumbhash === null ? null : buildFileUrl(origin, row.fileId, "thumbnail"),
   };
+}
+
+export function toOwnerMedia(row: MediaRow, origin: string): Media {
+  return { ...toMedia(row, origin), idempotencyKey: row.idempotencyKey ?? undefined };
 }
 
 export function listMediaRows(db: Database, officeId: string): Promise<MediaRow[]> {

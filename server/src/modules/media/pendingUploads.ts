@@ -1,4 +1,4 @@
-import { rm } from "node:fs/promises";
+import { mkdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -8,9 +8,15 @@ import { enqueueJob } from "../../jobs/jobQueue";
 import type { PollingJob } from "../../jobs/types";
 import { addMilliseconds, DAY_MS } from "../../time/durations";
 import { deleteUnusedFilesJob } from "./fileDeletion";
+import { callStorage } from "./storageCall";
 
 // An upload is recorded before its first byte is written, so that the files of a failed or killed
 // upload can be found without listing the storage.
+
+export interface PendingUpload {
+  fileId: string;
+  directory: string;
+}
 
 /** Returns the new file id. */
 export async function insertPendingUpload({ clock, db }: Dependencies): Promise<string> {
@@ -39,13 +45,32 @@ export function getTemporaryDirectory(fileId: string): string {
 }
 
 /** Deletes an upload's temporary files, and its stored files unless a media record claimed them. */
-export async function cleanUpUpload({ db, jobQueue }: Dependencies, fileId: string): Promise<void> {
+async function cleanUpUpload({ db, jobQueue }: Dependencies, fileId: string): Promise<void> {
   await rm(getTemporaryDirectory(fileId), { recursive: true, force: true });
   await db.transaction().execute(async (transaction) => {
     if (await claimPendingUpload(transaction, fileId)) {
       await enqueueJob(jobQueue, transaction, deleteUnusedFilesJob, { fileId });
     }
   });
+}
+
+/** Runs `task` with a new file id and an empty temporary directory, and then cleans up. */
+export async function runPendingUpload<Result>(
+  dependencies: Dependencies,
+  task: (pendingUpload: PendingUpload) => Promise<Result>,
+): Promise<Result> {
+  const { logger } = dependencies;
+  const fileId = await insertPendingUpload(dependencies);
+  const directory = getTemporaryDirectory(fileId);
+  try {
+    await callStorage(logger, () => mkdir(directory, { mode: 0o700 }));
+    return await task({ fileId, directory });
+  } finally {
+    // A failure here must not replace the result of `task`. The polling job repeats the clean-up.
+    await cleanUpUpload(dependencies, fileId).catch((error) =>
+      logger.warn({ error, fileId }, "upload clean-up failed"),
+    );
+  }
 }
 
 /** A request times out within an hour, so an upload that is pending for a day is not in flight. */

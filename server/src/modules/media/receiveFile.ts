@@ -6,7 +6,7 @@ import multer from "multer";
 
 import { createValidationError, ProblemError } from "../../http/problem";
 import { createFileLimitError } from "./convertedFile";
-import { isSystemError } from "./storageCall";
+import { isSystemError } from "./systemError";
 
 const MULTIPART_LIMITS = { fileSize: MAX_VIDEO_BYTES, files: 1, fields: 10, fieldSize: 1024 };
 

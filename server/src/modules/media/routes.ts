@@ -2,10 +2,11 @@ import { endpoints } from "@meumocho/contracts";
 
 import { defineRoute } from "../../http/route";
 import { deleteMedia, reorderMedia } from "./editMedia";
-import { toMedia } from "./mediaRows";
+import { toOwnerMedia } from "./mediaRows";
 import { receiveFile } from "./receiveFile";
 import { serveFile } from "./serveFile";
 import { uploadMedia } from "./uploadMedia";
+import { uploadVideoThumbnail } from "./uploadVideoThumbnail";
 
 export const mediaRoutes = [
   defineRoute(endpoints.uploadMedia, async (dependencies, context) => {
@@ -16,11 +17,21 @@ export const mediaRoutes = [
       idempotencyKey: headers["idempotency-key"],
       receiveFile: (directory) => receiveFile(request, response, directory),
     });
-    return toMedia(row, origin);
+    return toOwnerMedia(row, origin);
+  }),
+  defineRoute(endpoints.uploadVideoThumbnail, async (dependencies, context) => {
+    const { user, params, origin, request, response } = context;
+    const row = await uploadVideoThumbnail(dependencies, {
+      ownerId: user.id,
+      officeId: params.id,
+      mediaId: params.mediaId,
+      receiveFile: (directory) => receiveFile(request, response, directory),
+    });
+    return toOwnerMedia(row, origin);
   }),
   defineRoute(endpoints.reorderMedia, async (dependencies, { user, params, body, origin }) => {
     const rows = await reorderMedia(dependencies, user.id, params.id, body.mediaIds);
-    return { media: rows.map((row) => toMedia(row, origin)) };
+    return { media: rows.map((row) => toOwnerMedia(row, origin)) };
   }),
   defineRoute(endpoints.deleteMedia, (dependencies, { user, params }) =>
     deleteMedia(dependencies, user.id, params.id, params.mediaId),

@@ -1,10 +1,11 @@
 import type { Request, Response } from "express";
 
 import type { ByteRange } from "../../adapters/mediaStorage";
+import type { Database } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, ProblemError } from "../../http/problem";
 import { sendStream } from "../../http/sendStream";
-import { getContentType } from "./fileKeys";
+import { getContentType, parseFileKey, type FileVariant } from "./fileKeys";
 import { callStorage } from "./storageCall";
 
 /** Returns undefined for the whole file, which RFC 9110 allows for malformed or multiple ranges. */
@@ -22,14 +23,30 @@ function parseByteRange(request: Request, response: Response, size: number): Byt
     : undefined;
 }
 
+/** Storage cannot tell: without `s3:ListBucket`, S3 answers 403 for a missing key. */
+async function hasMediaRow(db: Database, fileId: string, variant: FileVariant): Promise<boolean> {
+  const row = await db
+    .selectFrom("media")
+    .select("id")
+    .where("fileId", "=", fileId)
+    .where((eb) =>
+      variant === "thumbnail" ? eb("thumbhash", "is not", null) : eb("kind", "=", variant),
+    )
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export async function serveFile(
-  { logger, mediaStorage }: Dependencies,
+  { db, logger, mediaStorage }: Dependencies,
   key: string,
   request: Request,
   response: Response,
 ): Promise<void> {
-  const contentType = getContentType(key);
-  if (!contentType) throw createNotFoundError("file", key);
+  const file = parseFileKey(key);
+  if (!file || !(await hasMediaRow(db, file.fileId, file.variant))) {
+    throw createNotFoundError("file", key);
+  }
   const size = await callStorage(logger, () => mediaStorage.getFileSize(key));
   if (size === null) throw createNotFoundError("file", key);
 
@@ -40,7 +57,7 @@ export async function serveFile(
     "accept-ranges": "bytes",
     "cache-control": "public, max-age=31536000, immutable",
     "content-length": range ? range.end - range.start + 1 : size,
-    "content-type": contentType,
+    "content-type": getContentType(file.variant),
     "cross-origin-resource-policy": "cross-origin",
   });
   if (range) response.status(206).set("content-range", `bytes ${range.start}-${range.end}/${size}`);

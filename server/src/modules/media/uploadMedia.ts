@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { mkdir } from "node:fs/promises";
+import { stat } from "node:fs/promises";
 
 import { MAX_MEDIA_PER_OFFICE } from "@meumocho/contracts";
 
@@ -13,13 +13,9 @@ import type { ConvertedFile } from "./convertedFile";
 import { convertFile } from "./convertFile";
 import { buildFileKey } from "./fileKeys";
 import { listMediaRows, type MediaRow } from "./mediaRows";
-import {
-  claimPendingUpload,
-  cleanUpUpload,
-  getTemporaryDirectory,
-  insertPendingUpload,
-} from "./pendingUploads";
+import { claimPendingUpload, runPendingUpload } from "./pendingUploads";
 import { callStorage } from "./storageCall";
+import { assertStorageQuota } from "./storageQuota";
 
 interface Upload {
   ownerId: string;
@@ -28,6 +24,8 @@ interface Upload {
   /** Writes the request's file into `directory`, and returns its path. */
   receiveFile(directory: string): Promise<string>;
 }
+
+type StoredAttributes = ConvertedFile["attributes"] & Pick<MediaRow, "fileId" | "sizeBytes">;
 
 function findPreviousMedia(
   db: Database,
@@ -38,20 +36,24 @@ function findPreviousMedia(
   return findPreviousResult(officeMedia, requestIdentity);
 }
 
-function assertMediaCapacity(rows: MediaRow[]): void {
-  if (rows.length < MAX_MEDIA_PER_OFFICE) return;
-  throw new ProblemError(
-    "media_limit_reached",
-    `An office holds at most ${MAX_MEDIA_PER_OFFICE} media items`,
-  );
+async function assertCapacity(
+  db: Database,
+  ownerId: string,
+  officeRows: MediaRow[],
+): Promise<void> {
+  if (officeRows.length >= MAX_MEDIA_PER_OFFICE) {
+    throw new ProblemError(
+      "media_limit_reached",
+      `An office holds at most ${MAX_MEDIA_PER_OFFICE} media items`,
+    );
+  }
+  await assertStorageQuota(db, ownerId);
 }
 
 async function receiveUpload(
   upload: Upload,
-  fileId: string,
+  directory: string,
 ): Promise<{ inputPath: string; requestIdentity: RequestIdentity }> {
-  const directory = getTemporaryDirectory(fileId);
-  await mkdir(directory, { mode: 0o700 });
   const inputPath = await upload.receiveFile(directory);
   const fileHash = createHash("sha256");
   for await (const chunk of createReadStream(inputPath)) fileHash.update(chunk);
@@ -61,20 +63,23 @@ async function receiveUpload(
 
 async function storeFiles(
   { mediaStorage }: Dependencies,
+  { ownerId }: Upload,
   inputPath: string,
   fileId: string,
-): Promise<ConvertedFile["attributes"]> {
-  const { attributes, outputs } = await convertFile(inputPath);
+): Promise<StoredAttributes> {
+  const { attributes, outputs } = await convertFile(inputPath, ownerId);
+  let sizeBytes = 0;
   for (const { variant, path } of outputs) {
     await mediaStorage.putFile(buildFileKey(fileId, variant), path);
+    sizeBytes += (await stat(path)).size;
   }
-  return attributes;
+  return { ...attributes, fileId, sizeBytes };
 }
 
 function insertMedia(
   { db }: Dependencies,
   { ownerId, officeId }: Upload,
-  values: ConvertedFile["attributes"] & RequestIdentity & { fileId: string },
+  values: StoredAttributes & RequestIdentity,
 ): Promise<MediaRow> {
   return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, ownerId);
@@ -82,7 +87,7 @@ function insertMedia(
     const previousMedia = await findPreviousMedia(transaction, officeId, values);
     if (previousMedia) return previousMedia;
     const rows = await listMediaRows(transaction, officeId);
-    assertMediaCapacity(rows);
+    await assertCapacity(transaction, ownerId, rows);
 
     if (!(await claimPendingUpload(transaction, values.fileId))) {
       throw new ProblemError("service_unavailable", "The upload timed out");
@@ -105,23 +110,20 @@ export async function uploadMedia(dependencies: Dependencies, upload: Upload): P
     .where("ownerId", "=", upload.ownerId)
     .executeTakeFirstOrThrow(() => createNotFoundError("office", upload.officeId));
   const rows = await listMediaRows(db, upload.officeId);
-  // A retry does not count the item that its first attempt created.
-  assertMediaCapacity(rows.filter((row) => row.idempotencyKey !== upload.idempotencyKey));
+  // A retry needs no capacity, because its first attempt created the item.
+  const isRetry = rows.some((row) => row.idempotencyKey === upload.idempotencyKey);
+  if (!isRetry) await assertCapacity(db, upload.ownerId, rows);
 
-  const fileId = await insertPendingUpload(dependencies);
-  try {
+  return runPendingUpload(dependencies, async ({ fileId, directory }) => {
     const { inputPath, requestIdentity } = await callStorage(logger, () =>
-      receiveUpload(upload, fileId),
+      receiveUpload(upload, directory),
     );
     const previousMedia = await findPreviousMedia(db, upload.officeId, requestIdentity);
     if (previousMedia) return previousMedia;
 
-    const attributes = await callStorage(logger, () => storeFiles(dependencies, inputPath, fileId));
-    return await insertMedia(dependencies, upload, { ...attributes, ...requestIdentity, fileId });
-  } finally {
-    // A failure here must not replace the upload's result. The polling job repeats the clean-up.
-    await cleanUpUpload(dependencies, fileId).catch((error) =>
-      logger.warn({ error, fileId }, "upload clean-up failed"),
+    const attributes = await callStorage(logger, () =>
+      storeFiles(dependencies, upload, inputPath, fileId),
     );
-  }
+    return insertMedia(dependencies, upload, { ...attributes, ...requestIdentity });
+  });
 }

@@ -2,7 +2,10 @@ import type { ReportInput } from "@meumocho/contracts";
 
 import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
+import { assertRowQuota } from "../rateLimits/rowQuota";
 import { getOtherUserContent, type ContentReference } from "./content";
+
+const MAX_OPEN_REPORTS_PER_USER = 100;
 
 /** A repeated report updates the reporter's open one, and keeps its text unless it brings a new one. */
 export async function createReport(
@@ -24,5 +27,10 @@ export async function createReport(
           .doUpdateSet({ reason, text: text ?? undefined }),
       )
       .execute();
+    const openReports = transaction
+      .selectFrom("reports")
+      .where("reporterId", "=", reporterId)
+      .where("resolvedAt", "is", null);
+    await assertRowQuota(openReports, MAX_OPEN_REPORTS_PER_USER, "report_limit_reached");
   });
 }

@@ -1,11 +1,15 @@
 import type { Page, PageQuery, UserBlock } from "@meumocho/contracts";
 import { sql } from "kysely";
 
+import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
 import { createNotFoundError } from "../../http/problem";
+import { assertRowQuota } from "../rateLimits/rowQuota";
 import { formatAuthorName } from "../reviews/authorName";
 import { getOtherUserContent, type ContentReference } from "./content";
+
+const MAX_BLOCKS_PER_USER = 500;
 
 export async function blockAuthor(
   { clock, db }: Dependencies,
@@ -13,11 +17,16 @@ export async function blockAuthor(
   reference: ContentReference,
 ): Promise<void> {
   const { authorId, officeTitle } = await getOtherUserContent(db, blockerId, reference);
-  await db
-    .insertInto("userBlocks")
-    .values({ blockerId, blockedId: authorId, officeTitle, createdAt: clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, blockerId);
+    await transaction
+      .insertInto("userBlocks")
+      .values({ blockerId, blockedId: authorId, officeTitle, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const blocks = transaction.selectFrom("userBlocks").where("blockerId", "=", blockerId);
+    await assertRowQuota(blocks, MAX_BLOCKS_PER_USER, "block_limit_reached");
+  });
 }
 
 export async function listUserBlocks(

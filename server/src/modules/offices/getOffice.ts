@@ -5,7 +5,7 @@ import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 import type { DB } from "../../db/schema";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
-import { toMedia } from "../media/mediaRows";
+import { toMedia, toOwnerMedia } from "../media/mediaRows";
 import { hasActiveFutureBookings, selectOffices } from "./officeRows";
 import { toOwnerOffice, toPublicOffice } from "./officeView";
 
@@ -85,7 +85,9 @@ export async function getOffice(
     .where((eb) => eb("offices.status", "<>", "draft").or("offices.ownerId", "=", viewerId))
     .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
 
-  const record = { ...row, media: row.media.map((mediaRow) => toMedia(mediaRow, origin)) };
-  if (row.ownerId === viewerId) return toOwnerOffice(record);
+  const isOwner = row.ownerId === viewerId;
+  const toViewerMedia = isOwner ? toOwnerMedia : toMedia;
+  const record = { ...row, media: row.media.map((mediaRow) => toViewerMedia(mediaRow, origin)) };
+  if (isOwner) return toOwnerOffice(record);
   return { ...toPublicOffice(record), ...row.bookedAddress };
 }

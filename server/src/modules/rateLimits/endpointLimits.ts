@@ -1,0 +1,72 @@
+import { endpoints, type Endpoint } from "@meumocho/contracts";
+import type { Request } from "express";
+
+import type { Dependencies } from "../../dependencies";
+import type { CurrentUser } from "../../http/route";
+import { getClientAddress } from "./clientAddress";
+import { consumeRateLimit } from "./counters";
+import { createKeyedLimiter } from "./keyedLimiter";
+
+const WINDOW_MINUTES = 10;
+
+interface EndpointLimit {
+  /** Calls per caller in `WINDOW_MINUTES`, across instances. Further calls get a 429. */
+  maxHits: number;
+  /** Calls per caller that an instance handles at once. Further calls wait. */
+  concurrency: number;
+}
+
+/** The calls that cost far more than a lookup. A caller is an account, or a signed-out IP address. */
+const ENDPOINT_LIMITS = new Map<Endpoint, EndpointLimit>([
+  // Documents and file conversions.
+  [endpoints.getBookingReceipt, { maxHits: 100, concurrency: 1 }],
+  [endpoints.getEarningsStatement, { maxHits: 100, concurrency: 2 }],
+  [endpoints.exportAccount, { maxHits: 20, concurrency: 2 }],
+  [endpoints.uploadMedia, { maxHits: 200, concurrency: 4 }],
+  [endpoints.uploadVideoThumbnail, { maxHits: 200, concurrency: 4 }],
+  // Password hashes.
+  [endpoints.signUp, { maxHits: 300, concurrency: 2 }],
+  [endpoints.logIn, { maxHits: 1000, concurrency: 2 }],
+  [endpoints.reauthenticate, { maxHits: 50, concurrency: 2 }],
+  [endpoints.setPassword, { maxHits: 20, concurrency: 2 }],
+  // Calls to the payment provider.
+  [endpoints.createPayoutLink, { maxHits: 50, concurrency: 4 }],
+  [endpoints.syncPayoutAccount, { maxHits: 200, concurrency: 4 }],
+  // E-mails, log lines, and the 20 file deletion jobs of a deleted duplicate.
+  [endpoints.signUpWithPasskey, { maxHits: 300, concurrency: 4 }],
+  [endpoints.requestPasswordResetCode, { maxHits: 300, concurrency: 4 }],
+  [endpoints.submitAccountDeletionEmail, { maxHits: 300, concurrency: 4 }],
+  [endpoints.reportCrash, { maxHits: 100, concurrency: 4 }],
+  [endpoints.duplicateOffice, { maxHits: 200, concurrency: 4 }],
+]);
+
+export type EndpointLimiter = <Result>(
+  user: CurrentUser | null,
+  request: Request,
+  handle: () => Promise<Result>,
+) => Promise<Result>;
+
+/** The returned function calls `handle` within the limit of `endpoint`, if it has one. */
+export function createEndpointLimiter(
+  dependencies: Dependencies,
+  endpoint: Endpoint,
+): EndpointLimiter {
+  const limit = ENDPOINT_LIMITS.get(endpoint);
+  const areAddressLimitsOff = dependencies.config.MAX_REQUESTS_PER_MINUTE_PER_IP === 0;
+  if (!limit || (endpoint.access === "public" && areAddressLimitsOff)) {
+    return (_user, _request, handle) => handle();
+  }
+
+  const limitConcurrency = createKeyedLimiter(limit.concurrency);
+  return async (user, request, handle) => {
+    const caller = user ? user.id : getClientAddress(request);
+    await consumeRateLimit(dependencies, dependencies.db, {
+      problemCode: "rate_limited",
+      description: `calls of this endpoint per ${user ? "account" : "IP address"}`,
+      key: [endpoint.method, endpoint.path, caller],
+      maxHits: limit.maxHits,
+      windowMinutes: WINDOW_MINUTES,
+    });
+    return limitConcurrency(caller, handle);
+  };
+}
