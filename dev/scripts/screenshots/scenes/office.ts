@@ -169,8 +169,44 @@ export const officeScenes: Scene[] = [
       await scrollToHeading(context, t("checkout:terms.title"));
       await saveScreenshot("terms");
       await pressControl(t("checkout:continue"));
+      await saveScreenshot("sheet");
       await submitPayment(context);
       await saveScreenshot("pix");
+      await expireHold(context);
+    },
+  },
+  {
+    name: "checkout-rejection",
+    login: "dentist",
+    async run(context) {
+      const { apiUrl, page, t, pressControl, saveScreenshot } = context;
+      const setBehaviour = (data: object): Promise<unknown> =>
+        page.request.put(`${apiUrl}/dev/payment-gateway`, { data });
+      await openOffice(context);
+      await page.goto(`${page.url()}?date=2027-01-01&period=morning`);
+      await page.getByText(t("checkout:unmatchedSearch.title")).waitFor();
+      await saveScreenshot("unmatched-search");
+      await pressControl(t("actions.nextMonth"));
+      await pressControl(/\b25\b.*\d{4}$/);
+      await pressControl(t("periods.morning"), "checkbox");
+      await pressControl(t("periods.evening"), "checkbox");
+      await saveScreenshot("selection");
+      await pressControl(t("office:weekly.title"));
+      await saveScreenshot("mixed-periods");
+      await pressControl(t("actions.close"));
+      await pressControl(t("office:bar.book"));
+      await pressControl(t("checkout:continue"));
+      for (const rejectionReason of ["payer_rejected", "tax_id_required"]) {
+        await setBehaviour({ rejectionReason });
+        await pressControl(PAY_BUTTON_NAME);
+        await saveScreenshot(rejectionReason);
+      }
+      await setBehaviour({});
+      await page.getByRole("textbox").fill("529.982.247-25");
+      await submitPayment(context);
+      await pressControl(t("actions.back"));
+      await page.getByText(t("checkout:ownBooking.unpaid.title")).waitFor();
+      await saveScreenshot("own-hold");
       await expireHold(context);
     },
   },
