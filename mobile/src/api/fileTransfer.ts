@@ -2,8 +2,13 @@ import type { Endpoint, EndpointRequest, EndpointResponse } from "@meumocho/cont
 
 import type { Services, TransferResponse, UploadRequest } from "@/services/types";
 
-import { ApiError, createResponseError } from "./ApiError";
-import type { HttpClient, HttpRequest } from "./httpClient";
+import { ApiError } from "./ApiError";
+import {
+  addCommonHeaders,
+  throwResponseError,
+  type HttpClient,
+  type HttpRequest,
+} from "./httpClient";
 import type { SessionManager } from "./sessionManager";
 
 type UploadOptions = Pick<HttpRequest, "params" | "query" | "headers"> &
@@ -45,7 +50,7 @@ async function readResponse<Body>(
     throw new ApiError(signal?.aborted ? "cancelled" : "network");
   });
   const body = parseJson(response.body);
-  if (response.status >= 300) throw createResponseError(response.status, body);
+  if (response.status >= 300) throwResponseError(response.status, body);
   return body as Body;
 }
 
@@ -59,7 +64,10 @@ export function createFileTransfer(
       const { fileUri, mimeType, onProgress, signal } = request;
       const url = httpClient.buildUrl(endpoint, request);
       return sessionManager.runAuthorized((authorizationHeaders) => {
-        const headers = { ...omitUndefinedValues(request.headers), ...authorizationHeaders };
+        const headers = addCommonHeaders({
+          ...omitUndefinedValues(request.headers),
+          ...authorizationHeaders,
+        });
         const upload = { url, headers, fileUri, mimeType, onProgress, signal };
         return readResponse(services.uploadFile(upload), signal);
       });
@@ -69,7 +77,9 @@ export function createFileTransfer(
       const url = httpClient.buildUrl(endpoint, request);
       const mimeType = endpoint.responseContentType ?? "application/json";
       return sessionManager.runAuthorized((headers) =>
-        readResponse(services.shareRemoteFile({ url, headers, fileName, mimeType })),
+        readResponse(
+          services.shareRemoteFile({ url, headers: addCommonHeaders(headers), fileName, mimeType }),
+        ),
       );
     },
   };

@@ -1,8 +1,15 @@
-import { SERVER_TIME_HEADER, type Endpoint, type EndpointResponse } from "@meumocho/contracts";
+import {
+  APP_VERSION_HEADER,
+  SERVER_TIME_HEADER,
+  type Endpoint,
+  type EndpointResponse,
+} from "@meumocho/contracts";
 import axios, { AxiosError, isAxiosError } from "axios";
 
+import { APP_VERSION } from "@/constants/appVersion";
 import { synchronizeServerClock } from "@/services/serverClock";
 import type { Services } from "@/services/types";
+import { recordUpdateRequirement } from "@/stores/appUpdateStore";
 
 import { ApiError, createResponseError } from "./ApiError";
 import type { ResponseCache } from "./responseCache";
@@ -32,6 +39,17 @@ function throwTransportError(error: unknown): never {
   throw new ApiError(error.code === AxiosError.ETIMEDOUT ? "timeout" : "network");
 }
 
+/** Native transfers bypass axios, and call this too. */
+export function addCommonHeaders<Headers extends object>(headers: Headers): Headers {
+  return { ...headers, [APP_VERSION_HEADER]: APP_VERSION };
+}
+
+export function throwResponseError(status: number, body: unknown): never {
+  const error = createResponseError(status, body);
+  if (error.problem?.code === "app_update_required") recordUpdateRequirement(error.problem);
+  throw error;
+}
+
 export function createHttpClient(
   { apiUrl, httpAdapter }: Services,
   responseCache: ResponseCache,
@@ -59,7 +77,7 @@ export function createHttpClient(
       .request({
         method: endpoint.method,
         url,
-        headers: { ...request.headers, "if-none-match": cachedResponse?.etag },
+        headers: addCommonHeaders({ ...request.headers, "if-none-match": cachedResponse?.etag }),
         data: request.body,
         signal: request.signal,
       })
@@ -68,7 +86,7 @@ export function createHttpClient(
     const serverInstant: string | undefined = response.headers[SERVER_TIME_HEADER];
     if (serverInstant) synchronizeServerClock(serverInstant);
     if (response.status === 304 && cachedResponse) return cachedResponse.body;
-    if (response.status >= 300) throw createResponseError(response.status, response.data);
+    if (response.status >= 300) throwResponseError(response.status, response.data);
     // A Wi-Fi login page answers 200 to any request, and must not be cached as data.
     if (!serverInstant) throw new ApiError("network");
     if (isRead) responseCache.set(url, { etag: response.headers.etag, body: response.data });

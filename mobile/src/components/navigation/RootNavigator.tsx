@@ -5,10 +5,12 @@ import { View } from "react-native";
 import { ReauthenticationDialog } from "@/components/auth/ReauthenticationDialog";
 import { SheetHost } from "@/components/ui";
 import { useTheme } from "@/hooks/ui/useTheme";
+import { useAppUpdateStore } from "@/stores/appUpdateStore";
 import { useIsReauthenticating } from "@/stores/reauthenticationStore";
 import { useActiveRole, useIsSignedIn } from "@/stores/sessionStore";
 
 import { OfflineBannerFrame } from "./OfflineBannerFrame";
+import { UpdateRequiredScreen } from "./UpdateRequiredScreen";
 
 function useNavigationTheme(): Theme {
   const { colors, isDark } = useTheme();
@@ -32,10 +34,15 @@ export function RootNavigator(): ReactNode {
   const isSignedIn = useIsSignedIn();
   const hasRole = useActiveRole() !== null;
   const isReauthenticating = useIsReauthenticating();
+  const isUpdateScreenOpen = useAppUpdateStore((state) => state.isScreenOpen);
 
   return (
     <ThemeProvider value={navigationTheme}>
-      <View aria-hidden={isReauthenticating} collapsable={false} className="flex-1">
+      <View
+        aria-hidden={isReauthenticating || isUpdateScreenOpen}
+        collapsable={false}
+        className="flex-1"
+      >
         <SheetHost>
           <OfflineBannerFrame>
             <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
@@ -53,6 +60,7 @@ export function RootNavigator(): ReactNode {
         </SheetHost>
       </View>
       {isReauthenticating && <ReauthenticationDialog />}
+      {isUpdateScreenOpen && <UpdateRequiredScreen />}
     </ThemeProvider>
   );
 }

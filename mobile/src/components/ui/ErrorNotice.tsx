@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { isRetryable } from "@/api/ApiError";
+import { useErrorAction } from "@/hooks/ui/useErrorAction";
 import { useErrorMessages } from "@/hooks/ui/useErrorMessages";
 
 import { Notice } from "./Notice";
@@ -15,12 +14,10 @@ interface ErrorNoticeProps {
 }
 
 export function ErrorNotice({ error, onRetry, className }: ErrorNoticeProps): ReactNode {
-  const { t } = useTranslation();
+  const action = useErrorAction(error, onRetry);
   const { getErrorMessage } = useErrorMessages();
   if (!error) return null;
 
-  const action =
-    onRetry && isRetryable(error) ? { label: t("actions.retry"), onPress: onRetry } : undefined;
   return (
     <Notice tone="danger" message={getErrorMessage(error)} action={action} className={className} />
   );

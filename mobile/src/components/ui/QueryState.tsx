@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode, isRetryable } from "@/api/ApiError";
+import { hasErrorCode } from "@/api/ApiError";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
+import { useErrorAction } from "@/hooks/ui/useErrorAction";
 import { useErrorMessages } from "@/hooks/ui/useErrorMessages";
 
 import { EmptyState } from "./EmptyState";
@@ -24,6 +25,7 @@ interface QueryFallbackProps {
 export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
   const { getErrorMessage } = useErrorMessages();
+  const errorAction = useErrorAction(query.error, query.refetch);
   const isOnline = useIsOnline();
 
   if (!isOnline) {
@@ -38,14 +40,13 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
   }
   if (!query.error) return skeleton;
 
-  const retryAction = { label: t("actions.retry"), onPress: query.refetch };
   return (
     <EmptyState
       icon="error"
       tone="danger"
       title={t("states.errorTitle")}
       message={getErrorMessage(query.error)}
-      action={isRetryable(query.error) ? retryAction : undefined}
+      action={errorAction}
     />
   );
 }
