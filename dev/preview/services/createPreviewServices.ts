@@ -17,9 +17,10 @@ const tokenStorage: TokenStorage = {
   getRefreshToken: async () => localStorage.getItem(REFRESH_TOKEN_KEY),
   setRefreshToken: async (refreshToken) => localStorage.setItem(REFRESH_TOKEN_KEY, refreshToken),
   clearRefreshToken: async () => localStorage.removeItem(REFRESH_TOKEN_KEY),
-  getRevocationQueue: async () => JSON.parse(localStorage.getItem(REVOCATION_QUEUE_KEY) ?? "[]"),
+  // AsyncStorage is localStorage in a browser, and sign-out clears it before it sends the queue.
+  getRevocationQueue: async () => JSON.parse(sessionStorage.getItem(REVOCATION_QUEUE_KEY) ?? "[]"),
   setRevocationQueue: async (refreshTokens) =>
-    localStorage.setItem(REVOCATION_QUEUE_KEY, JSON.stringify(refreshTokens)),
+    sessionStorage.setItem(REVOCATION_QUEUE_KEY, JSON.stringify(refreshTokens)),
 };
 
 async function downloadCalendarEvents(events: CalendarEvent[]): Promise<CalendarResult> {
