@@ -1,7 +1,8 @@
 import type { FieldError, Problem, ProblemCode } from "@meumocho/contracts";
 
 /** The phone failed its part of a passkey ceremony, between the two requests. */
-export type PasskeyErrorCode = "passkey_not_created" | "passkey_not_found";
+export type PasskeyErrorCode =
+  "passkey_not_created" | "passkey_not_found" | "passkey_needs_biometrics";
 
 /** `cancelled`: the caller aborted the request, or the user signed out before it finished. */
 export type ApiErrorCode = ProblemCode | PasskeyErrorCode | "network" | "timeout" | "cancelled";
@@ -32,6 +33,13 @@ export function hasErrorCode<Code extends ApiErrorCode>(
 export function isRetryable(error: unknown): boolean {
   if (!(error instanceof ApiError) || !error.problem) return true;
   return error.problem.status >= 500 || error.problem.status === 429;
+}
+
+/** True if the server may have applied the request that failed with `error`. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return (["network", "timeout", "service_unavailable"] as const).some((code) =>
+    hasErrorCode(error, code),
+  );
 }
 
 // Not problemSchema: it would refuse a code that a newer server has added.

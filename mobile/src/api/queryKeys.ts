@@ -8,7 +8,6 @@ export const queryKeys = {
   passkeys: ["passkeys"],
   supportContact: ["supportContact"],
   checkoutQuote: (request: object) => ["checkoutQuote", request],
-  currentUser: ["currentUser"],
   payoutAccount: ["payoutAccount"],
   offices: {
     all: ["offices"],

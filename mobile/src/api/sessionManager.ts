@@ -70,6 +70,11 @@ export function createSessionManager({
     setDeferredLink(currentLink);
   }
 
+  async function endDeletedAccountSession(): Promise<void> {
+    await endSession();
+    setSignOutReason("accountDeleted");
+  }
+
   async function signOut(): Promise<void> {
     const refreshToken = await tokenStorage.getRefreshToken();
     if (refreshToken !== null) await enqueueRevocation(tokenStorage, refreshToken);
@@ -90,7 +95,9 @@ export function createSessionManager({
     } catch (error) {
       assertActive(tokens);
       // Only a refusal signs out. After a timeout or a 5xx the token may still be valid.
-      if (hasErrorCode(error, "invalid_refresh_token")) await endRevokedSession();
+      if (hasErrorCode(error, "invalid_refresh_token")) {
+        await (error.problem?.isAccountDeleted ? endDeletedAccountSession() : endRevokedSession());
+      }
       throw error;
     }
   }

@@ -5,11 +5,14 @@ import type { PasskeyResult, PasskeyService } from "./types";
 type CreationOptions = Parameters<typeof Passkeys.create>[0];
 type RequestOptions = Parameters<typeof Passkeys.get>[0];
 
+function hasNativeCode(error: unknown, code: string): boolean {
+  return error instanceof Error && "code" in error && error.code === code;
+}
+
 /** iOS reports a cancellation in the error's code, and Android in its message. */
 function isCancellation(error: unknown): boolean {
-  if (!(error instanceof Error)) return false;
-  const code = "code" in error ? error.code : null;
-  return code === "ERR_USER_CANCELLED" || error.message.includes("UserCancelled");
+  if (hasNativeCode(error, "ERR_USER_CANCELLED")) return true;
+  return error instanceof Error && error.message.includes("UserCancelled");
 }
 
 async function awaitCredential(request: Promise<object | null>): Promise<PasskeyResult> {
@@ -21,6 +24,8 @@ async function awaitCredential(request: Promise<object | null>): Promise<Passkey
     return { status: "completed", credential: JSON.parse(json) };
   } catch (error) {
     if (isCancellation(error)) return { status: "cancelled" };
+    // The iOS module throws before any prompt if Face ID or Touch ID is not enrolled, or locked out.
+    if (hasNativeCode(error, "ERR_BIOMETRIC")) return { status: "biometrics_unavailable" };
     throw error;
   }
 }

@@ -52,7 +52,8 @@ export interface PushMessage {
 export type WebAuthnJson = Record<string, unknown>;
 
 export type PasskeyResult =
-  { status: "completed"; credential: WebAuthnJson } | { status: "cancelled" };
+  | { status: "completed"; credential: WebAuthnJson }
+  | { status: "cancelled" | "biometrics_unavailable" };
 
 export interface PasskeyService {
   isSupported(): boolean;

@@ -1,29 +1,73 @@
-import type { Role, User } from "@meumocho/contracts";
+import type { Language, Role, User, UserChanges } from "@meumocho/contracts";
+import isEqual from "fast-deep-equal";
 
 import { createAccountStore } from "@/storage/persistedStore";
 
 interface SessionState {
-  /** The last known user, which keeps a cold start without a network signed in. */
+  /** The app's only copy of the user. It keeps an offline cold start signed in. */
   user: User | null;
   preferredRole: Role | null;
+  /** The app's language when `recordAppLanguage` last ran. */
+  appLanguage: Language | null;
+  /** Settings that already apply on this phone, and that the server has not received. */
+  unsentChanges: UserChanges | null;
 }
 
-export const useSessionStore = createAccountStore<SessionState>("session", {
+const INITIAL_STATE: SessionState = {
   user: null,
   preferredRole: null,
+  appLanguage: null,
+  unsentChanges: null,
+};
+
+/** The fields of `User` that version 0 of this store lacks. */
+const ADDED_USER_FIELDS = { pendingEmail: null, preferredRole: null, deviceTimeZone: null };
+
+export const useSessionStore = createAccountStore("session", INITIAL_STATE, {
+  version: 1,
+  migrate(savedState) {
+    const { user, preferredRole } = savedState as Pick<SessionState, "user" | "preferredRole">;
+    return { ...INITIAL_STATE, preferredRole, user: user && { ...user, ...ADDED_USER_FIELDS } };
+  },
 });
 
+/** `user.preferredRole` applies only at sign-in, so another phone's switch changes no tabs here. */
 export function setSessionUser(user: User): void {
-  useSessionStore.setState({ user });
+  useSessionStore.setState((state) => ({
+    user,
+    preferredRole: selectActiveRole(state) ?? user.preferredRole,
+  }));
 }
 
-/** Ignores a user who is no longer signed in. */
+/** Ignores `user` if it is unchanged, or no longer signed in. */
 export function updateSessionUser(user: User): void {
-  if (useSessionStore.getState().user?.id === user.id) setSessionUser(user);
+  const storedUser = useSessionStore.getState().user;
+  if (storedUser?.id === user.id && !isEqual(storedUser, user)) setSessionUser(user);
+}
+
+/** `useUserSynchronization` sends `changes` once the phone is online. */
+export function enqueueUserChanges(changes: UserChanges): void {
+  useSessionStore.setState((state) => ({ unsentChanges: { ...state.unsentChanges, ...changes } }));
+}
+
+/** Keeps the queue if it has changed since `sentChanges` was read from it. */
+export function dequeueUserChanges(sentChanges: UserChanges): void {
+  if (useSessionStore.getState().unsentChanges === sentChanges) {
+    useSessionStore.setState({ unsentChanges: null });
+  }
+}
+
+/** Enqueues `language` only when it changes on this phone, so another phone's choice is kept. */
+export function recordAppLanguage(language: Language): void {
+  const { appLanguage } = useSessionStore.getState();
+  if (appLanguage === language) return;
+  useSessionStore.setState({ appLanguage: language });
+  if (appLanguage !== null) enqueueUserChanges({ language });
 }
 
 export function setActiveRole(role: Role): void {
   useSessionStore.setState({ preferredRole: role });
+  enqueueUserChanges({ preferredRole: role });
 }
 
 export function useIsSignedIn(): boolean {

@@ -9,7 +9,7 @@ import {
 } from "../../support/app";
 import { signOut, submitCredentials } from "../../support/app/accountFlows";
 import { advanceClock, runDueJobs } from "../../support/factories/clock";
-import { readEmailCode } from "../../support/factories/emailCodes";
+import { readEmailCode, requestResetCode } from "../../support/factories/emailCodes";
 import { createUnverifiedOwner, PASSWORD } from "../../support/factories/users";
 
 const server = setUpAppTests();
@@ -78,6 +78,17 @@ describe("passkeys", () => {
     );
   });
 
+  it("names Face ID as the cause when the phone has no usable biometrics", async () => {
+    const { services } = await renderApp(server);
+    jest
+      .spyOn(services.passkeys, "getCredential")
+      .mockResolvedValue({ status: "biometrics_unavailable" });
+
+    await pressControl("Use a passkey");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(/needs Face ID or Touch ID/);
+  });
+
   it("returns to the empty list after an added passkey is removed", async () => {
     await openWithPasswordAccount("/account/passkeys");
     await pressControl("Add a passkey");
@@ -112,6 +123,15 @@ describe("password", () => {
     await openPasswordReset();
 
     await submitResetCode((code) => `${code.slice(0, 4)} ${code.slice(4)}`);
+
+    expect(await screen.findByRole("tab", { name: "My offices" })).toBeSelected();
+  });
+
+  it("is reset with the fifth code of an hour when a sixth is refused", async () => {
+    await openPasswordReset();
+    for (let index = 0; index < 5; index++) await requestResetCode(server, EMAIL);
+
+    await submitResetCode();
 
     expect(await screen.findByRole("tab", { name: "My offices" })).toBeSelected();
   });

@@ -73,6 +73,16 @@ it("puts the server's email_taken error on the e-mail field, which keeps its tex
   );
 });
 
+it("leads from a taken e-mail to Sign in, with that e-mail filled in", async () => {
+  await createUser(server, { email: "maria@example.com" });
+  await submitSignUp();
+
+  await pressControl("Sign in with this e-mail");
+
+  await screen.findByRole("button", { name: "Forgot password?" });
+  expect(screen.getByLabelText("E-mail")).toHaveDisplayValue("maria@example.com");
+});
+
 it.each([
   ["Keep editing", "Create account"],
   ["Discard", "Sign in"],

@@ -2,11 +2,15 @@ import { endpoints } from "@meumocho/contracts";
 import { screen } from "@testing-library/react-native";
 
 import { setUpAppTests, waitUntilIdle } from "../../support/app";
+import { accountChangeCases } from "./cases/accountChanges";
+import { credentialCases } from "./cases/credentials";
 import { favouriteCases } from "./cases/favourites";
 import { officeCases } from "./cases/offices";
 import type { LostResponseCases } from "./lostResponseCase";
 
 const CASES: LostResponseCases = {
+  ...accountChangeCases,
+  ...credentialCases,
   ...favouriteCases,
   ...officeCases,
 };

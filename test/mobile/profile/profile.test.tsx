@@ -138,6 +138,14 @@ it("opens a message to the support address", async () => {
   expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/^mailto:ajuda@example\.com\?/));
 });
 
+it("shows the support address offline, although the screen was never opened", async () => {
+  const { device } = await openAsDentist(server);
+
+  await restartApp(device, { isOffline: true, route: "/account/support" });
+
+  expect(await screen.findByText("ajuda@example.com")).toBeOnTheScreen();
+});
+
 describe("account deletion", () => {
   async function confirmDeletion() {
     await pressControl("Delete account");

@@ -27,6 +27,13 @@ it.each([
   expect(await passkeys.getCredential(OPTIONS)).toEqual({ status: "cancelled" });
 });
 
+it("reports iOS's ERR_BIOMETRIC as biometrics_unavailable", async () => {
+  const error = Object.assign(new Error("Biometrics must be enabled"), { code: "ERR_BIOMETRIC" });
+  Passkeys.get.mockRejectedValue(error);
+
+  expect(await passkeys.getCredential(OPTIONS)).toEqual({ status: "biometrics_unavailable" });
+});
+
 it("rethrows an error that is not a cancellation", async () => {
   Passkeys.get.mockRejectedValue(new Error("NotConfigured"));
 

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { ResetCodeStep } from "@/components/auth/ResetCodeStep";
 import { EmptyState, FormScreen, StackHeader, SubmitButton } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
-import { useResetEmailForm } from "@/hooks/auth/usePasswordResetForms";
+import { useResetEmailForm, type ResetCodeRequest } from "@/hooks/auth/usePasswordResetForms";
 import { useSessionManager } from "@/providers/ApiContext";
 
 import { PasswordSavedScreen } from "./PasswordSavedScreen";
@@ -20,24 +20,25 @@ export function AccountRecoveryScreen(): ReactNode {
   const { email } = useCurrentUser();
   const { startSession } = useSessionManager();
   const queryClient = useQueryClient();
-  const [step, setStep] = useState<"request" | "code" | "saved">("request");
-  const form = useResetEmailForm(email, () => setStep("code"));
+  const [codeRequest, setCodeRequest] = useState<ResetCodeRequest | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
+  const form = useResetEmailForm(email, setCodeRequest);
 
   async function handleReset(session: Session): Promise<void> {
     await startSession(session);
     // Also registers the phone for push again, because its registration ended with the old session.
     void queryClient.invalidateQueries();
-    setStep("saved");
+    setIsSaved(true);
   }
 
-  if (step === "saved") return <PasswordSavedScreen message={t("recovery.savedMessage")} />;
-  if (step === "code") {
+  if (isSaved) return <PasswordSavedScreen message={t("recovery.savedMessage")} />;
+  if (codeRequest !== null) {
     return (
       <ResetCodeStep
-        email={email}
+        {...codeRequest}
         message={t("auth:code.sentTo", { email })}
         onReset={handleReset}
-        onBack={() => setStep("request")}
+        onBack={() => setCodeRequest(null)}
       />
     );
   }

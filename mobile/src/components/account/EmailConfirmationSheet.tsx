@@ -1,27 +1,67 @@
-import type { ReactNode } from "react";
+import { getUnconfirmedEmail } from "@meumocho/contracts";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmailCodeField } from "@/components/auth/EmailCodeField";
-import { EmptyState, Sheet, SubmitButton, Text } from "@/components/ui";
+import { Button, EmptyState, ErrorNotice, Notice, Sheet } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
-import { useEmailConfirmationForm } from "@/hooks/account/useEmailConfirmationForm";
+import { useUserMutation } from "@/hooks/account/useUpdateUser";
 import { useApi } from "@/providers/ApiContext";
 
-function EmailConfirmationForm({ email }: { email: string }): ReactNode {
-  const { t } = useTranslation(["auth", "common"]);
+import { EmailConfirmationForm } from "./EmailConfirmationForm";
+
+function EmailChangeCancellation({ currentEmail }: { currentEmail: string }): ReactNode {
+  const { t } = useTranslation("account");
   const api = useApi();
-  const form = useEmailConfirmationForm();
+  const { mutate: cancelChange, isPending, error } = useUserMutation(() => api.cancelEmailChange());
 
   return (
     <>
-      <Text color="muted">{t("code.sentTo", { email })}</Text>
-      <EmailCodeField
-        control={form.control}
-        name="code"
-        requestNewCode={() => api.requestEmailConfirmationCode()}
-        onSubmitEditing={form.submit}
+      <Notice tone="neutral" message={t("emailChange.stillInUse", { email: currentEmail })} />
+      <ErrorNotice error={error} onRetry={cancelChange} />
+      <Button
+        label={t("emailChange.cancel")}
+        variant="ghost"
+        isLoading={isPending}
+        requiresNetwork
+        onPress={cancelChange}
       />
-      <SubmitButton label={t("common:actions.confirm")} form={form} />
+    </>
+  );
+}
+
+function EmailConfirmationContent({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation("account");
+  const user = useCurrentUser();
+  const [requestedEmail] = useState(user.pendingEmail ?? user.email);
+  const { email } = user;
+  const unconfirmedEmail = getUnconfirmedEmail(user);
+  const closeAction = { label: t("done"), onPress: onClose };
+
+  if (user.pendingEmail === null && email !== requestedEmail) {
+    return (
+      <EmptyState
+        icon="email"
+        title={t("emailChange.cancelledTitle")}
+        message={t("emailChange.cancelledMessage", { email })}
+        action={closeAction}
+      />
+    );
+  }
+  if (unconfirmedEmail === null) {
+    return (
+      <EmptyState
+        icon="success"
+        tone="success"
+        title={t("emailConfirmation.confirmedTitle")}
+        message={t("emailConfirmation.confirmedMessage", { email })}
+        action={closeAction}
+      />
+    );
+  }
+  return (
+    <>
+      <EmailConfirmationForm email={unconfirmedEmail} />
+      {user.pendingEmail !== null && <EmailChangeCancellation currentEmail={email} />}
     </>
   );
 }
@@ -36,21 +76,9 @@ export function EmailConfirmationSheet({
   onClose,
 }: EmailConfirmationSheetProps): ReactNode {
   const { t } = useTranslation("account");
-  const { email, isEmailConfirmed } = useCurrentUser();
-
   return (
     <Sheet title={t("emailConfirmation.title")} isOpen={isOpen} onClose={onClose}>
-      {isEmailConfirmed ? (
-        <EmptyState
-          icon="success"
-          tone="success"
-          title={t("emailConfirmation.confirmedTitle")}
-          message={t("emailConfirmation.confirmedMessage", { email })}
-          action={{ label: t("done"), onPress: onClose }}
-        />
-      ) : (
-        <EmailConfirmationForm email={email} />
-      )}
+      <EmailConfirmationContent onClose={onClose} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -24,6 +24,12 @@ export function PasskeysScreen(): ReactNode {
   const { isPasskeySupported } = usePasskeyCeremonies();
   const query = usePasskeys();
   const { mutate: addPasskey, isPending, error } = useAddPasskey();
+  const [countBeforeAdding, setCountBeforeAdding] = useState(0);
+
+  function handleAdd(passkeyCount: number): void {
+    setCountBeforeAdding(passkeyCount);
+    addPasskey();
+  }
 
   return (
     <Screen>
@@ -51,13 +57,14 @@ export function PasskeysScreen(): ReactNode {
             </ScrollArea>
             <ActionBar>
               {!isPasskeySupported && <Notice tone="neutral" message={t("passkeys.unsupported")} />}
-              <ErrorNotice error={error} />
+              {/* A longer list shows that only the response was lost. */}
+              {passkeys.length <= countBeforeAdding && <ErrorNotice error={error} />}
               <Button
                 label={t("passkeys.add")}
                 isLoading={isPending}
                 isDisabled={!isPasskeySupported}
                 requiresNetwork
-                onPress={addPasskey}
+                onPress={() => handleAdd(passkeys.length)}
               />
             </ActionBar>
           </>

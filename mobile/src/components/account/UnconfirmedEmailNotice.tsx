@@ -1,3 +1,4 @@
+import { getUnconfirmedEmail } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,19 +7,24 @@ import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 
 import { EmailConfirmationSheet } from "./EmailConfirmationSheet";
 
-/** Shows nothing once the address is confirmed. */
+/** Shows nothing unless an address is pending or unconfirmed. */
 export function UnconfirmedEmailNotice(): ReactNode {
   const { t } = useTranslation("account");
-  const { isEmailConfirmed } = useCurrentUser();
+  const user = useCurrentUser();
+  const { pendingEmail } = user;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
-      {!isEmailConfirmed && (
+      {getUnconfirmedEmail(user) !== null && (
         <Notice
           tone="warning"
           icon="email"
-          message={t("emailConfirmation.notice")}
+          message={
+            pendingEmail === null
+              ? t("emailConfirmation.notice")
+              : t("emailChange.notice", { pendingEmail })
+          }
           action={{ label: t("emailConfirmation.open"), onPress: () => setIsSheetOpen(true) }}
         />
       )}

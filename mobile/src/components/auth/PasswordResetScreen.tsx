@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen, StackHeader, SubmitButton, Text } from "@/components/ui";
-import { useResetEmailForm } from "@/hooks/auth/usePasswordResetForms";
+import { useResetEmailForm, type ResetCodeRequest } from "@/hooks/auth/usePasswordResetForms";
 import { useSessionManager } from "@/providers/ApiContext";
 
 import { EmailField } from "./EmailField";
@@ -11,16 +11,16 @@ import { ResetCodeStep } from "./ResetCodeStep";
 export function PasswordResetScreen({ initialEmail }: { initialEmail: string }): ReactNode {
   const { t } = useTranslation("auth");
   const { startSession } = useSessionManager();
-  const [recipient, setRecipient] = useState<string | null>(null);
-  const form = useResetEmailForm(initialEmail, setRecipient);
+  const [codeRequest, setCodeRequest] = useState<ResetCodeRequest | null>(null);
+  const form = useResetEmailForm(initialEmail, setCodeRequest);
 
-  if (recipient !== null) {
+  if (codeRequest !== null) {
     return (
       <ResetCodeStep
-        email={recipient}
-        message={t("reset.codeSent", { email: recipient })}
+        {...codeRequest}
+        message={t("reset.codeSent", { email: codeRequest.email })}
         onReset={startSession}
-        onBack={() => setRecipient(null)}
+        onBack={() => setCodeRequest(null)}
       />
     );
   }

@@ -4,15 +4,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen, Notice, StackHeader, SubmitButton, Text } from "@/components/ui";
-import { useResetCodeForm } from "@/hooks/auth/usePasswordResetForms";
+import { useResetCodeForm, type ResetCodeRequest } from "@/hooks/auth/usePasswordResetForms";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { useApi } from "@/providers/ApiContext";
 
 import { EmailCodeField } from "./EmailCodeField";
 import { NewPasswordField } from "./NewPasswordField";
 
-interface ResetCodeStepProps {
-  email: string;
+interface ResetCodeStepProps extends ResetCodeRequest {
   /** Says where the code was sent. */
   message: string;
   /** Receives the new session. The server has revoked every earlier one. */
@@ -20,7 +19,13 @@ interface ResetCodeStepProps {
   onBack(): void;
 }
 
-export function ResetCodeStep({ email, message, onReset, onBack }: ResetCodeStepProps): ReactNode {
+export function ResetCodeStep({
+  email,
+  isAtLimit,
+  message,
+  onReset,
+  onBack,
+}: ResetCodeStepProps): ReactNode {
   const { t } = useTranslation("auth");
   const api = useApi();
   const form = useResetCodeForm(email, onReset);
@@ -31,7 +36,11 @@ export function ResetCodeStep({ email, message, onReset, onBack }: ResetCodeStep
       header={<StackHeader title={t("reset.codeTitle")} onBack={onBack} />}
       footer={<SubmitButton label={t("reset.submit")} form={form} />}
     >
-      <Text color="muted">{message}</Text>
+      {isAtLimit ? (
+        <Notice tone="warning" message={t("reset.atLimit", { email })} />
+      ) : (
+        <Text color="muted">{message}</Text>
+      )}
       <EmailCodeField
         control={form.control}
         name="code"

@@ -12,9 +12,9 @@ import { EmailField } from "./EmailField";
 import { Logo } from "./Logo";
 import { PasskeyButton } from "./PasskeyButton";
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({ initialEmail }: { initialEmail: string }): ReactNode {
   const { t } = useTranslation("auth");
-  const form = useSignInForm();
+  const form = useSignInForm(initialEmail);
   const { isPasskeySupported, signInWithPasskey } = usePasskeyCeremonies();
   const signOutReason = useSignOutReason();
 

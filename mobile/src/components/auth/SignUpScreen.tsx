@@ -1,4 +1,6 @@
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { TermsAcceptanceLink } from "@/components/legal/TermsAcceptanceLink";
@@ -23,12 +25,24 @@ export function SignUpScreen(): ReactNode {
   const { isPasskeySupported } = usePasskeyCeremonies();
   const [method, setMethod] = useState<SignUpMethod>("password");
   const form = useSignUpForm(method);
+  const { errors } = useFormState({ control: form.control, name: "email" });
+  const isEmailTaken = errors.email?.type === "email_taken";
+
+  function openSignIn(): void {
+    router.dismissTo({ pathname: "/sign-in", params: { email: form.getValues("email") } });
+  }
 
   return (
     <FormScreen
       header={<StackHeader title={t("signUp.title")} />}
       footer={
         <>
+          {isEmailTaken && (
+            <Notice
+              message={t("signUp.emailTaken")}
+              action={{ label: t("signUp.signIn"), onPress: openSignIn }}
+            />
+          )}
           <TermsAcceptanceLink />
           <SubmitButton label={t("signUp.submit")} form={form} />
         </>
@@ -55,7 +69,7 @@ export function SignUpScreen(): ReactNode {
       )}
       <FormSectionHeading title={t("signUp.croTitle")} message={t("signUp.croMessage")} />
       <CroFields control={form.control} />
-      <UnsavedChangesGuard isEnabled={form.hasUnsavedChanges} />
+      <UnsavedChangesGuard isEnabled={form.hasUnsavedChanges && !isEmailTaken} />
     </FormScreen>
   );
 }

@@ -17,7 +17,7 @@ import {
   Text,
 } from "@/components/ui";
 import { APP_VERSION } from "@/constants/appVersion";
-import { useLegalTexts } from "@/hooks/legal/useLegalTexts";
+import { useSupportContact } from "@/hooks/legal/useSupportContact";
 
 function SupportCard({ email }: { email: string }): ReactNode {
   const { t } = useTranslation("account");
@@ -53,7 +53,7 @@ function SupportCard({ email }: { email: string }): ReactNode {
 
 export function SupportScreen(): ReactNode {
   const { t } = useTranslation("account");
-  const query = useLegalTexts();
+  const query = useSupportContact();
 
   return (
     <Screen>

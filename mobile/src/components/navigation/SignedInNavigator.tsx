@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useUserSynchronization } from "@/hooks/account/useUserSynchronization";
 import { useDeferredLink } from "@/hooks/auth/useDeferredLink";
 import { useBookingPrefetch } from "@/hooks/bookings/useBookingList";
+import { useSupportContact } from "@/hooks/legal/useSupportContact";
 import { useRefetchOnNewNotification } from "@/hooks/notifications/useBadges";
 import { useDeviceRegistration } from "@/hooks/notifications/useDeviceRegistration";
 import { usePushActivation } from "@/hooks/notifications/usePushActivation";
@@ -15,6 +16,7 @@ export function SignedInNavigator(): ReactNode {
   const role = useActiveRole();
   useDeferredLink();
   useUserSynchronization();
+  useSupportContact();
   useBookingPrefetch();
   usePushActivation();
   useDeviceRegistration();

@@ -2,9 +2,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SelectRow, SettingsGroup } from "@/components/ui";
-import { setPreferences, usePreferencesStore } from "@/stores/preferencesStore";
+import { setPreferences, usePreferencesStore, type Preferences } from "@/stores/preferencesStore";
+import { enqueueUserChanges } from "@/stores/sessionStore";
 
 import { LinkRow } from "./LinkRow";
+
+function handleLanguageChange(language: Preferences["language"]): void {
+  setPreferences({ language });
+  // The account can have another language even if this phone already shows `language`.
+  if (language !== "system") enqueueUserChanges({ language });
+}
 
 export function PreferencesGroup(): ReactNode {
   const { t } = useTranslation("profile");
@@ -27,7 +34,7 @@ export function PreferencesGroup(): ReactNode {
           { value: "pt-BR", label: "Português" },
           { value: "en", label: "English" },
         ]}
-        onChange={(language) => setPreferences({ language })}
+        onChange={handleLanguageChange}
       />
       <SelectRow
         icon="theme"

@@ -10,6 +10,7 @@ import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useActiveRole } from "@/stores/sessionStore";
 
 import { LinkRow } from "./LinkRow";
+import { RemoveRoleRow } from "./RemoveRoleRow";
 
 export function RoleGroup(): ReactNode {
   const { t } = useTranslation("profile");
@@ -40,6 +41,7 @@ export function RoleGroup(): ReactNode {
           isDisabled={!isOnline && !roles.includes(otherRole)}
           onPress={() => switchRole(otherRole)}
         />
+        {roles.includes(otherRole) && <RemoveRoleRow role={otherRole} />}
       </SettingsGroup>
       <ErrorNotice error={error} onRetry={() => switchRole(otherRole)} />
       <CroSheet {...croSheet} />

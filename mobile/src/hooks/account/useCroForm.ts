@@ -2,25 +2,26 @@ import { normalizeCro, personalDataFields } from "@meumocho/contracts";
 import { z } from "zod";
 
 import { useValidatedForm, type FormOf } from "@/hooks/ui/useValidatedForm";
+import { useApi } from "@/providers/ApiContext";
 import { setActiveRole } from "@/stores/sessionStore";
 
-import { useCurrentUser } from "./useCurrentUser";
-import { useUpdateUser } from "./useUpdateUser";
+import { useUpdateUser, useUserMutation } from "./useUpdateUser";
 
 const requiredCroSchema = z
   .object({ cro: z.string().trim().min(1), croUf: personalDataFields.croUf })
   .transform(normalizeCro);
 
-/** Saves the CRO together with the dentist role that requires it, then shows that role's tabs. */
+/** Saves the CRO, adds the dentist role that requires it, and shows that role's tabs. */
 export function useCroForm(): FormOf<typeof requiredCroSchema> {
-  const user = useCurrentUser();
-  const updateUser = useUpdateUser();
+  const { mutateAsync: updateUser } = useUpdateUser();
+  const { mutateAsync: addRole } = useUserMutation(useApi().addRole);
 
   return useValidatedForm({
     schema: requiredCroSchema,
     defaultValues: { cro: "", croUf: "" },
     async onSubmit(cro) {
-      await updateUser.mutateAsync({ ...cro, roles: [...user.roles, "dentist"] });
+      await updateUser(cro);
+      await addRole({ params: { role: "dentist" } });
       setActiveRole("dentist");
     },
   });

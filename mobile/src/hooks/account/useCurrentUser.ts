@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { useSessionStore } from "@/stores/sessionStore";
 
-/** The signed-in user. Invalidate `queryKeys.currentUser` to read it from the server again. */
+/** The signed-in user. `useRefreshUser` reads it from the server again. */
 export function useCurrentUser(): User {
   const sessionUser = useSessionStore((state) => state.user);
   // An open sheet renders once more between sign-out and its unmounting.

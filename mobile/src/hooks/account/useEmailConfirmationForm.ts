@@ -4,17 +4,17 @@ import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useValidatedForm, type FormOf } from "@/hooks/ui/useValidatedForm";
 import { useApi } from "@/providers/ApiContext";
 
-import { useSetCurrentUser } from "./useSetCurrentUser";
+import { useUserMutation } from "./useUpdateUser";
 
 export function useEmailConfirmationForm(): FormOf<typeof endpoints.confirmEmail.body> {
   const api = useApi();
-  const setCurrentUser = useSetCurrentUser();
+  const { mutateAsync: confirmEmail } = useUserMutation(api.confirmEmail);
 
   return useValidatedForm({
     schema: endpoints.confirmEmail.body,
     defaultValues: { code: "" },
     async onSubmit(body) {
-      setCurrentUser(await api.confirmEmail({ body }));
+      await confirmEmail({ body });
       playSuccessHaptic();
     },
   });

@@ -7,9 +7,12 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
+import { hasErrorCode } from "@/api/ApiError";
 import { queryKeys } from "@/api/queryKeys";
 import { usePasskeyCeremonies } from "@/hooks/auth/usePasskeyCeremonies";
 import { useApi } from "@/providers/ApiContext";
+
+import { useRefreshUser } from "./useRefreshUser";
 
 export function usePasskeys(): UseQueryResult<Passkey[]> {
   const api = useApi();
@@ -23,8 +26,9 @@ export function usePasskeys(): UseQueryResult<Passkey[]> {
 /** Runs after a failure too: a write whose response was lost has still changed the list. */
 function usePasskeyInvalidation(): () => Promise<void> {
   const queryClient = useQueryClient();
+  const refreshUser = useRefreshUser();
   return () => {
-    void queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
+    void refreshUser();
     return queryClient.invalidateQueries({ queryKey: queryKeys.passkeys });
   };
 }
@@ -37,7 +41,11 @@ export function useAddPasskey(): UseMutationResult<void, Error, void> {
 export function useRemovePasskey(): UseMutationResult<void, Error, string> {
   const api = useApi();
   return useMutation({
-    mutationFn: (id) => api.removePasskey({ params: { id } }),
+    mutationFn: (id) =>
+      api.removePasskey({ params: { id } }).catch((error: unknown) => {
+        // A retry, or another phone, finds the passkey already removed.
+        if (!hasErrorCode(error, "not_found")) throw error;
+      }),
     onSettled: usePasskeyInvalidation(),
   });
 }

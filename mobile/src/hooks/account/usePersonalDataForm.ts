@@ -6,8 +6,10 @@ import {
   personalDataFields,
   taxIdField,
 } from "@meumocho/contracts";
+import { useState } from "react";
 import { z } from "zod";
 
+import { pickChangedFields } from "@/helpers/forms/pickChangedFields";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useValidatedForm, type FormOf } from "@/hooks/ui/useValidatedForm";
 
@@ -21,7 +23,8 @@ const personalDataSchema = z
 export function usePersonalDataForm(
   onSaved: (hasNewEmail: boolean) => void,
 ): FormOf<typeof personalDataSchema> {
-  const user = useCurrentUser();
+  // The user whose values the form opened with. A later read must not count as an edit.
+  const [user] = useState(useCurrentUser());
   const updateUser = useUpdateUser();
 
   return useValidatedForm({
@@ -35,9 +38,13 @@ export function usePersonalDataForm(
       taxId: user.taxId === null ? "" : formatTaxId(user.taxId),
     },
     async onSubmit(personalData) {
-      await updateUser.mutateAsync(personalData);
+      const changes = pickChangedFields(personalData, user);
+      // The server validates `cro` and `croUf` as a pair.
+      const { cro, croUf } = personalData;
+      const isCroChanged = "cro" in changes || "croUf" in changes;
+      await updateUser.mutateAsync(isCroChanged ? { ...changes, cro, croUf } : changes);
       playSuccessHaptic();
-      onSaved(personalData.email !== user.email);
+      onSaved("email" in changes);
     },
   });
 }

@@ -1,10 +1,11 @@
 import type { Role } from "@meumocho/contracts";
 import { useState } from "react";
 
+import { useApi } from "@/providers/ApiContext";
 import { setActiveRole } from "@/stores/sessionStore";
 
 import { useCurrentUser } from "./useCurrentUser";
-import { useUpdateUser } from "./useUpdateUser";
+import { useUserMutation } from "./useUpdateUser";
 
 interface RoleSwitch {
   /** Shows the tabs of `role`, after adding it to the account if necessary. */
@@ -17,13 +18,13 @@ interface RoleSwitch {
 
 export function useRoleSwitch(): RoleSwitch {
   const user = useCurrentUser();
-  const { mutate: updateUser, isPending, error } = useUpdateUser();
+  const { mutate: addRole, isPending, error } = useUserMutation(useApi().addRole);
   const [isCroSheetOpen, setIsCroSheetOpen] = useState(false);
 
   function switchRole(role: Role): void {
     if (user.roles.includes(role)) setActiveRole(role);
     else if (role === "dentist" && user.cro === null) setIsCroSheetOpen(true);
-    else updateUser({ roles: [...user.roles, role] }, { onSuccess: () => setActiveRole(role) });
+    else addRole({ params: { role } }, { onSuccess: () => setActiveRole(role) });
   }
 
   const croSheet = { isOpen: isCroSheetOpen, onClose: () => setIsCroSheetOpen(false) };

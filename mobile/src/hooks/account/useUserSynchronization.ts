@@ -1,38 +1,38 @@
-import { useQuery } from "@tanstack/react-query";
 import { useCalendars } from "expo-localization";
 import { useEffect } from "react";
 
-import { queryKeys } from "@/api/queryKeys";
-import { useIsOnline } from "@/hooks/api/useIsOnline";
-import { useApi } from "@/providers/ApiContext";
+import { subscribeToResume } from "@/api/subscribeToResume";
+import { useResumeEffect } from "@/hooks/api/useResumeEffect";
 import { useLanguage } from "@/providers/useLanguage";
-import { updateSessionUser } from "@/stores/sessionStore";
+import { dequeueUserChanges, recordAppLanguage, useSessionStore } from "@/stores/sessionStore";
 
+import { useCurrentUser } from "./useCurrentUser";
+import { useRefreshUser } from "./useRefreshUser";
 import { useUpdateUser } from "./useUpdateUser";
 
-/** Keeps the session's user current, and saves the language and time zone for notifications. */
+/** Keeps the stored user current, and sends `unsentChanges` and the phone's time zone. */
 export function useUserSynchronization(): void {
-  const api = useApi();
   const language = useLanguage();
   const [{ timeZone }] = useCalendars();
-  const isOnline = useIsOnline();
-  const { mutate: updateUser } = useUpdateUser();
-  const { data: user } = useQuery({
-    queryKey: queryKeys.currentUser,
-    queryFn: ({ signal }) => api.getCurrentUser({ signal }),
-  });
-  const isLanguageOutdated = user !== undefined && user.language !== language;
-  const isTimeZoneOutdated = user !== undefined && user.deviceTimeZone !== timeZone;
+  const isTimeZoneOutdated = useCurrentUser().deviceTimeZone !== timeZone;
+  const unsentChanges = useSessionStore((state) => state.unsentChanges);
+  const refreshUser = useRefreshUser();
+  const { mutate: sendChanges } = useUpdateUser();
+  // A separate request, so that a refused `timeZone` cannot block `unsentChanges`.
+  const { mutate: sendTimeZone } = useUpdateUser();
+
+  useResumeEffect(refreshUser);
+  useEffect(() => recordAppLanguage(language), [language]);
 
   useEffect(() => {
-    if (user) updateSessionUser(user);
-  }, [user]);
+    if (!unsentChanges) return;
+    return subscribeToResume(() =>
+      sendChanges(unsentChanges, { onSuccess: () => dequeueUserChanges(unsentChanges) }),
+    );
+  }, [sendChanges, unsentChanges]);
 
   useEffect(() => {
-    if (isOnline && isLanguageOutdated) updateUser({ language });
-  }, [isOnline, isLanguageOutdated, language, updateUser]);
-
-  useEffect(() => {
-    if (isOnline && isTimeZoneOutdated && timeZone) updateUser({ deviceTimeZone: timeZone });
-  }, [isOnline, isTimeZoneOutdated, timeZone, updateUser]);
+    if (!isTimeZoneOutdated || !timeZone) return;
+    return subscribeToResume(() => sendTimeZone({ deviceTimeZone: timeZone }));
+  }, [isTimeZoneOutdated, sendTimeZone, timeZone]);
 }

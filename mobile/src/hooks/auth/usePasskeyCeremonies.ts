@@ -1,4 +1,4 @@
-import type { SignUpProfile } from "@meumocho/contracts";
+import type { Session, SignUpProfile } from "@meumocho/contracts";
 import Constants from "expo-constants";
 
 import { ApiError, type PasskeyErrorCode } from "@/api/ApiError";
@@ -6,6 +6,8 @@ import { useApi, useSessionManager } from "@/providers/ApiContext";
 import { useServices } from "@/providers/ServicesContext";
 import type { PasskeyResult, WebAuthnJson } from "@/services/types";
 import { finishReauthentication } from "@/stores/reauthenticationStore";
+
+import { useLostSessionRecovery } from "./useLostSessionRecovery";
 
 const MAX_DEVICE_NAME_LENGTH = 80;
 
@@ -29,6 +31,7 @@ async function readCredential(
   const result = await prompt.catch(() => {
     throw new ApiError(errorCode);
   });
+  if (result.status === "biometrics_unavailable") throw new ApiError("passkey_needs_biometrics");
   return result.status === "completed" ? result.credential : null;
 }
 
@@ -36,6 +39,7 @@ export function usePasskeyCeremonies(): PasskeyCeremonies {
   const api = useApi();
   const { startSession } = useSessionManager();
   const { passkeys } = useServices();
+  const runWithRecovery = useLostSessionRecovery();
 
   function createCredential(options: WebAuthnJson): Promise<WebAuthnJson | null> {
     return readCredential(passkeys.createCredential(options), "passkey_not_created");
@@ -45,19 +49,29 @@ export function usePasskeyCeremonies(): PasskeyCeremonies {
     return readCredential(passkeys.getCredential(options), "passkey_not_found");
   }
 
-  async function signUpWithPasskey(profile: SignUpProfile): Promise<void> {
+  async function createAccount(profile: SignUpProfile): Promise<Session | null> {
     const credential = await createCredential(
       await api.createPasskeySignUpOptions({ body: profile }),
     );
-    if (!credential) throw new ApiError("cancelled");
+    if (!credential) return null;
     const body = { ...profile, credential, deviceName: getDeviceName() };
-    await startSession(await api.signUpWithPasskey({ body }));
+    return api.signUpWithPasskey({ body });
+  }
+
+  async function createSession(): Promise<Session | null> {
+    const credential = await getCredential(await api.createPasskeyLoginOptions());
+    return credential && api.logInWithPasskey({ body: { credential } });
+  }
+
+  async function signUpWithPasskey(profile: SignUpProfile): Promise<void> {
+    const session = await runWithRecovery(() => createAccount(profile), createSession);
+    if (!session) throw new ApiError("cancelled");
+    await startSession(session);
   }
 
   async function signInWithPasskey(): Promise<void> {
-    const credential = await getCredential(await api.createPasskeyLoginOptions());
-    if (!credential) return;
-    await startSession(await api.logInWithPasskey({ body: { credential } }));
+    const session = await createSession();
+    if (session) await startSession(session);
   }
 
   async function reauthenticateWithPasskey(): Promise<void> {

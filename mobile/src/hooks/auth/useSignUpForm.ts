@@ -5,6 +5,7 @@ import { useValidatedForm, type FormOf } from "@/hooks/ui/useValidatedForm";
 import { useApi, useSessionManager } from "@/providers/ApiContext";
 import { useLanguage } from "@/providers/useLanguage";
 
+import { useLostSessionRecovery } from "./useLostSessionRecovery";
 import { usePasskeyCeremonies } from "./usePasskeyCeremonies";
 
 export type SignUpMethod = "password" | "passkey";
@@ -19,14 +20,20 @@ export function useSignUpForm(method: SignUpMethod): FormOf<typeof endpoints.sig
   const language = useLanguage();
   const { startSession } = useSessionManager();
   const { signUpWithPasskey } = usePasskeyCeremonies();
+  const runWithRecovery = useLostSessionRecovery();
 
   return useValidatedForm({
     schema: method === "passkey" ? passkeyFormSchema : endpoints.signUp.body,
     defaultValues: { fullName: "", email: "", phone: "", password: "", cro: "", croUf: "" },
     async onSubmit({ password, ...personalData }) {
       const profile = { ...personalData, language };
-      if (method === "passkey") await signUpWithPasskey(profile);
-      else await startSession(await api.signUp({ body: { ...profile, password } }));
+      if (method === "passkey") return signUpWithPasskey(profile);
+
+      const session = await runWithRecovery(
+        () => api.signUp({ body: { ...profile, password } }),
+        () => api.logIn({ body: { email: profile.email, password } }),
+      );
+      await startSession(session);
     },
   });
 }

@@ -25,7 +25,7 @@ export function useNotificationSettings(): NotificationSettings {
   const [pendingChanges, setPendingChanges] = useState<Partial<Settings>>({});
 
   const settings = {
-    // Push reaches this phone only after its prompt, whatever the account says.
+    // This phone is not registered before `isPushActivated`, even if `user.isPushEnabled` is true.
     isPushEnabled: user.isPushEnabled && isPushActivated,
     isEmailEnabled: user.isEmailEnabled,
     areRemindersEnabled: user.areRemindersEnabled,
