@@ -19,10 +19,12 @@ describe("getDetailPollInterval", () => {
     ["confirmed", null, "2027-03-03T20:58:00Z", 120_000],
     ["confirmed", null, "2027-03-03T21:00:01Z", 3_000],
     ["cancelled", "pending", "2027-02-01T00:00:00Z", 3_000],
+    ["cancelled", "on_hold", "2027-02-01T00:00:00Z", false],
     ["cancelled", "succeeded", "2027-02-01T00:00:00Z", false],
     ["completed", null, "2027-03-04T00:00:00Z", false],
   ] as const)("for %s with refundStatus %s at %s is %s", (status, refundStatus, now, expected) => {
-    const booking = { ...deadlines, status, refundStatus };
+    const refunds = refundStatus ? [{ cause: "booking_rules", status: refundStatus }] : [];
+    const booking = { ...deadlines, status, refunds };
 
     expect(getDetailPollInterval(booking, Date.parse(now))).toBe(expected);
   });

@@ -1,20 +1,10 @@
 import type { Role } from "@meumocho/contracts";
 
 import type { Scene, SceneContext } from "../scene";
-import { createLimitBookings } from "./bookingsFixture";
-
-/** Opens the first card or row that shows `text`. */
-async function openItem({ page }: SceneContext, text: string): Promise<void> {
-  await page.getByRole("button", { name: text }).first().click();
-}
+import { createLimitBookings, openBookingsTab, openItem } from "./bookingsFixture";
 
 async function openLimitBookings(context: SceneContext, role: Role): Promise<void> {
-  const { t, apiUrl, fillField, pressControl } = context;
-  const { email, password } = (await createLimitBookings(apiUrl))[role];
-  await fillField(t("auth:fields.email"), email);
-  await fillField(t("auth:fields.password"), password);
-  await pressControl(t("auth:signIn.submit"));
-  await pressControl(new RegExp(`^${t("tabs.bookings")}`), "tab");
+  await openBookingsTab(context, (await createLimitBookings(context.apiUrl))[role]);
 }
 
 export const bookingScenes: Scene[] = [

@@ -4,13 +4,41 @@ import { addDays, endpoints, type Booking, type Period, type Role } from "@meumo
 
 import { getCyclicItem } from "../../../server/seed/cyclicItem";
 import { loadSeedData } from "../../../server/seed/data/loadSeedData";
-import { callEndpoint, sendRequest, signUp } from "../../../server/seed/seedClient";
+import {
+  callEndpoint,
+  sendRequest,
+  signUp,
+  type SeedClient,
+} from "../../../server/seed/seedClient";
 import { seedOffice } from "../../../server/seed/seedOffice";
+import type { SceneContext } from "../scene";
 
 const LONGEST_TITLE =
   "Consultório completo com microscópio, raio-X digital e recepção ao lado do metrô";
 
-type Logins = Record<Role, { email: string; password: string }>;
+export type Logins = Record<Role, { email: string; password: string }>;
+
+interface Parties {
+  logins: Logins;
+  dentist: SeedClient;
+  owner: SeedClient;
+  office: { id: string };
+  /** The office's first bookable date. */
+  firstDate: string;
+}
+
+export async function openBookingsTab(context: SceneContext, login: Logins[Role]): Promise<void> {
+  const { t, fillField, pressControl } = context;
+  await fillField(t("auth:fields.email"), login.email);
+  await fillField(t("auth:fields.password"), login.password);
+  await pressControl(t("auth:signIn.submit"));
+  await pressControl(new RegExp(`^${t("tabs.bookings")}`), "tab");
+}
+
+/** Opens the first card or row that shows `text`. */
+export async function openItem({ page }: SceneContext, text: string): Promise<void> {
+  await page.getByRole("button", { name: text }).first().click();
+}
 
 function buildAccount(fullName: string): Logins[Role] & { fullName: string; phone: string } {
   return {
@@ -21,8 +49,8 @@ function buildAccount(fullName: string): Logins[Role] & { fullName: string; phon
   };
 }
 
-/** Two new accounts with what the seed lacks: the longest texts, 30 slots and an unpaid booking. */
-export async function createLimitBookings(apiUrl: string): Promise<Logins> {
+/** Two new accounts and an office, with the longest names and title. */
+export async function createParties(apiUrl: string): Promise<Parties> {
   const logins = {
     dentist: buildAccount("Maria Eduarda Albuquerque de Vasconcelos Figueiredo"),
     advertiser: buildAccount("João Pedro Cavalcanti de Albuquerque Nascimento"),
@@ -41,6 +69,12 @@ export async function createLimitBookings(apiUrl: string): Promise<Logins> {
   const fields = { ...template.fields, title: LONGEST_TITLE, prices };
   const office = await seedOffice(owner, { ...template, fields, schedule: null }, 1);
   const { days } = await callEndpoint(dentist, endpoints.getAvailability, { params: office });
+  return { logins, dentist, owner, office, firstDate: getCyclicItem(days, 0).date };
+}
+
+/** The bookings that the seed lacks: two of 30 slots, and an unpaid one. */
+export async function createLimitBookings(apiUrl: string): Promise<Logins> {
+  const { logins, dentist, owner, office, firstDate } = await createParties(apiUrl);
 
   function createBooking(
     period: Period,
@@ -48,7 +82,7 @@ export async function createLimitBookings(apiUrl: string): Promise<Logins> {
     slotCount: number,
   ): Promise<Booking> {
     const slots = Array.from({ length: slotCount }, (_, index) => ({
-      date: addDays(getCyclicItem(days, 0).date, firstDayIndex + index),
+      date: addDays(firstDate, firstDayIndex + index),
       period,
     }));
     return callEndpoint(dentist, endpoints.createBooking, {

@@ -7,6 +7,7 @@ import { editorScenes } from "./editor";
 import { notificationScenes } from "./notifications";
 import { officeScenes } from "./office";
 import { profileScenes } from "./profile";
+import { refundScenes } from "./refunds";
 import { searchScenes } from "./search";
 
 export const scenes: Scene[] = [
@@ -15,6 +16,7 @@ export const scenes: Scene[] = [
   ...calendarScenes,
   ...earningsScenes,
   ...bookingScenes,
+  ...refundScenes,
   ...editorScenes,
   ...notificationScenes,
   ...officeScenes,

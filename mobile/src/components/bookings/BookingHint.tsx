@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Text } from "@/components/ui";
+import { getPayoutTextKey, getRefundTextKey, summarizeRefunds } from "@/helpers/bookings/refunds";
 import { canReview } from "@/helpers/bookings/status";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -12,18 +13,22 @@ export function BookingHint({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatInstant, formatMoney } = useFormatter();
   const now = useServerTime(60_000);
-  const { payoutStatus, holdExpiresAt, responseDeadlineAt, refundStatus, refundCents } = booking;
+  const { holdExpiresAt, responseDeadlineAt } = booking;
 
   function getHint(): string | null {
     if (booking.viewerRole === "advertiser") {
-      return payoutStatus && t(`hints.payout.${payoutStatus}`);
+      const payoutTextKey = getPayoutTextKey(booking);
+      return payoutTextKey && t(`hints.payout.${payoutTextKey}`);
     }
     if (holdExpiresAt) return t("hints.payBy", { deadline: formatInstant(holdExpiresAt) });
     if (responseDeadlineAt) {
       return t("hints.answerBy", { deadline: formatInstant(responseDeadlineAt) });
     }
-    if (refundStatus) {
-      return t(`refund.title.${refundStatus}`, { amount: formatMoney(refundCents ?? 0) });
+    const refund = summarizeRefunds(booking);
+    if (refund) {
+      return t(`refund.title.${getRefundTextKey(refund)}`, {
+        amount: formatMoney(refund.amountCents),
+      });
     }
     return canReview(booking, now) ? t("hints.review") : null;
   }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmDialog } from "@/components/ui";
 import type { BookingGroup } from "@/helpers/bookings/groups";
+import { isSubtotalRefunded } from "@/helpers/bookings/refunds";
 import { getCancellationScope } from "@/helpers/bookings/status";
 
 import { RefundSummary } from "./RefundSummary";
@@ -16,12 +17,14 @@ export interface ActionDialogProps {
   onCancel(): void;
 }
 
-type CancellationTextKey = "unpaid" | "advertiser" | "request" | "feeKept" | "noRefund";
+type CancellationTextKey =
+  "unpaid" | "advertiser" | "request" | "feeKept" | "alreadyRefunded" | "noRefund";
 
 function getCancellationTextKey(booking: Booking): CancellationTextKey {
   if (booking.status === "pending_payment") return "unpaid";
   if (booking.viewerRole === "advertiser") return "advertiser";
   if (booking.status === "requested") return "request";
+  if (isSubtotalRefunded(booking)) return "alreadyRefunded";
   return booking.cancellationRefundCents === 0 ? "noRefund" : "feeKept";
 }
 

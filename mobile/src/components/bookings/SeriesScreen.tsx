@@ -29,6 +29,7 @@ import { DentistSummary } from "./DentistSummary";
 import { OfficeLink } from "./OfficeLink";
 import { RequestTerms } from "./RequestTerms";
 import { SeriesDateRow } from "./SeriesDateRow";
+import { UnassignedRefundNotice } from "./UnassignedRefundNotice";
 
 export function SeriesScreen({ seriesId }: { seriesId: string }): ReactNode {
   const { t } = useTranslation("bookings");
@@ -77,6 +78,7 @@ function SeriesContent({
         <OfficeLink booking={firstBooking} />
         {!isDentist && <DentistSummary dentist={firstBooking.dentist} />}
         {!hasAllDates && !isOnline && <Notice tone="neutral" message={t("series.incomplete")} />}
+        <UnassignedRefundNotice booking={firstBooking} />
         <Card className="pb-1">
           <View className="gap-1 pb-3">
             <Text role="heading" className="font-semibold">

@@ -7,10 +7,14 @@ const ANSWER_POLL_INTERVAL_MS = 15_000;
 /** A timer overflows after 24 days, and a booking can be 180 days away. */
 const MAX_POLL_INTERVAL_MS = 60 * 60_000;
 
-type PolledBooking = Pick<Booking, "status" | "refundStatus" | "refundDeadlineAt" | "endsAt">;
+type PolledBooking = Pick<Booking, "status" | "refunds" | "refundDeadlineAt" | "endsAt">;
 
-function isAwaitingProvider({ status, refundStatus }: PolledBooking): boolean {
-  return status === "pending_payment" || refundStatus === "pending";
+/** A pending chargeback is excluded, because a bank takes weeks to decide it. */
+function isAwaitingProvider({ status, refunds }: PolledBooking): boolean {
+  const hasPendingRefund = refunds.some(
+    (refund) => refund.status === "pending" && refund.cause !== "chargeback",
+  );
+  return status === "pending_payment" || hasPendingRefund;
 }
 
 /** Milliseconds until Booking detail reads `booking` again, or false if no change is expected. */

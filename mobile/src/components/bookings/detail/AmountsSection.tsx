@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DetailRow, DetailSection } from "@/components/ui";
+import { getPayoutTextKey } from "@/helpers/bookings/refunds";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { PriceSection } from "../PriceSection";
@@ -10,17 +11,18 @@ import { PriceSection } from "../PriceSection";
 export function AmountsSection({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatMoney } = useFormatter();
-  const { subtotalCents, feeCents, totalCents, payoutCents, payoutStatus, method } = booking;
+  const { subtotalCents, feeCents, totalCents, payoutCents, method } = booking;
 
   if (booking.viewerRole === "dentist") {
     const title = t(booking.series ? "amounts.dateTitle" : "amounts.title");
     return <PriceSection title={title} price={booking} method={method} />;
   }
 
-  if (payoutStatus === null || payoutCents === null) return null;
+  const payoutTextKey = getPayoutTextKey(booking);
+  if (payoutTextKey === null || payoutCents === null) return null;
   return (
     <DetailSection title={t("payout.title")}>
-      <DetailRow label={t("payout.status")} value={t(`payout.statuses.${payoutStatus}`)} />
+      <DetailRow label={t("payout.status")} value={t(`payout.statuses.${payoutTextKey}`)} />
       <DetailRow label={t("payout.dentistTotal")} value={formatMoney(totalCents)} />
       <DetailRow label={t("amounts.fee")} value={formatMoney(-feeCents)} />
       {payoutCents < subtotalCents && (

@@ -17,7 +17,7 @@ import { ContactActions } from "./ContactActions";
 import { ExportGroup } from "./ExportGroup";
 import { OfficeSnapshot } from "./OfficeSnapshot";
 import { PartySection } from "./PartySection";
-import { RefundNotice } from "./RefundNotice";
+import { RefundNotices } from "./RefundNotices";
 import { ReviewSection } from "./ReviewSection";
 import { SeriesLink } from "./SeriesLink";
 import { StatusCard } from "./StatusCard";
@@ -38,7 +38,7 @@ export function BookingSections({ booking, actions }: BookingSectionsProps): Rea
       <OfficeLink booking={booking} />
       <View className="gap-3">
         <StatusCard booking={booking} />
-        <RefundNotice booking={booking} />
+        <RefundNotices booking={booking} />
         <SeriesLink booking={booking} />
       </View>
       {booking.status === "confirmed" && <ContactActions booking={booking} />}

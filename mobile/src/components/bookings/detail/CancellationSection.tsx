@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, DetailSection, Text } from "@/components/ui";
+import { isSubtotalRefunded } from "@/helpers/bookings/refunds";
 import { getCancellationScope, isBeforeRefundDeadline } from "@/helpers/bookings/status";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -22,6 +23,7 @@ export function CancellationSection({ booking, onCancel }: CancellationSectionPr
   function getTerms(): string {
     if (booking.viewerRole === "advertiser") return t("terms.advertiser");
     if (status !== "requested" && status !== "confirmed") return t("terms.unpaid");
+    if (isSubtotalRefunded(booking)) return t("cancel.consequence.alreadyRefunded");
     return t(
       `terms.${status}.${isBeforeRefundDeadline(booking, now) ? "beforeDeadline" : "afterDeadline"}`,
       {

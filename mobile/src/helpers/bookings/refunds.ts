@@ -1,0 +1,33 @@
+import type { Booking, PayoutStatus, RefundItem, RefundItemStatus } from "@meumocho/contracts";
+
+export type RefundTextKey = RefundItemStatus | `chargeback_${"pending" | "succeeded" | "reversed"}`;
+
+export function getRefundTextKey({ cause, status }: RefundItem): RefundTextKey {
+  const isOwed = status === "on_hold" || status === "manual_action_required";
+  return cause === "chargeback" && !isOwed ? `chargeback_${status}` : status;
+}
+
+/** The one refund that a list names: the first unsettled one, or else the sum of the settled ones. */
+export function summarizeRefunds({ refunds, refundCents }: Booking): RefundItem | undefined {
+  const currentRefunds = refunds.filter(({ status }) => status !== "reversed");
+  const unsettledRefund = currentRefunds.find(({ status }) => status !== "succeeded");
+  if (unsettledRefund || !refundCents) return unsettledRefund;
+
+  const cause = currentRefunds.find((refund) => refund.cause !== "chargeback")?.cause;
+  return { cause: cause ?? "chargeback", status: "succeeded", amountCents: refundCents };
+}
+
+/** The owner's share moves at payment, but it is reversed unless the request is accepted. */
+export function getPayoutTextKey({
+  status,
+  payoutStatus,
+}: Booking): PayoutStatus | "awaiting_answer" | null {
+  return status === "requested" && payoutStatus === "paid" ? "awaiting_answer" : payoutStatus;
+}
+
+/** True if earlier refunds, and not the deadline, leave a dentist's cancellation nothing to return. */
+export function isSubtotalRefunded(booking: Booking): boolean {
+  return (
+    booking.cancellationRefundCents === 0 && (booking.refundCents ?? 0) >= booking.subtotalCents
+  );
+}
