@@ -10,14 +10,16 @@ const FULL_ADDRESS = "Avenida Paulista, 1578, Sala 42 - Bela Vista, São Paulo -
 
 const server = setUpAppTests();
 
-it("shows the address, the door code and the advertiser's phone", async () => {
+it.each([
+  ["address", "Avenida Paulista, 1578, Sala 42"],
+  ["arrival instructions", "A senha da porta é 4821."],
+  ["owner's phone", "(11) 91234-5678"],
+])("shows the %s", async (_field, expectedText) => {
   const { dentist, booking } = await createConfirmedBooking(server);
 
   await openBooking(server, dentist, booking);
 
-  expect(screen.getByText("Avenida Paulista, 1578, Sala 42")).toBeOnTheScreen();
-  expect(screen.getByText(/4821/)).toBeOnTheScreen();
-  expect(screen.getByLabelText("Phone: (11) 91234-5678")).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it("states the refund deadline and the refund of R$200.00", async () => {
@@ -28,18 +30,21 @@ it("states the refund deadline and the refund of R$200.00", async () => {
   expect(screen.getByText(/^Cancel before .+ and get R\$200\.00 back/)).toBeOnTheScreen();
 });
 
-it("hands the address and the phone to the map, phone and WhatsApp apps", async () => {
+it.each([
+  [
+    "Directions",
+    "https://maps.apple.com/?ll=-23.561414,-46.655881&q=Avenida Paulista, 1578 - Bela Vista, São Paulo - SP, 01310-200",
+  ],
+  ["Call", "tel:+5511912345678"],
+  ["WhatsApp", "https://wa.me/5511912345678"],
+])("opens the URL of %s", async (label, expectedUrl) => {
   const { dentist, booking } = await createConfirmedBooking(server);
   await openBooking(server, dentist, booking);
 
-  for (const label of ["Directions", "Call", "WhatsApp"]) await pressControl(label);
+  await pressControl(label);
   await waitUntilIdle();
 
-  expect(jest.mocked(openURL).mock.calls.map(([url]) => decodeURIComponent(url))).toEqual([
-    "https://maps.apple.com/?ll=-23.561414,-46.655881&q=Avenida Paulista, 1578 - Bela Vista, São Paulo - SP, 01310-200",
-    "tel:+5511912345678",
-    "https://wa.me/5511912345678",
-  ]);
+  expect(decodeURIComponent(jest.mocked(openURL).mock.lastCall![0])).toBe(expectedUrl);
 });
 
 it("shares the address without the arrival instructions", async () => {
@@ -55,19 +60,32 @@ it("shares the address without the arrival instructions", async () => {
   });
 });
 
-it("adds its slot to the calendar once, and asks before adding a duplicate", async () => {
-  const { dentist, booking } = await createConfirmedBooking(server);
-  const device = await openBooking(server, dentist, booking);
+describe("Add to calendar", () => {
+  async function exportBooking() {
+    const { dentist, booking } = await createConfirmedBooking(server);
+    const device = await openBooking(server, dentist, booking);
+    await pressControl("Add to calendar");
+    await screen.findByText("Added");
+    return { booking, device };
+  }
 
-  await pressControl("Add to calendar");
-  await screen.findByText("Added");
-  await restartApp(device, { route: `/bookings/${booking.id}` });
-  await pressControl("Add to calendar");
+  it("adds one event with the slot's start and the address", async () => {
+    const { device } = await exportBooking();
 
-  expect(screen.getByText("Add it again?")).toBeOnTheScreen();
-  expect(device.calendarEvents).toMatchObject([
-    { startsAt: new Date(`${booking.slots[0].date}T16:00:00Z`), location: FULL_ADDRESS },
-  ]);
+    expect(device.calendarEvents).toMatchObject([
+      { startsAt: new Date("2027-03-08T16:00:00Z"), location: FULL_ADDRESS },
+    ]);
+  });
+
+  it("asks before adding a duplicate after a restart", async () => {
+    const { booking, device } = await exportBooking();
+    await restartApp(device, { route: `/bookings/${booking.id}` });
+
+    await pressControl("Add to calendar");
+
+    expect(screen.getByText("Add it again?")).toBeOnTheScreen();
+    expect(device.calendarEvents).toHaveLength(1);
+  });
 });
 
 it("shares the receipt as a PDF", async () => {

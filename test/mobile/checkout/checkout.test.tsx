@@ -140,17 +140,25 @@ describe("terms", () => {
 });
 
 describe("failures", () => {
-  it("names the taken slot and keeps the other one", async () => {
+  async function payForTakenMorningAndFreeEvening() {
     const ownedOffice = await openNewOffice(server);
     await bookPeriods("Morning", "Evening");
     await screen.findByLabelText("Total: R$495.00");
     await blockPeriods(ownedOffice, "2027-03-09", ["morning"]);
-
     await submitPayment();
+  }
+
+  it("names the slot that was taken during checkout", async () => {
+    await payForTakenMorningAndFreeEvening();
 
     expect(await screen.findByText("This period was just taken")).toBeOnTheScreen();
     expect(screen.getByText(/^Tue, Mar 9 · Morning/)).toBeOnTheScreen();
-    expect(screen.getByLabelText("Total: R$275.00")).toBeOnTheScreen();
+  });
+
+  it("quotes R$275.00 for the slot that remains free", async () => {
+    await payForTakenMorningAndFreeEvening();
+
+    expect(await screen.findByLabelText("Total: R$275.00")).toBeOnTheScreen();
   });
 
   it("leads back to Search when the office is paused during checkout", async () => {

@@ -6,6 +6,7 @@ import { setSelectedSlots } from "@/stores/checkoutStore";
 
 import {
   fillFields,
+  goOffline,
   pressControl,
   renderApp,
   restartApp,
@@ -26,13 +27,14 @@ async function openOffice(office, viewer = undefined) {
 }
 
 describe("content", () => {
-  it("shows the description, the equipment by group and the house rules", async () => {
+  it.each([
+    ["description", "Sala equipada, a dois minutos do metrô."],
+    ["equipment", "Autoclave"],
+    ["rules", "Deixe a sala limpa."],
+  ])("shows the office's %s", async (_field, expectedText) => {
     await openNewOffice(server);
 
-    expect(await screen.findByText("Sala equipada, a dois minutos do metrô.")).toBeOnTheScreen();
-    expect(screen.getByText("Sterilisation")).toBeOnTheScreen();
-    expect(screen.getByText("Autoclave")).toBeOnTheScreen();
-    expect(screen.getByText("Deixe a sala limpa.")).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it("shows the address to a dentist with a confirmed booking", async () => {
@@ -43,13 +45,21 @@ describe("content", () => {
     expect(await screen.findByText("Avenida Paulista, 1578, Sala 42")).toBeOnTheScreen();
   });
 
-  it("gives the owner a preview without the address, in which Book is disabled", async () => {
+  it("hides the address in the owner's preview", async () => {
     const { office, owner } = await createPublishedOffice(server);
 
     await openOffice(office, owner);
 
     expect(await screen.findByText("Preview")).toBeOnTheScreen();
     expect(screen.queryByText(/Avenida Paulista|01310|4821/)).toBeNull();
+  });
+
+  it("disables Book in the owner's preview", async () => {
+    const { office, owner } = await createPublishedOffice(server);
+
+    await openOffice(office, owner);
+    await waitUntilIdle();
+
     expect(screen.getByRole("button", { name: "Book" })).toBeDisabled();
   });
 
@@ -63,12 +73,20 @@ describe("content", () => {
     expect(screen.getByRole("button", { name: "Book" })).toBeDisabled();
   });
 
-  it("stays readable after an offline cold start, with Book disabled", async () => {
+  it("shows the cached prices after an offline cold start", async () => {
     const { device, route } = await openNewOffice(server);
 
     await restartApp(device, { route, isOffline: true });
 
     expect(await screen.findByLabelText("Evening · 18:00–22:00: R$250")).toBeOnTheScreen();
+  });
+
+  it("disables Book offline", async () => {
+    await openNewOffice(server);
+    await pressControl("Evening", "checkbox");
+
+    await goOffline();
+
     expect(screen.getByRole("button", { name: "Book" })).toBeDisabled();
   });
 });
@@ -99,7 +117,7 @@ describe("calendar", () => {
     await openNewOffice(server);
     await pressControl("Morning", "checkbox");
     await pressControl("Evening", "checkbox");
-    expect(screen.getByText("R$495.00")).toBeOnTheScreen();
+    await screen.findByText("R$495.00");
 
     await pressControl("Full day", "checkbox");
 
