@@ -1,4 +1,4 @@
-import { endpoints } from "@meumocho/contracts";
+import { endpoints, type Media } from "@meumocho/contracts";
 import type { Database } from "@meumocho/server/db/database";
 import { listMediaRows } from "@meumocho/server/modules/media/mediaRows";
 
@@ -11,10 +11,15 @@ export interface SeededOffice {
   owner: SeedClient;
 }
 
-async function uploadFile({ id, owner }: SeededOffice, file: Buffer): Promise<void> {
+function uploadFile({ id, owner }: SeededOffice, file: Buffer, subpath = ""): Promise<unknown> {
   const form = new FormData();
   form.set("file", new Blob([new Uint8Array(file)]));
-  await sendRequest(owner, "post", `/offices/${id}/media`, form);
+  return sendRequest(owner, "post", `/offices/${id}/media${subpath}`, form);
+}
+
+async function uploadVideo(office: SeededOffice): Promise<void> {
+  const video = (await uploadFile(office, await readSeedVideo())) as Media;
+  await uploadFile(office, await readSeedPhoto("treatment", 0), `/${video.id}/thumbnail`);
 }
 
 async function uploadRoomPhotos(office: SeededOffice, officeIndex: number): Promise<void> {
@@ -46,7 +51,7 @@ export async function seedOffice(
   const office = { id, owner };
   await uploadFile(office, await readSeedPhoto("treatment", officeIndex));
   await addRoomPhotos(office, officeIndex);
-  if (officeIndex === 0) await uploadFile(office, await readSeedVideo());
+  if (officeIndex === 0) await uploadVideo(office);
 
   if (schedule) {
     await callEndpoint(owner, endpoints.replaceSchedule, { params: { id }, body: schedule });
