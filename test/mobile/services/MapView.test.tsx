@@ -15,6 +15,7 @@ jest.mock("react-native-maps", () => ({
 
 const COORDINATE = { latitude: -23, longitude: -46 };
 const NATIVE_REGION = { ...COORDINATE, latitudeDelta: 2, longitudeDelta: 1 };
+const INITIAL_REGION = { lat: -20, lng: -40, latDelta: 1, lngDelta: 1 };
 const MARKER = { id: "office-1", lat: -23, lng: -46, label: "R$200", isSelected: false };
 
 function renderMap(
@@ -24,9 +25,8 @@ function renderMap(
 ) {
   jest.replaceProperty(Platform, "OS", os);
   Constants.expoConfig!.extra = { hasIosMapsKey };
-  const initialRegion = { lat: -20, lng: -40, latDelta: 1, lngDelta: 1 };
   render(
-    <MapView accessibilityLabel="Map" initialRegion={initialRegion} isDark={false} {...props} />,
+    <MapView accessibilityLabel="Map" initialRegion={INITIAL_REGION} isDark={false} {...props} />,
   );
   return screen.getByLabelText("Map");
 }
@@ -73,6 +73,42 @@ it("reports the id of a pressed marker", () => {
   fireEvent.press(screen.getByLabelText("Sala 1"));
 
   expect(onMarkerPress).toHaveBeenCalledWith("office-1");
+});
+
+describe("native markers, which Android can only append", () => {
+  function createMap(ids: string, selectedId?: string) {
+    const markers = [...ids].map((id) => ({
+      ...MARKER,
+      id,
+      accessibilityLabel: id,
+      isSelected: id === selectedId,
+    }));
+    return (
+      <MapView accessibilityLabel="Map" initialRegion={INITIAL_REGION} isDark markers={markers} />
+    );
+  }
+
+  /** For each native marker after the update, whether it was mounted before. */
+  function listIsRetained(firstMap, secondMap) {
+    const listMarkers = () => screen.getAllByLabelText(/^[a-z]$/, { includeHiddenElements: true });
+    render(firstMap);
+    const firstMarkers = listMarkers();
+    screen.rerender(secondMap);
+    return listMarkers().map((marker) => firstMarkers.includes(marker));
+  }
+
+  it("are replaced only at the last index when the selection changes", () => {
+    expect(listIsRetained(createMap("abc", "a"), createMap("abc", "b"))).toEqual([
+      true,
+      true,
+      true,
+      false,
+    ]);
+  });
+
+  it("are all replaced when one is inserted in the middle", () => {
+    expect(listIsRetained(createMap("ac"), createMap("abc"))).toEqual([false, false, false]);
+  });
 });
 
 it("reports the coordinates of a map press", () => {

@@ -1,5 +1,5 @@
 import Constants from "expo-constants";
-import { type ComponentRef, type ReactNode, useImperativeHandle, useRef } from "react";
+import { type ComponentRef, Fragment, type ReactNode, useImperativeHandle, useRef } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import NativeMapView, {
   type Details,
@@ -33,11 +33,18 @@ function toNativeRegion(region: MapRegion): Region {
 interface LabelledMarkerProps {
   marker: MapMarker;
   isDark: boolean;
-  onPress: () => void;
+  /** The copy of the selected marker that is drawn over it. */
+  isHighlight?: boolean;
+  onPress: MapViewProps["onMarkerPress"];
 }
 
 /** Google Maps draws a marker from a snapshot, taken here once the label has its layout. */
-function LabelledMarker({ marker, isDark, onPress }: LabelledMarkerProps): ReactNode {
+function LabelledMarker({
+  marker,
+  isDark,
+  isHighlight = false,
+  onPress,
+}: LabelledMarkerProps): ReactNode {
   const markerRef = useRef<ComponentRef<typeof Marker>>(null);
   return (
     <Marker
@@ -45,14 +52,48 @@ function LabelledMarker({ marker, isDark, onPress }: LabelledMarkerProps): React
       accessibilityRole="button"
       accessibilityLabel={marker.accessibilityLabel}
       accessibilityState={{ selected: marker.isSelected }}
+      accessibilityElementsHidden={isHighlight}
       coordinate={toLatLng(marker)}
       anchor={{ x: 0.5, y: 0.5 }}
-      zIndex={marker.isSelected ? 1 : 0}
+      zIndex={isHighlight ? 1 : 0}
       tracksViewChanges={false}
-      onPress={onPress}
+      onPress={() => onPress?.(marker.id)}
     >
-      <MarkerLabel marker={marker} isDark={isDark} onLayout={() => markerRef.current?.redraw()} />
+      <MarkerLabel
+        marker={{ ...marker, isSelected: isHighlight }}
+        isDark={isDark}
+        onLayout={() => markerRef.current?.redraw()}
+      />
     </Marker>
+  );
+}
+
+/**
+ * On Android, react-native-maps 1.27 overwrites the marker at the index of an inserted one
+ * (`features.set` in MapView.java), so a marker may only be appended. A changed list therefore
+ * remounts every marker, and a changed selection remounts only the last child.
+ */
+function MarkerList({
+  markers = [],
+  isDark,
+  onMarkerPress,
+}: Pick<MapViewProps, "markers" | "isDark" | "onMarkerPress">): ReactNode {
+  const selectedMarker = markers.find((marker) => marker.isSelected);
+  return (
+    <Fragment key={markers.map(({ id, label }) => `${id}:${label}`).join()}>
+      {markers.map((marker) => (
+        <LabelledMarker key={marker.id} marker={marker} isDark={isDark} onPress={onMarkerPress} />
+      ))}
+      {selectedMarker && (
+        <LabelledMarker
+          key={selectedMarker.id}
+          marker={selectedMarker}
+          isDark={isDark}
+          isHighlight
+          onPress={onMarkerPress}
+        />
+      )}
+    </Fragment>
   );
 }
 
@@ -62,7 +103,7 @@ export function MapView({
   accessibilityLabel,
   initialRegion,
   isDark,
-  markers = [],
+  markers,
   pin,
   onMarkerPress,
   onMapPress,
@@ -118,15 +159,7 @@ export function MapView({
         onPoiClick={({ nativeEvent }) => onMapPress?.(toCoordinates(nativeEvent.coordinate))}
         onRegionChangeComplete={handleRegionChangeComplete}
       >
-        {markers.map((marker) => (
-          <LabelledMarker
-            // A change of appearance remounts the marker, which takes a new snapshot.
-            key={`${marker.id}:${marker.label}:${marker.isSelected}`}
-            marker={marker}
-            isDark={isDark}
-            onPress={() => onMarkerPress?.(marker.id)}
-          />
-        ))}
+        <MarkerList markers={markers} isDark={isDark} onMarkerPress={onMarkerPress} />
         {pin && (
           <Marker
             draggable
