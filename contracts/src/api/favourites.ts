@@ -1,16 +1,34 @@
+import { z } from "zod";
+
 import { createPageSchema, idParamsSchema, pageQuerySchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 import { officeCardSchema } from "./search";
+
+const cardFields = officeCardSchema.shape;
+
+/** While an office is paused, its owner can clear the address and the prices. */
+const favouriteCardSchema = officeCardSchema.extend({
+  neighbourhood: cardFields.neighbourhood.nullable(),
+  city: cardFields.city.nullable(),
+  uf: cardFields.uf.nullable(),
+  lat: cardFields.lat.nullable(),
+  lng: cardFields.lng.nullable(),
+  lowestPriceCents: cardFields.lowestPriceCents.nullable(),
+  lowestPricePeriod: cardFields.lowestPricePeriod.nullable(),
+  isBookable: z.boolean().describe("If true, the address and price fields are not null"),
+});
+
+export type FavouriteCard = z.output<typeof favouriteCardSchema>;
 
 export const favouriteEndpoints = {
   listFavourites: {
     method: "get",
     path: "/me/favourites",
-    summary: "List the user's favourite offices that are bookable, last added first",
+    summary: "List the user's favourite offices, last added first",
     access: "user",
     query: pageQuerySchema,
     status: 200,
-    response: createPageSchema(officeCardSchema),
+    response: createPageSchema(favouriteCardSchema),
   },
   addFavourite: {
     method: "put",

@@ -26,6 +26,12 @@ const citySuggestionSchema = z.object({
   isStateCentre: z.boolean().meta({ description: "lat and lng locate only the state" }),
 });
 
+const locationSuggestionSchema = z.object({
+  city: z.string(),
+  uf: ufSchema,
+  neighbourhood: z.string().nullable().meta({ description: "Null for a whole city" }),
+});
+
 const addressSuggestionSchema = z.object({
   street: z.string(),
   neighbourhood: z.string(),
@@ -39,6 +45,7 @@ const addressSuggestionSchema = z.object({
 export type CityQuery = z.output<typeof cityQuerySchema>;
 export type AddressQuery = z.output<typeof addressQuerySchema>;
 export type CitySuggestion = z.output<typeof citySuggestionSchema>;
+export type LocationSuggestion = z.output<typeof locationSuggestionSchema>;
 export type AddressSuggestion = z.output<typeof addressSuggestionSchema>;
 
 export const locationEndpoints = {
@@ -50,6 +57,15 @@ export const locationEndpoints = {
     query: cityQuerySchema,
     status: 200,
     response: createPageSchema(citySuggestionSchema),
+  },
+  listLocations: {
+    method: "get",
+    path: "/locations",
+    summary: "Suggest cities, and neighbourhoods that have offices, for a partly typed name",
+    access: "user",
+    query: cityQuerySchema,
+    status: 200,
+    response: createPageSchema(locationSuggestionSchema),
   },
   listAddresses: {
     method: "get",

@@ -58,6 +58,7 @@ const EXPECTED_STATUSES = {
   confirmEmail: [401, 422],
 
   listCities: [401, 200],
+  listLocations: [401, 200],
   listAddresses: [401, 200],
   searchOffices: [401, 200],
   getOffice: [401, 200],

@@ -35,6 +35,7 @@ describe("search cards", () => {
         coverUrl: office.media[0].thumbnailUrl,
         coverThumbhash: office.media[0].thumbhash,
         lowestPriceCents: 20_000,
+        lowestPricePeriod: "morning",
         ratingAvg: null,
         ratingCount: 0,
         distanceMeters: null,
@@ -103,6 +104,30 @@ describe("search filters", () => {
     expect(cards.map((card) => card.city).sort()).toEqual(expectedCities);
   });
 
+  it.each(["Jardim América", "JARDIM AMERICA", "jd. america"])(
+    "matches neighbourhood=%s in its city, in any spelling",
+    async (neighbourhood) => {
+      const { owner } = await createPublishedOffice(server, {
+        title: "A",
+        neighbourhood: "Jd América",
+      });
+      await createPublishedOffice(server, { owner, neighbourhood: "Jardim América", ...CAMPINAS });
+      await createPublishedOffice(server, { owner });
+
+      expect(await searchTitles(dentist, { city: "São Paulo", neighbourhood })).toEqual(["A"]);
+    },
+  );
+
+  it.each([
+    ["city=Parati&uf=RJ", true],
+    ["city=Recife&uf=SP", true],
+    ["city=Recife", false],
+  ])("answers %s with isCityUnknown %s", async (query, isCityUnknown) => {
+    const { body } = await dentist.get(`/offices?${query}`);
+
+    expect(body).toEqual({ items: [], nextCursor: null, isCityUnknown });
+  });
+
   it("matches Rio Branco in both AC and MT when no UF is given", async () => {
     await createPublishedOffice(server, RIO_BRANCO);
     await createPublishedOffice(server, { ...RIO_BRANCO, uf: "MT", lat: -15.24, lng: -58.12 });
@@ -127,7 +152,7 @@ describe("search filters", () => {
 
     const cards = await searchOffices(
       dentist,
-      "uf=&city=&date=&endDate=&period=&equipment=&lat=&lng=",
+      "uf=&city=&date=&endDate=&period=&equipment=&lat=&lng=&neighbourhood=&maxPriceCents=&sort=",
     );
 
     expect(cards).toMatchObject([{ distanceMeters: null }]);
@@ -145,6 +170,11 @@ describe("search filters", () => {
     ["lat=south&lng=0", "lat", "invalid"],
     ["north=0&south=-1&east=0", "west", "required"],
     ["north=-2&south=-1&east=0&west=-1", "north", "invalid"],
+    ["neighbourhood=Centro", "city", "required"],
+    ["sort=distance", "lat", "required"],
+    ["sort=newest", "sort", "invalid"],
+    ["maxPriceCents=199.9", "maxPriceCents", "invalid"],
+    ["maxPriceCents=3000000000", "maxPriceCents", "too_large"],
     ["limit=101", "limit", "too_large"],
   ])("refuses %s with %s: %s", async (query, field, code) => {
     const { body } = await dentist.get(`/offices?${query}`);

@@ -82,6 +82,7 @@ describe("search order", () => {
 
 describe.each([
   ["rating", {}],
+  ["price", { sort: "price" }],
   ["distance", PRACA_DA_SE],
 ])("paging by %s", (order, query) => {
   it("returns each of 7 offices once, across two groups of ties", async () => {

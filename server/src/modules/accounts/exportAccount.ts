@@ -62,7 +62,7 @@ async function exportOffices(db: Database, { user, origin }: Viewer): Promise<Ex
     media: mediaRows.map((row) => toMedia(row, origin)),
     periodPrices: await db
       .selectFrom("periodPrices")
-      .selectAll()
+      .select(["officeId", "period", "priceCents"])
       .where("officeId", "in", officeIds)
       .execute(),
     blocks: await db

@@ -16,18 +16,17 @@ function isClosedBySchedule(weekday: RawBuilder<number>): RawBuilder<SqlBool> {
 
 /**
  * The one definition of availability, for both calendars, search and booking: a slot has a price,
- * and none of its base periods is closed or occupied. The booking window is the caller's concern.
+ * and none of its base periods is closed or occupied. The caller applies the booking window.
  *
- * This is a subquery of the available slots on `dates`, for the enclosing query's `offices` row.
+ * A subquery of the available `dates` for the enclosing query's `offices` and `prices` rows.
  */
-export function selectAvailableSlots(dates: string[]): RawBuilder<Slot> {
+export function selectAvailableDates(dates: string[]): RawBuilder<{ date: string }> {
   const sortedDates = dates.toSorted();
   const holidays = dates.filter((date) => getHolidayName(date) !== null);
   // With `offset 0` this stays a subquery, so `not in` reads an office's occupancies once and hashes them.
   return sql`(
-    select days.date, prices.period
+    select days.date
     from unnest(${dates}::date[]) as days (date)
-    join period_prices as prices on prices.office_id = offices.id
     where not (offices.closed_on_holidays and days.date = any (${holidays}::date[]))
       and not ${isClosedBySchedule(sql`date_part('isodow', days.date)::integer`)}
       and (days.date, prices.period) not in (
@@ -40,13 +39,10 @@ export function selectAvailableSlots(dates: string[]): RawBuilder<Slot> {
   )`;
 }
 
-/** A subquery of the periods that the `offices` row has priced, once per weekday that is open. */
-export function selectScheduledPeriods(): RawBuilder<{ period: Period }> {
-  return sql`(
-    select prices.period
-    from generate_series(1, 7) as weekday
-    join period_prices as prices on prices.office_id = offices.id
-    where not ${isClosedBySchedule(sql`weekday`)}
+/** True if the weekly schedule of the `offices` row opens `prices.period` on some weekday. */
+export function isScheduled(): RawBuilder<SqlBool> {
+  return sql`exists (
+    select from generate_series(1, 7) as weekday where not ${isClosedBySchedule(sql`weekday`)}
   )`;
 }
 
@@ -58,8 +54,9 @@ export async function getAvailablePeriodsByDate(
 ): Promise<Map<string, Period[]>> {
   const slots = await db
     .selectFrom("offices")
-    .crossJoinLateral(selectAvailableSlots(dates).as("slots"))
-    .select(["slots.date", "slots.period"])
+    .innerJoin("periodPrices as prices", "prices.officeId", "offices.id")
+    .crossJoinLateral(selectAvailableDates(dates).as("days"))
+    .select(["days.date", "prices.period"])
     .where("offices.id", "=", officeId)
     .execute();
   const slotKeys = new Set(slots.map(({ date, period }) => `${date} ${period}`));

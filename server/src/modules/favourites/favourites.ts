@@ -1,38 +1,45 @@
-import type { OfficeCard, Page, PageQuery } from "@meumocho/contracts";
+import type { FavouriteCard, Page, PageQuery } from "@meumocho/contracts";
 import { sql } from "kysely";
 
 import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
 import { createNotFoundError } from "../../http/problem";
-import { loadCardRows, selectListedOffices, toOfficeCard } from "../search/officeCards";
+import { isScheduled } from "../availability/availableSlots";
+import {
+  isOwnerUnblocked,
+  selectCardColumns,
+  selectLowestPrice,
+  toCard,
+  type CardRow,
+} from "../search/officeCards";
 
-/** An office that search hides, a paused one for example, is left out until search lists it again. */
+/** Keeps an office that is paused, but not one that is suspended or whose owner is deleted or blocked. */
 export async function listFavourites(
   { db }: Dependencies,
   userId: string,
   { cursor, limit }: PageQuery,
   origin: string,
-): Promise<Page<OfficeCard>> {
-  let pageQuery = selectListedOffices(db, userId)
-    .innerJoin("favourites", "favourites.officeId", "offices.id")
-    .select("favourites.createdAt as addedAt")
-    .where("favourites.userId", "=", userId)
-    .orderBy("favourites.createdAt", "desc")
-    .orderBy("favourites.officeId", "desc")
-    .limit(limit + 1);
-  const key = decodeCursor(cursor, instantKeySchema);
-  if (key) {
-    const [lastAddedAt, lastId] = key;
-    pageQuery = pageQuery.where(
-      sql<boolean>`(favourites.created_at, favourites.office_id) < (${lastAddedAt}, ${lastId})`,
-    );
-  }
+): Promise<Page<FavouriteCard>> {
+  const lastKey = decodeCursor(cursor, instantKeySchema);
+  const { rows } = await sql<CardRow<FavouriteCard> & { addedAt: Date }>`
+    select
+      ${selectCardColumns(userId)},
+      favourites.created_at as added_at,
+      offices.status = 'published' and owners.payout_account_status is not distinct from 'verified'
+        and lowest_price.period is not null as is_bookable
+    from favourites
+    join offices on offices.id = favourites.office_id
+    join users as owners on owners.id = offices.owner_id
+    left join lateral ${selectLowestPrice(isScheduled())} as lowest_price on true
+    where favourites.user_id = ${userId}
+      and offices.suspended_at is null and owners.deleted_at is null and ${isOwnerUnblocked(userId)}
+      ${lastKey ? sql`and (favourites.created_at, favourites.office_id) < (${sql.join(lastKey)})` : sql``}
+    order by favourites.created_at desc, favourites.office_id desc
+    limit ${limit + 1}`.execute(db);
 
-  const order = sql`added_at desc, id desc`;
-  const rows = await loadCardRows(db, pageQuery, { viewerId: userId, order });
-  const page = toPage(rows, limit, (row) => [row.addedAt, row.id]);
-  return { ...page, items: page.items.map((row) => toOfficeCard(row, origin)) };
+  const cards = rows.map((row) => ({ ...toCard(row, origin), distanceMeters: null }));
+  return toPage(cards, limit, (card) => [card.addedAt, card.id]);
 }
 
 export function addFavourite(

@@ -1,4 +1,10 @@
-import type { OwnOffice, Page, PageQuery } from "@meumocho/contracts";
+import {
+  hasBookablePeriod,
+  toSchedule,
+  type OwnOffice,
+  type Page,
+  type PageQuery,
+} from "@meumocho/contracts";
 import { sql } from "kysely";
 
 import { pickColumns } from "../../db/columnPolicy";
@@ -26,7 +32,9 @@ export async function listOwnOffices(
   }
 
   const offices = (await query.execute()).map((row): OwnOffice => {
-    const amounts = row.prices.map((price) => price.priceCents);
+    const amounts = row.prices
+      .filter((price) => hasBookablePeriod(toSchedule(row), [price]))
+      .map((price) => price.priceCents);
     return {
       ...pickColumns(row, OWN_OFFICE_COLUMNS),
       ...computeOfficeFields(row),

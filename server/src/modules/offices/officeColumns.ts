@@ -50,6 +50,7 @@ export const OFFICE_POLICIES = {
   requestHash: { visibleTo: "server", onDeletion: null, isCopied: false },
   // Generated columns, which follow their inputs.
   approximateVector: { visibleTo: "server", onDeletion: KEEP, isCopied: false },
+  neighbourhoodKey: { visibleTo: "server", onDeletion: KEEP, isCopied: false },
   ratingScore: { visibleTo: "server", onDeletion: KEEP, isCopied: false },
 } satisfies ColumnPolicies<Offices, { isCopied: boolean }>;
 

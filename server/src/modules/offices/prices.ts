@@ -1,6 +1,7 @@
 import { PERIODS, type Period, type PeriodPrice } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
+import type { Address } from "./address";
 
 export async function replacePrices(
   transaction: Transaction,
@@ -36,4 +37,17 @@ export async function changePrices(
     return priceCents ? [{ period, priceCents }] : [];
   });
   await replacePrices(transaction, officeId, [...keptPrices, ...newPrices]);
+}
+
+/** Search by price reads these copies. Call it after a published office's city or prices change. */
+export async function copyLocationToPrices(
+  transaction: Transaction,
+  officeId: string,
+  { uf, cityCode }: Address,
+): Promise<void> {
+  await transaction
+    .updateTable("periodPrices")
+    .set({ uf, cityCode })
+    .where("officeId", "=", officeId)
+    .execute();
 }

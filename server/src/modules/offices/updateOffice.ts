@@ -12,7 +12,7 @@ import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { applyAddressChanges, isSameAddress, type Address } from "./address";
 import { computeOfficeFields, hasActiveFutureBookings, selectOffices } from "./officeRows";
-import { changePrices, replacePrices } from "./prices";
+import { changePrices, copyLocationToPrices, replacePrices } from "./prices";
 
 const NEXT_STATUS: Record<OfficeStatus, OfficeStatus> = {
   draft: "published",
@@ -108,5 +108,6 @@ export function updateOffice(
       .set({ ...changes, ...address, ...applyScheduleChanges(office, scheduleChanges), equipment })
       .where("id", "=", officeId)
       .execute();
+    await copyLocationToPrices(transaction, officeId, address);
   });
 }

@@ -1,107 +1,60 @@
-import type { OfficeCard, Period, Uf } from "@meumocho/contracts";
-import { sql, type Expression, type SelectQueryBuilder } from "kysely";
+import { PERIODS, type FavouriteCard, type Period } from "@meumocho/contracts";
+import { sql, type Expression, type RawBuilder, type SqlBool } from "kysely";
 
-import type { Database } from "../../db/database";
-import type { OfficeRow } from "../../db/locks";
-import type { DB } from "../../db/schema";
 import { selectCover, toCoverFields, type Cover } from "../media/cover";
 import { getAverageRating } from "../offices/averageRating";
-import { hasRow } from "./hasRow";
 
-/** The public columns of a published office. The exact point is never among them. */
-export interface ListedOffice {
-  id: string;
-  title: string;
-  neighbourhood: string;
-  city: string;
-  uf: Uf;
-  lat: number;
-  lng: number;
+type ComputedFields = Pick<FavouriteCard, "coverUrl" | "coverThumbhash" | "ratingAvg">;
+
+interface ComputedFieldInputs {
+  cover: Cover | null;
   ratingSum: number;
   ratingCount: number;
 }
 
-export type ListedOfficesQuery = SelectQueryBuilder<DB, "offices", ListedOffice>;
-type PublishedOfficesQuery = SelectQueryBuilder<DB, "offices", OfficeRow>;
+/** A row of `selectCardColumns`. */
+export type CardRow<Card> = Omit<Card, keyof ComputedFields | "distanceMeters"> &
+  ComputedFieldInputs;
 
-interface CardDetails {
-  cover: Cover | null;
-  lowestPriceCents: number;
-  isFavourite: boolean;
+/**
+ * A lateral subquery of the cheapest `prices` row of the `offices` row that meets `condition`.
+ * Equal prices resolve to the first of `PERIODS`.
+ */
+export function selectLowestPrice(
+  condition: Expression<SqlBool>,
+): RawBuilder<{ period: Period; priceCents: number }> {
+  return sql`(
+    select prices.period, prices.price_cents
+    from period_prices as prices
+    where prices.office_id = offices.id and ${condition}
+    order by prices.price_cents, array_position(${PERIODS}::text[], prices.period)
+    limit 1
+  )`;
 }
 
-interface CardOptions {
-  viewerId: string;
-  /** The period whose price the cards show, in place of the lowest. */
-  period?: Period | null;
-  /** The final `order by`, over the columns of the page query. */
-  order: Expression<unknown>;
+/** The allow-list of a card's columns, over `offices` and `lowest_price`. It has no exact point. */
+export function selectCardColumns(viewerId: string): RawBuilder<unknown> {
+  return sql`
+    offices.id, offices.title, offices.neighbourhood, offices.city, offices.uf,
+    offices.approximate_lat as lat, offices.approximate_lng as lng,
+    offices.rating_sum, offices.rating_count,
+    lowest_price.price_cents as lowest_price_cents, lowest_price.period as lowest_price_period,
+    ${selectCover(sql.ref("offices.id"))} as cover,
+    exists (
+      select from favourites where user_id = ${viewerId} and office_id = offices.id
+    ) as is_favourite`;
 }
 
-export function selectPublishedOffices(db: Database): PublishedOfficesQuery {
-  return db.selectFrom("offices").selectAll().where("status", "=", "published");
+/** False for an office whose owner `viewerId` has blocked. */
+export function isOwnerUnblocked(viewerId: string): RawBuilder<SqlBool> {
+  return sql`offices.owner_id <> all (
+    array(select blocked_id from user_blocks where blocker_id = ${viewerId})
+  )`;
 }
 
-/** Those of `publishedOffices` whose owner is verified, and is not blocked by the viewer. */
-export function selectListedOffices(
-  db: Database,
-  viewerId: string,
-  publishedOffices = selectPublishedOffices(db),
-): ListedOfficesQuery {
-  const isOwnerVerified = hasRow(
-    sql`users where users.id = offices.owner_id and payout_account_status = 'verified'`,
-  );
-  const blockedIds = sql`array(select blocked_id from user_blocks where blocker_id = ${viewerId})`;
-  return db
-    .selectFrom(publishedOffices.as("offices"))
-    .select(["id", "title", "neighbourhood", "city", "uf", "ratingSum", "ratingCount"])
-    .select(["approximateLat as lat", "approximateLng as lng"])
-    .where(isOwnerVerified)
-    .where(sql<boolean>`owner_id <> all (${blockedIds})`)
-    .$castTo<ListedOffice>();
-}
-
-/** Runs `pageQuery`, and reads the cover, price and favourite mark for its rows alone. */
-export async function loadCardRows<Row extends ListedOffice>(
-  db: Database,
-  pageQuery: Expression<Row>,
-  { viewerId, period, order }: CardOptions,
-): Promise<(Row & CardDetails)[]> {
-  const { rows } = await sql<Row & CardDetails>`
-    select
-      page.*,
-      ${selectCover(sql.ref("page.id"))} as cover,
-      (
-        select price_cents from period_prices
-        where office_id = page.id ${period ? sql`and period = ${period}` : sql``}
-        order by price_cents limit 1
-      ) as lowest_price_cents,
-      exists (
-        select from favourites where user_id = ${viewerId} and office_id = page.id
-      ) as is_favourite
-    from ${pageQuery} as page
-    order by ${order}`.execute(db);
-  return rows;
-}
-
-export function toOfficeCard(
-  row: ListedOffice & CardDetails,
+export function toCard<Row extends ComputedFieldInputs>(
+  row: Row,
   origin: string,
-  distanceMeters: number | null = null,
-): OfficeCard {
-  return {
-    id: row.id,
-    title: row.title,
-    neighbourhood: row.neighbourhood,
-    city: row.city,
-    uf: row.uf,
-    lat: row.lat,
-    lng: row.lng,
-    lowestPriceCents: row.lowestPriceCents,
-    ratingAvg: getAverageRating(row),
-    ratingCount: row.ratingCount,
-    distanceMeters,
-    isFavourite: row.isFavourite,
-    ...toCoverFields(row.cover, origin),
-  };
+): Row & ComputedFields {
+  return { ...row, ...toCoverFields(row.cover, origin), ratingAvg: getAverageRating(row) };
 }
