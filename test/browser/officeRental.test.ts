@@ -51,7 +51,7 @@ async function publishOffice(driver) {
 /** Returns the path of the booking, which the app and the API share. */
 async function bookAfternoonByPix({ page, t, fillField, pressControl }) {
   await pressControl(t("search:bar.label"));
-  await fillField(t("search:filters.city"), "sao paulo");
+  await fillField(t("search:filters.location"), "sao paulo");
   await pressControl("São Paulo - SP");
   await pressControl(t("search:filters.apply"));
   await page.getByText(TITLE).click();

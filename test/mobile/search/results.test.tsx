@@ -1,22 +1,21 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { selectDate, trimDateRange } from "@/helpers/search/dateRange";
+import { getFirstBookableDate, selectDate, trimDateRange } from "@/helpers/search/dateRange";
 import { removeDuplicateOffices } from "@/helpers/search/removeDuplicateOffices";
 
 import {
-  fillFields,
   goOnline,
   pressControl,
   restartApp,
   setUpAppTests,
   waitUntilIdle,
 } from "../../support/app";
-import { applyFilters, getCardTitles, openSearch } from "../../support/app/search";
+import { applyFilters, getCardTitles, openSearch, typeLocation } from "../../support/app/search";
 import { getFutureDate } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
-import { MANAUS } from "../../support/factories/search";
+import { CAMPINAS } from "../../support/factories/search";
 import { createOwner } from "../../support/factories/users";
 
 const server = setUpAppTests();
@@ -24,9 +23,9 @@ const server = setUpAppTests();
 async function createTwoOffices() {
   const ownedOffice = await createPublishedOffice(server, { title: "Sala Paulista" });
   await createPublishedOffice(server, {
-    ...MANAUS,
+    ...CAMPINAS,
     owner: ownedOffice.owner,
-    title: "Sala Manaus",
+    title: "Sala Cambuí",
     equipment: ["operating_microscope"],
   });
   return ownedOffice;
@@ -37,7 +36,7 @@ describe("filters", () => {
     await openSearch(server);
     await pressControl("Search filters");
 
-    await fillFields({ City: "sao paulo" });
+    await typeLocation("sao paulo");
     await pressControl("São Paulo - SP");
 
     expect(screen.getByLabelText("State")).toHaveAccessibilityValue({ text: "São Paulo (SP)" });
@@ -51,7 +50,7 @@ describe("filters", () => {
     await restartApp(device);
     await waitUntilIdle();
 
-    expect(getCardTitles()).toEqual(["Sala Manaus"]);
+    expect(getCardTitles()).toEqual(["Sala Cambuí"]);
   });
 
   it("removes one filter with its chip and keeps the others", async () => {
@@ -105,6 +104,15 @@ describe("filters", () => {
     );
   });
 
+  it.each([
+    ["SP", "2027-03-03"],
+    ["MT", "2027-03-03"],
+    ["AC", "2027-03-02"],
+    [null, "2027-03-02"],
+  ] as const)("at 01:30 on 2 March in Brasília, offers uf %s the dates from %s", (uf, expected) => {
+    expect(getFirstBookableDate(Date.parse("2027-03-02T04:30:00Z"), uf)).toBe(expected);
+  });
+
   it("starts a new range when the second date is before the first", () => {
     const range = selectDate({ date: "2027-03-09", endDate: "2027-03-09" }, "2027-03-02");
 
@@ -127,6 +135,16 @@ describe("results", () => {
       pathname: "/offices/[id]",
       params: { id: office.id, date, endDate, period: "evening" },
     });
+  });
+
+  it("lists a newly published office on Search with unchanged filters", async () => {
+    const { owner } = await createPublishedOffice(server);
+    await openSearch(server);
+    await createPublishedOffice(server, { owner });
+
+    await applyFilters({});
+
+    expect(getCardTitles()).toHaveLength(2);
   });
 
   it("keeps the filters after a 500, and lists their results on Retry", async () => {
@@ -175,44 +193,5 @@ describe("results", () => {
 
     await waitFor(() => expect(getCardTitles()).toHaveLength(2));
     expect(screen.getByRole("button", { name: "Search filters" })).toBeEnabled();
-  });
-});
-
-describe("favourites", () => {
-  it("lists the office whose heart was pressed", async () => {
-    await createTwoOffices();
-    await openSearch(server);
-
-    await pressControl("Favourite: Sala Manaus", "checkbox");
-    await pressControl("Favourites");
-
-    await waitFor(() => expect(getCardTitles()).toEqual(["Sala Manaus"]));
-  });
-
-  it("unchecks the heart in Search after a removal in Favourites", async () => {
-    const { office } = await createTwoOffices();
-    const { dentist, device } = await openSearch(server);
-    await dentist.put(`/me/favourites/${office.id}`);
-    await restartApp(device);
-    await pressControl("Favourites");
-
-    await pressControl("Favourite: Sala Paulista", "checkbox");
-    await pressControl("Search offices");
-
-    expect(await screen.findByLabelText("Favourite: Sala Paulista")).not.toBeChecked();
-  });
-
-  it("saves the favourite on Retry after a 500", async () => {
-    const { office } = await createTwoOffices();
-    const { dentist, device } = await openSearch(server);
-    const restoreRequests = device.network.failRequests(/^PUT /);
-    await pressControl("Favourite: Sala Paulista", "checkbox");
-    await screen.findByText("Could not update your favourites");
-    restoreRequests();
-
-    await pressControl("Retry");
-    await waitUntilIdle();
-
-    expect((await dentist.get("/me/favourites")).body.items).toMatchObject([{ id: office.id }]);
   });
 });

@@ -35,7 +35,7 @@ it("does not render the search results while a city is typed", async () => {
   await pressControl("Search filters");
   clearRenderCount(PagedList);
 
-  await fillFields({ City: "santos" });
+  await fillFields({ "City or neighbourhood": "santos" });
   await screen.findByText("Santos - SP");
 
   expect(PagedList).not.toHaveBeenCalled();

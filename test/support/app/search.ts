@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import dayjs from "dayjs";
 
+import { createPublishedOffice } from "../factories/offices";
+import { CAMPINAS } from "../factories/search";
 import { createDentist } from "../factories/users";
 import { waitUntilIdle } from "./appProcess";
 import { fillFields, pressControl } from "./interactions";
@@ -24,6 +26,10 @@ async function pressDate(date: string) {
   await pressControl(name);
 }
 
+export function typeLocation(text: string) {
+  return fillFields({ "City or neighbourhood": text });
+}
+
 interface FilterInput {
   state?: string;
   city?: string;
@@ -40,7 +46,7 @@ export async function applyFilters({ state, city, dates, period, equipment = [] 
     await pressControl("State");
     await pressControl(state, "radio");
   }
-  if (city) await fillFields({ City: city });
+  if (city) await typeLocation(city);
   if (dates) {
     await pressControl("Dates");
     for (const date of dates) await pressDate(date);
@@ -57,4 +63,15 @@ export function getCardTitles() {
   return screen
     .queryAllByLabelText(/^Favourite: /)
     .map((heart) => heart.props.accessibilityLabel.replace("Favourite: ", ""));
+}
+
+export async function selectSort(option: string) {
+  await pressControl(/^Sort: /);
+  await pressControl(option, "radio");
+  await waitUntilIdle();
+}
+
+export async function createOfficesInTwoCities(server) {
+  const { owner } = await createPublishedOffice(server, { title: "Sala Cambuí", ...CAMPINAS });
+  await createPublishedOffice(server, { owner, title: "Sala Paulista" });
 }

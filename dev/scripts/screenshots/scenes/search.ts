@@ -9,7 +9,7 @@ export const searchScenes: Scene[] = [
     async run({ page, t, fillField, pressControl, saveScreenshot }) {
       await saveScreenshot("list");
       await pressControl(t("search:bar.label"));
-      await fillField(t("search:filters.city"), "sao p");
+      await fillField(t("search:filters.location"), "sao p");
       await page.getByRole("button", { name: "São Paulo - SP", exact: true }).waitFor();
       await saveScreenshot("cities");
       await pressControl("São Paulo - SP");
@@ -27,9 +27,33 @@ export const searchScenes: Scene[] = [
       await saveScreenshot("offline");
       await page.context().setOffline(false);
       await pressControl(t("search:bar.label"));
-      await fillField(t("search:filters.city"), "Borá");
+      await fillField(t("search:filters.location"), "Borá");
       await pressControl(t("search:filters.apply"));
       await saveScreenshot("empty");
+    },
+  },
+  {
+    name: "search-sort",
+    login: "dentist",
+    async run({ page, t, fillField, pressControl, saveScreenshot }) {
+      await pressControl(t("search:bar.label"));
+      await fillField(t("search:filters.location"), "Vila Mariana");
+      await page
+        .getByRole("button", { name: "Vila Mariana, São Paulo - SP", exact: true })
+        .waitFor();
+      await saveScreenshot("neighbourhoods");
+      await pressControl(t("search:filters.apply"));
+      await saveScreenshot("unknown-city");
+      await pressControl("Vila Mariana, São Paulo - SP");
+      await pressControl(t("search:bar.label"));
+      await pressControl(t("search:filters.clearLocation"));
+      await pressControl(/R\$\s?200$/, "radio");
+      await saveScreenshot("recent");
+      await pressControl(t("search:filters.apply"));
+      await pressControl(t("search:sort.current", { option: t("search:sort.options.rating") }));
+      await saveScreenshot("options");
+      await pressControl(t("search:sort.options.price"), "radio");
+      await saveScreenshot("by-price");
     },
   },
   {

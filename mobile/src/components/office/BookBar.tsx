@@ -2,7 +2,6 @@ import {
   calculatePriceBreakdown,
   type Office,
   type OwnBooking,
-  type Period,
   type Slot,
 } from "@meumocho/contracts";
 import type { ReactNode } from "react";
@@ -21,7 +20,7 @@ interface BookBarProps {
   isPreview: boolean;
   slots: Slot[];
   ownHold: OwnBooking | undefined;
-  searchedPeriod: Period | undefined;
+  lowestPriceCents: number | undefined;
   onBook(): void;
 }
 
@@ -30,7 +29,7 @@ export function BookBar({
   isPreview,
   slots,
   ownHold,
-  searchedPeriod,
+  lowestPriceCents,
   onBook,
 }: BookBarProps): ReactNode {
   const { t } = useTranslation("office");
@@ -42,13 +41,8 @@ export function BookBar({
     if (slots.length > 0) {
       return formatMoney(calculatePriceBreakdown(priceSlots(slots, prices)).totalCents);
     }
-    if (prices.length === 0) return undefined;
-    const lowestPriceCents = Math.min(...prices.map((price) => price.priceCents));
-    // The office's card in Search shows the price of the searched period.
-    const searchedPrice = prices.find(({ period }) => period === searchedPeriod);
-    return t("bar.from", {
-      price: formatCompactMoney(searchedPrice?.priceCents ?? lowestPriceCents),
-    });
+    if (lowestPriceCents === undefined) return undefined;
+    return t("bar.from", { price: formatCompactMoney(lowestPriceCents) });
   }
 
   function getCaption(): string {

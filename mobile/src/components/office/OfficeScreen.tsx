@@ -12,7 +12,7 @@ import {
   StackHeader,
 } from "@/components/ui";
 import { openCheckout } from "@/helpers/checkout/navigation";
-import { findOwnHold, type SlotFilter } from "@/helpers/office/availability";
+import { findLowestPriceCents, findOwnHold, type SlotFilter } from "@/helpers/office/availability";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useAvailability } from "@/hooks/office/useAvailability";
@@ -133,7 +133,9 @@ export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): React
         isPreview={isPreview}
         slots={selection.slots}
         ownHold={availability && findOwnHold(availability)}
-        searchedPeriod={slotFilter.period}
+        lowestPriceCents={
+          availability && findLowestPriceCents(availability, slotFilter, office.prices)
+        }
         onBook={handleBook}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { addDays, BOOKING_WINDOW_DAYS } from "@meumocho/contracts";
+import { addDays, BOOKING_WINDOW_DAYS, type Uf } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,10 +10,12 @@ import { useFirstBookableDate } from "@/hooks/search/useFirstBookableDate";
 
 interface DateRangeFieldProps {
   range: DateRange | null;
+  /** Its time zone sets the first date. */
+  uf: Uf | null;
   onChange(range: DateRange | null): void;
 }
 
-export function DateRangeField({ range, onChange }: DateRangeFieldProps): ReactNode {
+export function DateRangeField({ range, uf, onChange }: DateRangeFieldProps): ReactNode {
   const { t } = useTranslation("search");
   const rangeText = useDateRangeText(range);
   const [isOpen, setIsOpen] = useState(false);
@@ -50,15 +52,15 @@ export function DateRangeField({ range, onChange }: DateRangeFieldProps): ReactN
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={t("filters.dates")} isOpen={isOpen} onClose={handleClose} footer={footer}>
-        <RangeCalendar range={range} onChange={onChange} />
+        <RangeCalendar range={range} uf={uf} onChange={onChange} />
       </Sheet>
     </>
   );
 }
 
-function RangeCalendar({ range, onChange }: DateRangeFieldProps): ReactNode {
+function RangeCalendar({ range, uf, onChange }: DateRangeFieldProps): ReactNode {
   const { t } = useTranslation("search");
-  const firstDate = useFirstBookableDate();
+  const firstDate = useFirstBookableDate(uf);
   const [month, setMonth] = useState((range?.date ?? firstDate).slice(0, 7));
   const selectionHint = range?.date === range?.endDate ? "dates.endHint" : "dates.rangeHint";
 

@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui";
 import {
+  EMPTY_LOCATION,
   formatLocation,
   toggleEquipment,
   type Filters,
   type SearchArea,
 } from "@/helpers/search/filters";
 import { useDateRangeText } from "@/hooks/search/useDateRangeText";
+import { useFormatter } from "@/hooks/ui/useFormatter";
 import { updateFilters, updateSearchArea } from "@/stores/searchStore";
 
 interface FilterChipsProps {
@@ -21,7 +23,8 @@ interface FilterChipsProps {
 /** A removable chip for each active filter, then shortcuts to the periods while none is chosen. */
 export function FilterChips({ filters, area, isDisabled }: FilterChipsProps): ReactNode {
   const { t } = useTranslation(["search", "common"]);
-  const { dateRange, period, equipment } = filters;
+  const { formatCompactMoney } = useFormatter();
+  const { dateRange, period, maxPriceCents, equipment } = filters;
   const dateText = useDateRangeText(dateRange);
   const locationText = formatLocation(filters);
 
@@ -42,7 +45,12 @@ export function FilterChips({ filters, area, isDisabled }: FilterChipsProps): Re
 
   return (
     <>
-      {/* Equipment comes first, because SearchSummaryButton shows the other filters. */}
+      {/* The price and equipment come first, because SearchSummaryButton shows the others. */}
+      {maxPriceCents !== null &&
+        renderActiveFilter(
+          t("filters.priceLimit", { price: formatCompactMoney(maxPriceCents) }),
+          () => updateFilters({ maxPriceCents: null }),
+        )}
       {equipment.map((code) =>
         renderActiveFilter(t(`common:equipment.${code}`), () =>
           updateFilters({ equipment: toggleEquipment(equipment, code) }),
@@ -53,7 +61,7 @@ export function FilterChips({ filters, area, isDisabled }: FilterChipsProps): Re
       {dateText !== undefined &&
         renderActiveFilter(dateText, () => updateFilters({ dateRange: null }))}
       {locationText !== null &&
-        renderActiveFilter(locationText, () => updateFilters({ uf: null, city: null }))}
+        renderActiveFilter(locationText, () => updateFilters(EMPTY_LOCATION))}
       {area.bounds && renderActiveFilter(t("map.area"), () => updateSearchArea({ bounds: null }))}
       {period === null &&
         PERIODS.map((option) => (

@@ -1,4 +1,5 @@
 import { EQUIPMENT_BY_GROUP, EQUIPMENT_GROUPS, PERIODS } from "@meumocho/contracts";
+import { hashKey } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,27 +8,38 @@ import { Button, Chip, Sheet, Text } from "@/components/ui";
 import {
   countFilters,
   EMPTY_FILTERS,
+  hasCoordinates,
   toggleEquipment,
   type Filters,
 } from "@/helpers/search/filters";
-import { updateFilters } from "@/stores/searchStore";
+import type { OfficeSearch } from "@/hooks/search/useOfficeSearch";
+import { useFormatter } from "@/hooks/ui/useFormatter";
+import { clearFilters, updateFilters } from "@/stores/searchStore";
 
 import { DateRangeField } from "./DateRangeField";
 import { LocationFields } from "./LocationFields";
 
+const PRICE_LIMITS_CENTS = [10_000, 15_000, 20_000, 25_000, 30_000, 40_000, 60_000, 100_000];
+
 interface FilterSheetProps {
-  filters: Filters;
+  search: OfficeSearch;
   isOpen: boolean;
   onClose(): void;
 }
 
 /** Edits a draft, so the results change once, when the user searches. */
-export function FilterSheet({ filters, isOpen, onClose }: FilterSheetProps): ReactNode {
+export function FilterSheet({ search, isOpen, onClose }: FilterSheetProps): ReactNode {
   const { t } = useTranslation(["search", "common"]);
+  const { formatCompactMoney } = useFormatter();
+  const { filters, area, isUfFromCro, query } = search;
   const [changes, setChanges] = useState<Partial<Filters>>({});
   // Remounts LocationFields, which holds the typed city.
   const [clearCount, setClearCount] = useState(0);
-  const draft = { ...filters, ...changes };
+  const isCleared = clearCount > 0;
+  // The user did not choose the CRO's state, so it does not restrict a typed city.
+  const uf = isUfFromCro && changes.city ? null : filters.uf;
+  const draft = { ...filters, uf, ...changes };
+  const hasFilters = countFilters(draft) > 0 || (hasCoordinates(area) && !isCleared);
 
   function updateDraft(newChanges: Partial<Filters>): void {
     setChanges((previousChanges) => ({ ...previousChanges, ...newChanges }));
@@ -40,11 +52,15 @@ export function FilterSheet({ filters, isOpen, onClose }: FilterSheetProps): Rea
 
   function handleClose(): void {
     setChanges({});
+    setClearCount(0);
     onClose();
   }
 
   function handleApply(): void {
+    if (isCleared) clearFilters();
     updateFilters(changes);
+    // Equal filters have the same query key, which alone starts no request.
+    if (hashKey([draft]) === hashKey([filters])) void query.refetch();
     handleClose();
   }
 
@@ -53,7 +69,7 @@ export function FilterSheet({ filters, isOpen, onClose }: FilterSheetProps): Rea
       <Button
         label={t("filters.clear")}
         variant="ghost"
-        isDisabled={countFilters(draft) === 0}
+        isDisabled={!hasFilters}
         onPress={handleClear}
         className="shrink"
       />
@@ -75,9 +91,10 @@ export function FilterSheet({ filters, isOpen, onClose }: FilterSheetProps): Rea
       onClose={handleClose}
       footer={footer}
     >
-      <LocationFields key={clearCount} uf={draft.uf} city={draft.city} onChange={updateDraft} />
+      <LocationFields key={clearCount} location={draft} onChange={updateDraft} />
       <DateRangeField
         range={draft.dateRange}
+        uf={draft.uf}
         onChange={(dateRange) => updateDraft({ dateRange })}
       />
       <ChipGroup title={t("filters.period")}>
@@ -88,6 +105,20 @@ export function FilterSheet({ filters, isOpen, onClose }: FilterSheetProps): Rea
             label={t(`common:periods.${period}`)}
             isSelected={draft.period === period}
             onPress={() => updateDraft({ period: draft.period === period ? null : period })}
+          />
+        ))}
+      </ChipGroup>
+      <ChipGroup title={t("filters.maxPrice")}>
+        {PRICE_LIMITS_CENTS.map((cents) => (
+          <Chip
+            key={cents}
+            role="radio"
+            label={formatCompactMoney(cents)}
+            accessibilityLabel={t("filters.priceLimit", { price: formatCompactMoney(cents) })}
+            isSelected={draft.maxPriceCents === cents}
+            onPress={() =>
+              updateDraft({ maxPriceCents: draft.maxPriceCents === cents ? null : cents })
+            }
           />
         ))}
       </ChipGroup>

@@ -1,94 +1,88 @@
-import type { CitySuggestion, Uf } from "@meumocho/contracts";
+import type { LocationSuggestion, Uf } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
 import { IconButton, SelectField, TextField } from "@/components/ui";
 import { UF_OPTIONS } from "@/constants/ufOptions";
-import type { Filters } from "@/helpers/search/filters";
+import { formatLocationName, type SearchLocation } from "@/helpers/search/filters";
+import { addRecentLocation } from "@/stores/searchStore";
 
-import { CitySuggestions } from "./CitySuggestions";
+import { LocationSuggestions } from "./LocationSuggestions";
+import { RecentLocations } from "./RecentLocations";
 
 const ANY_UF = "any";
-const MAX_CITY_LENGTH = 120;
+const MAX_TEXT_LENGTH = 120;
 
-type Location = Pick<Filters, "uf" | "city">;
-
-interface LocationFieldsProps extends Location {
-  onChange(location: Location): void;
+interface LocationFieldsProps {
+  location: SearchLocation;
+  onChange(changes: Partial<SearchLocation>): void;
 }
 
-/** A typed city counts without picking a suggestion, because the API ignores case and accents. */
-export function LocationFields({ uf, city, onChange }: LocationFieldsProps): ReactNode {
+/** Until a suggestion is picked, the text is the city, which the API matches without case or accents. */
+export function LocationFields({ location, onChange }: LocationFieldsProps): ReactNode {
   const { t } = useTranslation("search");
-  const [cityText, setCityText] = useState(city ?? "");
-  const [isSuggesting, setIsSuggesting] = useState(false);
-  // A UF that came with a city does not restrict the next city that the user types.
-  const [isUfFromCity, setIsUfFromCity] = useState(uf !== null && city !== null);
+  const [text, setText] = useState(formatLocationName(location));
+  const [isTyping, setIsTyping] = useState(false);
 
-  function changeLocation(newUf: Uf | null, newCityText: string): void {
-    setCityText(newCityText);
-    onChange({ uf: newUf, city: newCityText.trim() || null });
+  function handleTextChange(newText: string): void {
+    setText(newText);
+    setIsTyping(true);
+    onChange({ city: newText.trim() || null, neighbourhood: null });
   }
 
   function handleUfChange(option: Uf | typeof ANY_UF): void {
-    const newUf = option === ANY_UF ? null : option;
-    setIsUfFromCity(false);
-    changeLocation(newUf, isSuggesting || newUf === uf ? cityText : "");
+    const uf = option === ANY_UF ? null : option;
+    // A picked city belongs to its state.
+    if (!isTyping && uf !== location.uf) handleTextChange("");
+    onChange({ uf });
   }
 
-  function handleTextChange(text: string): void {
-    setIsSuggesting(true);
-    changeLocation(isUfFromCity ? null : uf, text);
-  }
-
-  function handleSuggestionPress(suggestion: CitySuggestion): void {
+  function handleSelect(newLocation: LocationSuggestion): void {
     Keyboard.dismiss();
-    setIsSuggesting(false);
-    setIsUfFromCity(true);
-    changeLocation(suggestion.uf, suggestion.name);
+    setText(formatLocationName(newLocation));
+    setIsTyping(false);
+    addRecentLocation(newLocation);
+    onChange(newLocation);
   }
 
   return (
     <>
-      {/* The city comes first, so that its suggestions fit above the keyboard. */}
+      {/* The text field comes first, so that its suggestions fit above the keyboard. */}
       <View className="gap-2">
         <TextField
           icon="location"
-          label={t("filters.city")}
-          placeholder={t("filters.cityPlaceholder")}
-          value={cityText}
+          label={t("filters.location")}
+          placeholder={t("filters.locationPlaceholder")}
+          value={text}
           onChangeText={handleTextChange}
-          maxLength={MAX_CITY_LENGTH}
+          maxLength={MAX_TEXT_LENGTH}
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="done"
           trailing={
-            cityText !== "" && (
+            text !== "" && (
               <IconButton
                 icon="close"
                 color="muted"
-                label={t("filters.clearCity")}
-                onPress={() => changeLocation(uf, "")}
+                label={t("filters.clearLocation")}
+                onPress={() => handleTextChange("")}
               />
             )
           }
         />
-        {isSuggesting && city !== null && (
-          <CitySuggestions
-            text={city}
-            uf={uf}
-            onSelect={handleSuggestionPress}
-            onClearUf={() => handleUfChange(ANY_UF)}
-          />
+        {isTyping && location.city !== null ? (
+          <LocationSuggestions text={location.city} uf={location.uf} onSelect={handleSelect} />
+        ) : (
+          <RecentLocations currentLocation={location} onSelect={handleSelect} />
         )}
       </View>
       <SelectField
         icon="map"
         label={t("filters.uf")}
         options={[{ value: ANY_UF, label: t("filters.anyUf") }, ...UF_OPTIONS]}
-        value={uf ?? ANY_UF}
+        value={location.uf ?? ANY_UF}
         onChange={handleUfChange}
       />
     </>

@@ -3,11 +3,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip, ConfirmDialog } from "@/components/ui";
-import { useNearMe } from "@/hooks/search/useNearMe";
+import type { NearMe } from "@/hooks/search/useNearMe";
 
-export function NearMeChip({ isDisabled }: { isDisabled: boolean }): ReactNode {
+interface NearMeChipProps {
+  nearMe: NearMe;
+  isDisabled: boolean;
+}
+
+export function NearMeChip({ nearMe, isDisabled }: NearMeChipProps): ReactNode {
   const { t } = useTranslation(["search", "common"]);
-  const { isAvailable, isActive, isLocating, failure, toggleNearMe, dismissFailure } = useNearMe();
+  const { isAvailable, isActive, isLocating, failure, toggleNearMe, dismissFailure } = nearMe;
 
   function handleOpenSettings(): Promise<void> {
     dismissFailure();

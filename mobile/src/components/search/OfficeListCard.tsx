@@ -1,4 +1,4 @@
-import type { OfficeCard } from "@meumocho/contracts";
+import type { FavouriteCard, OfficeCard } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -19,7 +19,7 @@ export const OFFICE_CARD_SKELETON = (
 );
 
 interface OfficeListCardProps {
-  office: OfficeCard;
+  office: OfficeCard | FavouriteCard;
   /** Puts the photo beside the text, to cover less of a map. */
   isCompact?: boolean;
   onOpen(officeId: string): void;

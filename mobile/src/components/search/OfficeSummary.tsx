@@ -1,21 +1,20 @@
-import type { OfficeCard } from "@meumocho/contracts";
+import type { FavouriteCard, OfficeCard } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Icon, Star, Text } from "@/components/ui";
+import { Icon, Star, StatusBadge, Text } from "@/components/ui";
 import { formatLocality } from "@/helpers/office/address";
 import { formatDistance } from "@/helpers/search/formatDistance";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 interface OfficeSummaryProps {
-  office: OfficeCard;
+  office: OfficeCard | FavouriteCard;
   isCompact: boolean;
 }
 
 export function OfficeSummary({ office, isCompact }: OfficeSummaryProps): ReactNode {
-  const { t } = useTranslation("search");
   const formatter = useFormatter();
   const variant = isCompact ? "label" : "body";
   const hasRoomForCity = !isCompact || office.distanceMeters === null;
@@ -42,15 +41,34 @@ export function OfficeSummary({ office, isCompact }: OfficeSummaryProps): ReactN
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <RatingSummary office={office} />
-        <Text variant={variant} color="brand-text" className="font-semibold">
-          {t("card.price", { price: formatter.formatCompactMoney(office.lowestPriceCents) })}
-        </Text>
+        <PriceSummary office={office} isCompact={isCompact} />
       </View>
     </View>
   );
 }
 
-function RatingSummary({ office }: { office: OfficeCard }): ReactNode {
+function PriceSummary({ office, isCompact }: OfficeSummaryProps): ReactNode {
+  const { t } = useTranslation(["search", "common"]);
+  const { formatCompactMoney } = useFormatter();
+  const { lowestPriceCents, lowestPricePeriod } = office;
+
+  if (lowestPriceCents === null || ("isBookable" in office && !office.isBookable)) {
+    return <StatusBadge tone="neutral" icon="pause" label={t("card.notBookable")} />;
+  }
+
+  return (
+    <View className="shrink flex-row flex-wrap items-baseline gap-x-1">
+      <Text variant={isCompact ? "label" : "body"} color="brand-text" className="font-semibold">
+        {t("card.price", { price: formatCompactMoney(lowestPriceCents) })}
+      </Text>
+      {lowestPricePeriod && (
+        <Text variant="label" color="muted">{`· ${t(`common:periods.${lowestPricePeriod}`)}`}</Text>
+      )}
+    </View>
+  );
+}
+
+function RatingSummary({ office }: Pick<OfficeSummaryProps, "office">): ReactNode {
   const { t } = useTranslation("search");
   const { formatDecimal } = useFormatter();
 

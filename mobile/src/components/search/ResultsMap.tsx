@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { clusterOffices, type OfficeCluster } from "@/helpers/search/clusterOffices";
+import { clusterOffices, sortByPrice, type OfficeCluster } from "@/helpers/search/clusterOffices";
 import { useMapViewport } from "@/hooks/search/useMapViewport";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 import { useTheme } from "@/hooks/ui/useTheme";
@@ -71,7 +71,7 @@ export function ResultsMap({ search, bottomOffset }: ResultsProps): ReactNode {
         <View className="absolute inset-x-0" style={{ bottom: bottomOffset }}>
           <OfficeCarousel
             key={selectedOfficeId}
-            offices={selectedCluster}
+            offices={sortByPrice(selectedCluster)}
             onOpen={search.openOffice}
           />
         </View>

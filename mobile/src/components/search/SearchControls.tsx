@@ -2,23 +2,26 @@ import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { useIsOnline } from "@/hooks/api/useIsOnline";
-import type { SearchCriteria } from "@/hooks/search/useSearchCriteria";
+import { useNearMe } from "@/hooks/search/useNearMe";
+import type { OfficeSearch } from "@/hooks/search/useOfficeSearch";
 
 import { FilterChips } from "./FilterChips";
 import { FilterSheet } from "./FilterSheet";
 import { NearMeChip } from "./NearMeChip";
 import { SearchSummaryButton } from "./SearchSummaryButton";
+import { SortChip } from "./SortChip";
 
 /** Everything that changes the search. It is disabled offline, so the last results stay. */
-export function SearchControls({ filters, area }: SearchCriteria): ReactNode {
+export function SearchControls({ search }: { search: OfficeSearch }): ReactNode {
+  const { filters, area, sort } = search;
+  const nearMe = useNearMe();
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <View className="gap-1 border-b border-divider pb-1">
       <SearchSummaryButton
-        filters={filters}
-        area={area}
+        criteria={search}
         isDisabled={!isOnline}
         onPress={() => setIsSheetOpen(true)}
       />
@@ -27,10 +30,11 @@ export function SearchControls({ filters, area }: SearchCriteria): ReactNode {
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-4"
       >
-        <NearMeChip isDisabled={!isOnline} />
+        <NearMeChip nearMe={nearMe} isDisabled={!isOnline} />
+        <SortChip sort={sort} nearMe={nearMe} isDisabled={!isOnline} />
         <FilterChips filters={filters} area={area} isDisabled={!isOnline} />
       </ScrollView>
-      <FilterSheet filters={filters} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <FilterSheet search={search} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { ResultsList } from "./ResultsList";
 import { ResultsMap } from "./ResultsMap";
 import { SearchControls } from "./SearchControls";
+import { UnknownCity } from "./UnknownCity";
 
 /** The height of the floating map toggle, with its margins. */
 const TOGGLE_CLEARANCE = 68;
@@ -17,11 +18,12 @@ const TOGGLE_CLEARANCE = 68;
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation(["search", "common"]);
   const search = useOfficeSearch();
+  const { query, offices, filters, unknownCity } = search;
   const isFocused = useIsFocused();
   const [isMapShown, setIsMapShown] = useState(false);
   const Results = isMapShown ? ResultsMap : ResultsList;
   // On a small phone the toggle would cover the button of an empty or failed list.
-  const hasToggle = isMapShown || search.query.isLoading || search.offices.length > 0;
+  const hasToggle = unknownCity === null && (isMapShown || query.isLoading || offices.length > 0);
 
   useHardwareBack(isFocused && isMapShown, () => setIsMapShown(false));
 
@@ -34,9 +36,13 @@ export function SearchScreen(): ReactNode {
           onPress={() => router.navigate("/favourites")}
         />
       </TabHeader>
-      <SearchControls filters={search.filters} area={search.area} />
+      <SearchControls search={search} />
       <View className="flex-1">
-        <Results search={search} bottomOffset={TOGGLE_CLEARANCE} />
+        {unknownCity === null ? (
+          <Results search={search} bottomOffset={TOGGLE_CLEARANCE} />
+        ) : (
+          <UnknownCity city={unknownCity} uf={filters.uf} />
+        )}
         {hasToggle && (
           <Button
             label={t(isMapShown ? "map.hide" : "map.show")}

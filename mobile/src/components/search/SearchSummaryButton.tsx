@@ -3,25 +3,19 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { CountBadge, Icon, Text, Touchable } from "@/components/ui";
-import {
-  countFilters,
-  formatLocation,
-  type Filters,
-  type SearchArea,
-} from "@/helpers/search/filters";
+import { countFilters, formatLocation } from "@/helpers/search/filters";
 import { useDateRangeText } from "@/hooks/search/useDateRangeText";
+import type { SearchCriteria } from "@/hooks/search/useSearchCriteria";
 
 interface SearchSummaryButtonProps {
-  filters: Filters;
-  area: SearchArea;
+  criteria: SearchCriteria;
   isDisabled: boolean;
   onPress(): void;
 }
 
-/** Says where and when the search looks. */
+/** Shows the searched location, dates and period. */
 export function SearchSummaryButton({
-  filters,
-  area,
+  criteria: { filters, area, sort },
   isDisabled,
   onPress,
 }: SearchSummaryButtonProps): ReactNode {
@@ -32,7 +26,7 @@ export function SearchSummaryButton({
 
   function getLocationText(): string {
     if (area.bounds) return t("map.area");
-    if (area.position) return t("bar.currentLocation");
+    if (area.position) return t(sort === "distance" ? "bar.currentLocation" : "bar.nearby");
     return formatLocation(filters) ?? t(filterCount > 0 ? "bar.anyLocation" : "bar.prompt");
   }
 

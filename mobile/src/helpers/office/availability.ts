@@ -3,6 +3,7 @@ import {
   type Availability,
   type OwnBooking,
   type Period,
+  type PeriodPrice,
   type Slot,
 } from "@meumocho/contracts";
 
@@ -26,16 +27,39 @@ export function getSelectionKey(officeId: string, { date, endDate, period }: Slo
   return [officeId, date, endDate, period].join();
 }
 
-/** The first date with an available slot that matches the filter. */
-export function findMatchingDate(
+/** The available slots that match the filter, in chronological order. */
+function listMatchingSlots(
   { days, firstDate, lastDate }: Availability,
   { date, endDate = date ?? lastDate, period }: SlotFilter,
-): string | undefined {
+): Slot[] {
   return days
     .filter((day) => day.date >= (date ?? firstDate) && day.date <= endDate)
-    .find(({ availablePeriods }) =>
-      period ? availablePeriods.includes(period) : availablePeriods.length > 0,
-    )?.date;
+    .flatMap((day) =>
+      day.availablePeriods.map((dayPeriod) => ({ date: day.date, period: dayPeriod })),
+    )
+    .filter((slot) => !period || slot.period === period);
+}
+
+/** The first date with an available slot that matches the filter. */
+export function findMatchingDate(
+  availability: Availability,
+  slotFilter: SlotFilter,
+): string | undefined {
+  return listMatchingSlots(availability, slotFilter)[0]?.date;
+}
+
+/** The lowest price of a matching slot, as on the search card, or else of any available slot. */
+export function findLowestPriceCents(
+  availability: Availability,
+  slotFilter: SlotFilter,
+  prices: PeriodPrice[],
+): number | undefined {
+  const matchingSlots = listMatchingSlots(availability, slotFilter);
+  const slots = matchingSlots.length > 0 ? matchingSlots : listMatchingSlots(availability, {});
+  const amounts = prices
+    .filter(({ period }) => slots.some((slot) => slot.period === period))
+    .map((price) => price.priceCents);
+  return amounts.length > 0 ? Math.min(...amounts) : undefined;
 }
 
 /** The first matching date, or else the searched date if it is in the booking window. */

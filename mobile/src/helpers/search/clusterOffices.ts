@@ -21,3 +21,8 @@ export function clusterOffices(offices: OfficeCard[], lngDelta: number): OfficeC
   }
   return clusters;
 }
+
+/** The order of a cluster's cards, so that the first has the price on the marker. */
+export function sortByPrice(cluster: OfficeCluster): OfficeCard[] {
+  return [...cluster].sort((first, second) => first.lowestPriceCents - second.lowestPriceCents);
+}

@@ -8,7 +8,7 @@ function getStartOfToday(): number {
   return new Date(getServerTime()).setHours(0, 0, 0, 0);
 }
 
-function subscribeToDateChecks(listener: () => void): () => void {
+export function subscribeToDateChecks(listener: () => void): () => void {
   const unsubscribeFromFocus = focusManager.subscribe(listener);
   const unsubscribeFromClock = subscribeToServerClock(listener);
   return () => {

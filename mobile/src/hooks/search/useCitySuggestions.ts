@@ -5,9 +5,9 @@ import { queryKeys } from "@/api/queryKeys";
 import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
 import { useApi } from "@/providers/ApiContext";
 
-const DEBOUNCE_DELAY_MS = 250;
+export const DEBOUNCE_DELAY_MS = 250;
 /** As many as fit above the keyboard. */
-const SUGGESTION_COUNT = 5;
+export const SUGGESTION_COUNT = 5;
 
 /** Each text has its own query, so a late response to an earlier text is never shown. */
 export function useCitySuggestions(

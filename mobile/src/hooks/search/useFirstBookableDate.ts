@@ -1,14 +1,13 @@
-import { focusManager } from "@tanstack/react-query";
-import dayjs from "dayjs";
+import type { Uf } from "@meumocho/contracts";
 import { useSyncExternalStore } from "react";
 
+import { getFirstBookableDate } from "@/helpers/search/dateRange";
+import { subscribeToDateChecks } from "@/hooks/api/useToday";
 import { getServerTime } from "@/services/serverClock";
 
-function getTomorrow(): string {
-  return dayjs(getServerTime()).add(1, "day").format("YYYY-MM-DD");
-}
-
-/** Tomorrow in the phone's time zone. It is read again on return to the foreground. */
-export function useFirstBookableDate(): string {
-  return useSyncExternalStore(focusManager.subscribe, getTomorrow);
+/** `getFirstBookableDate` by the server's clock. */
+export function useFirstBookableDate(uf: Uf | null): string {
+  return useSyncExternalStore(subscribeToDateChecks, () =>
+    getFirstBookableDate(getServerTime(), uf),
+  );
 }

@@ -1,13 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
 import { useServices } from "@/providers/ServicesContext";
-import { updateSearchArea, useSearchAreaStore } from "@/stores/searchStore";
+import { setSearchSort, updateSearchArea, useSearchAreaStore } from "@/stores/searchStore";
 
 type LocationFailure = "denied" | "failed";
 
-interface NearMe {
+export interface NearMe {
   /** False while the permission is unknown or denied. */
   isAvailable: boolean;
   isActive: boolean;
@@ -30,6 +30,10 @@ export function useNearMe(): NearMe {
     networkMode: "always",
   });
 
+  useEffect(() => {
+    if (permission === "denied") updateSearchArea({ position: null });
+  }, [permission]);
+
   const { mutate: requestPosition, isPending } = useMutation({
     async mutationFn() {
       const status = await location.requestPermission();
@@ -43,8 +47,11 @@ export function useNearMe(): NearMe {
     if (isActive) return updateSearchArea({ position: null });
 
     requestPosition(undefined, {
-      onSuccess: (position) =>
-        position ? updateSearchArea({ position, bounds: null }) : setFailure("denied"),
+      onSuccess(position) {
+        if (!position) return setFailure("denied");
+        updateSearchArea({ position, bounds: null });
+        setSearchSort("distance");
+      },
       onError: () => setFailure("failed"),
     });
   }

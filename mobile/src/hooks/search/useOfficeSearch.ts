@@ -1,5 +1,6 @@
-import type { OfficeCard } from "@meumocho/contracts";
-import { hashKey } from "@tanstack/react-query";
+import type { OfficeCard, SearchPage } from "@meumocho/contracts";
+import { hashKey, useInfiniteQuery } from "@tanstack/react-query";
+import { useLayoutEffect } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
 import { PERSISTED_QUERY } from "@/api/queryPersistence";
@@ -11,41 +12,55 @@ import {
   hasCoordinates,
 } from "@/helpers/search/filters";
 import { removeDuplicateOffices } from "@/helpers/search/removeDuplicateOffices";
-import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
+import type { PagedQuery } from "@/hooks/api/usePagedQuery";
 import { useApi } from "@/providers/ApiContext";
+import { dismissCroUfDefault } from "@/stores/searchStore";
 
 import { useSearchCriteria, type SearchCriteria } from "./useSearchCriteria";
 
 export interface OfficeSearch extends SearchCriteria {
-  query: PagedQuery<OfficeCard>;
+  query: PagedQuery<SearchPage>;
   offices: OfficeCard[];
   /** Changes with the criteria. */
   searchKey: string;
   hasFilters: boolean;
+  /** `filters.city`, if no municipality has that name. */
+  unknownCity: string | null;
   openOffice(officeId: string): void;
 }
 
 export function useOfficeSearch(): OfficeSearch {
   const api = useApi();
-  const { filters, area } = useSearchCriteria();
-  const searchQuery = buildSearchQuery(filters, area);
+  const criteria = useSearchCriteria();
+  const { filters, area, sort, isUfFromCro } = criteria;
+  const searchQuery = buildSearchQuery(filters, area, sort);
   const queryKey = queryKeys.offices.search(searchQuery);
 
-  const query = usePagedQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) =>
       api.searchOffices({ query: { ...searchQuery, cursor: pageParam }, signal }),
-    // Coordinates and distances stay off the disk. The default `gcTime` drops earlier searches.
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: (data) => data.pages,
+    // Coordinates and distances are not persisted. The default `gcTime` drops earlier searches.
     meta: hasCoordinates(area) ? undefined : PERSISTED_QUERY.meta,
   });
+  const pages = query.data ?? [];
+
+  const isCroUfEmpty = isUfFromCro && countFilters(filters) === 1 && pages[0]?.items.length === 0;
+  // A layout effect, so that the empty state is not painted before the search of all states.
+  useLayoutEffect(() => {
+    if (isCroUfEmpty) dismissCroUfDefault();
+  }, [isCroUfEmpty]);
 
   return {
-    filters,
-    area,
+    ...criteria,
     query,
-    offices: removeDuplicateOffices(query.data ?? []),
+    offices: removeDuplicateOffices(pages.flatMap((page) => page.items)),
     searchKey: hashKey(queryKey),
-    hasFilters: countFilters(filters) > 0 || area.bounds !== null,
+    hasFilters: countFilters(filters) > 0 || hasCoordinates(area),
+    unknownCity: pages[0]?.isCityUnknown ? filters.city : null,
     openOffice: (id) => openOffice(id, buildSlotFilter(filters)),
   };
 }

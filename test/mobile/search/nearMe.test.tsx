@@ -1,0 +1,124 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen, waitFor } from "@testing-library/react-native";
+import { openSettings } from "expo-linking";
+
+import { formatDistance } from "@/helpers/search/formatDistance";
+
+import { pressControl, returnToForeground, setUpAppTests, waitUntilIdle } from "../../support/app";
+import {
+  applyFilters,
+  createOfficesInTwoCities,
+  getCardTitles,
+  openSearch,
+  selectSort,
+} from "../../support/app/search";
+
+const server = setUpAppTests();
+
+async function searchNearMe() {
+  await createOfficesInTwoCities(server);
+  const { device } = await openSearch(server);
+  await pressControl("Near me", "checkbox");
+  await screen.findByText("84 km");
+  return device;
+}
+
+describe("Near me", () => {
+  it("replaces the city filter, and lists the nearest office first with distances", async () => {
+    await createOfficesInTwoCities(server);
+    await openSearch(server);
+    await applyFilters({ city: "Campinas" });
+
+    await pressControl("Near me", "checkbox");
+
+    expect(await screen.findByText("84 km")).toBeOnTheScreen();
+    expect(getCardTitles()).toEqual(["Sala Paulista", "Sala Cambuí"]);
+  });
+
+  it("writes neither the position nor a distance to storage", async () => {
+    await createOfficesInTwoCities(server);
+    await openSearch(server, { location: { position: { lat: -23.56123, lng: -46.65567 } } });
+
+    await pressControl("Near me", "checkbox");
+    await screen.findByText("84 km");
+    await waitUntilIdle();
+
+    const storedText = (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
+    expect(storedText).toContain("Sala Paulista");
+    expect(storedText).not.toMatch(/23\.56123|46\.65567|"distanceMeters":\d/);
+  });
+
+  it("switches off when its permission is revoked", async () => {
+    const device = await searchNearMe();
+    device.location.permission = "denied";
+
+    await returnToForeground();
+
+    await waitFor(() => expect(screen.queryByText("Current location")).toBeNull());
+  });
+
+  it("switches off with Clear filters", async () => {
+    await searchNearMe();
+    await pressControl("Search filters");
+
+    await pressControl("Clear filters");
+    await pressControl("Search");
+
+    expect(await screen.findByRole("checkbox", { name: "Near me" })).not.toBeChecked();
+  });
+
+  it("switches on with the sort by distance", async () => {
+    await openSearch(server);
+
+    await selectSort("Nearest");
+
+    expect(await screen.findByRole("checkbox", { name: "Near me" })).toBeChecked();
+  });
+
+  it("omits an office 84 km away in the sort by price", async () => {
+    await searchNearMe();
+
+    await selectSort("Lowest price");
+
+    expect(getCardTitles()).toEqual(["Sala Paulista"]);
+  });
+
+  it("offers Settings on denial, and is hidden afterwards", async () => {
+    await openSearch(server, { location: { promptAnswer: "denied" } });
+
+    await pressControl("Near me", "checkbox");
+    await pressControl("Open Settings");
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText("Near me")).not.toBeOnTheScreen();
+  });
+
+  it("reappears once the permission is granted in Settings", async () => {
+    const { device } = await openSearch(server, { location: { permission: "denied" } });
+    device.location.permission = "granted";
+
+    await returnToForeground();
+
+    expect(await screen.findByRole("checkbox", { name: "Near me" })).toBeOnTheScreen();
+  });
+
+  it("stays off and says so when the phone has no position", async () => {
+    await openSearch(server, { location: { position: null } });
+
+    await pressControl("Near me", "checkbox");
+    await screen.findByText("Could not find your location");
+    await pressControl("Not now");
+
+    expect(await screen.findByRole("checkbox", { name: "Near me" })).not.toBeChecked();
+  });
+
+  it.each([
+    [499, "< 500 m"],
+    [1240, "1.2 km"],
+    [9960, "10 km"],
+  ])("formats %d m as %s", (distanceMeters, expected) => {
+    const formatter = { formatDecimal: (value, digitCount) => value.toFixed(digitCount) };
+
+    expect(formatDistance(distanceMeters, formatter)).toBe(expected);
+  });
+});
