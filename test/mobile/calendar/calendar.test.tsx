@@ -8,12 +8,14 @@ import {
   setUpAppTests,
   waitUntilIdle,
 } from "../../support/app";
+import { getSuccessBody } from "../../support/factories/apiClient";
 import {
   blockPeriods,
   getAvailablePeriods,
   setSchedule,
 } from "../../support/factories/availability";
 import { createPendingBooking, createRequestedBooking } from "../../support/factories/bookings";
+import { advanceClock } from "../../support/factories/clock";
 import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
 import { createOwner } from "../../support/factories/users";
 import { openCalendar } from "./openCalendar";
@@ -100,6 +102,29 @@ describe("month view", () => {
     expect(screen.getByRole("radio")).toHaveAccessibleName("Sala Ipê");
   });
 
+  it("opens on the original office after its duplicate is published", async () => {
+    const { owner, office } = await createPublishedOffice(server, { title: "Sala 1" });
+    await advanceClock(server, { minutes: 1 });
+    const { body: copy } = await owner.post(`/offices/${office.id}/duplicate`, { title: "Sala 2" });
+    await owner.patch(`/offices/${copy.id}`, { status: "published" });
+
+    await openCalendar(server, { owner });
+
+    expect(screen.getByText("Sala 1")).toBeVisible();
+  });
+
+  it("stays on the shown office after it is paused and another is published", async () => {
+    const { owner, office } = await createPublishedOffice(server, { title: "Sala 1" });
+    const device = await openCalendar(server, { owner });
+    await owner.patch(`/offices/${office.id}`, { status: "paused" });
+    await createPublishedOffice(server, { owner, title: "Sala 2" });
+
+    await restartApp(device, { route: "/advertiser/calendar" });
+
+    await waitUntilIdle();
+    expect(screen.getByText("Sala 1")).toBeVisible();
+  });
+
   it("shows the chosen office's calendar after an offline restart", async () => {
     const ownedOffice = await createPublishedOffice(server, { title: "Sala 1" });
     const draft = await createDraftOffice(server, { owner: ownedOffice.owner, title: "Sala 2" });
@@ -151,6 +176,20 @@ describe("a date", () => {
     expect(await fetchAvailablePeriods(ownedOffice)).toEqual(["afternoon"]);
   });
 
+  it("keeps the block of a booked period when another period is unblocked", async () => {
+    const { booking, ...ownedOffice } = await createRequestedBooking(server, {
+      slots: AFTERNOON_SLOTS,
+    });
+    await openDay(ownedOffice);
+    await pressControl("Block full day");
+    await pressControl("Unblock Morning");
+    await waitUntilIdle();
+
+    await getSuccessBody(ownedOffice.dentist.post(`/bookings/${booking.id}/cancel`));
+
+    expect(await fetchAvailablePeriods(ownedOffice)).toEqual(["morning"]);
+  });
+
   it("opens the booking of a booked period", async () => {
     const { booking, ...ownedOffice } = await createRequestedBooking(server, {
       slots: AFTERNOON_SLOTS,
@@ -170,7 +209,7 @@ describe("a date", () => {
 
     await pressControl("Block Afternoon");
 
-    expect(await screen.findByText(/^A dentist has just taken a period/)).toBeVisible();
+    expect(await screen.findByText(/^A block cancels no booking or hold/)).toBeVisible();
     expect(screen.queryByRole("button", { name: "Block Afternoon" })).toBeNull();
   });
 

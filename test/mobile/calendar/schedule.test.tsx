@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { listUnpricedPeriods, toggleCells } from "@/helpers/calendar/weeklySchedule";
 
-import { pressControl, setUpAppTests, waitUntilIdle } from "../../support/app";
+import { fillFields, pressControl, setUpAppTests, waitUntilIdle } from "../../support/app";
 import { setSchedule } from "../../support/factories/availability";
 import { createConfirmedBooking } from "../../support/factories/bookings";
 import { createPublishedOffice } from "../../support/factories/offices";
@@ -63,7 +63,7 @@ describe("weekly schedule", () => {
 
   it("keeps the changes when saving fails", async () => {
     const device = await openCalendar(server, await createPublishedOffice(server));
-    device.network.failRequests(/^PUT/);
+    device.network.failRequests(/^PATCH/);
     await pressControl("Weekly schedule");
 
     await pressControl("Monday, Morning", "checkbox");
@@ -71,6 +71,49 @@ describe("weekly schedule", () => {
 
     await screen.findByRole("alert");
     expect(screen.getByRole("checkbox", { name: "Monday, Morning" })).not.toBeChecked();
+  });
+
+  it("keeps the periods and the holiday setting that another phone has changed", async () => {
+    const { owner, office } = await createPublishedOffice(server);
+    await openCalendar(server, { owner });
+    await pressControl("Weekly schedule");
+    await waitUntilIdle();
+    const weekdays = [{ weekday: 1, periods: ["morning", "evening"] }];
+    await setSchedule({ owner, office }, { weekdays, closedOnHolidays: true });
+
+    await pressControl("Monday, Morning", "checkbox");
+    await pressControl("Save");
+
+    await waitUntilIdle();
+    expect((await owner.get(`/offices/${office.id}`)).body.schedule).toEqual({
+      weekdays: [{ weekday: 1, periods: ["evening"] }],
+      closedOnHolidays: true,
+    });
+  });
+
+  it("closes when the refetch after a lost response has the changes", async () => {
+    const device = await openCalendar(server, await createPublishedOffice(server));
+    device.network.failRequests(/^PATCH/, "lost_response");
+    await pressControl("Weekly schedule");
+
+    await pressControl("Sunday", "checkbox");
+    await pressControl("Save");
+
+    expect(await screen.findByRole("heading", { name: "Calendar" })).toBeOnTheScreen();
+  });
+
+  it("keeps the selected preset after a price is saved from Edit prices", async () => {
+    const prices = [{ period: "morning", priceCents: 20_000 }];
+    await openCalendar(server, await createPublishedOffice(server, { prices }));
+    await pressControl("Weekly schedule");
+    await pressControl("Weekday evenings", "radio");
+
+    await pressControl("Edit prices");
+    await fillFields({ "Evening · 18:00–22:00": "250" });
+    await pressControl("Save");
+
+    expect(await screen.findByRole("radio", { name: "Weekday evenings" })).toBeChecked();
+    expect(screen.queryByRole("button", { name: "Keep editing" })).toBeNull();
   });
 
   it("asks before leaving with unsaved changes", async () => {
@@ -84,14 +127,14 @@ describe("weekly schedule", () => {
   });
 
   it("opens a whole column that is partly open", () => {
-    const weekdays = toggleCells([{ weekday: 2, periods: ["morning", "evening"] }], {
+    const changes = toggleCells([{ weekday: 2, periods: ["morning", "evening"] }], {
       weekdays: [1, 2],
       periods: ["evening"],
     });
 
-    expect(weekdays).toEqual([
-      { weekday: 1, periods: ["evening"] },
-      { weekday: 2, periods: ["morning", "evening"] },
+    expect(changes).toEqual([
+      { weekday: 1, period: "evening", isOpen: true },
+      { weekday: 2, period: "evening", isOpen: true },
     ]);
   });
 

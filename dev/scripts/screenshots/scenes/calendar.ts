@@ -2,6 +2,8 @@ import type { Locator } from "playwright-core";
 
 import type { Scene, SceneContext } from "../scene";
 
+const BLOCKS_URL_PATTERN = "**/offices/*/blocks";
+
 /** The dates of the month view that have a period in `state`. */
 function locateDates({ page, t }: SceneContext, state: "free" | "booked"): Locator {
   return page.locator(`[aria-valuetext*="${t(`calendar:states.${state}`)}"]`);
@@ -12,7 +14,7 @@ export const calendarScenes: Scene[] = [
     name: "calendar",
     login: "owner",
     async run(context) {
-      const { t, pressControl, saveScreenshot } = context;
+      const { page, t, pressControl, saveScreenshot } = context;
       await pressControl(t("tabs.calendar"), "tab");
       await pressControl(t("calendar:picker.title"));
       await saveScreenshot("picker");
@@ -43,7 +45,17 @@ export const calendarScenes: Scene[] = [
       await selectRange();
       await pressControl(t("calendar:actions.unblock"), "tab");
       await pressControl(t("calendar:range.submit.unblock"));
-      await pressControl(t("actions.done"));
+      await saveScreenshot("unblocked");
+
+      await selectRange();
+      await pressControl(t("calendar:actions.unblock"), "tab");
+      await page.getByRole("checkbox").last().click();
+      await page.route(BLOCKS_URL_PATTERN, (route) => route.abort());
+      // The latest route takes precedence, so only the first office's request succeeds.
+      await page.route(BLOCKS_URL_PATTERN, (route) => route.continue(), { times: 1 });
+      await pressControl(t("calendar:range.submit.unblock"));
+      await saveScreenshot("partial-failure");
+      await pressControl(t("actions.close"));
 
       await pressControl(t("calendar:schedule.title"));
       await pressControl(t("calendar:schedule.presets.weekdayEvenings"), "radio");

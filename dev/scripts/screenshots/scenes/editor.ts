@@ -114,7 +114,7 @@ export const editorScenes: Scene[] = [
   {
     name: "editor-published",
     async run(context) {
-      const { page, t, pressControl, saveScreenshot } = context;
+      const { page, t, fillField, pressControl, saveScreenshot } = context;
       // Not the test owner: the duplicate that this scene publishes would appear in other scenes.
       await signIn(context, { ...TEST_LOGINS.owner, ...loadSeedData().owners[0] });
       await saveScreenshot("list");
@@ -123,7 +123,13 @@ export const editorScenes: Scene[] = [
       await pressControl(t("editor:duplicate.action"));
       await saveScreenshot("duplicate");
       await pressControl(t("editor:duplicate.submit"));
+      await saveScreenshot("duplicated");
+      await pressControl(t("editor:steps.prices.name"));
+      await fillField(`${t("periods.morning")} · 07:00–12:00`, "333");
+      await pressControl(t("actions.back"));
       await pressControl(t("editor:publish.action"));
+      await saveScreenshot("unsaved");
+      await pressControl(t("editor:publish.unsaved.confirm"));
       await saveScreenshot("published");
       await pressControl(t("actions.close"));
       await pressControl(t("editor:pause.action"));
@@ -145,6 +151,16 @@ export const editorScenes: Scene[] = [
       await reloadWithOfficeFields(page, { isAddressLocked: false, lat: -22.9, lng: -43.2 });
       await pressControl(t("editor:address.adjustPin"));
       await saveScreenshot("distant-pin");
+
+      await page.goBack();
+      await reloadWithOfficeFields(page, {
+        isBookable: false,
+        schedule: { weekdays: [], closedOnHolidays: false },
+      });
+      await page.getByText(t("editor:notices.noBookablePeriod")).waitFor();
+      await saveScreenshot("no-bookable-period");
+      await pressControl(t("editor:steps.prices.name"));
+      await saveScreenshot("unbookable-prices");
 
       await page.goBack();
       await reloadWithOfficeFields(page, { status: "paused", isSuspended: true });

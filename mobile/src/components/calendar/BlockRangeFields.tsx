@@ -74,9 +74,11 @@ export function BlockRangeFields({
         getDayAppearance={getDayAppearance}
         onDayPress={form.selectDate}
       />
-      <Text variant="label" color="muted" className="text-center">
-        {t("range.bookingsStay")}
-      </Text>
+      {form.action === "block" && (
+        <Text variant="label" color="muted" className="text-center">
+          {t("bookingsStay")}
+        </Text>
+      )}
     </View>
   );
 }

@@ -2,19 +2,26 @@ import { MAX_DATES_PER_REQUEST, type OwnOffice } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, DetailSection, ErrorNotice, Notice, Sheet, Text } from "@/components/ui";
-import type { BlockChange, SkippedSlot } from "@/helpers/calendar/blockPlan";
+import { Button, DetailSection, Notice, Sheet, Text } from "@/components/ui";
+import type { BlockChange } from "@/helpers/calendar/blockPlan";
 import { useBlockRangeForm } from "@/hooks/calendar/useBlockRangeForm";
-import type { BlockMutation } from "@/hooks/calendar/useChangeBlocks";
+import type {
+  BlockMutation,
+  BlockRequest,
+  OfficeBlockResult,
+} from "@/hooks/calendar/useChangeBlocks";
 import type { CalendarPosition } from "@/hooks/calendar/useOfficeCalendar";
+import { useOfficeNames } from "@/hooks/calendar/useOfficeNames";
 import { useRangeDescription } from "@/hooks/calendar/useRangeDescription";
 import { useFormatter } from "@/hooks/ui/useFormatter";
+import { showSnackbar } from "@/stores/snackbarStore";
 
+import { BlockErrorNotice } from "./BlockErrorNotice";
 import { BlockRangeFields } from "./BlockRangeFields";
 import { SlotRow } from "./SlotRow";
 
 interface BlockRangeSheetProps {
-  officeId: string;
+  office: OwnOffice;
   offices: OwnOffice[];
   position: CalendarPosition;
   blockMutation: BlockMutation;
@@ -23,9 +30,13 @@ interface BlockRangeSheetProps {
   onClose(): void;
 }
 
+function countOccupiedSlots(results: OfficeBlockResult[]): number {
+  return results.flatMap((result) => result.occupiedSlots).length;
+}
+
 /** Closes after a change, unless it has held or booked slots to list. */
 export function BlockRangeSheet({
-  officeId,
+  office,
   offices,
   position,
   blockMutation,
@@ -36,36 +47,61 @@ export function BlockRangeSheet({
   const { t } = useTranslation(["calendar", "common"]);
   const { formatDate } = useFormatter();
   const describeRange = useRangeDescription();
-  const form = useBlockRangeForm(officeId, offices);
+  const formatOfficeNames = useOfficeNames();
+  const form = useBlockRangeForm(office, offices);
   const { change, issue } = form;
   const sheetProps = { title: t("range.title"), isFullHeight: true, isOpen, onClose };
 
-  function handleSuccess(skippedSlots: SkippedSlot[], appliedChange: BlockChange): void {
-    onApplied(appliedChange);
-    if (skippedSlots.length === 0) onClose();
+  function describeResult(request: BlockChange): string {
+    const description = `${describeRange(request)} · ${formatOfficeNames(request.offices)}`;
+    return t(`range.result.${request.action}`, { description });
   }
 
-  if (blockMutation.isSuccess && blockMutation.data.length > 0) {
-    const skippedSlots = blockMutation.data;
+  function submitRequest(request: BlockRequest): void {
+    blockMutation.mutate(request, {
+      onSuccess(results) {
+        onApplied(request);
+        if (countOccupiedSlots(results) > 0) return;
+        onClose();
+        showSnackbar(describeResult(request));
+      },
+    });
+  }
+
+  const errorNotice = <BlockErrorNotice error={blockMutation.error} onRetry={submitRequest} />;
+  // The office names of a partial failure can be taller than the footer, so they scroll.
+  if (blockMutation.error?.request.results.length) {
+    return <Sheet {...sheetProps}>{errorNotice}</Sheet>;
+  }
+
+  if (blockMutation.isSuccess && countOccupiedSlots(blockMutation.data) > 0) {
+    const results = blockMutation.data.filter((result) => result.occupiedSlots.length > 0);
     return (
       <Sheet {...sheetProps} footer={<Button label={t("common:actions.done")} onPress={onClose} />}>
+        <Notice tone="success" message={describeResult(blockMutation.variables)} />
         <Notice
           tone="warning"
-          title={t(`range.result.${blockMutation.variables.action}`)}
-          message={t("range.skipped", { count: skippedSlots.length })}
+          message={t("range.occupied", { count: countOccupiedSlots(results) })}
         />
-        <DetailSection>
-          {skippedSlots.map((slot, index) => (
-            <SlotRow key={index} slot={slot} detail={formatDate(slot.date)} onNavigate={onClose} />
-          ))}
-        </DetailSection>
+        {results.map((result) => (
+          <DetailSection key={result.office.id} title={result.office.title}>
+            {result.occupiedSlots.map((slot, index) => (
+              <SlotRow
+                key={index}
+                slot={slot}
+                detail={formatDate(slot.date)}
+                onNavigate={onClose}
+              />
+            ))}
+          </DetailSection>
+        ))}
       </Sheet>
     );
   }
 
   const footer = (
     <>
-      <ErrorNotice error={blockMutation.error} />
+      {errorNotice}
       {issue && (
         <Notice
           tone="danger"
@@ -84,7 +120,7 @@ export function BlockRangeSheet({
         requiresNetwork
         isDisabled={change === null || issue !== null}
         isLoading={blockMutation.isPending}
-        onPress={() => change && blockMutation.mutate(change, { onSuccess: handleSuccess })}
+        onPress={() => change && submitRequest(change)}
       />
     </>
   );

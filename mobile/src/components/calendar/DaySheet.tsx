@@ -1,18 +1,24 @@
-import { getIsoWeekday, type CalendarDay, type CalendarPeriod } from "@meumocho/contracts";
+import {
+  getIsoWeekday,
+  type CalendarDay,
+  type CalendarPeriod,
+  type OwnOffice,
+} from "@meumocho/contracts";
 import { router } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, DetailSection, ErrorNotice, Notice, Sheet } from "@/components/ui";
-import { getBlockAction, isOccupied, type BlockAction } from "@/helpers/calendar/blockPlan";
+import { Button, DetailSection, Notice, Sheet } from "@/components/ui";
+import { getBlockAction, getSlotAction, type BlockAction } from "@/helpers/calendar/blockPlan";
 import type { BlockMutation } from "@/hooks/calendar/useChangeBlocks";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
+import { BlockErrorNotice } from "./BlockErrorNotice";
 import { SlotRow } from "./SlotRow";
 
 interface DaySheetProps {
-  officeId: string;
+  office: OwnOffice;
   day: CalendarDay;
   isPast: boolean;
   blockMutation: BlockMutation;
@@ -21,7 +27,7 @@ interface DaySheetProps {
 }
 
 export function DaySheet({
-  officeId,
+  office,
   day,
   isPast,
   blockMutation,
@@ -30,11 +36,9 @@ export function DaySheet({
 }: DaySheetProps): ReactNode {
   const { t } = useTranslation(["calendar", "common"]);
   const { formatDate, formatPeriodHours, formatWeekday } = useFormatter();
-  const { mutate: changeBlocks, data: skippedSlots, variables, isPending, error } = blockMutation;
-  const editableSlots = isPast ? [] : day.periods.filter((slot) => !isOccupied(slot));
-  // A change names only slots that the sheet showed as unoccupied.
-  const conflictMessage = skippedSlots?.length ? t("day.conflict") : undefined;
-  useAnnouncement(isOpen ? conflictMessage : undefined);
+  const { mutate: changeBlocks, variables, isPending, error } = blockMutation;
+  const hasBlockedBooking = !isPast && day.periods.some((slot) => slot.isBlockedOnRelease);
+  useAnnouncement(isOpen && hasBlockedBooking ? t("bookingsStay") : undefined);
 
   function getButtonProps(
     action: BlockAction,
@@ -46,17 +50,17 @@ export function DaySheet({
       requiresNetwork: true,
       isDisabled: isPending,
       isLoading: isPending && variables.periods.join() === periods.join(),
-      onPress: () => changeBlocks({ officeIds: [officeId], action, range, periods }),
+      onPress: () => changeBlocks({ offices: [office], action, range, periods }),
     };
   }
 
   function handleSchedulePress(): void {
     onClose();
-    router.navigate(`/schedule/${officeId}`);
+    router.navigate(`/schedule/${office.id}`);
   }
 
   function renderSlotButton(slot: CalendarPeriod): ReactNode {
-    const action = getBlockAction([slot]);
+    const action = getSlotAction(slot);
     if (!action || isPast) return null;
     const label = t(`actions.${action}`);
     return (
@@ -72,12 +76,9 @@ export function DaySheet({
   }
 
   function renderDayButton(): ReactNode {
-    const action = getBlockAction(editableSlots);
-    if (!action || editableSlots.length < 2) return null;
-    const scope = day.periods.some(isOccupied) ? "restOfDay" : "fullDay";
-    return (
-      <Button label={t(`day.${scope}.${action}`)} {...getButtonProps(action, editableSlots)} />
-    );
+    const action = getBlockAction(day.periods);
+    if (!action || isPast) return null;
+    return <Button label={t(`day.fullDay.${action}`)} {...getButtonProps(action, day.periods)} />;
   }
 
   return (
@@ -94,8 +95,8 @@ export function DaySheet({
           message={t("day.holiday", { name: day.holidayName })}
         />
       )}
-      {conflictMessage !== undefined && <Notice tone="warning" message={conflictMessage} />}
-      <ErrorNotice error={error} onRetry={() => variables && changeBlocks(variables)} />
+      {hasBlockedBooking && <Notice tone="warning" message={t("bookingsStay")} />}
+      <BlockErrorNotice error={error} onRetry={changeBlocks} />
       <DetailSection>
         {day.periods.map((slot) => (
           <SlotRow
@@ -108,7 +109,7 @@ export function DaySheet({
           </SlotRow>
         ))}
       </DetailSection>
-      {editableSlots.some((slot) => slot.state === "closed") && (
+      {!isPast && day.periods.some((slot) => slot.state === "closed") && (
         <Notice
           tone="neutral"
           message={t("day.closedReason")}

@@ -5,18 +5,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, ErrorNotice, Notice, ScrollArea, Text } from "@/components/ui";
-import type { BlockChange } from "@/helpers/calendar/blockPlan";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useChangeBlocks } from "@/hooks/calendar/useChangeBlocks";
 import { useOfficeCalendar } from "@/hooks/calendar/useOfficeCalendar";
 import { setCalendarOfficeId } from "@/stores/calendarStore";
 
+import { BlockErrorNotice } from "./BlockErrorNotice";
 import { BlockRangeSheet } from "./BlockRangeSheet";
 import { CalendarSkeleton } from "./CalendarSkeleton";
 import { DaySheet } from "./DaySheet";
 import { OfficeMonthCard } from "./OfficeMonthCard";
 import { OfficePicker } from "./OfficePicker";
-import { RangeResultNotice } from "./RangeResultNotice";
 
 interface OfficeCalendarViewProps {
   office: OwnOffice;
@@ -32,12 +31,10 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
   const [openSheet, setOpenSheet] = useState<"day" | "range" | null>(null);
   const [selectedDate, setSelectedDate] = useState<string>();
   const [rangeSheetKey, setRangeSheetKey] = useState(0);
-  const [appliedRange, setAppliedRange] = useState<BlockChange>();
   const selectedDay = query.data?.days.find((day) => day.date === selectedDate);
 
   function showSheet(sheet: "day" | "range"): void {
     blockMutation.reset();
-    setAppliedRange(undefined);
     setOpenSheet(sheet);
   }
 
@@ -49,11 +46,6 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
   function handleRangePress(): void {
     setRangeSheetKey(rangeSheetKey + 1);
     showSheet("range");
-  }
-
-  function handleRangeApplied(change: BlockChange): void {
-    setAppliedRange(change);
-    selectMonth(change.range.date.slice(0, 7));
   }
 
   return (
@@ -85,15 +77,14 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
               onPress={handleRangePress}
             />
           </View>
-          {appliedRange?.officeIds.includes(office.id) && (
-            <RangeResultNotice change={appliedRange} />
-          )}
           {!office.isBookable && <Notice tone="warning" message={t("notBookable")} />}
           {!isOnline && !query.data && (
             <Notice tone="neutral" icon="offline" message={t("common:states.offlineMessage")} />
           )}
           {isOnline && <ErrorNotice error={query.error} onRetry={query.refetch} />}
-          {openSheet === null && <ErrorNotice error={blockMutation.error} />}
+          {openSheet === null && (
+            <BlockErrorNotice error={blockMutation.error} onRetry={blockMutation.mutate} />
+          )}
           {!position && query.isLoading && <CalendarSkeleton />}
           {position && (
             <View aria-busy={query.isLoading}>
@@ -109,7 +100,7 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
       </ScrollArea>
       {position && selectedDay && (
         <DaySheet
-          officeId={office.id}
+          office={office}
           day={selectedDay}
           isPast={selectedDay.date < position.today}
           blockMutation={blockMutation}
@@ -120,12 +111,12 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
       {position && (
         <BlockRangeSheet
           key={rangeSheetKey}
-          officeId={office.id}
+          office={office}
           offices={offices}
           position={position}
           blockMutation={blockMutation}
           isOpen={openSheet === "range"}
-          onApplied={handleRangeApplied}
+          onApplied={({ range }) => selectMonth(range.date.slice(0, 7))}
           onClose={() => setOpenSheet(null)}
         />
       )}

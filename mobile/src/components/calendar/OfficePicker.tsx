@@ -5,6 +5,8 @@ import { View } from "react-native";
 
 import { Icon, OptionRow, Sheet, Text, TextField, Touchable } from "@/components/ui";
 import { filterOffices } from "@/helpers/calendar/officeChoice";
+import { getOfficeState } from "@/helpers/editor/officeState";
+import { useOfficeStateLabel } from "@/hooks/editor/useOfficeStateLabel";
 
 const MAX_COUNT_WITHOUT_SEARCH = 8;
 
@@ -61,7 +63,8 @@ function OfficeOptions({
   allOfficesLabel,
   isSearchable,
 }: OfficePickerProps & { isSearchable: boolean }): ReactNode {
-  const { t } = useTranslation(["calendar", "common"]);
+  const { t } = useTranslation("calendar");
+  const getStateLabel = useOfficeStateLabel();
   const [searchText, setSearchText] = useState("");
   const matchingOffices = filterOffices(offices, searchText);
 
@@ -86,16 +89,16 @@ function OfficeOptions({
             onPress={() => onChange(undefined)}
           />
         )}
-        {matchingOffices.map(({ id, title, status, neighbourhood, city }) => (
+        {matchingOffices.map((office) => (
           <OptionRow
-            key={id}
+            key={office.id}
             role="radio"
-            label={title}
-            description={[t(`common:officeStatuses.${status}`), neighbourhood, city]
+            label={office.title}
+            description={[getStateLabel(getOfficeState(office)), office.neighbourhood, office.city]
               .filter(Boolean)
               .join(" · ")}
-            isChecked={id === officeId}
-            onPress={() => onChange(id)}
+            isChecked={office.id === officeId}
+            onPress={() => onChange(office.id)}
           />
         ))}
         {matchingOffices.length === 0 && <Text color="muted">{t("picker.noMatch")}</Text>}

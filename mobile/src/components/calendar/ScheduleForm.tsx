@@ -1,4 +1,4 @@
-import type { Office, Schedule } from "@meumocho/contracts";
+import { hasBookablePeriod, type Office, type Schedule } from "@meumocho/contracts";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -30,7 +30,7 @@ interface ScheduleFormProps {
 export function ScheduleForm({ office, savedSchedule }: ScheduleFormProps): ReactNode {
   const { t } = useTranslation(["calendar", "common"]);
   const form = useScheduleForm(office.id, savedSchedule);
-  const { schedule, changeSchedule, isSaved } = form;
+  const { schedule, isSaved } = form;
   const unpricedPeriods = listUnpricedPeriods(schedule.weekdays, office.prices);
 
   // In an effect, so that the guard is already disabled when the screen closes.
@@ -52,20 +52,14 @@ export function ScheduleForm({ office, savedSchedule }: ScheduleFormProps): Reac
               {t("schedule.instructions")}
             </Text>
           </View>
-          <SchedulePresets
-            value={schedule.weekdays}
-            onChange={(weekdays) => changeSchedule({ weekdays })}
-          />
-          <ScheduleGrid
-            value={schedule.weekdays}
-            onChange={(weekdays) => changeSchedule({ weekdays })}
-          />
+          <SchedulePresets value={schedule.weekdays} onChange={form.changeCells} />
+          <ScheduleGrid value={schedule.weekdays} onChange={form.changeCells} />
           <SettingsGroup>
             <SwitchRow
               label={t("schedule.holidays")}
               description={t("schedule.holidaysDescription")}
               value={schedule.closedOnHolidays}
-              onChange={(closedOnHolidays) => changeSchedule({ closedOnHolidays })}
+              onChange={form.setClosedOnHolidays}
             />
           </SettingsGroup>
           {unpricedPeriods.length > 0 && (
@@ -84,8 +78,8 @@ export function ScheduleForm({ office, savedSchedule }: ScheduleFormProps): Reac
       </ScrollArea>
       <ActionBar className="gap-2">
         <ErrorNotice error={form.error} />
-        {schedule.weekdays.length === 0 && (
-          <Notice tone="warning" message={t("schedule.allClosed")} />
+        {!hasBookablePeriod(schedule, office.prices) && (
+          <Notice tone="warning" message={t("schedule.noBookablePeriod")} />
         )}
         <Text variant="caption" color="muted" className="text-center">
           {t("schedule.bookingsStay")}

@@ -1,12 +1,13 @@
 import { BASE_PERIODS, ISO_WEEKDAYS } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type PressableProps } from "react-native";
+import { View } from "react-native";
 
-import { Card, Icon, Text, Touchable } from "@/components/ui";
+import { Card, Icon, Text, Touchable, type TouchableProps } from "@/components/ui";
 import {
   areCellsOpen,
   toggleCells,
+  type CellChanges,
   type OpenWeekdays,
   type WeeklyCells,
 } from "@/helpers/calendar/weeklySchedule";
@@ -21,7 +22,7 @@ const HEADER_TEXT_PROPS = {
 
 export interface ScheduleInputProps {
   value: OpenWeekdays;
-  onChange(value: OpenWeekdays): void;
+  onChange(changes: CellChanges): void;
 }
 
 /** A checkbox for each period of each weekday. A header toggles its whole row or column. */
@@ -29,7 +30,7 @@ export function ScheduleGrid({ value, onChange }: ScheduleInputProps): ReactNode
   const { t } = useTranslation();
   const { formatPeriodHours, formatWeekday } = useFormatter();
 
-  function getCheckboxProps(label: string, cells: WeeklyCells): PressableProps {
+  function getCheckboxProps(label: string, cells: WeeklyCells): TouchableProps {
     return {
       role: "checkbox",
       "aria-label": label,
@@ -90,7 +91,7 @@ export function ScheduleGrid({ value, onChange }: ScheduleInputProps): ReactNode
   );
 }
 
-function ScheduleCell(checkboxProps: PressableProps): ReactNode {
+function ScheduleCell(checkboxProps: TouchableProps): ReactNode {
   const isOpen = checkboxProps["aria-checked"];
   return (
     <Touchable {...checkboxProps} className="flex-1 p-0.5">

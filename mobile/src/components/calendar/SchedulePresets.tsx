@@ -4,9 +4,9 @@ import { View } from "react-native";
 
 import { Chip } from "@/components/ui";
 import {
-  areWeekdaysEqual,
+  areChangesApplied,
+  listPresetChanges,
   SCHEDULE_PRESETS,
-  toOpenWeekdays,
 } from "@/helpers/calendar/weeklySchedule";
 
 import type { ScheduleInputProps } from "./ScheduleGrid";
@@ -20,8 +20,8 @@ export function SchedulePresets({ value, onChange }: ScheduleInputProps): ReactN
           key={preset.name}
           role="radio"
           label={t(`schedule.presets.${preset.name}`)}
-          isSelected={areWeekdaysEqual(value, toOpenWeekdays(preset))}
-          onPress={() => onChange(toOpenWeekdays(preset))}
+          isSelected={areChangesApplied(value, listPresetChanges(preset))}
+          onPress={() => onChange(listPresetChanges(preset))}
         />
       ))}
     </View>

@@ -38,6 +38,11 @@ export function SlotRow({ slot, detail, onNavigate, children }: SlotRowProps): R
         <Text variant="label" color="muted">
           {dentistName ? t("day.bookedBy", { dentistName }) : t(`day.descriptions.${state}`)}
         </Text>
+        {slot.isBlockedOnRelease && (
+          <Text variant="label" color="danger-text">
+            {t("day.blockedOnRelease")}
+          </Text>
+        )}
       </View>
     </>
   );

@@ -4,6 +4,7 @@ import {
   type Blocks,
   type CalendarPeriod,
   type OfficeCalendar,
+  type OwnOffice,
 } from "@meumocho/contracts";
 
 import type { DateRange } from "@/helpers/search/dateRange";
@@ -11,33 +12,36 @@ import type { DateRange } from "@/helpers/search/dateRange";
 export type BlockAction = "block" | "unblock";
 
 export interface BlockChange {
-  officeIds: string[];
+  offices: OwnOffice[];
   action: BlockAction;
   range: DateRange;
   periods: readonly BasePeriod[];
 }
 
-export type SkippedSlot = CalendarPeriod & { date: string };
+export type OccupiedSlot = CalendarPeriod & { date: string };
 
 interface BlockPlan {
   /** Every block of each date after the change, because the server replaces a date's blocks. */
   days: Blocks["days"];
-  /** The held and booked slots in the change, which it leaves as they are. */
-  skippedSlots: SkippedSlot[];
+  /** The held and booked slots that the change blocks. They keep their bookings. */
+  occupiedSlots: OccupiedSlot[];
 }
 
-export function isOccupied({ state }: CalendarPeriod): boolean {
+function isOccupied({ state }: CalendarPeriod): boolean {
   return state === "held" || state === "booked";
+}
+
+function isBlocked({ state, isBlockedOnRelease }: CalendarPeriod): boolean {
+  return state === "blocked" || isBlockedOnRelease === true;
 }
 
 export function listMonths(range: DateRange): string[] {
   return [...new Set(listDates(range.date, range.endDate).map((date) => date.slice(0, 7)))];
 }
 
-/** A closed period is blocked too, so that a later schedule does not open it. */
+/** Closed and occupied periods are blocked too, so that no schedule or cancellation frees them. */
 function isBlockedAfter(change: BlockChange, slot: CalendarPeriod): boolean {
-  if (!change.periods.includes(slot.period)) return slot.state === "blocked";
-  return change.action === "block" && !isOccupied(slot);
+  return change.periods.includes(slot.period) ? change.action === "block" : isBlocked(slot);
 }
 
 export function planBlocks(calendars: OfficeCalendar[], change: BlockChange): BlockPlan {
@@ -46,19 +50,27 @@ export function planBlocks(calendars: OfficeCalendar[], change: BlockChange): Bl
       ({ date }) => date >= today && date >= change.range.date && date <= change.range.endDate,
     ),
   );
+  const occupiedSlots = days.flatMap(({ date, periods }) =>
+    periods
+      .filter((slot) => change.periods.includes(slot.period) && isOccupied(slot))
+      .map((slot): OccupiedSlot => ({ ...slot, date, isBlockedOnRelease: true })),
+  );
   return {
     days: days.map(({ date, periods }) => ({
       date,
       periods: periods.filter((slot) => isBlockedAfter(change, slot)).map((slot) => slot.period),
     })),
-    skippedSlots: days
-      .flatMap(({ date, periods }) => periods.map((slot) => ({ ...slot, date })))
-      .filter((slot) => change.periods.includes(slot.period) && isOccupied(slot)),
+    occupiedSlots: change.action === "block" ? occupiedSlots : [],
   };
 }
 
-/** What the owner can do to `slots` together: block while one is free, or else unblock. */
+/** The action to offer for `slots` together. Null if all of them are closed. */
 export function getBlockAction(slots: CalendarPeriod[]): BlockAction | null {
-  if (slots.some((slot) => slot.state === "free")) return "block";
-  return slots.some((slot) => slot.state === "blocked") ? "unblock" : null;
+  if (slots.some((slot) => slot.state !== "closed" && !isBlocked(slot))) return "block";
+  return slots.some(isBlocked) ? "unblock" : null;
+}
+
+/** `getBlockAction` for one slot. A held or booked slot has no action of its own. */
+export function getSlotAction(slot: CalendarPeriod): BlockAction | null {
+  return isOccupied(slot) ? null : getBlockAction([slot]);
 }

@@ -1,14 +1,17 @@
 import { toSearchText, type OwnOffice } from "@meumocho/contracts";
 
-/** The office with `officeId` if it still exists. Otherwise a published one comes first. */
+/**
+ * Returns the office with `officeId`, or else the oldest published one, or else the oldest.
+ * `offices` is newest first, so adding an office does not change the result.
+ */
 export function chooseOffice(
   offices: OwnOffice[],
   officeId: string | undefined,
 ): OwnOffice | undefined {
   return (
     offices.find((office) => office.id === officeId) ??
-    offices.find((office) => office.status === "published") ??
-    offices[0]
+    offices.findLast((office) => office.status === "published") ??
+    offices.at(-1)
   );
 }
 

@@ -4,9 +4,11 @@ import {
   type BasePeriod,
   type PeriodPrice,
   type Schedule,
+  type ScheduleChanges,
 } from "@meumocho/contracts";
 
 export type OpenWeekdays = Schedule["weekdays"];
+export type CellChanges = NonNullable<ScheduleChanges["periods"]>;
 
 /** Every pair of `weekdays` and `periods`: a cell, a row or a column of the weekly grid. */
 export interface WeeklyCells {
@@ -23,40 +25,48 @@ export const SCHEDULE_PRESETS = [
   { name: "weekends", weekdays: [6, 7], periods: BASE_PERIODS },
 ] as const;
 
-type CellPredicate = (weekday: number, period: BasePeriod) => boolean;
+const ALL_CELLS: WeeklyCells = { weekdays: ISO_WEEKDAYS, periods: BASE_PERIODS };
 
-/** In the server's order and without closed weekdays, so that equal schedules have equal JSON. */
-function buildOpenWeekdays(isOpen: CellPredicate): OpenWeekdays {
-  return ISO_WEEKDAYS.map((weekday) => ({
-    weekday,
-    periods: BASE_PERIODS.filter((period) => isOpen(weekday, period)),
-  })).filter(({ periods }) => periods.length > 0);
+interface Cell {
+  weekday: number;
+  period: BasePeriod;
 }
 
-function includesCell(cells: WeeklyCells, weekday: number, period: BasePeriod): boolean {
-  return cells.weekdays.includes(weekday) && cells.periods.includes(period);
+function listCells({ weekdays, periods }: WeeklyCells): Cell[] {
+  return weekdays.flatMap((weekday) => periods.map((period) => ({ weekday, period })));
 }
 
-function isCellOpen(openWeekdays: OpenWeekdays, weekday: number, period: BasePeriod): boolean {
+function isCellOpen(openWeekdays: OpenWeekdays, { weekday, period }: Cell): boolean {
   return openWeekdays.some((day) => day.weekday === weekday && day.periods.includes(period));
 }
 
 export function areCellsOpen(openWeekdays: OpenWeekdays, cells: WeeklyCells): boolean {
-  return cells.weekdays.every((weekday) =>
-    cells.periods.every((period) => isCellOpen(openWeekdays, weekday, period)),
-  );
+  return listCells(cells).every((cell) => isCellOpen(openWeekdays, cell));
 }
 
-/** Closes `cells` if all of them are open, and opens them otherwise. */
-export function toggleCells(openWeekdays: OpenWeekdays, cells: WeeklyCells): OpenWeekdays {
-  const shouldOpen = !areCellsOpen(openWeekdays, cells);
-  return buildOpenWeekdays((weekday, period) =>
-    includesCell(cells, weekday, period) ? shouldOpen : isCellOpen(openWeekdays, weekday, period),
-  );
+/** Returns the changes that close `cells` if all of them are open, and open them otherwise. */
+export function toggleCells(openWeekdays: OpenWeekdays, cells: WeeklyCells): CellChanges {
+  const isOpen = !areCellsOpen(openWeekdays, cells);
+  return listCells(cells).map((cell) => ({ ...cell, isOpen }));
 }
 
-export function toOpenWeekdays(cells: WeeklyCells): OpenWeekdays {
-  return buildOpenWeekdays((weekday, period) => includesCell(cells, weekday, period));
+/** Returns the changes that open a preset's cells and close all others. */
+export function listPresetChanges({ weekdays, periods }: WeeklyCells): CellChanges {
+  return listCells(ALL_CELLS).map((cell) => ({
+    ...cell,
+    isOpen: weekdays.includes(cell.weekday) && periods.includes(cell.period),
+  }));
+}
+
+export function areChangesApplied(openWeekdays: OpenWeekdays, changes: CellChanges): boolean {
+  return changes.every((change) => isCellOpen(openWeekdays, change) === change.isOpen);
+}
+
+/** Returns one change for each cell. `newChanges` takes precedence. */
+export function mergeCellChanges(oldChanges: CellChanges, newChanges: CellChanges): CellChanges {
+  const isOverridden = ({ weekday, period }: Cell): boolean =>
+    newChanges.some((change) => change.weekday === weekday && change.period === period);
+  return [...oldChanges.filter((change) => !isOverridden(change)), ...newChanges];
 }
 
 /** One group for each set of periods that some weekday opens. */
@@ -67,10 +77,6 @@ export function groupWeekdaysByPeriods(openWeekdays: OpenWeekdays): WeeklyCells[
     groups.set(periods.join(), { weekdays: [...weekdays, weekday], periods });
   }
   return [...groups.values()];
-}
-
-export function areWeekdaysEqual(first: OpenWeekdays, second: OpenWeekdays): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
 }
 
 /** The open periods that no price covers, either their own or that of a whole open day. */

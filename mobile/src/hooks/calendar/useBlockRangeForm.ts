@@ -30,19 +30,19 @@ function findIssue(dateCount: number, periodCount: number): RangeIssue | null {
   return periodCount === 0 ? "no_periods" : null;
 }
 
-export function useBlockRangeForm(officeId: string, offices: OwnOffice[]): BlockRangeForm {
+export function useBlockRangeForm(office: OwnOffice, allOffices: OwnOffice[]): BlockRangeForm {
   const [action, setAction] = useState<BlockAction>("block");
   const [periods, setPeriods] = useState<readonly BasePeriod[]>(BASE_PERIODS);
   const [range, setRange] = useState<DateRange | null>(null);
   const [isForAllOffices, setIsForAllOffices] = useState(false);
-  const officeIds = isForAllOffices ? offices.map(({ id }) => id) : [officeId];
+  const offices = isForAllOffices ? allOffices : [office];
   const dateCount = range ? countDaysBetween(range.date, range.endDate) + 1 : 0;
 
   return {
     action,
     periods,
     isForAllOffices,
-    change: range && { officeIds, range, action, periods },
+    change: range && { offices, range, action, periods },
     issue: findIssue(dateCount, periods.length),
     setAction,
     setIsForAllOffices,
@@ -51,7 +51,7 @@ export function useBlockRangeForm(officeId: string, offices: OwnOffice[]): Block
       setPeriods(
         periods.includes(period)
           ? periods.filter((other) => other !== period)
-          : [...periods, period],
+          : BASE_PERIODS.filter((other) => other === period || periods.includes(other)),
       ),
   };
 }

@@ -1,50 +1,74 @@
+import type { OwnOffice } from "@meumocho/contracts";
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 
-import { hasErrorCode } from "@/api/ApiError";
+import type { Api } from "@/api/apiFunctions";
 import { queryKeys } from "@/api/queryKeys";
 import {
   listMonths,
   planBlocks,
   type BlockChange,
-  type SkippedSlot,
+  type OccupiedSlot,
 } from "@/helpers/calendar/blockPlan";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useApi } from "@/providers/ApiContext";
 
-const MAX_CONFLICT_RETRY_COUNT = 2;
+export interface OfficeBlockResult {
+  office: OwnOffice;
+  occupiedSlots: OccupiedSlot[];
+}
 
-/** The result is the slots that the change left as they were. */
-export type BlockMutation = UseMutationResult<SkippedSlot[], Error, BlockChange>;
+export interface BlockRequest extends BlockChange {
+  /** The results of the leading `offices` that an earlier attempt changed, which a retry skips. */
+  results?: OfficeBlockResult[];
+}
+
+/** The first failure of a request. Passing `request` to `mutate` resumes at the failed office. */
+export class BlockRequestError extends Error {
+  readonly request: Required<BlockRequest>;
+
+  constructor(request: Required<BlockRequest>, cause: unknown) {
+    super(`Changed ${request.results.length} of ${request.offices.length} offices`, { cause });
+    this.request = request;
+  }
+}
+
+export type BlockMutation = UseMutationResult<OfficeBlockResult[], BlockRequestError, BlockRequest>;
+
+async function changeOfficeBlocks(
+  api: Api,
+  office: OwnOffice,
+  change: BlockChange,
+): Promise<OfficeBlockResult> {
+  const params = { id: office.id };
+  // A plan made from the cached calendar would erase the blocks that another phone has added.
+  const calendars = await Promise.all(
+    listMonths(change.range).map((month) => api.getOfficeCalendar({ params, query: { month } })),
+  );
+  const { days, occupiedSlots } = planBlocks(calendars, change);
+  await api.replaceBlocks({ params, body: { days, keepBookings: true } });
+  return { office, occupiedSlots };
+}
+
+async function changeBlocks(api: Api, request: BlockRequest): Promise<OfficeBlockResult[]> {
+  const results = [...(request.results ?? [])];
+  try {
+    for (const office of request.offices.slice(results.length)) {
+      results.push(await changeOfficeBlocks(api, office, request));
+    }
+    return results;
+  } catch (error) {
+    throw new BlockRequestError({ ...request, results }, error);
+  }
+}
 
 export function useChangeBlocks(): BlockMutation {
   const api = useApi();
   const queryClient = useQueryClient();
 
-  async function changeOfficeBlocks(officeId: string, change: BlockChange): Promise<SkippedSlot[]> {
-    const params = { id: officeId };
-    // A plan made from the cached calendar would erase the blocks that another phone has added.
-    const calendars = await Promise.all(
-      listMonths(change.range).map((month) => api.getOfficeCalendar({ params, query: { month } })),
-    );
-    const { days, skippedSlots } = planBlocks(calendars, change);
-    await api.replaceBlocks({ params, body: { days } });
-    return skippedSlots;
-  }
-
   return useMutation({
     // Changes run in series, because each one reads the blocks that it then replaces.
     scope: { id: "blocks" },
-    async mutationFn(change) {
-      const skippedSlots: SkippedSlot[] = [];
-      for (const officeId of change.officeIds) {
-        skippedSlots.push(...(await changeOfficeBlocks(officeId, change)));
-      }
-      return skippedSlots;
-    },
-    // A booking can arrive between the read and the write. The next plan skips it.
-    retry: (retryCount, error) =>
-      hasErrorCode(error, "slot_unavailable") && retryCount < MAX_CONFLICT_RETRY_COUNT,
-    retryDelay: 0,
+    mutationFn: (request) => changeBlocks(api, request),
     onSuccess: () => playSuccessHaptic(),
     // Also after an error, because the write may have succeeded and its response been lost.
     async onSettled() {

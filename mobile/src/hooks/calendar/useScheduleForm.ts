@@ -1,11 +1,19 @@
-import type { Office, Schedule } from "@meumocho/contracts";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import {
+  applyScheduleChanges,
+  toSchedule,
+  toStoredSchedule,
+  type Schedule,
+  type ScheduleChanges,
+} from "@meumocho/contracts";
 import { useState } from "react";
 
-import { queryKeys } from "@/api/queryKeys";
-import { areWeekdaysEqual } from "@/helpers/calendar/weeklySchedule";
+import {
+  areChangesApplied,
+  mergeCellChanges,
+  type CellChanges,
+} from "@/helpers/calendar/weeklySchedule";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
-import { useApi } from "@/providers/ApiContext";
+import { useUpdateOffice } from "@/hooks/editor/useOfficeMutations";
 
 interface ScheduleForm {
   schedule: Schedule;
@@ -13,41 +21,40 @@ interface ScheduleForm {
   isSaving: boolean;
   isSaved: boolean;
   error: unknown;
-  changeSchedule(changes: Partial<Schedule>): void;
+  changeCells(changes: CellChanges): void;
+  setClosedOnHolidays(closedOnHolidays: boolean): void;
   saveSchedule(): void;
 }
 
+function areChangesSaved(
+  savedSchedule: Schedule,
+  { periods = [], closedOnHolidays = savedSchedule.closedOnHolidays }: ScheduleChanges,
+): boolean {
+  return (
+    closedOnHolidays === savedSchedule.closedOnHolidays &&
+    areChangesApplied(savedSchedule.weekdays, periods)
+  );
+}
+
+/** Holds and sends only the edited cells, so that the others keep another phone's edits. */
 export function useScheduleForm(officeId: string, savedSchedule: Schedule): ScheduleForm {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  // Only the edited fields, so that the others follow a refetch of a cached office.
-  const [changes, setChanges] = useState<Partial<Schedule>>({});
-  const schedule = { ...savedSchedule, ...changes };
+  const { mutate, variables, isPending, isSuccess, isError, error } = useUpdateOffice(officeId);
+  const [periods, setPeriods] = useState<CellChanges>([]);
+  const [closedOnHolidays, setClosedOnHolidays] = useState<boolean>();
+  const scheduleChanges = { periods, closedOnHolidays };
 
-  const { mutate, isPending, isSuccess, error } = useMutation({
-    mutationFn: (body: Schedule) => api.replaceSchedule({ params: { id: officeId }, body }),
-    onSuccess(newSchedule) {
-      playSuccessHaptic();
-      queryClient.setQueryData<Office>(
-        queryKeys.offices.detail(officeId),
-        (office) => office && { ...office, schedule: newSchedule },
-      );
-    },
-    // Also after an error, because the write may have succeeded and its response been lost.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.offices.all }),
-  });
-
-  const isChanged =
-    schedule.closedOnHolidays !== savedSchedule.closedOnHolidays ||
-    !areWeekdaysEqual(schedule.weekdays, savedSchedule.weekdays);
+  // After a lost response, the refetched schedule has the changes that were sent.
+  const isSaved =
+    isSuccess || (isError && areChangesSaved(savedSchedule, variables.scheduleChanges ?? {}));
 
   return {
-    schedule,
-    hasUnsavedChanges: isChanged && !isSuccess,
+    schedule: toSchedule(applyScheduleChanges(toStoredSchedule(savedSchedule), scheduleChanges)),
+    hasUnsavedChanges: !isSuccess && !areChangesSaved(savedSchedule, scheduleChanges),
     isSaving: isPending,
-    isSaved: isSuccess,
+    isSaved,
     error,
-    changeSchedule: (newChanges) => setChanges({ ...changes, ...newChanges }),
-    saveSchedule: () => mutate(schedule),
+    changeCells: (changes) => setPeriods(mergeCellChanges(periods, changes)),
+    setClosedOnHolidays,
+    saveSchedule: () => mutate({ scheduleChanges }, { onSuccess: () => playSuccessHaptic() }),
   };
 }

@@ -15,6 +15,7 @@ import type { Dependencies } from "../../dependencies";
 import { createValidationError, ProblemError } from "../../http/problem";
 import { toLocalDate } from "../../time/timeZones";
 import { DEFAULT_TIME_ZONE } from "./bookingWindow";
+import { writeBlocks } from "./occupancies";
 
 function assertDatesInRange(days: BlocksBody["days"], today: string): void {
   const lastDate = addDays(today, BLOCKING_WINDOW_DAYS);
@@ -54,38 +55,19 @@ async function assertNoBookedSlots(
   }
 }
 
-async function writeBlocks(
-  transaction: Transaction,
-  officeId: string,
-  days: Blocks["days"],
-): Promise<void> {
-  const dates = days.map((day) => day.date);
-  await transaction
-    .deleteFrom("slotOccupancies")
-    .where("officeId", "=", officeId)
-    .where("date", "in", dates)
-    .where("bookingId", "is", null)
-    .execute();
-
-  const rows = days.flatMap(({ date, periods }) =>
-    periods.map((period) => ({ officeId, date, period })),
-  );
-  if (rows.length > 0) await transaction.insertInto("slotOccupancies").values(rows).execute();
-}
-
-/** Replaces the blocks of the listed dates, all or nothing. */
+/** Replaces the blocks of the dates in `days`, in one transaction. */
 export function replaceBlocks(
   { clock, db }: Dependencies,
   ownerId: string,
   officeId: string,
-  { days }: BlocksBody,
+  { days, keepBookings }: BlocksBody,
 ): Promise<Blocks> {
   return db.transaction().execute(async (transaction) => {
     const office = await lockOwnOffice(transaction, ownerId, officeId);
     if (days.length === 0) return { days: [] };
 
     assertDatesInRange(days, toLocalDate(clock.now(), office.timeZone ?? DEFAULT_TIME_ZONE));
-    await assertNoBookedSlots(transaction, officeId, days);
+    if (!keepBookings) await assertNoBookedSlots(transaction, officeId, days);
 
     const blockedDays = days.map(({ date, periods }) => ({
       date,

@@ -21,6 +21,7 @@ interface Occupancy {
   date: string;
   period: BasePeriod;
   bookingId: string | null;
+  isBlockedOnRelease: boolean;
   bookingStatus: BookingStatus | null;
   dentistName: string | null;
 }
@@ -35,7 +36,7 @@ function listOccupancies(db: Database, officeId: string, dates: string[]): Promi
     .selectFrom("slotOccupancies")
     .leftJoin("bookings", "bookings.id", "slotOccupancies.bookingId")
     .leftJoin("users", "users.id", "bookings.dentistId")
-    .select(["date", "period", "bookingId"])
+    .select(["date", "period", "bookingId", "isBlockedOnRelease"])
     .select(["bookings.status as bookingStatus", "users.fullName as dentistName"])
     .where("slotOccupancies.officeId", "=", officeId)
     .where("date", "in", dates)
@@ -52,9 +53,11 @@ function toCalendarPeriod(
 
   const { bookingId, bookingStatus, dentistName } = occupancy;
   if (bookingId === null) return { ...withoutBooking, state: "blocked" };
+  const isBlockedOnRelease = occupancy.isBlockedOnRelease || undefined;
   // An owner sees a booking only once it is paid.
-  if (bookingStatus === "pending_payment") return { ...withoutBooking, state: "held" };
-  return { period, bookingId, dentistName, state: "booked" };
+  return bookingStatus === "pending_payment"
+    ? { ...withoutBooking, state: "held", isBlockedOnRelease }
+    : { period, bookingId, dentistName, state: "booked", isBlockedOnRelease };
 }
 
 /** A base period is free if it can be booked, by itself or as part of a full day. */

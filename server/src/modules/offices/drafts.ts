@@ -16,7 +16,7 @@ import { ProblemError } from "../../http/problem";
 import { copyOfficeMedia, deleteOfficeMedia } from "../media/editMedia";
 import { applyAddressChanges, EMPTY_ADDRESS } from "./address";
 import { COPIED_OFFICE_COLUMNS } from "./officeColumns";
-import { replacePrices } from "./prices";
+import { listPrices, replacePrices } from "./prices";
 
 /** The caller holds the owner's lock, which makes the count exact. Returns the office's id. */
 async function insertDraft(
@@ -93,11 +93,7 @@ export function duplicateOffice(
     if (original.suspendedAt !== null) {
       throw new ProblemError("office_suspended", "A suspended office cannot be duplicated");
     }
-    const prices = await transaction
-      .selectFrom("periodPrices")
-      .select(["period", "priceCents"])
-      .where("officeId", "=", officeId)
-      .execute();
+    const prices = await listPrices(transaction, officeId);
     const values = {
       ...pickColumns(original, COPIED_OFFICE_COLUMNS),
       ...changes,
