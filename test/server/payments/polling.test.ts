@@ -45,6 +45,20 @@ async function startPollingWithHangingRead() {
   await vi.waitUntil(() => finishRead, 5_000);
 }
 
+/** Runs every poll of the only payment that falls due within `dayCount` days. */
+async function runPolls(dayCount) {
+  const endTime = server.clock.now().getTime() + dayCount * 24 * 60 * MINUTE_MS;
+  for (;;) {
+    const { nextPollAt } = await server.dependencies.db
+      .selectFrom("payments")
+      .select("nextPollAt")
+      .executeTakeFirstOrThrow();
+    if (nextPollAt === null || nextPollAt > endTime) return;
+    await server.clock.advance(nextPollAt - server.clock.now());
+    await server.jobRunner.runDueJobs();
+  }
+}
+
 describe("payment polling", () => {
   it.each([
     ["an open payment", createPendingBooking, 5, "getPayment"],
@@ -89,5 +103,25 @@ describe("payment polling", () => {
     await expect
       .poll(() => fetchLedger(server, booking), { timeout: 8_000 })
       .toMatchObject({ refundedCents: 22_000 });
+  });
+
+  it("reads a payment 38 times after it is paid", async () => {
+    await createConfirmedBooking(server);
+    const readSpy = spyOnGateway("getPayment");
+
+    await runPolls(365);
+
+    expect(readSpy).toHaveBeenCalledTimes(38);
+  });
+
+  it("reads a payment 17 times while its refund is pending for 10 days", async () => {
+    const { booking, owner } = await createRequestedBooking(server);
+    await setProviderBehaviour(server.provider, { refundOutcome: "pending" });
+    await owner.post(`/bookings/${booking.id}/decline`);
+    const readSpy = spyOnGateway("getPayment");
+
+    await runPolls(10);
+
+    expect(readSpy).toHaveBeenCalledTimes(17);
   });
 });

@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../../time/durations";
+import { addMilliseconds, DAY_MS, MINUTE_MS, SECOND_MS } from "../../time/durations";
 import type { PaymentRow } from "../payments/paymentRows";
 import { listSendableRefunds } from "../refunds/balances";
 import type { RefundRow } from "../refunds/refundRows";
@@ -7,14 +7,14 @@ const MIN_POLL_DELAY_MS = 10 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /**
- * How long a closed payment is still read, in case a webhook is lost: money can land on a cancelled
- * one, and a succeeded one can be charged back or refunded until after its last booking.
+ * How long a closed payment is polled, in case a webhook is lost. A cancelled one can still be
+ * paid, and a succeeded one can be charged back or refunded until after its last booking.
  */
 const POLLING_PERIOD_MS = { cancelled: 7 * DAY_MS, succeeded: 210 * DAY_MS };
 
-/** A change gets less likely with age, so the delay is a tenth of the time since `startedAt`. */
+/** The delay is twice the time since `startedAt`, between one minute and `maxDelayMs`. */
 function addAgeBasedDelay(now: Date, startedAt: Date, maxDelayMs: number): Date {
-  const delayMs = (now.getTime() - startedAt.getTime()) / 10;
+  const delayMs = (now.getTime() - startedAt.getTime()) * 2;
   return addMilliseconds(now, Math.min(Math.max(delayMs, MINUTE_MS), maxDelayMs));
 }
 
@@ -24,14 +24,18 @@ export function getNextPollTime(payment: PaymentRow, refunds: RefundRow[], now: 
   if (listSendableRefunds(refunds).length > 0) return now;
 
   const pendingRefund = refunds.findLast((refund) => refund.status === "pending");
-  if (pendingRefund) return addAgeBasedDelay(now, pendingRefund.createdAt, HOUR_MS);
+  if (pendingRefund) return addAgeBasedDelay(now, pendingRefund.createdAt, DAY_MS);
 
-  const isPollingOver =
-    now >= addMilliseconds(payment.createdAt, POLLING_PERIOD_MS[payment.status]);
-  return isPollingOver ? null : addAgeBasedDelay(now, payment.createdAt, DAY_MS);
+  const closedAt = payment.paidAt ?? payment.expiresAt;
+  const nextPollAt = addAgeBasedDelay(now, closedAt, 7 * DAY_MS);
+  const pollingEnd = addMilliseconds(closedAt, POLLING_PERIOD_MS[payment.status]);
+  return nextPollAt <= pollingEnd ? nextPollAt : null;
 }
 
-/** Exponential backoff with no attempt limit: money that is owed outlasts any outage. */
+/**
+ * Exponential backoff, capped at `MAX_RETRY_DELAY_MS`. `failureCount` has no limit, because an owed
+ * refund must not be dropped.
+ */
 export function getRetryTime(failureCount: number, now: Date): Date {
   return addMilliseconds(now, Math.min(MIN_POLL_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
 }
