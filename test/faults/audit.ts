@@ -130,8 +130,10 @@ export async function countTotals({ acknowledged, deployment: { devServer }, rep
     ["fake_provider", "the provider's"],
   ]) {
     for (const table of ["payments", "refunds"]) {
+      // An external refund has one row per booking.
+      const idColumn = schema === "public" && table === "refunds" ? "provider_refund_id" : "id";
       const { rows } = await devServer.dependencies.pool.query(`
-        select count(*), coalesce(sum(owner_cents + platform_cents), 0) as cents
+        select count(distinct ${idColumn}), coalesce(sum(owner_cents + platform_cents), 0) as cents
         from ${schema}.${table} where status = 'succeeded'`);
       report.count("Money", `${table} in ${side}`, rows[0].count);
       report.count("Money", `${table}, cents in ${side}`, rows[0].cents);

@@ -47,8 +47,9 @@ async function runCheckoutScenario(client) {
   if (isCancelledUnpaid) {
     await changeBooking(client, checkout, "dentist_cancelled");
     const isPaidLate = random.sampleBoolean(0.4);
-    if (isPaidLate)
+    if (isPaidLate) {
       await payCheckout(client, checkout, { webhookCount: random.sampleInteger(0, 1) });
+    }
     return;
   }
 
