@@ -6,6 +6,25 @@ const APP_FILES = ["mobile/**", "dev/mobile/**", "dev/preview/**"];
 const HERMES_MESSAGE = "Hermes does not support this, and Jest does not notice.";
 const ARIA_MESSAGE = "On a phone this component ignores the prop. Use its accessibility* form.";
 
+/** The tables that only one server module writes, by module. */
+const OWNED_TABLES = {
+  availability: ["slotOccupancies"],
+  bookings: ["bookings", "bookingEvents", "bookingSlots"],
+  payments: ["payments"],
+  refunds: ["refunds"],
+};
+
+/** Rules that report a write to any of `OWNED_TABLES`, except those of module `writerName`. */
+function restrictTableWrites(writerName) {
+  const restrictions = Object.entries(OWNED_TABLES)
+    .filter(([moduleName]) => moduleName !== writerName)
+    .map(([moduleName, tables]) => ({
+      selector: `CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom|mergeInto)$/] > Literal[value=/^(${tables.join("|")})\\b/]`,
+      message: `Only modules/${moduleName} writes this table. Call one of its functions.`,
+    }));
+  return { "no-restricted-syntax": ["error", ...restrictions] };
+}
+
 export default defineConfig(
   globalIgnores(["**/.expo/", "**/dist/", ".cache/", "**/ios/", "**/android/", "**/*-env.d.ts"]),
   { ignores: APP_FILES, extends: [typescriptEslint.configs.recommended] },
@@ -55,6 +74,11 @@ export default defineConfig(
       "@typescript-eslint/await-thenable": "error",
     },
   },
+  { files: ["server/src/**"], rules: restrictTableWrites() },
+  Object.keys(OWNED_TABLES).map((moduleName) => ({
+    files: [`server/src/modules/${moduleName}/**`],
+    rules: restrictTableWrites(moduleName),
+  })),
   {
     // Jest's mock factories and CommonJS configuration files load modules with require().
     files: ["test/**"],

@@ -38,6 +38,18 @@ export async function recordPollSuccess(
     .execute();
 }
 
+export async function recordPollFailure(
+  db: Database,
+  payment: PaymentRow,
+  nextPollAt: Date,
+): Promise<void> {
+  await db
+    .updateTable("payments")
+    .set({ pollFailureCount: payment.pollFailureCount + 1, nextPollAt })
+    .where("id", "=", payment.id)
+    .execute();
+}
+
 /** Makes the payment due for reconciliation at `nextPollAt`, which cancels it or sends its refunds. */
 export async function schedulePaymentPoll(
   db: Database,

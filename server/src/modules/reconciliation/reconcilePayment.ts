@@ -2,7 +2,7 @@ import type { Dependencies } from "../../dependencies";
 import { listBookingRows } from "../bookings/bookingRows";
 import { releaseUnpayableHold } from "../bookings/unpayableHold";
 import type { ProviderRefund } from "../payments/paymentGateway";
-import { getPaymentRow, type PaymentRow } from "../payments/paymentRows";
+import { getPaymentRow, recordPollFailure, type PaymentRow } from "../payments/paymentRows";
 import { callProvider } from "../payments/providerCall";
 import { registerPayment } from "../payments/registerPayment";
 import { listSendableRefunds } from "../refunds/balances";
@@ -100,14 +100,7 @@ export async function reconcilePayment(
   try {
     await syncWithProvider(dependencies, payment);
   } catch (error) {
-    await db
-      .updateTable("payments")
-      .set({
-        pollFailureCount: payment.pollFailureCount + 1,
-        nextPollAt: getRetryTime(payment.pollFailureCount, clock.now()),
-      })
-      .where("id", "=", paymentId)
-      .execute();
+    await recordPollFailure(db, payment, getRetryTime(payment.pollFailureCount, clock.now()));
     throw error;
   }
 }

@@ -36,8 +36,8 @@ async function checkUnknownPayment(
     .then(({ status }) => status !== "succeeded")
     // No poll will retry this read, so the operator checks the payment instead.
     .catch(() => false);
-  if (!isUnpaid)
-    await reportUnknownPayment(dependencies.db, paymentIntentId, dependencies.clock.now());
+  if (isUnpaid) return;
+  await reportUnknownPayment(dependencies.db, paymentIntentId, dependencies.clock.now());
 }
 
 /** Webhooks arrive twice, late or out of order, so one only triggers a read of the current state. */
