@@ -117,7 +117,10 @@ describe("GET /me/earnings/statement", () => {
 
   it.each([
     ["=SUM(A1)", "'=SUM(A1)"],
+    ["＋Odonto", "'＋Odonto"],
     ["1/2", "'1/2"],
+    ["2º andar", "2º andar"],
+    ["(Centro) 🦷", "(Centro) 🦷"],
     ['Sala "A"; térreo', 'Sala "A"; térreo'],
   ])("keeps the title %s as the text cell %s", async (title, expectedCell) => {
     const { owner } = await createRequestedBooking(

@@ -29,12 +29,16 @@ const STATEMENT_TEXT = {
   },
 };
 
-/**
- * Excel can read a cell that does not start with a letter as a formula, a number or a date.
- * csv-stringify's `escape_formulas` is no use here: it would turn negative amounts into text too.
- */
+/** Tested on the NFKC form, because spreadsheets also accept full-width signs. */
+const FORMULA_PATTERN = /^\s*[=+\-@]/;
+/** Digits that Excel would rewrite as a date, a time or another number: `1/2`, `10:30`, `007`. */
+const CONVERTED_NUMBER_PATTERN = /^(\d+([/:.e-]\d+)+|0\d+)$/i;
+
+/** csv-stringify's `escape_formulas` would also escape the negative amounts, which are strings. */
 function toTextCell(text: string): string {
-  return /^\p{L}/u.test(text) ? text : `'${text}`;
+  const needsEscape =
+    FORMULA_PATTERN.test(text.normalize("NFKC")) || CONVERTED_NUMBER_PATTERN.test(text);
+  return needsEscape ? `'${text}` : text;
 }
 
 /** Semicolons, decimal commas and a byte order mark, as Excel expects them in Brazil. */
