@@ -54,6 +54,10 @@ describe("GET /me/export", () => {
         },
         { id: asOwner.booking.id, payoutCents: 20_000 },
       ],
+      receiptIdentities: [
+        { fullName: "Zuleica Quintanilha", taxId: "52998224725" },
+        { fullName: "Zuleica Quintanilha", taxId: null },
+      ],
       reviews: [{ stars: 4 }],
       reports: [{ reason: "other" }],
       favourites: [{ officeId: asDentist.office.id }],

@@ -1,24 +1,21 @@
 import { toPrintableText } from "@meumocho/server/modules/receipts/receiptFonts";
-import { extractText } from "unpdf";
 import { describe, expect, it } from "vitest";
 
+import { setProviderBehaviour } from "../../fakes/paymentProvider/state";
 import { getSuccessBody } from "../../support/factories/apiClient";
 import {
   createConfirmedBooking,
   createPendingBooking,
   createRequestedBooking,
+  refundExternally,
 } from "../../support/factories/bookings";
 import { runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
+import { createDentist } from "../../support/factories/users";
+import { fetchReceiptText } from "../../support/server/receipts";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
-
-async function fetchReceiptText(dentist, booking) {
-  const pdf = await getSuccessBody(dentist.get(`/bookings/${booking.id}/receipt`));
-  const { text } = await extractText(new Uint8Array(pdf), { mergePages: true });
-  return text.replace(/\s+/g, " ");
-}
 
 describe("GET /bookings/:id/receipt", () => {
   it.each(["não é nota fiscal", "Total pago R$ 220,00"])("contains %j", async (expectedText) => {
@@ -32,10 +29,43 @@ describe("GET /bookings/:id/receipt", () => {
     [{ taxId: "12abc34501de35" }, "CNPJ 12.ABC.345/01DE-35"],
     [{ fullName: "Łucja D'Ávila 🦷" }, "Pago por Łucja D'Ávila Anunciante"],
   ])("shows the profile's %j as %j", async (changes, expectedText) => {
-    const { dentist, booking } = await createConfirmedBooking(server);
+    const dentist = await createDentist(server);
     await dentist.patch("/me", changes);
 
+    const { booking } = await createConfirmedBooking(server, { dentist });
+
     expect(await fetchReceiptText(dentist, booking)).toContain(expectedText);
+  });
+
+  it("keeps the parties of the payment after their profiles change", async () => {
+    const dentist = await createDentist(server);
+    await dentist.patch("/me", { taxId: "52998224725" });
+    const { owner, booking } = await createConfirmedBooking(server, { dentist });
+
+    await dentist.patch("/me", { fullName: "Ana Prado", taxId: "12abc34501de35" });
+    await owner.patch("/me", { fullName: "Carlos Prado" });
+
+    expect(await fetchReceiptText(dentist, booking)).toContain(
+      "Pago por Ana Souza CPF 529.982.247-25 Anunciante Carlos Lima",
+    );
+  });
+
+  it("keeps the owner after a cancellation within 48 hours", async () => {
+    const slots = [{ date: "2027-03-02", period: "afternoon" }];
+    const { dentist, booking } = await createConfirmedBooking(server, { slots });
+
+    await getSuccessBody(dentist.post(`/bookings/${booking.id}/cancel`));
+
+    expect(await fetchReceiptText(dentist, booking)).toContain("Anunciante Carlos Lima");
+  });
+
+  it("omits the name and the office title of an owner who deleted the account", async () => {
+    const { dentist, owner, booking } = await createConfirmedBooking(server);
+    await dentist.post(`/bookings/${booking.id}/cancel`);
+
+    await getSuccessBody(owner.delete("/me"));
+
+    expect(await fetchReceiptText(dentist, booking)).not.toMatch(/Carlos Lima|na Paulista/);
   });
 
   it("omits the street and the owner of a request", async () => {
@@ -59,6 +89,18 @@ describe("GET /bookings/:id/receipt", () => {
     expect(await fetchReceiptText(dentist, booking)).toContain("Reembolsado -R$ 200,00");
   });
 
+  it("lists a settled refund of R$50 apart from a failed one of R$170", async () => {
+    const { dentist, owner, booking } = await createConfirmedBooking(server);
+    await refundExternally(server, booking, { ownerCents: 5_000, platformCents: 0 });
+    await setProviderBehaviour(server.provider, { refundOutcome: "failed" });
+    await owner.post(`/bookings/${booking.id}/cancel`);
+    await runDueJobs(server);
+
+    expect(await fetchReceiptText(dentist, booking)).toContain(
+      "Reembolsado -R$ 50,00 Reembolso em andamento -R$ 170,00",
+    );
+  });
+
   it("refuses an unpaid booking", async () => {
     const { dentist, booking } = await createPendingBooking(server);
 
@@ -70,7 +112,7 @@ describe("GET /bookings/:id/receipt", () => {
 
 describe("toPrintableText", () => {
   it.each([
-    ["𝓢𝓪𝓵𝓪 Ｎｏｖａ Ⓐ", "Sala Nova A"],
+    ["𝓢𝓪𝓵𝓪 Ｎｏｖａ Ⓐ ℰ𝓁𝒾𝓉ℯ 𝟚", "Sala Nova A Elite 2"],
     ["2º andar, 1ª sala, 30 m² ★ Odonto®", "2º andar, 1ª sala, 30 m² ★ Odonto®"],
     ["👩🏽‍⚕️ Sala ❤️ 1️⃣ 🇧🇷", "Sala 1"],
     ["Sala 🅿", "Sala"],

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, it } from "vitest";
 
+import { fetchReceiptText } from "../../support/server/receipts";
 import { bookingIds, seriesIds } from "./fixtures/0.1.0/ids.json";
 import { setUpUpgradedServer } from "./upgradedServer";
 
@@ -76,6 +77,13 @@ describe("a booking of 0.1.0", () => {
       ["owner_cancelled", null],
       ["refund_failed", 17_000],
     ]);
+  });
+
+  it.each([
+    ["confirmed", "Pago por Ana Souza CPF 529.982.247-25 Anunciante Carlos Lima"],
+    ["completedWithDeletedOwner", "Pago por Ana Souza CPF 529.982.247-25 Consultório"],
+  ])("keeps the parties of its receipt: %s", async (name, expectedText) => {
+    expect(await fetchReceiptText(users.ana, { id: bookingIds[name] })).toContain(expectedText);
   });
 
   it("keeps a deleted owner anonymous", async () => {

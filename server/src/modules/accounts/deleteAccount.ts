@@ -7,6 +7,7 @@ import { redeemEmailCode } from "../emailCodes/redeemCode";
 import { lockCurrentUser } from "../users/lockCurrentUser";
 import { anonymizeBookings } from "../bookings/anonymizeBookings";
 import { anonymizePayments } from "../payments/personalData";
+import { anonymizeReceipts } from "../receipts/receiptParties";
 import { anonymizeOffices, anonymizeUser, deletePrivateRows } from "./anonymization";
 
 /** The caller holds the user's lock. `closeBookingsOfUser` takes the locks of the offices. */
@@ -19,6 +20,7 @@ async function deleteAccount(
   await anonymizeOffices(dependencies.jobQueue, transaction, user.id);
   await anonymizeBookings(transaction, user.id);
   await anonymizePayments(transaction, user.id);
+  await anonymizeReceipts(transaction, user.id);
   await recordDeletedAccountSessions(transaction, user.id);
   await deletePrivateRows(transaction, user.id);
   await anonymizeUser(transaction, user.id, dependencies.clock.now());

@@ -10,6 +10,7 @@ import type { CurrentUser } from "../../http/route";
 import type { Viewer } from "../bookings/bookingView";
 import { toMedia } from "../media/mediaRows";
 import { OWN_OFFICE_COLUMNS } from "../offices/officeColumns";
+import { listReceiptIdentities } from "../receipts/receiptParties";
 import { iterateBookings, iterateNotifications } from "./exportHistory";
 
 const CHUNK_SIZE = 16_384;
@@ -113,6 +114,7 @@ export async function exportAccount(
     ...(await exportAccess(db, user.id)),
     ...(await exportOffices(db, { user, origin })),
     ...(await exportActivity(db, user.id)),
+    receiptIdentities: await listReceiptIdentities(db, user.id),
     bookings: Readable.from(iterateBookings(dependencies, { user, origin })),
     notifications: Readable.from(iterateNotifications(dependencies, user.id)),
   };

@@ -4,34 +4,49 @@ import {
   formatTaxId,
   PERIOD_HOURS,
   type Booking,
-  type User,
+  type Language,
+  type RefundItem,
 } from "@meumocho/contracts";
 
 import type { Config } from "../../config";
 import { ProblemError } from "../../http/problem";
 import { toLocalDate } from "../../time/timeZones";
+import type { ReceiptPartiesRow } from "./receiptParties";
 import { RECEIPT_TEXT } from "./receiptText";
 import type { Receipt, ReceiptRow } from "./renderReceipt";
 
-/** Built from the dentist's view of the booking, so it holds nothing that they may not see. */
-export function buildReceipt(config: Config, dentist: User, booking: Booking): Receipt {
+function getRefundLabelKey({
+  cause,
+  status,
+}: RefundItem): "refundPending" | "chargeback" | "refunded" {
+  if (status !== "succeeded") return "refundPending";
+  return cause === "chargeback" ? "chargeback" : "refunded";
+}
+
+/** `booking` is the viewer's own view. `parties` is undefined if it is not paid. */
+export function buildReceipt(
+  config: Config,
+  booking: Booking,
+  parties: ReceiptPartiesRow | undefined,
+  language: Language,
+): Receipt {
   if (booking.viewerRole !== "dentist") {
     throw new ProblemError("wrong_party", "Only the booking's dentist can download its receipt");
   }
-  if (booking.paidAt === null) {
+  if (booking.paidAt === null || !parties) {
     throw new ProblemError("booking_not_paid", `Booking ${booking.id} is not paid`);
   }
 
-  const { office, refundCents } = booking;
-  const { language, taxId } = dentist;
+  const { office } = booking;
+  const { payerName, payerTaxId: taxId, ownerName } = parties;
   const text = RECEIPT_TEXT[language];
   const paymentDate = formatBrazilianDate(toLocalDate(new Date(booking.paidAt), office.timeZone));
-  const refundLabel = booking.refundStatus === "succeeded" ? text.refunded : text.refundPending;
 
   const partyRows: ReceiptRow[] = [
-    { label: text.payer, value: dentist.fullName },
+    { label: text.payer, value: payerName },
     { label: taxId?.length === 11 ? "CPF" : "CNPJ", value: taxId && formatTaxId(taxId) },
-    { label: text.owner, value: booking.owner.fullName },
+    // The owner's name is disclosed at confirmation, and stays after a cancellation.
+    { label: text.owner, value: booking.confirmedAt ? ownerName : null },
     {
       label: text.office,
       value: `${office.title}\n${office.neighbourhood}, ${office.city} - ${office.uf}`,
@@ -46,11 +61,17 @@ export function buildReceipt(config: Config, dentist: User, booking: Booking): R
       value: formatMoney(priceCents, language),
     };
   });
+  const refundRows = booking.refunds
+    .filter((refund) => refund.status !== "reversed")
+    .map((refund) => ({
+      label: text[getRefundLabelKey(refund)],
+      value: formatMoney(-refund.amountCents, language),
+    }));
   const totalRows: ReceiptRow[] = [
     { label: text.subtotal, value: formatMoney(booking.subtotalCents, language) },
     { label: text.fee, value: formatMoney(booking.feeCents, language) },
     { label: text.total, value: formatMoney(booking.totalCents, language), isBold: true },
-    { label: refundLabel, value: refundCents ? formatMoney(-refundCents, language) : null },
+    ...refundRows,
   ];
   return {
     title: text.title,

@@ -14,6 +14,7 @@ export const RECEIPT_TEXT = {
     total: "Total pago",
     refunded: "Reembolsado",
     refundPending: "Reembolso em andamento",
+    chargeback: "Devolvido por contestação",
   },
   en: {
     title: "Payment receipt",
@@ -35,5 +36,6 @@ export const RECEIPT_TEXT = {
     total: "Total paid",
     refunded: "Refunded",
     refundPending: "Refund in progress",
+    chargeback: "Charged back",
   },
 };

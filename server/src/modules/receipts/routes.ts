@@ -3,6 +3,7 @@ import { endpoints } from "@meumocho/contracts";
 import { defineRoute } from "../../http/route";
 import { getBooking } from "../bookings/bookingQueries";
 import { buildReceipt } from "./buildReceipt";
+import { findReceiptParties } from "./receiptParties";
 import { renderReceipt } from "./renderReceipt";
 
 export const receiptRoutes = [
@@ -10,7 +11,8 @@ export const receiptRoutes = [
     endpoints.getBookingReceipt,
     async (dependencies, { params, response, ...viewer }) => {
       const booking = await getBooking(dependencies, viewer, params.id);
-      const receipt = buildReceipt(dependencies.config, viewer.user, booking);
+      const parties = await findReceiptParties(dependencies.db, booking.id);
+      const receipt = buildReceipt(dependencies.config, booking, parties, viewer.user.language);
       response.attachment(`meu-mocho-${booking.id}.pdf`).send(await renderReceipt(receipt));
     },
   ),

@@ -6,6 +6,7 @@ import { applyDueDeadlines, lockPaymentBookings } from "../bookings/bookingLock"
 import { markBookingsPaid, type BookingRow } from "../bookings/bookingRows";
 import type { ProviderPayment } from "../payments/paymentGateway";
 import { getPaymentRow, markPaymentPaid, recordPollSuccess } from "../payments/paymentRows";
+import { storeReceiptParties } from "../receipts/receiptParties";
 import { listRefundRows, type RefundRow } from "../refunds/refundRows";
 import { getNextPollTime } from "./pollSchedule";
 import { recordRefunds } from "./recordRefunds";
@@ -44,6 +45,7 @@ async function recordCapture(
 ): Promise<void> {
   await markPaymentPaid(transaction, paymentId, paidAt);
   await markBookingsPaid(transaction, bookings, paidAt);
+  await storeReceiptParties(transaction, paymentId);
 
   if (bookings.some((booking) => booking.status !== "pending_payment")) {
     await refundLatePayment(dependencies, transaction, bookings);
