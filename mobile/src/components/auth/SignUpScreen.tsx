@@ -37,13 +37,14 @@ export function SignUpScreen(): ReactNode {
       header={<StackHeader title={t("signUp.title")} />}
       footer={
         <>
-          {isEmailTaken && (
+          {isEmailTaken ? (
             <Notice
               message={t("signUp.emailTaken")}
               action={{ label: t("signUp.signIn"), onPress: openSignIn }}
             />
+          ) : (
+            <TermsAcceptanceLink />
           )}
-          <TermsAcceptanceLink />
           <SubmitButton label={t("signUp.submit")} form={form} />
         </>
       }
