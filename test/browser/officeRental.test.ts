@@ -6,6 +6,7 @@ import { payBooking } from "../support/factories/bookings";
 import { TINY_PHOTO } from "../support/factories/offices";
 import { createDentist, createOwner } from "../support/factories/users";
 import { setUpPreview } from "../support/preview";
+import { countRows } from "../support/server/databaseScan";
 import { setUpTestServer } from "../support/server/testServer";
 
 const TITLE = "Sala com raio-X na Bela Vista";
@@ -94,5 +95,17 @@ describe("the app in Chromium", { timeout: 600_000 }, () => {
     await dentistApp.page.reload();
     await waitForStatus(dentistApp, "confirmed");
     expect(await dentistApp.page.innerText("body")).toContain("Rua Itapeva, 240");
+  });
+
+  it("ends the server's session on sign-out", async () => {
+    const dentist = await createDentist(server);
+    const { t, pressControl } = await openPreview(dentist);
+
+    await pressControl(t("tabs.profile"), "tab");
+    await pressControl(t("auth:signOut.action"));
+    await pressControl(t("auth:signOut.confirm"));
+
+    // The remaining session is the API client's.
+    await expect.poll(() => countRows(server, "sessions"), { timeout: 20_000 }).toBe(1);
   });
 });

@@ -39,18 +39,21 @@ describe("Payout setup", () => {
     await owner.post(`/dev/payout-accounts/${payoutAccountId}/${action}`);
   }
 
-  it("shows the account as verified when the browser returns from onboarding", async () => {
-    const owner = await createUnverifiedOwner(server);
-    await openRoute(owner, "/payout");
-    openBrowser.mockImplementationOnce(async () => {
-      await changeAccountStatus(owner, "verify");
-      return { type: "success", url: "meumocho://payout" };
-    });
+  it.each([{ type: "success", url: "meumocho://payout" }, { type: "dismiss" }])(
+    "shows the account as verified when the browser session ends with $type",
+    async (result) => {
+      const owner = await createUnverifiedOwner(server);
+      await openRoute(owner, "/payout");
+      openBrowser.mockImplementationOnce(async () => {
+        await changeAccountStatus(owner, "verify");
+        return result;
+      });
 
-    await pressControl("Set up payouts");
+      await pressControl("Set up payouts");
 
-    expect(await screen.findByText("Verified")).toBeVisible();
-  });
+      expect(await screen.findByText("Verified")).toBeVisible();
+    },
+  );
 
   it("returns to My offices on Done once the account is verified", async () => {
     await openRoute(await createOwner(server), "/payout");

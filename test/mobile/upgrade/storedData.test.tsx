@@ -1,7 +1,9 @@
+import { userSchema } from "@meumocho/contracts";
 import { screen } from "@testing-library/react-native";
 
 import { usePreferencesStore } from "@/stores/preferencesStore";
 import { useSearchFiltersStore } from "@/stores/searchStore";
+import { useSessionStore } from "@/stores/sessionStore";
 
 import { bookingIds, officeIds, seriesIds } from "../../server/upgrade/fixtures/0.1.0/ids.json";
 import { pressControl, waitUntilIdle } from "../../support/app";
@@ -43,6 +45,15 @@ describe("the query cache of 0.1.0, offline", () => {
 });
 
 describe("the stores of 0.1.0", () => {
+  it("gives the stored user every field of today's schema", async () => {
+    await launchUpgradedApp("owner", "/advertiser/profile");
+
+    expect(userSchema.parse(useSessionStore.getState().user)).toMatchObject({
+      fullName: "Carlos Lima",
+      pendingEmail: null,
+    });
+  });
+
   it.each([
     ["/editor/new", "Title", "Sala nova"],
     [`${DRAFT_ROUTE}/rules`, "House rules", "Sem animais."],

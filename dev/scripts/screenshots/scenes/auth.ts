@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from "../../../server/testLogins";
 import { addVirtualAuthenticator } from "../../chromium";
 import type { Scene } from "../scene";
 
@@ -19,6 +20,33 @@ export const authScenes: Scene[] = [
       await saveScreenshot("email");
       await pressControl(t("auth:code.send"));
       await saveScreenshot("code");
+    },
+  },
+  {
+    name: "auth-code-limit",
+    async run({ page, apiUrl, t, fillField, pressControl, saveScreenshot }) {
+      const email = `marina.${Date.now()}@example.com`;
+      for (let index = 0; index < 5; index++) {
+        await page.request.post(`${apiUrl}/auth/password-reset/code`, { data: { email } });
+      }
+      await fillField(t("auth:fields.email"), email);
+      await pressControl(t("auth:reset.open"));
+      await pressControl(t("auth:code.send"));
+      await saveScreenshot("code");
+    },
+  },
+  {
+    name: "auth-taken-email",
+    async run({ t, fillField, pressControl, saveScreenshot }) {
+      await pressControl(t("auth:signIn.signUp"));
+      await fillField(t("auth:fields.fullName"), "Marina Albuquerque");
+      await fillField(t("auth:fields.email"), TEST_LOGINS.dentist.email);
+      await fillField(t("auth:fields.phone"), "(11) 98765-4321");
+      await fillField(t("auth:fields.password"), "cadeira-verde-27");
+      await pressControl(t("auth:signUp.submit"));
+      await saveScreenshot("sign-up");
+      await pressControl(t("auth:signUp.signIn"));
+      await saveScreenshot("sign-in");
     },
   },
   {

@@ -1,3 +1,5 @@
+import { APP_VERSION_HEADER } from "@meumocho/contracts";
+
 import { TEST_LOGINS } from "../../../server/testLogins";
 import type { Scene } from "../scene";
 
@@ -68,6 +70,55 @@ export const profileScenes: Scene[] = [
       await saveScreenshot("dialog");
       await pressControl(t("account:deletion.confirm"));
       await saveScreenshot("refusal");
+    },
+  },
+  {
+    name: "profile-email-change",
+    login: "dentist",
+    async run({ t, fillField, pressControl, saveScreenshot }) {
+      await pressControl(t("tabs.profile"), "tab");
+      await pressControl(t("account:personalData.title"));
+      await fillField(t("auth:fields.email"), "consultorio@example.com");
+      await pressControl(t("actions.save"));
+      await saveScreenshot("code");
+      await pressControl(t("actions.close"));
+      await saveScreenshot("pending");
+      await pressControl(t("account:emailConfirmation.open"));
+      await pressControl(t("account:emailChange.cancel"));
+      await saveScreenshot("cancelled");
+    },
+  },
+  {
+    name: "profile-role-removal",
+    login: "dentist",
+    async run({ t, pressControl, saveScreenshot }) {
+      for (const role of ["advertiser", "dentist"] as const) {
+        await pressControl(t("tabs.profile"), "tab");
+        await pressControl(t(`profile:role.switchTo.${role}`));
+        await saveScreenshot(role);
+      }
+      await pressControl(t("tabs.profile"), "tab");
+      await saveScreenshot("row");
+      await pressControl(t("profile:role.removal.advertiser.action"));
+      await saveScreenshot("dialog");
+      await pressControl(t("profile:role.removal.confirm"));
+      await saveScreenshot("removed");
+    },
+  },
+  {
+    name: "profile-update-required",
+    login: "dentist",
+    async run({ page, apiUrl, t, pressControl, saveScreenshot }) {
+      await pressControl(t("tabs.bookings"), "tab");
+      await saveScreenshot("before");
+      // "0" is below the default MIN_APP_VERSION, 0.0.0.
+      await page.route(`${apiUrl}/**`, (route, request) =>
+        route.continue({ headers: { ...request.headers(), [APP_VERSION_HEADER]: "0" } }),
+      );
+      await pressControl(new RegExp(`^${t("tabs.notifications")}`), "tab");
+      await saveScreenshot("screen");
+      await pressControl(t("account:update.savedBookings"));
+      await saveScreenshot("bookings");
     },
   },
   {
