@@ -117,6 +117,12 @@ async function listBookableSlots(dentist, office) {
     if (response.body.code === "slot_unavailable") continue;
     const booking = await getSuccessBody(response);
     await getSuccessBody(dentist.post(`/bookings/${booking.id}/cancel`));
+    // An older checkout does not count towards the daily limit of abandoned checkouts.
+    await server.dependencies.db
+      .updateTable("payments")
+      .set({ createdAt: new Date("2027-01-01") })
+      .where("dentistId", "=", dentist.id)
+      .execute();
     bookableSlots.push(slot);
   }
   return bookableSlots;
