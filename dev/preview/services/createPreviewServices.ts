@@ -5,7 +5,7 @@ import { createFakePushGateway } from "../../mobile/fakes/createFakePushGateway"
 import { downloadBlob, shareRemoteFile, uploadFile } from "./files";
 import { location } from "./location";
 import { FakeMapView } from "./map/FakeMapView";
-import { mediaPicker } from "./mediaPicker";
+import { extractVideoFrame, hasCachedFile, mediaPicker } from "./mediaPicker";
 import { passkeys } from "./passkeys";
 
 const pushGateway = createFakePushGateway();
@@ -48,6 +48,8 @@ export function createPreviewServices(apiUrl: string): Services {
     shareRemoteFile,
     // The browser services write no files and post no system notification.
     clearCachedFiles: () => {},
+    hasCachedFile,
+    extractVideoFrame,
     dismissNotifications: async () => {},
     addCalendarEvents: downloadCalendarEvents,
   };

@@ -1,5 +1,8 @@
 import type { MediaPicker, MediaPickResult, PickedMedia } from "@/services/types";
 
+// An object URL is invalid after a reload.
+const pickedUris = new Set<string>();
+
 function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement("input"), {
@@ -25,6 +28,7 @@ function readVideoDuration(uri: string): Promise<number> {
 
 async function describeFile(file: File): Promise<PickedMedia> {
   const uri = URL.createObjectURL(file);
+  pickedUris.add(uri);
   const isVideo = file.type.startsWith("video/");
   return {
     kind: isVideo ? "video" : "photo",
@@ -45,4 +49,25 @@ async function pickMedia(accept: string, selectionLimit: number): Promise<MediaP
 export const mediaPicker: MediaPicker = {
   captureWithCamera: (kind) => pickMedia(kind === "photo" ? "image/*" : "video/*", 1),
   pickFromLibrary: (selectionLimit) => pickMedia("image/*,video/*", selectionLimit),
+  takeInterruptedResult: async () => ({ status: "cancelled" }),
 };
+
+export function hasCachedFile(fileUri: string): boolean {
+  return pickedUris.has(fileUri);
+}
+
+export async function extractVideoFrame(videoUrl: string): Promise<string> {
+  const video = Object.assign(document.createElement("video"), {
+    crossOrigin: "anonymous",
+    muted: true,
+    src: videoUrl,
+  });
+  await video.play();
+  video.pause();
+  const canvas = Object.assign(document.createElement("canvas"), {
+    width: video.videoWidth,
+    height: video.videoHeight,
+  });
+  canvas.getContext("2d")?.drawImage(video, 0, 0);
+  return canvas.toDataURL("image/jpeg");
+}

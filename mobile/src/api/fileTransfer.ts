@@ -10,6 +10,7 @@ import {
   type HttpRequest,
 } from "./httpClient";
 import type { SessionManager } from "./sessionManager";
+import { sendWithStallTimeout } from "./stallTimeout";
 
 type UploadOptions = Pick<HttpRequest, "params" | "query" | "headers"> &
   Omit<UploadRequest, "url" | "headers">;
@@ -69,7 +70,9 @@ export function createFileTransfer(
           ...authorizationHeaders,
         });
         const upload = { url, headers, fileUri, mimeType, onProgress, signal };
-        return readResponse(services.uploadFile(upload), signal);
+        return sendWithStallTimeout(upload, (timedUpload) =>
+          readResponse(services.uploadFile(timedUpload), signal),
+        );
       });
     },
     shareFile(endpoint, request) {

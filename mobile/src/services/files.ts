@@ -42,6 +42,10 @@ export async function shareRemoteFile(request: ShareRequest): Promise<TransferRe
   return { status: response.status, body: "" };
 }
 
+export function hasCachedFile(fileUri: string): boolean {
+  return new File(fileUri).exists;
+}
+
 export function clearCachedFiles(): void {
   for (const name of CACHE_DIRECTORY_NAMES) {
     const directory = new Directory(Paths.cache, name);

@@ -2,6 +2,7 @@ import { MAX_VIDEO_SECONDS } from "@meumocho/contracts";
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 
 import type { MediaPicker, MediaPickResult, PickedMedia } from "./types";
 
@@ -9,6 +10,8 @@ const MAX_PHOTO_SIDE_PIXELS = 2000;
 const JPEG_QUALITY = 0.8;
 // iPhones record HEVC, which many Android phones cannot play.
 const VIDEO_EXPORT_PRESET = ImagePicker.VideoExportPreset.H264_1280x720;
+/** Android's camera intent gets no size limit. At 17 to 20 Mbit/s, 40 s fit `MAX_VIDEO_BYTES`. */
+const MAX_ANDROID_RECORDING_SECONDS = 40;
 
 async function compressPhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
@@ -60,7 +63,8 @@ async function captureWithCamera(kind: PickedMedia["kind"]): Promise<MediaPickRe
     const result = await ImagePicker.launchCameraAsync({
       mediaTypes: kind === "photo" ? "images" : "videos",
       // A recording that the camera stops runs a few frames over its limit.
-      videoMaxDuration: MAX_VIDEO_SECONDS - 1,
+      videoMaxDuration:
+        Platform.OS === "android" ? MAX_ANDROID_RECORDING_SECONDS : MAX_VIDEO_SECONDS - 1,
       videoExportPreset: VIDEO_EXPORT_PRESET,
     });
     return await prepareResult(result);
@@ -84,4 +88,15 @@ async function pickFromLibrary(selectionLimit: number): Promise<MediaPickResult>
   return prepareResult(result);
 }
 
-export const mediaPicker: MediaPicker = { captureWithCamera, pickFromLibrary };
+async function takeInterruptedResult(): Promise<MediaPickResult> {
+  const result = await ImagePicker.getPendingResultAsync();
+  if (result === null) return { status: "cancelled" };
+  if ("code" in result) throw new Error(`The interrupted pick failed with code ${result.code}`);
+  return prepareResult(result);
+}
+
+export const mediaPicker: MediaPicker = {
+  captureWithCamera,
+  pickFromLibrary,
+  takeInterruptedResult,
+};

@@ -20,6 +20,10 @@ export interface Services {
   shareRemoteFile(request: ShareRequest): Promise<TransferResponse>;
   /** Deletes shared downloads and picked media from the cache. Call it on sign-out. */
   clearCachedFiles(): void;
+  /** False once the system has purged a picked file from the cache, as it may between launches. */
+  hasCachedFile(fileUri: string): boolean;
+  /** Saves the first frame of the video at `videoUrl` as a JPEG, and returns the file's URI. */
+  extractVideoFrame(videoUrl: string): Promise<string>;
   /** Removes the delivered pushes from the notification centre. Call it on sign-out. */
   dismissNotifications(): Promise<void>;
   /** Has write-only access on iOS, so it cannot detect an event that was added before. */
@@ -137,6 +141,8 @@ export interface MediaPicker {
   captureWithCamera(kind: PickedMedia["kind"]): Promise<MediaPickResult>;
   /** The file browser of older Android versions can return more than `selectionLimit` items. */
   pickFromLibrary(selectionLimit: number): Promise<MediaPickResult>;
+  /** Returns, once, the result of a pick during which Android killed the app. Otherwise `cancelled`. */
+  takeInterruptedResult(): Promise<MediaPickResult>;
 }
 
 /** A multipart POST with the file in the field `file`. */

@@ -1,3 +1,5 @@
+import type { Media } from "@meumocho/contracts";
+
 import type { PickedMedia } from "@/services/types";
 import { createAccountStore, createMemoryStore } from "@/storage/persistedStore";
 
@@ -9,8 +11,9 @@ export interface Upload {
   file: PickedMedia;
 }
 
+/** `fraction` is null while the attempt is queued behind another one. */
 type UploadAttempt =
-  | { status: "active"; fraction: number; abortController: AbortController }
+  | { status: "active"; fraction: number | null; abortController: AbortController }
   | { status: "failed"; error: unknown };
 
 const useUploadsStore = createAccountStore<{ uploads: Upload[] }>("uploads", { uploads: [] });
@@ -30,6 +33,13 @@ export function removeUpload(uploadId: string): void {
   useUploadsStore.setState(({ uploads }) => ({
     uploads: uploads.filter((upload) => upload.id !== uploadId),
   }));
+}
+
+/** Removes the uploads that `media` contains, which is the case after a lost response. */
+export function removeSavedUploads(media: Media[]): void {
+  for (const { id } of useUploadsStore.getState().uploads) {
+    if (media.some((item) => item.idempotencyKey === id)) removeUpload(id);
+  }
 }
 
 export function cancelUpload(uploadId: string): void {

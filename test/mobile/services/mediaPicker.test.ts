@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { mediaPicker } from "@/services/mediaPicker";
 
 jest.mock("expo-file-system", () => ({ File: jest.fn(() => ({ size: 4096 })) }));
@@ -9,6 +11,7 @@ jest.mock("expo-image-picker", () => ({
   VideoExportPreset: { H264_1280x720: 6 },
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true })),
 }));
 const ImagePicker = jest.requireMock("expo-image-picker");
@@ -92,13 +95,17 @@ describe("pickFromLibrary", () => {
 });
 
 describe("captureWithCamera", () => {
-  it("stops a recording at 59 seconds", async () => {
+  it.each([
+    ["ios", 59],
+    ["android", 40],
+  ])("stops a recording on %s at %i seconds", async (system, videoMaxDuration) => {
+    const platform = jest.replaceProperty(Platform, "OS", system);
     ImagePicker.launchCameraAsync.mockResolvedValueOnce({ canceled: true });
 
-    await mediaPicker.captureWithCamera("video");
+    await mediaPicker.captureWithCamera("video").finally(platform.restore);
 
     expect(ImagePicker.launchCameraAsync).toHaveBeenLastCalledWith(
-      expect.objectContaining({ mediaTypes: "videos", videoMaxDuration: 59 }),
+      expect.objectContaining({ mediaTypes: "videos", videoMaxDuration }),
     );
   });
 
@@ -113,5 +120,21 @@ describe("captureWithCamera", () => {
     ImagePicker.launchCameraAsync.mockRejectedValueOnce(error);
 
     expect(await mediaPicker.captureWithCamera("photo")).toEqual({ status: "permission_denied" });
+  });
+});
+
+describe("takeInterruptedResult", () => {
+  it("returns the capture that Android kept", async () => {
+    ImagePicker.getPendingResultAsync.mockResolvedValueOnce({
+      assets: [{ type: "video", uri: "file:///tour.mp4", duration: 5000 }],
+    });
+
+    expect(await mediaPicker.takeInterruptedResult()).toMatchObject({
+      items: [{ kind: "video", durationSec: 5 }],
+    });
+  });
+
+  it("reports no pending result as cancelled", async () => {
+    expect(await mediaPicker.takeInterruptedResult()).toEqual({ status: "cancelled" });
   });
 });

@@ -1,7 +1,7 @@
 import type { Office } from "@meumocho/contracts";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { Redirect } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, type ReactNode } from "react";
 
 import { hasErrorCode } from "@/api/ApiError";
 import { Screen, SkeletonList, StackHeader } from "@/components/ui";
@@ -9,6 +9,7 @@ import { QueryFallback } from "@/components/ui/QueryState";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useOffice } from "@/hooks/office/useOffice";
 import { pruneUnsavedEdits } from "@/stores/unsavedEditsStore";
+import { removeSavedUploads } from "@/stores/uploadsStore";
 
 interface OwnOfficeLoaderProps {
   officeId: string;
@@ -21,6 +22,9 @@ interface OwnOfficeLoaderProps {
 export function OwnOfficeLoader({ officeId, title, children }: OwnOfficeLoaderProps): ReactNode {
   const user = useCurrentUser();
   const query = useOffice(officeId);
+  const media = query.data?.media;
+  // A layout effect, so that no frame shows a file both as saved and as a failed upload.
+  useLayoutEffect(() => removeSavedUploads(media ?? []), [media]);
 
   useEffect(() => {
     if (query.data) pruneUnsavedEdits(query.data);

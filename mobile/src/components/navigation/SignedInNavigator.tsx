@@ -6,6 +6,7 @@ import { useDeferredLink } from "@/hooks/auth/useDeferredLink";
 import { useBookingPrefetch } from "@/hooks/bookings/useBookingList";
 import { useSupportContact } from "@/hooks/legal/useSupportContact";
 import { useRefetchOnNewNotification } from "@/hooks/notifications/useBadges";
+import { useInterruptedPick } from "@/hooks/editor/useInterruptedPick";
 import { useDeviceRegistration } from "@/hooks/notifications/useDeviceRegistration";
 import { usePushActivation } from "@/hooks/notifications/usePushActivation";
 import { usePushMessages } from "@/hooks/notifications/usePushMessages";
@@ -15,6 +16,7 @@ import { useActiveRole } from "@/stores/sessionStore";
 export function SignedInNavigator(): ReactNode {
   const role = useActiveRole();
   useDeferredLink();
+  useInterruptedPick();
   useUserSynchronization();
   useSupportContact();
   useBookingPrefetch();

@@ -13,7 +13,7 @@ import { FavouriteButton } from "./FavouriteButton";
 export const OFFICE_HEADER_HEIGHT = 56;
 
 interface OfficeHeaderProps {
-  office: Office;
+  office: Pick<Office, "id" | "title" | "isFavourite">;
   isPreview: boolean;
   /** False while its buttons float over the gallery. */
   isOpaque: boolean;

@@ -3,11 +3,10 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Notice, Star, Text, Touchable } from "@/components/ui";
-import { formatLocality } from "@/helpers/office/address";
-import { useFormatter } from "@/hooks/ui/useFormatter";
+import { Notice, Text, Touchable } from "@/components/ui";
 
 import { EquipmentList } from "./EquipmentList";
+import { OfficeHeading } from "./OfficeHeading";
 import { OfficeSection } from "./OfficeSection";
 
 /** A longer description starts collapsed. On a phone it exceeds `COLLAPSED_LINE_COUNT` lines. */
@@ -22,8 +21,6 @@ interface OfficeOverviewProps {
 /** The title block, the description and the equipment. */
 export function OfficeOverview({ office, isPreview }: OfficeOverviewProps): ReactNode {
   const { t } = useTranslation("office");
-  const { formatDecimal } = useFormatter();
-  const locality = formatLocality(office);
 
   return (
     <>
@@ -36,20 +33,7 @@ export function OfficeOverview({ office, isPreview }: OfficeOverviewProps): Reac
             className="mb-2"
           />
         )}
-        <Text role="heading" variant="title">
-          {office.title}
-        </Text>
-        {locality !== "" && !office.hasMoved && <Text color="muted">{locality}</Text>}
-        <View accessible className="flex-row items-center gap-1.5">
-          <Star fillFraction={office.ratingAvg === null ? 0 : 1} size={16} />
-          {office.ratingAvg !== null && (
-            <Text className="font-semibold">{formatDecimal(office.ratingAvg, 1)}</Text>
-          )}
-          <Text color="muted" className="shrink">
-            {office.ratingAvg !== null && "· "}
-            {t("reviews.count", { count: office.ratingCount })}
-          </Text>
-        </View>
+        <OfficeHeading office={office} />
         {office.hasMoved && (
           <Notice tone="warning" message={t("location.moved")} className="mt-2" />
         )}

@@ -16,6 +16,7 @@ import { findLowestPriceCents, findOwnHold, type SlotFilter } from "@/helpers/of
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useAvailability } from "@/hooks/office/useAvailability";
+import { useCachedOfficeCard } from "@/hooks/office/useCachedOfficeCard";
 import { useOffice } from "@/hooks/office/useOffice";
 import { useOfficeReviews } from "@/hooks/office/useOfficeReviews";
 import { useSlotSelection } from "@/hooks/office/useSlotSelection";
@@ -26,6 +27,7 @@ import { AvailabilitySection } from "./AvailabilitySection";
 import { BookBar } from "./BookBar";
 import { Gallery, GALLERY_ASPECT_RATIO } from "./Gallery";
 import { OFFICE_HEADER_HEIGHT, OfficeHeader } from "./OfficeHeader";
+import { OfficeHeading } from "./OfficeHeading";
 import { OfficeOverview } from "./OfficeOverview";
 import { OfficeTerms } from "./OfficeTerms";
 import { ReviewsSection } from "./ReviewsSection";
@@ -51,6 +53,7 @@ export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): React
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const officeQuery = useOffice(officeId);
+  const card = useCachedOfficeCard(officeId);
   const availabilityQuery = useAvailability(officeId);
   const reviewsQuery = useOfficeReviews(officeId);
   const availability = availabilityQuery.data;
@@ -78,7 +81,8 @@ export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): React
   }
 
   const { data: office, error } = officeQuery;
-  if (!office || hasErrorCode(error, "not_found")) {
+  const summary = office ?? card;
+  if (!summary || hasErrorCode(error, "not_found")) {
     return (
       <Screen>
         <StackHeader title={t("title")} />
@@ -90,54 +94,68 @@ export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): React
     );
   }
 
-  const isPreview = office.ownerId === user.id;
+  const isPreview = office?.ownerId === user.id;
   return (
     <Screen>
       <View className="flex-1">
-        <OfficeHeader office={office} isPreview={isPreview} isOpaque={isPastGallery} />
+        <OfficeHeader office={summary} isPreview={isPreview} isOpaque={isPastGallery} />
         <ScrollView
           ref={scrollViewRef}
           refreshControl={refreshControl}
           scrollEventThrottle={32}
           onScroll={(event) => setIsPastGallery(event.nativeEvent.contentOffset.y > galleryEnd)}
         >
-          <Gallery media={office.media} />
-          {isOnline && <ErrorNotice error={error} onRetry={refetchAll} className="mx-4 mt-4" />}
-          {availability && office.isBookable && (
-            <UnmatchedSearchNotice
-              availability={availability}
-              slotFilter={slotFilter}
-              onShowCalendar={scrollToCalendar}
-            />
+          <Gallery media={office?.media ?? []} card={office ? undefined : card} />
+          {!office ? (
+            <View className="gap-6 p-4">
+              <OfficeHeading office={summary} />
+              <QueryFallback
+                query={officeQuery}
+                skeleton={<SkeletonList count={2} item={<Skeleton className="h-24" />} />}
+              />
+            </View>
+          ) : (
+            <>
+              {isOnline && <ErrorNotice error={error} onRetry={refetchAll} className="mx-4 mt-4" />}
+              {availability && office.isBookable && (
+                <UnmatchedSearchNotice
+                  availability={availability}
+                  slotFilter={slotFilter}
+                  onShowCalendar={scrollToCalendar}
+                />
+              )}
+              <OfficeOverview office={office} isPreview={isPreview} />
+              <View
+                onLayout={(event) => {
+                  availabilityOffsetRef.current = event.nativeEvent.layout.y;
+                }}
+              >
+                <AvailabilitySection
+                  office={office}
+                  isPreview={isPreview}
+                  query={availabilityQuery}
+                  slotFilter={slotFilter}
+                  selection={selection}
+                />
+              </View>
+              <OfficeTerms office={office} isPreview={isPreview} />
+              <ReviewsSection office={office} query={reviewsQuery} />
+            </>
           )}
-          <OfficeOverview office={office} isPreview={isPreview} />
-          <View
-            onLayout={(event) => {
-              availabilityOffsetRef.current = event.nativeEvent.layout.y;
-            }}
-          >
-            <AvailabilitySection
-              office={office}
-              isPreview={isPreview}
-              query={availabilityQuery}
-              slotFilter={slotFilter}
-              selection={selection}
-            />
-          </View>
-          <OfficeTerms office={office} isPreview={isPreview} />
-          <ReviewsSection office={office} query={reviewsQuery} />
         </ScrollView>
       </View>
-      <BookBar
-        office={office}
-        isPreview={isPreview}
-        slots={selection.slots}
-        ownHold={availability && findOwnHold(availability)}
-        lowestPriceCents={
-          availability && findLowestPriceCents(availability, slotFilter, office.prices)
-        }
-        onBook={handleBook}
-      />
+      {office && (
+        <BookBar
+          office={office}
+          isPreview={isPreview}
+          slots={selection.slots}
+          ownHold={availability && findOwnHold(availability)}
+          lowestPriceCents={
+            availability && findLowestPriceCents(availability, slotFilter, office.prices)
+          }
+          onBook={handleBook}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import type { Media } from "@meumocho/contracts";
-import { useEvent } from "expo";
-import { useVideoPlayer, VideoView, type VideoPlayer } from "expo-video";
+import { useVideoPlayer, VideoView } from "expo-video";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,7 +7,11 @@ import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-to
 
 import { IconButton, RemoteImage, Text } from "@/components/ui";
 
+import { VideoControls } from "./VideoControls";
+import { VideoStatus } from "./VideoStatus";
+
 const MAX_SCALE = 3;
+const TIME_UPDATE_INTERVAL_SEC = 0.25;
 
 interface ZoomablePagerProps {
   media: Media[];
@@ -24,11 +27,13 @@ export function ZoomablePager({ media, initialIndex, onClose }: ZoomablePagerPro
   const [visibleIndex, setVisibleIndex] = useState(initialIndex);
   const total = media.length;
   const visibleItem = media[visibleIndex];
-  const videoUrl = visibleItem?.kind === "video" ? visibleItem.url : null;
+  const video = visibleItem?.kind === "video" ? visibleItem : undefined;
   // A new source releases the player, so a video stops when it is swiped away.
-  const player = useVideoPlayer(videoUrl, (newPlayer) => {
+  const player = useVideoPlayer(video?.url ?? null, (newPlayer) => {
+    if (!video) return;
     newPlayer.loop = true;
-    if (videoUrl !== null) newPlayer.play();
+    newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
+    newPlayer.play();
   });
 
   function renderPage(item: Media, index: number): ReactElement {
@@ -37,7 +42,7 @@ export function ZoomablePager({ media, initialIndex, onClose }: ZoomablePagerPro
 
     return (
       <View aria-hidden={!isVisible} style={fitContainer(item.width / item.height, pageSize)}>
-        {item.kind === "photo" && (
+        {item.kind === "photo" ? (
           <RemoteImage
             url={item.url}
             thumbhash={item.thumbhash}
@@ -45,6 +50,8 @@ export function ZoomablePager({ media, initialIndex, onClose }: ZoomablePagerPro
             isZoomable
             className="flex-1"
           />
+        ) : (
+          <RemoteImage url={item.thumbnailUrl} thumbhash={item.thumbhash} className="flex-1" />
         )}
         {item.kind === "video" && isVisible && (
           <VideoView
@@ -54,7 +61,7 @@ export function ZoomablePager({ media, initialIndex, onClose }: ZoomablePagerPro
             nativeControls={false}
             // Android's default surface ignores transforms.
             surfaceType="textureView"
-            style={{ width: "100%", height: "100%" }}
+            style={{ position: "absolute", width: "100%", height: "100%" }}
           />
         )}
       </View>
@@ -79,7 +86,11 @@ export function ZoomablePager({ media, initialIndex, onClose }: ZoomablePagerPro
           windowSize={3}
           onIndexChange={setVisibleIndex}
         />
+        {video && <VideoStatus key={video.id} player={player} url={video.url} />}
       </View>
+      {video && (
+        <VideoControls key={video.id} player={player} durationSec={video.durationSec ?? 0} />
+      )}
       <View className="min-h-14 flex-row items-center justify-between px-2">
         <IconButton
           icon="chevronLeft"
@@ -87,7 +98,6 @@ export function ZoomablePager({ media, initialIndex, onClose }: ZoomablePagerPro
           isDisabled={visibleIndex === 0}
           onPress={() => galleryRef.current?.setIndex(visibleIndex - 1)}
         />
-        {videoUrl !== null && <PlaybackButton key={videoUrl} player={player} />}
         <IconButton
           icon="chevronRight"
           label={t("gallery.next")}
@@ -96,15 +106,5 @@ export function ZoomablePager({ media, initialIndex, onClose }: ZoomablePagerPro
         />
       </View>
     </>
-  );
-}
-
-function PlaybackButton({ player }: { player: VideoPlayer }): ReactNode {
-  const { t } = useTranslation("office");
-  const { isPlaying } = useEvent(player, "playingChange", { isPlaying: player.playing });
-  const action = isPlaying ? "pause" : "play";
-
-  return (
-    <IconButton icon={action} label={t(`gallery.${action}`)} onPress={() => player[action]()} />
   );
 }

@@ -1,30 +1,12 @@
-import { endpoints, type Media, type Office } from "@meumocho/contracts";
-import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+import { endpoints } from "@meumocho/contracts";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { hasErrorCode } from "@/api/ApiError";
-import { queryKeys } from "@/api/queryKeys";
 import { useApi, useFileTransfer } from "@/providers/ApiContext";
 import { removeUpload, setUploadAttempt, type Upload } from "@/stores/uploadsStore";
 
-interface MediaCache {
-  updateMedia(update: (media: Media[]) => Media[]): void;
-  invalidateOffices(): void;
-}
-
-function useMediaCache(officeId: string): MediaCache {
-  const queryClient = useQueryClient();
-  return {
-    updateMedia(update) {
-      queryClient.setQueryData<Office>(
-        queryKeys.offices.detail(officeId),
-        (office) => office && { ...office, media: update(office.media) },
-      );
-    },
-    invalidateOffices() {
-      void queryClient.invalidateQueries({ queryKey: queryKeys.offices.all });
-    },
-  };
-}
+import { useCreateVideoThumbnail } from "./useCreateVideoThumbnail";
+import { useMediaCache } from "./useMediaCache";
 
 export function useReorderMedia(officeId: string): UseMutationResult<unknown, Error, string[]> {
   const api = useApi();
@@ -41,7 +23,11 @@ export function useDeleteMedia(officeId: string): UseMutationResult<void, Error,
   const api = useApi();
   const { updateMedia, invalidateOffices } = useMediaCache(officeId);
   return useMutation({
-    mutationFn: (mediaId) => api.deleteMedia({ params: { id: officeId, mediaId } }),
+    mutationFn: (mediaId) =>
+      api.deleteMedia({ params: { id: officeId, mediaId } }).catch((error) => {
+        // A retry after a lost response finds the item deleted.
+        if (!hasErrorCode(error, "not_found")) throw error;
+      }),
     onSuccess: (_, mediaId) => updateMedia((media) => media.filter(({ id }) => id !== mediaId)),
     onSettled: invalidateOffices,
   });
@@ -51,36 +37,41 @@ export function useDeleteMedia(officeId: string): UseMutationResult<void, Error,
 export function useStartUpload(officeId: string): (upload: Upload) => void {
   const fileTransfer = useFileTransfer();
   const { updateMedia, invalidateOffices } = useMediaCache(officeId);
+  const createVideoThumbnail = useCreateVideoThumbnail(officeId);
 
   const { mutate } = useMutation({
     // The server appends each file on arrival, so uploading in series keeps the picked order.
     scope: { id: `uploads:${officeId}` },
-    mutationFn: ({ id, file, abortController }: Upload & { abortController: AbortController }) =>
-      fileTransfer.uploadFile(endpoints.uploadMedia, {
+    mutationFn({ id, file, abortController }: Upload & { abortController: AbortController }) {
+      const setProgress = (fraction: number): void =>
+        setUploadAttempt(id, { status: "active", fraction, abortController });
+      setProgress(0);
+      return fileTransfer.uploadFile(endpoints.uploadMedia, {
         params: { id: officeId },
         headers: { "idempotency-key": id },
         fileUri: file.uri,
         mimeType: file.mimeType,
         signal: abortController.signal,
-        onProgress: (fraction) =>
-          setUploadAttempt(id, { status: "active", fraction, abortController }),
-      }),
+        onProgress: setProgress,
+      });
+    },
     onSuccess(item, upload) {
-      // After a lost response, a refetch has already added `item`.
+      // A refetch can have added `item` already.
       updateMedia((media) => (media.some(({ id }) => id === item.id) ? media : [...media, item]));
       removeUpload(upload.id);
       invalidateOffices();
+      createVideoThumbnail(item.id);
     },
     onError(error, upload) {
       setUploadAttempt(upload.id, { status: "failed", error });
-      // The server keeps a file that was cancelled after its last byte, so the owner must see it.
-      if (hasErrorCode(error, "cancelled")) invalidateOffices();
+      // The server keeps a file whose response was lost, or that was cancelled after its last byte.
+      invalidateOffices();
     },
   });
 
   return (upload) => {
     const abortController = new AbortController();
-    setUploadAttempt(upload.id, { status: "active", fraction: 0, abortController });
+    setUploadAttempt(upload.id, { status: "active", fraction: null, abortController });
     mutate({ ...upload, abortController });
   };
 }

@@ -22,7 +22,7 @@ function encodeMultipartBody(content: Buffer, mimeType: string) {
 export function createFakeFiles(adapter: AxiosAdapter) {
   const httpClient = axios.create({ adapter, responseType: "arraybuffer", validateStatus: null });
   const contentByUri = new Map<string, Buffer>();
-  const pickResults: MediaPickResult[] = [];
+  const pickResults: (MediaPickResult | Promise<never>)[] = [];
   const sharedFiles: { fileName: string; mimeType: string; content: Buffer }[] = [];
 
   function storeMedia({
@@ -75,7 +75,13 @@ export function createFakeFiles(adapter: AxiosAdapter) {
 
   return {
     fileServices: {
-      mediaPicker: { captureWithCamera: takePickResult, pickFromLibrary: takePickResult },
+      mediaPicker: {
+        captureWithCamera: takePickResult,
+        pickFromLibrary: takePickResult,
+        takeInterruptedResult: takePickResult,
+      },
+      extractVideoFrame: async () => storeMedia({}).uri,
+      hasCachedFile: (fileUri: string) => contentByUri.has(fileUri),
       uploadFile,
       shareRemoteFile,
       clearCachedFiles,
@@ -84,6 +90,13 @@ export function createFakeFiles(adapter: AxiosAdapter) {
     /** Sets what the camera or the library returns next. With nothing queued, it is cancelled. */
     queuePickedMedia(selections: MediaSelection[]) {
       pickResults.push({ status: "picked", items: selections.map(storeMedia) });
+    },
+    /** The next pick never returns, as when Android kills the app, and leaves `selections` pending. */
+    queueInterruptedPick(selections: MediaSelection[]) {
+      pickResults.push(new Promise(() => {}), {
+        status: "picked",
+        items: selections.map(storeMedia),
+      });
     },
     queuePickerDenial() {
       pickResults.push({ status: "permission_denied" });

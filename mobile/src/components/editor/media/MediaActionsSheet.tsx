@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { MediaViewer } from "@/components/office/MediaViewer";
 import { ConfirmDialog, ErrorNotice, Notice, QuickAction, Sheet } from "@/components/ui";
 import { canDeleteMedia, reorderMediaIds } from "@/helpers/editor/media";
 import { findCover } from "@/helpers/office/cover";
@@ -30,6 +31,7 @@ export function MediaActionsSheet({
   const reorderMedia = useReorderMedia(office.id);
   const deleteMedia = useDeleteMedia(office.id);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isPlaying, setIsPlaying] = useState(false);
   const label = useMediaLabel(office.media, item);
   useAnnouncement(isOpen ? label : undefined);
 
@@ -46,6 +48,11 @@ export function MediaActionsSheet({
     onClose();
   }
 
+  function handlePlayPress(): void {
+    handleClose();
+    setIsPlaying(true);
+  }
+
   function handleDeletePress(): void {
     handleClose();
     deleteMedia.reset();
@@ -57,7 +64,9 @@ export function MediaActionsSheet({
       <Sheet title={label} isOpen={isOpen} onClose={handleClose}>
         <ErrorNotice error={reorderMedia.error} />
         <View className="flex-row gap-1">
-          {item.kind === "photo" && (
+          {item.kind === "video" ? (
+            <QuickAction icon="play" label={t("media.play")} onPress={handlePlayPress} />
+          ) : (
             <QuickAction
               icon="star"
               label={t("media.makeCover")}
@@ -86,6 +95,13 @@ export function MediaActionsSheet({
         </View>
         {!canDelete && <Notice tone="neutral" message={t("media.photoMinimum")} />}
       </Sheet>
+      {isPlaying && (
+        <MediaViewer
+          media={office.media}
+          initialIndex={index}
+          onClose={() => setIsPlaying(false)}
+        />
+      )}
       <ConfirmDialog
         isOpen={isConfirmingDeletion}
         title={t(`media.deleteTitle.${item.kind}`)}

@@ -1,10 +1,11 @@
 import type { Media } from "@meumocho/contracts";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
 import { findCover } from "@/helpers/office/cover";
+import { useCreateVideoThumbnail } from "@/hooks/editor/useCreateVideoThumbnail";
 import { useMediaLabel } from "@/hooks/editor/useMediaLabel";
 
 import { MediaThumbnail } from "./MediaThumbnail";
@@ -20,6 +21,10 @@ interface MediaTileProps {
 export function MediaTile({ media, item, onPress }: MediaTileProps): ReactNode {
   const { t } = useTranslation("editor");
   const label = useMediaLabel(media, item);
+  const createVideoThumbnail = useCreateVideoThumbnail(item.officeId);
+  useEffect(() => {
+    if (item.kind === "video") createVideoThumbnail(item.id);
+  }, [createVideoThumbnail, item.id, item.kind]);
 
   return (
     <Touchable aria-label={label} accessibilityHint={t("media.tileHint")} onPress={onPress}>
@@ -32,7 +37,8 @@ export function MediaTile({ media, item, onPress }: MediaTileProps): ReactNode {
         </View>
       )}
       {item.durationSec !== null && (
-        <View className={`${BADGE_CLASSES} bg-scrim`}>
+        <View className={`${BADGE_CLASSES} flex-row items-center gap-1 bg-scrim`}>
+          <Icon name="play" size={14} color="on-fill" />
           <Text variant="caption" color="on-fill" className="font-semibold">
             {item.durationSec} s
           </Text>

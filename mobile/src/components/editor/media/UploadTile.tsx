@@ -7,6 +7,7 @@ import { Button, Icon, Text, Touchable } from "@/components/ui";
 import { useErrorDescription } from "@/hooks/editor/useErrorDescription";
 import { useStartUpload } from "@/hooks/editor/useMediaMutations";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { useServices } from "@/providers/ServicesContext";
 import { cancelUpload, useUploadAttempt, type Upload } from "@/stores/uploadsStore";
 
 import { MediaThumbnail } from "./MediaThumbnail";
@@ -14,7 +15,6 @@ import { MediaThumbnail } from "./MediaThumbnail";
 export function UploadTile({ upload }: { upload: Upload }): ReactNode {
   const { t } = useTranslation("editor");
   const attempt = useUploadAttempt(upload.id);
-  const startUpload = useStartUpload(upload.officeId);
 
   return (
     <View className="gap-1.5">
@@ -22,9 +22,9 @@ export function UploadTile({ upload }: { upload: Upload }): ReactNode {
         <MediaThumbnail imageUrl={upload.file.kind === "photo" ? upload.file.uri : null} />
       </View>
       {attempt?.status === "active" ? (
-        <UploadProgress percent={Math.round(attempt.fraction * 100)} />
+        <UploadProgress fraction={attempt.fraction} />
       ) : (
-        <UploadFailure error={attempt?.error} onRetry={() => startUpload(upload)} />
+        <UploadFailure upload={upload} error={attempt?.error} />
       )}
       <Touchable
         aria-label={t("media.cancelUpload")}
@@ -39,9 +39,10 @@ export function UploadTile({ upload }: { upload: Upload }): ReactNode {
   );
 }
 
-function UploadProgress({ percent }: { percent: number }): ReactNode {
+function UploadProgress({ fraction }: { fraction: number | null }): ReactNode {
   const { t } = useTranslation("editor");
-  const label = percent === 0 ? t("media.queued") : t("media.progress", { percent });
+  const percent = Math.round((fraction ?? 0) * 100);
+  const label = fraction === null ? t("media.queued") : t("media.progress", { percent });
   return (
     <View accessible role="progressbar" aria-label={label} className="gap-1">
       <View className="h-1 overflow-hidden rounded-full bg-divider">
@@ -54,11 +55,14 @@ function UploadProgress({ percent }: { percent: number }): ReactNode {
   );
 }
 
-function UploadFailure({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+function UploadFailure({ upload, error }: { upload: Upload; error: unknown }): ReactNode {
   const { t } = useTranslation(["editor", "common"]);
   const describeError = useErrorDescription();
-  const canRetry = isRetryable(error);
-  const message = canRetry ? t("media.uploadFailed") : describeError(error);
+  const startUpload = useStartUpload(upload.officeId);
+  const hasFile = useServices().hasCachedFile(upload.file.uri);
+  const canRetry = hasFile && isRetryable(error);
+  const failureMessage = canRetry ? t("media.uploadFailed") : describeError(error);
+  const message = hasFile ? failureMessage : t("media.fileMissing");
   useAnnouncement(message);
 
   return (
@@ -72,7 +76,7 @@ function UploadFailure({ error, onRetry }: { error: unknown; onRetry(): void }):
           variant="tinted"
           size="compact"
           requiresNetwork
-          onPress={onRetry}
+          onPress={() => startUpload(upload)}
           className="px-1"
         />
       )}
