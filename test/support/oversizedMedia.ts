@@ -13,7 +13,9 @@ export function setPngSize(png: Buffer, width: number, height: number): Buffer {
 
 /** Returns a progressive `jpeg` with `scanCount` more copies of its last scan. */
 export function repeatLastScan(jpeg: Buffer, scanCount: number): Buffer {
-  const scan = jpeg.subarray(jpeg.lastIndexOf("ffda", undefined, "hex"), -2);
+  const scan = Buffer.from(jpeg.subarray(jpeg.lastIndexOf("ffda", undefined, "hex"), -2));
+  // Clears the successive approximation bits. A decoder gives up on a repeated refinement scan.
+  scan.writeUInt8(0, 9);
   return Buffer.concat([jpeg.subarray(0, -2), ...Array(scanCount).fill(scan), jpeg.subarray(-2)]);
 }
 

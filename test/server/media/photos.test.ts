@@ -123,6 +123,7 @@ describe("a refused photo", () => {
   it.each([
     [10_000, 5_001, false, "50 megapixels"],
     [5_000, 5_001, true, "25 megapixels"],
+    [16_385, 5, false, "16384 pixels per row"],
     [30_001, 5, false, "30000 pixels per side"],
     [9_000_000, 5, false, "30000 pixels per side"],
     [5, 9_000_000, false, "30000 pixels per side"],

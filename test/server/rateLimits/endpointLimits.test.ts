@@ -12,7 +12,7 @@ function repeatCall(callCount, call) {
 
 async function createUserAtExportLimit() {
   const user = await createUser(server);
-  await repeatCall(20, () => user.get("/me/export"));
+  for (let index = 0; index < 20; index += 1) await user.get("/me/export");
   return user;
 }
 

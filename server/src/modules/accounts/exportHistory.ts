@@ -1,23 +1,20 @@
 // Bookings and notifications have no limit, so the export reads them a page at a time.
-import {
-  bookingSchema,
-  MAX_PAGE_SIZE,
-  ROLES,
-  type Page,
-  type PageQuery,
-} from "@meumocho/contracts";
+import { bookingSchema, ROLES, type Page, type PageQuery } from "@meumocho/contracts";
 
 import type { Dependencies } from "../../dependencies";
 import { listBookings } from "../bookings/bookingQueries";
 import type { Viewer } from "../bookings/bookingView";
 import { listNotifications } from "../notifications/inbox";
 
+/** A page is serialised without yielding to the event loop, so a large one delays other requests. */
+const PAGE_SIZE = 25;
+
 async function* iteratePages<Item>(
   getPage: (query: PageQuery) => Promise<Page<Item>>,
 ): AsyncGenerator<Item[]> {
   let cursor: string | undefined;
   do {
-    const { items, nextCursor } = await getPage({ cursor, limit: MAX_PAGE_SIZE });
+    const { items, nextCursor } = await getPage({ cursor, limit: PAGE_SIZE });
     if (items.length > 0) yield items;
     cursor = nextCursor ?? undefined;
   } while (cursor);

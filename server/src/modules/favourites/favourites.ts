@@ -5,6 +5,7 @@ import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
 import { createNotFoundError } from "../../http/problem";
+import { assertRowQuota } from "../rateLimits/rowQuota";
 import { isScheduled } from "../availability/availableSlots";
 import {
   isOwnerUnblocked,
@@ -42,6 +43,8 @@ export async function listFavourites(
   return toPage(cards, limit, (card) => [card.addedAt, card.id]);
 }
 
+const MAX_FAVOURITES_PER_USER = 500;
+
 export function addFavourite(
   { clock, db }: Dependencies,
   userId: string,
@@ -60,6 +63,8 @@ export function addFavourite(
       .values({ userId, officeId, createdAt: clock.now() })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    const favourites = transaction.selectFrom("favourites").where("userId", "=", userId);
+    await assertRowQuota(favourites, MAX_FAVOURITES_PER_USER, "favourite_limit_reached");
   });
 }
 

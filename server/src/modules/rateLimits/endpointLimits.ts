@@ -14,14 +14,19 @@ interface EndpointLimit {
   maxHits: number;
   /** Calls per caller that an instance handles at once. Further calls wait. */
   concurrency: number;
+  /** The pause before a call that had to wait. */
+  queueDelayMs?: number;
 }
+
+/** A document is rendered on the event loop. The pause lets other users' requests finish. */
+const DOCUMENT_PACING = { concurrency: 1, queueDelayMs: 100 };
 
 /** The calls that cost far more than a lookup. A caller is an account, or a signed-out IP address. */
 const ENDPOINT_LIMITS = new Map<Endpoint, EndpointLimit>([
   // Documents and file conversions.
-  [endpoints.getBookingReceipt, { maxHits: 100, concurrency: 1 }],
-  [endpoints.getEarningsStatement, { maxHits: 100, concurrency: 2 }],
-  [endpoints.exportAccount, { maxHits: 20, concurrency: 2 }],
+  [endpoints.getBookingReceipt, { maxHits: 100, ...DOCUMENT_PACING }],
+  [endpoints.getEarningsStatement, { maxHits: 100, ...DOCUMENT_PACING }],
+  [endpoints.exportAccount, { maxHits: 20, ...DOCUMENT_PACING }],
   [endpoints.uploadMedia, { maxHits: 200, concurrency: 4 }],
   [endpoints.uploadVideoThumbnail, { maxHits: 200, concurrency: 4 }],
   // Password hashes.
@@ -57,7 +62,7 @@ export function createEndpointLimiter(
     return (_user, _request, handle) => handle();
   }
 
-  const limitConcurrency = createKeyedLimiter(limit.concurrency);
+  const limitConcurrency = createKeyedLimiter(limit.concurrency, limit.queueDelayMs);
   return async (user, request, handle) => {
     const caller = user ? user.id : getClientAddress(request);
     await consumeRateLimit(dependencies, dependencies.db, {
