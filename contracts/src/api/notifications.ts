@@ -28,6 +28,7 @@ export const NOTIFICATION_TYPES = [
   "cancelled_by_owner",
   "booking_expired",
   "late_payment_received",
+  "payment_confirmed_late",
   "refund_succeeded",
   "refund_needs_attention",
   "refund_on_hold",

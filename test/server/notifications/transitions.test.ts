@@ -87,7 +87,7 @@ describe("notifications of booking transitions", () => {
     await payBooking(server, booking);
 
     expect((await listEnglishBodies(dentist)).slice(0, 2)).toEqual([
-      "The payment for Consultório na Paulista (9 March, afternoon) did not arrive in time. You can book again.",
+      "The payment for Consultório na Paulista (9 March, afternoon) was not confirmed in time. If you did pay, the total comes back to you.",
       "Your payment for Consultório na Paulista (9 March, afternoon) arrived when the booking was no longer open. You will get R$220.00 back.",
     ]);
   });

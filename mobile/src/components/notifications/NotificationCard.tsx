@@ -21,6 +21,7 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, { icon: IconName; tone: Tone 
   request_timed_out: { icon: "history", tone: "neutral" },
   cancelled_by_owner: { icon: "block", tone: "danger" },
   booking_expired: { icon: "history", tone: "neutral" },
+  payment_confirmed_late: { icon: "refund", tone: "warning" },
   late_payment_received: { icon: "refund", tone: "warning" },
   refund_succeeded: { icon: "refund", tone: "success" },
   refund_needs_attention: { icon: "warning", tone: "warning" },

@@ -66,6 +66,14 @@ const TRANSITIONS: Transition[] = [
     notify: { dentist: "late_payment_received" },
   },
   {
+    from: "expired",
+    event: "payment_confirmed_late",
+    to: "expired",
+    statusReason: "payment_confirmed_late",
+    refund: "total",
+    notify: { dentist: "payment_confirmed_late" },
+  },
+  {
     from: "cancelled",
     event: "late_payment_received",
     to: "cancelled",

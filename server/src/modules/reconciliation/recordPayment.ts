@@ -5,7 +5,12 @@ import { applyTransition } from "../bookings/applyTransition";
 import { applyDueDeadlines, lockPaymentBookings } from "../bookings/bookingLock";
 import { markBookingsPaid, type BookingRow } from "../bookings/bookingRows";
 import type { ProviderPayment } from "../payments/paymentGateway";
-import { getPaymentRow, markPaymentPaid, recordPollSuccess } from "../payments/paymentRows";
+import {
+  getPaymentRow,
+  markPaymentPaid,
+  recordPollSuccess,
+  type PaymentRow,
+} from "../payments/paymentRows";
 import { storeReceiptParties } from "../receipts/receiptParties";
 import { listRefundRows, type RefundRow } from "../refunds/refundRows";
 import { getNextPollTime } from "./pollSchedule";
@@ -39,7 +44,7 @@ async function refundLatePayment(
 async function recordCapture(
   dependencies: Dependencies,
   transaction: Transaction,
-  paymentId: string,
+  { id: paymentId, expiresAt }: PaymentRow,
   bookings: BookingRow[],
   paidAt: Date,
 ): Promise<void> {
@@ -47,6 +52,11 @@ async function recordCapture(
   await markBookingsPaid(transaction, bookings, paidAt);
   await storeReceiptParties(transaction, paymentId);
 
+  // The payment was made during the hold, which expired while the provider was unreachable.
+  if (paidAt < expiresAt && bookings.every((booking) => booking.statusReason === "hold_expired")) {
+    await applyTransition(dependencies, transaction, bookings, "payment_confirmed_late");
+    return;
+  }
   if (bookings.some((booking) => booking.status !== "pending_payment")) {
     await refundLatePayment(dependencies, transaction, bookings);
     return;
@@ -79,16 +89,11 @@ export function recordPayment(
     const payment = await getPaymentRow(transaction, paymentId);
     const now = dependencies.clock.now();
 
-    let { status } = payment;
+    let { status, paidAt } = payment;
     if (providerPayment.status === "succeeded" && status !== "succeeded") {
       status = "succeeded";
-      await recordCapture(
-        dependencies,
-        transaction,
-        paymentId,
-        bookings,
-        providerPayment.paidAt ?? now,
-      );
+      paidAt = providerPayment.paidAt ?? now;
+      await recordCapture(dependencies, transaction, payment, bookings, paidAt);
     } else if (providerPayment.status === "cancelled" && status === "pending") {
       status = "cancelled";
       await expireHeldBookings(dependencies, transaction, bookings);
@@ -98,7 +103,7 @@ export function recordPayment(
     }
 
     const refunds = await listRefundRows(transaction, paymentId);
-    const nextPollAt = getNextPollTime({ ...payment, status }, refunds, now);
+    const nextPollAt = getNextPollTime({ ...payment, status, paidAt }, refunds, now);
     await recordPollSuccess(transaction, paymentId, { status, nextPollAt });
     return refunds;
   });

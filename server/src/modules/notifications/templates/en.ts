@@ -71,7 +71,7 @@ export const englishTemplates: Templates = {
     }),
     booking_expired: ({ office, dates }) => ({
       title: "Booking expired",
-      body: `The payment for ${office} (${dates}) did not arrive in time. You can book again.`,
+      body: `The payment for ${office} (${dates}) was not confirmed in time. If you did pay, the total comes back to you.`,
     }),
     late_payment_received: ({ office, dates, amount, statusReason }) => ({
       title:
@@ -79,6 +79,10 @@ export const englishTemplates: Templates = {
           ? "This period was just taken"
           : "Your payment arrived too late",
       body: `Your payment for ${office} (${dates}) arrived when the booking was no longer open. ${formatRefundPromise(amount)}`,
+    }),
+    payment_confirmed_late: ({ office, dates, amount }) => ({
+      title: "We could not confirm your payment in time",
+      body: `You paid for ${office} (${dates}) before the deadline, but the confirmation reached us after the booking had expired. ${formatRefundPromise(amount)}`,
     }),
     refund_succeeded: ({ office, dates, amount }) => ({
       title: "Refund completed",

@@ -72,7 +72,7 @@ export const portugueseTemplates: Templates = {
     }),
     booking_expired: ({ office, dates }) => ({
       title: "Reserva expirada",
-      body: `O pagamento de ${office} (${dates}) não chegou a tempo. Você pode reservar de novo.`,
+      body: `O pagamento de ${office} (${dates}) não foi confirmado a tempo. Se você chegou a pagar, o valor total será devolvido.`,
     }),
     late_payment_received: ({ office, dates, amount, statusReason }) => ({
       title:
@@ -80,6 +80,10 @@ export const portugueseTemplates: Templates = {
           ? "Este período acabou de ser reservado"
           : "Seu pagamento chegou tarde",
       body: `Seu pagamento de ${office} (${dates}) chegou com a reserva já encerrada. ${formatRefundPromise(amount)}`,
+    }),
+    payment_confirmed_late: ({ office, dates, amount }) => ({
+      title: "Não conseguimos confirmar seu pagamento a tempo",
+      body: `Você pagou ${office} (${dates}) dentro do prazo, mas a confirmação só chegou com a reserva já expirada. ${formatRefundPromise(amount)}`,
     }),
     refund_succeeded: ({ office, dates, amount }) => ({
       title: "Reembolso concluído",
