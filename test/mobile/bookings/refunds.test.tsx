@@ -32,9 +32,7 @@ describe("an unassigned refund of R$220", () => {
 
     await pressControl(/Support is checking the date/);
 
-    expect(
-      await screen.findByText("Support is checking R$220.00 already returned"),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText("Support is checking a reversal of R$220.00")).toBeOnTheScreen();
   });
 
   it("puts the R$200 of the dentist's cancellation on hold, and says so beforehand", async () => {
