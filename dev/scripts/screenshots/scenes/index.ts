@@ -4,6 +4,7 @@ import { calendarScenes } from "./calendar";
 import { earningsScenes } from "./earnings";
 import { bookingScenes } from "./bookings";
 import { editorScenes } from "./editor";
+import { mediaScenes } from "./media";
 import { notificationScenes } from "./notifications";
 import { officeScenes } from "./office";
 import { profileScenes } from "./profile";
@@ -18,6 +19,7 @@ export const scenes: Scene[] = [
   ...bookingScenes,
   ...refundScenes,
   ...editorScenes,
+  ...mediaScenes,
   ...notificationScenes,
   ...officeScenes,
   ...profileScenes,
