@@ -1,13 +1,12 @@
 // Adds the fields that responses saved by an earlier version lack, so that they still open offline.
-import type { Booking, BookingSeries, Page } from "@meumocho/contracts";
+// Each function puts its defaults first, so a current response is unchanged.
+import type { Booking, BookingSeries, EarningsRow, Page } from "@meumocho/contracts";
 import { partialMatchKey, type InfiniteData, type QueryKey } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 
 import { queryKeys } from "./queryKeys";
 
-type SavedBooking = Omit<Booking, "version" | "refunds" | "unassignedRefundCents">;
-
-function migrateBooking(booking: SavedBooking): Booking {
+function migrateBooking(booking: Partial<Booking>): object {
   const { refundCents: amountCents, refundStatus: status } = booking;
   return {
     version: 0,
@@ -17,18 +16,58 @@ function migrateBooking(booking: SavedBooking): Booking {
   };
 }
 
+function migrateSeries(series: BookingSeries): object {
+  return { ...series, bookings: series.bookings.map(migrateBooking) };
+}
+
+function migrateEarningsRow(row: Partial<EarningsRow>): object {
+  return {
+    refundCause: row.kind === "payment" ? null : "unknown",
+    unassignedSeriesId: null,
+    ...row,
+  };
+}
+
+function migrateNotification(notification: object): object {
+  return { officeId: null, ...notification };
+}
+
+/** A card with a null `lowestPricePeriod` shows its price without a period. */
+function migrateOfficeCard(card: object): object {
+  return { lowestPricePeriod: null, ...card };
+}
+
+/** Version 0.1.0 listed only bookable favourites. */
+function migrateFavourite(card: object): object {
+  return { isBookable: true, ...migrateOfficeCard(card) };
+}
+
+function migrateList(
+  data: unknown,
+  migrateItem: (item: object) => object,
+  pageDefaults: object = {},
+): object {
+  const list = data as InfiniteData<Page<object>>;
+  const pages = list.pages.map((page) => ({
+    ...pageDefaults,
+    ...page,
+    items: page.items.map(migrateItem),
+  }));
+  return { ...list, pages };
+}
+
 function migrateData(queryKey: QueryKey, data: unknown): unknown {
-  if (partialMatchKey(queryKey, queryKeys.bookings.allDetails)) {
-    return migrateBooking(data as SavedBooking);
-  }
-  if (partialMatchKey(queryKey, queryKeys.bookings.allSeries)) {
-    const series = data as BookingSeries;
-    return { ...series, bookings: series.bookings.map(migrateBooking) };
-  }
-  if (partialMatchKey(queryKey, queryKeys.bookings.allLists)) {
-    const list = data as InfiniteData<Page<SavedBooking>>;
-    const pages = list.pages.map((page) => ({ ...page, items: page.items.map(migrateBooking) }));
-    return { ...list, pages };
+  const { bookings, notifications, offices } = queryKeys;
+  const hasPrefix = (prefix: QueryKey): boolean => partialMatchKey(queryKey, prefix);
+
+  if (hasPrefix(bookings.allDetails)) return migrateBooking(data as Booking);
+  if (hasPrefix(bookings.allSeries)) return migrateSeries(data as BookingSeries);
+  if (hasPrefix(bookings.allLists)) return migrateList(data, migrateBooking);
+  if (hasPrefix(bookings.earnings({}))) return migrateList(data, migrateEarningsRow);
+  if (hasPrefix(notifications.inboxes)) return migrateList(data, migrateNotification);
+  if (hasPrefix(offices.favourites)) return migrateList(data, migrateFavourite);
+  if (hasPrefix(offices.searches)) {
+    return migrateList(data, migrateOfficeCard, { isCityUnknown: false });
   }
   return data;
 }

@@ -16,7 +16,7 @@ const PHONES = {
 };
 
 /** The cache expires by the phone's clock, so its timestamps are set to one hour ago. */
-export async function restoreStorage(phoneName) {
+async function restoreStorage(phoneName) {
   const { storage } = PHONES[phoneName];
   const queryCache = storage.queryCache.replace(
     /("(?:timestamp|dataUpdatedAt|dehydratedAt)":)\d+/g,
