@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import {
+  firePushMessage,
   goOffline,
   pressControl,
   renderApp,
@@ -34,7 +35,7 @@ it("refetches the notifications and the unread count when the tab is opened agai
 
   await pressControl("Notifications", "tab");
 
-  expect(await screen.findByText("Booking confirmed")).toBeOnTheScreen();
+  expect(await screen.findByText("Reserva confirmada")).toBeOnTheScreen();
   expect(await screen.findByText("1 unread")).toBeOnTheScreen();
 });
 
@@ -43,7 +44,18 @@ it("opens the payout account from a payout_account_restricted notification", asy
   await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);
   await openInbox(owner, "/notifications");
 
-  await pressControl(/Your payout account needs attention/);
+  await pressControl(/^Unread: /);
+
+  expect(await screen.findByText("Restricted")).toBeOnTheScreen();
+});
+
+it("shows the restriction in Profile when its push message arrives", async () => {
+  const owner = await createOwner(server);
+  const device = await renderApp(server, { signedInAs: owner, route: "/advertiser/profile" });
+  await waitUntilIdle();
+  await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);
+
+  await firePushMessage(device, { bookingId: null, wasTapped: false });
 
   expect(await screen.findByText("Restricted")).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
 import { openBooking } from "@/helpers/bookings/navigation";
+import { useRefreshUser } from "@/hooks/account/useRefreshUser";
 import { useApi } from "@/providers/ApiContext";
 import { useServices } from "@/providers/ServicesContext";
 import type { PushMessage } from "@/services/types";
@@ -13,6 +14,7 @@ export function usePushMessages(): void {
   const api = useApi();
   const queryClient = useQueryClient();
   const { pushGateway } = useServices();
+  const refreshUser = useRefreshUser();
 
   // A push message has a `bookingId`, but no notification id.
   const { mutate: markBookingNotificationsRead } = useMutation({
@@ -28,6 +30,8 @@ export function usePushMessages(): void {
     for (const group of [queryKeys.notifications, queryKeys.bookings, queryKeys.offices]) {
       void queryClient.invalidateQueries({ queryKey: group.all });
     }
+    // A message without a booking can be about the payout account, whose status is in the user.
+    if (bookingId === null) void refreshUser();
     if (!wasTapped) return;
 
     if (bookingId === null) {
