@@ -43,7 +43,7 @@ export function dismissCroUfDefault(): void {
 
 export function updateFilters(changes: Partial<Filters>): void {
   if (changes.uf || changes.city) updateSearchArea(EMPTY_AREA);
-  if (changes.uf !== undefined || changes.city) dismissCroUfDefault();
+  if (changes.uf !== undefined) dismissCroUfDefault();
   useSearchFiltersStore.setState(changes);
 }
 

@@ -67,6 +67,18 @@ describe("Near me", () => {
     expect(await screen.findByRole("checkbox", { name: "Near me" })).not.toBeChecked();
   });
 
+  it("is replaced by a typed city, without the state of an earlier search", async () => {
+    await createOfficesInTwoCities(server);
+    await openSearch(server);
+    await applyFilters({ state: "Bahia (BA)" });
+    await pressControl("Near me", "checkbox");
+    await screen.findByText("84 km");
+
+    await applyFilters({ city: "Campinas" });
+
+    expect(getCardTitles()).toEqual(["Sala Cambuí"]);
+  });
+
   it("switches on with the sort by distance", async () => {
     await openSearch(server);
 

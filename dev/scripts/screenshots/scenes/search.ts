@@ -1,6 +1,16 @@
+import { endpoints } from "@meumocho/contracts";
+
+import { callEndpoint, type SeedClient } from "../../../server/seed/seedClient";
+import { TEST_LOGINS } from "../../../server/testLogins";
 import type { Scene } from "../scene";
 
 const AVENIDA_PAULISTA = { latitude: -23.5614, longitude: -46.6559 };
+
+async function logIn(serverUrl: string, login: keyof typeof TEST_LOGINS): Promise<SeedClient> {
+  const body = TEST_LOGINS[login];
+  const { accessToken } = await callEndpoint({ serverUrl }, endpoints.logIn, { body });
+  return { serverUrl, accessToken };
+}
 
 export const searchScenes: Scene[] = [
   {
@@ -80,8 +90,20 @@ export const searchScenes: Scene[] = [
       await page.mouse.move(20, 250, { steps: 5 });
       await page.mouse.up();
       await saveScreenshot("cluster");
+    },
+  },
+  {
+    name: "search-favourites",
+    login: "dentist",
+    async run({ apiUrl, t, pressControl, saveScreenshot }) {
+      const owner = await logIn(apiUrl, "owner");
+      const { items } = await callEndpoint(owner, endpoints.listOwnOffices, {});
+      const params = { id: String(items.find((office) => office.isBookable)?.id) };
+      await callEndpoint(await logIn(apiUrl, "dentist"), endpoints.addFavourite, { params });
+      await callEndpoint(owner, endpoints.updateOffice, { params, body: { status: "paused" } });
       await pressControl(t("search:favourites.title"));
-      await saveScreenshot("favourites");
+      await saveScreenshot("paused");
+      await callEndpoint(owner, endpoints.updateOffice, { params, body: { status: "published" } });
     },
   },
 ];

@@ -58,7 +58,8 @@ export function FilterSheet({ search, isOpen, onClose }: FilterSheetProps): Reac
 
   function handleApply(): void {
     if (isCleared) clearFilters();
-    updateFilters(changes);
+    // The saved state can differ from the one shown, while an area replaces it.
+    updateFilters(changes.city ? { ...changes, uf: draft.uf } : changes);
     // Equal filters have the same query key, which alone starts no request.
     if (hashKey([draft]) === hashKey([filters])) void query.refetch();
     handleClose();
