@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
-import { blockPeriods, setSchedule } from "../../support/factories/availability";
+import { setSchedule } from "../../support/factories/availability";
 import { createPendingBooking, payBooking } from "../../support/factories/bookings";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { searchOffices } from "../../support/factories/search";
@@ -65,20 +65,27 @@ function listExpectedStates(model, day) {
   );
 }
 
+/** Blocks before cancelling, so that the property covers `isBlockedOnRelease`. */
+async function occupyDay({ dentist, owner, office }, day) {
+  const { booking } = day.booking
+    ? await createPendingBooking(server, {
+        dentist,
+        owner,
+        office,
+        slots: [{ date: day.date, period: day.booking.period }],
+      })
+    : {};
+  const days = [{ date: day.date, periods: day.blockedPeriods }];
+  await getSuccessBody(owner.put(`/offices/${office.id}/blocks`, { days, keepBookings: true }));
+  if (day.booking?.state === "booked") await payBooking(server, booking);
+  if (day.booking?.state === "cancelled") await dentist.post(`/bookings/${booking.id}/cancel`);
+}
+
 /** Books first, while every period is still open and priced. */
 async function createOfficeFromModel(owner, { days, pricedPeriods, closedOnHolidays }) {
   const ownedOffice = await createPublishedOffice(server, { owner });
   const dentist = await createDentist(server);
-  for (const day of days) {
-    if (day.booking) {
-      const slots = [{ date: day.date, period: day.booking.period }];
-      const { booking } = await createPendingBooking(server, { ...ownedOffice, dentist, slots });
-      if (day.booking.state === "booked") await payBooking(server, booking);
-      if (day.booking.state === "cancelled") await dentist.post(`/bookings/${booking.id}/cancel`);
-    }
-    const blockedPeriods = BASE_PERIODS.filter((period) => getOccupancy(day, period) === "blocked");
-    await blockPeriods(ownedOffice, day.date, blockedPeriods);
-  }
+  for (const day of days) await occupyDay({ ...ownedOffice, dentist }, day);
   const weekdays = days.map((day) => ({ weekday: day.weekday, periods: day.openPeriods }));
   await setSchedule(ownedOffice, { weekdays, closedOnHolidays });
   const prices = pricedPeriods.map((period) => ({ period, priceCents: 20_000 }));

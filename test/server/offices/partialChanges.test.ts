@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { setSchedule } from "../../support/factories/availability";
 import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
+import { searchOffices } from "../../support/factories/search";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -101,3 +102,12 @@ it.each([
     expect((await patchOffice(ownedOffice, { priceChanges })).isBookable).toBe(expected);
   },
 );
+
+it("omits an office from search once the price of its only open period is removed", async () => {
+  const ownedOffice = await createPublishedOffice(server);
+  await setSchedule(ownedOffice, { weekdays: [{ weekday: 1, periods: ["evening"] }] });
+
+  await patchOffice(ownedOffice, { priceChanges: { evening: null } });
+
+  expect(await searchOffices(ownedOffice.owner, {})).toEqual([]);
+});

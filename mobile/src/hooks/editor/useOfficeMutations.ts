@@ -17,7 +17,7 @@ function useOfficeMutation<Variables>(
   return useMutation({
     mutationFn,
     onSuccess: (office) => queryClient.setQueryData(queryKeys.offices.detail(office.id), office),
-    // A refusal can mean that the cached office is outdated, and a timeout that the write was made.
+    // Also after an error: a 409 means a stale cache, and a timed-out write may have committed.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.offices.all }),
   });
 }

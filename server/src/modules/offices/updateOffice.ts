@@ -68,7 +68,7 @@ async function assertPublishChecksPass(
     .where("offices.id", "=", officeId)
     .executeTakeFirstOrThrow();
   const { unmetPublishChecks } = computeOfficeFields({ ...row, ...address });
-  // An edit does not cause a lost verification, so the owner of a published office can still edit.
+  // No edit causes `payout_required`, so it does not block edits of a published office.
   const codes = unmetPublishChecks.filter(
     (code) => code !== "payout_required" || row.status !== "published",
   );

@@ -12,7 +12,7 @@ import { PublishBlockedSheet } from "./PublishBlockedSheet";
 import { PublishedSheet } from "./PublishedSheet";
 import { UnsavedEditsSheet } from "./UnsavedEditsSheet";
 
-/** Publishes a draft or resumes a paused office. The server decides, so a stale cache blocks nothing. */
+/** Publishes a draft or resumes a paused office. Only the server runs the publish checks. */
 export function PublishBar({ office }: { office: Office }): ReactNode {
   const { t } = useTranslation("editor");
   const { mutate: updateOffice, error, isPending } = useUpdateOffice(office.id);
