@@ -8,6 +8,7 @@ import { EmptyState, FormScreen, StackHeader, SubmitButton } from "@/components/
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useResetEmailForm, type ResetCodeRequest } from "@/hooks/auth/usePasswordResetForms";
 import { useSessionManager } from "@/providers/ApiContext";
+import { setRegistrationStatus } from "@/stores/pushStore";
 
 import { PasswordSavedScreen } from "./PasswordSavedScreen";
 
@@ -26,7 +27,8 @@ export function AccountRecoveryScreen(): ReactNode {
 
   async function handleReset(session: Session): Promise<void> {
     await startSession(session);
-    // Also registers the phone for push again, because its registration ended with the old session.
+    // The push registration was deleted with the previous session.
+    setRegistrationStatus("unregistered");
     void queryClient.invalidateQueries();
     setIsSaved(true);
   }

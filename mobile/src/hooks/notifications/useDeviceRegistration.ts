@@ -1,37 +1,39 @@
-import { useQuery } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { Platform } from "react-native";
 
-import { queryKeys } from "@/api/queryKeys";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
+import { useResumeEffect } from "@/hooks/api/useResumeEffect";
 import { useApi } from "@/providers/ApiContext";
 import { useServices } from "@/providers/ServicesContext";
 import { PushPermissionError } from "@/services/PushPermissionError";
-import { useIsPushActivated } from "@/stores/pushStore";
-
-type RegistrationStatus = "registered" | "blocked";
+import {
+  setRegistrationStatus,
+  useIsPushActivated,
+  useRegistrationStatus,
+} from "@/stores/pushStore";
 
 /** Registers the phone for push once per session, retrying in the foreground and on reconnection. */
-export function useDeviceRegistration(): RegistrationStatus | undefined {
+export function useDeviceRegistration(): void {
   const api = useApi();
   const { pushGateway } = useServices();
   const { isPushEnabled } = useCurrentUser();
   const isActivated = useIsPushActivated();
+  const isRegistered = useRegistrationStatus() === "registered";
 
-  async function registerDevice(): Promise<RegistrationStatus> {
-    const pushId = await pushGateway.register().catch((error: unknown) => {
-      if (error instanceof PushPermissionError) return null;
-      throw error;
-    });
-    if (pushId === null) return "blocked";
+  const { mutate: registerDevice, isPending } = useMutation({
+    async mutationFn() {
+      const pushId = await pushGateway.register();
+      await api.registerDevice({ body: { pushId, platform: Platform.OS } });
+    },
+    onSuccess: () => setRegistrationStatus("registered"),
+    onError: (error) =>
+      setRegistrationStatus(error instanceof PushPermissionError ? "blocked" : "unregistered"),
+  });
 
-    await api.registerDevice({ body: { pushId, platform: Platform.OS } });
-    return "registered";
-  }
-
-  return useQuery({
-    queryKey: queryKeys.pushRegistration,
-    queryFn: registerDevice,
-    staleTime: ({ state }) => (state.data === "registered" ? Infinity : 0),
-    enabled: isPushEnabled && isActivated,
-  }).data;
+  useResumeEffect(
+    () => {
+      if (!isPending) registerDevice();
+    },
+    isPushEnabled && isActivated && !isRegistered,
+  );
 }

@@ -3,9 +3,7 @@ import { useState } from "react";
 
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useUpdateUser } from "@/hooks/account/useUpdateUser";
-import { activatePush, useIsPushActivated } from "@/stores/pushStore";
-
-import { useDeviceRegistration } from "./useDeviceRegistration";
+import { activatePush, useIsPushActivated, useRegistrationStatus } from "@/stores/pushStore";
 
 type Settings = Pick<User, "isPushEnabled" | "isEmailEnabled" | "areRemindersEnabled">;
 
@@ -20,7 +18,7 @@ interface NotificationSettings {
 export function useNotificationSettings(): NotificationSettings {
   const user = useCurrentUser();
   const isPushActivated = useIsPushActivated();
-  const registrationStatus = useDeviceRegistration();
+  const registrationStatus = useRegistrationStatus();
   const { mutate: updateUser, error } = useUpdateUser();
   const [pendingChanges, setPendingChanges] = useState<Partial<Settings>>({});
 
