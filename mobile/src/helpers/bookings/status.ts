@@ -2,6 +2,7 @@ import {
   ACTIVE_BOOKING_STATUSES,
   type Booking,
   type BookingSegment,
+  type BookingSlot,
   type BookingStatus,
 } from "@meumocho/contracts";
 
@@ -54,6 +55,11 @@ export function isBeforeRefundDeadline(
   now: number,
 ): boolean {
   return refundDeadlineAt !== null && now < Date.parse(refundDeadlineAt);
+}
+
+/** The first of `slots` that has not ended at `now`, or else the last one. */
+export function getNextSlot({ slots }: Booking, now: number): BookingSlot | undefined {
+  return slots.find((slot) => now < Date.parse(slot.endsAt)) ?? slots.at(-1);
 }
 
 export function canReview({ viewerRole, review, reviewDeadlineAt }: Booking, now: number): boolean {

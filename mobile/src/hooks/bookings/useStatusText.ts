@@ -1,18 +1,18 @@
 import type { Booking } from "@meumocho/contracts";
 import { useTranslation } from "react-i18next";
 
+import { getNextSlot } from "@/helpers/bookings/status";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
-/** What happened to a booking, and what happens next and when, as told to its viewer. */
+/** The texts for `statusReason`, or else for `status`, in the variant for `viewerRole`. */
 export function useStatusText(booking: Booking): { title: string; message: string } {
   const { t } = useTranslation("bookings");
   const { formatDate, formatInstant, formatPeriodHours } = useFormatter();
   const now = useServerTime(60_000);
   const key = booking.statusReason ?? booking.status;
   const deadlineAt = booking.holdExpiresAt ?? booking.responseDeadlineAt;
-  const nextSlot =
-    booking.slots.find((slot) => now < Date.parse(slot.endsAt)) ?? booking.slots.at(-1);
+  const nextSlot = getNextSlot(booking, now);
 
   const options = {
     // i18next uses a key's `_advertiser` variant where there is one.

@@ -10,7 +10,8 @@ import {
   type BookingGroup,
 } from "@/helpers/bookings/groups";
 import { openBooking } from "@/helpers/bookings/navigation";
-import { STATUS_TONES } from "@/helpers/bookings/status";
+import { getNextSlot, STATUS_TONES } from "@/helpers/bookings/status";
+import { useServerTime } from "@/hooks/api/useServerTime";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
@@ -25,14 +26,23 @@ export function BookingCard({ group }: { group: BookingGroup }): ReactNode {
   const { formatSlots } = useSlotFormatter();
   const [booking] = group.bookings;
   const { status, series } = booking;
+  const slots = listSlots(group);
+  const nextDate = getNextSlot(booking, useServerTime(60_000))?.date;
+  const hasPastDates = status === "confirmed" && nextDate !== slots[0]?.date;
+  const titleSlots = hasPastDates ? slots.filter((slot) => slot.date === nextDate) : slots;
 
   return (
     <Card railTone={STATUS_TONES[status]} onPress={() => openBooking(booking.id)} className="gap-2">
-      <CardHeader booking={booking} title={formatSlots(listSlots(group))} />
+      <CardHeader booking={booking} title={formatSlots(titleSlots)} />
       <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">
         <BookingStatusBadge status={status} />
         <Text className="font-semibold">{formatMoney(sumViewerAmounts(group))}</Text>
       </View>
+      {hasPastDates && (
+        <Text variant="label" color="muted">
+          {formatSlots(slots)}
+        </Text>
+      )}
       {series && !hasSeveralDates(group) && (
         <Text variant="label" color="muted">
           {t("series.title")} · {t("series.position", series)}
