@@ -4,6 +4,7 @@ import type { Services } from "@/services/types";
 import { clearAccountStorage } from "@/storage/persistedStore";
 
 import { createApi, type Api } from "./apiFunctions";
+import { subscribeToBookingQueries } from "./bookingCache";
 import { createCrashReporter, type CrashReporter } from "./crashReporter";
 import { createFileTransfer, type FileTransfer } from "./fileTransfer";
 import { createHttpClient } from "./httpClient";
@@ -29,6 +30,7 @@ export function createApiClient(services: Services): ApiClient {
       mutations: { networkMode: "always" },
     },
   });
+  subscribeToBookingQueries(queryClient);
   const queryPersistence = createQueryPersistence(queryClient);
   const responseCache = createResponseCache();
   const httpClient = createHttpClient(services, responseCache);

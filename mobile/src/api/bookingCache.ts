@@ -1,122 +1,168 @@
-// A booking is cached in its detail, its series and the lists. These functions keep the copies
-// equal, because offline any one of them may be all that there is to read.
+// A booking is cached in its detail, its series and the lists. Offline, any of these copies may be
+// the only one, so every response is written to all of them. No other module writes them.
 import type {
   Booking,
   BookingDetail,
   BookingSegment,
   BookingSeries,
-  BookingStatus,
   Page,
   Role,
 } from "@meumocho/contracts";
-import type { InfiniteData, QueryClient } from "@tanstack/react-query";
+import {
+  partialMatchKey,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
 
 import { isInSegment } from "@/helpers/bookings/status";
 
 import { queryKeys } from "./queryKeys";
 
 type BookingPages = InfiniteData<Page<Booking>>;
+type BookingData = BookingPages | BookingSeries | BookingDetail;
 
-const LIST_QUERIES = { queryKey: queryKeys.bookings.allLists };
-const DETAIL_QUERIES = { queryKey: queryKeys.bookings.allDetails };
-const SERIES_QUERIES = { queryKey: queryKeys.bookings.allSeries };
+const { allLists, allSeries, allDetails } = queryKeys.bookings;
+const BOOKING_QUERY_KEYS = [allLists, allSeries, allDetails];
 
-/** A booking never returns to a lower stage, so a copy that does comes from a delayed response. */
-const LIFECYCLE_STAGES: Record<BookingStatus, number> = {
-  pending_payment: 0,
-  requested: 1,
-  confirmed: 2,
-  declined: 3,
-  cancelled: 3,
-  completed: 3,
-  expired: 3,
-};
-
-export function listPageItems(data: BookingPages | undefined): Booking[] {
-  return data?.pages.flatMap((page) => page.items) ?? [];
+export function listBookings(data: BookingData | undefined): Booking[] {
+  if (data === undefined) return [];
+  if ("pages" in data) return data.pages.flatMap((page) => page.items);
+  return "bookings" in data ? data.bookings : [data];
 }
 
-function listCachedCopies(queryClient: QueryClient): Booking[] {
-  const lists = queryClient.getQueriesData<BookingPages>(LIST_QUERIES);
-  const series = queryClient.getQueriesData<BookingSeries>(SERIES_QUERIES);
-  const details = queryClient.getQueriesData<BookingDetail>(DETAIL_QUERIES);
-  return [
-    ...lists.flatMap(([, data]) => listPageItems(data)),
-    ...series.flatMap(([, data]) => data?.bookings ?? []),
-    ...details.flatMap(([, data]) => data ?? []),
-  ];
+function mapBookings(data: BookingData, mapBooking: (booking: Booking) => Booking): BookingData {
+  if ("pages" in data) {
+    const pages = data.pages.map((page) => ({ ...page, items: page.items.map(mapBooking) }));
+    return { ...data, pages };
+  }
+  if ("bookings" in data) return { ...data, bookings: data.bookings.map(mapBooking) };
+  return { ...mapBooking(data), events: data.events };
+}
+
+/** Every cached copy of a booking, with the key of the query that holds it. */
+function listCopies(
+  queryClient: QueryClient,
+  prefixes: QueryKey[] = BOOKING_QUERY_KEYS,
+): { queryKey: QueryKey; copy: Booking }[] {
+  return prefixes
+    .flatMap((queryKey) => queryClient.getQueriesData<BookingData>({ queryKey }))
+    .flatMap(([queryKey, data]) => listBookings(data).map((copy) => ({ queryKey, copy })));
 }
 
 /** Every cached booking, once. */
 export function listCachedBookings(queryClient: QueryClient): Booking[] {
-  return [...new Map(listCachedCopies(queryClient).map((copy) => [copy.id, copy])).values()];
+  return [...new Map(listCopies(queryClient).map(({ copy }) => [copy.id, copy])).values()];
 }
 
-/** Office detail shows a dentist the address of their booking, so it cannot outlive that booking. */
-function resetOfficeDetails(queryClient: QueryClient, endedCopies: Booking[]): void {
-  const officeIds = endedCopies
-    .filter((copy) => copy.viewerRole === "dentist" && copy.address !== null)
-    .map((copy) => copy.officeId);
-  for (const officeId of new Set(officeIds)) {
-    void queryClient.resetQueries({ queryKey: queryKeys.offices.detail(officeId) });
-  }
+function excludeBookings(bookings: readonly Booking[], excluded: readonly Booking[]): Booking[] {
+  const excludedIds = new Set(excluded.map((booking) => booking.id));
+  return bookings.filter((booking) => !excludedIds.has(booking.id));
 }
 
-/** Writes the bookings of a response over their cached copies. */
-export function updateCachedBookings(queryClient: QueryClient, bookings: readonly Booking[]): void {
-  const updateById = new Map(bookings.map((booking) => [booking.id, booking]));
+function isInList(booking: Booking, listKey: QueryKey): boolean {
+  const [role, segment] = listKey.slice(allLists.length) as [Role, BookingSegment];
+  return booking.viewerRole === role && isInSegment(booking, segment);
+}
 
-  function hasUpdate(copy: Booking): boolean {
-    return updateById.has(copy.id);
-  }
-
-  function applyUpdate<Copy extends Booking>(copy: Copy): Copy {
-    const update = updateById.get(copy.id);
-    if (!update || LIFECYCLE_STAGES[update.status] < LIFECYCLE_STAGES[copy.status]) return copy;
-    return { ...copy, ...update };
-  }
-
-  resetOfficeDetails(
-    queryClient,
-    listCachedCopies(queryClient).filter((copy) => updateById.get(copy.id)?.address === null),
-  );
-  // An updater that returns undefined leaves its query untouched.
-  queryClient.setQueriesData<BookingDetail>(DETAIL_QUERIES, (detail) =>
-    detail && hasUpdate(detail) ? applyUpdate(detail) : undefined,
-  );
-  queryClient.setQueriesData<BookingSeries>(SERIES_QUERIES, (series) => {
-    if (!series?.bookings.some(hasUpdate)) return undefined;
-    return { ...series, bookings: series.bookings.map(applyUpdate) };
+/** Replaces each of `bookings` that a delayed response has made older than its cached copy. */
+function selectLatest(bookings: readonly Booking[], cachedBookings: Booking[]): Booking[] {
+  const cachedById = new Map(cachedBookings.map((copy) => [copy.id, copy]));
+  return bookings.map((booking) => {
+    const copy = cachedById.get(booking.id);
+    // Contacts and `arrivalInstructions` change without a new `version`, so the response wins a tie.
+    return copy && copy.version > booking.version ? copy : booking;
   });
-  queryClient.setQueriesData<BookingPages>(LIST_QUERIES, (list) => {
-    if (!list || !listPageItems(list).some(hasUpdate)) return undefined;
-    const pages = list.pages.map((page) => ({ ...page, items: page.items.map(applyUpdate) }));
-    return { ...list, pages };
-  });
+}
+
+function writeCopies(queryClient: QueryClient, bookings: Booking[]): void {
+  const bookingById = new Map(bookings.map((booking) => [booking.id, booking]));
+  const copies = listCopies(queryClient).filter(({ copy }) => bookingById.has(copy.id));
+
+  for (const queryKey of new Set(copies.map((entry) => entry.queryKey))) {
+    queryClient.setQueryData<BookingData>(
+      queryKey,
+      (data) => data && mapBookings(data, (copy) => bookingById.get(copy.id) ?? copy),
+    );
+  }
 }
 
 /**
- * `bookings` is the whole of a segment. A cached copy that it lacks has an outdated status and may
- * hold an address that is no longer the viewer's to see. An open screen refetches its own copy.
+ * A detail or series that belongs in a complete `list` but is absent from it has an outdated status,
+ * and may hold an address that the viewer can no longer see. An active query refetches its own copy.
  */
-export function evictOutdatedBookings(
+function evictOutdatedCopies(
   queryClient: QueryClient,
-  { role, segment }: { role: Role; segment: BookingSegment },
-  bookings: readonly Booking[],
+  listKey: QueryKey,
+  list: BookingPages,
 ): void {
-  const currentIds = new Set(bookings.map((booking) => booking.id));
+  if (list.pages.at(-1)?.nextCursor !== null) return;
+  const listedIds = new Set(listBookings(list).map((booking) => booking.id));
 
-  function isOutdated(copy: Booking): boolean {
-    return copy.viewerRole === role && isInSegment(copy, segment) && !currentIds.has(copy.id);
-  }
-
-  resetOfficeDetails(queryClient, listCachedCopies(queryClient).filter(isOutdated));
-  for (const [queryKey, detail] of queryClient.getQueriesData<BookingDetail>(DETAIL_QUERIES)) {
-    if (detail && isOutdated(detail)) queryClient.removeQueries({ queryKey, type: "inactive" });
-  }
-  for (const [queryKey, series] of queryClient.getQueriesData<BookingSeries>(SERIES_QUERIES)) {
-    if (series?.bookings.some(isOutdated)) {
+  for (const { queryKey, copy } of listCopies(queryClient, [allSeries, allDetails])) {
+    if (isInList(copy, listKey) && !listedIds.has(copy.id)) {
       queryClient.removeQueries({ queryKey, type: "inactive" });
     }
   }
+}
+
+function selectWithAddress(bookings: Booking[]): Booking[] {
+  return bookings.filter(({ viewerRole, address }) => viewerRole === "dentist" && address !== null);
+}
+
+/** Applies the response of every booking query to the other copies, for the life of `queryClient`. */
+export function subscribeToBookingQueries(queryClient: QueryClient): void {
+  // The state before the current event, which has already replaced its query's data.
+  let cachedBookings: Booking[] = [];
+
+  queryClient.getQueryCache().subscribe((event) => {
+    const { queryKey } = event.query;
+    if (event.type !== "updated") return;
+    if (!BOOKING_QUERY_KEYS.some((prefix) => partialMatchKey(queryKey, prefix))) return;
+
+    // `manual` marks a `setQueryData` call, as opposed to a response.
+    if (event.action.type === "success" && !event.action.manual) {
+      const data: BookingData = event.action.data;
+      writeCopies(queryClient, selectLatest(listBookings(data), cachedBookings));
+      if ("pages" in data) evictOutdatedCopies(queryClient, queryKey, data);
+    }
+
+    // Office detail repeats a booking's address, so it is reset when the booking loses its own.
+    const previousBookings = selectWithAddress(cachedBookings);
+    cachedBookings = listCachedBookings(queryClient);
+    const currentBookings = selectWithAddress(cachedBookings);
+    for (const { officeId } of excludeBookings(previousBookings, currentBookings)) {
+      void queryClient.resetQueries({ queryKey: queryKeys.offices.detail(officeId) });
+    }
+  });
+}
+
+/** The queries, other than booking lists, whose data depends on the status of `booking`. */
+function listDependentKeys({ officeId, viewerRole }: Booking): QueryKey[] {
+  const { bookings, notifications, offices } = queryKeys;
+  // A dentist's only one is the availability, which Office detail refetches on focus.
+  if (viewerRole === "dentist") return [];
+  return [notifications.badges, offices.calendars, offices.detail(officeId), bookings.earnings({})];
+}
+
+/**
+ * Caches the bookings that a mutation created or changed. It refetches the lists that they now
+ * belong in but are absent from, and their dependent queries.
+ */
+export function storeChangedBookings(queryClient: QueryClient, bookings: readonly Booking[]): void {
+  const [firstBooking] = bookings;
+  if (!firstBooking) return;
+
+  const latestBookings = selectLatest(bookings, listCachedBookings(queryClient));
+  if ("events" in firstBooking) {
+    queryClient.setQueryData(queryKeys.bookings.detail(firstBooking.id), firstBooking);
+  }
+  writeCopies(queryClient, latestBookings);
+
+  const staleKeys = listDependentKeys(firstBooking);
+  for (const [listKey, list] of queryClient.getQueriesData<BookingPages>({ queryKey: allLists })) {
+    const unlistedBookings = excludeBookings(bookings, listBookings(list));
+    if (unlistedBookings.some((booking) => isInList(booking, listKey))) staleKeys.push(listKey);
+  }
+  for (const queryKey of staleKeys) void queryClient.invalidateQueries({ queryKey });
 }

@@ -8,7 +8,6 @@ export const queryKeys = {
   passkeys: ["passkeys"],
   supportContact: ["supportContact"],
   checkoutQuote: (request: object) => ["checkoutQuote", request],
-  payoutAccount: ["payoutAccount"],
   offices: {
     all: ["offices"],
     calendars: ["offices", "calendar"],
@@ -31,7 +30,6 @@ export const queryKeys = {
   bookings: {
     all: ["bookings"],
     earnings: (filter: { month?: string; officeId?: string }) => ["bookings", "earnings", filter],
-    hasPaid: ["bookings", "hasPaid"],
     detail: (bookingId: string) => ["bookings", "detail", bookingId],
     allDetails: ["bookings", "detail"],
     list: (role: string, segment: string) => ["bookings", "list", role, segment],
@@ -45,7 +43,6 @@ export const queryKeys = {
     inbox: (language: string) => ["notifications", "inbox", language],
     badges: ["notifications", "badges"],
   },
-  pushRegistration: ["pushRegistration"],
   locationPermission: ["locationPermission"],
   locationSuggestions: (query: object) => ["locationSuggestions", query],
   citySuggestions: (query: object) => ["citySuggestions", query],

@@ -3,16 +3,26 @@ import { screen } from "@testing-library/react-native";
 
 import { setUpAppTests, waitUntilIdle } from "../../support/app";
 import { accountChangeCases } from "./cases/accountChanges";
+import { bookingCases } from "./cases/bookings";
 import { credentialCases } from "./cases/credentials";
 import { favouriteCases } from "./cases/favourites";
+import { moderationCases } from "./cases/moderation";
+import { notificationCases } from "./cases/notifications";
 import { officeCases } from "./cases/offices";
+import { payoutCases } from "./cases/payout";
+import { sessionCases } from "./cases/sessions";
 import type { LostResponseCases } from "./lostResponseCase";
 
 const CASES: LostResponseCases = {
   ...accountChangeCases,
+  ...bookingCases,
   ...credentialCases,
   ...favouriteCases,
+  ...moderationCases,
+  ...notificationCases,
   ...officeCases,
+  ...payoutCases,
+  ...sessionCases,
 };
 
 const server = setUpAppTests();

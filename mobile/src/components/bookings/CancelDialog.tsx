@@ -13,7 +13,8 @@ export interface ActionDialogProps {
   group: BookingGroup;
   isLoading: boolean;
   error: unknown;
-  onConfirm(): void;
+  cancelLabel: string;
+  onConfirm(): Promise<void>;
   onCancel(): void;
 }
 
@@ -40,7 +41,6 @@ export function CancelDialog({ group, ...dialogProps }: ActionDialogProps): Reac
       title={t(`cancel.title.${scope}`)}
       message={`${scopeText} ${t(`cancel.consequence.${getCancellationTextKey(booking)}`)}`}
       confirmLabel={t("cancel.confirm")}
-      cancelLabel={t("cancel.dismiss")}
       tone="danger"
       requiresNetwork
       {...dialogProps}

@@ -20,7 +20,6 @@ export function DeclineDialog({ group, ...dialogProps }: ActionDialogProps): Rea
       }
       message={t("decline.message")}
       confirmLabel={t("decline.confirm")}
-      cancelLabel={t("decline.dismiss")}
       tone="danger"
       requiresNetwork
       {...dialogProps}

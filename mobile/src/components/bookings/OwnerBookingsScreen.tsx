@@ -3,17 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { EarningsButton } from "@/components/earnings/EarningsButton";
 import { NotificationsButton } from "@/components/notifications/NotificationsButton";
-import {
-  EmptyState,
-  Notice,
-  PagedList,
-  Screen,
-  SegmentedControl,
-  TabHeader,
-} from "@/components/ui";
-import { useBookingActions, type BookingAction } from "@/hooks/bookings/useBookingActions";
+import { EmptyState, PagedList, Screen, SegmentedControl, TabHeader } from "@/components/ui";
+import type { BookingAction } from "@/helpers/bookings/actions";
+import { listSlots } from "@/helpers/bookings/groups";
+import { useBookingActions } from "@/hooks/bookings/useBookingActions";
 import { useBookingList } from "@/hooks/bookings/useBookingList";
-import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
+import { showSnackbar } from "@/stores/snackbarStore";
 
 import { ActionFeedback } from "./ActionFeedback";
 import { BookingGroupCard } from "./list/BookingGroupCard";
@@ -27,7 +23,16 @@ export function OwnerBookingsScreen(): ReactNode {
   const { t } = useTranslation(["bookings", "common"]);
   const [segment, setSegment] = useState<Segment>("requests");
   const { query, groups } = useBookingList("advertiser", segment);
-  const actions = useBookingActions();
+  const { formatSlots } = useSlotFormatter();
+
+  // The message names the request, because its card leaves the list.
+  function handleAnswered({ type, group }: BookingAction): void {
+    const name = group.bookings[0].dentist.fullName ?? t("party.deleted");
+    const slots = formatSlots(listSlots(group));
+    showSnackbar(t(type === "accept" ? "accept.done" : "decline.done", { name, slots }));
+  }
+
+  const actions = useBookingActions(query.data ?? [], handleAnswered);
 
   function handleSegmentChange(value: Segment): void {
     actions.resetActions();
@@ -47,7 +52,6 @@ export function OwnerBookingsScreen(): ReactNode {
         className="mx-4 my-1"
       />
       <ActionFeedback actions={actions} />
-      {actions.succeededAction && <AnswerNotice answer={actions.succeededAction} />}
       <PagedList
         key={segment}
         query={query}
@@ -70,14 +74,4 @@ export function OwnerBookingsScreen(): ReactNode {
       />
     </Screen>
   );
-}
-
-/** Names the dentist, because the answered card is gone and another request is under this notice. */
-function AnswerNotice({ answer }: { answer: BookingAction }): ReactNode {
-  const { t } = useTranslation("bookings");
-  const name = answer.group.bookings[0].dentist.fullName ?? t("party.deleted");
-  const message = t(answer.type === "accept" ? "accept.done" : "decline.done", { name });
-  useAnnouncement(message);
-
-  return <Notice tone="success" message={message} className="mx-4 my-2" />;
 }

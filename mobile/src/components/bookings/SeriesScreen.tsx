@@ -34,7 +34,7 @@ import { UnassignedRefundNotice } from "./UnassignedRefundNotice";
 export function SeriesScreen({ seriesId }: { seriesId: string }): ReactNode {
   const { t } = useTranslation("bookings");
   const query = useBookingSeries(seriesId);
-  const actions = useBookingActions();
+  const actions = useBookingActions(query.data?.bookings ?? []);
 
   return (
     <Screen>

@@ -2,7 +2,8 @@ import type { Booking } from "@meumocho/contracts";
 
 import { isBeforeRefundDeadline } from "./status";
 
-const PAYMENT_POLL_INTERVAL_MS = 3_000;
+/** With a round trip of up to 1 s, a payment shows within 5 s. */
+const PAYMENT_POLL_INTERVAL_MS = 4_000;
 const ANSWER_POLL_INTERVAL_MS = 15_000;
 /** A timer overflows after 24 days, and a booking can be 180 days away. */
 const MAX_POLL_INTERVAL_MS = 60 * 60_000;

@@ -2,14 +2,14 @@ import type { BookingDetail } from "@meumocho/contracts";
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
-import { listCachedBookings, updateCachedBookings } from "@/api/bookingCache";
+import { listCachedBookings } from "@/api/bookingCache";
 import { queryKeys } from "@/api/queryKeys";
 import { PERSISTED_QUERY } from "@/api/queryPersistence";
 import { getDetailPollInterval } from "@/helpers/bookings/polling";
 import { useApi } from "@/providers/ApiContext";
 import { getServerTime } from "@/services/serverClock";
 
-/** Starts from a list's copy, which lacks only the timeline, and polls while its screen is in front. */
+/** `initialData` is a list's copy, with empty `events`. Polls while the screen is focused. */
 export function useBooking(id: string): UseQueryResult<BookingDetail> {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -17,11 +17,7 @@ export function useBooking(id: string): UseQueryResult<BookingDetail> {
   return useQuery<BookingDetail>({
     ...PERSISTED_QUERY,
     queryKey: queryKeys.bookings.detail(id),
-    async queryFn({ signal }) {
-      const booking = await api.getBooking({ params: { id }, signal });
-      updateCachedBookings(queryClient, [booking]);
-      return booking;
-    },
+    queryFn: ({ signal }) => api.getBooking({ params: { id }, signal }),
     initialData() {
       const booking = listCachedBookings(queryClient).find((copy) => copy.id === id);
       return booking && { ...booking, events: [] };

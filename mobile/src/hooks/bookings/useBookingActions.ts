@@ -2,34 +2,23 @@ import type { Booking } from "@meumocho/contracts";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { hasErrorCode } from "@/api/ApiError";
+import { hasErrorCode, isOutcomeUnknown } from "@/api/ApiError";
 import type { Api } from "@/api/apiFunctions";
-import { updateCachedBookings } from "@/api/bookingCache";
-import { queryKeys } from "@/api/queryKeys";
-import {
-  createGroup,
-  hasSeveralDates,
-  sumCancellationRefunds,
-  type BookingGroup,
-} from "@/helpers/bookings/groups";
+import { storeChangedBookings } from "@/api/bookingCache";
+import { hasTakenEffect, isOutdated, type BookingAction } from "@/helpers/bookings/actions";
+import { createGroup, hasSeveralDates, sumCancellationRefunds } from "@/helpers/bookings/groups";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useApi } from "@/providers/ApiContext";
-
-export interface BookingAction {
-  type: "accept" | "decline" | "cancel";
-  /** A snapshot, so that a refetch cannot change the refund that the user is about to confirm. */
-  group: BookingGroup;
-}
 
 export interface BookingActions {
   /** The action whose dialog is open. */
   unconfirmedAction: BookingAction | null;
   runningAction: BookingAction | null;
-  succeededAction: BookingAction | null;
   error: unknown;
-  runAction(action: BookingAction): void;
+  /** Never rejects: a failure sets `error`. */
+  runAction(action: BookingAction): Promise<void>;
   openDialog(action: BookingAction): void;
-  /** Closes the dialog, and clears the outcome of the last action. */
+  /** Closes the dialog and clears `error`. */
   resetActions(): void;
 }
 
@@ -47,50 +36,61 @@ async function sendAction(api: Api, { type, group }: BookingAction): Promise<Boo
   return [await answerBooking({ params })];
 }
 
-/** Call it from the screen: a refusal must outlive the card or the button of a changed booking. */
-export function useBookingActions(): BookingActions {
+async function fetchBookings(api: Api, { group }: BookingAction): Promise<Booking[]> {
+  return hasSeveralDates(group)
+    ? (await api.getBookingSeries({ params: { id: group.id } })).bookings
+    : [await api.getBooking({ params: { id: group.bookings[0].id } })];
+}
+
+/**
+ * Call it from the screen that shows `bookings`, because `error` must outlive the card or button of
+ * a booking whose status has changed.
+ */
+export function useBookingActions(
+  bookings: readonly Booking[],
+  onSuccess?: (action: BookingAction) => void,
+): BookingActions {
   const api = useApi();
   const queryClient = useQueryClient();
-  const [unconfirmedAction, setUnconfirmedAction] = useState<BookingAction | null>(null);
+  const [dialogAction, setDialogAction] = useState<BookingAction | null>(null);
 
-  async function reloadRefund({ type, group }: BookingAction): Promise<void> {
-    const booking = await api.getBooking({ params: { id: group.bookings[0].id } });
-    setUnconfirmedAction({ type, group: createGroup(booking) });
+  /** Rethrows `error` unless `action` took effect, in this attempt or one whose response was lost. */
+  async function recoverAction(action: BookingAction, error: unknown): Promise<void> {
+    const serverBookings = await fetchBookings(api, action).catch(() => Promise.reject(error));
+    storeChangedBookings(queryClient, serverBookings);
+    if (hasTakenEffect(action, serverBookings)) return;
+
+    if (hasErrorCode(error, "refund_changed") && serverBookings[0]) {
+      setDialogAction({ ...action, group: createGroup(serverBookings[0]) });
+    }
+    throw error;
   }
 
-  const mutation = useMutation({
+  const { mutateAsync, reset, isPending, variables, error } = useMutation({
     mutationFn: (action: BookingAction) =>
-      sendAction(api, action).catch(async (error: unknown) => {
-        if (hasErrorCode(error, "refund_changed")) await reloadRefund(action);
-        throw error;
-      }),
-    onSuccess(bookings) {
+      sendAction(api, action).then(
+        (changedBookings) => storeChangedBookings(queryClient, changedBookings),
+        (sendError: unknown) => recoverAction(action, sendError),
+      ),
+    onSuccess(_, action) {
       playSuccessHaptic();
-      updateCachedBookings(queryClient, bookings);
-      setUnconfirmedAction(null);
-    },
-    onError(error) {
-      if (hasErrorCode(error, "invalid_transition")) setUnconfirmedAction(null);
-    },
-    // After a failure too: a request that timed out may have taken effect.
-    onSettled() {
-      for (const { all } of [queryKeys.bookings, queryKeys.notifications, queryKeys.offices]) {
-        void queryClient.invalidateQueries({ queryKey: all });
-      }
+      setDialogAction(null);
+      onSuccess?.(action);
     },
   });
 
   function replaceDialog(action: BookingAction | null): void {
-    mutation.reset();
-    setUnconfirmedAction(action);
+    reset();
+    setDialogAction(action);
   }
 
+  // A later read can show the outcome of a request that got no response.
+  const isErrorOutdated = variables && isOutcomeUnknown(error) && isOutdated(variables, bookings);
   return {
-    unconfirmedAction,
-    runningAction: mutation.isPending ? mutation.variables : null,
-    succeededAction: mutation.isSuccess ? mutation.variables : null,
-    error: mutation.error,
-    runAction: mutation.mutate,
+    unconfirmedAction: dialogAction && !isOutdated(dialogAction, bookings) ? dialogAction : null,
+    runningAction: isPending ? variables : null,
+    error: isErrorOutdated ? null : error,
+    runAction: (action) => mutateAsync(action).catch(() => undefined),
     openDialog: replaceDialog,
     resetActions: () => replaceDialog(null),
   };

@@ -5,20 +5,20 @@ import {
   type Page,
   type Role,
 } from "@meumocho/contracts";
-import { useQueryClient } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
-import { evictOutdatedBookings, listPageItems, updateCachedBookings } from "@/api/bookingCache";
+import { listBookings } from "@/api/bookingCache";
 import { queryKeys } from "@/api/queryKeys";
 import { HIGH_PRIORITY_PERSISTED_QUERY, PERSISTED_QUERY } from "@/api/queryPersistence";
 import { groupBookings, type BookingGroup } from "@/helpers/bookings/groups";
 import { getListPollInterval } from "@/helpers/bookings/polling";
-import { isInSegment } from "@/helpers/bookings/status";
+import { getNextSlot, isInSegment } from "@/helpers/bookings/status";
 import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
+import { useServerTime } from "@/hooks/api/useServerTime";
 import { useApi } from "@/providers/ApiContext";
 import { useSessionStore } from "@/stores/sessionStore";
 
-/** Read to their end: offline needs every upcoming booking, and an answer covers a whole series. */
+/** All pages are fetched: offline use needs every upcoming booking, and an answer covers a whole series. */
 const UNPAGED_SEGMENTS: readonly BookingSegment[] = ["upcoming", "requests"];
 
 type ObserverOptions = Pick<
@@ -26,23 +26,17 @@ type ObserverOptions = Pick<
   "enabled" | "refetchInterval" | "notifyOnChangeProps"
 >;
 
-function useSegmentQuery(
+export function useSegmentQuery(
   role: Role,
   segment: BookingSegment,
   options: ObserverOptions,
 ): PagedQuery<Booking> {
   const api = useApi();
-  const queryClient = useQueryClient();
-  const isEssential = segment !== "past";
+  const isNeededOffline = segment !== "past";
 
-  async function fetchPage(
-    cursor: string | undefined,
-    signal: AbortSignal,
-  ): Promise<Page<Booking>> {
-    const limit = isEssential ? MAX_PAGE_SIZE : undefined;
-    const page = await api.listBookings({ query: { role, segment, cursor, limit }, signal });
-    updateCachedBookings(queryClient, page.items);
-    return page;
+  function fetchPage(cursor: string | undefined, signal: AbortSignal): Promise<Page<Booking>> {
+    const limit = isNeededOffline ? MAX_PAGE_SIZE : undefined;
+    return api.listBookings({ query: { role, segment, cursor, limit }, signal });
   }
 
   async function fetchAllPages(signal: AbortSignal): Promise<Page<Booking>> {
@@ -56,17 +50,11 @@ function useSegmentQuery(
   }
 
   return usePagedQuery({
-    ...(isEssential ? HIGH_PRIORITY_PERSISTED_QUERY : PERSISTED_QUERY),
+    ...(isNeededOffline ? HIGH_PRIORITY_PERSISTED_QUERY : PERSISTED_QUERY),
     ...options,
     queryKey: queryKeys.bookings.list(role, segment),
-    async queryFn({ pageParam, signal }) {
-      const page = UNPAGED_SEGMENTS.includes(segment)
-        ? await fetchAllPages(signal)
-        : await fetchPage(pageParam, signal);
-      const isWholeSegment = !pageParam && page.nextCursor === null;
-      if (isWholeSegment) evictOutdatedBookings(queryClient, { role, segment }, page.items);
-      return page;
-    },
+    queryFn: ({ pageParam, signal }) =>
+      UNPAGED_SEGMENTS.includes(segment) ? fetchAllPages(signal) : fetchPage(pageParam, signal),
   });
 }
 
@@ -75,14 +63,21 @@ interface BookingList {
   groups: BookingGroup[];
 }
 
-/** Refetches each time that its screen comes to the front. */
+/** Refetches each time its screen gains focus. */
 export function useBookingList(role: Role, segment: BookingSegment): BookingList {
+  const now = useServerTime(60_000);
   const query = useSegmentQuery(role, segment, {
     enabled: useIsFocused(),
-    refetchInterval: ({ state }) => getListPollInterval(listPageItems(state.data)),
+    refetchInterval: ({ state }) => getListPollInterval(listBookings(state.data)),
   });
   // Another response can change a booking's status before this list is read again.
   const bookings = (query.data ?? []).filter((booking) => isInSegment(booking, segment));
+  if (segment !== "past") {
+    // The server orders by `startsAt`, which is in the past for a booking in progress.
+    const getNextStart = (booking: Booking): number =>
+      Date.parse((getNextSlot(booking, now) ?? booking).startsAt);
+    bookings.sort((first, second) => getNextStart(first) - getNextStart(second));
+  }
   return { query, groups: groupBookings(bookings) };
 }
 

@@ -2,23 +2,19 @@ import type { BookingSeries } from "@meumocho/contracts";
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
-import { listCachedBookings, updateCachedBookings } from "@/api/bookingCache";
+import { listCachedBookings } from "@/api/bookingCache";
 import { queryKeys } from "@/api/queryKeys";
 import { getListPollInterval } from "@/helpers/bookings/polling";
 import { useApi } from "@/providers/ApiContext";
 
-/** Starts from the dates that the cached lists hold, which may be fewer than all. */
+/** `initialData` has the bookings of the cached lists, which may be fewer than `bookingCount`. */
 export function useBookingSeries(id: string): UseQueryResult<BookingSeries> {
   const api = useApi();
   const queryClient = useQueryClient();
 
   return useQuery<BookingSeries>({
     queryKey: queryKeys.bookings.series(id),
-    async queryFn({ signal }) {
-      const series = await api.getBookingSeries({ params: { id }, signal });
-      updateCachedBookings(queryClient, series.bookings);
-      return series;
-    },
+    queryFn: ({ signal }) => api.getBookingSeries({ params: { id }, signal }),
     initialData() {
       const bookings = listCachedBookings(queryClient)
         .filter((booking) => booking.series?.id === id)

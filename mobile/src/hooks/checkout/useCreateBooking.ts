@@ -1,6 +1,7 @@
 import type { BookingDetail, CheckoutRequest } from "@meumocho/contracts";
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 
+import { storeChangedBookings } from "@/api/bookingCache";
 import { queryKeys } from "@/api/queryKeys";
 import { isActive } from "@/helpers/bookings/status";
 import { useIdempotencyKeys } from "@/hooks/api/useIdempotencyKeys";
@@ -36,11 +37,11 @@ export function useCreateBooking(
   return useMutation({
     mutationFn: createBooking,
     onSuccess(booking) {
-      queryClient.setQueryData(queryKeys.bookings.detail(booking.id), booking);
+      storeChangedBookings(queryClient, [booking]);
       clearCheckout();
     },
-    // Also after a failure: somebody else took a slot, or only the response was lost.
-    onSettled() {
+    // The office or its availability has changed, or the booking exists and its response was lost.
+    onError() {
       void queryClient.invalidateQueries({ queryKey: queryKeys.bookings.all });
       void queryClient.invalidateQueries({ queryKey: queryKeys.offices.all });
     },

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
+import { useSegmentQuery } from "@/hooks/bookings/useBookingList";
 import { useApi } from "@/providers/ApiContext";
 import { activatePush, useIsPushActivated } from "@/stores/pushStore";
 import { useActiveRole } from "@/stores/sessionStore";
@@ -12,15 +13,10 @@ function useExpectsNotifications(isEnabled: boolean): boolean {
   const api = useApi();
   const role = useActiveRole();
 
+  // `useBookingPrefetch` fetches this list.
+  const { data: bookings = [] } = useSegmentQuery("dentist", "upcoming", { enabled: false });
   // An unpaid booking does not count, because the prompt would interrupt its payment.
-  const { data: hasPaidBooking = false } = useQuery({
-    queryKey: queryKeys.bookings.hasPaid,
-    async queryFn({ signal }) {
-      const { items } = await api.listBookings({ query: { segment: "upcoming" }, signal });
-      return items.some((booking) => booking.paidAt !== null);
-    },
-    enabled: isEnabled && role === "dentist",
-  });
+  const hasPaidBooking = bookings.some((booking) => booking.paidAt !== null);
   const { data: hasPublishedOffice = false } = useQuery({
     queryKey: queryKeys.offices.hasPublished,
     async queryFn({ signal }) {

@@ -19,7 +19,7 @@ const CARET_MARGIN = 190;
 export function BookingDetailScreen({ bookingId }: { bookingId: string }): ReactNode {
   const { t } = useTranslation("bookings");
   const query = useBooking(bookingId);
-  const actions = useBookingActions();
+  const actions = useBookingActions(query.data ? [query.data] : []);
   const contentStyle = useScrollContentStyle(SPACING.section);
   const refreshControl = useRefreshControl(query.refetch);
 
