@@ -5,7 +5,7 @@ import { dateField, monthField } from "../input/fields";
 import { BOOKING_STATUSES } from "../rules/bookings";
 import { BASE_PERIODS, PERIODS } from "../rules/periods";
 import { ISO_WEEKDAYS } from "../rules/schedule";
-import { dateSchema, idParamsSchema, idSchema, periodSchema } from "./common";
+import { dateSchema, idParamsSchema, idSchema, periodSchema, slotSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 
 /** The most dates that one call reads or blocks. */
@@ -50,7 +50,7 @@ const availabilityQuerySchema = z
 const ownBookingSchema = z.object({
   id: idSchema,
   status: z.enum(BOOKING_STATUSES),
-  slots: z.array(z.object({ date: dateSchema, period: periodSchema })),
+  slots: z.array(slotSchema),
 });
 
 export const availabilitySchema = z.object({
@@ -91,8 +91,10 @@ export const scheduleSchema = z.object({
 const calendarPeriodSchema = z.object({
   period: basePeriodSchema,
   state: z.enum(CALENDAR_STATES).describe("`closed` by the schedule, a holiday or a missing price"),
-  bookingId: idSchema.nullable().describe("Null unless the state is `booked`"),
-  dentistName: z.string().nullable().describe("Null unless the state is `booked`"),
+  bookingId: idSchema
+    .nullable()
+    .describe("Null unless `booked`, or `held` by a reschedule request"),
+  dentistName: z.string().nullable().describe("Null if `bookingId` is"),
   isBlockedOnRelease: z
     .literal(true)
     .optional()

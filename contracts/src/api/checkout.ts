@@ -11,21 +11,18 @@ import type { EndpointTable } from "./endpoint";
 
 const slotSchema = z.object({ date: dateField, period: periodSchema });
 
-const selectionSchema = z.object({
-  officeId: idField,
-  slots: z
-    .array(slotSchema)
-    .min(1)
-    .max(MAX_SLOTS_PER_CHECKOUT, { abort: true })
-    .superRefine((slots, context) => {
-      slots.forEach((slot, index) => {
-        const isOverlapping = slots
-          .slice(0, index)
-          .some((other) => areSlotsOverlapping(slot, other));
-        if (isOverlapping) addFieldError(context, "slots_overlap", [index]);
-      });
-    }),
-});
+export const slotListField = z
+  .array(slotSchema)
+  .min(1)
+  .max(MAX_SLOTS_PER_CHECKOUT, { abort: true })
+  .superRefine((slots, context) => {
+    slots.forEach((slot, index) => {
+      const isOverlapping = slots.slice(0, index).some((other) => areSlotsOverlapping(slot, other));
+      if (isOverlapping) addFieldError(context, "slots_overlap", [index]);
+    });
+  });
+
+const selectionSchema = z.object({ officeId: idField, slots: slotListField });
 
 const quoteRequestSchema = selectionSchema.extend({ isSeries: z.boolean().default(false) });
 

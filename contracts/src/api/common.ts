@@ -19,6 +19,7 @@ export const instantSchema = z.string().meta({ format: "date-time" });
 export const centsSchema = z.int();
 export const ufSchema = z.enum(UFS);
 export const periodSchema = z.enum(PERIODS);
+export const slotSchema = z.object({ date: dateSchema, period: periodSchema });
 export const equipmentSchema = z.enum(EQUIPMENT);
 
 export const idParamsSchema = z.object({ id: idField });

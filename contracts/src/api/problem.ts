@@ -52,6 +52,8 @@ export const PROBLEM_STATUS = {
   price_changed: 409,
   refund_changed: 409,
   invalid_transition: 409,
+  reschedule_changed: 409,
+  reschedule_limit_reached: 409,
   booking_not_paid: 409,
   too_many_unpaid_checkouts: 429,
   too_many_abandoned_checkouts: 429,

@@ -40,3 +40,16 @@ export function compareSlots(first: Slot, second: Slot): number {
   if (first.date !== second.date) return first.date < second.date ? -1 : 1;
   return PERIODS.indexOf(first.period) - PERIODS.indexOf(second.period);
 }
+
+/** The elements of `slots` whose date and period are not in `excludedSlots`. */
+export function excludeSlots<Item extends Slot>(
+  slots: readonly Item[],
+  excludedSlots: readonly Slot[],
+): Item[] {
+  return slots.filter((slot) => excludedSlots.every((other) => compareSlots(slot, other) !== 0));
+}
+
+/** In any order. Neither list may have duplicates. */
+export function areSameSlots(first: readonly Slot[], second: readonly Slot[]): boolean {
+  return first.length === second.length && excludeSlots(first, second).length === 0;
+}

@@ -1,6 +1,12 @@
+import { compareSlots, type Period, type Slot } from "./periods";
+
 export const MIN_PRICE_CENTS = 2_000;
 export const MAX_PRICE_CENTS = 500_000;
 export const SERVICE_FEE_PERCENT = 10;
+
+export interface PricedSlot extends Slot {
+  priceCents: number;
+}
 
 export interface PriceBreakdown {
   subtotalCents: number;
@@ -24,4 +30,20 @@ export function sumPriceBreakdowns(breakdowns: readonly PriceBreakdown[]): Price
   const subtotalCents = sumCents(breakdowns.map((breakdown) => breakdown.subtotalCents));
   const feeCents = sumCents(breakdowns.map((breakdown) => breakdown.feeCents));
   return { subtotalCents, feeCents, totalCents: subtotalCents + feeCents };
+}
+
+/** What `slots` would cost: a slot of `bookedSlots` at its paid price, and any other at `prices`. */
+export function calculateRescheduleSubtotal(
+  slots: readonly Slot[],
+  bookedSlots: readonly PricedSlot[],
+  prices: readonly { period: Period; priceCents: number }[],
+): number {
+  return sumCents(
+    slots.map((slot) => {
+      const price =
+        bookedSlots.find((bookedSlot) => compareSlots(bookedSlot, slot) === 0) ??
+        prices.find(({ period }) => period === slot.period);
+      return price?.priceCents ?? 0;
+    }),
+  );
 }

@@ -93,6 +93,7 @@ function buildFieldValues({ office }) {
     closedOnHolidays: true,
     officeId: office.id,
     slots: [{ date, period: "morning" }],
+    expectedSlots: [{ date, period: "morning" }],
     method: "pix",
     isSeries: false,
     expectedTotalCents: 22_000,

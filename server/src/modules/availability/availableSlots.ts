@@ -19,8 +19,12 @@ function isClosedBySchedule(weekday: RawBuilder<number>): RawBuilder<SqlBool> {
  * and none of its base periods is closed or occupied. The caller applies the booking window.
  *
  * A subquery of the available `dates` for the enclosing query's `offices` and `prices` rows.
+ * The periods of `ignoredBookingId` count as free, so that a reschedule can overlap them.
  */
-export function selectAvailableDates(dates: string[]): RawBuilder<{ date: string }> {
+export function selectAvailableDates(
+  dates: string[],
+  ignoredBookingId?: string,
+): RawBuilder<{ date: string }> {
   const sortedDates = dates.toSorted();
   const holidays = dates.filter((date) => getHolidayName(date) !== null);
   // With `offset 0` this stays a subquery, so `not in` reads an office's occupancies once and hashes them.
@@ -34,6 +38,7 @@ export function selectAvailableDates(dates: string[]): RawBuilder<{ date: string
         from slot_occupancies as occupancies
         where occupancies.office_id = offices.id
           and occupancies.date between ${sortedDates[0]} and ${sortedDates.at(-1)}
+          ${ignoredBookingId ? sql`and booking_id is distinct from ${ignoredBookingId}` : sql``}
       )
     offset 0
   )`;
@@ -51,11 +56,12 @@ export async function getAvailablePeriodsByDate(
   db: Database,
   officeId: string,
   dates: string[],
+  ignoredBookingId?: string,
 ): Promise<Map<string, Period[]>> {
   const slots = await db
     .selectFrom("offices")
     .innerJoin("periodPrices as prices", "prices.officeId", "offices.id")
-    .crossJoinLateral(selectAvailableDates(dates).as("days"))
+    .crossJoinLateral(selectAvailableDates(dates, ignoredBookingId).as("days"))
     .select(["days.date", "prices.period"])
     .where("offices.id", "=", officeId)
     .execute();
@@ -70,8 +76,9 @@ export async function findUnavailableSlots(
   db: Database,
   officeId: string,
   slots: readonly Slot[],
+  ignoredBookingId?: string,
 ): Promise<Slot[]> {
   const dates = slots.map((slot) => slot.date);
-  const periodsByDate = await getAvailablePeriodsByDate(db, officeId, dates);
+  const periodsByDate = await getAvailablePeriodsByDate(db, officeId, dates, ignoredBookingId);
   return slots.filter(({ date, period }) => !periodsByDate.get(date)?.includes(period));
 }

@@ -1,7 +1,6 @@
 import {
   calculatePriceBreakdown,
   compareSlots,
-  PERIOD_HOURS,
   sumPriceBreakdowns,
   type PriceBreakdown,
   type QuoteRequest,
@@ -9,9 +8,10 @@ import {
 } from "@meumocho/contracts";
 
 import type { Database } from "../../db/database";
-import { toInstant } from "../../time/timeZones";
+import { createValidationError, ProblemError } from "../../http/problem";
 import { findUnavailableSlots } from "../availability/availableSlots";
 import { getBookingWindow } from "../availability/bookingWindow";
+import { getSlotTimes } from "../availability/slotTimes";
 import type { BookableOffice } from "./bookableOffice";
 
 interface PlannedSlot extends Slot {
@@ -36,8 +36,7 @@ function planSlot(office: BookableOffice, { date, period }: Slot): PlannedSlot |
     date,
     period,
     priceCents: price.priceCents,
-    startsAt: toInstant(date, PERIOD_HOURS[period].start, office.snapshot.timeZone),
-    endsAt: toInstant(date, PERIOD_HOURS[period].end, office.snapshot.timeZone),
+    ...getSlotTimes({ date, period }, office.snapshot.timeZone),
   };
 }
 
@@ -46,15 +45,20 @@ function groupSlotsByDate(slots: PlannedSlot[]): PlannedSlot[][] {
   return [...dates].map((date) => slots.filter((slot) => slot.date === date));
 }
 
-/** Prices the slots that can be booked and lists those that cannot. A quote and a checkout share it. */
+/** Prices the slots that can be booked and lists those that cannot. */
 export async function planCheckout(
   db: Database,
   office: BookableOffice,
-  request: QuoteRequest,
+  request: Pick<QuoteRequest, "slots" | "isSeries"> & { ignoredBookingId?: string },
   now: Date,
 ): Promise<CheckoutPlan> {
   const { firstDate, lastDate } = getBookingWindow(now, office.snapshot.timeZone);
-  const takenSlots = await findUnavailableSlots(db, office.id, request.slots);
+  const takenSlots = await findUnavailableSlots(
+    db,
+    office.id,
+    request.slots,
+    request.ignoredBookingId,
+  );
 
   const plannedSlots: PlannedSlot[] = [];
   const slotsOutsideWindow: Slot[] = [];
@@ -75,4 +79,25 @@ export async function planCheckout(
     slotsOutsideWindow,
     unavailableSlots,
   };
+}
+
+/** `slots` is the list of the request, by whose indexes the errors name a slot. */
+export function assertSlotsAvailable(plan: CheckoutPlan, slots: Slot[]): void {
+  if (plan.slotsOutsideWindow.length > 0) {
+    throw createValidationError(
+      plan.slotsOutsideWindow.map((slot) => ({
+        field: `slots.${slots.indexOf(slot)}.date`,
+        code: "date_out_of_range",
+      })),
+    );
+  }
+  if (plan.unavailableSlots.length > 0) {
+    const slotNames = plan.unavailableSlots.map(({ date, period }) => `${date} ${period}`);
+    throw new ProblemError("slot_unavailable", `Unavailable slots: ${slotNames.join(", ")}`, {
+      errors: plan.unavailableSlots.map((slot) => ({
+        field: `slots.${slots.indexOf(slot)}`,
+        code: "slot_unavailable",
+      })),
+    });
+  }
 }

@@ -3,37 +3,21 @@ import { compareSlots } from "@meumocho/contracts";
 import { lockOffice, lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { findPreviousResult, identifyRequest } from "../../http/idempotency";
-import { createValidationError, ProblemError } from "../../http/problem";
+import { ProblemError } from "../../http/problem";
 import type { PaymentRow } from "../payments/paymentRows";
 import { getBookableOffice } from "./bookableOffice";
 import {
   assertBelowAbandonedCheckoutLimit,
   assertBelowUnpaidCheckoutLimit,
 } from "./checkoutLimits";
-import { planCheckout, type CheckoutPlan } from "./checkoutPlan";
+import { assertSlotsAvailable, planCheckout, type CheckoutPlan } from "./checkoutPlan";
 import { insertCheckout, type Checkout } from "./insertCheckout";
 
 function assertPlanMatchesRequest(
   plan: CheckoutPlan,
   { slots, expectedTotalCents }: Checkout,
 ): void {
-  if (plan.slotsOutsideWindow.length > 0) {
-    throw createValidationError(
-      plan.slotsOutsideWindow.map((slot) => ({
-        field: `slots.${slots.indexOf(slot)}.date`,
-        code: "date_out_of_range",
-      })),
-    );
-  }
-  if (plan.unavailableSlots.length > 0) {
-    const slotNames = plan.unavailableSlots.map(({ date, period }) => `${date} ${period}`);
-    throw new ProblemError("slot_unavailable", `Unavailable slots: ${slotNames.join(", ")}`, {
-      errors: plan.unavailableSlots.map((slot) => ({
-        field: `slots.${slots.indexOf(slot)}`,
-        code: "slot_unavailable",
-      })),
-    });
-  }
+  assertSlotsAvailable(plan, slots);
   if (expectedTotalCents !== undefined && expectedTotalCents !== plan.totalCents) {
     throw new ProblemError(
       "price_changed",
