@@ -20,6 +20,7 @@ export const BOOKING_STATUS_REASONS = [
   "response_timeout",
   "dentist_cancelled",
   "owner_cancelled",
+  "owner_account_deleted",
   "external_refund",
 ] as const;
 
@@ -37,6 +38,7 @@ export const BOOKING_EVENT_TYPES = [
   "response_timeout",
   "dentist_cancelled",
   "owner_cancelled",
+  "owner_account_deleted",
   "external_refund",
   "completed",
   "refund_succeeded",

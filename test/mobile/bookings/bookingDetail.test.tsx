@@ -42,7 +42,7 @@ describe("status", () => {
 
     await advanceClockTo(server, booking.holdExpiresAt);
     await runDueJobs(server);
-    await screen.findByText("The payment did not arrive in time");
+    await screen.findByText("The payment was not confirmed in time");
 
     expect(listActiveIntervals()).not.toContain(4_000);
   });

@@ -54,7 +54,7 @@ function createConfirmedBookingsError(
 
 const CLOSING_EVENTS = {
   dentist: { pending_payment: "dentist_cancelled", requested: "dentist_cancelled" },
-  owner: { pending_payment: "hold_expired", requested: "owner_declined" },
+  owner: { pending_payment: "owner_account_deleted", requested: "owner_account_deleted" },
 } satisfies Record<string, Record<string, BookingEventType>>;
 
 /**

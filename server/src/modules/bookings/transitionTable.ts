@@ -48,6 +48,13 @@ const TRANSITIONS: Transition[] = [
     to: "cancelled",
     statusReason: "dentist_cancelled",
   },
+  {
+    from: "pending_payment",
+    event: "owner_account_deleted",
+    to: "cancelled",
+    statusReason: "owner_account_deleted",
+    notify: { dentist: "cancelled_by_owner" },
+  },
 
   {
     from: "expired",
@@ -95,6 +102,14 @@ const TRANSITIONS: Transition[] = [
     statusReason: "owner_declined",
     refund: "total",
     notify: { dentist: "booking_declined" },
+  },
+  {
+    from: "requested",
+    event: "owner_account_deleted",
+    to: "declined",
+    statusReason: "owner_account_deleted",
+    refund: "total",
+    notify: { dentist: "cancelled_by_owner" },
   },
   {
     from: "requested",

@@ -41,7 +41,9 @@ function selectBookedAddress(dentistId: string, now: Date): RawBuilder<BookedAdd
         "lng",
       ])
       .select([
-        sql<boolean>`(bookings.street, bookings.number, bookings.city, bookings.uf)
+        // `offices.street` is null once the owner has deleted their account.
+        sql<boolean>`offices.street is not null
+          and (bookings.street, bookings.number, bookings.city, bookings.uf)
           is distinct from (offices.street, offices.number, offices.city, offices.uf)`.as(
           "hasMoved",
         ),

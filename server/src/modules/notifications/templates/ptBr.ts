@@ -66,9 +66,12 @@ export const portugueseTemplates: Templates = {
       title: "O anunciante não respondeu",
       body: `Seu pedido para ${office} (${dates}) não foi respondido no prazo. ${formatRefundPromise(amount)}`,
     }),
-    cancelled_by_owner: ({ office, dates, amount }) => ({
-      title: "O anunciante cancelou",
-      body: `Sua reserva de ${office} (${dates}) foi cancelada. ${formatRefundPromise(amount)}`,
+    cancelled_by_owner: ({ office, dates, amount, statusReason }) => ({
+      title:
+        statusReason === "owner_account_deleted"
+          ? "O anunciante excluiu a conta"
+          : "O anunciante cancelou",
+      body: `Sua reserva de ${office} (${dates}) foi cancelada. ${amount ? formatRefundPromise(amount) : "Se você chegou a pagar, o valor total será devolvido."}`,
     }),
     booking_expired: ({ office, dates }) => ({
       title: "Reserva expirada",
