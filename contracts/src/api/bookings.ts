@@ -140,6 +140,16 @@ const bookingListQuerySchema = pageQuerySchema.extend({
   segment: z.enum(["upcoming", "requests", "confirmed", "past"]).optional(),
 });
 
+const declineBodySchema = z.object({
+  blockSlots: z.boolean().optional().describe("Blocks the released periods. Ignored for a dentist"),
+});
+
+const cancellationBodySchema = declineBodySchema.extend({
+  expectedRefundCents: z.int().min(0).optional(),
+});
+
+export type DeclineBody = z.output<typeof declineBodySchema>;
+export type CancellationBody = z.output<typeof cancellationBodySchema>;
 export type BookingSlot = z.output<typeof bookingSlotSchema>;
 export type RefundItem = z.output<typeof refundItemSchema>;
 export type Booking = z.output<typeof bookingSchema>;
@@ -183,13 +193,14 @@ export const bookingEndpoints = {
     method: "post",
     path: "/bookings/:id/decline",
     summary: "Decline a request and refund its total",
+    body: declineBodySchema,
   },
   cancelBooking: {
     ...bookingCall,
     method: "post",
     path: "/bookings/:id/cancel",
     summary: "Cancel a booking, or all of an unpaid series",
-    body: z.object({ expectedRefundCents: z.int().min(0).optional() }),
+    body: cancellationBodySchema,
   },
   getBookingReceipt: {
     method: "get",
@@ -217,5 +228,6 @@ export const bookingEndpoints = {
     method: "post",
     path: "/booking-series/:id/decline",
     summary: "Decline every unanswered date of a series",
+    body: declineBodySchema,
   },
 } as const satisfies EndpointTable;

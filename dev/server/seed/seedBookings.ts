@@ -98,7 +98,10 @@ export async function seedCurrentBookings(context: SeedContext): Promise<void> {
   await confirmBooking(testDentist, getOffice(5), 9, 4);
   await confirmBooking(getDentist(1), getOffice(0), 5);
   const declinedBooking = await requestBooking(testDentist, getOffice(6), 6);
-  await callEndpoint(getOffice(6).owner, endpoints.declineBooking, { params: declinedBooking });
+  await callEndpoint(getOffice(6).owner, endpoints.declineBooking, {
+    params: declinedBooking,
+    body: {},
+  });
 
   context.rewindClock(0);
   await requestBooking(testDentist, getOffice(2), 12);

@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isOutcomeUnknown } from "@/api/ApiError";
-import { ErrorNotice } from "@/components/ui";
+import { ErrorNotice, OptionRow } from "@/components/ui";
+import type { BookingAction } from "@/helpers/bookings/actions";
 import type { BookingActions } from "@/hooks/bookings/useBookingActions";
 
 import { CancelDialog } from "./CancelDialog";
@@ -10,22 +11,46 @@ import { DeclineDialog } from "./DeclineDialog";
 
 /** The open dialog or, without one, the last failure. It goes right under the screen's header. */
 export function ActionFeedback({ actions }: { actions: BookingActions }): ReactNode {
-  const { t } = useTranslation(["bookings", "common"]);
   const { unconfirmedAction, error } = actions;
   if (unconfirmedAction === null) return <ErrorNotice error={error} className="mx-4 my-2" />;
+  return <ActionDialog action={unconfirmedAction} actions={actions} />;
+}
 
-  const isCancellation = unconfirmedAction.type === "cancel";
+function ActionDialog({
+  action,
+  actions,
+}: {
+  action: BookingAction;
+  actions: BookingActions;
+}): ReactNode {
+  const { t } = useTranslation(["bookings", "calendar", "common"]);
+  const [blockSlots, setBlockSlots] = useState(false);
+  const isLoading = actions.runningAction !== null;
+  const mayHaveSucceeded = isOutcomeUnknown(actions.error);
+
+  const isCancellation = action.type === "cancel";
   const Dialog = isCancellation ? CancelDialog : DeclineDialog;
   const keepLabel = t(isCancellation ? "cancel.dismiss" : "decline.dismiss");
 
   return (
     <Dialog
-      group={unconfirmedAction.group}
-      isLoading={actions.runningAction !== null}
-      error={error}
-      cancelLabel={isOutcomeUnknown(error) ? t("common:actions.close") : keepLabel}
-      onConfirm={() => actions.runAction(unconfirmedAction)}
+      group={action.group}
+      isLoading={isLoading}
+      error={actions.error}
+      cancelLabel={mayHaveSucceeded ? t("common:actions.close") : keepLabel}
+      onConfirm={() => actions.runAction({ ...action, blockSlots })}
       onCancel={actions.resetActions}
-    />
+    >
+      {action.group.bookings[0].viewerRole === "advertiser" && (
+        <OptionRow
+          role="checkbox"
+          label={t("calendar:blockSlots.label")}
+          description={t("calendar:blockSlots.description")}
+          isChecked={blockSlots}
+          isDisabled={isLoading || mayHaveSucceeded}
+          onPress={() => setBlockSlots(!blockSlots)}
+        />
+      )}
+    </Dialog>
   );
 }

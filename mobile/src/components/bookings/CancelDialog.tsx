@@ -16,6 +16,7 @@ export interface ActionDialogProps {
   cancelLabel: string;
   onConfirm(): Promise<void>;
   onCancel(): void;
+  children: ReactNode;
 }
 
 type CancellationTextKey =
@@ -29,7 +30,7 @@ function getCancellationTextKey(booking: Booking): CancellationTextKey {
   return booking.cancellationRefundCents === 0 ? "noRefund" : "feeKept";
 }
 
-export function CancelDialog({ group, ...dialogProps }: ActionDialogProps): ReactNode {
+export function CancelDialog({ group, children, ...dialogProps }: ActionDialogProps): ReactNode {
   const { t } = useTranslation("bookings");
   const [booking] = group.bookings;
   const scope = getCancellationScope(booking);
@@ -46,6 +47,7 @@ export function CancelDialog({ group, ...dialogProps }: ActionDialogProps): Reac
       {...dialogProps}
     >
       {booking.paidAt !== null && <RefundSummary group={group} />}
+      {children}
     </ConfirmDialog>
   );
 }

@@ -7,7 +7,7 @@ import { hasSeveralDates } from "@/helpers/bookings/groups";
 import type { ActionDialogProps } from "./CancelDialog";
 import { RefundSummary } from "./RefundSummary";
 
-export function DeclineDialog({ group, ...dialogProps }: ActionDialogProps): ReactNode {
+export function DeclineDialog({ group, children, ...dialogProps }: ActionDialogProps): ReactNode {
   const { t } = useTranslation("bookings");
 
   return (
@@ -25,6 +25,7 @@ export function DeclineDialog({ group, ...dialogProps }: ActionDialogProps): Rea
       {...dialogProps}
     >
       <RefundSummary group={group} />
+      {children}
     </ConfirmDialog>
   );
 }

@@ -6,6 +6,8 @@ export interface BookingAction {
   type: "accept" | "decline" | "cancel";
   /** A snapshot, so that a refetch cannot change the refund that the user is about to confirm. */
   group: BookingGroup;
+  /** Blocks the periods that an owner's decline or cancellation releases. */
+  blockSlots?: boolean;
 }
 
 function isResultOf(type: BookingAction["type"], booking: Booking): boolean {

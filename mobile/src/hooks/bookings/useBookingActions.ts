@@ -22,18 +22,27 @@ export interface BookingActions {
   resetActions(): void;
 }
 
-async function sendAction(api: Api, { type, group }: BookingAction): Promise<Booking[]> {
+async function sendAction(
+  api: Api,
+  { type, group, blockSlots }: BookingAction,
+): Promise<Booking[]> {
   const params = { id: group.bookings[0].id };
+  const body = { blockSlots };
   if (type === "cancel") {
-    const body = { expectedRefundCents: sumCancellationRefunds(group) };
-    return [await api.cancelBooking({ params, body })];
+    const expectedRefundCents = sumCancellationRefunds(group);
+    return [await api.cancelBooking({ params, body: { ...body, expectedRefundCents } })];
   }
   if (hasSeveralDates(group)) {
-    const answerSeries = type === "accept" ? api.acceptBookingSeries : api.declineBookingSeries;
-    return (await answerSeries({ params: { id: group.id } })).bookings;
+    const seriesParams = { id: group.id };
+    const series =
+      type === "accept"
+        ? await api.acceptBookingSeries({ params: seriesParams })
+        : await api.declineBookingSeries({ params: seriesParams, body });
+    return series.bookings;
   }
-  const answerBooking = type === "accept" ? api.acceptBooking : api.declineBooking;
-  return [await answerBooking({ params })];
+  return type === "accept"
+    ? [await api.acceptBooking({ params })]
+    : [await api.declineBooking({ params, body })];
 }
 
 async function fetchBookings(api: Api, { group }: BookingAction): Promise<Booking[]> {

@@ -1,6 +1,9 @@
+import type { CancellationBody, DeclineBody } from "@meumocho/contracts";
+
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, ProblemError } from "../../http/problem";
+import { blockSlotsOnRelease } from "../availability/occupancies";
 import { applyTransition } from "./applyTransition";
 import { applyDueDeadlines, lockOwnBooking } from "./bookingLock";
 import { listBookingRows, type BookingRow } from "./bookingRows";
@@ -14,6 +17,7 @@ async function answerRequests(
   userId: string,
   bookings: BookingRow[],
   answer: Answer,
+  { blockSlots }: DeclineBody,
 ): Promise<void> {
   if (bookings.some((booking) => booking.ownerId !== userId)) {
     throw new ProblemError("wrong_party", "Only the office's owner can answer a request");
@@ -21,6 +25,12 @@ async function answerRequests(
   const requests = bookings.filter((booking) => booking.status === "requested");
   if (requests.length === 0) {
     throw new ProblemError("invalid_transition", `Event "${answer}" requires status "requested"`);
+  }
+  if (blockSlots) {
+    await blockSlotsOnRelease(
+      transaction,
+      requests.map(({ id }) => id),
+    );
   }
   await applyTransition(dependencies, transaction, requests, answer);
 }
@@ -30,10 +40,11 @@ export function answerBooking(
   userId: string,
   bookingId: string,
   answer: Answer,
+  body: DeclineBody = {},
 ): Promise<void> {
   return dependencies.db.transaction().execute(async (transaction) => {
     const booking = await lockOwnBooking(dependencies, transaction, userId, bookingId);
-    await answerRequests(dependencies, transaction, userId, [booking], answer);
+    await answerRequests(dependencies, transaction, userId, [booking], answer, body);
   });
 }
 
@@ -43,6 +54,7 @@ export function answerSeries(
   userId: string,
   seriesId: string,
   answer: Answer,
+  body: DeclineBody = {},
 ): Promise<void> {
   return dependencies.db.transaction().execute(async (transaction) => {
     await transaction
@@ -52,7 +64,7 @@ export function answerSeries(
       .where(isVisibleTo(userId))
       .executeTakeFirstOrThrow(() => createNotFoundError("series", seriesId));
     const bookings = await applyDueDeadlines(dependencies, transaction, seriesId);
-    await answerRequests(dependencies, transaction, userId, bookings, answer);
+    await answerRequests(dependencies, transaction, userId, bookings, answer, body);
   });
 }
 
@@ -60,7 +72,7 @@ export function cancelBooking(
   dependencies: Dependencies,
   userId: string,
   bookingId: string,
-  expectedRefundCents: number | undefined,
+  { expectedRefundCents, blockSlots }: CancellationBody,
 ): Promise<void> {
   return dependencies.db.transaction().execute(async (transaction) => {
     const booking = await lockOwnBooking(dependencies, transaction, userId, bookingId);
@@ -70,6 +82,9 @@ export function cancelBooking(
         ? await listBookingRows(transaction, booking.paymentId)
         : [booking];
     const event = booking.dentistId === userId ? "dentist_cancelled" : "owner_cancelled";
+    if (blockSlots && event === "owner_cancelled") {
+      await blockSlotsOnRelease(transaction, [booking.id]);
+    }
 
     const { refundCents } = await applyTransition(dependencies, transaction, bookings, event);
     // Throwing rolls the cancellation back.

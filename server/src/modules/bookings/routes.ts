@@ -15,12 +15,12 @@ export const bookingRoutes = [
     await answerBooking(dependencies, viewer.user.id, params.id, "owner_accepted");
     return getBooking(dependencies, viewer, params.id);
   }),
-  defineRoute(endpoints.declineBooking, async (dependencies, { params, ...viewer }) => {
-    await answerBooking(dependencies, viewer.user.id, params.id, "owner_declined");
+  defineRoute(endpoints.declineBooking, async (dependencies, { params, body, ...viewer }) => {
+    await answerBooking(dependencies, viewer.user.id, params.id, "owner_declined", body);
     return getBooking(dependencies, viewer, params.id);
   }),
   defineRoute(endpoints.cancelBooking, async (dependencies, { params, body, ...viewer }) => {
-    await cancelBooking(dependencies, viewer.user.id, params.id, body.expectedRefundCents);
+    await cancelBooking(dependencies, viewer.user.id, params.id, body);
     return getBooking(dependencies, viewer, params.id);
   }),
   defineRoute(endpoints.getBookingSeries, (dependencies, { params, ...viewer }) =>
@@ -30,8 +30,8 @@ export const bookingRoutes = [
     await answerSeries(dependencies, viewer.user.id, params.id, "owner_accepted");
     return getSeries(dependencies, viewer, params.id);
   }),
-  defineRoute(endpoints.declineBookingSeries, async (dependencies, { params, ...viewer }) => {
-    await answerSeries(dependencies, viewer.user.id, params.id, "owner_declined");
+  defineRoute(endpoints.declineBookingSeries, async (dependencies, { params, body, ...viewer }) => {
+    await answerSeries(dependencies, viewer.user.id, params.id, "owner_declined", body);
     return getSeries(dependencies, viewer, params.id);
   }),
 ];
