@@ -10,6 +10,7 @@ import {
   createRequestedBooking,
   createRequestedSeries,
   refundExternally,
+  reverseRefund,
 } from "../../support/factories/bookings";
 import { advanceClock, advanceClockTo, runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
@@ -113,6 +114,26 @@ describe("GET /me/earnings/statement", () => {
         `01/03/2027;Repasse;Consultório na Paulista;Ana Souza;08/03/2027;${booking.id};1234,05\r\n` +
         `02/03/2027;Reembolso;Consultório na Paulista;Ana Souza;08/03/2027;${booking.id};-1234,05\r\n`,
     );
+  });
+
+  it("names a chargeback and its reversal, and gives an unassigned one no booking date", async () => {
+    const { owner, series } = await createConfirmedSeries(server, { method: "card" });
+    const [booking] = series.bookings;
+    await advanceClock(server, { minutes: 1 });
+    await refundExternally(server, booking, {
+      ownerCents: 5_000,
+      platformCents: 0,
+      isChargeback: true,
+    });
+    await advanceClock(server, { minutes: 1 });
+    await reverseRefund(server, booking);
+
+    const response = await owner.get("/me/earnings/statement");
+
+    expect(response.text.trim().split("\r\n").slice(-2)).toEqual([
+      `01/03/2027;Contestação;Consultório na Paulista;Ana Souza;Em verificação;${series.id};-50,00`,
+      `01/03/2027;Contestação revertida;Consultório na Paulista;Ana Souza;Em verificação;${series.id};50,00`,
+    ]);
   });
 
   it.each([
