@@ -58,7 +58,7 @@ const CLOSING_EVENTS = {
 } satisfies Record<string, Record<string, BookingEventType>>;
 
 /**
- * The booking side of deleting an account: refuses while a confirmed booking lies ahead, and
+ * Throws `has_confirmed_bookings` if a confirmed booking of `user` has a future `endsAt`, and
  * otherwise releases holds and refunds open requests. The caller holds the user lock.
  */
 export async function closeBookingsOfUser(

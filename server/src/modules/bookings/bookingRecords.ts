@@ -20,7 +20,7 @@ const PAYMENT_COLUMNS = [
   "platformCents",
 ] as const;
 
-/** Everything that is known about a booking, before `toBooking` withholds what is private. */
+/** A booking with its related rows, including the private fields that `toBooking` filters. */
 export interface BookingRecord extends BookingRow {
   slots: BookingSlot[];
   payment: Pick<PaymentRow, (typeof PAYMENT_COLUMNS)[number]> & { expiresAt: string };

@@ -88,7 +88,7 @@ async function syncWithProvider(dependencies: Dependencies, payment: PaymentRow)
 }
 
 /**
- * Brings a payment and the provider into agreement: reads it, cancels it if its hold has ended, and
+ * Synchronises a payment with the provider: reads it, cancels it if its hold has ended, and
  * sends the refunds that are owed. Safe to run at any time, and concurrently.
  */
 export async function reconcilePayment(
