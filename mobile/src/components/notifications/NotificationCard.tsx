@@ -35,6 +35,9 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, { icon: IconName; tone: Tone 
   review_reminder: { icon: "star", tone: "brand" },
 };
 
+/** For a type that a later server version adds. */
+const DEFAULT_APPEARANCE = { icon: "notifications", tone: "brand" } as const;
+
 interface NotificationCardProps {
   notification: InboxNotification;
   onOpen(notification: InboxNotification): void;
@@ -53,7 +56,7 @@ export function NotificationCard({ notification, onOpen }: NotificationCardProps
       onPress={() => onOpen(notification)}
       className="flex-row gap-3 p-3"
     >
-      <IconCircle size="small" {...APPEARANCE_BY_TYPE[type]} />
+      <IconCircle size="small" {...(APPEARANCE_BY_TYPE[type] ?? DEFAULT_APPEARANCE)} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row gap-2">
           <Text className={isUnread ? "flex-1 font-semibold" : "flex-1"}>{title}</Text>

@@ -9,12 +9,12 @@ import {
   renderUnconfirmedAddressEmail,
 } from "./renderNotification";
 
-// Each job sends one message, so that its retry repeats no other. It reads the recipient's
-// settings when it runs, because a retry can come days later.
+// Each job sends one message, so a retry cannot duplicate another. It reads the recipient's
+// settings at run time, because a retry can run days after the job was enqueued.
 
 const PUSH_TIMEOUT_MS = 10_000;
 
-/** An owner who misses one of these loses bookings, so they reach an unconfirmed address too. */
+/** Types that require the owner to act. They are also e-mailed when `emailConfirmedAt` is null. */
 const ACTION_REQUIRED_TYPES: NotificationType[] = [
   "booking_requested",
   "response_reminder",
