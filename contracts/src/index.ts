@@ -21,6 +21,7 @@ export * from "./api/notifications";
 export * from "./api/passkeys";
 export * from "./api/payments";
 export * from "./api/problem";
+export * from "./api/reschedules";
 export * from "./api/reviews";
 export * from "./api/roles";
 export * from "./api/search";

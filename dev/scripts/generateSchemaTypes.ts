@@ -7,14 +7,18 @@ import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from "../server
 
 /** Text and JSON columns that hold a narrower type. Capitalised names are exports of the contracts. */
 const COLUMN_TYPES = {
+  "booking_events.slot_change": "SlotChange | null",
   "booking_events.type": "BookingEventType",
   "booking_slots.period": "Period",
   "bookings.equipment": "Equipment[]",
+  "bookings.original_slots": "PricedSlot[] | null",
+  "bookings.reschedule_slots": "Slot[] | null",
   "bookings.status": "Generated<BookingStatus>",
   "bookings.status_reason": "BookingStatusReason | null",
   "bookings.uf": "Uf",
   "email_codes.purpose": "EmailCodePurpose",
   "media.kind": '"photo" | "video"',
+  "notifications.new_slots": "Slot[] | null",
   "notifications.slots": "Generated<Slot[]>",
   "notifications.status_reason": "BookingStatusReason | null",
   "notifications.type": "NotificationType",

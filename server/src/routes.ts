@@ -19,6 +19,7 @@ import { legalRoutes } from "./modules/legal/routes";
 import { passkeyRoutes } from "./modules/passkeys/routes";
 import { paymentRoutes } from "./modules/payments/routes";
 import { reconciliationRoutes } from "./modules/reconciliation/routes";
+import { rescheduleRoutes } from "./modules/reschedules/routes";
 import { reviewRoutes } from "./modules/reviews/routes";
 import { searchRoutes } from "./modules/search/routes";
 import { userRoutes } from "./modules/users/routes";
@@ -44,6 +45,7 @@ export const routes: Route[] = [
   ...passkeyRoutes,
   ...paymentRoutes,
   ...reconciliationRoutes,
+  ...rescheduleRoutes,
   ...reviewRoutes,
   ...searchRoutes,
   ...userRoutes,

@@ -20,6 +20,7 @@ import {
   instantSchema,
   pageQuerySchema,
   periodSchema,
+  slotSchema,
   ufSchema,
 } from "./common";
 import type { EndpointTable } from "./endpoint";
@@ -49,7 +50,7 @@ const refundItemSchema = z.object({
 /** Complete apart from the timeline, so that a cached list can serve Booking detail offline. */
 export const bookingSchema = z.object({
   id: idSchema,
-  /** Increases whenever the status, the refunds or the review change. */
+  /** Increases whenever the status, slots, reschedule request, refunds or review change. */
   version: z.int(),
   officeId: idSchema,
   dentistId: idSchema,
@@ -57,6 +58,16 @@ export const bookingSchema = z.object({
   status: z.enum(BOOKING_STATUSES),
   statusReason: z.enum(BOOKING_STATUS_REASONS).nullable(),
   slots: z.array(bookingSlotSchema),
+  /** `subtotalCents` is the price of its `slots` when it was made. Nobody is charged it. */
+  rescheduleRequest: z
+    .object({
+      slots: z.array(slotSchema),
+      expiresAt: instantSchema,
+      subtotalCents:
+        centsSchema /** The booking's deadline if the owner accepts. It can be in the past. */,
+      refundDeadlineAt: instantSchema,
+    })
+    .nullable(),
 
   subtotalCents: centsSchema,
   feeCents: centsSchema,
@@ -122,11 +133,15 @@ export const bookingSchema = z.object({
   review: z.object({ stars: z.int(), text: z.string().nullable() }).nullable(),
 });
 
+const slotChangeSchema = z.object({ oldSlots: z.array(slotSchema), newSlots: z.array(slotSchema) });
+
 export const bookingDetailSchema = bookingSchema.extend({
   events: z.array(
     z.object({
       type: z.enum(BOOKING_EVENT_TYPES),
       amountCents: centsSchema.nullable(),
+      /** Null unless the event belongs to a reschedule. */
+      slotChange: slotChangeSchema.nullable(),
       createdAt: instantSchema,
     }),
   ),
@@ -151,6 +166,7 @@ const cancellationBodySchema = declineBodySchema.extend({
 export type DeclineBody = z.output<typeof declineBodySchema>;
 export type CancellationBody = z.output<typeof cancellationBodySchema>;
 export type BookingSlot = z.output<typeof bookingSlotSchema>;
+export type SlotChange = z.output<typeof slotChangeSchema>;
 export type RefundItem = z.output<typeof refundItemSchema>;
 export type Booking = z.output<typeof bookingSchema>;
 export type BookingDetail = z.output<typeof bookingDetailSchema>;
@@ -158,7 +174,7 @@ export type BookingSeries = z.output<typeof bookingSeriesSchema>;
 export type BookingListQuery = z.output<typeof bookingListQuerySchema>;
 export type BookingSegment = NonNullable<BookingListQuery["segment"]>;
 
-const bookingCall = {
+export const bookingCall = {
   access: "user",
   params: idParamsSchema,
   status: 200,

@@ -16,6 +16,7 @@ import { openApiEndpoints } from "./openApi";
 import { legalEndpoints } from "./legal";
 import { passkeyEndpoints } from "./passkeys";
 import { paymentEndpoints } from "./payments";
+import { rescheduleEndpoints } from "./reschedules";
 import { reviewEndpoints } from "./reviews";
 import { searchEndpoints } from "./search";
 import { userEndpoints } from "./users";
@@ -40,6 +41,7 @@ export const endpoints = {
   ...legalEndpoints,
   ...passkeyEndpoints,
   ...paymentEndpoints,
+  ...rescheduleEndpoints,
   ...reviewEndpoints,
   ...searchEndpoints,
   ...userEndpoints,

@@ -41,6 +41,11 @@ export const BOOKING_EVENT_TYPES = [
   "owner_account_deleted",
   "external_refund",
   "completed",
+  "reschedule_requested",
+  "reschedule_accepted",
+  "reschedule_declined",
+  "reschedule_withdrawn",
+  "reschedule_timed_out",
   "refund_succeeded",
   "refund_failed",
   "refund_settled_manually",
@@ -90,6 +95,8 @@ export const RESPONSE_WINDOW_HOURS = 24;
 export const REFUND_NOTICE_HOURS = 48;
 export const REVIEW_WINDOW_DAYS = 30;
 export const MAX_UNPAID_CHECKOUTS = 3;
+/** Per booking. Each request holds slots and notifies the owner. */
+export const MAX_RESCHEDULE_REQUESTS = 20;
 
 /** Returns `endsAt` plus `REVIEW_WINDOW_DAYS`. A review at or after it is refused. */
 export function getReviewDeadline(endsAt: Date): Date {

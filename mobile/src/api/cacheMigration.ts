@@ -1,6 +1,6 @@
 // Adds the fields that responses saved by an earlier version lack, so that they still open offline.
 // Each function puts its defaults first, so a current response is unchanged.
-import type { Booking, BookingSeries, EarningsRow, Page } from "@meumocho/contracts";
+import type { Booking, BookingDetail, BookingSeries, EarningsRow, Page } from "@meumocho/contracts";
 import { partialMatchKey, type InfiniteData, type QueryKey } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 
@@ -12,8 +12,14 @@ function migrateBooking(booking: Partial<Booking>): object {
     version: 0,
     refunds: status && amountCents ? [{ cause: "unknown", status, amountCents }] : [],
     unassignedRefundCents: 0,
+    rescheduleRequest: null,
     ...booking,
   };
+}
+
+function migrateBookingDetail(booking: BookingDetail): object {
+  const events = booking.events.map((event: object) => ({ slotChange: null, ...event }));
+  return { ...migrateBooking(booking), events };
 }
 
 function migrateSeries(series: BookingSeries): object {
@@ -60,7 +66,7 @@ function migrateData(queryKey: QueryKey, data: unknown): unknown {
   const { bookings, notifications, offices } = queryKeys;
   const hasPrefix = (prefix: QueryKey): boolean => partialMatchKey(queryKey, prefix);
 
-  if (hasPrefix(bookings.allDetails)) return migrateBooking(data as Booking);
+  if (hasPrefix(bookings.allDetails)) return migrateBookingDetail(data as BookingDetail);
   if (hasPrefix(bookings.allSeries)) return migrateSeries(data as BookingSeries);
   if (hasPrefix(bookings.allLists)) return migrateList(data, migrateBooking);
   if (hasPrefix(bookings.earnings({}))) return migrateList(data, migrateEarningsRow);

@@ -99,6 +99,11 @@ const EXPECTED_STATUSES = {
   declineBookingSeries: [401, 404, { dentist: 403 }],
   // The booking is a request, which an owner declines.
   cancelBooking: [401, 404, { owner: 409 }],
+  getRescheduleOptions: [401, 404, { owner: 403 }],
+  requestReschedule: [401, 404, { owner: 403 }],
+  withdrawReschedule: [401, 404, { owner: 403 }],
+  acceptReschedule: [401, 404, { dentist: 403 }],
+  declineReschedule: [401, 404, { dentist: 403 }],
   createReview: [401, 404, { owner: 403 }],
 
   listNotifications: [401, 200],

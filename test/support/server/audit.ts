@@ -13,8 +13,16 @@ const INVARIANT_QUERIES = {
     where case bookings.status
       when 'pending_payment' then expires_at
       when 'requested' then response_deadline_at
-      when 'confirmed' then ends_at
+      when 'confirmed' then least(ends_at, reschedule_expires_at)
     end <= audit.now`,
+  "booking differs from its slots": `
+    select id from bookings join booking_slots as slots on booking_id = id group by id
+    having (subtotal_cents, bookings.starts_at, bookings.ends_at)
+      <> (sum(price_cents), min(slots.starts_at), max(slots.ends_at))`,
+  "series is out of order": `
+    select id from (
+      select id, position, row_number() over (partition by payment_id order by starts_at, position) from bookings
+    ) as ranked where position <> row_number`,
   "refund is unsettled": `select id from refunds where status in ('owed', 'pending')`,
   "refund is unassigned": `select provider_refund_id as id from operator.unassigned_refunds`,
   "booking's refunds exceed its total": `select id from balances where sent_cents + owed_cents > total_cents`,
@@ -43,15 +51,31 @@ const INVARIANT_QUERIES = {
 const COMMON_TABLES = `
   with audit as (select $1::timestamptz as now),
   held_periods as (
-    select office_id, date, base.period, booking_id
+    select distinct office_id, date, base.period, id as booking_id
     from bookings
-    join booking_slots on booking_id = bookings.id
+    cross join lateral (
+      select date, period from booking_slots where booking_id = bookings.id
+      union select * from jsonb_to_recordset(reschedule_slots) as requested (date date, period text)
+    ) as slots
     join unnest('{morning,afternoon,evening}'::text[]) as base (period)
-      on booking_slots.period in (base.period, 'full_day')
+      on slots.period in (base.period, 'full_day')
     where status in ('pending_payment', 'requested', 'confirmed', 'completed')
   ),
   occupied_periods as (
     select office_id, date, period, booking_id from slot_occupancies where booking_id is not null
+  ),
+  -- The accepted reschedules that were requested at most 48 hours before the old first slot.
+  late_reschedules as (
+    select booking_id from (
+      select booking_id, type, slot_change -> 'oldSlots' -> 0 as old_slot,
+        lag(created_at) over (partition by booking_id order by id) as requested_at
+      from booking_events where slot_change is not null
+    ) as events
+    join bookings on bookings.id = booking_id
+    where type = 'reschedule_accepted' and requested_at + interval '48 hours' >= (
+      (old_slot ->> 'date')::date
+        + case old_slot ->> 'period' when 'afternoon' then time '13:00' when 'evening' then '18:00' else '07:00' end
+    ) at time zone time_zone
   ),
   -- rule_cents restates the refund rules from the timeline, independently of the server's code.
   balances as (
@@ -59,6 +83,7 @@ const COMMON_TABLES = `
       when paid_at is null or status not in ('declined', 'expired', 'cancelled') then 0
       when status_reason = 'external_refund' then 0
       when status_reason <> 'dentist_cancelled' or confirmed_at is null then total_cents
+      when id in (select booking_id from late_reschedules) then 0
       when exists (
         select from booking_events where booking_id = bookings.id and type = 'dentist_cancelled'
           and booking_events.created_at < starts_at - interval '48 hours'

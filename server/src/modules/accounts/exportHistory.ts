@@ -31,7 +31,7 @@ export async function* iterateBookings(
       const bookingIds = bookings.map(({ id }) => id);
       const events = await dependencies.db
         .selectFrom("bookingEvents")
-        .select(["bookingId", "type", "amountCents", "createdAt"])
+        .select(["bookingId", "type", "amountCents", "slotChange", "createdAt"])
         .where("bookingId", "in", bookingIds)
         .orderBy("id")
         .execute();

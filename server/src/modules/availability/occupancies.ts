@@ -1,8 +1,22 @@
-import { getBasePeriods, type Blocks, type Slot } from "@meumocho/contracts";
+import {
+  excludeSlots,
+  getBasePeriods,
+  type BasePeriod,
+  type Blocks,
+  type Slot,
+} from "@meumocho/contracts";
+import { expressionBuilder, type Expression, type SqlBool } from "kysely";
 
 import type { Transaction } from "../../db/database";
+import type { DB } from "../../db/schema";
 
 // Every write to `slot_occupancies`. The caller holds the office lock.
+
+const builder = expressionBuilder<DB, "slotOccupancies">();
+
+function toBaseSlots({ date, period }: Slot): { date: string; period: BasePeriod }[] {
+  return getBasePeriods(period).map((basePeriod) => ({ date, period: basePeriod }));
+}
 
 /** Violates the primary key if a base period of `slots` is blocked, held or booked. */
 export async function occupySlots(
@@ -10,24 +24,75 @@ export async function occupySlots(
   officeId: string,
   slots: (Slot & { bookingId: string })[],
 ): Promise<void> {
-  const rows = slots.flatMap(({ bookingId, date, period }) =>
-    getBasePeriods(period).map((basePeriod) => ({ officeId, date, period: basePeriod, bookingId })),
+  const rows = slots.flatMap(({ bookingId, ...slot }) =>
+    toBaseSlots(slot).map((baseSlot) => ({ ...baseSlot, officeId, bookingId })),
   );
   await transaction.insertInto("slotOccupancies").values(rows).execute();
 }
 
-/** Frees the periods of `bookingIds`. One with `isBlockedOnRelease` becomes a block instead. */
-export async function releaseSlots(transaction: Transaction, bookingIds: string[]): Promise<void> {
+/** Frees the periods that match `filter`. One with `isBlockedOnRelease` becomes a block instead. */
+async function releaseOccupancies(
+  transaction: Transaction,
+  filter: Expression<SqlBool>,
+): Promise<void> {
   await transaction
     .updateTable("slotOccupancies")
     .set({ bookingId: null, isBlockedOnRelease: false })
-    .where("bookingId", "in", bookingIds)
+    .where(filter)
     .where("isBlockedOnRelease", "=", true)
     .execute();
-  await transaction.deleteFrom("slotOccupancies").where("bookingId", "in", bookingIds).execute();
+  await transaction.deleteFrom("slotOccupancies").where(filter).execute();
 }
 
-/** Makes `releaseSlots` block the periods of `bookingIds`, so that they are never back on sale. */
+/** Includes the periods that the bookings hold for a reschedule. */
+export function releaseSlots(transaction: Transaction, bookingIds: string[]): Promise<void> {
+  return releaseOccupancies(transaction, builder("bookingId", "in", bookingIds));
+}
+
+/** `occupySlots` for a reschedule request. It skips the base periods that the booking already has. */
+export async function holdRescheduleSlots(
+  transaction: Transaction,
+  officeId: string,
+  bookingId: string,
+  slots: Slot[],
+): Promise<void> {
+  const occupiedSlots = await transaction
+    .selectFrom("slotOccupancies")
+    .select(["date", "period"])
+    .where("bookingId", "=", bookingId)
+    .execute();
+  const rows = excludeSlots(slots.flatMap(toBaseSlots), occupiedSlots).map((slot) => ({
+    ...slot,
+    officeId,
+    bookingId,
+    isRescheduleHold: true,
+  }));
+  if (rows.length > 0) await transaction.insertInto("slotOccupancies").values(rows).execute();
+}
+
+export function releaseRescheduleHolds(transaction: Transaction, bookingId: string): Promise<void> {
+  return releaseOccupancies(transaction, builder.and({ bookingId, isRescheduleHold: true }));
+}
+
+/** Leaves the booking with exactly `newSlots`, all of which it has or holds. */
+export async function confirmRescheduleHolds(
+  transaction: Transaction,
+  bookingId: string,
+  newSlots: Slot[],
+): Promise<void> {
+  const isKept = builder.or(newSlots.flatMap(toBaseSlots).map((slot) => builder.and(slot)));
+  await releaseOccupancies(
+    transaction,
+    builder("bookingId", "=", bookingId).and(builder.not(isKept)),
+  );
+  await transaction
+    .updateTable("slotOccupancies")
+    .set({ isRescheduleHold: false })
+    .where("bookingId", "=", bookingId)
+    .execute();
+}
+
+/** Makes `releaseSlots` block the booked periods of `bookingIds`, so they are never back on sale. */
 export async function blockSlotsOnRelease(
   transaction: Transaction,
   bookingIds: string[],
@@ -36,6 +101,7 @@ export async function blockSlotsOnRelease(
     .updateTable("slotOccupancies")
     .set({ isBlockedOnRelease: true })
     .where("bookingId", "in", bookingIds)
+    .where("isRescheduleHold", "=", false)
     .execute();
 }
 

@@ -22,6 +22,7 @@ interface Occupancy {
   period: BasePeriod;
   bookingId: string | null;
   isBlockedOnRelease: boolean;
+  isRescheduleHold: boolean;
   bookingStatus: BookingStatus | null;
   dentistName: string | null;
 }
@@ -36,7 +37,7 @@ function listOccupancies(db: Database, officeId: string, dates: string[]): Promi
     .selectFrom("slotOccupancies")
     .leftJoin("bookings", "bookings.id", "slotOccupancies.bookingId")
     .leftJoin("users", "users.id", "bookings.dentistId")
-    .select(["date", "period", "bookingId", "isBlockedOnRelease"])
+    .select(["date", "period", "bookingId", "isBlockedOnRelease", "isRescheduleHold"])
     .select(["bookings.status as bookingStatus", "users.fullName as dentistName"])
     .where("slotOccupancies.officeId", "=", officeId)
     .where("date", "in", dates)
@@ -54,10 +55,11 @@ function toCalendarPeriod(
   const { bookingId, bookingStatus, dentistName } = occupancy;
   if (bookingId === null) return { ...withoutBooking, state: "blocked" };
   const isBlockedOnRelease = occupancy.isBlockedOnRelease || undefined;
+  const state = occupancy.isRescheduleHold ? "held" : "booked";
   // An owner sees a booking only once it is paid.
   return bookingStatus === "pending_payment"
     ? { ...withoutBooking, state: "held", isBlockedOnRelease }
-    : { period, bookingId, dentistName, state: "booked", isBlockedOnRelease };
+    : { period, bookingId, dentistName, state, isBlockedOnRelease };
 }
 
 /** A base period is free if it can be booked, by itself or as part of a full day. */

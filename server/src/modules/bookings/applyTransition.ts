@@ -8,7 +8,12 @@ import { createBookingNotification } from "../notifications/createBookingNotific
 import { scheduleReminders } from "../notifications/reminderSchedule";
 import { schedulePaymentPoll } from "../payments/paymentRows";
 import { grantRefunds } from "./bookingRefunds";
-import { insertBookingEvents, updateBookings, type BookingRow } from "./bookingRows";
+import {
+  insertBookingEvents,
+  NO_RESCHEDULE_REQUEST,
+  updateBookings,
+  type BookingRow,
+} from "./bookingRows";
 import { recordRefundEvents } from "./refundEvents";
 import { findTransition } from "./transitionTable";
 
@@ -42,6 +47,8 @@ export async function applyTransition(
     status: transition.to,
     statusReason: transition.statusReason,
     confirmedAt: transition.to === "confirmed" ? now : undefined,
+    // Every transition from "confirmed" ends the booking, and its open request with it.
+    ...NO_RESCHEDULE_REQUEST,
   });
   await insertBookingEvents(
     transaction,

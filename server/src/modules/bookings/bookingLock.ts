@@ -2,7 +2,8 @@ import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
 import { applyTransition } from "./applyTransition";
-import { listBookingRows, type BookingRow } from "./bookingRows";
+import { hasRescheduleRequest, listBookingRows, type BookingRow } from "./bookingRows";
+import { closeRescheduleRequest } from "./rescheduleRequests";
 import { isVisibleTo } from "./visibility";
 
 /** Takes the lock of the payment's office, and returns the payment's bookings. */
@@ -39,8 +40,16 @@ export async function applyDueDeadlines(
   const endedBookings = bookings.filter(
     ({ status, endsAt }) => status === "confirmed" && endsAt <= now,
   );
-  if (unansweredBookings.length === 0 && endedBookings.length === 0) return bookings;
+  const unansweredReschedules = bookings
+    .filter(hasRescheduleRequest)
+    .filter(({ rescheduleExpiresAt }) => rescheduleExpiresAt <= now);
+  if ([...unansweredBookings, ...endedBookings, ...unansweredReschedules].length === 0) {
+    return bookings;
+  }
 
+  for (const booking of unansweredReschedules) {
+    await closeRescheduleRequest(dependencies, transaction, booking, "reschedule_timed_out");
+  }
   await applyTransition(dependencies, transaction, unansweredBookings, "response_timeout");
   await applyTransition(dependencies, transaction, endedBookings, "completed");
   return listBookingRows(transaction, paymentId);

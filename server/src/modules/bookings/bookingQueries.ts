@@ -27,7 +27,7 @@ interface SegmentFilter {
 const SEGMENT_FILTERS: Record<BookingSegment | "all", SegmentFilter> = {
   all: { statuses: BOOKING_STATUSES, order: "desc" },
   upcoming: { statuses: ACTIVE_BOOKING_STATUSES, order: "asc" },
-  requests: { statuses: ["requested"], order: "asc" },
+  requests: { statuses: ["requested", "confirmed"], order: "asc" },
   confirmed: { statuses: ["confirmed"], order: "asc" },
   past: { statuses: ["completed", "declined", "cancelled", "expired"], order: "desc" },
 };
@@ -44,6 +44,11 @@ export async function listBookings(
     .orderBy("bookings.startsAt", order)
     .orderBy("bookings.id", order)
     .limit(limit + 1);
+  if (segment === "requests") {
+    query = query.where((builder) =>
+      builder("bookings.status", "=", "requested").or("rescheduleExpiresAt", "is not", null),
+    );
+  }
 
   const lastKey = decodeCursor(cursor, instantKeySchema);
   if (lastKey) {
@@ -72,7 +77,8 @@ async function getBookingDetail(
       jsonArrayFrom(
         builder
           .selectFrom("bookingEvents")
-          .select(["type", "amountCents", sql<string>`booking_events.created_at`.as("createdAt")])
+          .select(["type", "amountCents", "slotChange"])
+          .select(sql<string>`booking_events.created_at`.as("createdAt"))
           .whereRef("bookingEvents.bookingId", "=", "bookings.id")
           .orderBy("bookingEvents.id"),
       ).as("events"),

@@ -1,12 +1,46 @@
-import { RESPONSE_WINDOW_HOURS } from "@meumocho/contracts";
+import { RESPONSE_WINDOW_HOURS, type PricedSlot } from "@meumocho/contracts";
 import { sql, type Insertable, type Selectable, type UpdateObject } from "kysely";
 
 import type { Database, Transaction } from "../../db/database";
 import type { BookingEvents, Bookings, DB } from "../../db/schema";
 import { createNotFoundError } from "../../http/problem";
 import { addMilliseconds, HOUR_MS } from "../../time/durations";
+import type { TimeRange } from "../availability/slotTimes";
 
 export type BookingRow = Selectable<Bookings>;
+
+export const NO_RESCHEDULE_REQUEST = {
+  rescheduleSlots: null,
+  rescheduleSubtotalCents: null,
+  rescheduleRequestedAt: null,
+  rescheduleExpiresAt: null,
+};
+
+export type ReschedulingBookingRow = BookingRow & {
+  [Column in keyof typeof NO_RESCHEDULE_REQUEST]: NonNullable<BookingRow[Column]>;
+};
+
+/** A table constraint makes the request's columns all null or all set. */
+export function hasRescheduleRequest(booking: BookingRow): booking is ReschedulingBookingRow {
+  return booking.rescheduleSlots !== null;
+}
+
+export function getTimeRange(slots: TimeRange[]): TimeRange {
+  return {
+    startsAt: new Date(Math.min(...slots.map((slot) => slot.startsAt.getTime()))),
+    endsAt: new Date(Math.max(...slots.map((slot) => slot.endsAt.getTime()))),
+  };
+}
+
+/** In chronological order. */
+export function listBookingSlots(db: Database, bookingId: string): Promise<PricedSlot[]> {
+  return db
+    .selectFrom("bookingSlots")
+    .select(["date", "period", "priceCents"])
+    .where("bookingId", "=", bookingId)
+    .orderBy("startsAt")
+    .execute();
+}
 
 export function listBookingRows(db: Database, paymentId: string): Promise<BookingRow[]> {
   return db

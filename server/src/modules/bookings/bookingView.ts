@@ -10,8 +10,9 @@ import { toCoverFields } from "../media/cover";
 import { getSplitTotal } from "../payments/splits";
 import { CONFIRMED_BOOKING_COLUMNS } from "./bookingColumns";
 import type { BookingRecord } from "./bookingRecords";
-import { calculateRefundCents, getRefundDeadline } from "./refundRules";
+import { calculateRefundCents, getBookingRefundDeadline } from "./refundRules";
 import { toRefundFields } from "./refundView";
+import { toRescheduleRequest } from "./rescheduleView";
 import { findTransition } from "./transitionTable";
 
 export interface Viewer {
@@ -72,6 +73,7 @@ export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Boo
       startsAt: new Date(slot.startsAt).toISOString(),
       endsAt: new Date(slot.endsAt).toISOString(),
     })),
+    rescheduleRequest: toRescheduleRequest(record),
 
     subtotalCents: record.subtotalCents,
     feeCents: record.feeCents,
@@ -92,7 +94,7 @@ export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Boo
     responseDeadlineAt:
       status === "requested" ? (record.responseDeadlineAt?.toISOString() ?? null) : null,
     refundDeadlineAt: ACTIVE_BOOKING_STATUSES.includes(status)
-      ? getRefundDeadline(record.startsAt).toISOString()
+      ? getBookingRefundDeadline(record).toISOString()
       : null,
     reviewDeadlineAt:
       status === "completed" ? getReviewDeadline(record.endsAt).toISOString() : null,

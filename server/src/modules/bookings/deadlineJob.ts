@@ -1,7 +1,7 @@
 import type { PollingJob } from "../../jobs/types";
 import { applyDueDeadlines } from "./bookingLock";
 
-/** Declines unanswered requests, and completes bookings whose last slot has ended. */
+/** Times out unanswered requests and reschedules, and completes bookings whose last slot has ended. */
 export const bookingDeadlineJob: PollingJob = {
   name: "booking-deadlines",
   findDueIds: ({ clock, db }) =>
@@ -12,6 +12,7 @@ export const bookingDeadlineJob: PollingJob = {
       .where((builder) =>
         builder.or([
           builder("status", "=", "requested").and("responseDeadlineAt", "<=", clock.now()),
+          builder("rescheduleExpiresAt", "<=", clock.now()),
           builder("status", "=", "confirmed").and("endsAt", "<=", clock.now()),
         ]),
       )

@@ -4,6 +4,7 @@ import type { Insertable } from "kysely";
 import type { Transaction } from "../../db/database";
 import type { Bookings, BookingSlots } from "../../db/schema";
 import { occupySlots } from "../availability/occupancies";
+import { getTimeRange } from "./bookingRows";
 
 type DerivedColumn = "id" | "position" | "startsAt" | "endsAt" | keyof PriceBreakdown;
 
@@ -24,8 +25,7 @@ export async function insertBookings(
     ...calculatePriceBreakdown(slots),
     id,
     position: index + 1,
-    startsAt: new Date(Math.min(...slots.map((slot) => slot.startsAt.getTime()))),
-    endsAt: new Date(Math.max(...slots.map((slot) => slot.endsAt.getTime()))),
+    ...getTimeRange(slots),
   }));
   const slotRows = bookings.flatMap(({ id, slots }) =>
     slots.map((slot) => ({ ...slot, bookingId: id })),

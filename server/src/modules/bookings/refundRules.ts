@@ -8,12 +8,22 @@ import {
   sumRefundCents,
   type RefundAmount,
 } from "../refunds/balances";
-import type { BookingRow } from "./bookingRows";
+import type { BookingRow, ReschedulingBookingRow } from "./bookingRows";
 import type { RefundRule } from "./transitionTable";
 
 /** Returns `startsAt` minus `REFUND_NOTICE_HOURS`. `subtotal_until_deadline` grants 0 from then on. */
 export function getRefundDeadline(startsAt: Date): Date {
   return addMilliseconds(startsAt, -REFUND_NOTICE_HOURS * HOUR_MS);
+}
+
+export function getBookingRefundDeadline(booking: BookingRow): Date {
+  return booking.fixedRefundDeadlineAt ?? getRefundDeadline(booking.startsAt);
+}
+
+/** The booking's deadline if it had passed at `rescheduleRequestedAt`: no new date reopens it. */
+export function getFixedRefundDeadline(booking: ReschedulingBookingRow): Date | null {
+  const deadline = getBookingRefundDeadline(booking);
+  return booking.rescheduleRequestedAt >= deadline ? deadline : null;
 }
 
 /** The sum that the booking's refunds must reach under `rule`, including those already made. */
@@ -24,7 +34,7 @@ export function calculateGrantedCents(
   now: Date,
 ): number {
   if (rule === "total") return booking.totalCents;
-  if (rule === undefined || now >= getRefundDeadline(booking.startsAt)) return 0;
+  if (rule === undefined || now >= getBookingRefundDeadline(booking)) return 0;
 
   // The part of the fee that the operator has returned is not deducted from the subtotal.
   const dashboardRefunds = filterByBooking(refunds, booking).filter(

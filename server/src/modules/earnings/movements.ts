@@ -82,7 +82,7 @@ export async function listEarningsRows(
       join.onRef("users.id", "=", "bookings.dentistId").on("users.deletedAt", "is", null),
     )
     .select(["movements.id", "kind", "refundCause", "amountCents", "movedAt"])
-    .select(["bookingId", "unassignedSeriesId"])
+    .select(["bookingId", "unassignedSeriesId", "originalSlots"])
     .select(["officeTitle", "startsAt", "timeZone", "users.fullName as dentistName"])
     .orderBy("movedAt", "desc")
     .orderBy("movements.id", "desc");
@@ -91,10 +91,11 @@ export async function listEarningsRows(
     query = query.where(sql<boolean>`(moved_at, movements.id) < (${sql.join(page.after)})`);
   }
 
-  return (await query.execute()).map(({ movedAt, startsAt, timeZone, ...row }) => ({
+  return (await query.execute()).map(({ movedAt, originalSlots, startsAt, timeZone, ...row }) => ({
     ...row,
     movedAt: movedAt.toISOString(),
     date: toLocalDate(movedAt, BRASILIA_TIME_ZONE),
-    bookingDate: toLocalDate(startsAt, timeZone),
+    // A statement is history, so a reschedule does not change it.
+    bookingDate: originalSlots?.[0]?.date ?? toLocalDate(startsAt, timeZone),
   }));
 }

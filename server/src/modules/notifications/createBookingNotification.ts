@@ -1,4 +1,4 @@
-import type { NotificationType } from "@meumocho/contracts";
+import type { NotificationType, Slot } from "@meumocho/contracts";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Transaction } from "../../db/database";
@@ -14,6 +14,9 @@ interface BookingNotification {
   amountCents?: number;
   /** Limits the slots that the text names to this date. */
   date?: string;
+  newSlots?: Slot[];
+  /** Defaults to the `responseDeadlineAt` of the earliest booking. */
+  deadlineAt?: Date;
 }
 
 /** Copies the bookings' current values, so call it after their new status is written. */
@@ -37,5 +40,5 @@ export async function createBookingNotification(
     .orderBy("startsAt")
     .limit(1)
     .executeTakeFirstOrThrow();
-  await createNotification(dependencies, transaction, { ...notification, ...bookingValues });
+  await createNotification(dependencies, transaction, { ...bookingValues, ...notification });
 }

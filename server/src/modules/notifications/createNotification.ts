@@ -1,8 +1,8 @@
 import type { BookingStatusReason, NotificationType, Slot } from "@meumocho/contracts";
-import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Transaction } from "../../db/database";
+import { toJsonb } from "../../db/json";
 import type { Dependencies } from "../../dependencies";
 import { enqueueJob } from "../../jobs/jobQueue";
 import { notificationEmailJob, notificationPushJob } from "./deliveryJobs";
@@ -22,6 +22,8 @@ interface NewNotification {
   officeTimeZone?: string;
   /** In chronological order. */
   slots?: Slot[];
+  /** The slots that a reschedule asks for in place of `slots`. */
+  newSlots?: Slot[];
   amountCents?: number;
   deadlineAt?: Date | null;
   statusReason?: BookingStatusReason | null;
@@ -31,7 +33,7 @@ interface NewNotification {
 export async function createNotification(
   { clock, jobQueue, pushSender }: Dependencies,
   transaction: Transaction,
-  { slots = [], ...notification }: NewNotification,
+  { slots = [], newSlots, ...notification }: NewNotification,
 ): Promise<void> {
   const newestDevices = transaction
     .selectFrom("devices")
@@ -41,8 +43,12 @@ export async function createNotification(
     .limit(MAX_PUSH_DEVICES);
   const { notificationId, devices } = await transaction
     .insertInto("notifications")
-    // pg would encode an array parameter as a PostgreSQL array, not as JSON.
-    .values({ ...notification, slots: sql`${JSON.stringify(slots)}`, createdAt: clock.now() })
+    .values({
+      ...notification,
+      slots: toJsonb(slots),
+      newSlots: newSlots && toJsonb(newSlots),
+      createdAt: clock.now(),
+    })
     .returning(["id as notificationId", jsonArrayFrom(newestDevices).as("devices")])
     .executeTakeFirstOrThrow();
 

@@ -18,6 +18,7 @@ const PUSH_TIMEOUT_MS = 10_000;
 const ACTION_REQUIRED_TYPES: NotificationType[] = [
   "booking_requested",
   "response_reminder",
+  "reschedule_requested",
   "payout_account_restricted",
 ];
 

@@ -1,4 +1,5 @@
 import type { Badges, InboxNotification, Page, PageQuery } from "@meumocho/contracts";
+import { sql } from "kysely";
 import { z } from "zod";
 
 import type { Dependencies } from "../../dependencies";
@@ -66,12 +67,18 @@ export function getBadges({ clock, db }: Dependencies, userId: string): Promise<
     .select(({ fn }) => fn.countAll<number>().as("unreadNotificationCount"))
     .where("userId", "=", userId)
     .where("readAt", "is", null);
+  // The dates of a requested series count once, and each reschedule request counts by itself.
+  const requestId = sql`case status when 'requested' then payment_id else id end`;
   const pendingRequests = db
     .selectFrom("bookings")
-    .select(({ fn }) => fn.count<number>("paymentId").distinct().as("pendingRequestCount"))
+    .select(({ fn }) => fn.count<number>(requestId).distinct().as("pendingRequestCount"))
     .where("ownerId", "=", userId)
-    .where("status", "=", "requested")
-    .where("responseDeadlineAt", ">", clock.now());
+    .where((builder) =>
+      builder.or([
+        builder("status", "=", "requested").and("responseDeadlineAt", ">", clock.now()),
+        builder("rescheduleExpiresAt", ">", clock.now()),
+      ]),
+    );
   return db
     .selectFrom([unreadNotifications.as("unread"), pendingRequests.as("pending")])
     .selectAll()

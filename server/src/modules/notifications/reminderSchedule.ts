@@ -95,3 +95,22 @@ export async function scheduleReminders(
     .values(futureReminders.map((reminder) => ({ ...reminder, type })))
     .execute();
 }
+
+/** Replaces the reminders of a booking whose slots have changed. */
+export async function moveReminders(
+  transaction: Transaction,
+  bookingId: string,
+  now: Date,
+): Promise<void> {
+  const deletedReminders = await transaction
+    .deleteFrom("reminders")
+    .where("bookingId", "=", bookingId)
+    .where("type", "in", ["booking_reminder", "review_reminder"])
+    .returning("type")
+    .execute();
+  await scheduleReminders(transaction, "booking_reminder", [bookingId], now);
+  // A booking has no review reminder once another date of its series has sent one.
+  if (deletedReminders.some(({ type }) => type === "review_reminder")) {
+    await scheduleReminders(transaction, "review_reminder", [bookingId], now);
+  }
+}

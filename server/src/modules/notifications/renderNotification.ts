@@ -31,6 +31,7 @@ export function renderNotification(row: NotificationRow): NotificationText {
   return templates.notifications[row.type]({
     office: row.officeTitle ?? "",
     dates: formatSlots(row.slots, templates),
+    newDates: formatSlots(row.newSlots ?? [], templates),
     startTime: firstSlot ? PERIOD_HOURS[firstSlot.period].start : "",
     deadline: formatDeadline(row),
     amount: row.amountCents ? formatMoney(row.amountCents, row.language) : null,
@@ -41,9 +42,10 @@ export function renderNotification(row: NotificationRow): NotificationText {
 export function renderNotificationEmail(row: NotificationRow): Omit<Email, "to"> {
   const templates = TEMPLATES[row.language];
   const { title, body } = renderNotification(row);
+  const slots = row.newSlots ?? row.slots;
   return {
     // Without `officeTitle`: mail clients would decode an RFC 2047 encoded word in it.
-    subject: row.slots.length > 0 ? `${title} (${formatSlots(row.slots, templates)})` : title,
+    subject: slots.length > 0 ? `${title} (${formatSlots(slots, templates)})` : title,
     text: `${body}\n\n${templates.emailFooter}\n`,
   };
 }

@@ -5,6 +5,7 @@ import {
   PERIOD_HOURS,
   type Booking,
   type Language,
+  type PricedSlot,
   type RefundItem,
 } from "@meumocho/contracts";
 
@@ -23,10 +24,10 @@ function getRefundLabelKey({
   return cause === "chargeback" ? "chargeback" : "refunded";
 }
 
-/** `booking` is the viewer's own view. `parties` is undefined if it is not paid. */
+/** `booking` is the viewer's own view, with the slots that were paid for. `parties` is undefined if it is not paid. */
 export function buildReceipt(
   config: Config,
-  booking: Booking,
+  booking: Omit<Booking, "slots"> & { slots: PricedSlot[] },
   parties: ReceiptPartiesRow | undefined,
   language: Language,
 ): Receipt {

@@ -37,6 +37,18 @@ export const englishTemplates: Templates = {
         ? `The booking of ${office} (${dates}) was cancelled. You keep ${amount}.`
         : `The booking of ${office} (${dates}) was cancelled. Its payout will be reversed.`,
     }),
+    reschedule_requested: ({ office, dates, newDates, deadline }) => ({
+      title: "Reschedule request",
+      body: `The dentist asks to move the booking of ${office} (${dates}) to ${newDates}. Answer by ${deadline}.`,
+    }),
+    reschedule_withdrawn: ({ office, dates }) => ({
+      title: "Reschedule request withdrawn",
+      body: `The booking of ${office} (${dates}) stays as it was.`,
+    }),
+    reschedule_missed: ({ office, dates, newDates }) => ({
+      title: "Reschedule not answered in time",
+      body: `Time ran out on the request for ${newDates}. The booking of ${office} (${dates}) stays as it was.`,
+    }),
     payout_account_restricted: () => ({
       title: "Your payout account needs attention",
       body: "Our payment partner restricted your account. Your offices are hidden from search and take no new bookings until you resolve it.",
@@ -71,6 +83,18 @@ export const englishTemplates: Templates = {
           ? "The advertiser deleted their account"
           : "The advertiser cancelled",
       body: `Your booking of ${office} (${dates}) was cancelled. ${amount ? formatRefundPromise(amount) : "If you did pay, the total comes back to you."}`,
+    }),
+    reschedule_accepted: ({ office, dates, newDates }) => ({
+      title: "Booking rescheduled",
+      body: `Your booking of ${office} is now on ${newDates}. It was on ${dates}.`,
+    }),
+    reschedule_declined: ({ office, dates, newDates }) => ({
+      title: "Reschedule declined",
+      body: `The advertiser declined the move to ${newDates}. Your booking of ${office} (${dates}) still stands.`,
+    }),
+    reschedule_timed_out: ({ office, dates, newDates }) => ({
+      title: "Reschedule not answered",
+      body: `The advertiser did not answer about the move to ${newDates}. Your booking of ${office} (${dates}) still stands.`,
     }),
     booking_expired: ({ office, dates }) => ({
       title: "Booking expired",

@@ -38,6 +38,18 @@ export const portugueseTemplates: Templates = {
         ? `A reserva de ${office} (${dates}) foi cancelada. Você fica com ${amount}.`
         : `A reserva de ${office} (${dates}) foi cancelada. O repasse será estornado.`,
     }),
+    reschedule_requested: ({ office, dates, newDates, deadline }) => ({
+      title: "Pedido de remarcação",
+      body: `O dentista quer mudar a reserva de ${office} (${dates}) para ${newDates}. Responda até ${deadline}.`,
+    }),
+    reschedule_withdrawn: ({ office, dates }) => ({
+      title: "O dentista desistiu de remarcar",
+      body: `A reserva de ${office} (${dates}) continua como estava.`,
+    }),
+    reschedule_missed: ({ office, dates, newDates }) => ({
+      title: "Remarcação sem resposta no prazo",
+      body: `Expirou o pedido de mudança para ${newDates}. A reserva de ${office} (${dates}) continua como estava.`,
+    }),
     payout_account_restricted: () => ({
       title: "Sua conta de recebimento tem uma pendência",
       body: "Nosso parceiro de pagamentos restringiu sua conta. Seus consultórios ficam fora da busca e sem novas reservas até você resolver a pendência.",
@@ -72,6 +84,18 @@ export const portugueseTemplates: Templates = {
           ? "O anunciante excluiu a conta"
           : "O anunciante cancelou",
       body: `Sua reserva de ${office} (${dates}) foi cancelada. ${amount ? formatRefundPromise(amount) : "Se você chegou a pagar, o valor total será devolvido."}`,
+    }),
+    reschedule_accepted: ({ office, dates, newDates }) => ({
+      title: "Reserva remarcada",
+      body: `Sua reserva de ${office} agora é em ${newDates}. Antes era em ${dates}.`,
+    }),
+    reschedule_declined: ({ office, dates, newDates }) => ({
+      title: "Remarcação recusada",
+      body: `O anunciante recusou a mudança para ${newDates}. Sua reserva de ${office} (${dates}) continua valendo.`,
+    }),
+    reschedule_timed_out: ({ office, dates, newDates }) => ({
+      title: "Remarcação sem resposta",
+      body: `O anunciante não respondeu sobre a mudança para ${newDates}. Sua reserva de ${office} (${dates}) continua valendo.`,
     }),
     booking_expired: ({ office, dates }) => ({
       title: "Reserva expirada",

@@ -11,6 +11,8 @@ export interface TemplateValues {
   office: string;
   /** The dates with their periods. */
   dates: string;
+  /** The dates that a reschedule asks for in place of `dates`. */
+  newDates: string;
   /** The start of the first period, in the office's time zone. */
   startTime: string;
   deadline: string;

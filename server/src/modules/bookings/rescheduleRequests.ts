@@ -1,0 +1,114 @@
+// Every write to a booking's reschedule request. The caller holds the office lock.
+import {
+  RESPONSE_WINDOW_HOURS,
+  ROLES,
+  type BookingEventType,
+  type NotificationType,
+  type Role,
+  type Slot,
+} from "@meumocho/contracts";
+
+import type { Transaction } from "../../db/database";
+import { toJsonb } from "../../db/json";
+import type { Dependencies } from "../../dependencies";
+import { HOUR_MS } from "../../time/durations";
+import { holdRescheduleSlots, releaseRescheduleHolds } from "../availability/occupancies";
+import { getSlotTimes } from "../availability/slotTimes";
+import { createBookingNotification } from "../notifications/createBookingNotification";
+import {
+  insertBookingEvents,
+  listBookingSlots,
+  NO_RESCHEDULE_REQUEST,
+  updateBookings,
+  type BookingRow,
+  type ReschedulingBookingRow,
+} from "./bookingRows";
+import { moveBooking } from "./moveBooking";
+
+type RescheduleEvent = Extract<BookingEventType, `reschedule_${string}`>;
+export type RescheduleOutcome = Exclude<RescheduleEvent, "reschedule_requested">;
+
+const NOTIFICATIONS: Record<RescheduleEvent, Partial<Record<Role, NotificationType>>> = {
+  reschedule_requested: { advertiser: "reschedule_requested" },
+  reschedule_withdrawn: { advertiser: "reschedule_withdrawn" },
+  reschedule_accepted: { dentist: "reschedule_accepted" },
+  reschedule_declined: { dentist: "reschedule_declined" },
+  reschedule_timed_out: { dentist: "reschedule_timed_out", advertiser: "reschedule_missed" },
+};
+
+/** Reads the booking's current slots as the old ones, so call it before `moveBooking`. */
+async function recordRescheduleEvent(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  booking: ReschedulingBookingRow,
+  event: RescheduleEvent,
+): Promise<void> {
+  const bookedSlots = await listBookingSlots(transaction, booking.id);
+  const oldSlots = bookedSlots.map(({ date, period }) => ({ date, period }));
+  const newSlots = booking.rescheduleSlots;
+  await insertBookingEvents(transaction, [
+    {
+      bookingId: booking.id,
+      type: event,
+      slotChange: { oldSlots, newSlots },
+      createdAt: dependencies.clock.now(),
+    },
+  ]);
+
+  for (const role of ROLES) {
+    const type = NOTIFICATIONS[event][role];
+    if (!type) continue;
+    await createBookingNotification(dependencies, transaction, {
+      type,
+      userId: role === "dentist" ? booking.dentistId : booking.ownerId,
+      bookingIds: [booking.id],
+      newSlots,
+      deadlineAt: booking.rescheduleExpiresAt,
+    });
+  }
+}
+
+/** `slots` are in chronological order, and the caller has checked that they are available. */
+export async function openRescheduleRequest(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  booking: BookingRow,
+  { slots, subtotalCents }: { slots: Slot[]; subtotalCents: number },
+): Promise<void> {
+  const now = dependencies.clock.now();
+  const expiresAtMs = Math.min(
+    now.getTime() + RESPONSE_WINDOW_HOURS * HOUR_MS,
+    booking.startsAt.getTime(),
+    ...slots.map((slot) => getSlotTimes(slot, booking.timeZone).startsAt.getTime()),
+  );
+  const request = {
+    rescheduleSlots: slots,
+    rescheduleSubtotalCents: subtotalCents,
+    rescheduleRequestedAt: now,
+    rescheduleExpiresAt: new Date(expiresAtMs),
+  };
+
+  await holdRescheduleSlots(transaction, booking.officeId, booking.id, slots);
+  await updateBookings(transaction, [booking], { ...request, rescheduleSlots: toJsonb(slots) });
+  await recordRescheduleEvent(
+    dependencies,
+    transaction,
+    { ...booking, ...request },
+    "reschedule_requested",
+  );
+}
+
+export async function closeRescheduleRequest(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  booking: ReschedulingBookingRow,
+  outcome: RescheduleOutcome,
+): Promise<void> {
+  await recordRescheduleEvent(dependencies, transaction, booking, outcome);
+  await updateBookings(transaction, [booking], NO_RESCHEDULE_REQUEST);
+  if (outcome === "reschedule_accepted") {
+    await moveBooking(transaction, booking, dependencies.clock.now());
+  } else {
+    await releaseRescheduleHolds(transaction, booking.id);
+  }
+}
