@@ -26,8 +26,9 @@ describe("the payout_account_restricted notification", () => {
   it("is stored again when the account is restricted after a verification", async () => {
     const owner = await createOwner(server);
 
-    for (const action of ["restrict", "verify", "restrict"])
+    for (const action of ["restrict", "verify", "restrict"]) {
       await changePayoutAccount(owner, action);
+    }
 
     expect(await listNotifications(owner, "payout_account_restricted")).toHaveLength(2);
   });
