@@ -128,6 +128,8 @@ export const bookingSchema = z.object({
     .nullable(),
   /** Null unless the booking is confirmed. */
   arrivalInstructions: z.string().nullable(),
+  /** True once the owner has deleted their account, so the office cannot be booked again. */
+  isOwnerDeleted: z.boolean(),
   owner: partySchema,
   dentist: partySchema.extend({ cro: z.string().nullable(), croUf: ufSchema.nullable() }),
   review: z.object({ stars: z.int(), text: z.string().nullable() }).nullable(),

@@ -12,6 +12,7 @@ function migrateBooking(booking: Partial<Booking>): object {
     version: 0,
     refunds: status && amountCents ? [{ cause: "unknown", status, amountCents }] : [],
     unassignedRefundCents: 0,
+    isOwnerDeleted: false,
     rescheduleRequest: null,
     ...booking,
   };

@@ -24,5 +24,10 @@ export function useStatusText(booking: Booking): { title: string; message: strin
     // For a reason that a newer server has added.
     defaultValue: "",
   };
-  return { title: t(`status.${key}.title`, options), message: t(`status.${key}.message`, options) };
+  const title = t(`status.${key}.title`, options);
+  // The message of an ended booking can suggest booking the office again.
+  if (booking.isOwnerDeleted && key !== "owner_account_deleted") {
+    return { title, message: t("detail.ownerDeleted") };
+  }
+  return { title, message: t(`status.${key}.message`, options) };
 }

@@ -117,6 +117,7 @@ export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Boo
       rules: record.rules,
       ...toCoverFields(record.cover, viewer.origin),
     },
+    isOwnerDeleted: record.owner === null,
     review: record.review,
     ...selectPrivateFields(record, viewerRole),
   };

@@ -47,7 +47,8 @@ export function BookingActionBar({ booking, actions }: BookingActionBarProps): R
       </ActionBar>
     );
   }
-  if (booking.viewerRole === "advertiser" || isActive(booking)) return null;
+  if (booking.viewerRole === "advertiser" || isActive(booking) || booking.isOwnerDeleted)
+    return null;
   return (
     <ActionBar>
       <Button
