@@ -29,6 +29,7 @@ export const NOTIFICATION_TYPES = [
   "booking_declined",
   "request_timed_out",
   "cancelled_by_owner",
+  "owner_account_deleted",
   "reschedule_accepted",
   "reschedule_declined",
   "reschedule_timed_out",

@@ -45,13 +45,13 @@ it("keeps the statusReason when the hold is paid afterwards", async () => {
 });
 
 it.each([
-  ["a hold", createPendingBooking, /cancelada\. Se você chegou a pagar/],
-  ["a request", createRequestedBooking, /cancelada\. .*R\$\s220,00/],
+  ["a hold", createPendingBooking, /encerrada\. Se você chegou a pagar/],
+  ["a request", createRequestedBooking, /encerrada\. .*R\$\s220,00/],
 ])("notifies the dentist of %s", async (_name, createBooking, expectedBody) => {
   const { dentist } = await deleteOwnerAfter(createBooking);
 
-  expect(await listNotifications(dentist, "cancelled_by_owner")).toMatchObject([
-    { title: "O anunciante excluiu a conta", body: expect.stringMatching(expectedBody) },
+  expect(await listNotifications(dentist, "owner_account_deleted")).toMatchObject([
+    { body: expect.stringMatching(expectedBody) },
   ]);
 });
 

@@ -26,6 +26,7 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, { icon: IconName; tone: Tone 
   booking_declined: { icon: "block", tone: "danger" },
   request_timed_out: { icon: "history", tone: "neutral" },
   cancelled_by_owner: { icon: "block", tone: "danger" },
+  owner_account_deleted: { icon: "office", tone: "neutral" },
   booking_expired: { icon: "history", tone: "neutral" },
   payment_confirmed_late: { icon: "refund", tone: "warning" },
   late_payment_received: { icon: "refund", tone: "warning" },

@@ -53,7 +53,7 @@ const TRANSITIONS: Transition[] = [
     event: "owner_account_deleted",
     to: "cancelled",
     statusReason: "owner_account_deleted",
-    notify: { dentist: "cancelled_by_owner" },
+    notify: { dentist: "owner_account_deleted" },
   },
 
   {
@@ -109,7 +109,7 @@ const TRANSITIONS: Transition[] = [
     to: "declined",
     statusReason: "owner_account_deleted",
     refund: "total",
-    notify: { dentist: "cancelled_by_owner" },
+    notify: { dentist: "owner_account_deleted" },
   },
   {
     from: "requested",

@@ -77,12 +77,13 @@ export const englishTemplates: Templates = {
       title: "The advertiser did not answer",
       body: `Your request for ${office} (${dates}) was not answered in time. ${formatRefundPromise(amount)}`,
     }),
-    cancelled_by_owner: ({ office, dates, amount, statusReason }) => ({
-      title:
-        statusReason === "owner_account_deleted"
-          ? "The advertiser deleted their account"
-          : "The advertiser cancelled",
-      body: `Your booking of ${office} (${dates}) was cancelled. ${amount ? formatRefundPromise(amount) : "If you did pay, the total comes back to you."}`,
+    cancelled_by_owner: ({ office, dates, amount }) => ({
+      title: "The advertiser cancelled",
+      body: `Your booking of ${office} (${dates}) was cancelled. ${formatRefundPromise(amount)}`,
+    }),
+    owner_account_deleted: ({ office, dates, amount }) => ({
+      title: "This office has left Meu Mocho",
+      body: `The advertiser deleted their account, which ended your booking of ${office} (${dates}). ${amount ? formatRefundPromise(amount) : "If you did pay, the total comes back to you."}`,
     }),
     reschedule_accepted: ({ office, dates, newDates }) => ({
       title: "Booking rescheduled",

@@ -78,12 +78,13 @@ export const portugueseTemplates: Templates = {
       title: "O anunciante não respondeu",
       body: `Seu pedido para ${office} (${dates}) não foi respondido no prazo. ${formatRefundPromise(amount)}`,
     }),
-    cancelled_by_owner: ({ office, dates, amount, statusReason }) => ({
-      title:
-        statusReason === "owner_account_deleted"
-          ? "O anunciante excluiu a conta"
-          : "O anunciante cancelou",
-      body: `Sua reserva de ${office} (${dates}) foi cancelada. ${amount ? formatRefundPromise(amount) : "Se você chegou a pagar, o valor total será devolvido."}`,
+    cancelled_by_owner: ({ office, dates, amount }) => ({
+      title: "O anunciante cancelou",
+      body: `Sua reserva de ${office} (${dates}) foi cancelada. ${formatRefundPromise(amount)}`,
+    }),
+    owner_account_deleted: ({ office, dates, amount }) => ({
+      title: "Este consultório saiu do Meu Mocho",
+      body: `O anunciante excluiu a conta, e sua reserva de ${office} (${dates}) foi encerrada. ${amount ? formatRefundPromise(amount) : "Se você chegou a pagar, o valor total será devolvido."}`,
     }),
     reschedule_accepted: ({ office, dates, newDates }) => ({
       title: "Reserva remarcada",
