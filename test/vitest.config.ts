@@ -10,6 +10,8 @@ export default defineConfig({
     isolate: false,
     // Keeps the connection count under PostgreSQL's default limit of 100.
     maxWorkers: 4,
+    // .ci/run reads the report for its last line.
+    reporters: ["default", ["json", { outputFile: "vitest-report.json" }]],
     restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
