@@ -8,7 +8,8 @@ const LINE_BREAKS = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 const PRIVATE_USE_BULLETS = /[\uf0a7\uf0b7]/g;
 
 // Unicode's stream-safe text format (UAX #15) allows 30 consecutive combining marks.
-const EXCESS_COMBINING_MARKS = /\p{M}{31}/u;
+// The lookbehind keeps the match linear: it starts only at the first mark of a run.
+const EXCESS_COMBINING_MARKS = /(?<!\p{M})\p{M}{31}/u;
 
 /**
  * Converts to NFC, whose cost is quadratic in the number of consecutive combining marks. Text with
