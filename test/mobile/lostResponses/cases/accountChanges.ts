@@ -21,6 +21,15 @@ export const accountChangeCases: LostResponseCases = {
     retry: () => pressControl("Retry"),
     verify: () => expect(screen.getByText(/code that we sent to souza@/)).toBeOnTheScreen(),
   }),
+  async requestEmailConfirmationCode(server) {
+    const device = await openWithPendingEmail(server);
+    await pressControl("Confirm e-mail");
+    return {
+      device,
+      submit: () => pressControl("Send a new code"),
+      verify: () => expect(screen.getByText(/^A new code is on its way/)).toBeOnTheScreen(),
+    };
+  },
   async confirmEmail(server) {
     const device = await openWithPendingEmail(server);
     await pressControl("Confirm e-mail");
