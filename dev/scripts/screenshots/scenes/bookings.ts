@@ -71,6 +71,14 @@ export const bookingScenes: Scene[] = [
     },
   },
   {
+    name: "bookings-snackbar",
+    async run(context) {
+      await openLimitBookings(context, "advertiser");
+      await context.pressControl(context.t("bookings:accept.action.booking"));
+      await context.saveScreenshot("accepted");
+    },
+  },
+  {
     name: "bookings-limits-advertiser",
     async run(context) {
       const { t, pressControl, saveScreenshot } = context;
