@@ -39,6 +39,10 @@ const quoteSchema = z.object({
   // These two explain why a slot is unavailable.
   firstDate: availabilitySchema.shape.firstDate,
   ownBookings: availabilitySchema.shape.ownBookings,
+  /** The slots of the caller's active bookings that overlap `slots`. */
+  overlappingSlots: z.array(
+    bookingSlotSchema.pick({ date: true, period: true }).extend({ officeTitle: z.string() }),
+  ),
   subtotalCents: centsSchema,
   feeCents: centsSchema,
   totalCents: centsSchema,

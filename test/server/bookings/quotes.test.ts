@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { createPendingBooking } from "../../support/factories/bookings";
 import { createPublishedOffice } from "../../support/factories/offices";
+import { MANAUS } from "../../support/factories/search";
 import { createDentist } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
@@ -45,4 +46,39 @@ describe("POST /booking-quotes", () => {
       expect(response.body.feeCents).toBe(expectedFeeCents);
     },
   );
+});
+
+describe("overlappingSlots in a quote", () => {
+  async function fetchOverlappingSlots(dentist, period) {
+    const { office } = await createPublishedOffice(server);
+    const body = { officeId: office.id, slots: [{ ...AFTERNOON, period }] };
+    return (await dentist.post("/booking-quotes", body)).body.overlappingSlots;
+  }
+
+  it.each([
+    ["full_day", [{ ...AFTERNOON, officeTitle: "Consultório na Paulista" }]],
+    ["evening", []],
+  ])(
+    "compares %s with the dentist's afternoon at another office",
+    async (period, expectedSlots) => {
+      const { dentist } = await createPendingBooking(server, { slots: [AFTERNOON] });
+
+      expect(await fetchOverlappingSlots(dentist, period)).toEqual(expectedSlots);
+    },
+  );
+
+  it("has an afternoon in Manaus, which ends during the evening in São Paulo", async () => {
+    const ownedOffice = await createPublishedOffice(server, MANAUS);
+    const { dentist } = await createPendingBooking(server, { ...ownedOffice, slots: [AFTERNOON] });
+
+    expect(await fetchOverlappingSlots(dentist, "evening")).toMatchObject([AFTERNOON]);
+  });
+
+  it("omits a cancelled booking and another dentist's booking", async () => {
+    await createPendingBooking(server, { slots: [AFTERNOON] });
+    const { booking, dentist } = await createPendingBooking(server, { slots: [AFTERNOON] });
+    await dentist.post(`/bookings/${booking.id}/cancel`);
+
+    expect(await fetchOverlappingSlots(dentist, "afternoon")).toEqual([]);
+  });
 });

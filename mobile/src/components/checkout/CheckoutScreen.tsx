@@ -56,7 +56,8 @@ function CheckoutContent({ request }: { request: QuoteRequest }): ReactNode {
               key={quote.slots.length}
               quote={quote}
               office={office}
-              isSeries={request.isSeries}
+              checkout={checkout}
+              isModeSelectable={!request.isSeries}
             />
             {quote.slots.length > 0 && (
               <ActionBar>
@@ -66,6 +67,7 @@ function CheckoutContent({ request }: { request: QuoteRequest }): ReactNode {
                   action={{
                     label: t("common:actions.continue"),
                     accessibilityLabel: t("continue"),
+                    isLoading: checkout.quoteQuery.isPlaceholderData,
                     onPress: () => checkout.setIsSheetOpen(true),
                   }}
                 />

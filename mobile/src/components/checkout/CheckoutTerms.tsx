@@ -41,7 +41,6 @@ export function CheckoutTerms({ quote, isSeries }: TermsProps): ReactNode {
   const { t } = useTranslation("checkout");
   const { formatMoney } = useFormatter();
   const deadline = useRefundDeadlineText(quote);
-  const dateCount = new Set(quote.slots.map((slot) => slot.date)).size;
   const seriesTerms: string[] = [t("terms.seriesRefundMessage", { hours: REFUND_NOTICE_HOURS })];
   if (deadline !== null) seriesTerms.push(t("terms.seriesDeadline", { deadline }));
 
@@ -62,14 +61,6 @@ export function CheckoutTerms({ quote, isSeries }: TermsProps): ReactNode {
           icon="refund"
           title={t("terms.refundTitle", { deadline })}
           message={t("terms.refundMessage", { amount: formatMoney(quote.subtotalCents) })}
-        />
-      )}
-      {!isSeries && dateCount > 1 && (
-        <IconRow
-          icon="calendar"
-          tone="warning"
-          title={t("terms.wholeTitle")}
-          message={t("terms.wholeMessage")}
         />
       )}
       <IconRow

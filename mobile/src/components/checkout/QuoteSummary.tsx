@@ -9,19 +9,31 @@ import { UnavailableSlotsNotice } from "@/components/office/UnavailableSlotsNoti
 import { EmptyState, ScrollArea } from "@/components/ui";
 import { formatLocality } from "@/helpers/office/address";
 import { findCover } from "@/helpers/office/cover";
+import type { Checkout } from "@/hooks/checkout/useCheckout";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 
+import { BookingModeOptions } from "./BookingModeOptions";
 import { CheckoutTerms, NoRefundWarning } from "./CheckoutTerms";
+import { OverlapNotice } from "./OverlapNotice";
 
 interface QuoteSummaryProps {
   quote: Quote;
   office: Office | undefined;
-  isSeries: boolean;
+  checkout: Checkout;
+  /** Offers one booking per date if `quote` has several dates. */
+  isModeSelectable: boolean;
 }
 
-export function QuoteSummary({ quote, office, isSeries }: QuoteSummaryProps): ReactNode {
+export function QuoteSummary({
+  quote,
+  office,
+  checkout,
+  isModeSelectable,
+}: QuoteSummaryProps): ReactNode {
   const { t } = useTranslation(["checkout", "bookings"]);
   const goBack = useGoBack();
+  const { isSeries } = checkout;
+  const hasSeveralDates = new Set(quote.slots.map((slot) => slot.date)).size > 1;
   const hasSlots = quote.slots.length > 0;
   const countText = t("periodCount", { count: quote.slots.length });
 
@@ -36,7 +48,9 @@ export function QuoteSummary({ quote, office, isSeries }: QuoteSummaryProps): Re
       />
       {hasSlots ? (
         <>
+          <OverlapNotice slots={quote.overlappingSlots} />
           <NoRefundWarning quote={quote} isSeries={isSeries} />
+          {isModeSelectable && hasSeveralDates && <BookingModeOptions checkout={checkout} />}
           <SlotsSection
             title={isSeries ? `${t("bookings:series.title")} · ${countText}` : countText}
             slots={quote.slots}

@@ -19,6 +19,9 @@ import { useQuote } from "./useQuote";
 
 export interface Checkout {
   quoteQuery: UseQueryResult<Quote>;
+  /** True makes one booking per date. Each rounds its own fee, so a change is quoted again. */
+  isSeries: boolean;
+  selectIsSeries(isSeries: boolean): void;
   method: PaymentMethod;
   selectMethod(method: PaymentMethod): void;
   isSheetOpen: boolean;
@@ -38,14 +41,20 @@ function haveSameSlots(first: Quote, second: Quote): boolean {
 }
 
 export function useCheckout(request: QuoteRequest): Checkout {
-  const quoteQuery = useQuote(request);
-  const creation = useCreateBooking(request.isSeries);
+  const [isSeries, setIsSeries] = useState(request.isSeries);
+  const quoteQuery = useQuote({ ...request, isSeries });
+  const creation = useCreateBooking(isSeries);
   const { mutate: openCardPage } = useCardPage();
   const [method, setMethod] = useState<PaymentMethod>("pix");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const rejectionReason = hasErrorCode(creation.error, "payment_rejected")
     ? creation.error.problem?.rejectionReason
     : undefined;
+
+  function selectIsSeries(newIsSeries: boolean): void {
+    if (newIsSeries !== isSeries) creation.reset();
+    setIsSeries(newIsSeries);
+  }
 
   function selectMethod(newMethod: PaymentMethod): void {
     // A rejection applies to the method that was tried.
@@ -87,6 +96,8 @@ export function useCheckout(request: QuoteRequest): Checkout {
 
   return {
     quoteQuery,
+    isSeries,
+    selectIsSeries,
     method,
     selectMethod,
     isSheetOpen,

@@ -17,7 +17,7 @@ export function useCreateBooking(
   const idempotencyKeys = useIdempotencyKeys();
 
   async function postCheckout(body: CheckoutRequest): Promise<BookingDetail> {
-    const request = { body, headers: idempotencyKeys.getHeaders(body) };
+    const request = { body, headers: idempotencyKeys.getHeaders({ body, isSeries }) };
     if (!isSeries) return api.createBooking(request);
 
     const { id, bookings } = await api.createBookingSeries(request);
@@ -30,7 +30,7 @@ export function useCreateBooking(
     if (isActive(booking)) return booking;
 
     // An attempt whose response was lost created `booking`, and its hold has ended since.
-    idempotencyKeys.discardKey(body);
+    idempotencyKeys.discardKey({ body, isSeries });
     return postCheckout(body);
   }
 

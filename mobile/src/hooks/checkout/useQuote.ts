@@ -1,5 +1,5 @@
 import type { Quote, QuoteRequest } from "@meumocho/contracts";
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/providers/ApiContext";
@@ -15,5 +15,6 @@ export function useQuote(request: QuoteRequest): UseQueryResult<Quote> {
     queryFn: ({ signal }) => api.quoteCheckout({ body: request, signal }),
     staleTime: Infinity,
     gcTime: 0,
+    placeholderData: keepPreviousData,
   });
 }

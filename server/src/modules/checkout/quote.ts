@@ -6,6 +6,7 @@ import { listOwnBookings } from "../availability/ownBookings";
 import { getRefundDeadline } from "../bookings/refundRules";
 import { getBookableOffice } from "./bookableOffice";
 import { planCheckout } from "./checkoutPlan";
+import { listOverlappingSlots } from "./overlappingSlots";
 
 export async function quoteCheckout(
   { clock, db }: Dependencies,
@@ -26,6 +27,7 @@ export async function quoteCheckout(
     })),
     unavailableSlots: [...plan.slotsOutsideWindow, ...plan.unavailableSlots],
     ownBookings: await listOwnBookings(db, dentistId, office.id),
+    overlappingSlots: await listOverlappingSlots(db, dentistId, slots),
     exceedsPixRefundWindow: slots.some(({ endsAt }) => endsAt > pixRefundWindowEnd),
     refundDeadlineAt: slots[0] ? getRefundDeadline(slots[0].startsAt).toISOString() : null,
   };
