@@ -57,6 +57,9 @@ export const availabilitySchema = z.object({
   firstDate: dateSchema.describe("The first date of the booking window: the office's tomorrow"),
   lastDate: dateSchema.describe("The last date of the booking window"),
   days: z.array(z.object({ date: dateSchema, availablePeriods: z.array(periodSchema) })),
+  partlyBookedDates: z
+    .array(dateSchema)
+    .describe("The dates with an available period and a blocked, held or booked one"),
   ownBookings: z.array(ownBookingSchema).describe("The caller's active bookings, latest first"),
 });
 

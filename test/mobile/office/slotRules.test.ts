@@ -2,7 +2,7 @@ import { listDates, PERIODS, type Availability, type Period } from "@meumocho/co
 
 import { getInitialDate, listSearchedSlots } from "@/helpers/office/availability";
 import { toggleSlot } from "@/helpers/office/slots";
-import { calculateSeriesTotal, planWeeklySeries } from "@/helpers/office/weeklySeries";
+import { calculateSeriesTotal, planSeries } from "@/helpers/office/seriesPlan";
 
 const PERIODS_BY_DATE: Record<string, Period[]> = { "2027-03-02": [], "2027-03-09": ["morning"] };
 
@@ -34,6 +34,15 @@ it.each([
 });
 
 it.each([
+  ["2027-02-16", "2027-03-16"],
+  ["2027-03-16", "2027-03-23"],
+])("selects after previousDate %s the free Tuesday evening of %s", (previousDate, expectedDate) => {
+  expect(listSearchedSlots(availability, { previousDate, period: "evening" })).toEqual([
+    { date: expectedDate, period: "evening" },
+  ]);
+});
+
+it.each([
   [["evening"], "morning", ["morning", "evening"]],
   [["morning", "evening"], "morning", ["evening"]],
   [["morning", "evening"], "full_day", ["full_day"]],
@@ -46,38 +55,53 @@ it.each([
   );
 });
 
-describe("weekly series", () => {
+describe("planSeries", () => {
   const pattern = {
     startDate: "2027-03-03",
-    weekCount: 2,
+    intervalWeeks: 1 as const,
+    repeatCount: 2,
     weekdays: [2, 4],
     period: "afternoon" as const,
   };
 
   it("skips a date whose period is unavailable", () => {
-    const { slots, skippedDates } = planWeeklySeries(availability, pattern);
+    const { slots, skippedDates } = planSeries(availability, pattern);
 
     expect(slots.map((slot) => slot.date)).toEqual(["2027-03-04", "2027-03-11", "2027-03-16"]);
     expect(skippedDates).toEqual(["2027-03-09"]);
   });
 
   it.each([
+    [2, ["2027-03-10", "2027-03-12", "2027-03-24", "2027-03-26"]],
+    [4, ["2027-03-10", "2027-03-12", "2027-04-07", "2027-04-09"]],
+  ] as const)("repeats two weekdays every %i weeks", (intervalWeeks, expectedDates) => {
+    const changes = { startDate: "2027-03-10", intervalWeeks, weekdays: [3, 5] };
+
+    const { slots } = planSeries(availability, { ...pattern, ...changes });
+
+    expect(slots.map((slot) => slot.date)).toEqual(expectedDates);
+  });
+
+  it.each([
     [15, null],
     [16, "slot_count"],
-  ])("fills 30 slots from two weekdays in %i weeks, with limit %s", (weekCount, expectedLimit) => {
-    const { slots, limit } = planWeeklySeries(availability, {
-      ...pattern,
-      weekdays: [3, 4],
-      weekCount,
-    });
+  ])(
+    "fills 30 slots from two weekdays in %i weeks, with limit %s",
+    (repeatCount, expectedLimit) => {
+      const { slots, limit } = planSeries(availability, {
+        ...pattern,
+        weekdays: [3, 4],
+        repeatCount,
+      });
 
-    expect(slots).toHaveLength(30);
-    expect(limit).toBe(expectedLimit);
-  });
+      expect(slots).toHaveLength(30);
+      expect(limit).toBe(expectedLimit);
+    },
+  );
 
   it("ends on the last date of the booking window", () => {
     expect(
-      planWeeklySeries(availability, { ...pattern, startDate: "2027-08-23", weekdays: [6] }),
+      planSeries(availability, { ...pattern, startDate: "2027-08-23", weekdays: [6] }),
     ).toEqual({
       slots: [{ date: "2027-08-28", period: "afternoon" }],
       skippedDates: [],
@@ -86,7 +110,7 @@ describe("weekly series", () => {
   });
 
   it("rounds the fee for each date, so three slots of 2005 cost 6618", () => {
-    const { slots } = planWeeklySeries(availability, pattern);
+    const { slots } = planSeries(availability, pattern);
 
     expect(calculateSeriesTotal(slots, [{ period: "afternoon", priceCents: 2005 }])).toBe(6618);
   });

@@ -158,11 +158,11 @@ export const officeScenes: Scene[] = [
     async run(context) {
       const { t, pressControl, saveScreenshot } = context;
       await openOffice(context);
-      await pressControl(t("office:weekly.title"));
+      await pressControl(t("office:repeat.title"));
       await pressControl(/^(Tuesday|Terça)/, "checkbox");
       await pressControl(/^(Monday|Segunda)/, "checkbox");
       await pressControl(t("periods.morning"), "radio");
-      await pressControl(t("office:weekly.weekCount", { count: 24 }));
+      await pressControl(t("office:repeat.count", { count: 24 }));
       await saveScreenshot("weekly");
       await pressControl(t("actions.continue"));
       await saveScreenshot("summary");
@@ -191,7 +191,7 @@ export const officeScenes: Scene[] = [
       await pressControl(t("periods.morning"), "checkbox");
       await pressControl(t("periods.evening"), "checkbox");
       await saveScreenshot("selection");
-      await pressControl(t("office:weekly.title"));
+      await pressControl(t("office:repeat.title"));
       await saveScreenshot("mixed-periods");
       await pressControl(t("actions.close"));
       await pressControl(t("office:bar.book"));

@@ -8,9 +8,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Icon, Text } from "@/components/ui";
 import type { IconName } from "@/constants/icons";
-
-import { IconRow } from "./IconRow";
+import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
+import { TONES, type Tone } from "@/tokens/tones";
 
 const EQUIPMENT_GROUP_ICONS: Record<EquipmentGroup, IconName> = {
   clinical: "dentist",
@@ -21,23 +22,79 @@ const EQUIPMENT_GROUP_ICONS: Record<EquipmentGroup, IconName> = {
   amenities: "office",
 };
 
-/** One row for each group that has an item of `equipment`. */
-export function EquipmentList({ equipment }: { equipment: Equipment[] }): ReactNode {
-  const { t } = useTranslation();
+interface EquipmentListProps {
+  equipment: Equipment[];
+  /** Listed before the groups, as present or missing. */
+  searchedEquipment?: Equipment[];
+}
 
-  function renderGroup(group: EquipmentGroup): ReactNode {
-    const codes = EQUIPMENT_BY_GROUP[group].filter((code) => equipment.includes(code));
-    if (codes.length === 0) return null;
+export function EquipmentList({
+  equipment,
+  searchedEquipment = [],
+}: EquipmentListProps): ReactNode {
+  const { t } = useTranslation(["common", "office"]);
+  const otherEquipment = equipment.filter((code) => !searchedEquipment.includes(code));
 
-    return (
-      <IconRow
-        key={group}
-        icon={EQUIPMENT_GROUP_ICONS[group]}
-        title={t(`equipmentGroups.${group}`)}
-        message={codes.map((code) => t(`equipment.${code}`)).join(", ")}
+  return (
+    <View className="gap-4 pt-1">
+      <EquipmentTags
+        icon="success"
+        tone="brand"
+        title={t("office:searchedEquipment.present")}
+        codes={searchedEquipment.filter((code) => equipment.includes(code))}
       />
-    );
-  }
+      <EquipmentTags
+        icon="block"
+        tone="warning"
+        title={t("office:searchedEquipment.missing")}
+        codes={searchedEquipment.filter((code) => !equipment.includes(code))}
+      />
+      {EQUIPMENT_GROUPS.map((group) => (
+        <EquipmentTags
+          key={group}
+          icon={EQUIPMENT_GROUP_ICONS[group]}
+          tone="neutral"
+          title={t(`equipmentGroups.${group}`)}
+          codes={EQUIPMENT_BY_GROUP[group].filter((code) => otherEquipment.includes(code))}
+        />
+      ))}
+    </View>
+  );
+}
 
-  return <View className="gap-3 pt-1">{EQUIPMENT_GROUPS.map(renderGroup)}</View>;
+interface EquipmentTagsProps {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  codes: Equipment[];
+}
+
+function EquipmentTags({ icon, tone, title, codes }: EquipmentTagsProps): ReactNode {
+  const { t } = useTranslation();
+  if (codes.length === 0) return null;
+
+  const { textColor, tintClassName } = TONES[tone];
+  const names = codes.map((code) => t(`equipment.${code}`));
+  return (
+    <View accessible aria-label={`${title}: ${names.join(", ")}`} className="gap-1.5">
+      <View className="flex-row items-center gap-1.5">
+        <Icon name={icon} size={16} color={textColor} />
+        <Text variant="label" color={textColor} className="shrink font-semibold">
+          {title}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap gap-1.5">
+        {names.map((name) => (
+          <View
+            key={name}
+            className={mergeClassNames("max-w-full rounded-control px-2 py-1", tintClassName)}
+          >
+            <Text variant="label" className="font-medium">
+              {name}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
 }

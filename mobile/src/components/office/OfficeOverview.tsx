@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Notice, Text, Touchable } from "@/components/ui";
+import { useSearchFiltersStore } from "@/stores/searchStore";
 
 import { EquipmentList } from "./EquipmentList";
 import { OfficeHeading } from "./OfficeHeading";
@@ -21,6 +22,7 @@ interface OfficeOverviewProps {
 /** The title block, the description and the equipment. */
 export function OfficeOverview({ office, isPreview }: OfficeOverviewProps): ReactNode {
   const { t } = useTranslation("office");
+  const searchedEquipment = useSearchFiltersStore((filters) => filters.equipment);
 
   return (
     <>
@@ -41,7 +43,10 @@ export function OfficeOverview({ office, isPreview }: OfficeOverviewProps): Reac
       {office.description !== null && <Description text={office.description} />}
       {office.equipment.length > 0 && (
         <OfficeSection title={t("equipment")}>
-          <EquipmentList equipment={office.equipment} />
+          <EquipmentList
+            equipment={office.equipment}
+            searchedEquipment={isPreview ? [] : searchedEquipment}
+          />
         </OfficeSection>
       )}
     </>

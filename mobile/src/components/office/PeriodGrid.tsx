@@ -9,10 +9,18 @@ import { playSelectionHaptic } from "@/helpers/ui/haptics";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
+interface PeriodState {
+  isChecked: boolean;
+  isUnavailable?: boolean;
+  /** Shown as the cause of `isUnavailable`. */
+  isOwnBooking?: boolean;
+  isDisabled?: boolean;
+}
+
 interface PeriodGridProps {
   role: "checkbox" | "radio";
   prices: PeriodPrice[];
-  getState(period: Period): { isChecked: boolean; isUnavailable?: boolean; isDisabled?: boolean };
+  getState(period: Period): PeriodState;
   onPress(period: Period): void;
 }
 
@@ -22,9 +30,9 @@ export function PeriodGrid({ role, prices, getState, onPress }: PeriodGridProps)
   const { formatCompactMoney, formatPeriodHours } = useFormatter();
 
   function renderTile({ period, priceCents }: PeriodPrice): ReactNode {
-    const { isChecked, isUnavailable, isDisabled } = getState(period);
+    const { isChecked, isUnavailable, isOwnBooking, isDisabled } = getState(period);
     const priceText = isUnavailable
-      ? t("office:availability.unavailable")
+      ? t(isOwnBooking ? "office:availability.marks.ownBooking" : "office:availability.unavailable")
       : formatCompactMoney(priceCents);
 
     return (

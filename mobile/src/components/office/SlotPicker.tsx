@@ -2,28 +2,14 @@ import { MAX_SLOTS_PER_CHECKOUT, type Availability, type Office } from "@meumoch
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  ActionRow,
-  MonthCalendar,
-  Notice,
-  SettingsGroup,
-  Text,
-  type DayAppearance,
-} from "@/components/ui";
-import {
-  getAvailablePeriods,
-  getInitialDate,
-  isSlotAvailable,
-  type SlotFilter,
-} from "@/helpers/office/availability";
-import { includesSlot } from "@/helpers/office/slots";
-import { getPatternDefaults } from "@/helpers/office/weeklySeries";
+import { ActionRow, Notice, SettingsGroup } from "@/components/ui";
+import { getInitialDate, type SlotFilter } from "@/helpers/office/availability";
+import { getPatternDefaults } from "@/helpers/office/seriesPlan";
 import type { SlotSelection } from "@/hooks/office/useSlotSelection";
-import { useFormatter } from "@/hooks/ui/useFormatter";
 
-import { PeriodGrid } from "./PeriodGrid";
-import { RepeatWeeklySheet } from "./RepeatWeeklySheet";
+import { RepeatSheet } from "./RepeatSheet";
 import { SelectedSlots } from "./SelectedSlots";
+import { SlotCalendar } from "./SlotCalendar";
 import { UnavailableSlotsNotice } from "./UnavailableSlotsNotice";
 
 interface SlotPickerProps {
@@ -42,22 +28,12 @@ export function SlotPicker({
   selection,
 }: SlotPickerProps): ReactNode {
   const { t } = useTranslation("office");
-  const { formatDate } = useFormatter();
-  const [date, setDate] = useState(() => getInitialDate(availability, slotFilter));
-  const [month, setMonth] = useState(date.slice(0, 7));
-  const [isWeeklySheetOpen, setIsWeeklySheetOpen] = useState(false);
-  const patternDefaults = getPatternDefaults(date, selection.slots, slotFilter.period);
-
-  function getDayAppearance(dayDate: string): DayAppearance {
-    const count = selection.slots.filter((slot) => slot.date === dayDate).length;
-    return {
-      isSelected: dayDate === date,
-      isHighlighted: count > 0,
-      isDisabled: getAvailablePeriods(availability, dayDate).length === 0,
-      dotColors: Array.from({ length: count }, () => "brand"),
-      description: count > 0 ? t("availability.selectedCount", { count }) : undefined,
-    };
-  }
+  const [markedDate, setMarkedDate] = useState(() => ({
+    date: getInitialDate(availability, slotFilter),
+    isUserChoice: false,
+  }));
+  const [isRepeatSheetOpen, setIsRepeatSheetOpen] = useState(false);
+  const patternDefaults = getPatternDefaults(markedDate, selection.slots, slotFilter.period);
 
   return (
     <>
@@ -67,26 +43,13 @@ export function SlotPicker({
         firstDate={availability.firstDate}
         ownBookings={availability.ownBookings}
       />
-      <MonthCalendar
-        month={month}
-        onMonthChange={setMonth}
-        minDate={availability.firstDate}
-        maxDate={availability.lastDate}
-        getDayAppearance={getDayAppearance}
-        onDayPress={setDate}
-      />
-      <Text role="heading" className="font-semibold">
-        {formatDate(date, "full")}
-      </Text>
-      <PeriodGrid
-        role="checkbox"
+      <SlotCalendar
+        officeId={office.id}
         prices={office.prices}
-        getState={(period) => ({
-          isChecked: includesSlot(selection.slots, { date, period }),
-          isUnavailable: !isSlotAvailable(availability, { date, period }),
-          isDisabled: !selection.canToggleSlot({ date, period }),
-        })}
-        onPress={(period) => selection.toggleSlot({ date, period })}
+        availability={availability}
+        selection={selection}
+        date={markedDate.date}
+        onDateChange={(date) => setMarkedDate({ date, isUserChoice: true })}
       />
       {selection.slots.length === MAX_SLOTS_PER_CHECKOUT && (
         <Notice message={t("availability.limit", { limit: MAX_SLOTS_PER_CHECKOUT })} />
@@ -94,21 +57,21 @@ export function SlotPicker({
       <SettingsGroup>
         <ActionRow
           icon="repeat"
-          label={t("weekly.title")}
-          description={t("weekly.description")}
+          label={t("repeat.title")}
+          description={t("repeat.description")}
           isDisabled={isPreview}
-          onPress={() => setIsWeeklySheetOpen(true)}
+          onPress={() => setIsRepeatSheetOpen(true)}
         />
       </SettingsGroup>
       {selection.slots.length > 0 && <SelectedSlots selection={selection} />}
-      <RepeatWeeklySheet
+      <RepeatSheet
         // New defaults discard the choices that were made in the sheet.
         key={JSON.stringify(patternDefaults)}
         office={office}
         availability={availability}
         defaults={patternDefaults}
-        isOpen={isWeeklySheetOpen}
-        onClose={() => setIsWeeklySheetOpen(false)}
+        isOpen={isRepeatSheetOpen}
+        onClose={() => setIsRepeatSheetOpen(false)}
       />
     </>
   );

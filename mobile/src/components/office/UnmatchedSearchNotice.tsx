@@ -1,4 +1,4 @@
-import type { Availability } from "@meumocho/contracts";
+import { getIsoWeekday, type Availability } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,6 +11,7 @@ import {
   type SlotFilter,
 } from "@/helpers/office/availability";
 import { useDateRangeText } from "@/hooks/search/useDateRangeText";
+import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { OwnBookingNotice } from "./OwnBookingNotice";
 
@@ -20,15 +21,17 @@ interface UnmatchedSearchNoticeProps {
   onShowCalendar(): void;
 }
 
-/** Shown if the search named dates, and no available slot matches it any longer. */
+/** Shown if the search named dates or a weekday, and no available slot matches it any longer. */
 export function UnmatchedSearchNotice({
   availability,
   slotFilter,
   onShowCalendar,
 }: UnmatchedSearchNoticeProps): ReactNode {
   const { t } = useTranslation(["checkout", "common"]);
-  const { date, endDate = date, period } = slotFilter;
-  const datesText = useDateRangeText(date && endDate ? { date, endDate } : null);
+  const { formatWeekday } = useFormatter();
+  const { date, endDate = date, period, previousDate } = slotFilter;
+  const rangeText = useDateRangeText(date && endDate ? { date, endDate } : null);
+  const datesText = previousDate ? formatWeekday(getIsoWeekday(previousDate), "full") : rangeText;
   if (!datesText || findMatchingDate(availability, slotFilter)) return null;
 
   const ownBooking = findMatchingOwnBooking(availability, slotFilter);

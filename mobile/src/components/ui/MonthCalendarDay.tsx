@@ -5,8 +5,6 @@ import type { DateData } from "react-native-calendars";
 import { playSelectionHaptic } from "@/helpers/ui/haptics";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useFormatter } from "@/hooks/ui/useFormatter";
-import { useTheme } from "@/hooks/ui/useTheme";
-import type { ColorName } from "@/tokens/colors";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -21,11 +19,9 @@ export interface DayAppearance {
   isToday?: boolean;
   /** A red number, as on a printed calendar. */
   isHoliday?: boolean;
-  /** Drawn under the number, in place of the dots. */
+  /** Drawn under the number. */
   marker?: ReactNode;
-  /** Up to four dots under the number. */
-  dotColors?: ColorName[];
-  /** What the dots and the tint mean. Screen readers read it after the date. */
+  /** What the marker and the tint mean. Screen readers read it after the date. */
   description?: string;
 }
 
@@ -38,7 +34,6 @@ interface DayContextValue {
 export const DayContext = createContext<DayContextValue | null>(null);
 
 export function MonthCalendarDay({ date }: { date?: DateData }): ReactNode {
-  const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const calendar = use(DayContext);
   if (!calendar || !date) return null;
@@ -50,7 +45,6 @@ export function MonthCalendarDay({ date }: { date?: DateData }): ReactNode {
     isToday,
     isHoliday,
     marker,
-    dotColors = [],
     description,
   } = calendar.getDayAppearance(date.dateString);
   const regularColor = isHighlighted ? "brand-text" : "foreground";
@@ -84,17 +78,7 @@ export function MonthCalendarDay({ date }: { date?: DateData }): ReactNode {
           {date.day}
         </Text>
       </View>
-      {marker ?? (
-        <View className="h-1.5 flex-row gap-0.5">
-          {dotColors.map((color, index) => (
-            <View
-              key={index}
-              className="size-1.5 rounded-full"
-              style={{ backgroundColor: colors[color] }}
-            />
-          ))}
-        </View>
-      )}
+      {marker ?? <View className="h-1.5" />}
     </Touchable>
   );
 }

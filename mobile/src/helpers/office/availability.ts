@@ -1,5 +1,6 @@
 import {
   areSlotsOverlapping,
+  getIsoWeekday,
   type Availability,
   type OwnBooking,
   type Period,
@@ -12,6 +13,8 @@ export interface SlotFilter {
   date?: string;
   endDate?: string;
   period?: Period;
+  /** Set by "Book again": only later dates with this date's weekday match. */
+  previousDate?: string;
 }
 
 export function getAvailablePeriods({ days }: Availability, date: string): Period[] {
@@ -23,17 +26,25 @@ export function isSlotAvailable(availability: Availability, { date, period }: Sl
 }
 
 /** A selection belongs to one search, so another search for the office starts from its own dates. */
-export function getSelectionKey(officeId: string, { date, endDate, period }: SlotFilter): string {
-  return [officeId, date, endDate, period].join();
+export function getSelectionKey(
+  officeId: string,
+  { date, endDate, period, previousDate }: SlotFilter,
+): string {
+  return [officeId, date, endDate, period, previousDate].join();
+}
+
+function isRecurrenceOf(date: string, previousDate: string): boolean {
+  return date > previousDate && getIsoWeekday(date) === getIsoWeekday(previousDate);
 }
 
 /** The available slots that match the filter, in chronological order. */
 function listMatchingSlots(
   { days, firstDate, lastDate }: Availability,
-  { date, endDate = date ?? lastDate, period }: SlotFilter,
+  { date, endDate = date ?? lastDate, period, previousDate }: SlotFilter,
 ): Slot[] {
   return days
     .filter((day) => day.date >= (date ?? firstDate) && day.date <= endDate)
+    .filter((day) => !previousDate || isRecurrenceOf(day.date, previousDate))
     .flatMap((day) =>
       day.availablePeriods.map((dayPeriod) => ({ date: day.date, period: dayPeriod })),
     )
@@ -68,13 +79,11 @@ export function getInitialDate(availability: Availability, slotFilter: SlotFilte
   return findMatchingDate(availability, slotFilter) ?? searchedDay?.date ?? availability.firstDate;
 }
 
-/** The slot that a search for one date and one period names, if it is available. */
-export function listSearchedSlots(
-  availability: Availability,
-  { date, endDate = date, period }: SlotFilter,
-): Slot[] {
-  if (!date || !period || endDate !== date) return [];
-  return isSlotAvailable(availability, { date, period }) ? [{ date, period }] : [];
+/** The first matching slot, if the filter has a `period` with one date or with a `previousDate`. */
+export function listSearchedSlots(availability: Availability, slotFilter: SlotFilter): Slot[] {
+  const { date, endDate = date, period, previousDate } = slotFilter;
+  if (!(date ?? previousDate) || !period || endDate !== date) return [];
+  return listMatchingSlots(availability, slotFilter).slice(0, 1);
 }
 
 export function isOccupiedBy(booking: OwnBooking, slot: Slot): boolean {

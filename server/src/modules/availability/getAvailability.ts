@@ -10,6 +10,7 @@ import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, createValidationError } from "../../http/problem";
 import { getAvailablePeriodsByDate } from "./availableSlots";
 import { DEFAULT_TIME_ZONE, getBookingWindow } from "./bookingWindow";
+import { listOccupiedDates } from "./occupiedDates";
 import { listOwnBookings } from "./ownBookings";
 
 /** The dentist's calendar. The owner previews it as if the office were published. */
@@ -46,5 +47,11 @@ export async function getAvailability(
     date,
     availablePeriods: periodsByDate.get(date) ?? [],
   }));
-  return { ...window, days, ownBookings: await listOwnBookings(db, viewerId, officeId) };
+  const availableDates = bookableDates.filter((date) => periodsByDate.get(date)?.length);
+  return {
+    ...window,
+    days,
+    partlyBookedDates: await listOccupiedDates(db, officeId, availableDates),
+    ownBookings: await listOwnBookings(db, viewerId, officeId),
+  };
 }

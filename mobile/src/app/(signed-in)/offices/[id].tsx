@@ -8,7 +8,7 @@ import { getSelectionKey } from "@/helpers/office/availability";
 
 // A deep link can carry any text.
 const slotFilterSchema = z
-  .object({ date: dateField, endDate: dateField, period: periodSchema })
+  .object({ date: dateField, endDate: dateField, period: periodSchema, previousDate: dateField })
   .partial()
   .catch({});
 

@@ -1,5 +1,6 @@
 import {
   BOOKING_WINDOW_DAYS,
+  getIsoWeekday,
   MAX_SLOTS_PER_CHECKOUT,
   type Availability,
   type Office,
@@ -8,23 +9,28 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Notice, Sheet, Text } from "@/components/ui";
+import { Chip, Notice, Sheet, Text } from "@/components/ui";
 import { openCheckout } from "@/helpers/checkout/navigation";
 import {
   calculateSeriesTotal,
-  planWeeklySeries,
+  getMaxRepeatCount,
+  INTERVAL_WEEKS,
+  planSeries,
+  PRESET_REPEAT_COUNTS,
+  type IntervalWeeks,
   type PatternDefaults,
-  type WeeklySeries,
-} from "@/helpers/office/weeklySeries";
+  type SeriesPlan,
+} from "@/helpers/office/seriesPlan";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 import { setCheckoutRequest } from "@/stores/checkoutStore";
 
 import { PeriodGrid } from "./PeriodGrid";
+import { RepeatCountStepper } from "./RepeatCountStepper";
 import { RunningTotal } from "./RunningTotal";
-import { WeekCountStepper } from "./WeekCountStepper";
+import { StartDateField } from "./StartDateField";
 import { WeekdayPicker } from "./WeekdayPicker";
 
-interface RepeatWeeklySheetProps {
+interface RepeatSheetProps {
   office: Office;
   availability: Availability;
   /** Read on mount only. */
@@ -33,29 +39,43 @@ interface RepeatWeeklySheetProps {
   onClose(): void;
 }
 
-export function RepeatWeeklySheet({
+export function RepeatSheet({
   office,
   availability,
   defaults,
   isOpen,
   onClose,
-}: RepeatWeeklySheetProps): ReactNode {
+}: RepeatSheetProps): ReactNode {
   const { t } = useTranslation(["office", "common"]);
-  const { formatDate, formatMoney } = useFormatter();
-  const { startDate, hasMixedPeriods } = defaults;
+  const { formatMoney } = useFormatter();
+  const [startDate, setStartDate] = useState(defaults.startDate);
+  const [intervalWeeks, setIntervalWeeks] = useState<IntervalWeeks>(1);
   const [weekdays, setWeekdays] = useState(defaults.weekdays);
   const [period, setPeriod] = useState(defaults.period);
-  const [weekCount, setWeekCount] = useState(4);
-  const series = planWeeklySeries(availability, { startDate, weekCount, weekdays, period });
+  const [chosenCount, setChosenCount] = useState<number>();
+  const [defaultCount] = PRESET_REPEAT_COUNTS[intervalWeeks];
+  const repeatCount = Math.min(chosenCount ?? defaultCount, getMaxRepeatCount(intervalWeeks));
+  const series = planSeries(availability, {
+    startDate,
+    intervalWeeks,
+    repeatCount,
+    weekdays,
+    period,
+  });
   const { slots, skippedDates } = series;
   const isEmpty = slots.length === 0;
 
   const captionLines: string[] = [
-    isEmpty ? t("weekly.hint") : t("bar.summary", { count: slots.length }),
+    isEmpty ? t("repeat.hint") : t("bar.summary", { count: slots.length }),
   ];
   // On a small phone, the list of skipped dates is scrolled out of view.
   if (skippedDates.length > 0) {
-    captionLines.push(t("weekly.skippedCount", { count: skippedDates.length }));
+    captionLines.push(t("repeat.skippedCount", { count: skippedDates.length }));
+  }
+
+  function handleStartDateChange(date: string): void {
+    setStartDate(date);
+    if (weekdays.length <= 1) setWeekdays([getIsoWeekday(date)]);
   }
 
   function handleContinue(): void {
@@ -66,7 +86,7 @@ export function RepeatWeeklySheet({
 
   return (
     <Sheet
-      title={t("weekly.title")}
+      title={t("repeat.title")}
       isOpen={isOpen}
       isFullHeight
       onClose={onClose}
@@ -82,14 +102,27 @@ export function RepeatWeeklySheet({
         />
       }
     >
-      <Text variant="label" color="muted">
-        {t("weekly.start", { date: formatDate(startDate, "short") })}
-      </Text>
-      <FieldGroup title={t("weekly.weekdays")}>
+      <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
+        {INTERVAL_WEEKS.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={t(`repeat.intervals.${option}`)}
+            isSelected={option === intervalWeeks}
+            onPress={() => setIntervalWeeks(option)}
+          />
+        ))}
+      </View>
+      <StartDateField
+        availability={availability}
+        startDate={startDate}
+        onChange={handleStartDateChange}
+      />
+      <FieldGroup title={t("repeat.weekdays")}>
         <WeekdayPicker weekdays={weekdays} onChange={setWeekdays} />
       </FieldGroup>
-      <FieldGroup title={t("weekly.period")}>
-        {hasMixedPeriods && <Notice message={t("weekly.mixedPeriods")} />}
+      <FieldGroup title={t("repeat.period")}>
+        {defaults.hasMixedPeriods && <Notice message={t("repeat.mixedPeriods")} />}
         <PeriodGrid
           role="radio"
           prices={office.prices}
@@ -97,8 +130,12 @@ export function RepeatWeeklySheet({
           onPress={setPeriod}
         />
       </FieldGroup>
-      <FieldGroup title={t("weekly.duration")}>
-        <WeekCountStepper weekCount={weekCount} onChange={setWeekCount} />
+      <FieldGroup title={t("repeat.duration")}>
+        <RepeatCountStepper
+          intervalWeeks={intervalWeeks}
+          repeatCount={repeatCount}
+          onChange={setChosenCount}
+        />
       </FieldGroup>
       <SeriesDates series={series} />
     </Sheet>
@@ -116,7 +153,7 @@ function FieldGroup({ title, children }: { title: string; children: ReactNode })
   );
 }
 
-function SeriesDates({ series }: { series: WeeklySeries }): ReactNode {
+function SeriesDates({ series }: { series: SeriesPlan }): ReactNode {
   const { t } = useTranslation("office");
   const { formatDate } = useFormatter();
   const { slots, skippedDates, limit } = series;
@@ -126,20 +163,20 @@ function SeriesDates({ series }: { series: WeeklySeries }): ReactNode {
       {skippedDates.length > 0 && (
         <Notice
           tone="warning"
-          title={t("weekly.skipped", { count: skippedDates.length })}
+          title={t("repeat.skipped", { count: skippedDates.length })}
           message={skippedDates.map((date) => formatDate(date, "short")).join(", ")}
         />
       )}
       {limit && (
         <Notice
-          message={t(`weekly.limits.${limit}`, {
+          message={t(`repeat.limits.${limit}`, {
             slotCount: MAX_SLOTS_PER_CHECKOUT,
             days: BOOKING_WINDOW_DAYS,
           })}
         />
       )}
       {slots.length > 0 && (
-        <FieldGroup title={t("weekly.dateCount", { count: slots.length })}>
+        <FieldGroup title={t("repeat.dateCount", { count: slots.length })}>
           <View className="flex-row flex-wrap gap-1.5">
             {slots.map(({ date }) => (
               <View key={date} className="rounded-control bg-neutral-tint px-2 py-1">
