@@ -3,12 +3,23 @@ import { createRequire } from "node:module";
 
 import { create as parseFont, type Font } from "fontkit";
 
-// PDF's standard fonts cover Latin-1 only, and garble any other letter of a name.
 const { resolve } = createRequire(import.meta.url);
-export const REGULAR_FONT = resolve("dejavu-fonts-ttf/ttf/DejaVuSans.ttf");
-export const BOLD_FONT = resolve("dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf");
+const FIRST_LIGATURE_CODE_POINT = 0xfb00;
 
-const regularFont = parseFont(readFileSync(REGULAR_FONT)) as Font;
+/** Parsing the fonts is 80% of a receipt's time on the event loop, so all receipts share them. */
+function loadFont(fileName: string): Font {
+  const font = parseFont(readFileSync(resolve(`dejavu-fonts-ttf/ttf/${fileName}`))) as Font;
+  // fontkit caches a glyph with the code points of its first use. As a component of "É", "E" has
+  // none, and would be missing from the selectable text of every later receipt.
+  for (const codePoint of font.characterSet) {
+    if (codePoint < FIRST_LIGATURE_CODE_POINT) font.glyphForCodePoint(codePoint);
+  }
+  return font;
+}
+
+// PDF's standard fonts cover Latin-1 only, and garble any other letter of a name.
+export const REGULAR_FONT = loadFont("DejaVuSans.ttf");
+export const BOLD_FONT = loadFont("DejaVuSans-Bold.ttf");
 
 /** An emoji, or a joiner or modifier in one. The font has some, but would draw a sequence in parts. */
 const EMOJI_PATTERN =
@@ -18,7 +29,7 @@ const EMOJI_PATTERN =
 const STYLED_LETTER_PATTERN = /(?=\p{Math})[\p{L}\p{Nd}]/u;
 
 function hasGlyph(character: string): boolean {
-  return regularFont.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+  return REGULAR_FONT.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
 }
 
 function toPrintableCharacter(character: string): string {

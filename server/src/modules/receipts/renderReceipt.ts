@@ -48,10 +48,9 @@ export function renderReceipt({ title, disclaimer, sections, footer }: Receipt):
   const document = new PdfDocument({
     size: "A4",
     margin: MARGIN,
-    font: BOLD_FONT,
     info: { Title: title },
   });
-  document.fontSize(14).fillColor(COLORS.brand).text("Meu Mocho").moveDown(0.5);
+  document.font(BOLD_FONT).fontSize(14).fillColor(COLORS.brand).text("Meu Mocho").moveDown(0.5);
   document.fontSize(20).fillColor(COLORS.text).text(title).moveDown(0.2);
   document.font(REGULAR_FONT).fontSize(10).text(disclaimer).moveDown(0.4);
   for (const rows of sections) {
