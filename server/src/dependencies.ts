@@ -29,6 +29,9 @@ export interface Dependencies extends Adapters {
   jobQueue: JobQueue;
 }
 
+/** What a transaction needs to notify users. The operator's commands have no other dependency. */
+export type TransactionDependencies = Pick<Dependencies, "clock" | "jobQueue">;
+
 /** The database must be migrated. */
 export async function openDependencies(config: Config, adapters: Adapters): Promise<Dependencies> {
   const pool = createPool(config.DATABASE_URL, adapters.logger, config.DATABASE_POOL_SIZE);

@@ -1,6 +1,6 @@
 import type { Transaction } from "../../db/database";
 import type { SecurityNotices } from "../../db/schema";
-import type { Dependencies } from "../../dependencies";
+import type { TransactionDependencies } from "../../dependencies";
 import { enqueueJob } from "../../jobs/jobQueue";
 import type { QueueJob } from "../../jobs/types";
 import { addMilliseconds, DAY_MS } from "../../time/durations";
@@ -26,9 +26,9 @@ export const sendSecurityNoticeJob: QueueJob<{ securityNoticeId: string }> = {
   },
 };
 
-/** Queues an e-mail about a changed credential to `notice.email`, regardless of `isEmailEnabled`. */
+/** Queues an e-mail about access to the account to `notice.email`, regardless of `isEmailEnabled`. */
 export async function enqueueSecurityNotice(
-  { clock, jobQueue }: Pick<Dependencies, "clock" | "jobQueue">,
+  { clock, jobQueue }: TransactionDependencies,
   transaction: Transaction,
   notice: Pick<SecurityNotices, "userId" | "type" | "email">,
 ): Promise<void> {

@@ -1,7 +1,7 @@
 import type { User } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
-import type { Dependencies } from "../../dependencies";
+import type { Dependencies, TransactionDependencies } from "../../dependencies";
 import type { CurrentUser } from "../../http/route";
 import { deleteConfirmationCode, issueConfirmationCode } from "../emailCodes/issueCode";
 import { enqueueSecurityNotice } from "../securityNotices/securityNotices";
@@ -29,7 +29,7 @@ export async function startEmailChange(
 
 /** Makes `newEmail` the confirmed address, and notifies `user.email`. The caller holds the user lock. */
 export async function replaceEmail(
-  dependencies: Pick<Dependencies, "clock" | "jobQueue">,
+  dependencies: TransactionDependencies,
   transaction: Transaction,
   user: { id: string; email: string },
   newEmail: string,
