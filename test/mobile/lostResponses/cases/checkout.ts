@@ -20,5 +20,5 @@ async function setUpCheckout(server, buttonNames: string[], expectedBookingCount
 
 export const checkoutCases: LostResponseCases = {
   createBooking: (server) => setUpCheckout(server, ["Book"], 1),
-  createBookingSeries: (server) => setUpCheckout(server, ["Repeat weekly", "Continue"], 4),
+  createBookingSeries: (server) => setUpCheckout(server, ["Repeat", "Continue"], 4),
 };
