@@ -25,6 +25,8 @@ export * from "./api/reschedules";
 export * from "./api/reviews";
 export * from "./api/roles";
 export * from "./api/search";
+export * from "./api/sharing";
+export * from "./api/slotAlerts";
 export * from "./api/users";
 export * from "./input/cep";
 export * from "./input/cro";

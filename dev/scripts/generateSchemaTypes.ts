@@ -34,6 +34,7 @@ const COLUMN_TYPES = {
   "reports.reason": "ReportReason",
   "reports.resolution": '"dismissed" | "review_hidden" | "office_suspended" | null',
   "security_notices.type": '"email_changed" | "password_changed"',
+  "slot_alerts.period": "Period",
   "slot_occupancies.period": "BasePeriod",
   "users.cro_uf": "Uf | null",
   "users.language": "Language",

@@ -8,6 +8,7 @@ import { reminderJob } from "./modules/notifications/reminderJob";
 import { syncPayoutAccountJob } from "./modules/payments/payoutAccounts";
 import { holdExpiryJob, reconciliationJobs } from "./modules/reconciliation/jobs";
 import { sendSecurityNoticeJob } from "./modules/securityNotices/securityNotices";
+import { slotAlertJob } from "./modules/slotAlerts/slotAlertJob";
 import type { PollingJob, QueueJob } from "./jobs/types";
 
 /** A job comes after the jobs that can make its rows due. */
@@ -16,6 +17,7 @@ export const pollingJobs: PollingJob[] = [
   bookingDeadlineJob,
   ...reconciliationJobs,
   reminderJob,
+  slotAlertJob,
   cleanUpAbandonedUploadsJob,
   deleteExpiredRowsJob,
 ];

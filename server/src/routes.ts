@@ -22,6 +22,8 @@ import { reconciliationRoutes } from "./modules/reconciliation/routes";
 import { rescheduleRoutes } from "./modules/reschedules/routes";
 import { reviewRoutes } from "./modules/reviews/routes";
 import { searchRoutes } from "./modules/search/routes";
+import { sharingRoutes } from "./modules/sharing/routes";
+import { slotAlertRoutes } from "./modules/slotAlerts/routes";
 import { userRoutes } from "./modules/users/routes";
 
 export const routes: Route[] = [
@@ -48,5 +50,7 @@ export const routes: Route[] = [
   ...rescheduleRoutes,
   ...reviewRoutes,
   ...searchRoutes,
+  ...sharingRoutes,
+  ...slotAlertRoutes,
   ...userRoutes,
 ];

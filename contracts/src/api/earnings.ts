@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { addFieldError } from "../input/fieldErrors";
 import { idField, monthField } from "../input/fields";
 import { REFUND_CAUSES } from "../rules/bookings";
 import { centsSchema, dateSchema, idSchema, instantSchema, pageQuerySchema } from "./common";
@@ -9,6 +10,14 @@ const earningsFilterSchema = z.object({
   month: monthField.optional().describe("YYYY-MM in Brasília time; defaults to the current month"),
   officeId: idField.optional(),
 });
+
+const yearField = z.coerce.number<number>().int().min(2000).max(2199);
+
+const statementFilterSchema = earningsFilterSchema
+  .extend({ year: yearField.optional().describe("A year in Brasília time, in place of `month`") })
+  .superRefine(({ month, year }, context) => {
+    if (month && year) addFieldError(context, "invalid", ["year"]);
+  });
 
 const monthTotalsSchema = z.object({
   month: z.string(),
@@ -57,7 +66,8 @@ export type Earnings = z.output<typeof earningsSchema>;
 export function getMovementType({
   kind,
   refundCause,
-}: EarningsRow): EarningsRow["kind"] | "chargeback" | "chargeback_reversal" {
+}: Pick<EarningsRow, "kind" | "refundCause">):
+  EarningsRow["kind"] | "chargeback" | "chargeback_reversal" {
   if (refundCause !== "chargeback") return kind;
   return kind === "refund" ? "chargeback" : "chargeback_reversal";
 }
@@ -75,9 +85,20 @@ export const earningsEndpoints = {
   getEarningsStatement: {
     method: "get",
     path: "/me/earnings/statement",
-    summary: "Download a month's movements as CSV for Brazilian Excel",
+    summary: "Download a month's or a year's movements as CSV for Brazilian Excel",
     access: "advertiser",
-    query: earningsFilterSchema,
+    query: statementFilterSchema,
+    status: 200,
+    responseContentType: "text/csv",
+  },
+  getExpenseStatement: {
+    method: "get",
+    path: "/me/expenses/statement",
+    summary: "Download the dentist's payments and refunds of a year as CSV for Brazilian Excel",
+    access: "dentist",
+    query: z.object({
+      year: yearField.optional().describe("In Brasília time; defaults to the current year"),
+    }),
     status: 200,
     responseContentType: "text/csv",
   },

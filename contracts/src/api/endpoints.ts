@@ -19,6 +19,8 @@ import { paymentEndpoints } from "./payments";
 import { rescheduleEndpoints } from "./reschedules";
 import { reviewEndpoints } from "./reviews";
 import { searchEndpoints } from "./search";
+import { sharingEndpoints } from "./sharing";
+import { slotAlertEndpoints } from "./slotAlerts";
 import { userEndpoints } from "./users";
 
 /** Every call of the API, by operation name. */
@@ -44,6 +46,8 @@ export const endpoints = {
   ...rescheduleEndpoints,
   ...reviewEndpoints,
   ...searchEndpoints,
+  ...sharingEndpoints,
+  ...slotAlertEndpoints,
   ...userEndpoints,
 };
 

@@ -7,6 +7,7 @@ import {
   idSchema,
   instantSchema,
   pageQuerySchema,
+  slotSchema,
 } from "./common";
 import type { EndpointTable } from "./endpoint";
 
@@ -42,6 +43,7 @@ export const NOTIFICATION_TYPES = [
   "refund_reversed",
   "chargeback_received",
   "chargeback_reversed",
+  "slot_available",
   // To both.
   "cancelled_by_refund",
   ...REMINDER_TYPES,
@@ -55,6 +57,7 @@ const notificationSchema = z.object({
   type: z.enum(NOTIFICATION_TYPES),
   bookingId: idSchema.nullable(),
   officeId: idSchema.nullable(),
+  slot: slotSchema.optional().describe("The slot of a `slot_available` notification"),
   /** `title` and `body` are in the user's current language. */
   title: z.string(),
   body: z.string(),

@@ -131,15 +131,25 @@ export const passkeyEndpoints = {
   getAppleAppSiteAssociation: {
     method: "get",
     path: "/.well-known/apple-app-site-association",
-    summary: "Allow the iOS app to use this domain's passkeys",
+    summary: "Allow the iOS app to use this domain's passkeys and to open its office links",
     access: "public",
     status: 200,
-    response: z.object({ webcredentials: z.object({ apps: z.array(z.string()) }) }),
+    response: z.object({
+      webcredentials: z.object({ apps: z.array(z.string()) }),
+      applinks: z.object({
+        details: z.array(
+          z.object({
+            appIDs: z.array(z.string()),
+            components: z.array(z.object({ "/": z.string() })),
+          }),
+        ),
+      }),
+    }),
   },
   getAndroidAssetLinks: {
     method: "get",
     path: "/.well-known/assetlinks.json",
-    summary: "Allow the Android app to use this domain's passkeys",
+    summary: "Allow the Android app to use this domain's passkeys and to open its office links",
     access: "public",
     status: 200,
     response: z.array(

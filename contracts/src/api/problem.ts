@@ -66,6 +66,7 @@ export const PROBLEM_STATUS = {
   review_window_closed: 409,
   own_content: 403,
   favourite_limit_reached: 422,
+  slot_alert_limit_reached: 422,
   block_limit_reached: 422,
   report_limit_reached: 422,
 } as const;

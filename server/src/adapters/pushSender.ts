@@ -4,8 +4,11 @@ export interface PushMessage {
   platform: string;
   title: string;
   body: string;
-  /** A tap on the message opens `bookingId`, or the inbox if it is absent. */
-  data: { bookingId?: string };
+  /**
+   * A tap on the message opens `bookingId`, or `officeId` with `date` and `period` selected, or else
+   * the inbox. An adapter forwards every key.
+   */
+  data: { bookingId?: string; officeId?: string; date?: string; period?: string };
 }
 
 export interface PushSender {

@@ -11,7 +11,7 @@ const EXEMPT_PATHS: string[] = [endpoints.logOut.path, endpoints.reportCrash.pat
 /** Numeric collation compares each run of digits as a number, so 0.9.0 is below 0.10.0. */
 const versionCollator = new Intl.Collator("en", { numeric: true });
 
-function buildStoreUrls({ APPLE_APP_ID }: Config): Problem["storeUrls"] {
+export function buildStoreUrls({ APPLE_APP_ID }: Config): NonNullable<Problem["storeUrls"]> {
   return {
     android: PLAY_STORE_URL,
     ios: APPLE_APP_ID ? `https://apps.apple.com/app/id${APPLE_APP_ID}` : null,

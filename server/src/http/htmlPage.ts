@@ -1,7 +1,12 @@
 import { html, type SafeHtml } from "./html";
 
 /** The frame of every page that the server shows in a browser. */
-export function renderHtmlPage(language: string, title: string, body: SafeHtml): string {
+export function renderHtmlPage(
+  language: string,
+  title: string,
+  body: SafeHtml,
+  head: SafeHtml = html``,
+): string {
   return html`<!doctype html>
     <html lang="${language}">
       <head>
@@ -56,6 +61,7 @@ export function renderHtmlPage(language: string, title: string, body: SafeHtml):
             white-space: pre-wrap;
           }
         </style>
+        ${head}
       </head>
       <body>
         <h1>${title}</h1>

@@ -172,10 +172,12 @@ describe("the schema", () => {
       "offices",
       "passkeys",
       "payments",
+      "refunds",
       "reports",
       "reviews",
       "security_notices",
       "sessions",
+      "slot_alerts",
       "terms_acceptances",
       "user_blocks",
     ]);

@@ -54,13 +54,11 @@ describe("GET /me/export", () => {
         },
         { id: asOwner.booking.id, payoutCents: 20_000 },
       ],
-      receiptIdentities: [
-        { fullName: "Zuleica Quintanilha", taxId: "52998224725" },
-        { fullName: "Zuleica Quintanilha", taxId: null },
-      ],
+      receiptIdentities: [{ fullName: "Zuleica Quintanilha", taxId: "52998224725" }],
       reviews: [{ stars: 4 }],
       reports: [{ reason: "other" }],
       favourites: [{ officeId: asDentist.office.id }],
+      slotAlerts: [{ officeId: asDentist.office.id, period: "morning" }],
       userBlocks: [{ officeTitle: "Consultório na Paulista" }],
       notifications: matchAnyItem({ type: "booking_confirmed" }),
     });

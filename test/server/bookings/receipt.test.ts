@@ -11,11 +11,12 @@ import {
 } from "../../support/factories/bookings";
 import { runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
-import { createDentist } from "../../support/factories/users";
+import { createDentist, createOwnerWithTaxId } from "../../support/factories/users";
 import { fetchReceiptText } from "../../support/server/receipts";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
+const CONFIRMED_VALUE_PATTERN = /Avenida Paulista|Sala 42|01310-200|Carlos Lima|11\.444\.777/;
 
 describe("GET /bookings/:id/receipt", () => {
   it.each(["não é nota fiscal", "Total pago R$ 220,00"])("contains %j", async (expectedText) => {
@@ -40,13 +41,14 @@ describe("GET /bookings/:id/receipt", () => {
   it("keeps the parties of the payment after their profiles change", async () => {
     const dentist = await createDentist(server);
     await dentist.patch("/me", { taxId: "52998224725" });
-    const { owner, booking } = await createConfirmedBooking(server, { dentist });
+    const owner = await createOwnerWithTaxId(server);
+    const { booking } = await createConfirmedBooking(server, { dentist, owner });
 
     await dentist.patch("/me", { fullName: "Ana Prado", taxId: "12abc34501de35" });
-    await owner.patch("/me", { fullName: "Carlos Prado" });
+    await owner.patch("/me", { fullName: "Carlos Prado", taxId: null });
 
     expect(await fetchReceiptText(dentist, booking)).toContain(
-      "Pago por Ana Souza CPF 529.982.247-25 Anunciante Carlos Lima",
+      "Pago por Ana Souza CPF 529.982.247-25 Anunciante Carlos Lima CNPJ 11.444.777/0001-61",
     );
   });
 
@@ -68,10 +70,33 @@ describe("GET /bookings/:id/receipt", () => {
     expect(await fetchReceiptText(dentist, booking)).not.toMatch(/Carlos Lima|na Paulista/);
   });
 
-  it("omits the street and the owner of a request", async () => {
-    const { dentist, booking } = await createRequestedBooking(server);
+  it("omits the address and the owner of a request", async () => {
+    const owner = await createOwnerWithTaxId(server);
+    const { dentist, booking } = await createRequestedBooking(server, { owner });
 
-    expect(await fetchReceiptText(dentist, booking)).not.toMatch(/Avenida Paulista|Carlos Lima/);
+    expect(await fetchReceiptText(dentist, booking)).not.toMatch(CONFIRMED_VALUE_PATTERN);
+  });
+
+  it("omits the address and the owner of a declined request", async () => {
+    const owner = await createOwnerWithTaxId(server);
+    const { dentist, booking } = await createRequestedBooking(server, { owner });
+
+    await getSuccessBody(owner.post(`/bookings/${booking.id}/decline`));
+
+    expect(await fetchReceiptText(dentist, booking)).not.toMatch(CONFIRMED_VALUE_PATTERN);
+  });
+
+  it("keeps the booked address after a cancellation and the office's move", async () => {
+    const { dentist, owner, office, booking } = await createConfirmedBooking(server);
+    await getSuccessBody(dentist.post(`/bookings/${booking.id}/cancel`));
+
+    await getSuccessBody(
+      owner.patch(`/offices/${office.id}`, { street: "Rua Augusta", lat: -23.55, lng: -46.65 }),
+    );
+
+    expect(await fetchReceiptText(dentist, booking)).toContain(
+      "Endereço Avenida Paulista, 1578, Sala 42, CEP 01310-200",
+    );
   });
 
   it("prints the title 𝐒𝐚𝐥𝐚 2 🅿️ as Sala 2", async () => {

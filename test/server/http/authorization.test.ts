@@ -29,6 +29,8 @@ const EXPECTED_STATUSES = {
   submitAccountDeletionEmail: [422, 422],
   submitAccountDeletionCode: [422, 422],
   getMediaFile: [200, 200],
+  getSharedOfficePage: [200, 200],
+  getSharedOfficeCover: [200, 200],
   receivePaymentWebhook: [400, 400],
   returnToBooking: [200, 200],
   returnToPayout: [200, 200],
@@ -67,6 +69,9 @@ const EXPECTED_STATUSES = {
   addFavourite: [401, 204],
   listFavourites: [401, 200],
   removeFavourite: [401, 204],
+  createSlotAlert: [401, 201, { owner: 403 }],
+  listSlotAlerts: [401, 200],
+  deleteSlotAlert: [401, 204],
 
   listOwnOffices: [401, 200],
   createOffice: [401, 201],
@@ -84,6 +89,7 @@ const EXPECTED_STATUSES = {
   syncPayoutAccount: [401, 200],
   getEarnings: [401, 200],
   getEarningsStatement: [401, 200],
+  getExpenseStatement: [401, 200],
 
   quoteCheckout: [401, 200, { owner: 403 }],
   createBooking: [401, 201, { owner: 403 }],

@@ -36,7 +36,14 @@ describe("relying party meumocho.invalid", () => {
   it("names the iOS app in apple-app-site-association", async () => {
     const response = await createApiClient(server).get("/.well-known/apple-app-site-association");
 
-    expect(response.body).toEqual({ webcredentials: { apps: ["ABCDE12345.br.com.meumocho.app"] } });
+    expect(response.body).toEqual({
+      webcredentials: { apps: ["ABCDE12345.br.com.meumocho.app"] },
+      applinks: {
+        details: [
+          { appIDs: ["ABCDE12345.br.com.meumocho.app"], components: [{ "/": "/share/offices/*" }] },
+        ],
+      },
+    });
   });
 
   it("names the Android app and its certificate in assetlinks.json", async () => {

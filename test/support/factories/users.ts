@@ -40,6 +40,13 @@ export function createUnverifiedOwner(server, overrides = {}) {
 }
 
 /** An advertiser with a verified payout account. */
+/** Has the CNPJ 11.444.777/0001-61. */
+export async function createOwnerWithTaxId(server) {
+  const owner = await createOwner(server);
+  await getSuccessBody(owner.patch("/me", { taxId: "11444777000161" }));
+  return owner;
+}
+
 export async function createOwner(server, overrides = {}) {
   const owner = await createUnverifiedOwner(server, overrides);
   await getSuccessBody(owner.post("/me/payout-link"));

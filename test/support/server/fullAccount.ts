@@ -1,6 +1,7 @@
 import { getSuccessBody } from "../factories/apiClient";
 import { createCompletedBooking, getFutureDate } from "../factories/bookings";
 import { createDraftOffice, createPublishedOffice, uploadPhotos } from "../factories/offices";
+import { createSlotAlert } from "../factories/slotAlerts";
 import { createOwner, PASSWORD } from "../factories/users";
 import { addPasskey } from "./passkeys";
 
@@ -49,6 +50,10 @@ async function actAsDentist(server, dentist) {
     dentist.post(`/bookings/${booking.id}/review`, { stars: 4, text: SIGNED_TEXT }),
   );
   await getSuccessBody(dentist.put(`/me/favourites/${office.id}`));
+  await createSlotAlert(dentist, office, {
+    date: await getFutureDate(server, 30),
+    period: "morning",
+  });
   await getSuccessBody(
     dentist.post(`/offices/${office.id}/report`, { reason: "other", text: SIGNED_TEXT }),
   );

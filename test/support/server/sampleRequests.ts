@@ -6,6 +6,7 @@ import { getSuccessBody } from "../factories/apiClient";
 import { createRequestedSeries } from "../factories/bookings";
 import { buildOfficeBody } from "../factories/offices";
 import { createReviewedBooking } from "../factories/reviews";
+import { createSlotAlert } from "../factories/slotAlerts";
 import {
   PASSWORD,
   buildSignUpBody,
@@ -27,6 +28,7 @@ export async function createSampleResources(server) {
     await getSuccessBody(user.post("/auth/reauthenticate", { password: PASSWORD }));
   }
   await getSuccessBody(dentist.post(`/offices/${office.id}/block-owner`));
+  const slotAlert = await createSlotAlert(dentist, office, series.bookings[0].slots[0]);
   const getFirstId = async (path) => (await getSuccessBody(dentist.get(path))).items[0].id;
 
   return {
@@ -49,6 +51,7 @@ export async function createSampleResources(server) {
       "reviews/:id": review.id,
       "notifications/:id": await getFirstId("/notifications"),
       "user-blocks/:id": await getFirstId("/me/user-blocks"),
+      "slot-alerts/:id": slotAlert.id,
       "roles/:role": "advertiser",
       "passkeys/:id": (await addPasskey(dentist)).id,
     },
@@ -108,6 +111,7 @@ function buildFieldValues({ office }) {
     date,
     endDate: date,
     month: "2027-03",
+    year: 2027,
     period: "morning",
     north: -23,
     south: -24,
@@ -122,8 +126,10 @@ function buildFieldValues({ office }) {
 
 function buildRequestPart(schema, fieldValues) {
   const { properties } = z.toJSONSchema(schema, { io: "input", unrepresentable: "any" });
+  // `year` and `month` exclude each other.
+  const names = Object.keys(properties).filter((name) => name !== "month" || !properties.year);
   return Object.fromEntries(
-    Object.keys(properties).map((name) => {
+    names.map((name) => {
       if (!(name in fieldValues)) throw new Error(`buildFieldValues has no value for "${name}"`);
       return [name, fieldValues[name]];
     }),

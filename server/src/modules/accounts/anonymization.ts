@@ -31,6 +31,7 @@ export async function anonymizeOffices(
     .set({ officeTitle: ANONYMOUS_OFFICE_TITLE })
     .where("officeId", "in", officeIds)
     .execute();
+  await transaction.deleteFrom("slotAlerts").where("officeId", "in", officeIds).execute();
 }
 
 /** Devices are deleted with their sessions. */
@@ -41,6 +42,8 @@ export async function deletePrivateRows(transaction: Transaction, userId: string
     "emailCodes",
     "securityNotices",
     "favourites",
+    // Before `notifications`, so that an alert that is being sent has committed its own.
+    "slotAlerts",
     "notifications",
   ] as const;
   for (const table of tables) {

@@ -92,6 +92,11 @@ async function exportActivity(db: Database, userId: string): Promise<ExportSecti
       .select(["officeId", "createdAt"])
       .where("userId", "=", userId)
       .execute(),
+    slotAlerts: await db
+      .selectFrom("slotAlerts")
+      .select(["officeId", "date", "period", "createdAt"])
+      .where("userId", "=", userId)
+      .execute(),
     // Without blockedId, which would identify the author of a review.
     userBlocks: await db
       .selectFrom("userBlocks")

@@ -9,6 +9,7 @@ const EXPIRING_TABLES = [
   "security_notices",
   "passkey_challenges",
   "rate_limit_counters",
+  "slot_alerts",
 ];
 const BATCH_SIZE = 5_000;
 

@@ -4,6 +4,7 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import type { Database } from "../../db/database";
 import type { DB } from "../../db/schema";
 import { toInstant, toLocalDate } from "../../time/timeZones";
+import type { BookingRow } from "../bookings/bookingRows";
 
 export const BRASILIA_TIME_ZONE = "America/Sao_Paulo";
 
@@ -11,34 +12,53 @@ type Movement = Pick<
   EarningsRow,
   "id" | "kind" | "refundCause" | "amountCents" | "bookingId" | "unassignedSeriesId"
 > & {
+  /** The platform's share. `amountCents` is the owner's. */
+  platformCents: number;
   officeId: string;
   movedAt: Date;
 };
 
-export interface MovementFilter {
-  ownerId: string;
+/** A movement with its booking. */
+export type MovementRecord = Movement &
+  Pick<BookingRow, "officeTitle" | "originalSlots" | "startsAt" | "timeZone" | "confirmedAt"> &
+  Pick<EarningsRow, "dentistName">;
+
+export type MovementFilter = ({ ownerId: string } | { dentistId: string }) & {
   officeId?: string;
   /** `YYYY-MM`. Both months are included. */
   firstMonth: string;
   lastMonth: string;
-}
+};
 
 export function getCurrentMonth(now: Date): string {
   return toLocalDate(now, BRASILIA_TIME_ZONE).slice(0, 7);
+}
+
+export function getYearRange(year: number): Pick<MovementFilter, "firstMonth" | "lastMonth"> {
+  return { firstMonth: `${year}-01`, lastMonth: `${year}-12` };
 }
 
 function getMonthStart(month: string): Date {
   return toInstant(`${month}-01`, "00:00", BRASILIA_TIME_ZONE);
 }
 
-/** The owner's share of each capture, settled refund and reversal of a refund. */
+/** Each capture, settled refund and reversal of a refund that moved the party's money. */
 export function selectMovements(
   db: Database,
-  { ownerId, officeId, firstMonth, lastMonth }: MovementFilter,
+  filter: MovementFilter,
 ): SelectQueryBuilder<DB & { movements: Movement }, "movements", object> {
+  const { officeId, firstMonth, lastMonth } = filter;
+  const isOwner = "ownerId" in filter;
+  const bookingCondition = isOwner
+    ? sql`owner_id = ${filter.ownerId}`
+    : sql`dentist_id = ${filter.dentistId}`;
+  const refundCondition = isOwner
+    ? sql`owner_id = ${filter.ownerId} and refunds.owner_cents > 0`
+    : sql`payment_id in (select payment_id from bookings where ${bookingCondition})`;
   const refunds = sql`(
     select
-      refunds.id, cause, refunds.owner_cents, settled_at, reversed_at, office_id,
+      refunds.id, cause, refunds.owner_cents, refunds.platform_cents,
+      settled_at, reversed_at, office_id,
       coalesce(
         booking_id,
         (select id from bookings where payment_id = payments.id and position = 1)
@@ -46,20 +66,21 @@ export function selectMovements(
       case when booking_id is null and is_series then payments.id end as unassigned_series_id
     from refunds
     join payments on payments.id = payment_id
-    where owner_id = ${ownerId} and refunds.owner_cents > 0
+    where ${refundCondition}
   ) as refunds`;
   // A reversal has no row of its own, so its id is derived from the refund's.
   const movements = sql<Movement>`(
-    select id, 'payment' as kind, null as refund_cause, subtotal_cents as amount_cents,
+    select id, 'payment' as kind, null as refund_cause,
+      subtotal_cents as amount_cents, fee_cents as platform_cents,
       paid_at as moved_at, office_id, id as booking_id, null::uuid as unassigned_series_id
     from bookings
-    where owner_id = ${ownerId} and paid_at is not null
+    where ${bookingCondition} and paid_at is not null
     union all
-    select id, 'refund', cause, -owner_cents,
+    select id, 'refund', cause, -owner_cents, -platform_cents,
       settled_at, office_id, booking_id, unassigned_series_id
     from ${refunds}
     union all
-    select md5(id::text)::uuid, 'refund_reversal', cause, owner_cents,
+    select md5(id::text)::uuid, 'refund_reversal', cause, owner_cents, platform_cents,
       reversed_at, office_id, booking_id, unassigned_series_id
     from ${refunds}
   )`;
@@ -70,20 +91,43 @@ export function selectMovements(
   return officeId ? query.where("movements.officeId", "=", officeId) : query;
 }
 
+export function selectMovementRecords(
+  db: Database,
+  filter: MovementFilter,
+): SelectQueryBuilder<DB & { movements: Movement }, "movements" | "bookings", MovementRecord> {
+  return selectMovements(db, filter)
+    .innerJoin("bookings", "bookings.id", "movements.bookingId")
+    .selectAll("movements")
+    .select(["officeTitle", "originalSlots", "startsAt", "timeZone", "confirmedAt"])
+    .select(({ selectFrom }) =>
+      selectFrom("users")
+        .select("fullName")
+        .whereRef("users.id", "=", "bookings.dentistId")
+        .where("deletedAt", "is", null)
+        .as("dentistName"),
+    );
+}
+
+export function getMovementDates({
+  movedAt,
+  originalSlots,
+  startsAt,
+  timeZone,
+}: MovementRecord): Pick<EarningsRow, "date" | "bookingDate"> {
+  return {
+    date: toLocalDate(movedAt, BRASILIA_TIME_ZONE),
+    // A statement is history, so a reschedule does not change it.
+    bookingDate: originalSlots?.[0]?.date ?? toLocalDate(startsAt, timeZone),
+  };
+}
+
 /** Latest first. `page.after` is the `movedAt` and `id` of the previous page's last row. */
 export async function listEarningsRows(
   db: Database,
   filter: MovementFilter,
   page?: { limit: number; after?: [string, string] },
 ): Promise<EarningsRow[]> {
-  let query = selectMovements(db, filter)
-    .innerJoin("bookings", "bookings.id", "movements.bookingId")
-    .leftJoin("users", (join) =>
-      join.onRef("users.id", "=", "bookings.dentistId").on("users.deletedAt", "is", null),
-    )
-    .select(["movements.id", "kind", "refundCause", "amountCents", "movedAt"])
-    .select(["bookingId", "unassignedSeriesId", "originalSlots"])
-    .select(["officeTitle", "startsAt", "timeZone", "users.fullName as dentistName"])
+  let query = selectMovementRecords(db, filter)
     .orderBy("movedAt", "desc")
     .orderBy("movements.id", "desc");
   if (page) query = query.limit(page.limit);
@@ -91,11 +135,9 @@ export async function listEarningsRows(
     query = query.where(sql<boolean>`(moved_at, movements.id) < (${sql.join(page.after)})`);
   }
 
-  return (await query.execute()).map(({ movedAt, originalSlots, startsAt, timeZone, ...row }) => ({
+  return (await query.execute()).map((row) => ({
     ...row,
-    movedAt: movedAt.toISOString(),
-    date: toLocalDate(movedAt, BRASILIA_TIME_ZONE),
-    // A statement is history, so a reschedule does not change it.
-    bookingDate: originalSlots?.[0]?.date ?? toLocalDate(startsAt, timeZone),
+    ...getMovementDates(row),
+    movedAt: row.movedAt.toISOString(),
   }));
 }

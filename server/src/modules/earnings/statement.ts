@@ -1,61 +1,105 @@
+import { Readable } from "node:stream";
+import { setImmediate } from "node:timers/promises";
+
 import {
+  addMonths,
   formatBrazilianDate,
+  formatTaxId,
   getMovementType,
-  type EarningsRow,
   type Language,
 } from "@meumocho/contracts";
-import { stringify } from "csv-stringify/sync";
 
-const STATEMENT_TEXT = {
-  "pt-BR": {
-    header: ["Data", "Tipo", "Consultório", "Dentista", "Data da reserva", "Reserva", "Valor (R$)"],
-    payment: "Repasse",
-    refund: "Reembolso",
-    refund_reversal: "Reembolso revertido",
-    chargeback: "Contestação",
-    chargeback_reversal: "Contestação revertida",
-    unassignedDate: "Em verificação",
-    deletedAccount: "Conta excluída",
-  },
-  en: {
-    header: ["Date", "Type", "Office", "Dentist", "Booking date", "Booking", "Amount (R$)"],
-    payment: "Payout",
-    refund: "Refund",
-    refund_reversal: "Refund reversed",
-    chargeback: "Chargeback",
-    chargeback_reversal: "Chargeback reversed",
-    unassignedDate: "Being checked",
-    deletedAccount: "Deleted account",
-  },
-};
+import type { Database } from "../../db/database";
+import { renderCsvHeader, renderCsvRecords, toAmountCell, toTextCell } from "./csv";
+import {
+  getMovementDates,
+  selectMovementRecords,
+  type MovementFilter,
+  type MovementRecord,
+} from "./movements";
+import { STATEMENT_TEXT } from "./statementText";
 
-/** Tested on the NFKC form, because spreadsheets also accept full-width signs. */
-const FORMULA_PATTERN = /^\s*[=+\-@]/;
-/** Digits that Excel would rewrite as a date, a time or another number: `1/2`, `10:30`, `007`. */
-const CONVERTED_NUMBER_PATTERN = /^(\d+([/:.e-]\d+)+|0\d+)$/i;
+/** The rows rendered in one turn of the event loop, during which other requests wait. */
+const ROWS_PER_CHUNK = 100;
 
-/** csv-stringify's `escape_formulas` would also escape the negative amounts, which are strings. */
-function toTextCell(text: string): string {
-  const needsEscape =
-    FORMULA_PATTERN.test(text.normalize("NFKC")) || CONVERTED_NUMBER_PATTERN.test(text);
-  return needsEscape ? `'${text}` : text;
+type StatementRow = MovementRecord & { ownerName: string | null; ownerTaxId: string | null };
+
+function listStatementRows(db: Database, filter: MovementFilter): Promise<StatementRow[]> {
+  // The owner is disclosed at confirmation, as on the receipt.
+  return selectMovementRecords(db, filter)
+    .leftJoin("receiptParties as parties", (join) =>
+      join.onRef("parties.paymentId", "=", "bookings.paymentId").on("confirmedAt", "is not", null),
+    )
+    .select(["ownerName", "ownerTaxId"])
+    .orderBy("movedAt")
+    .orderBy("kind")
+    .orderBy("position")
+    .orderBy("movements.id")
+    .execute();
 }
 
-/** Semicolons, decimal commas and a byte order mark, as Excel expects them in Brazil. */
-export function renderStatement(rows: EarningsRow[], language: Language): string {
+/** Reads one month at a time, so that a year needs no more memory than a month. */
+async function* generateCsv(
+  db: Database,
+  filter: MovementFilter,
+  header: string[],
+  toRecord: (row: StatementRow) => string[],
+): AsyncGenerator<string> {
+  yield renderCsvHeader(header);
+  for (let month = filter.firstMonth; month <= filter.lastMonth; month = addMonths(month, 1)) {
+    const rows = await listStatementRows(db, { ...filter, firstMonth: month, lastMonth: month });
+    for (let index = 0; index < rows.length; index += ROWS_PER_CHUNK) {
+      await setImmediate();
+      yield renderCsvRecords(rows.slice(index, index + ROWS_PER_CHUNK).map(toRecord));
+    }
+  }
+}
+
+function toEarningsRecord(row: StatementRow, language: Language): string[] {
   const text = STATEMENT_TEXT[language];
-  const records = rows.map((row) => [
-    formatBrazilianDate(row.date),
-    text[getMovementType(row)],
+  const { date, bookingDate } = getMovementDates(row);
+  return [
+    formatBrazilianDate(date),
+    row.kind === "payment" ? text.payout : text[getMovementType(row)],
     toTextCell(row.officeTitle),
     toTextCell(row.dentistName ?? text.deletedAccount),
-    row.unassignedSeriesId ? text.unassignedDate : formatBrazilianDate(row.bookingDate),
+    row.unassignedSeriesId ? text.unassignedDate : formatBrazilianDate(bookingDate),
     row.unassignedSeriesId ?? row.bookingId,
-    (row.amountCents / 100).toFixed(2).replace(".", ","),
-  ]);
-  return stringify([text.header, ...records], {
-    bom: true,
-    delimiter: ";",
-    record_delimiter: "windows",
-  });
+    toAmountCell(row.amountCents),
+  ];
+}
+
+function toExpenseRecord(row: StatementRow, language: Language): string[] {
+  const text = STATEMENT_TEXT[language];
+  const { date, bookingDate } = getMovementDates(row);
+  return [
+    formatBrazilianDate(date),
+    text[getMovementType(row)],
+    toTextCell(row.officeTitle),
+    row.confirmedAt ? toTextCell(row.ownerName ?? text.deletedAccount) : "",
+    row.ownerTaxId ? formatTaxId(row.ownerTaxId) : "",
+    row.unassignedSeriesId ? text.unassignedDate : formatBrazilianDate(bookingDate),
+    row.unassignedSeriesId ?? row.bookingId,
+    toAmountCell(row.amountCents),
+    toAmountCell(row.platformCents),
+    toAmountCell(row.amountCents + row.platformCents),
+  ];
+}
+
+export function streamEarningsStatement(
+  db: Database,
+  filter: MovementFilter,
+  language: Language,
+): Readable {
+  const header = STATEMENT_TEXT[language].earningsHeader;
+  return Readable.from(generateCsv(db, filter, header, (row) => toEarningsRecord(row, language)));
+}
+
+export function streamExpenseStatement(
+  db: Database,
+  filter: MovementFilter,
+  language: Language,
+): Readable {
+  const header = STATEMENT_TEXT[language].expensesHeader;
+  return Readable.from(generateCsv(db, filter, header, (row) => toExpenseRecord(row, language)));
 }

@@ -1,8 +1,9 @@
 import type { NotificationType } from "@meumocho/contracts";
 import pTimeout from "p-timeout";
 
+import type { PushMessage } from "../../adapters/pushSender";
 import type { QueueJob } from "../../jobs/types";
-import { selectNotifications } from "./notificationQueries";
+import { getLinkedSlot, selectNotifications, type NotificationRow } from "./notificationQueries";
 import {
   renderNotification,
   renderNotificationEmail,
@@ -41,6 +42,13 @@ export const notificationEmailJob: QueueJob<{ notificationId: string }> = {
   },
 };
 
+function buildPushData(row: NotificationRow): PushMessage["data"] {
+  const { bookingId, officeId } = row;
+  if (bookingId) return { bookingId };
+  const slot = getLinkedSlot(row);
+  return officeId && slot ? { officeId, ...slot } : {};
+}
+
 export const notificationPushJob: QueueJob<{ notificationId: string; sessionId: string }> = {
   name: "send-notification-push",
   async process({ clock, db, pushSender }, { notificationId, sessionId }) {
@@ -55,9 +63,8 @@ export const notificationPushJob: QueueJob<{ notificationId: string; sessionId: 
       .executeTakeFirst();
     if (!row || !pushSender) return;
 
-    const { pushId, platform, bookingId } = row;
-    const data = bookingId ? { bookingId } : {};
-    const message = { pushId, platform, ...renderNotification(row), data };
+    const { pushId, platform } = row;
+    const message = { pushId, platform, ...renderNotification(row), data: buildPushData(row) };
     const result = await pTimeout(pushSender.send(message), { milliseconds: PUSH_TIMEOUT_MS });
     if (result === "unregistered") {
       await db.deleteFrom("devices").where("pushId", "=", pushId).execute();

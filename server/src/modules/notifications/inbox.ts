@@ -5,7 +5,7 @@ import { z } from "zod";
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, toPage } from "../../http/paging";
 import { createNotFoundError } from "../../http/problem";
-import { selectNotifications } from "./notificationQueries";
+import { getLinkedSlot, selectNotifications } from "./notificationQueries";
 import { renderNotification } from "./renderNotification";
 
 const sequenceNumberSchema = z.int().positive();
@@ -28,6 +28,7 @@ export async function listNotifications(
     type: row.type,
     bookingId: row.bookingId,
     officeId: row.officeId,
+    slot: getLinkedSlot(row),
     ...renderNotification(row),
     readAt: row.readAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),

@@ -1,4 +1,4 @@
-import type { Language } from "@meumocho/contracts";
+import type { Language, Slot } from "@meumocho/contracts";
 import type { Selectable, SelectQueryBuilder } from "kysely";
 
 import type { Database } from "../../db/database";
@@ -8,6 +8,11 @@ import type { DB, Notifications } from "../../db/schema";
 export interface NotificationRow extends Selectable<Notifications> {
   language: Language;
   deviceTimeZone: string | null;
+}
+
+/** The slot that the app selects when the notification opens its office. */
+export function getLinkedSlot({ type, slots }: NotificationRow): Slot | undefined {
+  return type === "slot_available" ? slots[0] : undefined;
 }
 
 export function selectNotifications(

@@ -1,4 +1,8 @@
-import type { EndpointResponse, Endpoints } from "@meumocho/contracts";
+import {
+  SHARED_OFFICE_PATH_PREFIX,
+  type EndpointResponse,
+  type Endpoints,
+} from "@meumocho/contracts";
 
 import type { Config } from "../../config";
 
@@ -19,7 +23,12 @@ export function getAllowedOrigins(config: Config): string[] {
 export function buildAppleAppSiteAssociation(
   config: Config,
 ): EndpointResponse<Endpoints["getAppleAppSiteAssociation"]> {
-  return { webcredentials: { apps: [`${config.APPLE_TEAM_ID}.${APPLICATION_ID}`] } };
+  const appIds = [`${config.APPLE_TEAM_ID}.${APPLICATION_ID}`];
+  const components = [{ "/": `${SHARED_OFFICE_PATH_PREFIX}*` }];
+  return {
+    webcredentials: { apps: appIds },
+    applinks: { details: [{ appIDs: appIds, components }] },
+  };
 }
 
 export function buildAndroidAssetLinks(

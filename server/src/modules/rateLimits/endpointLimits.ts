@@ -26,9 +26,11 @@ const ENDPOINT_LIMITS = new Map<Endpoint, EndpointLimit>([
   // Documents and file conversions.
   [endpoints.getBookingReceipt, { maxHits: 100, ...DOCUMENT_PACING }],
   [endpoints.getEarningsStatement, { maxHits: 100, ...DOCUMENT_PACING }],
+  [endpoints.getExpenseStatement, { maxHits: 100, ...DOCUMENT_PACING }],
   [endpoints.exportAccount, { maxHits: 20, ...DOCUMENT_PACING }],
   [endpoints.uploadMedia, { maxHits: 200, concurrency: 4 }],
   [endpoints.uploadVideoThumbnail, { maxHits: 200, concurrency: 4 }],
+  [endpoints.getSharedOfficeCover, { maxHits: 300, concurrency: 1 }],
   // Password hashes.
   [endpoints.signUp, { maxHits: 300, concurrency: 2 }],
   [endpoints.logIn, { maxHits: 1000, concurrency: 2 }],
@@ -41,6 +43,7 @@ const ENDPOINT_LIMITS = new Map<Endpoint, EndpointLimit>([
   [endpoints.signUpWithPasskey, { maxHits: 300, concurrency: 4 }],
   [endpoints.requestPasswordResetCode, { maxHits: 300, concurrency: 4 }],
   [endpoints.submitAccountDeletionEmail, { maxHits: 300, concurrency: 4 }],
+  [endpoints.createSlotAlert, { maxHits: 100, concurrency: 4 }],
   [endpoints.reportCrash, { maxHits: 100, concurrency: 4 }],
   [endpoints.duplicateOffice, { maxHits: 200, concurrency: 4 }],
 ]);

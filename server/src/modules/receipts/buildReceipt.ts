@@ -1,5 +1,6 @@
 import {
   formatBrazilianDate,
+  formatCep,
   formatMoney,
   formatTaxId,
   PERIOD_HOURS,
@@ -16,6 +17,12 @@ import type { ReceiptPartiesRow } from "./receiptParties";
 import { RECEIPT_TEXT } from "./receiptText";
 import type { Receipt, ReceiptRow } from "./renderReceipt";
 
+/** The viewer's own view, with the slots that were paid for and the address in every status. */
+interface PaidBooking extends Omit<Booking, "slots" | "address"> {
+  slots: PricedSlot[];
+  address: NonNullable<Booking["address"]>;
+}
+
 function getRefundLabelKey({
   cause,
   status,
@@ -24,10 +31,18 @@ function getRefundLabelKey({
   return cause === "chargeback" ? "chargeback" : "refunded";
 }
 
-/** `booking` is the viewer's own view, with the slots that were paid for. `parties` is undefined if it is not paid. */
+function buildTaxIdRow(taxId: string | null): ReceiptRow {
+  return { label: taxId?.length === 11 ? "CPF" : "CNPJ", value: taxId && formatTaxId(taxId) };
+}
+
+function formatAddress({ street, number, complement, cep }: PaidBooking["address"]): string {
+  return [street, number, complement, cep && `CEP ${formatCep(cep)}`].filter(Boolean).join(", ");
+}
+
+/** `parties` is undefined if `booking` is not paid. */
 export function buildReceipt(
   config: Config,
-  booking: Omit<Booking, "slots"> & { slots: PricedSlot[] },
+  booking: PaidBooking,
   parties: ReceiptPartiesRow | undefined,
   language: Language,
 ): Receipt {
@@ -39,19 +54,21 @@ export function buildReceipt(
   }
 
   const { office } = booking;
-  const { payerName, payerTaxId: taxId, ownerName } = parties;
   const text = RECEIPT_TEXT[language];
   const paymentDate = formatBrazilianDate(toLocalDate(new Date(booking.paidAt), office.timeZone));
 
+  // The owner and the address are disclosed at confirmation, and stay after a cancellation.
+  const wasConfirmed = booking.confirmedAt !== null;
   const partyRows: ReceiptRow[] = [
-    { label: text.payer, value: payerName },
-    { label: taxId?.length === 11 ? "CPF" : "CNPJ", value: taxId && formatTaxId(taxId) },
-    // The owner's name is disclosed at confirmation, and stays after a cancellation.
-    { label: text.owner, value: booking.confirmedAt ? ownerName : null },
+    { label: text.payer, value: parties.payerName },
+    buildTaxIdRow(parties.payerTaxId),
+    { label: text.owner, value: wasConfirmed ? parties.ownerName : null },
+    buildTaxIdRow(wasConfirmed ? parties.ownerTaxId : null),
     {
       label: text.office,
       value: `${office.title}\n${office.neighbourhood}, ${office.city} - ${office.uf}`,
     },
+    { label: text.address, value: wasConfirmed ? formatAddress(booking.address) : null },
     { label: text.payment, value: `${text.methods[booking.method]}, ${paymentDate}` },
     { label: text.booking, value: booking.id },
   ];

@@ -20,11 +20,12 @@ export async function storeReceiptParties(
     .leftJoin("users as owners", (join) =>
       join.onRef("owners.id", "=", "offices.ownerId").on("owners.deletedAt", "is", null),
     )
-    .select(["payments.id", "payers.fullName", "payers.taxId", "owners.fullName as ownerName"])
+    .select(["payments.id", "payers.fullName", "payers.taxId"])
+    .select(["owners.fullName as ownerName", "owners.taxId as ownerTaxId"])
     .where("payments.id", "=", paymentId);
   await transaction
     .insertInto("receiptParties")
-    .columns(["paymentId", "payerName", "payerTaxId", "ownerName"])
+    .columns(["paymentId", "payerName", "payerTaxId", "ownerName", "ownerTaxId"])
     .expression(parties)
     .execute();
 }
@@ -55,7 +56,7 @@ export function listReceiptIdentities(
     .where("dentistId", "=", userId)
     .union(
       receipts
-        .select(({ lit }) => ["ownerName as fullName", lit(null).as("taxId")])
+        .select(["ownerName as fullName", "ownerTaxId as taxId"])
         .where("ownerId", "=", userId),
     )
     .orderBy("taxId")
@@ -71,7 +72,7 @@ export async function anonymizeReceipts(transaction: Transaction, userId: string
     .execute();
   await transaction
     .updateTable("receiptParties")
-    .set({ ownerName: null })
+    .set({ ownerName: null, ownerTaxId: null })
     .where("paymentId", "in", paymentIds.where("ownerId", "=", userId))
     .execute();
 }

@@ -136,6 +136,10 @@ export const englishTemplates: Templates = {
       title: "Chargeback reversed",
       body: `The bank closed the dispute, and the charge of ${amount} for ${office} (${dates}) stands.`,
     }),
+    slot_available: ({ office, dates }) => ({
+      title: "The period you wanted is available",
+      body: `You can now book ${office} (${dates}). It goes to whoever books first.`,
+    }),
     cancelled_by_refund: ({ office, dates, amount }) => ({
       title: "Booking cancelled",
       body: `The booking of ${office} (${dates}) was cancelled because ${amount ?? "its payment"} was refunded outside the app.`,

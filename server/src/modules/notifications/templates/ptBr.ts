@@ -137,6 +137,10 @@ export const portugueseTemplates: Templates = {
       title: "Contestação revertida",
       body: `O banco encerrou a contestação, e a cobrança de ${amount} referente a ${office} (${dates}) voltou a valer.`,
     }),
+    slot_available: ({ office, dates }) => ({
+      title: "O período que você queria vagou",
+      body: `Já dá para reservar ${office} (${dates}). O período fica com quem reservar primeiro.`,
+    }),
     cancelled_by_refund: ({ office, dates, amount }) => ({
       title: "Reserva cancelada",
       body: `A reserva de ${office} (${dates}) foi cancelada porque o ${amount ? `valor de ${amount}` : "pagamento"} foi reembolsado fora do app.`,
