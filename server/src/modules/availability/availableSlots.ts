@@ -1,8 +1,14 @@
-import { PERIODS, type Period, type Slot } from "@meumocho/contracts";
+import {
+  BASE_PERIODS,
+  BOOKING_WINDOW_DAYS,
+  PERIODS,
+  type Period,
+  type Slot,
+} from "@meumocho/contracts";
 import { sql, type RawBuilder, type SqlBool } from "kysely";
 
 import type { Database } from "../../db/database";
-import { getHolidayName } from "./holidays";
+import { getHolidayName, listHolidays } from "./holidays";
 
 /** True if the weekly schedule closes any base period of `prices.period` on `weekday`. */
 function isClosedBySchedule(weekday: RawBuilder<number>): RawBuilder<SqlBool> {
@@ -12,6 +18,52 @@ function isClosedBySchedule(weekday: RawBuilder<number>): RawBuilder<SqlBool> {
       then array[${prefix} || ':morning', ${prefix} || ':afternoon', ${prefix} || ':evening']
     else array[${prefix} || ':' || prices.period]
   end`;
+}
+
+function isClosedByHoliday(date: RawBuilder<string>, holidays: string[]): RawBuilder<SqlBool> {
+  return sql`(offices.closed_on_holidays and ${date} = any (${holidays}::date[]))`;
+}
+
+/** A subquery of the office's openings in `dateRange` that leave no part of `prices.period` closed. */
+function selectOpenedDates(
+  dateRange: RawBuilder<unknown>,
+  holidays: string[],
+): RawBuilder<{ date: string }> {
+  const weeklyPeriod = sql`date_part('isodow', openings.date) || ':' || parts.period`;
+  return sql`(
+    select openings.date
+    from openings
+    where openings.office_id = offices.id and openings.date between ${dateRange}
+      and not exists (
+        select from unnest(${BASE_PERIODS}::text[]) as parts (period)
+        where prices.period in (parts.period, 'full_day')
+          and parts.period <> all (openings.periods)
+          and (
+            ${isClosedByHoliday(sql`openings.date`, holidays)}
+            or ${weeklyPeriod} = any (offices.closed_weekly_periods)
+          )
+      )
+  )`;
+}
+
+function toDateRange(dates: string[]): RawBuilder<unknown> {
+  const sortedDates = dates.toSorted();
+  return sql`${sortedDates[0]} and ${sortedDates.at(-1)}`;
+}
+
+/**
+ * True if the `offices` row opens `prices.period` on `date`, which is one of `dates`. The openings
+ * are read only if the weekly schedule or a holiday closes the period.
+ */
+export function isOpenOnDate(date: RawBuilder<string>, dates: string[]): RawBuilder<SqlBool> {
+  const holidays = dates.filter((candidate) => getHolidayName(candidate) !== null);
+  return sql`(
+    not (
+      ${isClosedByHoliday(date, holidays)}
+      or ${isClosedBySchedule(sql`date_part('isodow', ${date})::integer`)}
+    )
+    or ${date} in ${selectOpenedDates(toDateRange(dates), holidays)}
+  )`;
 }
 
 /**
@@ -25,19 +77,16 @@ export function selectAvailableDates(
   dates: string[],
   ignoredBookingId?: string,
 ): RawBuilder<{ date: string }> {
-  const sortedDates = dates.toSorted();
-  const holidays = dates.filter((date) => getHolidayName(date) !== null);
   // With `offset 0` this stays a subquery, so `not in` reads an office's occupancies once and hashes them.
   return sql`(
     select days.date
     from unnest(${dates}::date[]) as days (date)
-    where not (offices.closed_on_holidays and days.date = any (${holidays}::date[]))
-      and not ${isClosedBySchedule(sql`date_part('isodow', days.date)::integer`)}
+    where ${isOpenOnDate(sql`days.date`, dates)}
       and (days.date, prices.period) not in (
         select occupancies.date, unnest(array[occupancies.period, 'full_day'])
         from slot_occupancies as occupancies
         where occupancies.office_id = offices.id
-          and occupancies.date between ${sortedDates[0]} and ${sortedDates.at(-1)}
+          and occupancies.date between ${toDateRange(dates)}
           ${ignoredBookingId ? sql`and booking_id is distinct from ${ignoredBookingId}` : sql``}
       )
     offset 0
@@ -51,6 +100,29 @@ export function isScheduled(): RawBuilder<SqlBool> {
   )`;
 }
 
+/** True if the weekly schedule, or an opening in the booking window, opens `prices.period`. */
+export function isOpenOnSomeDate(now: Date): RawBuilder<SqlBool> {
+  const today = sql`(${now}::timestamptz at time zone offices.time_zone)::date`;
+  const bookingWindow = sql`${today} + 1 and ${today} + ${sql.lit(BOOKING_WINDOW_DAYS)}`;
+  const holidays = listHolidays([now.getUTCFullYear(), now.getUTCFullYear() + 1]);
+  return sql`(${isScheduled()} or exists ${selectOpenedDates(bookingWindow, holidays)})`;
+}
+
+export function listAvailableSlots(
+  db: Database,
+  officeIds: string[],
+  dates: string[],
+  ignoredBookingId?: string,
+): Promise<(Slot & { officeId: string })[]> {
+  return db
+    .selectFrom("offices")
+    .innerJoin("periodPrices as prices", "prices.officeId", "offices.id")
+    .crossJoinLateral(selectAvailableDates(dates, ignoredBookingId).as("days"))
+    .select(["prices.officeId", "days.date", "prices.period"])
+    .where("offices.id", "in", officeIds)
+    .execute();
+}
+
 /** The office's available periods on each of `dates`, in the order of `PERIODS`. */
 export async function getAvailablePeriodsByDate(
   db: Database,
@@ -58,20 +130,14 @@ export async function getAvailablePeriodsByDate(
   dates: string[],
   ignoredBookingId?: string,
 ): Promise<Map<string, Period[]>> {
-  const slots = await db
-    .selectFrom("offices")
-    .innerJoin("periodPrices as prices", "prices.officeId", "offices.id")
-    .crossJoinLateral(selectAvailableDates(dates, ignoredBookingId).as("days"))
-    .select(["days.date", "prices.period"])
-    .where("offices.id", "=", officeId)
-    .execute();
+  const slots = await listAvailableSlots(db, [officeId], dates, ignoredBookingId);
   const slotKeys = new Set(slots.map(({ date, period }) => `${date} ${period}`));
   return new Map(
     dates.map((date) => [date, PERIODS.filter((period) => slotKeys.has(`${date} ${period}`))]),
   );
 }
 
-/** The elements of `slots` that are unpriced, occupied, or closed by the schedule or a holiday. */
+/** The elements of `slots` that are unpriced, occupied or closed. */
 export async function findUnavailableSlots(
   db: Database,
   officeId: string,

@@ -13,13 +13,20 @@ function buildHolidayNames(year: number): Map<string, string> {
   return new Map(holidays.map((holiday) => [toCalendarDate(holiday.date), holiday.name]));
 }
 
+function getHolidayNames(year: number): Map<string, string> {
+  const holidayNames = holidayNamesByYear.get(year) ?? buildHolidayNames(year);
+  holidayNamesByYear.set(year, holidayNames);
+  return holidayNames;
+}
+
 /**
  * National holidays are the nine of federal law, and Good Friday. Carnival and Corpus Christi are
  * optional days off (pontos facultativos): an owner who closes then blocks those dates.
  */
 export function getHolidayName(date: string): string | null {
-  const year = Number(date.slice(0, 4));
-  const holidayNames = holidayNamesByYear.get(year) ?? buildHolidayNames(year);
-  holidayNamesByYear.set(year, holidayNames);
-  return holidayNames.get(date) ?? null;
+  return getHolidayNames(Number(date.slice(0, 4))).get(date) ?? null;
+}
+
+export function listHolidays(years: number[]): string[] {
+  return years.flatMap((year) => [...getHolidayNames(year).keys()]);
 }

@@ -42,6 +42,7 @@ export const OFFICE_POLICIES = {
   cep: { visibleTo: "self", onDeletion: null, isCopied: true },
   lat: { visibleTo: "self", onDeletion: null, isCopied: true },
   lng: { visibleTo: "self", onDeletion: null, isCopied: true },
+  nickname: { visibleTo: "self", onDeletion: null, isCopied: false },
   closedWeeklyPeriods: { visibleTo: "self", onDeletion: KEEP, isCopied: true },
   closedOnHolidays: { visibleTo: "self", onDeletion: KEEP, isCopied: true },
   suspendedAt: { visibleTo: "self", onDeletion: KEEP, isCopied: false },
