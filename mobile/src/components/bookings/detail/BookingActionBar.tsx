@@ -47,8 +47,9 @@ export function BookingActionBar({ booking, actions }: BookingActionBarProps): R
       </ActionBar>
     );
   }
-  if (booking.viewerRole === "advertiser" || isActive(booking) || booking.isOwnerDeleted)
+  if (booking.viewerRole === "advertiser" || isActive(booking) || booking.isOwnerDeleted) {
     return null;
+  }
   return (
     <ActionBar>
       <Button
