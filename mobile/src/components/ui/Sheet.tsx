@@ -2,16 +2,18 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { createContext, useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
+import { useSinglePress } from "@/hooks/ui/useSinglePress";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { SPACING } from "@/tokens/metrics";
 
@@ -107,9 +109,20 @@ export function Sheet({ isOpen, isFullHeight = false, ...contentProps }: SheetPr
   );
 }
 
+// The library's own tap handler would close the sheet on the second tap of the double tap that opened it.
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { close } = useBottomSheet();
+  const handlePress = useSinglePress(close);
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+    >
+      <Pressable aria-hidden onPress={handlePress} className="flex-1" />
+    </BottomSheetBackdrop>
   );
 }
 
