@@ -88,14 +88,22 @@ describe("uploads", () => {
     expect(device.network.requests).not.toContainEqual(expect.stringMatching(UPLOAD_REQUEST));
   });
 
-  it("uploads the 20th item and refuses the 21st", async () => {
+  async function pickTwoItemsAfter19() {
     const { device } = await openMediaStep(server, 19);
     device.queuePickedMedia([{}, {}]);
-
     await pressControl("Library");
+  }
+
+  it("uploads the 20th item of a pick that exceeds the limit", async () => {
+    await pickTwoItemsAfter19();
 
     expect(await screen.findByRole("button", { name: "Photo 20 of 20" })).toBeOnTheScreen();
-    expect(screen.getByRole("alert")).toHaveTextContent(
+  });
+
+  it("refuses the 21st item", async () => {
+    await pickTwoItemsAfter19();
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(
       "1 file was not added: the limit is 20 photos and videos.",
     );
   });

@@ -24,15 +24,24 @@ async function searchNearMe() {
 }
 
 describe("Near me", () => {
-  it("replaces the city filter, and lists the nearest office first with distances", async () => {
+  it("lists the offices of every city, nearest first, in place of the city filter", async () => {
     await createOfficesInTwoCities(server);
     await openSearch(server);
     await applyFilters({ city: "Campinas" });
 
     await pressControl("Near me", "checkbox");
 
-    expect(await screen.findByText("84 km")).toBeOnTheScreen();
+    await waitUntilIdle();
     expect(getCardTitles()).toEqual(["Sala Paulista", "Sala Cambuí"]);
+  });
+
+  it("shows a distance of 84 km for Campinas", async () => {
+    await createOfficesInTwoCities(server);
+    await openSearch(server);
+
+    await pressControl("Near me", "checkbox");
+
+    expect(await screen.findByText("84 km")).toBeOnTheScreen();
   });
 
   it("writes neither the position nor a distance to storage", async () => {
@@ -95,13 +104,21 @@ describe("Near me", () => {
     expect(getCardTitles()).toEqual(["Sala Paulista"]);
   });
 
-  it("offers Settings on denial, and is hidden afterwards", async () => {
+  it("offers Settings on denial", async () => {
     await openSearch(server, { location: { promptAnswer: "denied" } });
 
     await pressControl("Near me", "checkbox");
     await pressControl("Open Settings");
 
     expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it("is hidden after a denial", async () => {
+    await openSearch(server, { location: { promptAnswer: "denied" } });
+
+    await pressControl("Near me", "checkbox");
+    await pressControl("Not now");
+
     expect(screen.queryByText("Near me")).not.toBeOnTheScreen();
   });
 
