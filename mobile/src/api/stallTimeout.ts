@@ -1,3 +1,5 @@
+import { timeoutManager } from "@tanstack/react-query";
+
 import type { UploadRequest } from "@/services/types";
 
 import { ApiError } from "./ApiError";
@@ -12,11 +14,11 @@ export async function sendWithStallTimeout<Result>(
   send: (request: UploadRequest) => Promise<Result>,
 ): Promise<Result> {
   const stall = new AbortController();
-  let timer = setTimeout(() => stall.abort(), PROGRESS_TIMEOUT_MS);
+  let timer = timeoutManager.setTimeout(() => stall.abort(), PROGRESS_TIMEOUT_MS);
 
   function handleProgress(fraction: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(
+    timeoutManager.clearTimeout(timer);
+    timer = timeoutManager.setTimeout(
       () => stall.abort(),
       fraction < 1 ? PROGRESS_TIMEOUT_MS : RESPONSE_TIMEOUT_MS,
     );
@@ -29,6 +31,6 @@ export async function sendWithStallTimeout<Result>(
   } catch (error) {
     throw stall.signal.aborted ? new ApiError("timeout") : error;
   } finally {
-    clearTimeout(timer);
+    timeoutManager.clearTimeout(timer);
   }
 }

@@ -17,7 +17,7 @@ for (const key of routeContext.keys()) routeContext(key);
 
 let runningApp: { device: FakeDevice; queryClient?: QueryClient } | null = null;
 
-// The query cache's garbage collection timers outlive an unmount by minutes.
+// The timers of query garbage collection and of stalled uploads outlive an unmount.
 const queryTimers = new Set<ReturnType<typeof setTimeout>>();
 timeoutManager.setTimeoutProvider({
   setTimeout(callback, delay) {
