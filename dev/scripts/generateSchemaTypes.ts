@@ -18,6 +18,7 @@ const COLUMN_TYPES = {
   "bookings.uf": "Uf",
   "email_codes.purpose": "EmailCodePurpose",
   "media.kind": '"photo" | "video"',
+  "notifications.agenda": "ReminderAgenda | null",
   "notifications.new_slots": "Slot[] | null",
   "notifications.slots": "Generated<Slot[]>",
   "notifications.status_reason": "BookingStatusReason | null",
@@ -32,7 +33,8 @@ const COLUMN_TYPES = {
   "refunds.status": 'RefundStatus | "owed" | "failed" | "reversed"',
   "reminders.type": "ReminderType",
   "reports.reason": "ReportReason",
-  "reports.resolution": '"dismissed" | "review_hidden" | "office_suspended" | null',
+  "reports.resolution":
+    '"dismissed" | "review_hidden" | "reply_hidden" | "office_suspended" | null',
   "security_notices.type": '"email_changed" | "password_changed"',
   "slot_alerts.period": "Period",
   "slot_occupancies.period": "BasePeriod",

@@ -4,6 +4,7 @@ import { accountRoutes } from "./modules/accounts/routes";
 import { authRoutes } from "./modules/auth/routes";
 import { availabilityRoutes } from "./modules/availability/routes";
 import { bookingRoutes } from "./modules/bookings/routes";
+import { calendarFeedRoutes } from "./modules/calendarFeeds/routes";
 import { checkoutRoutes } from "./modules/checkout/routes";
 import { diagnosticRoutes } from "./modules/diagnostics/routes";
 import { favouriteRoutes } from "./modules/favourites/routes";
@@ -12,6 +13,7 @@ import { receiptRoutes } from "./modules/receipts/routes";
 import { healthRoutes } from "./modules/health/routes";
 import { mediaRoutes } from "./modules/media/routes";
 import { officeRoutes } from "./modules/offices/routes";
+import { officeStatisticsRoutes } from "./modules/officeStatistics/routes";
 import { moderationRoutes } from "./modules/moderation/routes";
 import { notificationRoutes } from "./modules/notifications/routes";
 import { locationRoutes } from "./modules/locations/routes";
@@ -24,6 +26,7 @@ import { reviewRoutes } from "./modules/reviews/routes";
 import { searchRoutes } from "./modules/search/routes";
 import { sharingRoutes } from "./modules/sharing/routes";
 import { slotAlertRoutes } from "./modules/slotAlerts/routes";
+import { trustedDentistRoutes } from "./modules/trustedDentists/routes";
 import { userRoutes } from "./modules/users/routes";
 
 export const routes: Route[] = [
@@ -31,6 +34,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...availabilityRoutes,
   ...bookingRoutes,
+  ...calendarFeedRoutes,
   ...checkoutRoutes,
   ...diagnosticRoutes,
   ...favouriteRoutes,
@@ -39,6 +43,7 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...mediaRoutes,
   ...officeRoutes,
+  ...officeStatisticsRoutes,
   ...moderationRoutes,
   ...notificationRoutes,
   ...locationRoutes,
@@ -52,5 +57,6 @@ export const routes: Route[] = [
   ...searchRoutes,
   ...sharingRoutes,
   ...slotAlertRoutes,
+  ...trustedDentistRoutes,
   ...userRoutes,
 ];

@@ -130,6 +130,17 @@ export const bookingSchema = z.object({
   arrivalInstructions: z.string().nullable(),
   /** True once the owner has deleted their account, so the office cannot be booked again. */
   isOwnerDeleted: z.boolean(),
+  /** True if the viewer has blocked the other party. A block by the other party is never shown. */
+  isOtherPartyBlocked: z.boolean(),
+  /** The dentist's history with this owner, at all offices. Null for the dentist. */
+  dentistHistory: z
+    .object({
+      completedBookingCount: z.int(),
+      /** Whether any booking was ever confirmed, which `trustDentist` requires. */
+      hasConfirmedBooking: z.boolean(),
+      isTrusted: z.boolean(),
+    })
+    .nullable(),
   owner: partySchema,
   dentist: partySchema.extend({ cro: z.string().nullable(), croUf: ufSchema.nullable() }),
   review: z.object({ stars: z.int(), text: z.string().nullable() }).nullable(),

@@ -52,6 +52,8 @@ const earningsSchema = monthTotalsSchema.extend({
   currentMonth: z.string(),
   /** The six months that end with `month`, oldest first. */
   history: z.array(monthTotalsSchema),
+  /** The month's `netCents` by office, highest first. `name` is the nickname, or else the title. */
+  offices: z.array(z.object({ officeId: idSchema, name: z.string(), netCents: centsSchema })),
   /** The month's movements, latest first. The totals cover every page. */
   items: z.array(earningsRowSchema),
   nextCursor: z.string().nullable(),

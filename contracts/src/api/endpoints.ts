@@ -2,6 +2,7 @@ import { accountEndpoints } from "./accounts";
 import { authEndpoints } from "./auth";
 import { availabilityEndpoints } from "./availability";
 import { bookingEndpoints } from "./bookings";
+import { calendarFeedEndpoints } from "./calendarFeeds";
 import { checkoutEndpoints } from "./checkout";
 import { diagnosticEndpoints } from "./diagnostics";
 import { favouriteEndpoints } from "./favourites";
@@ -9,6 +10,7 @@ import { earningsEndpoints } from "./earnings";
 import { healthEndpoints } from "./health";
 import { mediaEndpoints } from "./media";
 import { officeEndpoints } from "./offices";
+import { officeStatisticsEndpoints } from "./officeStatistics";
 import { moderationEndpoints } from "./moderation";
 import { notificationEndpoints } from "./notifications";
 import { locationEndpoints } from "./locations";
@@ -21,6 +23,7 @@ import { reviewEndpoints } from "./reviews";
 import { searchEndpoints } from "./search";
 import { sharingEndpoints } from "./sharing";
 import { slotAlertEndpoints } from "./slotAlerts";
+import { trustedDentistEndpoints } from "./trustedDentists";
 import { userEndpoints } from "./users";
 
 /** Every call of the API, by operation name. */
@@ -29,6 +32,7 @@ export const endpoints = {
   ...authEndpoints,
   ...availabilityEndpoints,
   ...bookingEndpoints,
+  ...calendarFeedEndpoints,
   ...checkoutEndpoints,
   ...diagnosticEndpoints,
   ...favouriteEndpoints,
@@ -36,6 +40,7 @@ export const endpoints = {
   ...healthEndpoints,
   ...mediaEndpoints,
   ...officeEndpoints,
+  ...officeStatisticsEndpoints,
   ...moderationEndpoints,
   ...notificationEndpoints,
   ...locationEndpoints,
@@ -48,6 +53,7 @@ export const endpoints = {
   ...searchEndpoints,
   ...sharingEndpoints,
   ...slotAlertEndpoints,
+  ...trustedDentistEndpoints,
   ...userEndpoints,
 };
 

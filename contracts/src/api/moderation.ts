@@ -34,6 +34,8 @@ const userBlockSchema = z.object({
   officeTitle: z.string().nullable(),
   /** Set when the user was blocked as the author of a review, unless the account is deleted. */
   authorName: z.string().nullable(),
+  /** Set when the user was blocked as the dentist of a booking. */
+  dentistName: z.string().nullable(),
   createdAt: instantSchema,
 });
 
@@ -60,10 +62,19 @@ export const moderationEndpoints = {
     body: reportInputSchema,
     status: 204,
   },
+  reportReviewReply: {
+    method: "post",
+    path: "/reviews/:id/reply/report",
+    summary: "Report the owner's reply to a review to the operator",
+    access: "user",
+    params: idParamsSchema,
+    body: reportInputSchema,
+    status: 204,
+  },
   blockOfficeOwner: {
     method: "post",
     path: "/offices/:id/block-owner",
-    summary: "Hide the offices and reviews of an office's owner from the user",
+    summary: "Block an office's owner: hide their content and stop new bookings with them",
     access: "user",
     params: idParamsSchema,
     status: 204,
@@ -71,7 +82,15 @@ export const moderationEndpoints = {
   blockReviewAuthor: {
     method: "post",
     path: "/reviews/:id/block-author",
-    summary: "Hide the offices and reviews of a review's author from the user",
+    summary: "Block a review's author: hide their content and stop new bookings with them",
+    access: "user",
+    params: idParamsSchema,
+    status: 204,
+  },
+  blockDentist: {
+    method: "post",
+    path: "/bookings/:id/block-dentist",
+    summary: "Block a booking's dentist, as its owner: stop new bookings with them",
     access: "user",
     params: idParamsSchema,
     status: 204,

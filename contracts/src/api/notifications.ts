@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { createLineField } from "../input/fields";
+import type { Period } from "../rules/periods";
 import {
   createPageSchema,
   idParamsSchema,
@@ -16,11 +17,15 @@ const REMINDER_TYPES = ["response_reminder", "booking_reminder", "review_reminde
 export const NOTIFICATION_TYPES = [
   // To the owner.
   "booking_requested",
+  "booking_auto_accepted",
   "request_missed",
   "cancelled_by_dentist",
   "reschedule_requested",
   "reschedule_withdrawn",
   "reschedule_missed",
+  "reschedule_auto_accepted",
+  "review_received",
+  "agenda_reminder",
   "payout_account_restricted",
   "payout_refunded",
   "payout_charged_back",
@@ -51,6 +56,22 @@ export const NOTIFICATION_TYPES = [
 
 export type ReminderType = (typeof REMINDER_TYPES)[number];
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+/** One dentist's periods at one office on one date. */
+export interface ReminderVisit {
+  dentistId: string;
+  /** Null once the dentist has deleted their account. */
+  dentistName: string | null;
+  officeName: string;
+  periods: Period[];
+}
+
+/** The values that an `agenda_reminder` stores. */
+export interface ReminderAgenda {
+  date: string;
+  visits: ReminderVisit[];
+  omittedVisitCount: number;
+}
 
 const notificationSchema = z.object({
   id: idSchema,

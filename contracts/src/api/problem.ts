@@ -64,6 +64,7 @@ export const PROBLEM_STATUS = {
   booking_not_completed: 409,
   already_reviewed: 409,
   review_window_closed: 409,
+  reply_hidden: 409,
   own_content: 403,
   favourite_limit_reached: 422,
   slot_alert_limit_reached: 422,

@@ -17,6 +17,13 @@ export const reviewInputSchema = z.object({
   text: allowBlank(createTextField(MAX_REVIEW_LENGTH)).optional(),
 });
 
+export const reviewReplyInputSchema = z.object({
+  text: createTextField(MAX_REVIEW_LENGTH).min(1),
+});
+
+/** `createdAt` is the time of the first version. */
+const reviewReplySchema = z.object({ text: z.string(), createdAt: instantSchema });
+
 /** A review as its author sees it. */
 const reviewSchema = z.object({
   id: idSchema,
@@ -34,10 +41,15 @@ const officeReviewSchema = reviewSchema.omit({ bookingId: true, authorId: true }
   authorName: z.string().nullable(),
   /** True when the viewer wrote it, and so can neither report it nor block its author. */
   isOwn: z.boolean(),
+  /** The reply of the office's owner. Null if it is hidden, or if the viewer has blocked the owner. */
+  reply: reviewReplySchema.nullable(),
+  /** True only for the author of a reply that the operator has hidden. */
+  isOwnReplyHidden: z.boolean(),
 });
 
 export type ReviewInput = z.output<typeof reviewInputSchema>;
 export type Review = z.output<typeof reviewSchema>;
+export type ReviewReply = z.output<typeof reviewReplySchema>;
 export type OfficeReview = z.output<typeof officeReviewSchema>;
 
 export const reviewEndpoints = {
@@ -60,5 +72,15 @@ export const reviewEndpoints = {
     query: pageQuerySchema,
     status: 200,
     response: createPageSchema(officeReviewSchema),
+  },
+  replyToReview: {
+    method: "put",
+    path: "/reviews/:id/reply",
+    summary: "Post or edit the public reply to a review, as the office's owner",
+    access: "user",
+    params: idParamsSchema,
+    body: reviewReplyInputSchema,
+    status: 200,
+    response: reviewReplySchema,
   },
 } as const satisfies EndpointTable;

@@ -13,6 +13,8 @@ function migrateBooking(booking: Partial<Booking>): object {
     refunds: status && amountCents ? [{ cause: "unknown", status, amountCents }] : [],
     unassignedRefundCents: 0,
     isOwnerDeleted: false,
+    isOtherPartyBlocked: false,
+    dentistHistory: null,
     rescheduleRequest: null,
     ...booking,
   };
@@ -70,7 +72,9 @@ function migrateData(queryKey: QueryKey, data: unknown): unknown {
   if (hasPrefix(bookings.allDetails)) return migrateBookingDetail(data as BookingDetail);
   if (hasPrefix(bookings.allSeries)) return migrateSeries(data as BookingSeries);
   if (hasPrefix(bookings.allLists)) return migrateList(data, migrateBooking);
-  if (hasPrefix(bookings.earnings({}))) return migrateList(data, migrateEarningsRow);
+  if (hasPrefix(bookings.earnings({}))) {
+    return migrateList(data, migrateEarningsRow, { offices: [] });
+  }
   if (hasPrefix(notifications.inboxes)) return migrateList(data, migrateNotification);
   if (hasPrefix(offices.favourites)) return migrateList(data, migrateFavourite);
   if (hasPrefix(offices.searches)) {

@@ -165,6 +165,7 @@ describe("the schema", () => {
 
     expect(rows.map(({ name }) => name).sort()).toEqual([
       "bookings",
+      "calendar_feeds",
       "devices",
       "email_codes",
       "favourites",
@@ -174,11 +175,13 @@ describe("the schema", () => {
       "payments",
       "refunds",
       "reports",
+      "review_replies",
       "reviews",
       "security_notices",
       "sessions",
       "slot_alerts",
       "terms_acceptances",
+      "trusted_dentists",
       "user_blocks",
     ]);
   });

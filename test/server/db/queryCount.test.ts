@@ -32,6 +32,7 @@ async function seedFullLists() {
          insert into user_blocks (blocker_id, blocked_id, created_at)
          select $1, id, now() from new_users
        ),
+       new_trust as (insert into trusted_dentists select $1, id, now() from new_users),
        new_passkeys as (
          insert into passkeys (user_id, credential_id, public_key, signature_count, created_at)
          select $1, n, '', 0, now() from generate_series(1, 20) as n

@@ -33,6 +33,7 @@ describe("blocking an office's owner", () => {
       id: expect.not.stringContaining(owner.id),
       officeTitle: "Consultório na Paulista",
       authorName: null,
+      dentistName: null,
       createdAt: "2027-03-01T15:00:00.000Z",
     });
   });

@@ -24,6 +24,8 @@ describe("GET /offices/:id/reviews", () => {
         text: "Boa.",
         authorName: "Ana S.",
         isOwn: false,
+        reply: null,
+        isOwnReplyHidden: false,
         createdAt: review.createdAt,
       },
     ]);

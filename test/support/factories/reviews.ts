@@ -12,3 +12,15 @@ export async function createReviewedBooking(
   );
   return { ...context, review };
 }
+
+/** `createReviewedBooking`, after which the owner replies with `replyText`. */
+export async function createRepliedReview(
+  server,
+  { replyText = "Volte sempre!", ...options } = {},
+) {
+  const context = await createReviewedBooking(server, options);
+  await getSuccessBody(
+    context.owner.put(`/reviews/${context.review.id}/reply`, { text: replyText }),
+  );
+  return context;
+}

@@ -1,6 +1,7 @@
 import { getSuccessBody } from "../factories/apiClient";
 import { createCompletedBooking, getFutureDate } from "../factories/bookings";
 import { createDraftOffice, createPublishedOffice, uploadPhotos } from "../factories/offices";
+import { createRepliedReview } from "../factories/reviews";
 import { createSlotAlert } from "../factories/slotAlerts";
 import { createOwner, PASSWORD } from "../factories/users";
 import { addPasskey } from "./passkeys";
@@ -38,7 +39,9 @@ async function actAsOwner(server, owner) {
   const { office } = await createPublishedOffice(server, { owner, ...texts });
   const days = [{ date: await getFutureDate(server, 30), periods: ["morning"] }];
   await getSuccessBody(owner.put(`/offices/${office.id}/blocks`, { days }));
-  const parties = await createCompletedBooking(server, { owner, office });
+  const parties = await createRepliedReview(server, { owner, office, replyText: SIGNED_TEXT });
+  await getSuccessBody(owner.put(`/me/trusted-dentists/${parties.dentist.id}`));
+  await getSuccessBody(owner.post("/me/calendar-feed"));
   await getSuccessBody(parties.dentist.post(`/offices/${office.id}/block-owner`));
   return parties;
 }

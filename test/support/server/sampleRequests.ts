@@ -5,7 +5,7 @@ import { createAuthenticator } from "../../fakes/authenticator";
 import { getSuccessBody } from "../factories/apiClient";
 import { createRequestedSeries } from "../factories/bookings";
 import { buildOfficeBody } from "../factories/offices";
-import { createReviewedBooking } from "../factories/reviews";
+import { createRepliedReview } from "../factories/reviews";
 import { createSlotAlert } from "../factories/slotAlerts";
 import {
   PASSWORD,
@@ -22,7 +22,7 @@ const BOTH_ROLES = { roles: ["dentist", "advertiser"], cro: "123456", croUf: "SP
 export async function createSampleResources(server) {
   const owner = await createOwner(server, BOTH_ROLES);
   const dentist = await createDentist(server, BOTH_ROLES);
-  const { office, review } = await createReviewedBooking(server, { owner, dentist });
+  const { office, review } = await createRepliedReview(server, { owner, dentist });
   const { series } = await createRequestedSeries(server, { owner, dentist, office });
   for (const user of [owner, dentist]) {
     await getSuccessBody(user.post("/auth/reauthenticate", { password: PASSWORD }));
@@ -52,6 +52,7 @@ export async function createSampleResources(server) {
       "notifications/:id": await getFirstId("/notifications"),
       "user-blocks/:id": await getFirstId("/me/user-blocks"),
       "slot-alerts/:id": slotAlert.id,
+      "trusted-dentists/:dentistId": dentist.id,
       "roles/:role": "advertiser",
       "passkeys/:id": (await addPasskey(dentist)).id,
     },
@@ -77,6 +78,7 @@ function buildFieldValues({ office }) {
     isEmailEnabled: true,
     areRemindersEnabled: true,
     refreshToken: "family.secret",
+    token: "unknown",
     code: "12345678",
     credential: createAuthenticator().createAssertion({ challenge: "Y2hhbGxlbmdl" }),
     deviceName: "iPhone",

@@ -1,6 +1,7 @@
 import type { Transaction } from "../../db/database";
 import type { JobQueue } from "../../jobs/jobQueue";
 import { deleteOfficeMedia } from "../media/editMedia";
+import { anonymizeAgendaReminders } from "../notifications/agendaReminder";
 import { ANONYMOUS_OFFICE_TITLE, ERASED_OFFICE_VALUES } from "../offices/officeColumns";
 import { ERASED_USER_VALUES } from "../users/userColumns";
 import { updateUserRow } from "../users/userRows";
@@ -42,6 +43,7 @@ export async function deletePrivateRows(transaction: Transaction, userId: string
     "emailCodes",
     "securityNotices",
     "favourites",
+    "calendarFeeds",
     // Before `notifications`, so that an alert that is being sent has committed its own.
     "slotAlerts",
     "notifications",
@@ -52,6 +54,10 @@ export async function deletePrivateRows(transaction: Transaction, userId: string
   await transaction
     .deleteFrom("userBlocks")
     .where(({ or }) => or({ blockerId: userId, blockedId: userId }))
+    .execute();
+  await transaction
+    .deleteFrom("trustedDentists")
+    .where(({ or }) => or({ ownerId: userId, dentistId: userId }))
     .execute();
 }
 
@@ -71,5 +77,7 @@ export async function anonymizeUser(
     .set({ text: null })
     .where("reporterId", "=", userId)
     .execute();
+  await transaction.deleteFrom("reviewReplies").where("authorId", "=", userId).execute();
+  await anonymizeAgendaReminders(transaction, userId);
   await updateUserRow(transaction, userId, { ...ERASED_USER_VALUES, deletedAt: now });
 }

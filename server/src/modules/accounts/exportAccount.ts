@@ -41,6 +41,11 @@ async function exportAccess(db: Database, userId: string): Promise<ExportSection
       .select(["type", "email"])
       .where("userId", "=", userId)
       .execute(),
+    calendarFeeds: await db
+      .selectFrom("calendarFeeds")
+      .select("createdAt")
+      .where("userId", "=", userId)
+      .execute(),
     devices: await db
       .selectFrom("devices")
       .select(["pushId", "platform", "registeredAt"])
@@ -82,6 +87,16 @@ async function exportActivity(db: Database, userId: string): Promise<ExportSecti
       .select(["id", "bookingId", "officeId", "stars", "text", "createdAt", "hiddenAt"])
       .where("authorId", "=", userId)
       .execute(),
+    reviewReplies: await db
+      .selectFrom("reviewReplies")
+      .select(["reviewId", "text", "createdAt", "hiddenAt"])
+      .where("authorId", "=", userId)
+      .execute(),
+    trustedDentists: await db
+      .selectFrom("trustedDentists")
+      .select(["dentistId", "createdAt"])
+      .where("ownerId", "=", userId)
+      .execute(),
     reports: await db
       .selectFrom("reports")
       .select(["officeId", "reviewId", "reason", "text", "createdAt"])
@@ -100,7 +115,7 @@ async function exportActivity(db: Database, userId: string): Promise<ExportSecti
     // Without blockedId, which would identify the author of a review.
     userBlocks: await db
       .selectFrom("userBlocks")
-      .select(["id", "officeTitle", "createdAt"])
+      .select(["id", "officeTitle", "bookingId", "createdAt"])
       .where("blockerId", "=", userId)
       .execute(),
   };

@@ -8,6 +8,7 @@ import {
 
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, createValidationError } from "../../http/problem";
+import { hasBlockWithOwner } from "../userBlocks/blockConditions";
 import { getAvailablePeriodsByDate } from "./availableSlots";
 import { DEFAULT_TIME_ZONE, getBookingWindow } from "./bookingWindow";
 import { listOccupiedDates } from "./occupiedDates";
@@ -24,6 +25,7 @@ export async function getAvailability(
     .selectFrom("offices")
     .innerJoin("users", "users.id", "offices.ownerId")
     .select(["offices.ownerId", "offices.status", "offices.timeZone", "users.payoutAccountStatus"])
+    .select(hasBlockWithOwner(viewerId).as("hasUserBlock"))
     .where("offices.id", "=", officeId)
     .executeTakeFirst();
   if (!office) throw createNotFoundError("office", officeId);
@@ -38,7 +40,10 @@ export async function getAvailability(
     ]);
   }
 
-  const isBookable = office.status === "published" && office.payoutAccountStatus === "verified";
+  const isBookable =
+    office.status === "published" &&
+    office.payoutAccountStatus === "verified" &&
+    !office.hasUserBlock;
   const dates = listDates(startDate, endDate);
   const datesInWindow = dates.filter((date) => date >= window.firstDate && date <= window.lastDate);
   const bookableDates = isBookable || isOwner ? datesInWindow : [];

@@ -28,6 +28,7 @@ export async function applyTransition(
   transaction: Transaction,
   bookings: BookingRow[],
   event: BookingEventType,
+  { shouldNotify } = { shouldNotify: true },
 ): Promise<{ refundCents: number }> {
   const [firstBooking] = bookings;
   if (!firstBooking) return { refundCents: 0 };
@@ -71,7 +72,7 @@ export async function applyTransition(
 
   for (const role of ROLES) {
     const type = transition.notify?.[role];
-    if (!type) continue;
+    if (!type || !shouldNotify) continue;
     const userId = role === "dentist" ? dentistId : ownerId;
     await createBookingNotification(dependencies, transaction, {
       type,

@@ -1,5 +1,5 @@
 import type { Booking, BookingSlot } from "@meumocho/contracts";
-import type { SelectQueryBuilder } from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 
 import type { Database } from "../../db/database";
@@ -29,10 +29,33 @@ export interface BookingRecord extends BookingRow {
   /** Null once the account is deleted. */
   owner: Booking["owner"] | null;
   dentist: Booking["dentist"] | null;
+  dentistHistory: Booking["dentistHistory"];
+  /** Those of `ownerId` and `dentistId` who have blocked the other. */
+  blockerIds: string[];
   review: Booking["review"];
   arrivalInstructions: string | null;
   cover: Cover | null;
 }
+
+const DENTIST_HISTORY = sql<Booking["dentistHistory"]>`(
+  select json_build_object(
+    'completedBookingCount', count(*) filter (where history.status = 'completed'),
+    'hasConfirmedBooking', count(*) > 0,
+    'isTrusted', exists (
+      select from trusted_dentists as trust
+      where (trust.owner_id, trust.dentist_id) = (bookings.owner_id, bookings.dentist_id)
+    )
+  )
+  from bookings as history
+  where (history.owner_id, history.dentist_id) = (bookings.owner_id, bookings.dentist_id)
+    and history.confirmed_at is not null
+)`;
+
+const BLOCKER_IDS = sql<string[]>`array(
+  select blocker_id from user_blocks
+  where blocker_id in (bookings.owner_id, bookings.dentist_id)
+    and blocked_id in (bookings.owner_id, bookings.dentist_id)
+)`;
 
 export function selectBookingRecords(
   db: Database,
@@ -76,6 +99,8 @@ export function selectBookingRecords(
           .whereRef("users.id", "=", "bookings.dentistId")
           .where("deletedAt", "is", null),
       ).as("dentist"),
+      DENTIST_HISTORY.as("dentistHistory"),
+      BLOCKER_IDS.as("blockerIds"),
       jsonObjectFrom(
         selectFrom("reviews").select(["stars", "text"]).whereRef("bookingId", "=", "bookings.id"),
       ).as("review"),

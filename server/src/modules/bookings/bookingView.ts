@@ -118,6 +118,8 @@ export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Boo
       ...toCoverFields(record.cover, viewer.origin),
     },
     isOwnerDeleted: record.owner === null,
+    isOtherPartyBlocked: record.blockerIds.includes(viewer.user.id),
+    dentistHistory: viewerRole === "advertiser" ? record.dentistHistory : null,
     review: record.review,
     ...selectPrivateFields(record, viewerRole),
   };

@@ -8,13 +8,14 @@ import {
   type Slot,
 } from "@meumocho/contracts";
 
-import type { Transaction } from "../../db/database";
+import type { Database, Transaction } from "../../db/database";
 import { toJsonb } from "../../db/json";
 import type { Dependencies } from "../../dependencies";
 import { HOUR_MS } from "../../time/durations";
 import { holdRescheduleSlots, releaseRescheduleHolds } from "../availability/occupancies";
 import { getSlotTimes } from "../availability/slotTimes";
 import { createBookingNotification } from "../notifications/createBookingNotification";
+import { isTrusted } from "../trustedDentists/trustedDentists";
 import {
   insertBookingEvents,
   listBookingSlots,
@@ -24,6 +25,7 @@ import {
   type ReschedulingBookingRow,
 } from "./bookingRows";
 import { moveBooking } from "./moveBooking";
+import { getBookingRefundDeadline } from "./refundRules";
 
 type RescheduleEvent = Extract<BookingEventType, `reschedule_${string}`>;
 export type RescheduleOutcome = Exclude<RescheduleEvent, "reschedule_requested">;
@@ -32,6 +34,10 @@ const NOTIFICATIONS: Record<RescheduleEvent, Partial<Record<Role, NotificationTy
   reschedule_requested: { advertiser: "reschedule_requested" },
   reschedule_withdrawn: { advertiser: "reschedule_withdrawn" },
   reschedule_accepted: { dentist: "reschedule_accepted" },
+  reschedule_auto_accepted: {
+    dentist: "reschedule_accepted",
+    advertiser: "reschedule_auto_accepted",
+  },
   reschedule_declined: { dentist: "reschedule_declined" },
   reschedule_timed_out: { dentist: "reschedule_timed_out", advertiser: "reschedule_missed" },
 };
@@ -42,6 +48,7 @@ async function recordRescheduleEvent(
   transaction: Transaction,
   booking: ReschedulingBookingRow,
   event: RescheduleEvent,
+  { shouldNotify } = { shouldNotify: true },
 ): Promise<void> {
   const bookedSlots = await listBookingSlots(transaction, booking.id);
   const oldSlots = bookedSlots.map(({ date, period }) => ({ date, period }));
@@ -57,7 +64,7 @@ async function recordRescheduleEvent(
 
   for (const role of ROLES) {
     const type = NOTIFICATIONS[event][role];
-    if (!type) continue;
+    if (!type || !shouldNotify) continue;
     await createBookingNotification(dependencies, transaction, {
       type,
       userId: role === "dentist" ? booking.dentistId : booking.ownerId,
@@ -66,6 +73,15 @@ async function recordRescheduleEvent(
       deadlineAt: booking.rescheduleExpiresAt,
     });
   }
+}
+
+/** True if a request made at `now` is accepted at once, unless its slots cost more than was paid. */
+export async function canRescheduleImmediately(
+  db: Database,
+  booking: BookingRow,
+  now: Date,
+): Promise<boolean> {
+  return now < getBookingRefundDeadline(booking) && (await isTrusted(db, booking));
 }
 
 /** `slots` are in chronological order, and the caller has checked that they are available. */
@@ -88,14 +104,24 @@ export async function openRescheduleRequest(
     rescheduleExpiresAt: new Date(expiresAtMs),
   };
 
+  const isAutoAccepted =
+    subtotalCents <= booking.subtotalCents &&
+    (await canRescheduleImmediately(transaction, booking, now));
+
   await holdRescheduleSlots(transaction, booking.officeId, booking.id, slots);
   await updateBookings(transaction, [booking], { ...request, rescheduleSlots: toJsonb(slots) });
-  await recordRescheduleEvent(
-    dependencies,
-    transaction,
-    { ...booking, ...request },
-    "reschedule_requested",
-  );
+  const updatedBooking = { ...booking, ...request };
+  await recordRescheduleEvent(dependencies, transaction, updatedBooking, "reschedule_requested", {
+    shouldNotify: !isAutoAccepted,
+  });
+  if (isAutoAccepted) {
+    await closeRescheduleRequest(
+      dependencies,
+      transaction,
+      updatedBooking,
+      "reschedule_auto_accepted",
+    );
+  }
 }
 
 export async function closeRescheduleRequest(
@@ -106,7 +132,7 @@ export async function closeRescheduleRequest(
 ): Promise<void> {
   await recordRescheduleEvent(dependencies, transaction, booking, outcome);
   await updateBookings(transaction, [booking], NO_RESCHEDULE_REQUEST);
-  if (outcome === "reschedule_accepted") {
+  if (outcome === "reschedule_accepted" || outcome === "reschedule_auto_accepted") {
     await moveBooking(transaction, booking, dependencies.clock.now());
   } else {
     await releaseRescheduleHolds(transaction, booking.id);

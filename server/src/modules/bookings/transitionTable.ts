@@ -97,6 +97,13 @@ const TRANSITIONS: Transition[] = [
   },
   {
     from: "requested",
+    event: "auto_accepted",
+    to: "confirmed",
+    notify: { dentist: "booking_confirmed", advertiser: "booking_auto_accepted" },
+    reminders: ["booking_reminder", "review_reminder"],
+  },
+  {
+    from: "requested",
     event: "owner_declined",
     to: "declined",
     statusReason: "owner_declined",

@@ -5,6 +5,7 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Database } from "../../db/database";
 import { ProblemError } from "../../http/problem";
 import type { BookingRow } from "../bookings/bookingRows";
+import { hasBlockWithOwner } from "../userBlocks/blockConditions";
 
 const COPIED_COLUMNS = [
   "street",
@@ -62,13 +63,11 @@ export async function getBookableOffice(
     .where("offices.id", "=", officeId)
     .where("status", "=", "published")
     .where("payoutAccountStatus", "=", "verified")
+    .where(({ not }) => not(hasBlockWithOwner(dentistId)))
     .$narrowType<Record<RequiredColumn, NotNull>>()
     .executeTakeFirst();
   if (!row) {
-    throw new ProblemError(
-      "office_unavailable",
-      `Office ${officeId} is not published, or its owner is not verified`,
-    );
+    throw new ProblemError("office_unavailable", `Office ${officeId} is not bookable`);
   }
   const { id, ownerId, payoutAccountId, prices, ...snapshot } = row;
   if (ownerId === dentistId) {

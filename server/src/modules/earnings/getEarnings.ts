@@ -8,6 +8,7 @@ import {
 } from "@meumocho/contracts";
 import { sql } from "kysely";
 
+import type { Database } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
 import {
@@ -15,9 +16,33 @@ import {
   getCurrentMonth,
   listEarningsRows,
   selectMovements,
+  type MovementFilter,
 } from "./movements";
 
 const HISTORY_MONTH_COUNT = 6;
+
+/** Includes the offices without a movement, except drafts. */
+function listOfficeTotals(
+  db: Database,
+  filter: MovementFilter & { ownerId: string },
+): Promise<Earnings["offices"]> {
+  const sums = selectMovements(db, filter)
+    .select(({ fn }) => ["officeId", fn.sum<number>("amountCents").as("cents")])
+    .groupBy("officeId");
+  const query = db
+    .selectFrom("offices")
+    .leftJoin(sums.as("sums"), "sums.officeId", "offices.id")
+    .select(({ fn, lit }) => [
+      "id as officeId",
+      fn.coalesce("nickname", "title").as("name"),
+      fn.coalesce("cents", lit(0)).as("netCents"),
+    ])
+    .where("ownerId", "=", filter.ownerId)
+    .where("status", "<>", "draft")
+    .orderBy("netCents", "desc")
+    .orderBy("name");
+  return (filter.officeId ? query.where("id", "=", filter.officeId) : query).execute();
+}
 
 export async function getEarnings(
   { clock, db }: Dependencies,
@@ -55,6 +80,7 @@ export async function getEarnings(
     history: Array.from({ length: HISTORY_MONTH_COUNT }, (_, index) =>
       getMonthTotals(addMonths(firstMonth, index)),
     ),
+    offices: await listOfficeTotals(db, filter),
     ...toPage(rows, limit, (row) => [row.movedAt, row.id]),
   };
 }

@@ -6,18 +6,13 @@ import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
 import { createNotFoundError } from "../../http/problem";
 import { assertRowQuota } from "../rateLimits/rowQuota";
-import { isScheduled } from "../availability/availableSlots";
-import {
-  isOwnerUnblocked,
-  selectCardColumns,
-  selectLowestPrice,
-  toCard,
-  type CardRow,
-} from "../search/officeCards";
+import { isOpenOnSomeDate } from "../availability/availableSlots";
+import { selectCardColumns, selectLowestPrice, toCard, type CardRow } from "../search/officeCards";
+import { hasBlockWithOwner, isOwnerBlockedBy } from "../userBlocks/blockConditions";
 
 /** Keeps an office that is paused, but not one that is suspended or whose owner is deleted or blocked. */
 export async function listFavourites(
-  { db }: Dependencies,
+  { clock, db }: Dependencies,
   userId: string,
   { cursor, limit }: PageQuery,
   origin: string,
@@ -28,13 +23,13 @@ export async function listFavourites(
       ${selectCardColumns(userId)},
       favourites.created_at as added_at,
       offices.status = 'published' and owners.payout_account_status is not distinct from 'verified'
-        and lowest_price.period is not null as is_bookable
+        and lowest_price.period is not null and not ${hasBlockWithOwner(userId)} as is_bookable
     from favourites
     join offices on offices.id = favourites.office_id
     join users as owners on owners.id = offices.owner_id
-    left join lateral ${selectLowestPrice(isScheduled())} as lowest_price on true
+    left join lateral ${selectLowestPrice(isOpenOnSomeDate(clock.now()))} as lowest_price on true
     where favourites.user_id = ${userId}
-      and offices.suspended_at is null and owners.deleted_at is null and ${isOwnerUnblocked(userId)}
+      and offices.suspended_at is null and owners.deleted_at is null and not ${isOwnerBlockedBy(userId)}
       ${lastKey ? sql`and (favourites.created_at, favourites.office_id) < (${sql.join(lastKey)})` : sql``}
     order by favourites.created_at desc, favourites.office_id desc
     limit ${limit + 1}`.execute(db);

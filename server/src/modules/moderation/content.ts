@@ -3,14 +3,15 @@ import { createNotFoundError, ProblemError } from "../../http/problem";
 import { getVisibleOffice } from "../reviews/visibleOffice";
 
 export interface ContentReference {
-  kind: "office" | "review";
+  kind: "office" | "review" | "reply";
+  /** A reply has the id of its review. */
   id: string;
 }
 
 interface Content {
   authorId: string;
   officeId: string;
-  /** Only a review has it. */
+  /** Only a review and a reply have it. */
   reviewId?: string;
   /** Only an office has it. */
   officeTitle?: string;
@@ -25,15 +26,24 @@ async function getVisibleContent(
     const { ownerId, title } = await getVisibleOffice(db, userId, id);
     return { authorId: ownerId, officeId: id, officeTitle: title };
   }
-  return db
+  const review = await db
     .selectFrom("reviews")
     .select(["authorId", "officeId", "id as reviewId"])
     .where("id", "=", id)
     .where("hiddenAt", "is", null)
     .executeTakeFirstOrThrow(() => createNotFoundError("review", id));
+  if (kind === "review") return review;
+
+  const { authorId } = await db
+    .selectFrom("reviewReplies")
+    .select("authorId")
+    .where("reviewId", "=", id)
+    .where("hiddenAt", "is", null)
+    .executeTakeFirstOrThrow(() => createNotFoundError("reply", id));
+  return { ...review, authorId };
 }
 
-/** An office or a review that the user can see and that another user wrote. */
+/** An office, a review or a reply that the user can see and that another user wrote. */
 export async function getOtherUserContent(
   db: Database,
   userId: string,

@@ -15,14 +15,23 @@ export async function createReport(
   { reason, text }: ReportInput,
 ): Promise<void> {
   const { officeId, reviewId } = await getOtherUserContent(db, reporterId, reference);
+  const isAboutReply = reference.kind === "reply";
   await db.transaction().execute(async (transaction) => {
     await lockUser(transaction, reporterId);
     await transaction
       .insertInto("reports")
-      .values({ reporterId, officeId, reviewId, reason, text, createdAt: clock.now() })
+      .values({
+        reporterId,
+        officeId,
+        reviewId,
+        isAboutReply,
+        reason,
+        text,
+        createdAt: clock.now(),
+      })
       .onConflict((conflict) =>
         conflict
-          .columns(["reporterId", "officeId", "reviewId"])
+          .columns(["reporterId", "officeId", "reviewId", "isAboutReply"])
           .where("resolvedAt", "is", null)
           .doUpdateSet({ reason, text: text ?? undefined }),
       )

@@ -15,6 +15,9 @@ interface OpenReport {
   officeTitle: string;
   reviewId: string | null;
   reviewText: string | null;
+  /** True if the report is about the reply to `reviewId`. */
+  isAboutReply: boolean;
+  replyText: string | null;
 }
 
 /** Oldest first. */
@@ -23,8 +26,10 @@ export function listOpenReports(db: Database): Promise<OpenReport[]> {
     .selectFrom("reports")
     .innerJoin("offices", "offices.id", "reports.officeId")
     .leftJoin("reviews", "reviews.id", "reports.reviewId")
+    .leftJoin("reviewReplies", "reviewReplies.reviewId", "reports.reviewId")
     .select(["reports.id", "reports.createdAt", "reporterId", "reason", "reports.text"])
-    .select(["reports.officeId", "title as officeTitle", "reviewId", "reviews.text as reviewText"])
+    .select(["reports.officeId", "title as officeTitle", "reports.reviewId"])
+    .select(["reviews.text as reviewText", "isAboutReply", "reviewReplies.text as replyText"])
     .where("resolvedAt", "is", null)
     .orderBy("reports.createdAt")
     .execute();
@@ -65,6 +70,25 @@ export function hideReview(db: Database, reviewId: string, now: Date): Promise<v
       .set({ resolution: "review_hidden", resolvedAt: now })
       .where("officeId", "=", officeId)
       .where("reviewId", "=", reviewId)
+      .where("resolvedAt", "is", null)
+      .execute();
+  });
+}
+
+/** Keeps the review, and resolves the reports about its reply. */
+export function hideReply(db: Database, reviewId: string, now: Date): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable("reviewReplies")
+      .set(({ fn, val }) => ({ hiddenAt: fn.coalesce("hiddenAt", val(now)) }))
+      .where("reviewId", "=", reviewId)
+      .returning("reviewId")
+      .executeTakeFirstOrThrow(() => createNotFoundError("reply", reviewId));
+    await transaction
+      .updateTable("reports")
+      .set({ resolution: "reply_hidden", resolvedAt: now })
+      .where("reviewId", "=", reviewId)
+      .where("isAboutReply", "=", true)
       .where("resolvedAt", "is", null)
       .execute();
   });

@@ -2,7 +2,7 @@ import { endpoints } from "@meumocho/contracts";
 
 import { defineRoute } from "../../http/route";
 import { createReport } from "./createReport";
-import { blockAuthor, deleteUserBlock, listUserBlocks } from "./userBlocks";
+import { blockAuthor, blockDentist, deleteUserBlock, listUserBlocks } from "./userBlocks";
 
 export const moderationRoutes = [
   defineRoute(endpoints.reportOffice, (dependencies, { user, params, body }) =>
@@ -11,11 +11,17 @@ export const moderationRoutes = [
   defineRoute(endpoints.reportReview, (dependencies, { user, params, body }) =>
     createReport(dependencies, user.id, { kind: "review", id: params.id }, body),
   ),
+  defineRoute(endpoints.reportReviewReply, (dependencies, { user, params, body }) =>
+    createReport(dependencies, user.id, { kind: "reply", id: params.id }, body),
+  ),
   defineRoute(endpoints.blockOfficeOwner, (dependencies, { user, params }) =>
     blockAuthor(dependencies, user.id, { kind: "office", id: params.id }),
   ),
   defineRoute(endpoints.blockReviewAuthor, (dependencies, { user, params }) =>
     blockAuthor(dependencies, user.id, { kind: "review", id: params.id }),
+  ),
+  defineRoute(endpoints.blockDentist, (dependencies, { user, params }) =>
+    blockDentist(dependencies, user.id, params.id),
   ),
   defineRoute(endpoints.listUserBlocks, (dependencies, { user, query }) =>
     listUserBlocks(dependencies, user.id, query),

@@ -1,32 +1,68 @@
 import type { Page, PageQuery, UserBlock } from "@meumocho/contracts";
-import { sql } from "kysely";
+import { sql, type Insertable } from "kysely";
 
 import { lockUser } from "../../db/locks";
+import type { UserBlocks } from "../../db/schema";
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
-import { createNotFoundError } from "../../http/problem";
+import { createNotFoundError, ProblemError } from "../../http/problem";
+import { isVisibleTo } from "../bookings/visibility";
 import { assertRowQuota } from "../rateLimits/rowQuota";
 import { formatAuthorName } from "../reviews/authorName";
+import { deleteTrust } from "../trustedDentists/trustedDentists";
 import { getOtherUserContent, type ContentReference } from "./content";
 
 const MAX_BLOCKS_PER_USER = 500;
 
-export async function blockAuthor(
+function insertUserBlock(
   { clock, db }: Dependencies,
-  blockerId: string,
-  reference: ContentReference,
+  block: Omit<Insertable<UserBlocks>, "createdAt">,
 ): Promise<void> {
-  const { authorId, officeTitle } = await getOtherUserContent(db, blockerId, reference);
-  await db.transaction().execute(async (transaction) => {
+  const { blockerId, blockedId } = block;
+  return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, blockerId);
     await transaction
       .insertInto("userBlocks")
-      .values({ blockerId, blockedId: authorId, officeTitle, createdAt: clock.now() })
+      .values({ ...block, createdAt: clock.now() })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     const blocks = transaction.selectFrom("userBlocks").where("blockerId", "=", blockerId);
     await assertRowQuota(blocks, MAX_BLOCKS_PER_USER, "block_limit_reached");
+    await deleteTrust(transaction, { ownerId: blockerId, dentistId: blockedId });
   });
+}
+
+export async function blockAuthor(
+  dependencies: Dependencies,
+  blockerId: string,
+  reference: ContentReference,
+): Promise<void> {
+  const { authorId, officeTitle } = await getOtherUserContent(
+    dependencies.db,
+    blockerId,
+    reference,
+  );
+  await insertUserBlock(dependencies, { blockerId, blockedId: authorId, officeTitle });
+}
+
+export async function blockDentist(
+  dependencies: Dependencies,
+  blockerId: string,
+  bookingId: string,
+): Promise<void> {
+  const { dentistId, deletedAt } = await dependencies.db
+    .selectFrom("bookings")
+    .innerJoin("users", "users.id", "bookings.dentistId")
+    .select(["dentistId", "deletedAt"])
+    .where("bookings.id", "=", bookingId)
+    .where(isVisibleTo(blockerId))
+    .executeTakeFirstOrThrow(() => createNotFoundError("booking", bookingId));
+  if (dentistId === blockerId) {
+    throw new ProblemError("wrong_party", "Only the office's owner can block the dentist");
+  }
+  if (deletedAt === null) {
+    await insertUserBlock(dependencies, { blockerId, blockedId: dentistId, bookingId });
+  }
 }
 
 export async function listUserBlocks(
@@ -38,7 +74,7 @@ export async function listUserBlocks(
   let query = db
     .selectFrom("userBlocks as blocks")
     .innerJoin("users", "users.id", "blocks.blockedId")
-    .select(["blocks.id", "officeTitle", "blocks.createdAt", "fullName", "deletedAt"])
+    .select(["blocks.id", "officeTitle", "bookingId", "blocks.createdAt", "fullName", "deletedAt"])
     .where("blockerId", "=", blockerId)
     .orderBy("blocks.createdAt", "desc")
     .orderBy("blocks.id", "desc")
@@ -52,7 +88,8 @@ export async function listUserBlocks(
     id: row.id,
     officeTitle: row.officeTitle,
     // An office does not show its owner's name.
-    authorName: row.officeTitle === null ? formatAuthorName(row) : null,
+    authorName: row.officeTitle === null && row.bookingId === null ? formatAuthorName(row) : null,
+    dentistName: row.bookingId === null ? null : row.fullName,
     createdAt: row.createdAt.toISOString(),
   }));
   return toPage(blocks, limit, ({ createdAt, id }) => [createdAt, id]);

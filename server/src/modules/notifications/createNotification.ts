@@ -1,4 +1,9 @@
-import type { BookingStatusReason, NotificationType, Slot } from "@meumocho/contracts";
+import type {
+  BookingStatusReason,
+  NotificationType,
+  ReminderAgenda,
+  Slot,
+} from "@meumocho/contracts";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Transaction } from "../../db/database";
@@ -24,6 +29,7 @@ interface NewNotification {
   slots?: Slot[];
   /** The slots that a reschedule asks for in place of `slots`. */
   newSlots?: Slot[];
+  agenda?: ReminderAgenda;
   amountCents?: number;
   deadlineAt?: Date | null;
   statusReason?: BookingStatusReason | null;
@@ -33,7 +39,7 @@ interface NewNotification {
 export async function createNotification(
   { clock, jobQueue, pushSender }: Dependencies,
   transaction: Transaction,
-  { slots = [], newSlots, ...notification }: NewNotification,
+  { slots = [], newSlots, agenda, ...notification }: NewNotification,
 ): Promise<void> {
   const newestDevices = transaction
     .selectFrom("devices")
@@ -47,6 +53,7 @@ export async function createNotification(
       ...notification,
       slots: toJsonb(slots),
       newSlots: newSlots && toJsonb(newSlots),
+      agenda: agenda && toJsonb(agenda),
       createdAt: clock.now(),
     })
     .returning(["id as notificationId", jsonArrayFrom(newestDevices).as("devices")])

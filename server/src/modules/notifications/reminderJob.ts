@@ -5,6 +5,7 @@ import { lockOffice } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import type { PollingJob } from "../../jobs/types";
 import { toLocalDate } from "../../time/timeZones";
+import { sendAgendaReminder } from "./agendaReminder";
 import { createBookingNotification } from "./createBookingNotification";
 
 const BATCH_SIZE = 1000;
@@ -118,11 +119,7 @@ async function claimReminder(
     .executeTakeFirst();
 }
 
-async function isReminderEnabled(
-  transaction: Transaction,
-  reminder: DueReminder,
-): Promise<boolean> {
-  const recipientId = reminder.type === "response_reminder" ? reminder.ownerId : reminder.dentistId;
+async function isReminderEnabled(transaction: Transaction, recipientId: string): Promise<boolean> {
   const { areRemindersEnabled, deletedAt } = await transaction
     .selectFrom("users")
     .select(["areRemindersEnabled", "deletedAt"])
@@ -130,6 +127,21 @@ async function isReminderEnabled(
     .executeTakeFirstOrThrow();
   return areRemindersEnabled && deletedAt === null;
 }
+
+const sendReminder: ReminderSender = async (dependencies, transaction, reminder) => {
+  const { dentistId, ownerId, slotStartsAt, timeZone, type } = reminder;
+  if (await isReminderEnabled(transaction, type === "response_reminder" ? ownerId : dentistId)) {
+    await REMINDER_SENDERS[type](dependencies, transaction, reminder);
+  }
+  if (!slotStartsAt) return;
+
+  // A `booking_reminder` also triggers the owner's agenda, unless it is handled after midnight.
+  const date = toLocalDate(slotStartsAt, timeZone);
+  const isTomorrow = toLocalDate(dependencies.clock.now(), timeZone) < date;
+  if (isTomorrow && (await isReminderEnabled(transaction, ownerId))) {
+    await sendAgendaReminder(dependencies, transaction, ownerId, date);
+  }
+};
 
 export const reminderJob: PollingJob = {
   name: "send-reminders",
@@ -144,8 +156,6 @@ export const reminderJob: PollingJob = {
   process: (dependencies, reminderId) =>
     dependencies.db.transaction().execute(async (transaction) => {
       const reminder = await claimReminder(transaction, reminderId);
-      if (reminder && (await isReminderEnabled(transaction, reminder))) {
-        await REMINDER_SENDERS[reminder.type](dependencies, transaction, reminder);
-      }
+      if (reminder) await sendReminder(dependencies, transaction, reminder);
     }),
 };

@@ -2,6 +2,7 @@ import { formatMoney, PERIOD_HOURS, type Language } from "@meumocho/contracts";
 
 import type { Email } from "../../adapters/mailer";
 import { toLocalDate, toLocalTime } from "../../time/timeZones";
+import { formatAgenda } from "./formatAgenda";
 import { formatSlots } from "./formatSlots";
 import type { NotificationRow } from "./notificationQueries";
 import { englishTemplates } from "./templates/en";
@@ -32,6 +33,7 @@ export function renderNotification(row: NotificationRow): NotificationText {
     office: row.officeTitle ?? "",
     dates: formatSlots(row.slots, templates),
     newDates: formatSlots(row.newSlots ?? [], templates),
+    agenda: row.agenda ? formatAgenda(row.agenda, templates) : "",
     startTime: firstSlot ? PERIOD_HOURS[firstSlot.period].start : "",
     deadline: formatDeadline(row),
     amount: row.amountCents ? formatMoney(row.amountCents, row.language) : null,

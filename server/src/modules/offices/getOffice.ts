@@ -6,6 +6,7 @@ import type { DB } from "../../db/schema";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
 import { toMedia, toOwnerMedia } from "../media/mediaRows";
+import { hasBlockWithOwner } from "../userBlocks/blockConditions";
 import { hasActiveFutureBookings, selectOffices } from "./officeRows";
 import { toOwnerOffice, toPublicOffice } from "./officeView";
 
@@ -79,6 +80,7 @@ export async function getOffice(
         selectFrom("media").selectAll().whereRef("officeId", "=", "offices.id").orderBy("position"),
       ).as("media"),
       selectBookedAddress(viewerId, now).as("bookedAddress"),
+      hasBlockWithOwner(viewerId).as("hasUserBlock"),
       sql<boolean>`offices.owner_id = ${viewerId} and ${hasActiveFutureBookings(now)}`.as(
         "isAddressLocked",
       ),
@@ -91,5 +93,6 @@ export async function getOffice(
   const toViewerMedia = isOwner ? toOwnerMedia : toMedia;
   const record = { ...row, media: row.media.map((mediaRow) => toViewerMedia(mediaRow, origin)) };
   if (isOwner) return toOwnerOffice(record);
-  return { ...toPublicOffice(record), ...row.bookedAddress };
+  const office = toPublicOffice(record);
+  return { ...office, isBookable: office.isBookable && !row.hasUserBlock, ...row.bookedAddress };
 }

@@ -24,6 +24,7 @@ const DOCUMENT_PACING = { concurrency: 1, queueDelayMs: 100 };
 /** The calls that cost far more than a lookup. A caller is an account, or a signed-out IP address. */
 const ENDPOINT_LIMITS = new Map<Endpoint, EndpointLimit>([
   // Documents and file conversions.
+  [endpoints.getCalendarFeed, { maxHits: 1_000, ...DOCUMENT_PACING }],
   [endpoints.getBookingReceipt, { maxHits: 100, ...DOCUMENT_PACING }],
   [endpoints.getEarningsStatement, { maxHits: 100, ...DOCUMENT_PACING }],
   [endpoints.getExpenseStatement, { maxHits: 100, ...DOCUMENT_PACING }],
@@ -36,6 +37,9 @@ const ENDPOINT_LIMITS = new Map<Endpoint, EndpointLimit>([
   [endpoints.logIn, { maxHits: 1000, concurrency: 2 }],
   [endpoints.reauthenticate, { maxHits: 50, concurrency: 2 }],
   [endpoints.setPassword, { maxHits: 20, concurrency: 2 }],
+  // Aggregates over a city, or over 60 days of up to 200 offices.
+  [endpoints.listMedianPrices, { maxHits: 300, concurrency: 1 }],
+  [endpoints.listOfficeOccupancies, { maxHits: 300, concurrency: 1 }],
   // Calls to the payment provider.
   [endpoints.createPayoutLink, { maxHits: 50, concurrency: 4 }],
   [endpoints.syncPayoutAccount, { maxHits: 200, concurrency: 4 }],

@@ -4,6 +4,7 @@ import { findUnavailableSlots } from "../availability/availableSlots";
 import { applyTransition } from "../bookings/applyTransition";
 import { applyDueDeadlines, lockPaymentBookings } from "../bookings/bookingLock";
 import { markBookingsPaid, type BookingRow } from "../bookings/bookingRows";
+import { submitPaidBookings } from "../bookings/submitPaidBookings";
 import type { ProviderPayment } from "../payments/paymentGateway";
 import {
   getPaymentRow,
@@ -61,7 +62,7 @@ async function recordCapture(
     await refundLatePayment(dependencies, transaction, bookings);
     return;
   }
-  await applyTransition(dependencies, transaction, bookings, "payment_succeeded");
+  await submitPaidBookings(dependencies, transaction, bookings);
   // After a long outage, the response deadline can have passed already.
   await applyDueDeadlines(dependencies, transaction, paymentId);
 }

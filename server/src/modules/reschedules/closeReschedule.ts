@@ -11,7 +11,7 @@ export function closeReschedule(
   dependencies: Dependencies,
   userId: string,
   bookingId: string,
-  outcome: Exclude<RescheduleOutcome, "reschedule_timed_out">,
+  outcome: Exclude<RescheduleOutcome, "reschedule_timed_out" | "reschedule_auto_accepted">,
   { expectedSlots }: { expectedSlots?: Slot[] } = {},
 ): Promise<void> {
   return dependencies.db.transaction().execute(async (transaction) => {

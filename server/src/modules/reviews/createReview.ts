@@ -5,6 +5,7 @@ import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { lockOwnBooking } from "../bookings/bookingLock";
 import { incrementBookingVersions, type BookingRow } from "../bookings/bookingRows";
+import { createBookingNotification } from "../notifications/createBookingNotification";
 import { adjustOfficeRating } from "./officeRating";
 
 function assertReviewable(booking: BookingRow, authorId: string, now: Date): void {
@@ -48,6 +49,11 @@ export function createReview(
       );
     await incrementBookingVersions(transaction, [booking]);
     await adjustOfficeRating(transaction, booking.officeId, { stars, reviewCount: 1 });
+    await createBookingNotification(dependencies, transaction, {
+      type: "review_received",
+      userId: booking.ownerId,
+      bookingIds: [bookingId],
+    });
     return { ...review, createdAt: now.toISOString() };
   });
 }

@@ -13,25 +13,25 @@ export async function listOfficeReviews(
   { cursor, limit }: PageQuery,
 ): Promise<Page<OfficeReview>> {
   const lastKey = decodeCursor(cursor, instantKeySchema);
+  // An owner who blocked a dentist from a booking still needs to read and answer their review.
   const blockedIds = db
     .selectFrom("userBlocks")
     .select("blockedId")
-    .where("blockerId", "=", viewerId);
+    .where("blockerId", "=", viewerId)
+    .where("bookingId", "is", null);
   let query = db
     .selectFrom("reviews")
     .innerJoin("users", "users.id", "reviews.authorId")
-    .select([
-      "reviews.id",
-      "authorId",
-      "stars",
-      "text",
-      "reviews.createdAt",
-      "fullName",
-      "deletedAt",
-    ])
+    .leftJoin("reviewReplies as replies", (join) =>
+      join.onRef("reviewId", "=", "reviews.id").on("replies.authorId", "not in", blockedIds),
+    )
+    .select(["reviews.id", "reviews.authorId", "stars", "reviews.text", "reviews.createdAt"])
+    .select(["fullName", "deletedAt"])
+    .select(["replies.authorId as replyAuthorId", "replies.text as replyText"])
+    .select(["replies.createdAt as replyCreatedAt", "replies.hiddenAt as replyHiddenAt"])
     .where("officeId", "=", officeId)
-    .where("hiddenAt", "is", null)
-    .where("authorId", "not in", blockedIds)
+    .where("reviews.hiddenAt", "is", null)
+    .where("reviews.authorId", "not in", blockedIds)
     .orderBy("reviews.createdAt", "desc")
     .orderBy("reviews.id", "desc")
     .limit(limit + 1);
@@ -49,6 +49,11 @@ export async function listOfficeReviews(
     text: row.text,
     authorName: formatAuthorName(row),
     isOwn: row.authorId === viewerId,
+    reply:
+      row.replyText && row.replyCreatedAt && !row.replyHiddenAt
+        ? { text: row.replyText, createdAt: row.replyCreatedAt.toISOString() }
+        : null,
+    isOwnReplyHidden: row.replyAuthorId === viewerId && row.replyHiddenAt !== null,
     createdAt: row.createdAt.toISOString(),
   }));
   return toPage(reviews, limit, ({ createdAt, id }) => [createdAt, id]);

@@ -45,13 +45,6 @@ export function selectCardColumns(viewerId: string): RawBuilder<unknown> {
     ) as is_favourite`;
 }
 
-/** False for an office whose owner `viewerId` has blocked. */
-export function isOwnerUnblocked(viewerId: string): RawBuilder<SqlBool> {
-  return sql`offices.owner_id <> all (
-    array(select blocked_id from user_blocks where blocker_id = ${viewerId})
-  )`;
-}
-
 export function toCard<Row extends ComputedFieldInputs>(
   row: Row,
   origin: string,

@@ -11,13 +11,9 @@ import {
 } from "@meumocho/contracts";
 import { sql, type RawBuilder, type SqlBool } from "kysely";
 
-import { isScheduled, selectAvailableDates } from "../availability/availableSlots";
-import {
-  isOwnerUnblocked,
-  selectCardColumns,
-  selectLowestPrice,
-  type CardRow,
-} from "./officeCards";
+import { isOpenOnSomeDate, selectAvailableDates } from "../availability/availableSlots";
+import { hasBlockWithOwner } from "../userBlocks/blockConditions";
+import { selectCardColumns, selectLowestPrice, type CardRow } from "./officeCards";
 import type { SearchScope } from "./searchScope";
 
 export interface Search extends SearchFilters, SearchScope {
@@ -46,7 +42,7 @@ export function buildSearchQuery(search: Search): RawBuilder<SearchRow> {
     from (${selectCandidates(search)} limit ${CANDIDATE_LIMIT}) as offices
     join users as owners on owners.id = offices.owner_id
     cross join lateral ${selectCardPrice(search)} as lowest_price
-    where owners.payout_account_status = 'verified' and ${isOwnerUnblocked(search.viewerId)}
+    where owners.payout_account_status = 'verified' and not ${hasBlockWithOwner(search.viewerId)}
     order by offices.sort_value ${direction}, offices.id ${direction}
     limit ${search.rowCount}`;
 }
@@ -101,7 +97,7 @@ function selectCardPrice(search: Search): RawBuilder<unknown> {
 }
 
 function isBookable({ dates, now }: Search): Condition {
-  if (!dates) return isScheduled();
+  if (!dates) return isOpenOnSomeDate(now);
   const officeToday = sql`(${now}::timestamptz at time zone offices.time_zone)::date`;
   return sql`exists (
     select from ${selectAvailableDates(dates)} as days

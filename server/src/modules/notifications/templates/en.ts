@@ -14,6 +14,8 @@ export const englishTemplates: Templates = {
   periods: { morning: "morning", afternoon: "afternoon", evening: "evening", full_day: "full day" },
   formatDateTime: (date, time) => `${date} at ${time}`,
   formatOmittedDates: (dateCount) => `and ${dateCount} more ${dateCount === 1 ? "date" : "dates"}`,
+  formatOmittedVisits: (visitCount) => `and ${visitCount} more`,
+  deletedAccountName: "Deleted account",
   officeTimeLabel: "office time",
   emailFooter: "Open Meu Mocho to see the details.\nYou can turn these e-mails off in Profile.",
   unconfirmedAddressText:
@@ -49,6 +51,19 @@ export const englishTemplates: Templates = {
       title: "Reschedule not answered in time",
       body: `Time ran out on the request for ${newDates}. The booking of ${office} (${dates}) stays as it was.`,
     }),
+    booking_auto_accepted: ({ office, dates }) => ({
+      title: "New confirmed booking",
+      body: `A dentist whom you always accept booked and paid for ${office} (${dates}).`,
+    }),
+    reschedule_auto_accepted: ({ office, dates, newDates }) => ({
+      title: "Booking rescheduled",
+      body: `A dentist whom you always accept moved the booking of ${office} (${dates}) to ${newDates}.`,
+    }),
+    review_received: ({ office, dates }) => ({
+      title: "New review",
+      body: `A dentist reviewed ${office} (${dates}). You can post a reply.`,
+    }),
+    agenda_reminder: ({ agenda }) => ({ title: "Who comes tomorrow", body: `${agenda}.` }),
     payout_account_restricted: () => ({
       title: "Your payout account needs attention",
       body: "Our payment partner restricted your account. Your offices are hidden from search and take no new bookings until you resolve it.",

@@ -14,6 +14,8 @@ export const portugueseTemplates: Templates = {
   periods: { morning: "manhã", afternoon: "tarde", evening: "noite", full_day: "diária" },
   formatDateTime: (date, time) => `${date}, às ${time}`,
   formatOmittedDates: (dateCount) => `e mais ${dateCount} ${dateCount === 1 ? "data" : "datas"}`,
+  formatOmittedVisits: (visitCount) => `e mais ${visitCount}`,
+  deletedAccountName: "Conta excluída",
   officeTimeLabel: "horário do consultório",
   emailFooter:
     "Abra o Meu Mocho para ver os detalhes.\nVocê pode desativar estes e-mails no Perfil.",
@@ -50,6 +52,19 @@ export const portugueseTemplates: Templates = {
       title: "Remarcação sem resposta no prazo",
       body: `Expirou o pedido de mudança para ${newDates}. A reserva de ${office} (${dates}) continua como estava.`,
     }),
+    booking_auto_accepted: ({ office, dates }) => ({
+      title: "Nova reserva confirmada",
+      body: `Um dentista que você aceita sempre reservou e pagou ${office} (${dates}).`,
+    }),
+    reschedule_auto_accepted: ({ office, dates, newDates }) => ({
+      title: "Reserva remarcada",
+      body: `Um dentista que você aceita sempre mudou a reserva de ${office} (${dates}) para ${newDates}.`,
+    }),
+    review_received: ({ office, dates }) => ({
+      title: "Nova avaliação",
+      body: `Um dentista avaliou ${office} (${dates}). Você pode publicar uma resposta.`,
+    }),
+    agenda_reminder: ({ agenda }) => ({ title: "Quem vem amanhã", body: `${agenda}.` }),
     payout_account_restricted: () => ({
       title: "Sua conta de recebimento tem uma pendência",
       body: "Nosso parceiro de pagamentos restringiu sua conta. Seus consultórios ficam fora da busca e sem novas reservas até você resolver a pendência.",

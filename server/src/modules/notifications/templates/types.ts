@@ -13,6 +13,8 @@ export interface TemplateValues {
   dates: string;
   /** The dates that a reschedule asks for in place of `dates`. */
   newDates: string;
+  /** A date, with its dentists and their offices and periods. */
+  agenda: string;
   /** The start of the first period, in the office's time zone. */
   startTime: string;
   deadline: string;
@@ -27,6 +29,8 @@ export interface Templates {
   periods: Record<Period, string>;
   formatDateTime(date: string, time: string): string;
   formatOmittedDates(dateCount: number): string;
+  formatOmittedVisits(visitCount: number): string;
+  deletedAccountName: string;
   officeTimeLabel: string;
   emailFooter: string;
   /** Replaces the body and the footer in an e-mail to an unconfirmed address. */

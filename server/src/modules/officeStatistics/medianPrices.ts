@@ -1,0 +1,37 @@
+import { PERIODS, type PeriodPrice } from "@meumocho/contracts";
+import { sql } from "kysely";
+
+import type { Dependencies } from "../../dependencies";
+import { createNotFoundError } from "../../http/problem";
+
+const MIN_OTHER_OWNER_COUNT = 5;
+
+/** Over the published offices of other verified owners in the city of `officeId`. */
+export async function listMedianPrices(
+  { db }: Dependencies,
+  ownerId: string,
+  officeId: string,
+): Promise<PeriodPrice[]> {
+  const { cityCode } = await db
+    .selectFrom("offices")
+    .select("cityCode")
+    .where("id", "=", officeId)
+    .where("ownerId", "=", ownerId)
+    .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
+  if (cityCode === null) return [];
+
+  const medianCents = sql`percentile_cont(0.5) within group (order by price_cents)`;
+  return db
+    .selectFrom("offices")
+    .innerJoin("users", "users.id", "offices.ownerId")
+    .innerJoin("periodPrices", "periodPrices.officeId", "offices.id")
+    .select(["period", sql<number>`ceil(${medianCents})::integer`.as("priceCents")])
+    .where("offices.cityCode", "=", cityCode)
+    .where("offices.status", "=", "published")
+    .where("payoutAccountStatus", "=", "verified")
+    .where("ownerId", "<>", ownerId)
+    .groupBy("period")
+    .having(({ fn }) => fn.count("ownerId").distinct(), ">=", MIN_OTHER_OWNER_COUNT)
+    .orderBy(sql`array_position(${PERIODS}::text[], period)`)
+    .execute();
+}
