@@ -21,6 +21,7 @@ export const PROBLEM_STATUS = {
   invalid_refresh_token: 401,
   reauthentication_required: 401,
   role_required: 403,
+  account_suspended: 403,
   email_taken: 409,
   passkey_rejected: 422,
   too_many_passkeys: 422,
@@ -51,6 +52,9 @@ export const PROBLEM_STATUS = {
   office_unavailable: 409,
   price_changed: 409,
   refund_changed: 409,
+  refund_exceeds_balance: 422,
+  refund_blocked: 409,
+  refund_limit_reached: 409,
   invalid_transition: 409,
   reschedule_changed: 409,
   reschedule_limit_reached: 409,
@@ -65,6 +69,7 @@ export const PROBLEM_STATUS = {
   already_reviewed: 409,
   review_window_closed: 409,
   reply_hidden: 409,
+  booking_not_reportable: 409,
   own_content: 403,
   favourite_limit_reached: 422,
   slot_alert_limit_reached: 422,
@@ -97,6 +102,8 @@ export const problemSchema = z.object({
     .optional(),
   /** For `invalid_refresh_token`: whether the deletion of the account ended the session. */
   isAccountDeleted: z.boolean().optional(),
+  /** For `account_suspended`. */
+  supportEmail: z.string().optional(),
   /** For `app_update_required`: the app's page in each store. */
   storeUrls: z.object({ android: z.string(), ios: z.string().nullable() }).optional(),
   /** For `has_confirmed_bookings`: the bookings that prevent the deletion. */

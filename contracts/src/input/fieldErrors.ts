@@ -35,6 +35,7 @@ export const FIELD_ERROR_CODES = [
   "price_invalid",
   "price_ambiguous",
   "price_out_of_range",
+  "refund_out_of_range",
   "file_unsupported",
   "video_codec_unsupported",
   "audio_codec_unsupported",

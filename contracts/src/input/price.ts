@@ -14,8 +14,8 @@ const CURRENCY_LABEL = /^(?:r?\$|rs|brl):? ?| ?(?:r\$|reais|brl)$/gi;
 // 1,200 is R$1.20 in Portuguese and R$1,200 in English.
 const AMBIGUOUS_AMOUNT_PATTERN = /^\d{1,3},\d{3}$/;
 
-/** Reads a period price typed in reais, and returns cents. */
-export function parsePrice(text: string): ParseResult<number> {
+/** Reads an amount typed in reais, and returns cents. */
+export function parseAmount(text: string): ParseResult<number> {
   const amount = normalizeLine(text)
     .replace(CURRENCY_LABEL, "")
     .replace(/ ?([.,]) ?/g, "$1");
@@ -26,7 +26,14 @@ export function parsePrice(text: string): ParseResult<number> {
 
   const [, reais = "", centavos = ""] = match;
   const cents = Number(reais.replace(/\D/g, "")) * 100 + Number(centavos.padEnd(2, "0"));
-  return cents >= MIN_PRICE_CENTS && cents <= MAX_PRICE_CENTS
-    ? { success: true, value: cents }
+  return { success: true, value: cents };
+}
+
+/** `parseAmount` within the limits of a period's price. */
+export function parsePrice(text: string): ParseResult<number> {
+  const amount = parseAmount(text);
+  if (!amount.success) return amount;
+  return amount.value >= MIN_PRICE_CENTS && amount.value <= MAX_PRICE_CENTS
+    ? amount
     : { success: false, code: "price_out_of_range" };
 }

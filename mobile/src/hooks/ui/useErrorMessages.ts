@@ -14,7 +14,10 @@ export function useErrorMessages(): ErrorMessages {
   return {
     getErrorMessage: (error) =>
       error instanceof ApiError
-        ? t(`request.${error.code}`, { defaultValue: t("unexpected") })
+        ? t(`request.${error.code}`, {
+            supportEmail: error.problem?.supportEmail,
+            defaultValue: t("unexpected"),
+          })
         : t("unexpected"),
     getFieldErrorMessage: ({ code, limit }) =>
       t(`field.${code}`, { limit, defaultValue: t("field.invalid") }),
