@@ -4,6 +4,7 @@ import type { Dependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
 import { getAvailablePeriodsByDate } from "../availability/availableSlots";
 import { getBookingWindow } from "../availability/bookingWindow";
+import { listOccupiedDates } from "../availability/occupiedDates";
 import { listOwnBookings } from "../availability/ownBookings";
 import { getSlotTimes } from "../availability/slotTimes";
 import { getRefundDeadline } from "../bookings/refundRules";
@@ -49,6 +50,11 @@ export async function getRescheduleOptions(
   return {
     ...window,
     days,
+    partlyBookedDates: await listOccupiedDates(
+      db,
+      office.id,
+      dates.filter((date) => periodsByDate.get(date)?.length),
+    ),
     ownBookings: await listOwnBookings(db, userId, office.id),
     prices: office.prices,
     nonRefundableSlots: listNonRefundableSlots(days, booking.timeZone, now),
