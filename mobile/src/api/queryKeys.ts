@@ -8,6 +8,7 @@ export const queryKeys = {
   passkeys: ["passkeys"],
   supportContact: ["supportContact"],
   checkoutQuote: (request: object) => ["checkoutQuote", request],
+  rescheduleOptions: (bookingId: string) => ["rescheduleOptions", bookingId],
   offices: {
     all: ["offices"],
     calendars: ["offices", "calendar"],

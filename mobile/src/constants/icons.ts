@@ -19,6 +19,7 @@ export const ICONS = {
   chevronDown: { sf: "chevron.down", material: "keyboard_arrow_down" },
   chevronLeft: { sf: "chevron.left", material: "chevron_left" },
   chevronRight: { sf: "chevron.right", material: "chevron_right" },
+  chevronUp: { sf: "chevron.up", material: "keyboard_arrow_up" },
   clock: { sf: "clock", material: "schedule" },
   close: { sf: "xmark", material: "close" },
   copy: { sf: "doc.on.doc", material: "content_copy" },

@@ -1,18 +1,32 @@
+import type { Booking } from "@meumocho/contracts";
+
+import type { ExportedSlots } from "@/helpers/bookings/calendarExports";
 import { createAccountStore } from "@/storage/persistedStore";
 
 /** More than the booking window can hold for one dentist. */
 const MAX_BOOKING_COUNT = 600;
 
-/** The bookings already added to the phone's calendar, which the app has no permission to read. */
-export const useCalendarExportStore = createAccountStore<{ bookingIds: string[] }>(
+/** What was added to the phone's calendar, which the app has no permission to read. */
+export const useCalendarExportStore = createAccountStore<{ slotsByBookingId: ExportedSlots }>(
   "calendarExport",
+  { slotsByBookingId: {} },
   {
-    bookingIds: [],
+    version: 1,
+    migrate(savedState) {
+      const { bookingIds } = savedState as { bookingIds: string[] };
+      return { slotsByBookingId: Object.fromEntries(bookingIds.map((id) => [id, null])) };
+    },
   },
 );
 
-export function markBookingsExported(addedIds: string[]): void {
-  useCalendarExportStore.setState(({ bookingIds }) => ({
-    bookingIds: [...new Set([...bookingIds, ...addedIds])].slice(-MAX_BOOKING_COUNT),
+export function markBookingsExported(bookings: Booking[]): void {
+  const addedEntries = bookings.map(({ id, slots }) => [
+    id,
+    slots.map(({ date, period }) => ({ date, period })),
+  ]);
+  useCalendarExportStore.setState(({ slotsByBookingId }) => ({
+    slotsByBookingId: Object.fromEntries(
+      [...Object.entries(slotsByBookingId), ...addedEntries].slice(-MAX_BOOKING_COUNT),
+    ),
   }));
 }

@@ -60,6 +60,8 @@ describe("status", () => {
 
     await openBooking(server, dentist, booking);
 
+    await pressControl("Timeline");
+
     const events = screen.getAllByText(/^(Booking created|Payment received|Accepted by .*)$/);
     expect(events.map((event) => event.props.children)).toEqual([
       "Booking created",

@@ -47,7 +47,7 @@ it.each([
   expect(decodeURIComponent(jest.mocked(openURL).mock.lastCall![0])).toBe(expectedUrl);
 });
 
-it("shares the address without the arrival instructions", async () => {
+it("shares the date, the address and a map link, without the arrival instructions", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   const { dentist, booking } = await createConfirmedBooking(server);
   await openBooking(server, dentist, booking);
@@ -56,7 +56,7 @@ it("shares the address without the arrival instructions", async () => {
   await waitUntilIdle();
 
   expect(share).toHaveBeenCalledWith({
-    message: `The address of your appointment: ${FULL_ADDRESS}`,
+    message: `The address of your appointment on Mon, Mar 8: ${FULL_ADDRESS}\nhttps://www.google.com/maps/search/?api=1&query=-23.561414%2C-46.655881`,
   });
 });
 

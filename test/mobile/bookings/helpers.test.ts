@@ -21,7 +21,7 @@ describe("getDetailPollInterval", () => {
     ["completed", null, "2027-03-04T00:00:00Z", false],
   ] as const)("for %s with refundStatus %s at %s is %s", (status, refundStatus, now, expected) => {
     const refunds = refundStatus ? [{ cause: "booking_rules", status: refundStatus }] : [];
-    const booking = { ...deadlines, status, refunds };
+    const booking = { ...deadlines, status, refunds, rescheduleRequest: null };
 
     expect(getDetailPollInterval(booking, Date.parse(now))).toBe(expected);
   });

@@ -12,6 +12,7 @@ import { moderationCases } from "./cases/moderation";
 import { notificationCases } from "./cases/notifications";
 import { officeCases } from "./cases/offices";
 import { payoutCases } from "./cases/payout";
+import { rescheduleCases } from "./cases/reschedules";
 import { sessionCases } from "./cases/sessions";
 import type { LostResponseCases } from "./lostResponseCase";
 
@@ -26,19 +27,16 @@ const CASES: LostResponseCases = {
   ...notificationCases,
   ...officeCases,
   ...payoutCases,
+  ...rescheduleCases,
   ...sessionCases,
 };
 
 const EXEMPT_ENDPOINTS: (keyof Endpoints)[] = [
   // The app does not call these.
-  "acceptReschedule",
-  "declineReschedule",
   "receivePaymentWebhook",
   "replaceSchedule",
-  "requestReschedule",
   "submitAccountDeletionCode",
   "submitAccountDeletionEmail",
-  "withdrawReschedule",
   // These change nothing that a screen shows.
   "createPasskeyLoginOptions",
   "createPasskeyReauthenticationOptions",

@@ -90,7 +90,9 @@ describe("the session of 0.1.0, online", () => {
   it("refreshes a cached booking", async () => {
     await launchUpgradedApp("dentist", `/bookings/${bookingIds.declined}`, { isOnline: true });
 
-    // A list item has no timeline, so this text comes from the response.
+    // A list item has no timeline, so this control comes from the response.
+    await pressControl("Timeline");
+
     expect(await screen.findByText("Booking created")).toBeOnTheScreen();
   });
 

@@ -73,7 +73,7 @@ describe("renderNotification", () => {
 
   it.each(LANGUAGES)("names the amount in every refund notification in %s", (language) => {
     const refundTypes = NOTIFICATION_TYPES.filter((type) =>
-      /refund|charge|declined|timed_out|by_owner|late_payment/.test(type),
+      /refund|charge|booking_declined|request_timed_out|by_owner|late_payment/.test(type),
     );
 
     const typesWithoutAmount = refundTypes.filter(

@@ -9,6 +9,7 @@ import { notificationScenes } from "./notifications";
 import { officeScenes } from "./office";
 import { profileScenes } from "./profile";
 import { refundScenes } from "./refunds";
+import { rescheduleScenes } from "./reschedule";
 import { searchScenes } from "./search";
 
 export const scenes: Scene[] = [
@@ -18,6 +19,7 @@ export const scenes: Scene[] = [
   ...earningsScenes,
   ...bookingScenes,
   ...refundScenes,
+  ...rescheduleScenes,
   ...editorScenes,
   ...mediaScenes,
   ...notificationScenes,

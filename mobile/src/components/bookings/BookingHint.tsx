@@ -6,16 +6,20 @@ import { Text } from "@/components/ui";
 import { getPayoutTextKey, getRefundTextKey, summarizeRefunds } from "@/helpers/bookings/refunds";
 import { canReview } from "@/helpers/bookings/status";
 import { useServerTime } from "@/hooks/api/useServerTime";
+import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 /** One line for a list: the owner's payout status, or the dentist's next step or refund. */
 export function BookingHint({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatInstant, formatMoney } = useFormatter();
+  const { formatSlots } = useSlotFormatter();
   const now = useServerTime(60_000);
-  const { holdExpiresAt, responseDeadlineAt } = booking;
+  const { holdExpiresAt, rescheduleRequest, responseDeadlineAt } = booking;
 
   function getHint(): string | null {
+    if (rescheduleRequest)
+      return t("hints.reschedule", { slots: formatSlots(rescheduleRequest.slots) });
     if (booking.viewerRole === "advertiser") {
       const payoutTextKey = getPayoutTextKey(booking);
       return payoutTextKey && t(`hints.payout.${payoutTextKey}`);

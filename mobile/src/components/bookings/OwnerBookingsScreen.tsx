@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EarningsButton } from "@/components/earnings/EarningsButton";
 import { NotificationsButton } from "@/components/notifications/NotificationsButton";
 import { EmptyState, PagedList, Screen, SegmentedControl, TabHeader } from "@/components/ui";
 import type { BookingAction } from "@/helpers/bookings/actions";
-import { listSlots } from "@/helpers/bookings/groups";
+import { listSlots, type BookingGroup } from "@/helpers/bookings/groups";
 import { useBookingActions } from "@/hooks/bookings/useBookingActions";
 import { useBookingList } from "@/hooks/bookings/useBookingList";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
@@ -14,6 +14,7 @@ import { showSnackbar } from "@/stores/snackbarStore";
 import { ActionFeedback } from "./ActionFeedback";
 import { BookingGroupCard } from "./list/BookingGroupCard";
 import { RequestCard } from "./list/RequestCard";
+import { RescheduleCard } from "./list/RescheduleCard";
 
 const SEGMENTS = ["requests", "confirmed", "past"] as const;
 
@@ -39,6 +40,13 @@ export function OwnerBookingsScreen(): ReactNode {
     setSegment(value);
   }
 
+  function renderGroup(group: BookingGroup): ReactElement {
+    if (segment !== "requests") return <BookingGroupCard group={group} />;
+    const [booking] = group.bookings;
+    if (booking.rescheduleRequest) return <RescheduleCard booking={booking} actions={actions} />;
+    return <RequestCard group={group} actions={actions} />;
+  }
+
   return (
     <Screen>
       <TabHeader title={t("common:tabs.bookings")}>
@@ -57,13 +65,7 @@ export function OwnerBookingsScreen(): ReactNode {
         query={query}
         items={groups}
         label={t(`segments.${segment}`)}
-        renderItem={(group) =>
-          segment === "requests" ? (
-            <RequestCard group={group} actions={actions} />
-          ) : (
-            <BookingGroupCard group={group} />
-          )
-        }
+        renderItem={renderGroup}
         emptyState={
           <EmptyState
             icon={segment === "past" ? "history" : "bookings"}

@@ -1,17 +1,29 @@
-import type { Booking } from "@meumocho/contracts";
+import { areSameSlots, type Booking } from "@meumocho/contracts";
 
 import type { BookingGroup } from "./groups";
 
+const RESCHEDULE_ACTION_TYPES = [
+  "acceptReschedule",
+  "declineReschedule",
+  "withdrawReschedule",
+] as const;
+
+export type RescheduleActionType = (typeof RESCHEDULE_ACTION_TYPES)[number];
+
 export interface BookingAction {
-  type: "accept" | "decline" | "cancel";
+  type: "accept" | "decline" | "cancel" | RescheduleActionType;
   /** A snapshot, so that a refetch cannot change the refund that the user is about to confirm. */
   group: BookingGroup;
   /** Blocks the periods that an owner's decline or cancellation releases. */
   blockSlots?: boolean;
 }
 
-function isResultOf(type: BookingAction["type"], booking: Booking): boolean {
-  const { status, statusReason, viewerRole } = booking;
+export function isRescheduleAction(type: BookingAction["type"]): type is RescheduleActionType {
+  return RESCHEDULE_ACTION_TYPES.some((rescheduleType) => rescheduleType === type);
+}
+
+function isResultOf(type: BookingAction["type"], snapshot: Booking, booking: Booking): boolean {
+  const { rescheduleRequest, slots, status, statusReason, viewerRole } = booking;
   switch (type) {
     case "accept":
       return status === "confirmed";
@@ -19,6 +31,11 @@ function isResultOf(type: BookingAction["type"], booking: Booking): boolean {
       return statusReason === "owner_declined";
     case "cancel":
       return statusReason === (viewerRole === "dentist" ? "dentist_cancelled" : "owner_cancelled");
+    case "acceptReschedule":
+      return areSameSlots(slots, snapshot.rescheduleRequest?.slots ?? []);
+    case "declineReschedule":
+    case "withdrawReschedule":
+      return status === "confirmed" && !rescheduleRequest && areSameSlots(slots, snapshot.slots);
   }
 }
 
@@ -27,14 +44,19 @@ export function hasTakenEffect(
   { type, group }: BookingAction,
   bookings: readonly Booking[],
 ): boolean {
-  return group.bookings.every(({ id }) =>
-    bookings.some((booking) => booking.id === id && isResultOf(type, booking)),
+  return group.bookings.every((snapshot) =>
+    bookings.some((booking) => booking.id === snapshot.id && isResultOf(type, snapshot, booking)),
   );
 }
 
-/** True if a booking of `group` is absent from `bookings`, or has another status there. */
+/** True if a booking of `group` is absent from `bookings`, or its status or request differs. */
 export function isOutdated({ group }: BookingAction, bookings: readonly Booking[]): boolean {
-  return !group.bookings.every(({ id, status }) =>
-    bookings.some((booking) => booking.id === id && booking.status === status),
+  return !group.bookings.every(({ id, status, rescheduleRequest }) =>
+    bookings.some(
+      (booking) =>
+        booking.id === id &&
+        booking.status === status &&
+        booking.rescheduleRequest?.expiresAt === rescheduleRequest?.expiresAt,
+    ),
   );
 }

@@ -12,6 +12,11 @@ export function createGroup(booking: Booking): BookingGroup {
   return { id: booking.series?.id ?? booking.id, bookings: [booking] };
 }
 
+/** A group of `booking` alone, also if it is a date of a series. */
+export function createSingleGroup(booking: Booking): BookingGroup {
+  return { id: booking.id, bookings: [booking] };
+}
+
 /** A series takes the position of its first booking. */
 export function groupBookings(bookings: readonly Booking[]): BookingGroup[] {
   const groupById = new Map<string, BookingGroup>();
@@ -22,6 +27,14 @@ export function groupBookings(bookings: readonly Booking[]): BookingGroup[] {
     else groupById.set(group.id, group);
   }
   return [...groupById.values()];
+}
+
+/** Reschedule requests come last, and each is answered by itself. */
+export function groupRequests(bookings: readonly Booking[]): BookingGroup[] {
+  return [
+    ...groupBookings(bookings.filter((booking) => !booking.rescheduleRequest)),
+    ...bookings.filter((booking) => booking.rescheduleRequest).map(createSingleGroup),
+  ];
 }
 
 /** When true, `group.id` is the id of the series. */

@@ -15,6 +15,11 @@ export function buildDirectionsUrl(address: Address, locality: Locality): string
     : `geo:${point}?q=${point}(${label})`;
 }
 
+/** For a message, whose reader can have either platform and no map app. */
+export function buildMapUrl({ lat, lng }: Address): string {
+  return `https://www.google.com/maps/search/?api=1&query=${lat}%2C${lng}`;
+}
+
 /** `phone` is in E.164. */
 export function buildWhatsAppUrl(phone: string): string {
   return `https://wa.me/${phone.replace("+", "")}`;

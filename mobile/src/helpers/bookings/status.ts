@@ -22,12 +22,19 @@ export function isActive(booking: Booking): boolean {
   return ACTIVE_BOOKING_STATUSES.includes(booking.status);
 }
 
+export function isAwaitingOwner({
+  status,
+  rescheduleRequest,
+}: Pick<Booking, "status" | "rescheduleRequest">): boolean {
+  return status === "requested" || rescheduleRequest !== null;
+}
+
 export function isInSegment(booking: Booking, segment: BookingSegment): boolean {
   switch (segment) {
     case "upcoming":
       return isActive(booking);
     case "requests":
-      return booking.status === "requested";
+      return isAwaitingOwner(booking);
     case "confirmed":
       return booking.status === "confirmed";
     case "past":

@@ -1,14 +1,21 @@
 import type { Booking } from "@meumocho/contracts";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { hasErrorCode, isOutcomeUnknown } from "@/api/ApiError";
 import type { Api } from "@/api/apiFunctions";
 import { storeChangedBookings } from "@/api/bookingCache";
-import { hasTakenEffect, isOutdated, type BookingAction } from "@/helpers/bookings/actions";
+import {
+  hasTakenEffect,
+  isOutdated,
+  isRescheduleAction,
+  type BookingAction,
+} from "@/helpers/bookings/actions";
 import { createGroup, hasSeveralDates, sumCancellationRefunds } from "@/helpers/bookings/groups";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useApi } from "@/providers/ApiContext";
+import { showSnackbar } from "@/stores/snackbarStore";
 
 export interface BookingActions {
   /** The action whose dialog is open. */
@@ -26,7 +33,13 @@ async function sendAction(
   api: Api,
   { type, group, blockSlots }: BookingAction,
 ): Promise<Booking[]> {
-  const params = { id: group.bookings[0].id };
+  const [{ id, rescheduleRequest }] = group.bookings;
+  const params = { id };
+  if (type === "withdrawReschedule") return [await api.withdrawReschedule({ params })];
+  if (isRescheduleAction(type)) {
+    return [await api[type]({ params, body: { expectedSlots: rescheduleRequest?.slots } })];
+  }
+
   const body = { blockSlots };
   if (type === "cancel") {
     const expectedRefundCents = sumCancellationRefunds(group);
@@ -53,12 +66,13 @@ async function fetchBookings(api: Api, { group }: BookingAction): Promise<Bookin
 
 /**
  * Call it from the screen that shows `bookings`, because `error` must outlive the card or button of
- * a booking whose status has changed.
+ * a booking whose status has changed. A reschedule action reports its own result, without `onSuccess`.
  */
 export function useBookingActions(
   bookings: readonly Booking[],
   onSuccess?: (action: BookingAction) => void,
 ): BookingActions {
+  const { t } = useTranslation("reschedule");
   const api = useApi();
   const queryClient = useQueryClient();
   const [dialogAction, setDialogAction] = useState<BookingAction | null>(null);
@@ -84,7 +98,8 @@ export function useBookingActions(
     onSuccess(_, action) {
       playSuccessHaptic();
       setDialogAction(null);
-      onSuccess?.(action);
+      if (isRescheduleAction(action.type)) showSnackbar(t(`done.${action.type}`));
+      else onSuccess?.(action);
     },
   });
 

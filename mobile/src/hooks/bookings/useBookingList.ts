@@ -10,7 +10,7 @@ import { useIsFocused } from "expo-router";
 import { listBookings } from "@/api/bookingCache";
 import { queryKeys } from "@/api/queryKeys";
 import { HIGH_PRIORITY_PERSISTED_QUERY, PERSISTED_QUERY } from "@/api/queryPersistence";
-import { groupBookings, type BookingGroup } from "@/helpers/bookings/groups";
+import { groupBookings, groupRequests, type BookingGroup } from "@/helpers/bookings/groups";
 import { getListPollInterval } from "@/helpers/bookings/polling";
 import { getNextSlot, isInSegment } from "@/helpers/bookings/status";
 import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
@@ -78,7 +78,10 @@ export function useBookingList(role: Role, segment: BookingSegment): BookingList
       Date.parse((getNextSlot(booking, now) ?? booking).startsAt);
     bookings.sort((first, second) => getNextStart(first) - getNextStart(second));
   }
-  return { query, groups: groupBookings(bookings) };
+  return {
+    query,
+    groups: segment === "requests" ? groupRequests(bookings) : groupBookings(bookings),
+  };
 }
 
 /** Keeps the upcoming bookings of both roles cached, whether or not Bookings is ever opened. */

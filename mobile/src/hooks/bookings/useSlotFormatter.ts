@@ -6,6 +6,8 @@ import { useFormatter } from "@/hooks/ui/useFormatter";
 interface SlotFormatter {
   /** `Tue, Mar 2 · Afternoon`, or `Mar 2 – Mar 16 · 3 periods`. `slots` is in date order. */
   formatSlots(slots: readonly Slot[]): string;
+  /** `Tue, Mar 2 · Afternoon; Tue, Mar 16 · Morning`: every slot is named. */
+  formatSlotList(slots: readonly Slot[]): string;
   /** `Tuesdays, Thursdays · Afternoon` */
   formatWeeklyPattern(slots: readonly Slot[]): string;
 }
@@ -31,6 +33,8 @@ export function useSlotFormatter(): SlotFormatter {
         lastDate: formatDate(lastDate, "short"),
       });
     },
+    formatSlotList: (slots) =>
+      slots.map((slot) => `${formatDate(slot.date)} · ${formatPeriods([slot])}`).join("; "),
     formatWeeklyPattern(slots) {
       const weekdays = ISO_WEEKDAYS.filter((weekday) =>
         slots.some((slot) => getIsoWeekday(slot.date) === weekday),

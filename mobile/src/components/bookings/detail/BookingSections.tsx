@@ -9,9 +9,12 @@ import { canCancel } from "@/helpers/bookings/status";
 import type { BookingActions } from "@/hooks/bookings/useBookingActions";
 
 import { OfficeLink } from "../OfficeLink";
+import { RescheduleButton } from "../reschedule/RescheduleButton";
+import { RescheduleRequestCard } from "../reschedule/RescheduleRequestCard";
 import { SlotsSection } from "../SlotsSection";
 import { AddressSection } from "./AddressSection";
 import { AmountsSection } from "./AmountsSection";
+import { CalendarUpdateNotice } from "./CalendarUpdateNotice";
 import { CancellationSection } from "./CancellationSection";
 import { ContactActions } from "./ContactActions";
 import { ExportGroup } from "./ExportGroup";
@@ -38,6 +41,9 @@ export function BookingSections({ booking, actions }: BookingSectionsProps): Rea
       <OfficeLink booking={booking} />
       <View className="gap-3">
         <StatusCard booking={booking} />
+        <CalendarUpdateNotice booking={booking} />
+        <RescheduleRequestCard booking={booking} actions={actions} />
+        <RescheduleButton booking={booking} />
         <RefundNotices booking={booking} />
         <SeriesLink booking={booking} />
       </View>

@@ -6,12 +6,17 @@ import { useTranslation } from "react-i18next";
 import { Share, View } from "react-native";
 
 import { Notice, QuickAction } from "@/components/ui";
-import { buildDirectionsUrl, buildWhatsAppUrl } from "@/helpers/bookings/links";
+import { buildDirectionsUrl, buildMapUrl, buildWhatsAppUrl } from "@/helpers/bookings/links";
+import { getNextSlot } from "@/helpers/bookings/status";
 import { formatFullAddress, type Address } from "@/helpers/office/address";
+import { useServerTime } from "@/hooks/api/useServerTime";
+import { useFormatter } from "@/hooks/ui/useFormatter";
 
 /** Hands the address or the other party's phone to another app. None of it needs our server. */
 export function ContactActions({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation("bookings");
+  const { formatDate } = useFormatter();
+  const nextSlot = getNextSlot(booking, useServerTime(60_000));
   const { mutate: launchApp, isError } = useMutation({
     mutationFn: (launch: () => Promise<unknown>) => launch(),
   });
@@ -26,7 +31,9 @@ export function ContactActions({ booking }: { booking: Booking }): ReactNode {
   // For a patient, who must not get the arrival instructions: they can hold a door code.
   function shareAddress(sharedAddress: Address): void {
     const message = t("contact.shareMessage", {
+      date: nextSlot && formatDate(nextSlot.date),
       address: formatFullAddress(sharedAddress, office),
+      mapUrl: buildMapUrl(sharedAddress),
     });
     launchApp(() => Share.share({ message }));
   }

@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next";
 import { EquipmentList } from "@/components/office/EquipmentList";
 import { DetailSection, Text } from "@/components/ui";
 
+import { CollapsibleSection } from "./CollapsibleSection";
+
 /** The house rules and the equipment as they were when the office was booked. */
 export function OfficeSnapshot({ office }: Pick<Booking, "office">): ReactNode {
   const { t } = useTranslation("bookings");
@@ -17,9 +19,12 @@ export function OfficeSnapshot({ office }: Pick<Booking, "office">): ReactNode {
         </DetailSection>
       )}
       {office.equipment.length > 0 && (
-        <DetailSection title={t("detail.equipment")}>
+        <CollapsibleSection
+          title={t("detail.equipment")}
+          summary={t("detail.equipmentCount", { count: office.equipment.length })}
+        >
           <EquipmentList equipment={office.equipment} />
-        </DetailSection>
+        </CollapsibleSection>
       )}
     </>
   );

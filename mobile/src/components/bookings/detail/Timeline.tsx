@@ -3,19 +3,27 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { DetailSection, Text } from "@/components/ui";
+import { Text } from "@/components/ui";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useFormatter } from "@/hooks/ui/useFormatter";
+
+import { SlotChangeRows } from "../reschedule/SlotChangeRows";
+import { CollapsibleSection } from "./CollapsibleSection";
 
 export function Timeline({ events }: Pick<BookingDetail, "events">): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatInstant, formatMoney } = useFormatter();
-  if (events.length === 0) return null;
+  const latestEvent = events.at(-1);
+  if (!latestEvent) return null;
+
+  function formatEvent({ type, amountCents }: BookingDetail["events"][number]): string {
+    return t(`timeline.events.${type}`, { amount: formatMoney(amountCents ?? 0) });
+  }
 
   return (
-    <DetailSection title={t("timeline.title")}>
+    <CollapsibleSection title={t("timeline.title")} summary={formatEvent(latestEvent)}>
       <View className="pt-2">
-        {events.map(({ type, amountCents, createdAt }, index) => {
+        {events.map((event, index) => {
           const isLatest = index === events.length - 1;
           return (
             <View key={index} accessible className="flex-row gap-3">
@@ -30,16 +38,17 @@ export function Timeline({ events }: Pick<BookingDetail, "events">): ReactNode {
               </View>
               <View className={mergeClassNames("flex-1", !isLatest && "pb-4")}>
                 <Text variant="label" className="font-medium">
-                  {t(`timeline.events.${type}`, { amount: formatMoney(amountCents ?? 0) })}
+                  {formatEvent(event)}
                 </Text>
+                {event.slotChange && <SlotChangeRows {...event.slotChange} />}
                 <Text variant="caption" color="muted">
-                  {formatInstant(createdAt)}
+                  {formatInstant(event.createdAt)}
                 </Text>
               </View>
             </View>
           );
         })}
       </View>
-    </DetailSection>
+    </CollapsibleSection>
   );
 }

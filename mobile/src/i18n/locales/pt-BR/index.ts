@@ -12,6 +12,7 @@ import notifications from "./notifications.json";
 import office from "./office.json";
 import payout from "./payout.json";
 import profile from "./profile.json";
+import reschedule from "./reschedule.json";
 import search from "./search.json";
 
 export const ptBR = {
@@ -29,5 +30,6 @@ export const ptBR = {
   office,
   payout,
   profile,
+  reschedule,
   search,
 };

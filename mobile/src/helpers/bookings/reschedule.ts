@@ -1,0 +1,28 @@
+import { areSameSlots, type Availability, type Booking, type Slot } from "@meumocho/contracts";
+
+import { isSlotAvailable } from "@/helpers/office/availability";
+
+export function canReschedule(booking: Booking, now: number): boolean {
+  const { viewerRole, status, rescheduleRequest, startsAt } = booking;
+  if (viewerRole !== "dentist" || status !== "confirmed") return false;
+  return rescheduleRequest === null && now < Date.parse(startsAt);
+}
+
+/** True if a request for `slots` is open, or has been accepted. */
+export function isRescheduledTo(booking: Booking, slots: readonly Slot[]): boolean {
+  return areSameSlots((booking.rescheduleRequest ?? booking).slots, slots);
+}
+
+export function hasOneDate(slots: readonly Slot[]): boolean {
+  return new Set(slots.map((slot) => slot.date)).size === 1;
+}
+
+/** The periods of `bookedSlots` on `date`, or none unless all of them are available. */
+export function proposeSlots(
+  bookedSlots: readonly Slot[],
+  availability: Availability,
+  date: string,
+): Slot[] {
+  const slots = bookedSlots.map(({ period }) => ({ date, period }));
+  return slots.every((slot) => isSlotAvailable(availability, slot)) ? slots : [];
+}

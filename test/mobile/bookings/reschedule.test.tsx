@@ -1,0 +1,116 @@
+import { screen } from "@testing-library/react-native";
+
+import { pressControl, renderApp, setUpAppTests } from "../../support/app";
+import { getSuccessBody } from "../../support/factories/apiClient";
+import { blockPeriods } from "../../support/factories/availability";
+import { createConfirmedBooking, fetchBooking } from "../../support/factories/bookings";
+import { advanceClockTo } from "../../support/factories/clock";
+import { requestReschedule } from "../../support/factories/reschedules";
+import { openBooking } from "./openBooking";
+
+const server = setUpAppTests();
+
+// It is Monday 1 March. The default booking is a R$200 afternoon on Monday 8 March.
+
+async function openForm(options = {}) {
+  const context = await createConfirmedBooking(server, options);
+  await openBooking(server, context.dentist, context.booking);
+  await pressControl("Reschedule");
+  await screen.findByText(/^Current booking/);
+  return context;
+}
+
+async function sendRequest({ dentist, booking }) {
+  await pressControl("Request reschedule");
+  await screen.findByText("Withdraw request");
+  return (await fetchBooking(dentist, booking)).rescheduleRequest.slots;
+}
+
+it("requests the same period on another date in 5 taps from launch", async () => {
+  const { dentist } = await createConfirmedBooking(server);
+  await renderApp(server, { signedInAs: dentist });
+  const taps = [
+    [/^Bookings/, "tab"],
+    [/Mon, Mar 8/, "button"],
+    ["Reschedule", "button"],
+    [/March 10/, "button"],
+    ["Request reschedule", "button"],
+  ] as const;
+
+  for (const [name, role] of taps) await pressControl(name, role);
+
+  expect(taps).toHaveLength(5);
+  expect(await screen.findByText("To: Wed, Mar 10 · Afternoon")).toBeOnTheScreen();
+});
+
+it("offers a full day that overlaps the booked afternoon, with its price difference", async () => {
+  const context = await openForm();
+
+  await pressControl("Full day", "checkbox");
+
+  expect(
+    screen.getByText(/^Today it would cost R\$300\.00 more\. You do not pay/),
+  ).toBeOnTheScreen();
+  expect(await sendRequest(context)).toEqual([{ date: "2027-03-08", period: "full_day" }]);
+});
+
+it("moves one date of a two-date booking and keeps the other", async () => {
+  const keptSlot = { date: "2027-03-15", period: "afternoon" };
+  const context = await openForm({ slots: [{ ...keptSlot, date: "2027-03-08" }, keptSlot] });
+
+  await pressControl("Afternoon", "checkbox");
+  await pressControl(/March 10/);
+  await pressControl("Morning", "checkbox");
+
+  expect(await sendRequest(context)).toEqual([{ date: "2027-03-10", period: "morning" }, keptSlot]);
+});
+
+it.each([
+  ["2027-03-08", /March 2\b/, /^Less than 48 hours away/],
+  ["2027-03-02", /March 10/, /^The refund deadline has passed/],
+])("warns that moving %s to %s is non-refundable", async (date, newDate, expectedText) => {
+  await openForm({ slots: [{ date, period: "afternoon" }] });
+
+  await pressControl(newDate);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it("deselects a slot that was taken while the form was open", async () => {
+  const context = await openForm();
+  await pressControl(/March 10/);
+  await blockPeriods(context, "2027-03-10", ["afternoon"]);
+
+  await pressControl("Request reschedule");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/This period was just taken/);
+  expect(screen.getByRole("checkbox", { name: "Afternoon" })).not.toBeChecked();
+});
+
+it("returns to Booking detail if a second phone has opened another request", async () => {
+  const context = await openForm();
+  await pressControl(/March 10/);
+  await requestReschedule(context, [{ date: "2027-03-11", period: "morning" }]);
+
+  await pressControl("Request reschedule");
+
+  expect(await screen.findByText("To: Thu, Mar 11 · Morning")).toBeOnTheScreen();
+});
+
+it("shows no calendar for a paused office", async () => {
+  const { dentist, owner, office, booking } = await createConfirmedBooking(server);
+  await getSuccessBody(owner.patch(`/offices/${office.id}`, { status: "paused" }));
+
+  await renderApp(server, { signedInAs: dentist, route: `/reschedule/${booking.id}` });
+
+  expect(await screen.findByText("This office is not taking new dates")).toBeOnTheScreen();
+});
+
+it("has no Reschedule button once the booking has started", async () => {
+  const { dentist, booking } = await createConfirmedBooking(server);
+  await advanceClockTo(server, booking.startsAt);
+
+  await openBooking(server, dentist, booking);
+
+  expect(screen.queryByRole("button", { name: "Reschedule" })).not.toBeOnTheScreen();
+});
