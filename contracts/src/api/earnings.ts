@@ -44,6 +44,8 @@ const earningsRowSchema = z.object({
   /** The date of the booking's first slot. */
   bookingDate: dateSchema,
   officeTitle: z.string(),
+  /** The current one, whereas `officeTitle` is the booking's. */
+  officeNickname: z.string().nullable(),
   /** Null once the account is deleted. */
   dentistName: z.string().nullable(),
 });

@@ -6,6 +6,10 @@ import type { PersistedClient } from "@tanstack/react-query-persist-client";
 
 import { queryKeys } from "./queryKeys";
 
+function migrateOffice(office: object | undefined): object {
+  return { nickname: null, ...office };
+}
+
 function migrateBooking(booking: Partial<Booking>): object {
   const { refundCents: amountCents, refundStatus: status } = booking;
   return {
@@ -17,6 +21,7 @@ function migrateBooking(booking: Partial<Booking>): object {
     dentistHistory: null,
     rescheduleRequest: null,
     ...booking,
+    office: migrateOffice(booking.office),
   };
 }
 
@@ -33,6 +38,7 @@ function migrateEarningsRow(row: Partial<EarningsRow>): object {
   return {
     refundCause: row.kind === "payment" ? null : "unknown",
     unassignedSeriesId: null,
+    officeNickname: null,
     ...row,
   };
 }
@@ -76,6 +82,8 @@ function migrateData(queryKey: QueryKey, data: unknown): unknown {
     return migrateList(data, migrateEarningsRow, { offices: [] });
   }
   if (hasPrefix(notifications.inboxes)) return migrateList(data, migrateNotification);
+  if (hasPrefix(offices.allDetails)) return migrateOffice(data as object);
+  if (hasPrefix(offices.ownPages)) return migrateList(data, migrateOffice);
   if (hasPrefix(offices.favourites)) return migrateList(data, migrateFavourite);
   if (hasPrefix(offices.searches)) {
     return migrateList(data, migrateOfficeCard, { isCityUnknown: false });

@@ -12,6 +12,8 @@ export const queryKeys = {
   offices: {
     all: ["offices"],
     calendars: ["offices", "calendar"],
+    agendas: ["offices", "calendar", "agenda"],
+    agenda: (rangeName: string) => ["offices", "calendar", "agenda", rangeName],
     calendarMonth: (officeId: string, month = "current") => [
       "offices",
       "calendar",
@@ -23,6 +25,7 @@ export const queryKeys = {
     favourites: ["offices", "favourites"],
     hasPublished: ["offices", "hasPublished"],
     detail: (officeId: string) => ["offices", "detail", officeId],
+    allDetails: ["offices", "detail"],
     ownPages: ["offices", "ownPages"],
     availability: (officeId: string) => ["offices", "availability", officeId],
     reviews: (officeId: string) => ["offices", "reviews", officeId],
@@ -31,6 +34,7 @@ export const queryKeys = {
   bookings: {
     all: ["bookings"],
     earnings: (filter: { month?: string; officeId?: string }) => ["bookings", "earnings", filter],
+    currentMonthTotals: ["bookings", "currentMonthTotals"],
     detail: (bookingId: string) => ["bookings", "detail", bookingId],
     allDetails: ["bookings", "detail"],
     list: (role: string, segment: string) => ["bookings", "list", role, segment],

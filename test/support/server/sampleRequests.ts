@@ -87,6 +87,7 @@ function buildFieldValues({ office }) {
     message: "TypeError",
     stack: "at render",
     appVersion: "1.0.0",
+    nickname: "Sala 2",
     status: "published",
     priceChanges: { morning: 18_000 },
     equipmentChanges: { parking: true },

@@ -17,6 +17,7 @@ export async function anonymizeOffices(
     await deleteOfficeMedia(jobQueue, transaction, id);
   }
 
+  await transaction.deleteFrom("openings").where("officeId", "in", officeIds).execute();
   await transaction
     .deleteFrom("offices")
     .where("ownerId", "=", userId)

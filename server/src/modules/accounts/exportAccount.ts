@@ -71,6 +71,11 @@ async function exportOffices(db: Database, { user, origin }: Viewer): Promise<Ex
       .select(["officeId", "period", "priceCents"])
       .where("officeId", "in", officeIds)
       .execute(),
+    openings: await db
+      .selectFrom("openings")
+      .select(["officeId", "date", "periods"])
+      .where("officeId", "in", officeIds)
+      .execute(),
     blocks: await db
       .selectFrom("slotOccupancies")
       .select(["officeId", "date", "period"])

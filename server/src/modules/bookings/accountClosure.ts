@@ -4,15 +4,20 @@ import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { toLocalDate } from "../../time/timeZones";
+import { selectNickname } from "../offices/nickname";
 import { saveRefundContact } from "../payments/personalData";
 import { applyTransition } from "./applyTransition";
 import { applyDueDeadlines } from "./bookingLock";
 import type { BookingRow } from "./bookingRows";
 
-function listActiveBookings(transaction: Transaction, userId: string): Promise<BookingRow[]> {
+/** `officeNickname` is null unless the user owns the office. */
+type ActiveBooking = BookingRow & { officeNickname: string | null };
+
+function listActiveBookings(transaction: Transaction, userId: string): Promise<ActiveBooking[]> {
   return transaction
     .selectFrom("bookings")
     .selectAll()
+    .select(({ ref }) => selectNickname(ref("bookings.officeId"), userId).as("officeNickname"))
     .where((builder) => builder.or({ dentistId: userId, ownerId: userId }))
     .where("status", "in", ACTIVE_BOOKING_STATUSES)
     .orderBy("startsAt")
@@ -36,7 +41,7 @@ async function lockOfficesOfUser(transaction: Transaction, userId: string): Prom
 
 function createConfirmedBookingsError(
   userId: string,
-  confirmedBookings: BookingRow[],
+  confirmedBookings: ActiveBooking[],
 ): ProblemError {
   return new ProblemError(
     "has_confirmed_bookings",
@@ -45,7 +50,7 @@ function createConfirmedBookingsError(
       bookings: confirmedBookings.map((booking) => ({
         id: booking.id,
         role: booking.dentistId === userId ? "dentist" : "advertiser",
-        officeTitle: booking.officeTitle,
+        officeTitle: booking.officeNickname ?? booking.officeTitle,
         date: toLocalDate(booking.startsAt, booking.timeZone),
       })),
     },

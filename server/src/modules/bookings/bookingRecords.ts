@@ -3,6 +3,7 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 
 import type { Database } from "../../db/database";
+import type { OfficeRow } from "../../db/locks";
 import type { DB } from "../../db/schema";
 import { selectCover, type Cover } from "../media/cover";
 import type { PaymentRow } from "../payments/paymentRows";
@@ -33,7 +34,7 @@ export interface BookingRecord extends BookingRow {
   /** Those of `ownerId` and `dentistId` who have blocked the other. */
   blockerIds: string[];
   review: Booking["review"];
-  arrivalInstructions: string | null;
+  currentOffice: Pick<OfficeRow, "arrivalInstructions" | "nickname">;
   cover: Cover | null;
 }
 
@@ -104,11 +105,14 @@ export function selectBookingRecords(
       jsonObjectFrom(
         selectFrom("reviews").select(["stars", "text"]).whereRef("bookingId", "=", "bookings.id"),
       ).as("review"),
-      // Read from the office, because a door code can change after the booking is made.
-      selectFrom("offices")
-        .select("arrivalInstructions")
-        .whereRef("offices.id", "=", "bookings.officeId")
-        .as("arrivalInstructions"),
+      // Read from the office, because a door code or a nickname can change after the booking.
+      jsonObjectFrom(
+        selectFrom("offices")
+          .select(["arrivalInstructions", "nickname"])
+          .whereRef("offices.id", "=", "bookings.officeId"),
+      )
+        .$notNull()
+        .as("currentOffice"),
       selectCover(ref("bookings.officeId")).as("cover"),
     ]);
 }

@@ -36,7 +36,7 @@ function selectPrivateFields(
       isAccepted || viewerRole === "advertiser"
         ? pickColumns(record, CONFIRMED_BOOKING_COLUMNS)
         : null,
-    arrivalInstructions: status === "confirmed" ? record.arrivalInstructions : null,
+    arrivalInstructions: status === "confirmed" ? record.currentOffice.arrivalInstructions : null,
     owner: isAccepted && record.owner ? record.owner : ANONYMOUS_PARTY,
     dentist: isAccepted ? dentist : { ...dentist, ...NO_CONTACT },
   };

@@ -5,6 +5,7 @@ import type { Database } from "../../db/database";
 import type { DB } from "../../db/schema";
 import { toInstant, toLocalDate } from "../../time/timeZones";
 import type { BookingRow } from "../bookings/bookingRows";
+import { selectNickname } from "../offices/nickname";
 
 export const BRASILIA_TIME_ZONE = "America/Sao_Paulo";
 
@@ -124,10 +125,13 @@ export function getMovementDates({
 /** Latest first. `page.after` is the `movedAt` and `id` of the previous page's last row. */
 export async function listEarningsRows(
   db: Database,
-  filter: MovementFilter,
+  filter: MovementFilter & { ownerId: string },
   page?: { limit: number; after?: [string, string] },
 ): Promise<EarningsRow[]> {
   let query = selectMovementRecords(db, filter)
+    .select(({ ref }) =>
+      selectNickname(ref("movements.officeId"), filter.ownerId).as("officeNickname"),
+    )
     .orderBy("movedAt", "desc")
     .orderBy("movements.id", "desc");
   if (page) query = query.limit(page.limit);

@@ -4,12 +4,14 @@ import type {
   ReminderAgenda,
   Slot,
 } from "@meumocho/contracts";
+import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Transaction } from "../../db/database";
 import { toJsonb } from "../../db/json";
 import type { Dependencies } from "../../dependencies";
 import { enqueueJob } from "../../jobs/jobQueue";
+import { selectNickname } from "../offices/nickname";
 import { notificationEmailJob, notificationPushJob } from "./deliveryJobs";
 
 /** Bounds the work that one user's devices add to the other party's transaction. */
@@ -23,6 +25,7 @@ interface NewNotification {
   bookingId?: string;
   /** Required with `officeTitle`: account deletion finds the title by it. */
   officeId?: string;
+  /** For the office's owner, its nickname is stored instead. */
   officeTitle?: string;
   officeTimeZone?: string;
   /** In chronological order. */
@@ -41,16 +44,22 @@ export async function createNotification(
   transaction: Transaction,
   { slots = [], newSlots, agenda, ...notification }: NewNotification,
 ): Promise<void> {
+  const { userId, officeId, officeTitle } = notification;
+  const officeName =
+    officeId &&
+    officeTitle &&
+    sql<string>`coalesce(${selectNickname(officeId, userId)}, ${officeTitle})`;
   const newestDevices = transaction
     .selectFrom("devices")
     .select("sessionId")
-    .where("devices.userId", "=", notification.userId)
+    .where("devices.userId", "=", userId)
     .orderBy("registeredAt", "desc")
     .limit(MAX_PUSH_DEVICES);
   const { notificationId, devices } = await transaction
     .insertInto("notifications")
     .values({
       ...notification,
+      officeTitle: officeName,
       slots: toJsonb(slots),
       newSlots: newSlots && toJsonb(newSlots),
       agenda: agenda && toJsonb(agenda),
