@@ -12,6 +12,7 @@ import notifications from "./notifications.json";
 import office from "./office.json";
 import payout from "./payout.json";
 import profile from "./profile.json";
+import remedies from "./remedies.json";
 import reschedule from "./reschedule.json";
 import search from "./search.json";
 
@@ -30,6 +31,7 @@ export const en = {
   office,
   payout,
   profile,
+  remedies,
   reschedule,
   search,
 };
