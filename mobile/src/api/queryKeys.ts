@@ -29,6 +29,7 @@ export const queryKeys = {
     ownPages: ["offices", "ownPages"],
     availability: (officeId: string) => ["offices", "availability", officeId],
     reviews: (officeId: string) => ["offices", "reviews", officeId],
+    slotAlerts: ["offices", "slotAlerts"],
     userBlocks: ["offices", "userBlocks"],
   },
   bookings: {
