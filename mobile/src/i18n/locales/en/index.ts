@@ -15,6 +15,7 @@ import profile from "./profile.json";
 import remedies from "./remedies.json";
 import reschedule from "./reschedule.json";
 import search from "./search.json";
+import slotAlerts from "./slotAlerts.json";
 
 export const en = {
   account,
@@ -34,4 +35,5 @@ export const en = {
   remedies,
   reschedule,
   search,
+  slotAlerts,
 };
