@@ -5,6 +5,7 @@
 export const queryKeys = {
   addressSuggestions: (query: object) => ["addressSuggestions", query],
   legalTexts: (language: string) => ["legalTexts", language],
+  calendarFeed: ["calendarFeed"],
   passkeys: ["passkeys"],
   supportContact: ["supportContact"],
   checkoutQuote: (request: object) => ["checkoutQuote", request],
@@ -30,6 +31,14 @@ export const queryKeys = {
     availability: (officeId: string) => ["offices", "availability", officeId],
     reviews: (officeId: string) => ["offices", "reviews", officeId],
     slotAlerts: ["offices", "slotAlerts"],
+    allReviews: ["offices", "reviews"],
+    occupancies: ["offices", "occupancies"],
+    medianPrices: (officeId: string, city: string | null) => [
+      "offices",
+      "medianPrices",
+      officeId,
+      city,
+    ],
     userBlocks: ["offices", "userBlocks"],
   },
   bookings: {
@@ -42,6 +51,7 @@ export const queryKeys = {
     allLists: ["bookings", "list"],
     series: (seriesId: string) => ["bookings", "series", seriesId],
     allSeries: ["bookings", "series"],
+    trustedDentists: ["bookings", "trustedDentists"],
   },
   notifications: {
     all: ["notifications"],
