@@ -3,6 +3,7 @@ import auth from "./auth.json";
 import bookings from "./bookings.json";
 import calendar from "./calendar.json";
 import checkout from "./checkout.json";
+import clinic from "./clinic.json";
 import common from "./common.json";
 import earnings from "./earnings.json";
 import editor from "./editor.json";
@@ -23,6 +24,7 @@ export const en = {
   bookings,
   calendar,
   checkout,
+  clinic,
   common,
   earnings,
   editor,
