@@ -47,6 +47,10 @@ function migrateNotification(notification: object): object {
   return { officeId: null, ...notification };
 }
 
+function migrateReview(review: object): object {
+  return { reply: null, isOwnReplyHidden: false, ...review };
+}
+
 /** A card with a null `lowestPricePeriod` shows its price without a period. */
 function migrateOfficeCard(card: object): object {
   return { lowestPricePeriod: null, ...card };
@@ -84,6 +88,7 @@ function migrateData(queryKey: QueryKey, data: unknown): unknown {
   if (hasPrefix(notifications.inboxes)) return migrateList(data, migrateNotification);
   if (hasPrefix(offices.allDetails)) return migrateOffice(data as object);
   if (hasPrefix(offices.ownPages)) return migrateList(data, migrateOffice);
+  if (hasPrefix(offices.allReviews)) return migrateList(data, migrateReview);
   if (hasPrefix(offices.favourites)) return migrateList(data, migrateFavourite);
   if (hasPrefix(offices.searches)) {
     return migrateList(data, migrateOfficeCard, { isCityUnknown: false });
