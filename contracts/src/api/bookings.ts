@@ -162,6 +162,9 @@ export const bookingDetailSchema = bookingSchema.extend({
 
 export const bookingSeriesSchema = z.object({ id: idSchema, bookings: z.array(bookingSchema) });
 
+/** `slots` are within the booking window, and can be unavailable. */
+const seriesRenewalSchema = z.object({ officeId: idSchema, slots: z.array(slotSchema) });
+
 const bookingListQuerySchema = pageQuerySchema.extend({
   role: z.enum(ROLES).default("dentist"),
   /** "past", and no segment, list the latest first; the others the soonest first. */
@@ -184,6 +187,7 @@ export type RefundItem = z.output<typeof refundItemSchema>;
 export type Booking = z.output<typeof bookingSchema>;
 export type BookingDetail = z.output<typeof bookingDetailSchema>;
 export type BookingSeries = z.output<typeof bookingSeriesSchema>;
+export type SeriesRenewal = z.output<typeof seriesRenewalSchema>;
 export type BookingListQuery = z.output<typeof bookingListQuerySchema>;
 export type BookingSegment = NonNullable<BookingListQuery["segment"]>;
 
@@ -258,5 +262,19 @@ export const bookingEndpoints = {
     path: "/booking-series/:id/decline",
     summary: "Decline every unanswered date of a series",
     body: declineBodySchema,
+  },
+  cancelBookingSeries: {
+    ...seriesCall,
+    method: "post",
+    path: "/booking-series/:id/cancel",
+    summary: "Cancel every date of a series that has not started",
+    body: cancellationBodySchema,
+  },
+  getSeriesRenewal: {
+    ...bookingCall,
+    method: "get",
+    path: "/booking-series/:id/renewal",
+    summary: "List the slots that continue a series, as its dentist",
+    response: seriesRenewalSchema,
   },
 } as const satisfies EndpointTable;

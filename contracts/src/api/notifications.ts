@@ -12,7 +12,12 @@ import {
 } from "./common";
 import type { EndpointTable } from "./endpoint";
 
-const REMINDER_TYPES = ["response_reminder", "booking_reminder", "review_reminder"] as const;
+const REMINDER_TYPES = [
+  "response_reminder",
+  "booking_reminder",
+  "review_reminder",
+  "renewal_reminder",
+] as const;
 
 export const NOTIFICATION_TYPES = [
   // To the owner.

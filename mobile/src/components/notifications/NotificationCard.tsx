@@ -44,6 +44,7 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, { icon: IconName; tone: Tone 
   slot_available: { icon: "bookings", tone: "success" },
   response_reminder: { icon: "hourglass", tone: "warning" },
   booking_reminder: { icon: "bookings", tone: "brand" },
+  renewal_reminder: { icon: "repeat", tone: "brand" },
   review_reminder: { icon: "star", tone: "brand" },
 };
 

@@ -1,4 +1,8 @@
-import type { CancellationBody, DeclineBody } from "@meumocho/contracts";
+import {
+  ACTIVE_BOOKING_STATUSES,
+  type CancellationBody,
+  type DeclineBody,
+} from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
@@ -48,7 +52,22 @@ export function answerBooking(
   });
 }
 
-/** A series has the id of its payment. */
+/** `lockOwnBooking` for a series, which has the id of its payment. */
+async function lockOwnSeries(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  userId: string,
+  seriesId: string,
+): Promise<BookingRow[]> {
+  await transaction
+    .selectFrom("bookings")
+    .select("id")
+    .where("paymentId", "=", seriesId)
+    .where(isVisibleTo(userId))
+    .executeTakeFirstOrThrow(() => createNotFoundError("series", seriesId));
+  return applyDueDeadlines(dependencies, transaction, seriesId);
+}
+
 export function answerSeries(
   dependencies: Dependencies,
   userId: string,
@@ -57,15 +76,19 @@ export function answerSeries(
   body: DeclineBody = {},
 ): Promise<void> {
   return dependencies.db.transaction().execute(async (transaction) => {
-    await transaction
-      .selectFrom("bookings")
-      .select("id")
-      .where("paymentId", "=", seriesId)
-      .where(isVisibleTo(userId))
-      .executeTakeFirstOrThrow(() => createNotFoundError("series", seriesId));
-    const bookings = await applyDueDeadlines(dependencies, transaction, seriesId);
+    const bookings = await lockOwnSeries(dependencies, transaction, userId, seriesId);
     await answerRequests(dependencies, transaction, userId, bookings, answer, body);
   });
+}
+
+/** Call it inside the transaction, so that throwing rolls the cancellation back. */
+function assertExpectedRefund(refundCents: number, expectedRefundCents: number | undefined): void {
+  if (expectedRefundCents !== undefined && expectedRefundCents !== refundCents) {
+    throw new ProblemError(
+      "refund_changed",
+      `expectedRefundCents is ${expectedRefundCents}, but the refund is now ${refundCents}`,
+    );
+  }
 }
 
 export function cancelBooking(
@@ -87,12 +110,44 @@ export function cancelBooking(
     }
 
     const { refundCents } = await applyTransition(dependencies, transaction, bookings, event);
-    // Throwing rolls the cancellation back.
-    if (expectedRefundCents !== undefined && expectedRefundCents !== refundCents) {
+    assertExpectedRefund(refundCents, expectedRefundCents);
+  });
+}
+
+/** Ends every active booking that has not started. The owner declines the unanswered ones. */
+export function cancelSeries(
+  dependencies: Dependencies,
+  userId: string,
+  seriesId: string,
+  { expectedRefundCents, blockSlots }: CancellationBody,
+): Promise<void> {
+  return dependencies.db.transaction().execute(async (transaction) => {
+    const bookings = await lockOwnSeries(dependencies, transaction, userId, seriesId);
+    const now = dependencies.clock.now();
+    const remainingBookings = bookings.filter(
+      ({ status, startsAt }) => ACTIVE_BOOKING_STATUSES.includes(status) && startsAt > now,
+    );
+    if (!remainingBookings[0]) {
       throw new ProblemError(
-        "refund_changed",
-        `expectedRefundCents is ${expectedRefundCents}, but the refund is now ${refundCents}`,
+        "invalid_transition",
+        `Series ${seriesId} has no active booking that has not started`,
       );
     }
+    const isOwner = remainingBookings[0].ownerId === userId;
+    if (blockSlots && isOwner) {
+      await blockSlotsOnRelease(
+        transaction,
+        remainingBookings.map(({ id }) => id),
+      );
+    }
+
+    let refundCents = 0;
+    for (const status of ACTIVE_BOOKING_STATUSES) {
+      const group = remainingBookings.filter((booking) => booking.status === status);
+      const ownerEvent = status === "requested" ? "owner_declined" : "owner_cancelled";
+      const event = isOwner ? ownerEvent : "dentist_cancelled";
+      refundCents += (await applyTransition(dependencies, transaction, group, event)).refundCents;
+    }
+    assertExpectedRefund(refundCents, expectedRefundCents);
   });
 }

@@ -1,8 +1,9 @@
 import { endpoints } from "@meumocho/contracts";
 
 import { defineRoute } from "../../http/route";
-import { answerBooking, answerSeries, cancelBooking } from "./bookingActions";
+import { answerBooking, answerSeries, cancelBooking, cancelSeries } from "./bookingActions";
 import { getBooking, getSeries, listBookings } from "./bookingQueries";
+import { getSeriesRenewal } from "./seriesRenewal";
 
 export const bookingRoutes = [
   defineRoute(endpoints.listBookings, (dependencies, { query, ...viewer }) =>
@@ -34,4 +35,11 @@ export const bookingRoutes = [
     await answerSeries(dependencies, viewer.user.id, params.id, "owner_declined", body);
     return getSeries(dependencies, viewer, params.id);
   }),
+  defineRoute(endpoints.cancelBookingSeries, async (dependencies, { params, body, ...viewer }) => {
+    await cancelSeries(dependencies, viewer.user.id, params.id, body);
+    return getSeries(dependencies, viewer, params.id);
+  }),
+  defineRoute(endpoints.getSeriesRenewal, (dependencies, { params, user }) =>
+    getSeriesRenewal(dependencies, user.id, params.id),
+  ),
 ];

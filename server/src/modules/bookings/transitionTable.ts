@@ -93,14 +93,14 @@ const TRANSITIONS: Transition[] = [
     event: "owner_accepted",
     to: "confirmed",
     notify: { dentist: "booking_confirmed" },
-    reminders: ["booking_reminder", "review_reminder"],
+    reminders: ["booking_reminder", "review_reminder", "renewal_reminder"],
   },
   {
     from: "requested",
     event: "auto_accepted",
     to: "confirmed",
     notify: { dentist: "booking_confirmed", advertiser: "booking_auto_accepted" },
-    reminders: ["booking_reminder", "review_reminder"],
+    reminders: ["booking_reminder", "review_reminder", "renewal_reminder"],
   },
   {
     from: "requested",

@@ -7,6 +7,11 @@ import type { PollingJob } from "../../jobs/types";
 import { toLocalDate } from "../../time/timeZones";
 import { sendAgendaReminder } from "./agendaReminder";
 import { createBookingNotification } from "./createBookingNotification";
+import {
+  hasOpenReviewPrompt,
+  hasRenewalNotification,
+  isSeriesContinued,
+} from "./reminderConditions";
 
 const BATCH_SIZE = 1000;
 
@@ -16,9 +21,11 @@ interface DueReminder {
   bookingId: string;
   slotStartsAt: Date | null;
   paymentId: string;
+  officeId: string;
   dentistId: string;
   ownerId: string;
   status: BookingStatus;
+  startsAt: Date;
   endsAt: Date;
   timeZone: string;
 }
@@ -63,6 +70,7 @@ const sendReviewReminder: ReminderSender = async (dependencies, transaction, rem
   // `dueAt` is after `endsAt`, but `bookingDeadlineJob` may not have completed the booking yet.
   const isCompleted = status === "completed" || status === "confirmed";
   if (!isCompleted || getReviewDeadline(endsAt) <= dependencies.clock.now()) return;
+  if (await hasOpenReviewPrompt(transaction, reminder, dependencies.clock.now())) return;
 
   // A series gets at most one review reminder.
   const seriesIds = transaction
@@ -88,11 +96,24 @@ const sendReviewReminder: ReminderSender = async (dependencies, transaction, rem
   });
 };
 
+const sendRenewalReminder: ReminderSender = async (dependencies, transaction, reminder) => {
+  if (reminder.status !== "confirmed" || reminder.startsAt <= dependencies.clock.now()) return;
+  if (await isSeriesContinued(transaction, reminder)) return;
+  if (await hasRenewalNotification(transaction, reminder)) return;
+
+  await createBookingNotification(dependencies, transaction, {
+    type: "renewal_reminder",
+    userId: reminder.dentistId,
+    bookingIds: [reminder.bookingId],
+  });
+};
+
 /** Each sender does nothing if its reminder no longer applies. */
 const REMINDER_SENDERS: Record<ReminderType, ReminderSender> = {
   response_reminder: sendResponseReminder,
   booking_reminder: sendBookingReminder,
   review_reminder: sendReviewReminder,
+  renewal_reminder: sendRenewalReminder,
 };
 
 /** Deletes the reminder under its office's lock. Of several instances, only one gets the row. */
@@ -115,7 +136,8 @@ async function claimReminder(
     .whereRef("bookings.id", "=", "reminders.bookingId")
     .where("reminders.id", "=", reminderId)
     .returning(["type", "bookingId", "slotStartsAt"])
-    .returning(["paymentId", "dentistId", "ownerId", "status", "endsAt", "timeZone"])
+    .returning(["paymentId", "dentistId", "ownerId", "officeId"])
+    .returning(["status", "startsAt", "endsAt", "timeZone"])
     .executeTakeFirst();
 }
 

@@ -1,4 +1,5 @@
 import { addDays, type ReminderType } from "@meumocho/contracts";
+import { sql } from "kysely";
 
 import type { Transaction } from "../../db/database";
 import { addMilliseconds, HOUR_MS } from "../../time/durations";
@@ -11,6 +12,7 @@ const EARLIEST_REMINDER_TIME = "07:00";
 const LATEST_REMINDER_TIME = "21:00";
 const BOOKING_REMINDER_TIME = "18:00";
 const REVIEW_REMINDER_TIME = "10:00";
+const RENEWAL_REMINDER_TIME = "10:00";
 
 type ReminderBuilder = (
   transaction: Transaction,
@@ -69,10 +71,32 @@ const buildReviewReminders: ReminderBuilder = async (transaction, bookingIds) =>
   }));
 };
 
+/**
+ * One reminder 7 days before each booking that is at least 7 days into its series. Cancellations
+ * can make any of them the last, so `reminderJob` decides which one is sent.
+ */
+const buildRenewalReminders: ReminderBuilder = async (transaction, bookingIds) => {
+  const bookings = await transaction
+    .selectFrom("bookings")
+    .select(["id", "startsAt", "timeZone"])
+    .where("id", "in", bookingIds)
+    .where("startsAt", ">=", ({ selectFrom }) =>
+      selectFrom("bookings as series")
+        .select(sql<Date>`min(series.starts_at) + interval '168 hours'`.as("secondWeekStart"))
+        .whereRef("series.paymentId", "=", "bookings.paymentId"),
+    )
+    .execute();
+  return bookings.map(({ id, startsAt, timeZone }) => ({
+    bookingId: id,
+    dueAt: toInstant(addDays(toLocalDate(startsAt, timeZone), -7), RENEWAL_REMINDER_TIME, timeZone),
+  }));
+};
+
 const REMINDER_BUILDERS: Record<ReminderType, ReminderBuilder> = {
   response_reminder: buildResponseReminders,
   booking_reminder: buildBookingReminders,
   review_reminder: buildReviewReminders,
+  renewal_reminder: buildRenewalReminders,
 };
 
 /**
@@ -105,10 +129,11 @@ export async function moveReminders(
   const deletedReminders = await transaction
     .deleteFrom("reminders")
     .where("bookingId", "=", bookingId)
-    .where("type", "in", ["booking_reminder", "review_reminder"])
+    .where("type", "in", ["booking_reminder", "review_reminder", "renewal_reminder"])
     .returning("type")
     .execute();
   await scheduleReminders(transaction, "booking_reminder", [bookingId], now);
+  await scheduleReminders(transaction, "renewal_reminder", [bookingId], now);
   // A booking has no review reminder once another date of its series has sent one.
   if (deletedReminders.some(({ type }) => type === "review_reminder")) {
     await scheduleReminders(transaction, "review_reminder", [bookingId], now);

@@ -163,6 +163,10 @@ export const englishTemplates: Templates = {
       title: "Your booking is coming up",
       body: `${office} (${dates}) is yours from ${startTime}. The address and arrival instructions are in the app.`,
     }),
+    renewal_reminder: ({ office, dates }) => ({
+      title: "Your series is ending",
+      body: `Your last date at ${office} is ${dates}. Tap Renew in the app to keep your period.`,
+    }),
     review_reminder: ({ office, dates }) => ({
       title: "How was the office?",
       body: `Review ${office} (${dates}) to help other dentists choose.`,

@@ -164,6 +164,10 @@ export const portugueseTemplates: Templates = {
       title: "Sua reserva está chegando",
       body: `${office} (${dates}) espera por você a partir das ${startTime}. O endereço e as instruções de chegada estão no app.`,
     }),
+    renewal_reminder: ({ office, dates }) => ({
+      title: "Sua série está terminando",
+      body: `Sua última data em ${office} é ${dates}. Toque em Renovar, no app, para manter o seu horário.`,
+    }),
     review_reminder: ({ office, dates }) => ({
       title: "O que achou do consultório?",
       body: `Avalie ${office} (${dates}) e ajude outros dentistas a escolher.`,

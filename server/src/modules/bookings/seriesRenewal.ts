@@ -1,0 +1,76 @@
+import {
+  addDays,
+  areSlotsOverlapping,
+  compareSlots,
+  countDaysBetween,
+  getIsoWeekday,
+  type SeriesRenewal,
+  type Slot,
+} from "@meumocho/contracts";
+
+import type { Dependencies } from "../../dependencies";
+import { createNotFoundError } from "../../http/problem";
+import { getBookingWindow } from "../availability/bookingWindow";
+import { selectBookingRecords } from "./bookingRecords";
+import { isVisibleInRole } from "./visibility";
+
+interface SeriesPattern {
+  /** The last slot of each weekday and period. */
+  lastSlots: Slot[];
+  intervalDays: number;
+}
+
+function getGreatestCommonDivisor(first: number, second: number): number {
+  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
+}
+
+/** `intervalDays` divides every gap, so a skipped date does not change it. It is 7 without a gap. */
+function inferPattern(slots: Slot[]): SeriesPattern {
+  const lastSlotByKey = new Map<string, Slot>();
+  const gaps: number[] = [];
+  for (const slot of slots.toSorted(compareSlots)) {
+    const key = `${getIsoWeekday(slot.date)} ${slot.period}`;
+    const previousSlot = lastSlotByKey.get(key);
+    if (previousSlot) gaps.push(countDaysBetween(previousSlot.date, slot.date));
+    lastSlotByKey.set(key, slot);
+  }
+  return {
+    lastSlots: [...lastSlotByKey.values()],
+    intervalDays: gaps.length > 0 ? gaps.reduce(getGreatestCommonDivisor) : 7,
+  };
+}
+
+/** Continues the pattern of `slots` after their last date, with at most as many slots. */
+export function planRenewalSlots(
+  slots: Slot[],
+  { firstDate, lastDate }: { firstDate: string; lastDate: string },
+): Slot[] {
+  const { lastSlots, intervalDays } = inferPattern(slots);
+  const renewalSlots: Slot[] = [];
+  for (const { date: startDate, period } of lastSlots) {
+    for (let date = startDate; date <= lastDate; date = addDays(date, intervalDays)) {
+      if (date < firstDate || slots.some((slot) => slot.date >= date)) continue;
+      // A hand-picked series can have a morning and a full day on the same weekday.
+      if (renewalSlots.some((slot) => areSlotsOverlapping(slot, { date, period }))) continue;
+      renewalSlots.push({ date, period });
+    }
+  }
+  return renewalSlots.sort(compareSlots).slice(0, slots.length);
+}
+
+export async function getSeriesRenewal(
+  { clock, db }: Dependencies,
+  dentistId: string,
+  seriesId: string,
+): Promise<SeriesRenewal> {
+  const records = await selectBookingRecords(db)
+    .where("bookings.paymentId", "=", seriesId)
+    .where(isVisibleInRole(dentistId, "dentist"))
+    .execute();
+  if (!records[0]) throw createNotFoundError("series", seriesId);
+
+  const { officeId, timeZone } = records[0];
+  // A rescheduled date is an exception to the pattern, so its `originalSlots` count instead.
+  const slots = records.flatMap((record) => record.originalSlots ?? record.slots);
+  return { officeId, slots: planRenewalSlots(slots, getBookingWindow(clock.now(), timeZone)) };
+}
