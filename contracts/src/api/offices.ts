@@ -34,12 +34,13 @@ export const MAX_OFFICES_PER_OWNER = 200;
 
 export const MAX_OFFICE_TEXT_LENGTHS = {
   title: 80,
+  nickname: 30,
   description: 4000,
   rules: 2000,
   arrivalInstructions: 1000,
 } as const;
 
-const officeStatusSchema = z.enum(["draft", "published", "paused"]);
+export const officeStatusSchema = z.enum(["draft", "published", "paused"]);
 
 export type OfficeStatus = z.output<typeof officeStatusSchema>;
 
@@ -65,6 +66,7 @@ function validatePrices(prices: PeriodPrice[], context: z.RefinementCtx): void {
 /** The editable fields. Null or blank text clears a field, and `prices` replaces every price. */
 export const officeFields = {
   title: createLineField(MAX_OFFICE_TEXT_LENGTHS.title).min(1),
+  nickname: allowBlank(createLineField(MAX_OFFICE_TEXT_LENGTHS.nickname)),
   description: allowBlank(createTextField(MAX_OFFICE_TEXT_LENGTHS.description)),
   rules: allowBlank(createTextField(MAX_OFFICE_TEXT_LENGTHS.rules)),
   arrivalInstructions: allowBlank(createTextField(MAX_OFFICE_TEXT_LENGTHS.arrivalInstructions)),
@@ -143,12 +145,14 @@ const officeBaseSchema = z.object({
   id: idSchema,
   status: officeStatusSchema,
   title: z.string(),
+  /** The owner's private name for the office. Null for anyone else. */
+  nickname: z.string().nullable(),
   neighbourhood: z.string().nullable(),
   city: z.string().nullable(),
   uf: ufSchema.nullable(),
   ratingAvg: z.number().nullable(),
   ratingCount: z.int(),
-  /** Published, with a verified payout account and a priced period that the schedule opens. */
+  /** Published, with a verified payout account and a priced period that is open on some date. */
   isBookable: z.boolean(),
   createdAt: instantSchema,
 });
@@ -199,6 +203,11 @@ const ownOfficeSchema = officeBaseSchema.extend({
 });
 
 export type OwnOffice = z.output<typeof ownOfficeSchema>;
+
+/** The name that an owner's screens show. For anyone else it is the title. */
+export function getOfficeName({ nickname, title }: Pick<Office, "nickname" | "title">): string {
+  return nickname ?? title;
+}
 
 export const officeEndpoints = {
   listOwnOffices: {
@@ -254,7 +263,7 @@ export const officeEndpoints = {
     access: "advertiser",
     params: idParamsSchema,
     headers: idempotencyHeadersSchema,
-    body: optionalFieldsSchema.pick({ title: true, complement: true }),
+    body: optionalFieldsSchema.pick({ title: true, nickname: true, complement: true }),
     status: 201,
     response: officeSchema,
   },

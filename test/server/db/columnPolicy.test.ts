@@ -36,7 +36,10 @@ describe("a column without a policy", () => {
     ["owner's", toOwnerOffice],
   ])("is absent from the %s view of an office", async (_view, toOffice) => {
     await createDraftOffice(server);
-    const row = await selectOffices(server.dependencies.db).executeTakeFirstOrThrow();
+    const row = await selectOffices(
+      server.dependencies.db,
+      server.clock.now(),
+    ).executeTakeFirstOrThrow();
 
     expect(toOffice({ ...row, alarmCode: "4821" })).not.toHaveProperty("alarmCode");
   });

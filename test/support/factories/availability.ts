@@ -6,6 +6,10 @@ export function blockPeriods({ owner, office }, date, periods) {
   return getSuccessBody(owner.put(`/offices/${office.id}/blocks`, { days: [{ date, periods }] }));
 }
 
+export function openPeriods({ owner, office }, date, periods) {
+  return getSuccessBody(owner.put(`/offices/${office.id}/openings`, { days: [{ date, periods }] }));
+}
+
 /** Every weekday is open unless `weekdays` is given. */
 export function setSchedule({ owner, office }, schedule) {
   const weekdays = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, periods: ["full_day"] }));

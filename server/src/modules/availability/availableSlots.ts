@@ -94,7 +94,7 @@ export function selectAvailableDates(
 }
 
 /** True if the weekly schedule of the `offices` row opens `prices.period` on some weekday. */
-export function isScheduled(): RawBuilder<SqlBool> {
+function isScheduled(): RawBuilder<SqlBool> {
   return sql`exists (
     select from generate_series(1, 7) as weekday where not ${isClosedBySchedule(sql`weekday`)}
   )`;

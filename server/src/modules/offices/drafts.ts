@@ -74,12 +74,12 @@ export function createDraft(
   });
 }
 
-/** Returns the draft's id. Blocks, bookings and ratings are not copied. */
+/** Returns the draft's id. The nickname, blocks, openings, bookings and ratings are not copied. */
 export function duplicateOffice(
   { clock, db }: Dependencies,
   ownerId: string,
   officeId: string,
-  changes: Pick<OfficeChanges, "title" | "complement">,
+  changes: Pick<OfficeChanges, "title" | "nickname" | "complement">,
   idempotencyKey: string | undefined,
 ): Promise<string> {
   const requestIdentity = identifyRequest(idempotencyKey, [officeId, changes]);

@@ -67,7 +67,7 @@ export async function getOffice(
   origin: string,
 ): Promise<Office> {
   const now = clock.now();
-  const row = await selectOffices(db)
+  const row = await selectOffices(db, now)
     .select(({ exists, selectFrom }) => [
       exists(
         selectFrom("favourites")

@@ -1,10 +1,4 @@
-import {
-  hasBookablePeriod,
-  toSchedule,
-  type OwnOffice,
-  type Page,
-  type PageQuery,
-} from "@meumocho/contracts";
+import { type OwnOffice, type Page, type PageQuery } from "@meumocho/contracts";
 import { sql } from "kysely";
 
 import { pickColumns } from "../../db/columnPolicy";
@@ -15,12 +9,12 @@ import { OWN_OFFICE_COLUMNS } from "./officeColumns";
 import { computeOfficeFields, selectOffices } from "./officeRows";
 
 export async function listOwnOffices(
-  { db }: Dependencies,
+  { clock, db }: Dependencies,
   ownerId: string,
   { cursor, limit }: PageQuery,
   origin: string,
 ): Promise<Page<OwnOffice>> {
-  let query = selectOffices(db)
+  let query = selectOffices(db, clock.now())
     .select(({ ref }) => selectCover(ref("offices.id")).as("cover"))
     .where("offices.ownerId", "=", ownerId)
     .orderBy("offices.createdAt", "desc")
@@ -31,16 +25,11 @@ export async function listOwnOffices(
     query = query.where(sql<boolean>`(offices.created_at, offices.id) < (${sql.join(lastKey)})`);
   }
 
-  const offices = (await query.execute()).map((row): OwnOffice => {
-    const amounts = row.prices
-      .filter((price) => hasBookablePeriod(toSchedule(row), [price]))
-      .map((price) => price.priceCents);
-    return {
-      ...pickColumns(row, OWN_OFFICE_COLUMNS),
-      ...computeOfficeFields(row),
-      ...toCoverFields(row.cover, origin),
-      lowestPriceCents: amounts.length === 0 ? null : Math.min(...amounts),
-    };
-  });
+  const offices = (await query.execute()).map((row): OwnOffice => ({
+    ...pickColumns(row, OWN_OFFICE_COLUMNS),
+    ...computeOfficeFields(row),
+    ...toCoverFields(row.cover, origin),
+    lowestPriceCents: row.lowestPriceCents,
+  }));
   return toPage(offices, limit, (office) => [office.createdAt, office.id]);
 }

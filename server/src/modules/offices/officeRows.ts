@@ -1,9 +1,7 @@
 import {
   ACTIVE_BOOKING_STATUSES,
-  hasBookablePeriod,
   listUnmetPublishChecks,
   PERIODS,
-  toSchedule,
   type OwnOffice,
   type PayoutAccountStatus,
   type PeriodPrice,
@@ -20,17 +18,21 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Database } from "../../db/database";
 import type { OfficeRow } from "../../db/locks";
 import type { DB } from "../../db/schema";
+import { isOpenOnSomeDate } from "../availability/availableSlots";
 import { getAverageRating } from "./averageRating";
 
 export interface ExtendedOfficeRow extends OfficeRow {
   payoutAccountStatus: PayoutAccountStatus | null;
   photoCount: number;
   prices: PeriodPrice[];
+  /** Among the periods that are open on some date. */
+  lowestPriceCents: number | null;
 }
 
 /** Offices with their prices and the other inputs of the publish checks. */
 export function selectOffices(
   db: Database,
+  now: Date,
 ): SelectQueryBuilder<DB, "offices" | "users", ExtendedOfficeRow> {
   return db
     .selectFrom("offices")
@@ -47,6 +49,11 @@ export function selectOffices(
           .whereRef("officeId", "=", "offices.id")
           .orderBy(sql`array_position(${PERIODS}::text[], period)`),
       ).as("prices"),
+      selectFrom("periodPrices as prices")
+        .select(({ fn }) => fn.min("priceCents").as("priceCents"))
+        .whereRef("prices.officeId", "=", "offices.id")
+        .where(isOpenOnSomeDate(now))
+        .as("lowestPriceCents"),
     ]);
 }
 
@@ -71,10 +78,7 @@ export function computeOfficeFields(row: ExtendedOfficeRow): ComputedFields {
   const priceCount = row.prices.length;
   return {
     createdAt: row.createdAt.toISOString(),
-    isBookable:
-      row.status === "published" &&
-      payoutVerified &&
-      hasBookablePeriod(toSchedule(row), row.prices),
+    isBookable: row.status === "published" && payoutVerified && row.lowestPriceCents !== null,
     isSuspended: row.suspendedAt !== null,
     ratingAvg: getAverageRating(row),
     unmetPublishChecks: listUnmetPublishChecks({ ...row, priceCount, payoutVerified }),

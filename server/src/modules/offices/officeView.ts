@@ -20,6 +20,7 @@ export function toPublicOffice(record: OfficeRecord): Office {
     prices: record.prices,
     media: record.media,
     isFavourite: record.isFavourite,
+    nickname: null,
     street: null,
     number: null,
     complement: null,

@@ -63,8 +63,9 @@ async function assertPublishChecksPass(
   transaction: Transaction,
   officeId: string,
   address: Address,
+  now: Date,
 ): Promise<void> {
-  const row = await selectOffices(transaction)
+  const row = await selectOffices(transaction, now)
     .where("offices.id", "=", officeId)
     .executeTakeFirstOrThrow();
   const { unmetPublishChecks } = computeOfficeFields({ ...row, ...address });
@@ -98,7 +99,9 @@ export function updateOffice(
 
     if (prices) await replacePrices(transaction, officeId, prices);
     if (priceChanges) await changePrices(transaction, officeId, priceChanges);
-    if (status === "published") await assertPublishChecksPass(transaction, officeId, address);
+    if (status === "published") {
+      await assertPublishChecksPass(transaction, officeId, address, clock.now());
+    }
 
     const equipment = EQUIPMENT.filter(
       (item) => equipmentChanges?.[item] ?? (changes.equipment ?? office.equipment).includes(item),

@@ -8,10 +8,10 @@ import { findSharedOffice, renderPreviewImage } from "./sharedOffice";
 export const sharingRoutes = [
   defineRoute(
     endpoints.getSharedOfficePage,
-    async ({ config, db }, { params, origin, request, response }) => {
+    async ({ clock, config, db }, { params, origin, request, response }) => {
       const language = negotiateLanguage(request);
       const officeId = idField.safeParse(params.id).data;
-      const office = officeId && (await findSharedOffice(db, officeId));
+      const office = officeId && (await findSharedOffice(db, officeId, clock.now()));
       if (office) response.send(renderOfficePage(config, language, origin, office));
       else response.status(404).send(renderUnavailablePage(config, language));
     },

@@ -6,7 +6,7 @@ import sharp from "sharp";
 import type { Database } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
-import { isScheduled } from "../availability/availableSlots";
+import { isOpenOnSomeDate } from "../availability/availableSlots";
 import { selectCover, type Cover } from "../media/cover";
 import { buildFileKey } from "../media/fileKeys";
 import { callStorage } from "../media/storageCall";
@@ -27,11 +27,12 @@ export interface SharedOffice {
 export function findSharedOffice(
   db: Database,
   officeId: string,
+  now: Date,
 ): Promise<SharedOffice | undefined> {
   return db
     .selectFrom("offices")
     .innerJoin("users as owners", "owners.id", "offices.ownerId")
-    .crossJoinLateral(selectLowestPrice(isScheduled()).as("lowestPrice"))
+    .crossJoinLateral(selectLowestPrice(isOpenOnSomeDate(now)).as("lowestPrice"))
     .select([
       "offices.id",
       "title",
@@ -53,10 +54,10 @@ export function findSharedOffice(
  * not used, because WhatsApp can drop an image above 300 kB.
  */
 export async function renderPreviewImage(
-  { db, logger, mediaStorage }: Dependencies,
+  { clock, db, logger, mediaStorage }: Dependencies,
   officeId: string,
 ): Promise<Buffer> {
-  const office = await findSharedOffice(db, officeId);
+  const office = await findSharedOffice(db, officeId, clock.now());
   if (!office) throw createNotFoundError("office", officeId);
 
   const key = buildFileKey(office.cover.fileId, "thumbnail");
