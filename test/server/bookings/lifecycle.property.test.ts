@@ -19,66 +19,12 @@ import { findAuditViolations } from "../../support/server/audit";
 import { assignAllRefunds, assignRefund, selectOperatorView } from "../../support/server/operator";
 import { resetTestServer } from "../../support/server/serverLifecycle";
 import { setUpTestServer } from "../../support/server/testServer";
+import { stepArbitrary } from "./stepArbitrary";
 
 const server = setUpTestServer();
 
 const SEED = 20_270_301;
 const RUN_COUNT = 12;
-
-const index = fc.nat(5);
-const webhookCount = fc.constantFrom(1, 1, 0, 2);
-
-function defineStep(weight, type, fields = {}) {
-  return { weight, arbitrary: fc.record({ type: fc.constant(type), ...fields }) };
-}
-
-const stepArbitrary = fc.oneof(
-  defineStep(6, "book", {
-    index,
-    path: fc.constantFrom("/bookings", "/booking-series"),
-    method: fc.constantFrom("pix", "card"),
-    // Random steps alone rarely get as far as a confirmed booking.
-    isAcceptedAtOnce: fc.boolean(),
-    slots: fc.uniqueArray(
-      fc.record({ daysAhead: fc.integer({ min: 1, max: 8 }), period: fc.constantFrom(...PERIODS) }),
-      {
-        minLength: 1,
-        maxLength: 3,
-        selector: (slot) => slot.daysAhead,
-      },
-    ),
-  }),
-  defineStep(5, "pay", { index, webhookCount }),
-  defineStep(4, "answer", {
-    index,
-    action: fc.constantFrom("accept", "accept", "decline"),
-    isWholeSeries: fc.boolean(),
-  }),
-  defineStep(4, "cancel", { index, isByOwner: fc.boolean() }),
-  defineStep(1, "refundPayment", { index, isChargeback: fc.boolean(), webhookCount }),
-  defineStep(4, "refundBooking", {
-    index,
-    percent: fc.constantFrom(10, 50, 100, 100),
-    ownerPercent: fc.constantFrom(91, 91, 100, 0),
-    isChargeback: fc.boolean(),
-    webhookCount,
-  }),
-  defineStep(2, "assignRefunds"),
-  defineStep(2, "reverseRefund", { index, webhookCount }),
-  defineStep(1, "settleRefunds", { status: fc.constantFrom("succeeded", "failed") }),
-  defineStep(2, "setBehaviour", {
-    changes: fc.constantFrom(
-      {},
-      {},
-      {},
-      { isAvailable: false },
-      { losesResponses: true },
-      { refundOutcome: "pending" },
-      { refundOutcome: "failed" },
-    ),
-  }),
-  defineStep(3, "advanceClock", { minutes: fc.constantFrom(0, 1, 10, 30, 1440, 4320) }),
-);
 
 const HEALTHY_PROVIDER = { isAvailable: true, losesResponses: false, refundOutcome: "succeeded" };
 
@@ -121,6 +67,15 @@ async function listSentRefunds() {
   return rows;
 }
 
+function resolveSlots(slots) {
+  return Promise.all(
+    slots.map(async ({ daysAhead, period }) => ({
+      date: await getFutureDate(server, daysAhead),
+      period,
+    })),
+  );
+}
+
 /** Steps that act on one of the most recent bookings. */
 const BOOKING_STEPS = {
   async pay({ booking }, step) {
@@ -133,6 +88,16 @@ const BOOKING_STEPS = {
         ? `/booking-series/${booking.series.id}`
         : `/bookings/${booking.id}`;
     return owner.post(`${path}/${action}`);
+  },
+  async requestReschedule(scenario, step) {
+    const { booking, dentist } = scenario;
+    const slots = await resolveSlots(step.slots.slice(0, booking.slots.length));
+    const response = await dentist.post(`/bookings/${booking.id}/reschedule`, { slots });
+    return response.ok && step.action ? BOOKING_STEPS.closeReschedule(scenario, step) : response;
+  },
+  closeReschedule({ booking, dentist, owner }, { action }) {
+    const path = `/bookings/${booking.id}/reschedule`;
+    return action === "withdraw" ? dentist.delete(path) : owner.post(`${path}/${action}`);
   },
   cancel({ booking, dentist, owner }, { isByOwner }) {
     return (isByOwner ? owner : dentist).post(`/bookings/${booking.id}/cancel`);
@@ -170,12 +135,7 @@ const BOOKING_STEPS = {
 
 async function bookSlots({ dentists, office, owner, scenarios }, step) {
   const dentist = dentists[step.index % dentists.length];
-  const slots = await Promise.all(
-    step.slots.map(async ({ daysAhead, period }) => ({
-      date: await getFutureDate(server, daysAhead),
-      period,
-    })),
-  );
+  const slots = await resolveSlots(step.slots);
   const response = await dentist.post(step.path, {
     officeId: office.id,
     slots,
@@ -191,7 +151,14 @@ async function bookSlots({ dentists, office, owner, scenarios }, step) {
   return BOOKING_STEPS.answer(scenarios[0], { action: "accept", isWholeSeries: true });
 }
 
-function runStep(state, step) {
+async function filterConfirmed(scenarios) {
+  const { rows } = await server.dependencies.pool.query(
+    "select id from bookings where status = 'confirmed'",
+  );
+  return scenarios.filter(({ booking }) => rows.some(({ id }) => id === booking.id));
+}
+
+async function runStep(state, step) {
   if (step.type === "book") return bookSlots(state, step);
   if (step.type === "advanceClock") return advanceClock(server, step);
   if (step.type === "assignRefunds") return assignIntendedRefunds(state);
@@ -199,7 +166,10 @@ function runStep(state, step) {
   if (step.type === "setBehaviour") {
     return setProviderBehaviour(server.provider, { ...HEALTHY_PROVIDER, ...step.changes });
   }
-  const scenario = state.scenarios[step.index % state.scenarios.length];
+  const scenarios = step.type.endsWith("Reschedule")
+    ? await filterConfirmed(state.scenarios)
+    : state.scenarios;
+  const scenario = scenarios[step.index % scenarios.length];
   return scenario && BOOKING_STEPS[step.type](scenario, step);
 }
 
