@@ -58,6 +58,16 @@ async function confirmBooking(
   return booking;
 }
 
+/** Asks for the first free slot on a later date. */
+async function requestReschedule(dentist: SeedClient, booking: Booking): Promise<void> {
+  const { days } = await callEndpoint(dentist, endpoints.getRescheduleOptions, { params: booking });
+  const slots = days
+    .filter(({ date }) => booking.slots.every((slot) => slot.date < date))
+    .flatMap(({ date, availablePeriods }) => availablePeriods.map((period) => ({ date, period })))
+    .slice(0, 1);
+  await callEndpoint(dentist, endpoints.requestReschedule, { params: booking, body: { slots } });
+}
+
 /** Five months of completed and reviewed bookings. Every other one is at the test owner's offices. */
 export async function seedPastBookings(
   context: SeedContext,
@@ -106,4 +116,5 @@ export async function seedCurrentBookings(context: SeedContext): Promise<void> {
   context.rewindClock(0);
   await requestBooking(testDentist, getOffice(2), 12);
   await requestBooking(getDentist(2), getOffice(1), 8, 6);
+  await requestReschedule(getDentist(3), await confirmBooking(getDentist(3), getOffice(0), 14));
 }
