@@ -16,6 +16,7 @@ const projectDirectory = path.join(workspaceDirectory, "mobile");
 function runPrebuild(platform: string, overrides: Record<string, string> = {}): void {
   runExpo(projectDirectory, ["prebuild", "--no-install", "--platform", platform], {
     BUILD_NUMBER: "42",
+    EXPO_PUBLIC_API_URL: "https://api.meumocho.invalid",
     GOOGLE_MAPS_IOS_API_KEY: "ios-maps-key",
     GOOGLE_MAPS_ANDROID_API_KEY: "android-maps-key",
     PASSKEY_DOMAIN: "meumocho.invalid",
@@ -46,7 +47,7 @@ try {
     () => runPrebuild("android", { BUILD_NUMBER: "1.2" }),
     /BUILD_NUMBER must be an integer/,
   );
-  console.log("The iOS and Android projects have the expected permissions, texts and keys.");
+  console.log("The iOS and Android projects have the expected permissions, texts, keys and links.");
 } finally {
   rmSync(workspaceDirectory, { recursive: true, force: true });
 }

@@ -24,6 +24,8 @@ interface BuildSettings {
   buildNumber?: number;
   iosMapsKey?: string;
   androidMapsKey?: string;
+  /** The API's host, whose links to a shared office open the app. */
+  linkDomain?: string;
   /** The host that serves the `.well-known` association files for passkeys. */
   passkeyDomain?: string;
   /** Path of `google-services.json`. Without it, Android has no push token. */
@@ -75,8 +77,19 @@ function createPlugins({
   ];
 }
 
+function createIntentFilters(host: string): NonNullable<ExpoConfig["android"]>["intentFilters"] {
+  return [
+    {
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: { scheme: "https", host, pathPrefix: "/share/offices/" },
+    },
+  ];
+}
+
 export function createExpoConfig(settings: BuildSettings): ExpoConfig {
-  const { assetsDirectory, buildNumber = 1, passkeyDomain } = settings;
+  const { assetsDirectory, buildNumber = 1, linkDomain, passkeyDomain } = settings;
   return {
     name: "Meu Mocho",
     slug: "meumocho",
@@ -91,7 +104,10 @@ export function createExpoConfig(settings: BuildSettings): ExpoConfig {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       buildNumber: String(buildNumber),
-      associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
+      associatedDomains: [
+        ...(passkeyDomain ? [`webcredentials:${passkeyDomain}`] : []),
+        ...(linkDomain ? [`applinks:${linkDomain}`] : []),
+      ],
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleDevelopmentRegion: "pt-BR", ...PERMISSION_TEXTS["pt-BR"] },
       privacyManifests: PRIVACY_MANIFEST,
@@ -107,6 +123,7 @@ export function createExpoConfig(settings: BuildSettings): ExpoConfig {
         backgroundColor: COLORS.light["brand-fill"],
       },
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+      intentFilters: linkDomain ? createIntentFilters(linkDomain) : undefined,
       googleServicesFile: settings.googleServicesFile,
     },
     plugins: createPlugins(settings),

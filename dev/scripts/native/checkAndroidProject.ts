@@ -4,6 +4,7 @@ import { existsSync, readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 
+import { SHARED_OFFICE_PATH_PREFIX } from "@meumocho/contracts";
 import configPlugins, { type AndroidManifest } from "expo/config-plugins.js";
 
 import { MOBILE_DIRECTORY } from "../runExpo";
@@ -61,6 +62,32 @@ function mergePermissions(manifests: AndroidManifest[]): string[] {
   return [...names].sort();
 }
 
+/** A wider filter would also take the provider's return pages away from the browser. */
+function checkAppLinks(manifest: AndroidManifest): void {
+  const filters = Manifest.getMainActivityOrThrow(manifest)["intent-filter"] ?? [];
+  const webFilters = filters.filter(({ data }) =>
+    data?.some(({ $ }) => $["android:scheme"] === "https"),
+  );
+  const toElements = (...names: string[]): object[] =>
+    names.map((name) => ({ $: { "android:name": `android.intent.${name}` } }));
+  assert.deepEqual(structuredClone(webFilters), [
+    {
+      $: { "android:autoVerify": "true", "data-generated": "true" },
+      action: toElements("action.VIEW"),
+      category: toElements("category.BROWSABLE", "category.DEFAULT"),
+      data: [
+        {
+          $: {
+            "android:scheme": "https",
+            "android:host": "api.meumocho.invalid",
+            "android:pathPrefix": SHARED_OFFICE_PATH_PREFIX,
+          },
+        },
+      ],
+    },
+  ]);
+}
+
 export async function checkAndroidProject(projectDirectory: string): Promise<void> {
   const appManifest = await Manifest.readAndroidManifestAsync(
     path.join(projectDirectory, "android/app", MANIFEST_PATH),
@@ -75,6 +102,7 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
     Manifest.getMainApplicationMetaDataValue(appManifest, "com.google.android.geo.API_KEY"),
     "android-maps-key",
   );
+  checkAppLinks(appManifest);
   const buildScript = readFileSync(path.join(projectDirectory, "android/app/build.gradle"), "utf8");
   assert.match(buildScript, /^\s*versionCode 42$/m);
 }

@@ -100,6 +100,9 @@ export function checkIosProject(projectDirectory: string): void {
   assert.equal(readPlist(appDirectory, "Info.plist").GMSApiKey, "ios-maps-key");
   assert.deepEqual(readPlist(appDirectory, "MeuMocho.entitlements"), {
     "aps-environment": "development",
-    "com.apple.developer.associated-domains": ["webcredentials:meumocho.invalid"],
+    "com.apple.developer.associated-domains": [
+      "webcredentials:meumocho.invalid",
+      "applinks:api.meumocho.invalid",
+    ],
   });
 }

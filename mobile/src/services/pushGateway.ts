@@ -1,3 +1,4 @@
+import { dateField, periodSchema } from "@meumocho/contracts";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { z } from "zod";
@@ -11,11 +12,14 @@ import type { PushGateway, PushMessage } from "./types";
 const ANDROID_CHANNEL_ID = "default";
 
 const pushDataSchema = z.object({ bookingId: z.uuid().nullable().catch(null) });
+const availableSlotSchema = z.object({ officeId: z.uuid(), date: dateField, period: periodSchema });
 
 function parseMessage({ request }: Notifications.Notification, wasTapped: boolean): PushMessage {
   // On iOS `content.data` holds only the payload's `body` key. Top-level keys are in the trigger.
   const apnsPayload = request.trigger && "payload" in request.trigger && request.trigger.payload;
-  return { wasTapped, ...pushDataSchema.parse({ ...apnsPayload, ...request.content.data }) };
+  const data = { ...apnsPayload, ...request.content.data };
+  const availableSlot = availableSlotSchema.safeParse(data).data;
+  return { wasTapped, ...pushDataSchema.parse(data), availableSlot };
 }
 
 const promptStore = createDeviceStore("pushPrompt", { wasShown: false });

@@ -1,3 +1,4 @@
+import type { Slot } from "@meumocho/contracts";
 import type { AxiosAdapter } from "axios";
 import type { ComponentType, Ref } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
@@ -50,6 +51,8 @@ export interface PushMessage {
   /** False for a message that arrived while the app was in the foreground. */
   wasTapped: boolean;
   bookingId: string | null;
+  /** Set for a `slot_available` notification. */
+  availableSlot?: Slot & { officeId: string };
 }
 
 /** WebAuthn options or a credential in JSON form, which the app relays without reading. */

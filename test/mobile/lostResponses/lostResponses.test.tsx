@@ -14,6 +14,7 @@ import { officeCases } from "./cases/offices";
 import { payoutCases } from "./cases/payout";
 import { rescheduleCases } from "./cases/reschedules";
 import { sessionCases } from "./cases/sessions";
+import { slotAlertCases } from "./cases/slotAlerts";
 import type { LostResponseCases } from "./lostResponseCase";
 
 const CASES: LostResponseCases = {
@@ -29,6 +30,7 @@ const CASES: LostResponseCases = {
   ...payoutCases,
   ...rescheduleCases,
   ...sessionCases,
+  ...slotAlertCases,
 };
 
 const EXEMPT_ENDPOINTS: (keyof Endpoints)[] = [

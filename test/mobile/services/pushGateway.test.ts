@@ -74,6 +74,19 @@ describe("onMessage", () => {
     expect(callback.mock.calls).toEqual([[{ wasTapped: false, ...DATA }]]);
   });
 
+  it("reads the office and the slot of a slot_available message", () => {
+    const { callback, emitArrival } = subscribe();
+    const data = { officeId: DATA.bookingId, date: "2027-03-09", period: "afternoon" };
+
+    emitArrival({ request: { content: { data } } });
+
+    expect(callback).toHaveBeenCalledWith({
+      wasTapped: false,
+      bookingId: null,
+      availableSlot: data,
+    });
+  });
+
   it("replaces a malformed bookingId with null", () => {
     const { callback, emitArrival } = subscribe();
 

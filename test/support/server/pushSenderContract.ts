@@ -19,7 +19,12 @@ function buildMessage(device: Device): PushMessage {
     ...device,
     title: "Reserva confirmada",
     body: 'Consultório "São João" & Cia 🦷',
-    data: { bookingId: randomUUID() },
+    data: {
+      bookingId: randomUUID(),
+      officeId: randomUUID(),
+      date: "2027-03-09",
+      period: "morning",
+    },
   };
 }
 
@@ -52,7 +57,7 @@ export function describePushSenderContract(name: string, getSandbox: () => PushS
     it("delivers data with the message", async () => {
       const { message, receivedMessage } = await sendToRegisteredDevice();
 
-      expect(receivedMessage.data).toMatchObject({ bookingId: message.data.bookingId });
+      expect(receivedMessage.data).toMatchObject(message.data);
     });
 
     it('resolves to "unregistered" for the pushId of an uninstalled app', async () => {

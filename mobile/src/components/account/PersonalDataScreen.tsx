@@ -13,6 +13,7 @@ import {
   UnsavedChangesGuard,
 } from "@/components/ui";
 import { usePersonalDataForm } from "@/hooks/account/usePersonalDataForm";
+import { useTaxIdHint } from "@/hooks/account/useTaxIdHint";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 
 import { EmailConfirmationSheet } from "./EmailConfirmationSheet";
@@ -21,6 +22,7 @@ export function PersonalDataScreen(): ReactNode {
   const { t } = useTranslation(["account", "auth", "common"]);
   const navigation = useNavigation();
   const goBack = useGoBack();
+  const taxIdHint = useTaxIdHint(t("personalData.taxIdHint"));
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
   const form = usePersonalDataForm((hasNewEmail) =>
     hasNewEmail ? setIsConfirmingEmail(true) : goBack(),
@@ -41,7 +43,7 @@ export function PersonalDataScreen(): ReactNode {
         control={form.control}
         name="taxId"
         label={t("personalData.taxId")}
-        hint={t("personalData.taxIdHint")}
+        hint={taxIdHint}
         icon="receipt"
         // A CNPJ can contain letters, so a numeric keypad is not enough.
         autoCapitalize="characters"

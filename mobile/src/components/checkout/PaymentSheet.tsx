@@ -19,6 +19,7 @@ import {
   SubmitButton,
 } from "@/components/ui";
 import type { Checkout } from "@/hooks/checkout/useCheckout";
+import { useTaxIdHint } from "@/hooks/account/useTaxIdHint";
 import { useTaxIdForm } from "@/hooks/checkout/useTaxIdForm";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -33,6 +34,7 @@ interface PaymentSheetProps {
 export function PaymentSheet({ checkout, quote }: PaymentSheetProps): ReactNode {
   const { t } = useTranslation(["checkout", "account", "bookings"]);
   const { formatMoney } = useFormatter();
+  const taxIdHint = useTaxIdHint(t("payment.taxIdHint"));
   const taxIdForm = useTaxIdForm(handlePay);
   const { isPaying, outdatedTotalCents = quote.totalCents } = checkout;
   const hasNewTotal = outdatedTotalCents !== quote.totalCents;
@@ -78,7 +80,7 @@ export function PaymentSheet({ checkout, quote }: PaymentSheetProps): ReactNode 
             control={taxIdForm.control}
             name="taxId"
             label={t("account:personalData.taxId")}
-            hint={t("payment.taxIdHint")}
+            hint={taxIdHint}
             icon="receipt"
             // A CNPJ can contain letters, so the keyboard is not numeric.
             autoCapitalize="characters"

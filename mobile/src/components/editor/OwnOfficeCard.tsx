@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ShareOfficeButton } from "@/components/office/ShareOfficeButton";
 import { Card, Icon, RemoteImage, Skeleton, Text } from "@/components/ui";
 import { getOfficeState } from "@/helpers/editor/officeState";
 import { formatLocality } from "@/helpers/office/address";
@@ -40,40 +41,48 @@ export function OwnOfficeCard({ office }: { office: OwnOffice }): ReactNode {
   const hint = describeUnavailability(office, t);
 
   return (
-    <Card onPress={() => router.navigate(`/editor/${office.id}`)} className="p-0">
-      <View className="flex-row gap-3 p-3">
-        <RemoteImage
-          url={office.coverUrl}
-          thumbhash={office.coverThumbhash}
-          className="min-h-24 w-24 rounded-control"
-        />
-        <View className="flex-1 justify-between gap-2">
-          <View>
-            <Text numberOfLines={3} className="font-semibold">
-              {office.title}
-            </Text>
-            <Text variant="label" color="muted" numberOfLines={1}>
-              {office.city === null ? t("summaries.noAddress") : formatLocality(office)}
-            </Text>
-          </View>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <OfficeStateBadge state={getOfficeState(office)} />
-            {office.lowestPriceCents !== null && (
-              <Text variant="label" className="font-medium">
-                {t("list.lowestPrice", { price: formatCompactMoney(office.lowestPriceCents) })}
+    <View>
+      <Card onPress={() => router.navigate(`/editor/${office.id}`)} className="p-0">
+        <View className="flex-row gap-3 p-3">
+          <RemoteImage
+            url={office.coverUrl}
+            thumbhash={office.coverThumbhash}
+            className="min-h-24 w-24 rounded-control"
+          />
+          <View className="flex-1 justify-between gap-2">
+            <View>
+              <Text numberOfLines={3} className="font-semibold">
+                {office.title}
               </Text>
-            )}
+              <Text variant="label" color="muted" numberOfLines={1}>
+                {office.city === null ? t("summaries.noAddress") : formatLocality(office)}
+              </Text>
+            </View>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+              <OfficeStateBadge state={getOfficeState(office)} />
+              {office.lowestPriceCents !== null && (
+                <Text variant="label" className="font-medium">
+                  {t("list.lowestPrice", { price: formatCompactMoney(office.lowestPriceCents) })}
+                </Text>
+              )}
+            </View>
           </View>
         </View>
-      </View>
-      {hint !== null && (
-        <View className="flex-row items-center gap-2 border-t border-divider px-3 py-2.5">
-          <Text variant="label" color="muted" className="flex-1">
-            {hint}
-          </Text>
-          <Icon name="chevronRight" size={16} color="muted" />
+        {hint !== null && (
+          <View className="flex-row items-center gap-2 border-t border-divider px-3 py-2.5">
+            <Text variant="label" color="muted" className="flex-1">
+              {hint}
+            </Text>
+            <Icon name="chevronRight" size={16} color="muted" />
+          </View>
+        )}
+      </Card>
+      {/* Outside the card, in which screen readers would not reach it. */}
+      {office.isBookable && (
+        <View className="absolute left-3 top-3">
+          <ShareOfficeButton office={office} />
         </View>
       )}
-    </Card>
+    </View>
   );
 }

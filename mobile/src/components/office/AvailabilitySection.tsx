@@ -3,6 +3,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SlotAlertRow } from "@/components/slotAlerts/SlotAlertRow";
 import {
   DetailRow,
   DetailSection,
@@ -39,12 +40,26 @@ export function AvailabilitySection({
   const { data: availability, error, refetch } = query;
 
   function renderContent(): ReactNode {
+    const alertRow = availability && !isPreview && (
+      <SlotAlertRow office={office} availability={availability} />
+    );
     if (!office.isBookable && !isPreview) {
-      return <Notice tone="warning" message={t("availability.notBookable")} />;
+      return (
+        <>
+          <Notice tone="warning" message={t("availability.notBookable")} />
+          {alertRow}
+        </>
+      );
     }
     if (availability?.days.every((day) => day.availablePeriods.length === 0)) {
       return (
-        <Notice tone="neutral" message={t("availability.soldOut", { days: BOOKING_WINDOW_DAYS })} />
+        <>
+          <Notice
+            tone="neutral"
+            message={t("availability.soldOut", { days: BOOKING_WINDOW_DAYS })}
+          />
+          {alertRow}
+        </>
       );
     }
     if (availability) return <SlotPicker availability={availability} {...pickerProps} />;

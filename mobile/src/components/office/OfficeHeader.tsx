@@ -8,18 +8,26 @@ import { IconButton, Text } from "@/components/ui";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 
+import { ButtonDisc } from "./ButtonDisc";
 import { FavouriteButton } from "./FavouriteButton";
+import { ShareOfficeButton } from "./ShareOfficeButton";
 
 export const OFFICE_HEADER_HEIGHT = 56;
 
 interface OfficeHeaderProps {
   office: Pick<Office, "id" | "title" | "isFavourite">;
   isPreview: boolean;
+  isBookable: boolean;
   /** False while its buttons float over the gallery. */
   isOpaque: boolean;
 }
 
-export function OfficeHeader({ office, isPreview, isOpaque }: OfficeHeaderProps): ReactNode {
+export function OfficeHeader({
+  office,
+  isPreview,
+  isBookable,
+  isOpaque,
+}: OfficeHeaderProps): ReactNode {
   const { t } = useTranslation(["office", "common"]);
   const goBack = useGoBack();
 
@@ -41,6 +49,7 @@ export function OfficeHeader({ office, isPreview, isOpaque }: OfficeHeaderProps)
           </Text>
         )}
       </View>
+      {isBookable && <ShareOfficeButton office={office} />}
       {!isPreview && (
         <>
           <FavouriteButton office={office} />
@@ -53,16 +62,6 @@ export function OfficeHeader({ office, isPreview, isOpaque }: OfficeHeaderProps)
           </ButtonDisc>
         </>
       )}
-    </View>
-  );
-}
-
-/** Keeps an icon legible over a photo. */
-function ButtonDisc({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <View>
-      <View className="absolute inset-1 rounded-full bg-card" />
-      {children}
     </View>
   );
 }

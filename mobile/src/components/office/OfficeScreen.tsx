@@ -98,7 +98,12 @@ export function OfficeScreen({ officeId, slotFilter }: OfficeScreenProps): React
   return (
     <Screen>
       <View className="flex-1">
-        <OfficeHeader office={summary} isPreview={isPreview} isOpaque={isPastGallery} />
+        <OfficeHeader
+          office={summary}
+          isPreview={isPreview}
+          isBookable={office?.isBookable ?? false}
+          isOpaque={isPastGallery}
+        />
         <ScrollView
           ref={scrollViewRef}
           refreshControl={refreshControl}

@@ -8,6 +8,7 @@ import { DetailSection, IconCircle, Text } from "@/components/ui";
 const TERMS = [
   { name: "share", icon: "money" },
   { name: "refunds", icon: "refund" },
+  { name: "receipts", icon: "receipt" },
   { name: "privacy", icon: "lock" },
 ] as const;
 

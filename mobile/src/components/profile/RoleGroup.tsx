@@ -13,7 +13,7 @@ import { LinkRow } from "./LinkRow";
 import { RemoveRoleRow } from "./RemoveRoleRow";
 
 export function RoleGroup(): ReactNode {
-  const { t } = useTranslation("profile");
+  const { t } = useTranslation(["profile", "earnings", "slotAlerts"]);
   const { roles, payoutAccountStatus } = useCurrentUser();
   const { switchRole, isPending, error, croSheet } = useRoleSwitch();
   const isOnline = useIsOnline();
@@ -24,7 +24,11 @@ export function RoleGroup(): ReactNode {
     <View className="gap-2">
       <SettingsGroup title={t(isDentist ? "role.title.dentist" : "role.title.advertiser")}>
         {isDentist && <LinkRow icon="favourite" label={t("role.favourites")} href="/favourites" />}
+        {isDentist && (
+          <LinkRow icon="notifications" label={t("slotAlerts:title")} href="/slot-alerts" />
+        )}
         {!isDentist && <LinkRow icon="chart" label={t("role.earnings")} href="/earnings" />}
+        <LinkRow icon="receipt" label={t("earnings:yearly.title")} href="/yearly-statement" />
         {!isDentist && (
           <LinkRow
             icon="bank"

@@ -8,6 +8,7 @@ import { PERSISTED_QUERY } from "@/api/queryPersistence";
 import { openBooking } from "@/helpers/bookings/navigation";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
+import { useOpenAvailableSlot } from "@/hooks/slotAlerts/useOpenAvailableSlot";
 import { useApi } from "@/providers/ApiContext";
 
 interface Inbox {
@@ -20,6 +21,7 @@ interface Inbox {
 export function useInbox(): Inbox {
   const api = useApi();
   const queryClient = useQueryClient();
+  const openAvailableSlot = useOpenAvailableSlot();
   const { language } = useCurrentUser();
   const query = usePagedQuery({
     ...PERSISTED_QUERY,
@@ -52,9 +54,11 @@ export function useInbox(): Inbox {
     onSuccess: refreshNotifications,
   });
 
-  function openNotification({ id, type, bookingId, readAt }: InboxNotification): void {
+  function openNotification(notification: InboxNotification): void {
+    const { id, type, bookingId, officeId, slot, readAt } = notification;
     if (readAt === null) markRead(id);
     if (bookingId) openBooking(bookingId);
+    else if (officeId && slot) openAvailableSlot(officeId, slot);
     else if (type === "payout_account_restricted") router.navigate("/payout");
   }
 

@@ -1,0 +1,1 @@
+export { SlotAlertsScreen as default } from "@/components/slotAlerts/SlotAlertsScreen";

@@ -1,0 +1,1 @@
+export { YearlyStatementScreen as default } from "@/components/earnings/YearlyStatementScreen";
