@@ -11,6 +11,8 @@ import { profileScenes } from "./profile";
 import { refundScenes } from "./refunds";
 import { rescheduleScenes } from "./reschedule";
 import { searchScenes } from "./search";
+import { sharingScenes } from "./sharing";
+import { slotAlertScenes } from "./slotAlerts";
 
 export const scenes: Scene[] = [
   // One file for each domain.
@@ -26,4 +28,6 @@ export const scenes: Scene[] = [
   ...officeScenes,
   ...profileScenes,
   ...searchScenes,
+  ...sharingScenes,
+  ...slotAlertScenes,
 ];

@@ -1,0 +1,46 @@
+import path from "node:path";
+
+import { SHARED_OFFICE_PATH_PREFIX } from "@meumocho/contracts";
+
+import type { Scene } from "../scene";
+import { openItem } from "./bookingsFixture";
+
+export const sharingScenes: Scene[] = [
+  {
+    name: "sharing-office",
+    login: "owner",
+    async run(context) {
+      const { apiUrl, page, t, saveScreenshot } = context;
+      await page.getByLabel(t("office:share.label")).first().scrollIntoViewIfNeeded();
+      await saveScreenshot("my-offices");
+      await openItem(context, "Consultório completo com vista");
+      await page.waitForURL(/editor/);
+      await page.goto(apiUrl + SHARED_OFFICE_PATH_PREFIX + path.posix.basename(page.url()));
+      await saveScreenshot("page");
+      await page.goto(`${apiUrl}${SHARED_OFFICE_PATH_PREFIX}unknown`);
+      await saveScreenshot("unavailable");
+    },
+  },
+  {
+    name: "sharing-statement-dentist",
+    login: "dentist",
+    async run({ t, pressControl, saveScreenshot }) {
+      await pressControl(t("tabs.profile"), "tab");
+      await saveScreenshot("profile");
+      await pressControl(t("earnings:yearly.title"));
+      await saveScreenshot("years");
+    },
+  },
+  {
+    name: "sharing-statement-owner",
+    login: "owner",
+    async run({ page, t, saveScreenshot }) {
+      await page.goto("/earnings");
+      await page.getByText(t("earnings:yearly.title")).waitFor();
+      await saveScreenshot("earnings");
+      await page.goto("/account/personal-data");
+      await page.getByText(t("account:personalData.ownerTaxIdNote")).scrollIntoViewIfNeeded();
+      await saveScreenshot("tax-id");
+    },
+  },
+];

@@ -1,0 +1,50 @@
+import { addDays, endpoints } from "@meumocho/contracts";
+
+import { callEndpoint, sendRequest } from "../../../server/seed/seedClient";
+import type { Scene } from "../scene";
+import { createParties, openBookingsTab, openItem } from "./bookingsFixture";
+
+export const slotAlertScenes: Scene[] = [
+  {
+    name: "slot-alerts",
+    async run(context) {
+      const { apiUrl, page, t, pressControl, saveScreenshot } = context;
+      const { logins, owner, office, firstDate } = await createParties(apiUrl);
+      const date = addDays(firstDate, 3);
+      await callEndpoint(owner, endpoints.replaceBlocks, {
+        params: office,
+        body: { days: [{ date, periods: ["full_day"] }] },
+      });
+      await openBookingsTab(context, logins.dentist);
+      await page.goto("/slot-alerts");
+      await page.getByText(t("slotAlerts:empty.title")).waitFor();
+      await saveScreenshot("empty");
+
+      await page.goto(`/offices/${office.id}?date=${date}`);
+      await page.getByText(t("slotAlerts:action")).scrollIntoViewIfNeeded();
+      await saveScreenshot("row");
+      await pressControl(t("slotAlerts:action"));
+      await page.getByRole("switch", { name: t("periods.afternoon") }).click();
+      await saveScreenshot("periods");
+      await pressControl(t("slotAlerts:date"));
+      await saveScreenshot("calendar");
+      await page.goto("/slot-alerts");
+      await page.getByText("microscópio").waitFor();
+      await saveScreenshot("list");
+
+      await callEndpoint(owner, endpoints.replaceBlocks, {
+        params: office,
+        body: { days: [{ date, periods: [] }] },
+      });
+      await sendRequest(owner, "post", "/dev/clock", { advanceMinutes: 0 });
+      await page.goto("/dentist/notifications");
+      await openItem(context, "microscópio");
+      await saveScreenshot("opened");
+      // Keeps the office out of the scenes of Search.
+      await callEndpoint(owner, endpoints.updateOffice, {
+        params: office,
+        body: { status: "paused" },
+      });
+    },
+  },
+];
