@@ -7,9 +7,11 @@ interface CheckoutState {
   selections: Record<string, Slot[]>;
   /** The request that the Checkout screen quotes. */
   request: QuoteRequest | null;
+  /** `request` continues a series, so its slots were not checked for availability. */
+  isRenewal: boolean;
 }
 
-const INITIAL_STATE: CheckoutState = { selections: {}, request: null };
+const INITIAL_STATE: CheckoutState = { selections: {}, request: null, isRenewal: false };
 
 export const useCheckoutStore = createMemoryStore(INITIAL_STATE);
 
@@ -19,8 +21,8 @@ export function setSelectedSlots(selectionKey: string, slots: Slot[]): void {
   }));
 }
 
-export function setCheckoutRequest(request: QuoteRequest): void {
-  useCheckoutStore.setState({ request });
+export function setCheckoutRequest(request: QuoteRequest, { isRenewal = false } = {}): void {
+  useCheckoutStore.setState({ request, isRenewal });
 }
 
 export function clearCheckout(): void {

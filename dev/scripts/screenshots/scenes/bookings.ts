@@ -1,10 +1,36 @@
-import type { Role } from "@meumocho/contracts";
+import { addDays, endpoints, type Role } from "@meumocho/contracts";
 
+import { callEndpoint, sendRequest } from "../../../server/seed/seedClient";
 import type { Scene, SceneContext } from "../scene";
-import { createLimitBookings, openBookingsTab, openItem } from "./bookingsFixture";
+import { createLimitBookings, createParties, openBookingsTab, openItem } from "./bookingsFixture";
 
 async function openLimitBookings(context: SceneContext, role: Role): Promise<void> {
   await openBookingsTab(context, (await createLimitBookings(context.apiUrl))[role]);
+}
+
+/** Opens Bookings with three confirmed fortnightly dates. Returns the office's id. */
+async function openFortnightlySeries(context: SceneContext): Promise<string> {
+  const { logins, dentist, owner, office, firstDate } = await createParties(context.apiUrl);
+  const slots = [0, 14, 28].map((dayCount) => ({
+    date: addDays(firstDate, dayCount),
+    period: "afternoon" as const,
+  }));
+  const series = await callEndpoint(dentist, endpoints.createBookingSeries, {
+    body: { officeId: office.id, slots, method: "pix" },
+  });
+  await sendRequest(
+    dentist,
+    "post",
+    `/dev/payments/${series.bookings[0]?.paymentIntentId}/succeed`,
+  );
+  await callEndpoint(owner, endpoints.acceptBookingSeries, { params: series });
+  const days = [2, 3, 56].map((dayCount) => ({
+    date: addDays(firstDate, dayCount),
+    periods: ["afternoon" as const],
+  }));
+  await callEndpoint(owner, endpoints.replaceBlocks, { params: office, body: { days } });
+  await openBookingsTab(context, logins.dentist);
+  return office.id;
 }
 
 export const bookingScenes: Scene[] = [
@@ -52,6 +78,27 @@ export const bookingScenes: Scene[] = [
       await pressControl(t("bookings:segments.past"), "tab");
       await saveScreenshot("past");
       await openItem(context, t("bookingStatuses.cancelled"));
+      await saveScreenshot("cancelled");
+    },
+  },
+  {
+    name: "bookings-renewal",
+    async run(context) {
+      const { page, t, pressControl, saveScreenshot } = context;
+      const officeId = await openFortnightlySeries(context);
+      await saveScreenshot("list");
+      await pressControl(t("bookings:series.renew"));
+      await page.getByText(t("checkout:taken.skipped")).waitFor();
+      await saveScreenshot("renewal");
+      await page.goto(`/offices/${officeId}`);
+      await page.getByText(t("office:availability.marks.partlyBooked")).scrollIntoViewIfNeeded();
+      await saveScreenshot("calendar");
+      await page.goto("/dentist/bookings");
+      await pressControl(t("bookings:series.open", { dateCount: 3 }));
+      await pressControl(t("bookings:cancel.action.remaining"));
+      await saveScreenshot("cancel");
+      await pressControl(t("bookings:cancel.confirm"));
+      await page.getByText(t("bookings:series.cancelled", { count: 3 })).waitFor();
       await saveScreenshot("cancelled");
     },
   },

@@ -163,7 +163,11 @@ export const officeScenes: Scene[] = [
       await pressControl(/^(Monday|Segunda)/, "checkbox");
       await pressControl(t("periods.morning"), "radio");
       await pressControl(t("office:repeat.count", { count: 24 }));
-      await saveScreenshot("weekly");
+      await saveScreenshot("dates");
+      await pressControl(t("office:repeat.intervals.2"), "radio");
+      await saveScreenshot("interval");
+      await pressControl(t("office:repeat.start"));
+      await saveScreenshot("start-date");
       await pressControl(t("actions.continue"));
       await saveScreenshot("summary");
       await scrollToHeading(context, t("checkout:terms.title"));

@@ -1,13 +1,14 @@
 import type { Booking } from "@meumocho/contracts";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Text } from "@/components/ui";
 import { getPayoutTextKey, getRefundTextKey, summarizeRefunds } from "@/helpers/bookings/refunds";
-import { canReview } from "@/helpers/bookings/status";
+import { hasReviewPrompt } from "@/helpers/bookings/status";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { useFormatter } from "@/hooks/ui/useFormatter";
+import { ListedBookingsContext } from "@/providers/ListedBookingsContext";
 
 /** One line for a list: the owner's payout status, or the dentist's next step or refund. */
 export function BookingHint({ booking }: { booking: Booking }): ReactNode {
@@ -15,6 +16,7 @@ export function BookingHint({ booking }: { booking: Booking }): ReactNode {
   const { formatInstant, formatMoney } = useFormatter();
   const { formatSlots } = useSlotFormatter();
   const now = useServerTime(60_000);
+  const listedBookings = use(ListedBookingsContext);
   const { holdExpiresAt, rescheduleRequest, responseDeadlineAt } = booking;
 
   function getHint(): string | null {
@@ -34,7 +36,7 @@ export function BookingHint({ booking }: { booking: Booking }): ReactNode {
         amount: formatMoney(refund.amountCents),
       });
     }
-    return canReview(booking, now) ? t("hints.review") : null;
+    return hasReviewPrompt(booking, listedBookings, now) ? t("hints.review") : null;
   }
 
   const hint = getHint();

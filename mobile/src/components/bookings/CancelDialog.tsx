@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmDialog } from "@/components/ui";
-import type { BookingGroup } from "@/helpers/bookings/groups";
+import { hasSeveralDates, type BookingGroup } from "@/helpers/bookings/groups";
 import { isSubtotalRefunded } from "@/helpers/bookings/refunds";
 import { getCancellationScope } from "@/helpers/bookings/status";
 
@@ -33,14 +33,16 @@ function getCancellationTextKey(booking: Booking): CancellationTextKey {
 export function CancelDialog({ group, children, ...dialogProps }: ActionDialogProps): ReactNode {
   const { t } = useTranslation("bookings");
   const [booking] = group.bookings;
-  const scope = getCancellationScope(booking);
-  const scopeText = t(`cancel.scope.${scope}`, { dateCount: booking.series?.bookingCount });
+  const scope = hasSeveralDates(group) ? "remaining" : getCancellationScope(booking);
+  const dateCount = scope === "remaining" ? group.bookings.length : booking.series?.bookingCount;
+  const hasMixedTerms = new Set(group.bookings.map(getCancellationTextKey)).size > 1;
+  const textKey = hasMixedTerms ? "mixed" : getCancellationTextKey(booking);
 
   return (
     <ConfirmDialog
       isOpen
       title={t(`cancel.title.${scope}`)}
-      message={`${scopeText} ${t(`cancel.consequence.${getCancellationTextKey(booking)}`)}`}
+      message={`${t(`cancel.scope.${scope}`, { dateCount })} ${t(`cancel.consequence.${textKey}`)}`}
       confirmLabel={t("cancel.confirm")}
       tone="danger"
       requiresNetwork

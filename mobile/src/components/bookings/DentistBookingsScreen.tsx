@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState, PagedList, Screen, SegmentedControl, TabHeader } from "@/components/ui";
 import { useBookingList } from "@/hooks/bookings/useBookingList";
+import { ListedBookingsContext } from "@/providers/ListedBookingsContext";
 
 import { BookingGroupCard } from "./list/BookingGroupCard";
 
@@ -27,21 +28,23 @@ export function DentistBookingsScreen(): ReactNode {
         onChange={setSegment}
         className="mx-4 my-1"
       />
-      <PagedList
-        key={segment}
-        query={query}
-        items={groups}
-        label={t(`segments.${segment}`)}
-        renderItem={(group) => <BookingGroupCard group={group} />}
-        emptyState={
-          <EmptyState
-            icon={segment === "past" ? "history" : "bookings"}
-            title={t(`empty.${segment}.title`)}
-            message={t(`empty.${segment}.message`)}
-            action={segment === "upcoming" ? searchAction : undefined}
-          />
-        }
-      />
+      <ListedBookingsContext value={query.data ?? []}>
+        <PagedList
+          key={segment}
+          query={query}
+          items={groups}
+          label={t(`segments.${segment}`)}
+          renderItem={(group) => <BookingGroupCard group={group} />}
+          emptyState={
+            <EmptyState
+              icon={segment === "past" ? "history" : "bookings"}
+              title={t(`empty.${segment}.title`)}
+              message={t(`empty.${segment}.message`)}
+              action={segment === "upcoming" ? searchAction : undefined}
+            />
+          }
+        />
+      </ListedBookingsContext>
     </Screen>
   );
 }

@@ -17,11 +17,16 @@ import { QuoteSummary } from "./QuoteSummary";
 
 export function CheckoutScreen(): ReactNode {
   // Booking clears the store while this screen is still leaving.
-  const [request] = useState(useCheckoutStore((state) => state.request));
-  return request ? <CheckoutContent request={request} /> : <HomeRedirect />;
+  const [{ request, isRenewal }] = useState(useCheckoutStore.getState);
+  return request ? <CheckoutContent request={request} isRenewal={isRenewal} /> : <HomeRedirect />;
 }
 
-function CheckoutContent({ request }: { request: QuoteRequest }): ReactNode {
+interface CheckoutContentProps {
+  request: QuoteRequest;
+  isRenewal: boolean;
+}
+
+function CheckoutContent({ request, isRenewal }: CheckoutContentProps): ReactNode {
   const { t } = useTranslation(["checkout", "common", "office"]);
   const { formatMoney } = useFormatter();
   const { data: office } = useOffice(request.officeId);
@@ -58,6 +63,7 @@ function CheckoutContent({ request }: { request: QuoteRequest }): ReactNode {
               office={office}
               checkout={checkout}
               isModeSelectable={!request.isSeries}
+              isRenewal={isRenewal}
             />
             {quote.slots.length > 0 && (
               <ActionBar>

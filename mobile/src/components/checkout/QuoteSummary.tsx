@@ -22,6 +22,7 @@ interface QuoteSummaryProps {
   checkout: Checkout;
   /** Offers one booking per date if `quote` has several dates. */
   isModeSelectable: boolean;
+  isRenewal: boolean;
 }
 
 export function QuoteSummary({
@@ -29,6 +30,7 @@ export function QuoteSummary({
   office,
   checkout,
   isModeSelectable,
+  isRenewal,
 }: QuoteSummaryProps): ReactNode {
   const { t } = useTranslation(["checkout", "bookings"]);
   const goBack = useGoBack();
@@ -45,6 +47,7 @@ export function QuoteSummary({
         hasOtherSlots={hasSlots}
         firstDate={quote.firstDate}
         ownBookings={quote.ownBookings}
+        takenTitle={isRenewal ? t("taken.skipped") : undefined}
       />
       {hasSlots ? (
         <>

@@ -14,13 +14,20 @@ interface SlotListProps {
   hasOtherSlots: boolean;
 }
 
+interface UnavailableSlotsNoticeProps
+  extends SlotListProps, Pick<Availability, "firstDate" | "ownBookings"> {
+  /** Defaults to "This period was just taken". */
+  takenTitle?: string;
+}
+
 /** One notice per cause: the dentist's own booking, a date before `firstDate`, or a taken slot. */
 export function UnavailableSlotsNotice({
   slots,
   hasOtherSlots,
   firstDate,
   ownBookings,
-}: SlotListProps & Pick<Availability, "firstDate" | "ownBookings">): ReactNode {
+  takenTitle,
+}: UnavailableSlotsNoticeProps): ReactNode {
   const { t } = useTranslation(["checkout", "errors"]);
   const occupyingBookings = ownBookings.filter((booking) =>
     slots.some((slot) => isOccupiedBy(booking, slot)),
@@ -40,7 +47,7 @@ export function UnavailableSlotsNotice({
         hasOtherSlots={hasOtherSlots}
       />
       <SlotListNotice
-        title={t("errors:request.slot_unavailable")}
+        title={takenTitle ?? t("errors:request.slot_unavailable")}
         slots={lostSlots.filter(({ date }) => date >= firstDate)}
         hasOtherSlots={hasOtherSlots}
       />

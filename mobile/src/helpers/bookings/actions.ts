@@ -30,7 +30,9 @@ function isResultOf(type: BookingAction["type"], snapshot: Booking, booking: Boo
     case "decline":
       return statusReason === "owner_declined";
     case "cancel":
-      return statusReason === (viewerRole === "dentist" ? "dentist_cancelled" : "owner_cancelled");
+      if (viewerRole === "dentist") return statusReason === "dentist_cancelled";
+      // An owner who cancels a series declines its unanswered dates.
+      return statusReason === "owner_cancelled" || statusReason === "owner_declined";
     case "acceptReschedule":
       return areSameSlots(slots, snapshot.rescheduleRequest?.slots ?? []);
     case "declineReschedule":

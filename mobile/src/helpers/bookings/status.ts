@@ -74,6 +74,17 @@ export function canReview({ viewerRole, review, reviewDeadlineAt }: Booking, now
   return now < Date.parse(reviewDeadlineAt);
 }
 
+/** Only the latest completed booking of an office among `bookings` prompts for its review. */
+export function hasReviewPrompt(
+  booking: Booking,
+  bookings: readonly Booking[],
+  now: number,
+): boolean {
+  const isLaterCompleted = ({ officeId, status, endsAt }: Booking): boolean =>
+    officeId === booking.officeId && status === "completed" && endsAt > booking.endsAt;
+  return canReview(booking, now) && !bookings.some(isLaterCompleted);
+}
+
 /** What the dentist pays, or what the owner receives. */
 export function getViewerAmountCents(booking: Booking): number {
   return booking.viewerRole === "dentist" ? booking.totalCents : (booking.payoutCents ?? 0);

@@ -13,8 +13,10 @@ import {
   type BookingAction,
 } from "@/helpers/bookings/actions";
 import { createGroup, hasSeveralDates, sumCancellationRefunds } from "@/helpers/bookings/groups";
+import { groupRemainingDates } from "@/helpers/bookings/series";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useApi } from "@/providers/ApiContext";
+import { getServerTime } from "@/services/serverClock";
 import { showSnackbar } from "@/stores/snackbarStore";
 
 export interface BookingActions {
@@ -40,13 +42,15 @@ async function sendAction(
     return [await api[type]({ params, body: { expectedSlots: rescheduleRequest?.slots } })];
   }
 
+  const seriesParams = { id: group.id };
   const body = { blockSlots };
   if (type === "cancel") {
-    const expectedRefundCents = sumCancellationRefunds(group);
-    return [await api.cancelBooking({ params, body: { ...body, expectedRefundCents } })];
+    const cancellationBody = { ...body, expectedRefundCents: sumCancellationRefunds(group) };
+    return hasSeveralDates(group)
+      ? (await api.cancelBookingSeries({ params: seriesParams, body: cancellationBody })).bookings
+      : [await api.cancelBooking({ params, body: cancellationBody })];
   }
   if (hasSeveralDates(group)) {
-    const seriesParams = { id: group.id };
     const series =
       type === "accept"
         ? await api.acceptBookingSeries({ params: seriesParams })
@@ -84,7 +88,10 @@ export function useBookingActions(
     if (hasTakenEffect(action, serverBookings)) return;
 
     if (hasErrorCode(error, "refund_changed") && serverBookings[0]) {
-      setDialogAction({ ...action, group: createGroup(serverBookings[0]) });
+      const group = hasSeveralDates(action.group)
+        ? groupRemainingDates(serverBookings, getServerTime())
+        : createGroup(serverBookings[0]);
+      setDialogAction(group ? { ...action, group } : null);
     }
     throw error;
   }

@@ -4,6 +4,7 @@ import { fillFields, pressControl, renderApp } from "../../../support/app";
 import {
   createCompletedBooking,
   createConfirmedBooking,
+  createConfirmedSeries,
   createRequestedBooking,
   createRequestedSeries,
 } from "../../../support/factories/bookings";
@@ -57,6 +58,20 @@ export const bookingCases: LostResponseCases = {
       submit: () => pressControl("Yes, cancel"),
       verify() {
         expect(screen.getByText("You cancelled this booking")).toBeOnTheScreen();
+        expect(screen.queryByText("Yes, cancel")).not.toBeOnTheScreen();
+      },
+    };
+  },
+
+  async cancelBookingSeries(server) {
+    const { dentist, series } = await createConfirmedSeries(server);
+    const device = await renderApp(server, { signedInAs: dentist, route: `/series/${series.id}` });
+    await pressControl("Cancel the remaining dates");
+    return {
+      device,
+      submit: () => pressControl("Yes, cancel"),
+      verify() {
+        expect(screen.getAllByText("Cancelled")).toHaveLength(3);
         expect(screen.queryByText("Yes, cancel")).not.toBeOnTheScreen();
       },
     };

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { ActionBar, Button } from "@/components/ui";
 import { createGroup } from "@/helpers/bookings/groups";
-import { openBookedOffice } from "@/helpers/bookings/navigation";
 import { canAnswer, canReview, isActive } from "@/helpers/bookings/status";
 import { getSelectionKey } from "@/helpers/office/availability";
 import { openOffice } from "@/helpers/office/navigation";
@@ -20,7 +19,10 @@ interface BookingActionBarProps {
   actions: BookingActions;
 }
 
-/** After an expired hold, the office opens with the booking's future slots selected. */
+/**
+ * Opens the office with a selection: the future slots of an expired hold, or else the next free
+ * date with the weekday and period of the booking's last slot.
+ */
 function openOfficeToRebook(booking: Booking, now: number): void {
   const slots = booking.slots
     .filter(({ startsAt }) => Date.parse(startsAt) > now)
@@ -30,7 +32,8 @@ function openOfficeToRebook(booking: Booking, now: number): void {
     setSelectedSlots(getSelectionKey(booking.officeId, firstSlot), slots);
     openOffice(booking.officeId, firstSlot);
   } else {
-    openBookedOffice(booking);
+    const lastSlot = booking.slots.at(-1);
+    openOffice(booking.officeId, { previousDate: lastSlot?.date, period: lastSlot?.period });
   }
 }
 

@@ -5,10 +5,12 @@ import { View } from "react-native";
 import { Button, Card } from "@/components/ui";
 import { listSlots, type BookingGroup } from "@/helpers/bookings/groups";
 import { openSeries } from "@/helpers/bookings/navigation";
+import { canRenew } from "@/helpers/bookings/series";
 import { STATUS_TONES } from "@/helpers/bookings/status";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 
 import { BookingHint } from "../BookingHint";
+import { RenewButton } from "../RenewButton";
 import { SeriesDateRow } from "../SeriesDateRow";
 import { CardHeader } from "./CardHeader";
 
@@ -30,13 +32,18 @@ export function SeriesCard({ group }: { group: BookingGroup }): ReactNode {
       {group.bookings.slice(0, PREVIEW_DATE_COUNT).map((booking) => (
         <SeriesDateRow key={booking.id} booking={booking} />
       ))}
-      <Button
-        label={t("series.open", { dateCount: firstBooking.series?.bookingCount })}
-        variant="tinted"
-        size="compact"
-        icon="repeat"
-        onPress={() => openSeries(group.id)}
-      />
+      <View className="gap-2">
+        <Button
+          label={t("series.open", { dateCount: firstBooking.series?.bookingCount })}
+          variant="tinted"
+          size="compact"
+          icon="repeat"
+          onPress={() => openSeries(group.id)}
+        />
+        {group.bookings.some(canRenew) && (
+          <RenewButton seriesId={group.id} variant="ghost" size="compact" />
+        )}
+      </View>
     </Card>
   );
 }
