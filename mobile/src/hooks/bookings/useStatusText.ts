@@ -1,7 +1,7 @@
 import type { Booking } from "@meumocho/contracts";
 import { useTranslation } from "react-i18next";
 
-import { getNextSlot } from "@/helpers/bookings/status";
+import { getNextSlot, isActive } from "@/helpers/bookings/status";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
@@ -28,6 +28,9 @@ export function useStatusText(booking: Booking): { title: string; message: strin
   // The message of an ended booking can suggest booking the office again.
   if (booking.isOwnerDeleted && key !== "owner_account_deleted") {
     return { title, message: t("detail.ownerDeleted") };
+  }
+  if (booking.viewerRole === "dentist" && booking.isOtherPartyBlocked && !isActive(booking)) {
+    return { title, message: t("detail.ownerBlocked") };
   }
   return { title, message: t(`status.${key}.message`, options) };
 }
