@@ -7,6 +7,7 @@ import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from "../server
 
 /** Text and JSON columns that hold a narrower type. Capitalised names are exports of the contracts. */
 const COLUMN_TYPES = {
+  "audit_log.arguments": "object",
   "booking_events.slot_change": "SlotChange | null",
   "booking_events.type": "BookingEventType",
   "booking_slots.period": "Period",
@@ -32,10 +33,11 @@ const COLUMN_TYPES = {
   "refunds.cause": "RefundCause",
   "refunds.status": 'RefundStatus | "owed" | "failed" | "reversed"',
   "reminders.type": "ReminderType",
-  "reports.reason": "ReportReason",
+  "reports.reason": "ReportReason | BookingReportReason",
   "reports.resolution":
-    '"dismissed" | "review_hidden" | "reply_hidden" | "office_suspended" | null',
-  "security_notices.type": '"email_changed" | "password_changed"',
+    '"dismissed" | "review_hidden" | "reply_hidden" | "office_suspended" | "user_suspended" | "refunded" | null',
+  "security_notices.type":
+    '"email_changed" | "password_changed" | "account_recovered" | "account_suspended" | "account_reinstated"',
   "slot_alerts.period": "Period",
   "slot_occupancies.period": "BasePeriod",
   "users.cro_uf": "Uf | null",

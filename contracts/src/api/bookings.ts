@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import {
   BOOKING_EVENT_TYPES,
+  BOOKING_REPORT_REASONS,
   BOOKING_STATUS_REASONS,
   BOOKING_STATUSES,
   PAYMENT_METHODS,
@@ -15,6 +16,7 @@ import {
   createPageSchema,
   dateSchema,
   equipmentSchema,
+  idempotencyHeadersSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -50,7 +52,7 @@ const refundItemSchema = z.object({
 /** Complete apart from the timeline, so that a cached list can serve Booking detail offline. */
 export const bookingSchema = z.object({
   id: idSchema,
-  /** Increases whenever the status, slots, reschedule request, refunds or review change. */
+  /** Increases whenever the status, slots, reschedule request, refunds, review or reports change. */
   version: z.int(),
   officeId: idSchema,
   dentistId: idSchema,
@@ -98,6 +100,8 @@ export const bookingSchema = z.object({
   responseDeadlineAt: instantSchema.nullable(),
   refundDeadlineAt: instantSchema.nullable(),
   reviewDeadlineAt: instantSchema.nullable(),
+  /** Null unless the booking is confirmed, completed or was cancelled after its refund deadline. */
+  reportDeadlineAt: instantSchema.nullable(),
 
   /** `position` counts from 1. `totalCents` is the amount of the shared payment. */
   series: z
@@ -140,6 +144,12 @@ export const bookingSchema = z.object({
       hasConfirmedBooking: z.boolean(),
       isTrusted: z.boolean(),
     })
+    .nullable(),
+  /** If true, the owner cannot accept, and the dentist's cancellation refunds the total. */
+  isOfficeSuspended: z.boolean(),
+  /** The viewer's own latest report of a problem. */
+  report: z
+    .object({ reason: z.enum(BOOKING_REPORT_REASONS), status: z.enum(["open", "closed"]) })
     .nullable(),
   owner: partySchema,
   dentist: partySchema.extend({ cro: z.string().nullable(), croUf: ufSchema.nullable() }),
@@ -234,6 +244,14 @@ export const bookingEndpoints = {
     path: "/bookings/:id/cancel",
     summary: "Cancel a booking, or all of an unpaid series",
     body: cancellationBodySchema,
+  },
+  refundBooking: {
+    ...bookingCall,
+    method: "post",
+    path: "/bookings/:id/refund",
+    summary: "Refund part of the owner's share, without changing the booking's status",
+    headers: idempotencyHeadersSchema,
+    body: z.object({ amountCents: z.int().min(1) }),
   },
   getBookingReceipt: {
     method: "get",

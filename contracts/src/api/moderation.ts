@@ -1,6 +1,8 @@
 import { z } from "zod";
 
 import { allowBlank, createTextField } from "../input/fields";
+import { BOOKING_REPORT_REASONS, type BookingReportReason } from "../rules/bookings";
+import { bookingCall } from "./bookings";
 import {
   createPageSchema,
   idParamsSchema,
@@ -9,6 +11,7 @@ import {
   pageQuerySchema,
 } from "./common";
 import type { EndpointTable } from "./endpoint";
+import type { Role } from "./roles";
 
 export const REPORT_REASONS = [
   "offensive",
@@ -26,6 +29,15 @@ export const reportInputSchema = z.object({
   text: allowBlank(createTextField(MAX_REPORT_LENGTH)).optional(),
 });
 
+export const BOOKING_REPORT_REASONS_BY_ROLE: Record<Role, BookingReportReason[]> = {
+  dentist: ["no_access", "broken_equipment", "not_as_listed", "other"],
+  advertiser: ["no_show", "damage", "other"],
+};
+
+export const bookingReportInputSchema = reportInputSchema.extend({
+  reason: z.enum(BOOKING_REPORT_REASONS),
+});
+
 /** Describes the blocked user only by what the blocker had seen. */
 const userBlockSchema = z.object({
   /** The block's own id, not the user's. */
@@ -41,6 +53,7 @@ const userBlockSchema = z.object({
 
 export type ReportReason = (typeof REPORT_REASONS)[number];
 export type ReportInput = z.output<typeof reportInputSchema>;
+export type BookingReportInput = z.output<typeof bookingReportInputSchema>;
 export type UserBlock = z.output<typeof userBlockSchema>;
 
 export const moderationEndpoints = {
@@ -70,6 +83,13 @@ export const moderationEndpoints = {
     params: idParamsSchema,
     body: reportInputSchema,
     status: 204,
+  },
+  reportBooking: {
+    ...bookingCall,
+    method: "post",
+    path: "/bookings/:id/report",
+    summary: "Report a problem with a booking to the operator",
+    body: bookingReportInputSchema,
   },
   blockOfficeOwner: {
     method: "post",

@@ -35,12 +35,18 @@ export const NOTIFICATION_TYPES = [
   "payout_refunded",
   "payout_charged_back",
   "payout_restored",
+  "office_suspended",
+  "office_reinstated",
+  "office_booking_cancelled_by_operator",
   // To the dentist.
   "booking_confirmed",
   "booking_declined",
   "request_timed_out",
   "cancelled_by_owner",
   "owner_account_deleted",
+  "cancelled_by_operator",
+  "booked_office_suspended",
+  "booked_office_reinstated",
   "reschedule_accepted",
   "reschedule_declined",
   "reschedule_timed_out",
@@ -56,6 +62,9 @@ export const NOTIFICATION_TYPES = [
   "slot_available",
   // To both.
   "cancelled_by_refund",
+  "report_dismissed",
+  "report_refunded",
+  "report_upheld",
   ...REMINDER_TYPES,
 ] as const;
 

@@ -21,6 +21,7 @@ export const BOOKING_STATUS_REASONS = [
   "dentist_cancelled",
   "owner_cancelled",
   "owner_account_deleted",
+  "operator_cancelled",
   "external_refund",
 ] as const;
 
@@ -40,6 +41,7 @@ export const BOOKING_EVENT_TYPES = [
   "dentist_cancelled",
   "owner_cancelled",
   "owner_account_deleted",
+  "operator_cancelled",
   "external_refund",
   "completed",
   "reschedule_requested",
@@ -48,6 +50,8 @@ export const BOOKING_EVENT_TYPES = [
   "reschedule_declined",
   "reschedule_withdrawn",
   "reschedule_timed_out",
+  "owner_refunded",
+  "operator_refunded",
   "refund_succeeded",
   "refund_failed",
   "refund_settled_manually",
@@ -65,7 +69,12 @@ export const REFUND_ITEM_STATUSES = [...REFUND_STATUSES, "on_hold", "reversed"] 
 
 /** "unknown" is a refund that the server sent and has no record of, as after a restore. */
 export const EXTERNAL_REFUND_CAUSES = ["dashboard", "chargeback", "unknown"] as const;
-export const REFUND_CAUSES = ["booking_rules", ...EXTERNAL_REFUND_CAUSES] as const;
+export const REFUND_CAUSES = [
+  "booking_rules",
+  "owner",
+  "operator",
+  ...EXTERNAL_REFUND_CAUSES,
+] as const;
 
 /** The state of the owner's share. */
 export const PAYOUT_STATUSES = [
@@ -75,6 +84,16 @@ export const PAYOUT_STATUSES = [
   "reversed",
 ] as const;
 
+export const BOOKING_REPORT_REASONS = [
+  "no_access",
+  "broken_equipment",
+  "not_as_listed",
+  "no_show",
+  "damage",
+  "other",
+] as const;
+
+export type BookingReportReason = (typeof BOOKING_REPORT_REASONS)[number];
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 export type BookingStatusReason = (typeof BOOKING_STATUS_REASONS)[number];
@@ -96,6 +115,9 @@ export const RESPONSE_WINDOW_HOURS = 24;
 /** A dentist who cancels more than this long before the first slot gets the subtotal back. */
 export const REFUND_NOTICE_HOURS = 48;
 export const REVIEW_WINDOW_DAYS = 30;
+export const REPORT_WINDOW_DAYS = 7;
+/** Per booking: one for each of the slots that a checkout can have. */
+export const MAX_OWNER_REFUNDS = 30;
 export const MAX_UNPAID_CHECKOUTS = 3;
 /** Per booking. Each request holds slots and notifies the owner. */
 export const MAX_RESCHEDULE_REQUESTS = 20;

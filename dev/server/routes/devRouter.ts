@@ -6,6 +6,7 @@ import express, { Router, type ErrorRequestHandler } from "express";
 import { NoResultError } from "kysely";
 import { z } from "zod";
 
+import { runOperatorCommand } from "../operatorCommands";
 import type { DevServer } from "../types";
 import { renderDashboard } from "./dashboard";
 import { createHostedPageRouter } from "./hostedPages";
@@ -17,6 +18,7 @@ const clockSchema = z.object({
     .min(0)
     .max(10 * 365 * 24 * 60),
 });
+const commandSchema = z.object({ commandLine: z.array(z.string()) });
 const availabilitySchema = z.object({ isAvailable: z.boolean() });
 
 const translateError: ErrorRequestHandler = (error, request, _response, next) => {
@@ -57,6 +59,11 @@ export function createDevRouter(devServer: DevServer): Router {
     const body = availabilitySchema.parse(request.body);
     smtpServer.setAvailable(body.isAvailable);
     response.json(body);
+  });
+
+  router.post("/operator-commands", async (request, response) => {
+    const { commandLine } = commandSchema.parse(request.body);
+    response.json({ output: await runOperatorCommand(devServer, ...commandLine) });
   });
 
   router.use(createProviderRouter(devServer), createHostedPageRouter(devServer));

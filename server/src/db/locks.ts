@@ -9,16 +9,17 @@ import type { Offices } from "./schema";
 
 export type OfficeRow = Selectable<Offices>;
 
-/** Serialises a user's own writes, and fails if the account was deleted in the meantime. */
+/** Serialises a user's own writes, and fails if the account was deleted or suspended in the meantime. */
 export async function lockUser(transaction: Transaction, userId: string): Promise<void> {
   const user = await transaction
     .selectFrom("users")
     .select("id")
     .where("id", "=", userId)
     .where("deletedAt", "is", null)
+    .where("suspendedAt", "is", null)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  if (!user) throw new ProblemError("unauthenticated", "The account is deleted");
+  if (!user) throw new ProblemError("unauthenticated", "The account is deleted or suspended");
 }
 
 export function lockOffice(transaction: Transaction, officeId: string): Promise<OfficeRow> {

@@ -153,7 +153,7 @@ describe("overview", () => {
 
   it("offers no way to resume a suspended office", async () => {
     const ownedOffice = await createPublishedOffice(server);
-    await server.suspendOffice(ownedOffice.office.id);
+    await server.runOperatorCommand("suspend-office", ownedOffice.office.id);
 
     await openEditor(server, ownedOffice);
 
@@ -163,7 +163,7 @@ describe("overview", () => {
 
   it("leads from a suspended office to Support", async () => {
     const ownedOffice = await createPublishedOffice(server);
-    await server.suspendOffice(ownedOffice.office.id);
+    await server.runOperatorCommand("suspend-office", ownedOffice.office.id);
     await openEditor(server, ownedOffice);
 
     await pressControl("Ask support for a review");

@@ -113,6 +113,8 @@ const EXPECTED_STATUSES = {
   getSeriesRenewal: [401, 404, { owner: 404 }],
   // The booking is a request, which an owner declines.
   cancelBooking: [401, 404, { owner: 409 }],
+  refundBooking: [401, 404, { dentist: 403 }],
+  reportBooking: [401, 404],
   getRescheduleOptions: [401, 404, { owner: 403 }],
   requestReschedule: [401, 404, { owner: 403 }],
   withdrawReschedule: [401, 404, { owner: 403 }],

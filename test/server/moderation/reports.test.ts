@@ -1,14 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import {
-  dismissReport,
-  listOpenReports,
-} from "@meumocho/server/modules/moderation/operatorActions";
+import { listOpenReports } from "@meumocho/server/modules/moderation/operatorActions";
 import { describe, expect, it } from "vitest";
 
 import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
 import { createReviewedBooking } from "../../support/factories/reviews";
 import { createDentist } from "../../support/factories/users";
+import { runOperatorCommand } from "../../support/server/operator";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -71,9 +69,11 @@ describe("reports", () => {
   });
 
   it("opens a new report after the previous one was dismissed", async () => {
-    const { db, clock } = server.dependencies;
+    const { db } = server.dependencies;
     const { reporter, reportPath } = await createReportedOffice();
-    for (const { id } of await listOpenReports(db)) await dismissReport(db, id, clock.now());
+    for (const { id } of await listOpenReports(db)) {
+      await runOperatorCommand(server, "dismiss-report", id);
+    }
 
     await reporter.post(reportPath, { reason: "fraud" });
 

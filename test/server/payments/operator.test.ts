@@ -1,4 +1,3 @@
-import { settleRefundManually } from "@meumocho/server/modules/reconciliation/manualSettlement";
 import { describe, expect, it } from "vitest";
 
 import { createRefund } from "../../fakes/paymentProvider/refunds";
@@ -12,10 +11,15 @@ import {
   refundExternally,
 } from "../../support/factories/bookings";
 import { advanceClock, runDueJobs } from "../../support/factories/clock";
-import { selectOperatorView } from "../../support/server/operator";
+import { rescheduleBooking } from "../../support/factories/reschedules";
+import { runOperatorCommand, selectOperatorView } from "../../support/server/operator";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
+
+function settleRefund(bookingId, reason, ...options) {
+  return runOperatorCommand(server, "settle-refund", bookingId, "--reason", reason, ...options);
+}
 
 async function createFailedRefund() {
   const scenario = await createRequestedBooking(server);
@@ -52,11 +56,11 @@ describe("operator.refunds_needing_action", () => {
   });
 });
 
-describe("settleRefundManually", () => {
+describe("operator:settle-refund", () => {
   it("shows the dentist the refund as succeeded", async () => {
     const { dentist, booking } = await createFailedRefund();
 
-    await settleRefundManually(server.dependencies, booking.id, "Bank transfer 8841");
+    await settleRefund(booking.id, "Bank transfer 8841");
     await advanceClock(server, { days: 1 });
 
     expect(await fetchBooking(dentist, booking)).toMatchObject({
@@ -68,7 +72,7 @@ describe("settleRefundManually", () => {
   it("records the reason in operator.booking_history", async () => {
     const { booking } = await createFailedRefund();
 
-    await settleRefundManually(server.dependencies, booking.id, "Bank transfer 8841");
+    await settleRefund(booking.id, "Bank transfer 8841");
 
     expect((await selectOperatorView(server, "booking_history")).at(-1)).toMatchObject({
       event: "refund_settled_manually",
@@ -86,7 +90,7 @@ describe("settleRefundManually", () => {
       split,
     });
 
-    const settlement = settleRefundManually(server.dependencies, booking.id, "Dashboard");
+    const settlement = settleRefund(booking.id, "Dashboard");
 
     await expect(settlement).rejects.toThrow('has no refund in status "manual_action_required"');
   });
@@ -96,7 +100,7 @@ describe("settleRefundManually", () => {
     await setProviderBehaviour(server.provider, { refundOutcome: "pending" });
     await refundExternally(server, booking, { ownerCents: 20_000, platformCents: 2_000 });
 
-    const settlement = settleRefundManually(server.dependencies, booking.id, "Pix E1");
+    const settlement = settleRefund(booking.id, "Pix E1");
 
     await expect(settlement).rejects.toThrow('has no refund in status "manual_action_required"');
   });
@@ -107,18 +111,18 @@ describe("settleRefundManually", () => {
     await setProviderBehaviour(server.provider, { refundOutcome: "pending" });
     await refundExternally(server, booking, { ownerCents: 20_000, platformCents: 2_000 });
 
-    const settlement = settleRefundManually(server.dependencies, booking.id, "Pix E1");
+    const settlement = settleRefund(booking.id, "Pix E1");
 
     await expect(settlement).rejects.toThrow("has an unassigned refund");
   });
 
   it.each([
-    ["booking", ["succeeded", "manual_action_required", null]],
-    ["payment", ["succeeded", "succeeded", null]],
-  ] as const)("with scope %s leaves a series' refunds as %j", async (scope, expectedStatuses) => {
+    [[], ["succeeded", "manual_action_required", null]],
+    [["--whole-payment"], ["succeeded", "succeeded", null]],
+  ])("with options %j leaves a series' refunds as %j", async (options, expectedStatuses) => {
     const { dentist, series } = await createSeriesWithFailedRefunds();
 
-    await settleRefundManually(server.dependencies, series.bookings[0].id, "Pix E1", scope);
+    await settleRefund(series.bookings[0].id, "Pix E1", ...options);
 
     const { bookings } = await fetchSeries(dentist, series);
     expect(bookings.map((booking) => booking.refundStatus)).toEqual(expectedStatuses);
@@ -130,6 +134,21 @@ describe("operator.booking_history", () => {
     await createRequestedBooking(server, { slots: [{ date: "2027-03-09", period: "evening" }] });
 
     expect((await selectOperatorView(server, "booking_history"))[0].booked_date).toBe("2027-03-09");
+  });
+
+  it("has every date in booked_dates, including the one before a reschedule", async () => {
+    const toSlots = (dates) => dates.map((date) => ({ date, period: "afternoon" }));
+    const context = await createConfirmedBooking(server, {
+      slots: toSlots(["2027-03-09", "2027-03-16"]),
+    });
+
+    await rescheduleBooking(context, toSlots(["2027-03-09", "2027-03-17"]));
+
+    expect((await selectOperatorView(server, "booking_history"))[0].booked_dates).toEqual([
+      new Date(2027, 2, 9),
+      new Date(2027, 2, 16),
+      new Date(2027, 2, 17),
+    ]);
   });
 });
 
@@ -144,7 +163,7 @@ describe("operator.unreconciled_payments", () => {
 
   it("lists a chargeback on top of a manual refund", async () => {
     const { booking } = await createFailedRefund();
-    await settleRefundManually(server.dependencies, booking.id, "Bank transfer 8841");
+    await settleRefund(booking.id, "Bank transfer 8841");
 
     await refundExternally(server, booking, { ownerCents: 20_000, platformCents: 2_000 });
 

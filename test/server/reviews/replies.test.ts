@@ -1,9 +1,10 @@
-import { hideReply, listOpenReports } from "@meumocho/server/modules/moderation/operatorActions";
+import { listOpenReports } from "@meumocho/server/modules/moderation/operatorActions";
 import { describe, expect, it } from "vitest";
 
 import { advanceClock } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
 import { createRepliedReview, createReviewedBooking } from "../../support/factories/reviews";
+import { runOperatorCommand } from "../../support/server/operator";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -13,7 +14,7 @@ async function fetchReview(viewer, office) {
 }
 
 function hideReviewReply(review) {
-  return hideReply(server.dependencies.db, review.id, server.clock.now());
+  return runOperatorCommand(server, "hide-reply", review.id);
 }
 
 describe("a new review", () => {
@@ -88,7 +89,7 @@ describe("POST /reviews/:id/reply/report", () => {
   });
 });
 
-describe("hideReply", () => {
+describe("operator:hide-reply", () => {
   it.each([
     ["dentist", false],
     ["owner", true],

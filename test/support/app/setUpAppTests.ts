@@ -16,8 +16,8 @@ export function setUpAppTests(settings: Record<string, string> = {}) {
     getLogLines: (): Promise<string[]> => getSuccessBody(host.get(`${serverPath}/log-lines`)),
     insertStreets: (streets: object[]) =>
       getSuccessBody(host.post(`${serverPath}/streets`, streets)),
-    suspendOffice: (officeId: string) =>
-      getSuccessBody(host.post(`${serverPath}/offices/${officeId}/suspend`)),
+    runOperatorCommand: (...commandLine: string[]) =>
+      getSuccessBody(createApiClient(server).post("/dev/operator-commands", { commandLine })),
   };
 
   beforeAll(async () => {

@@ -83,6 +83,14 @@ export async function createCompletedBooking(server, options = {}) {
   return { ...parties, booking: await fetchBooking(parties.dentist, booking) };
 }
 
+/** Advances the clock to the refund deadline, where the dentist cancels for no refund. */
+export async function createLateCancelledBooking(server) {
+  const { booking, ...parties } = await createConfirmedBooking(server);
+  await advanceClockTo(server, booking.refundDeadlineAt);
+  const cancellation = parties.dentist.post(`/bookings/${booking.id}/cancel`);
+  return { ...parties, booking: await getSuccessBody(cancellation) };
+}
+
 /** `weekCount` weekly afternoons, starting in seven days. */
 export async function createPendingSeries(server, { weekCount = 3, ...options } = {}) {
   const parties = await createParties(server, options);

@@ -25,6 +25,14 @@ export async function createUser(server, { roles, ...overrides } = {}) {
   return { ...client, id: session.user.id, user: session.user, session };
 }
 
+/** Returns an API client with a new session of an existing user, and that user's `id`. */
+export async function logIn(server, email) {
+  const session = await getSuccessBody(
+    createApiClient(server).post("/auth/login", { email, password: PASSWORD }),
+  );
+  return { ...createApiClient(server, session), id: session.user.id };
+}
+
 export function createDentist(server, overrides = {}) {
   return createUser(server, { roles: ["dentist"], cro: "123456", croUf: "SP", ...overrides });
 }

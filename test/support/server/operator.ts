@@ -2,18 +2,19 @@ import { execFile } from "node:child_process";
 import path from "node:path";
 import { promisify } from "node:util";
 
-import { assignRefundManually } from "@meumocho/server/modules/reconciliation/manualAssignment";
-
+import { runOperatorCommand } from "../../../dev/server/operatorCommands";
 import { runDueJobs } from "../factories/clock";
 
-/** Runs a script of server/src/cli, with DATABASE_URL as its only environment variable. */
-export function runOperatorScript(server, fileName, commandArguments) {
+export { runOperatorCommand };
+
+/** Runs an operator command through npm, with DATABASE_URL as its only setting. */
+export function spawnOperatorCommand({ dependencies }, name, ...commandArguments) {
   return promisify(execFile)(
-    process.execPath,
-    ["--import", "tsx", `server/src/cli/${fileName}`, ...commandArguments],
+    "npm",
+    ["run", "--silent", "--no-update-notifier", `operator:${name}`, "--", ...commandArguments],
     {
       cwd: path.join(import.meta.dirname, "../../.."),
-      env: { DATABASE_URL: server.dependencies.config.DATABASE_URL },
+      env: { PATH: process.env.PATH, DATABASE_URL: dependencies.config.DATABASE_URL },
     },
   );
 }
@@ -22,10 +23,10 @@ export async function selectOperatorView(server, viewName) {
   return (await server.dependencies.pool.query(`select * from operator.${viewName}`)).rows;
 }
 
-/** Does what `operator:assign-refund` does, and runs the jobs that follow it. */
+/** Runs `operator:assign-refund`, and then the jobs that follow it. */
 export async function assignRefund(server, booking, amountCents?: number) {
-  const request = { bookingId: booking.id, amountCents };
-  await assignRefundManually(server.dependencies.db, request, server.clock.now());
+  const options = amountCents === undefined ? [] : [`--amount-cents=${amountCents}`];
+  await runOperatorCommand(server, "assign-refund", booking.id, ...options);
   await runDueJobs(server);
 }
 
@@ -35,6 +36,6 @@ export async function assignAllRefunds(server) {
     const [refund] = await selectOperatorView(server, "unassigned_refunds");
     if (!refund) return;
     const [bookingId] = Object.values<string>(refund.booking_id_by_date);
-    await assignRefundManually(server.dependencies.db, { bookingId }, server.clock.now());
+    await runOperatorCommand(server, "assign-refund", bookingId);
   }
 }

@@ -104,6 +104,7 @@ function buildFieldValues({ office }) {
     isSeries: false,
     expectedTotalCents: 22_000,
     expectedRefundCents: 22_000,
+    amountCents: 5_000,
     blockSlots: true,
     stars: 4,
     text: "Texto",

@@ -4,7 +4,6 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 
 import { insertStreets } from "@meumocho/server/modules/locations/streets";
-import { suspendOffice } from "@meumocho/server/modules/moderation/operatorActions";
 import express from "express";
 
 import { dropDatabase } from "../../../dev/server/databases";
@@ -56,12 +55,6 @@ app.get("/servers/:id/log-lines", (request, response) => {
 
 app.post("/servers/:id/streets", async (request, response) => {
   await insertStreets(servers.get(request.params.id).dependencies.db, request.body);
-  response.end();
-});
-
-app.post("/servers/:id/offices/:officeId/suspend", async (request, response) => {
-  const { clock, db } = servers.get(request.params.id).dependencies;
-  await suspendOffice(db, request.params.officeId, clock.now());
   response.end();
 });
 

@@ -9,6 +9,7 @@ import { anonymizeBookings } from "../bookings/anonymizeBookings";
 import { anonymizePayments } from "../payments/personalData";
 import { anonymizeReceipts } from "../receipts/receiptParties";
 import { anonymizeOffices, anonymizeUser, deletePrivateRows } from "./anonymization";
+import { anonymizeAuditLog } from "./auditLog";
 
 /** The caller holds the user's lock. `closeBookingsOfUser` takes the locks of the offices. */
 async function deleteAccount(
@@ -17,6 +18,7 @@ async function deleteAccount(
   user: { id: string; email: string },
 ): Promise<void> {
   await closeBookingsOfUser(dependencies, transaction, user);
+  await anonymizeAuditLog(transaction, user.id);
   await anonymizeOffices(dependencies.jobQueue, transaction, user.id);
   await anonymizeBookings(transaction, user.id);
   await anonymizePayments(transaction, user.id);

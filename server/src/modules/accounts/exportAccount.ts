@@ -11,6 +11,7 @@ import type { Viewer } from "../bookings/bookingView";
 import { toMedia } from "../media/mediaRows";
 import { OWN_OFFICE_COLUMNS } from "../offices/officeColumns";
 import { listReceiptIdentities } from "../receipts/receiptParties";
+import { listOperatorActions } from "./auditLog";
 import { iterateBookings, iterateNotifications } from "./exportHistory";
 
 const CHUNK_SIZE = 16_384;
@@ -104,7 +105,7 @@ async function exportActivity(db: Database, userId: string): Promise<ExportSecti
       .execute(),
     reports: await db
       .selectFrom("reports")
-      .select(["officeId", "reviewId", "reason", "text", "createdAt"])
+      .select(["officeId", "bookingId", "reviewId", "reason", "text", "createdAt"])
       .where("reporterId", "=", userId)
       .execute(),
     favourites: await db
@@ -140,6 +141,7 @@ export async function exportAccount(
     ...(await exportOffices(db, { user, origin })),
     ...(await exportActivity(db, user.id)),
     receiptIdentities: await listReceiptIdentities(db, user.id),
+    operatorActions: await listOperatorActions(db, user.id),
     bookings: Readable.from(iterateBookings(dependencies, { user, origin })),
     notifications: Readable.from(iterateNotifications(dependencies, user.id)),
   };

@@ -45,6 +45,11 @@ export async function createSession(
   db: Database,
   userRow: UserRow,
 ): Promise<Session> {
+  if (userRow.suspendedAt !== null) {
+    throw new ProblemError("account_suspended", "The operator has suspended the account", {
+      supportEmail: dependencies.config.SUPPORT_EMAIL,
+    });
+  }
   const now = dependencies.clock.now();
   const sessionId = randomUUID();
   const familyKey = randomBytes(16).toString("base64url");

@@ -8,6 +8,7 @@ import {
 
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, createValidationError } from "../../http/problem";
+import { isOfficeVisibleTo } from "../offices/visibility";
 import { hasBlockWithOwner } from "../userBlocks/blockConditions";
 import { getAvailablePeriodsByDate } from "./availableSlots";
 import { DEFAULT_TIME_ZONE, getBookingWindow } from "./bookingWindow";
@@ -27,10 +28,10 @@ export async function getAvailability(
     .select(["offices.ownerId", "offices.status", "offices.timeZone", "users.payoutAccountStatus"])
     .select(hasBlockWithOwner(viewerId).as("hasUserBlock"))
     .where("offices.id", "=", officeId)
+    .where(isOfficeVisibleTo(viewerId))
     .executeTakeFirst();
   if (!office) throw createNotFoundError("office", officeId);
   const isOwner = office.ownerId === viewerId;
-  if (office.status === "draft" && !isOwner) throw createNotFoundError("office", officeId);
 
   const window = getBookingWindow(clock.now(), office.timeZone ?? DEFAULT_TIME_ZONE);
   const { date: startDate = window.firstDate, endDate = window.lastDate } = query;

@@ -13,7 +13,10 @@ import type { BookingRow } from "./bookingRows";
 /** `officeNickname` is null unless the user owns the office. */
 type ActiveBooking = BookingRow & { officeNickname: string | null };
 
-function listActiveBookings(transaction: Transaction, userId: string): Promise<ActiveBooking[]> {
+export function listActiveBookings(
+  transaction: Transaction,
+  userId: string,
+): Promise<ActiveBooking[]> {
   return transaction
     .selectFrom("bookings")
     .selectAll()
@@ -24,7 +27,7 @@ function listActiveBookings(transaction: Transaction, userId: string): Promise<A
     .execute();
 }
 
-async function lockOfficesOfUser(transaction: Transaction, userId: string): Promise<void> {
+export async function lockOfficesOfUser(transaction: Transaction, userId: string): Promise<void> {
   const officeIds = transaction
     .selectFrom("bookings")
     .select("officeId as id")

@@ -1,7 +1,7 @@
 import { ROLES, sumCents, type BookingEventType, type BookingStatus } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
-import type { Dependencies } from "../../dependencies";
+import type { TransactionDependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { releaseSlots } from "../availability/occupancies";
 import { createBookingNotification } from "../notifications/createBookingNotification";
@@ -9,6 +9,7 @@ import { scheduleReminders } from "../notifications/reminderSchedule";
 import { schedulePaymentPoll } from "../payments/paymentRows";
 import { grantRefunds } from "./bookingRefunds";
 import {
+  assertOfficeNotSuspended,
   insertBookingEvents,
   NO_RESCHEDULE_REQUEST,
   updateBookings,
@@ -24,7 +25,7 @@ const SLOT_RELEASING_STATUSES: BookingStatus[] = ["expired", "declined", "cancel
  * The caller holds the office lock. Returns the amount that the dentist is owed as a result.
  */
 export async function applyTransition(
-  dependencies: Dependencies,
+  dependencies: TransactionDependencies,
   transaction: Transaction,
   bookings: BookingRow[],
   event: BookingEventType,
@@ -41,6 +42,7 @@ export async function applyTransition(
       `Event "${event}" is not allowed in status "${status}"`,
     );
   }
+  if (transition.to === "confirmed") assertOfficeNotSuspended(firstBooking);
   const now = dependencies.clock.now();
   const bookingIds = bookings.map((booking) => booking.id);
 
@@ -48,6 +50,7 @@ export async function applyTransition(
     status: transition.to,
     statusReason: transition.statusReason,
     confirmedAt: transition.to === "confirmed" ? now : undefined,
+    cancelledAt: transition.to === "cancelled" && status !== "cancelled" ? now : undefined,
     // Every transition from "confirmed" ends the booking, and its open request with it.
     ...NO_RESCHEDULE_REQUEST,
   });

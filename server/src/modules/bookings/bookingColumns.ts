@@ -22,6 +22,8 @@ export const BOOKING_POLICIES = {
   paidAt: { visibleTo: "parties", onDeletion: KEEP },
   responseDeadlineAt: { visibleTo: "parties", onDeletion: KEEP },
   confirmedAt: { visibleTo: "parties", onDeletion: KEEP },
+  cancelledAt: { visibleTo: "parties", onDeletion: KEEP },
+  isOfficeSuspended: { visibleTo: "parties", onDeletion: KEEP },
   rescheduleSlots: { visibleTo: "parties", onDeletion: KEEP },
   rescheduleSubtotalCents: { visibleTo: "parties", onDeletion: KEEP },
   rescheduleRequestedAt: { visibleTo: "parties", onDeletion: KEEP },

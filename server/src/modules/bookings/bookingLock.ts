@@ -1,5 +1,5 @@
 import type { Transaction } from "../../db/database";
-import type { Dependencies } from "../../dependencies";
+import type { TransactionDependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
 import { applyTransition } from "./applyTransition";
 import { hasRescheduleRequest, listBookingRows, type BookingRow } from "./bookingRows";
@@ -27,7 +27,7 @@ export async function lockPaymentBookings(
  * it too, so that a deadline binds at its instant whether or not the polling job has run.
  */
 export async function applyDueDeadlines(
-  dependencies: Dependencies,
+  dependencies: TransactionDependencies,
   transaction: Transaction,
   paymentId: string,
 ): Promise<BookingRow[]> {
@@ -57,7 +57,7 @@ export async function applyDueDeadlines(
 
 /** Locks a booking of which the user is the dentist or the owner, with its deadlines applied. */
 export async function lockOwnBooking(
-  dependencies: Dependencies,
+  dependencies: TransactionDependencies,
   transaction: Transaction,
   userId: string,
   bookingId: string,

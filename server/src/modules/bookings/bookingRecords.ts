@@ -1,4 +1,4 @@
-import type { Booking, BookingSlot } from "@meumocho/contracts";
+import type { Booking, BookingReportReason, BookingSlot } from "@meumocho/contracts";
 import { sql, type SelectQueryBuilder } from "kysely";
 import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 
@@ -34,7 +34,11 @@ export interface BookingRecord extends BookingRow {
   /** Those of `ownerId` and `dentistId` who have blocked the other. */
   blockerIds: string[];
   review: Booking["review"];
-  currentOffice: Pick<OfficeRow, "arrivalInstructions" | "nickname">;
+  /** Of both parties, in the order of their resolution, with the open ones last. */
+  reports: { reporterId: string; reason: BookingReportReason; resolution: string | null }[];
+  currentOffice: Pick<OfficeRow, "arrivalInstructions" | "nickname"> & {
+    suspendedAt: string | null;
+  };
   cover: Cover | null;
 }
 
@@ -105,10 +109,17 @@ export function selectBookingRecords(
       jsonObjectFrom(
         selectFrom("reviews").select(["stars", "text"]).whereRef("bookingId", "=", "bookings.id"),
       ).as("review"),
+      jsonArrayFrom(
+        selectFrom("reports")
+          .select(["reporterId", "reason", "resolution"])
+          .whereRef("bookingId", "=", "bookings.id")
+          .orderBy("resolvedAt")
+          .$narrowType<{ reason: BookingReportReason }>(),
+      ).as("reports"),
       // Read from the office, because a door code or a nickname can change after the booking.
       jsonObjectFrom(
         selectFrom("offices")
-          .select(["arrivalInstructions", "nickname"])
+          .select(["arrivalInstructions", "nickname", "suspendedAt"])
           .whereRef("offices.id", "=", "bookings.officeId"),
       )
         .$notNull()

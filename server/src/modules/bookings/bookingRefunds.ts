@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 
-import { sumCents } from "@meumocho/contracts";
+import { sumCents, type RefundCause } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
 import { eraseUnusedRefundContact } from "../payments/personalData";
@@ -34,17 +34,19 @@ interface RefundGrant {
 
 /**
  * Ends every write to a payment's refunds or grants: assigns the external refunds that are
- * unambiguous, and recomputes what each booking is owed. The caller holds the office lock.
+ * unambiguous, and recomputes what each booking is owed. The caller holds the office lock, and passes
+ * `grantCause` if it has raised a grant.
  */
 export async function balanceRefunds(
   transaction: Transaction,
   paymentId: string,
   previousRefunds: RefundRow[],
   now: Date,
+  grantCause?: RefundCause,
 ): Promise<RefundChange> {
   const bookings = await listBookingRows(transaction, paymentId);
   await assignUnambiguousRefunds(transaction, paymentId, bookings);
-  await updateOwedRefunds(transaction, paymentId, bookings, now);
+  await updateOwedRefunds(transaction, paymentId, bookings, now, grantCause);
 
   const refunds = await listRefundRows(transaction, paymentId);
   if (!isDeepStrictEqual(refunds, previousRefunds)) {
@@ -65,10 +67,14 @@ export async function grantRefunds(
 ): Promise<RefundGrant> {
   const refunds = await listRefundRows(transaction, paymentId);
   for (const booking of bookings) {
-    const grantedRefundCents = calculateGrantedCents(booking, refunds, rule, now);
+    // The owner or the operator may have granted more than `rule` does.
+    const grantedRefundCents = Math.max(
+      booking.grantedRefundCents,
+      calculateGrantedCents(booking, refunds, rule, now),
+    );
     await updateBookings(transaction, [booking], { grantedRefundCents });
   }
-  const change = await balanceRefunds(transaction, paymentId, refunds, now);
+  const change = await balanceRefunds(transaction, paymentId, refunds, now, "booking_rules");
   return {
     change,
     refundCents: sumCents(

@@ -1,9 +1,9 @@
-import { RESPONSE_WINDOW_HOURS, type PricedSlot } from "@meumocho/contracts";
+import { RESPONSE_WINDOW_HOURS, type BookingEventType, type PricedSlot } from "@meumocho/contracts";
 import { sql, type Insertable, type Selectable, type UpdateObject } from "kysely";
 
 import type { Database, Transaction } from "../../db/database";
 import type { BookingEvents, Bookings, DB } from "../../db/schema";
-import { createNotFoundError } from "../../http/problem";
+import { createNotFoundError, ProblemError } from "../../http/problem";
 import { addMilliseconds, HOUR_MS } from "../../time/durations";
 import type { TimeRange } from "../availability/slotTimes";
 
@@ -23,6 +23,12 @@ export type ReschedulingBookingRow = BookingRow & {
 /** A table constraint makes the request's columns all null or all set. */
 export function hasRescheduleRequest(booking: BookingRow): booking is ReschedulingBookingRow {
   return booking.rescheduleSlots !== null;
+}
+
+export function assertOfficeNotSuspended({ isOfficeSuspended, officeId }: BookingRow): void {
+  if (isOfficeSuspended) {
+    throw new ProblemError("office_suspended", `Office ${officeId} is suspended`);
+  }
 }
 
 export function getTimeRange(slots: TimeRange[]): TimeRange {
@@ -65,6 +71,7 @@ export async function updateBookings(
   bookings: BookingRow[],
   changes: UpdateObject<DB, "bookings">,
 ): Promise<void> {
+  if (bookings.length === 0) return;
   const bookingIds = bookings.map(({ id }) => id);
   await transaction
     .updateTable("bookings")
@@ -98,4 +105,18 @@ export async function insertBookingEvents(
   events: Insertable<BookingEvents>[],
 ): Promise<void> {
   if (events.length > 0) await transaction.insertInto("bookingEvents").values(events).execute();
+}
+
+export async function countBookingEvents(
+  db: Database,
+  bookingId: string,
+  type: BookingEventType,
+): Promise<number> {
+  const events = await db
+    .selectFrom("bookingEvents")
+    .select("id")
+    .where("bookingId", "=", bookingId)
+    .where("type", "=", type)
+    .execute();
+  return events.length;
 }

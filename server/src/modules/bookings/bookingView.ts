@@ -12,6 +12,7 @@ import { CONFIRMED_BOOKING_COLUMNS } from "./bookingColumns";
 import type { BookingRecord } from "./bookingRecords";
 import { calculateRefundCents, getBookingRefundDeadline } from "./refundRules";
 import { toRefundFields } from "./refundView";
+import { getReportDeadline } from "./reportRules";
 import { toRescheduleRequest } from "./rescheduleView";
 import { findTransition } from "./transitionTable";
 
@@ -56,6 +57,12 @@ function getCancellationRefundCents(
   return calculateRefundCents(record, record.refunds, transition.refund, now);
 }
 
+function getOwnReport({ reports }: BookingRecord, viewerId: string): Booking["report"] {
+  const report = reports.findLast(({ reporterId }) => reporterId === viewerId);
+  if (!report) return null;
+  return { reason: report.reason, status: report.resolution === null ? "open" : "closed" };
+}
+
 export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Booking {
   const { payment, status } = record;
   const viewerRole = record.dentistId === viewer.user.id ? "dentist" : "advertiser";
@@ -98,6 +105,7 @@ export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Boo
       : null,
     reviewDeadlineAt:
       status === "completed" ? getReviewDeadline(record.endsAt).toISOString() : null,
+    reportDeadlineAt: getReportDeadline(record)?.toISOString() ?? null,
 
     series: payment.isSeries
       ? {
@@ -115,11 +123,13 @@ export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Boo
       timeZone: record.timeZone,
       equipment: record.equipment,
       rules: record.rules,
-      ...toCoverFields(record.cover, viewer.origin),
+      ...toCoverFields(record.currentOffice.suspendedAt ? null : record.cover, viewer.origin),
     },
     isOwnerDeleted: record.owner === null,
     isOtherPartyBlocked: record.blockerIds.includes(viewer.user.id),
     dentistHistory: viewerRole === "advertiser" ? record.dentistHistory : null,
+    isOfficeSuspended: record.isOfficeSuspended,
+    report: getOwnReport(record, viewer.user.id),
     review: record.review,
     ...selectPrivateFields(record, viewerRole),
   };

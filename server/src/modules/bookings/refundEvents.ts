@@ -1,7 +1,7 @@
 import type { BookingEventType, NotificationType } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
-import type { Dependencies } from "../../dependencies";
+import type { TransactionDependencies } from "../../dependencies";
 import { createBookingNotification } from "../notifications/createBookingNotification";
 import { getSplitTotal, sumSplits } from "../payments/splits";
 import { getItemStatus, isExternal, sumRefundCents } from "../refunds/balances";
@@ -11,7 +11,7 @@ import { insertBookingEvents, type BookingRow } from "./bookingRows";
 
 interface RefundEvent {
   type: BookingEventType;
-  /** The owner is notified only of external refunds that take from their share. */
+  /** The owner is notified only of external and operator refunds that take from their share. */
   notify: { dentist: NotificationType; owner?: NotificationType };
 }
 
@@ -75,7 +75,7 @@ function listBookingIds(bookings: BookingRow[], refunds: RefundRow[]): string[] 
 
 /** Adds each new refund outcome to its booking's timeline, with one notification per type and party. */
 export async function recordRefundEvents(
-  dependencies: Dependencies,
+  dependencies: TransactionDependencies,
   transaction: Transaction,
   change: RefundChange,
   operatorNote?: string,
@@ -102,7 +102,9 @@ export async function recordRefundEvents(
       amountCents: sumRefundCents(refunds),
     });
 
-    const ownerRefunds = refunds.filter((refund) => isExternal(refund) && refund.ownerCents > 0);
+    const ownerRefunds = refunds
+      .filter((refund) => isExternal(refund) || refund.cause === "operator")
+      .filter(({ ownerCents }) => ownerCents > 0);
     if (!notify.owner || ownerRefunds.length === 0) continue;
     await createBookingNotification(dependencies, transaction, {
       type: notify.owner,

@@ -33,8 +33,9 @@ export function calculateGrantedCents(
   rule: RefundRule | undefined,
   now: Date,
 ): number {
-  if (rule === "total") return booking.totalCents;
-  if (rule === undefined || now >= getBookingRefundDeadline(booking)) return 0;
+  if (rule === undefined) return 0;
+  if (rule === "total" || booking.isOfficeSuspended) return booking.totalCents;
+  if (now >= getBookingRefundDeadline(booking)) return 0;
 
   // The part of the fee that the operator has returned is not deducted from the subtotal.
   const dashboardRefunds = filterByBooking(refunds, booking).filter(

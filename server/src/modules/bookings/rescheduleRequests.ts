@@ -10,13 +10,14 @@ import {
 
 import type { Database, Transaction } from "../../db/database";
 import { toJsonb } from "../../db/json";
-import type { Dependencies } from "../../dependencies";
+import type { TransactionDependencies } from "../../dependencies";
 import { HOUR_MS } from "../../time/durations";
 import { holdRescheduleSlots, releaseRescheduleHolds } from "../availability/occupancies";
 import { getSlotTimes } from "../availability/slotTimes";
 import { createBookingNotification } from "../notifications/createBookingNotification";
 import { isTrusted } from "../trustedDentists/trustedDentists";
 import {
+  assertOfficeNotSuspended,
   insertBookingEvents,
   listBookingSlots,
   NO_RESCHEDULE_REQUEST,
@@ -44,7 +45,7 @@ const NOTIFICATIONS: Record<RescheduleEvent, Partial<Record<Role, NotificationTy
 
 /** Reads the booking's current slots as the old ones, so call it before `moveBooking`. */
 async function recordRescheduleEvent(
-  dependencies: Dependencies,
+  dependencies: TransactionDependencies,
   transaction: Transaction,
   booking: ReschedulingBookingRow,
   event: RescheduleEvent,
@@ -86,7 +87,7 @@ export async function canRescheduleImmediately(
 
 /** `slots` are in chronological order, and the caller has checked that they are available. */
 export async function openRescheduleRequest(
-  dependencies: Dependencies,
+  dependencies: TransactionDependencies,
   transaction: Transaction,
   booking: BookingRow,
   { slots, subtotalCents }: { slots: Slot[]; subtotalCents: number },
@@ -125,11 +126,12 @@ export async function openRescheduleRequest(
 }
 
 export async function closeRescheduleRequest(
-  dependencies: Dependencies,
+  dependencies: TransactionDependencies,
   transaction: Transaction,
   booking: ReschedulingBookingRow,
   outcome: RescheduleOutcome,
 ): Promise<void> {
+  if (outcome === "reschedule_accepted") assertOfficeNotSuspended(booking);
   await recordRescheduleEvent(dependencies, transaction, booking, outcome);
   await updateBookings(transaction, [booking], NO_RESCHEDULE_REQUEST);
   if (outcome === "reschedule_accepted" || outcome === "reschedule_auto_accepted") {

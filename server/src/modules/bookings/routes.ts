@@ -4,6 +4,7 @@ import { defineRoute } from "../../http/route";
 import { answerBooking, answerSeries, cancelBooking, cancelSeries } from "./bookingActions";
 import { getBooking, getSeries, listBookings } from "./bookingQueries";
 import { getSeriesRenewal } from "./seriesRenewal";
+import { refundAsOwner } from "./discretionaryRefunds";
 
 export const bookingRoutes = [
   defineRoute(endpoints.listBookings, (dependencies, { query, ...viewer }) =>
@@ -23,6 +24,12 @@ export const bookingRoutes = [
   defineRoute(endpoints.cancelBooking, async (dependencies, { params, body, ...viewer }) => {
     await cancelBooking(dependencies, viewer.user.id, params.id, body);
     return getBooking(dependencies, viewer, params.id);
+  }),
+  defineRoute(endpoints.refundBooking, async (dependencies, request) => {
+    const { user, params, headers, body } = request;
+    const idempotencyKey = headers["idempotency-key"];
+    await refundAsOwner(dependencies, user.id, params.id, body.amountCents, idempotencyKey);
+    return getBooking(dependencies, request, params.id);
   }),
   defineRoute(endpoints.getBookingSeries, (dependencies, { params, ...viewer }) =>
     getSeries(dependencies, viewer, params.id),

@@ -50,6 +50,13 @@ const TRANSITIONS: Transition[] = [
   },
   {
     from: "pending_payment",
+    event: "operator_cancelled",
+    to: "cancelled",
+    statusReason: "operator_cancelled",
+    notify: { dentist: "cancelled_by_operator" },
+  },
+  {
+    from: "pending_payment",
     event: "owner_account_deleted",
     to: "cancelled",
     statusReason: "owner_account_deleted",
@@ -136,6 +143,17 @@ const TRANSITIONS: Transition[] = [
   },
   {
     from: "requested",
+    event: "operator_cancelled",
+    to: "cancelled",
+    statusReason: "operator_cancelled",
+    refund: "total",
+    notify: {
+      dentist: "cancelled_by_operator",
+      advertiser: "office_booking_cancelled_by_operator",
+    },
+  },
+  {
+    from: "requested",
     event: "external_refund",
     to: "cancelled",
     statusReason: "external_refund",
@@ -157,6 +175,17 @@ const TRANSITIONS: Transition[] = [
     statusReason: "owner_cancelled",
     refund: "total",
     notify: { dentist: "cancelled_by_owner" },
+  },
+  {
+    from: "confirmed",
+    event: "operator_cancelled",
+    to: "cancelled",
+    statusReason: "operator_cancelled",
+    refund: "total",
+    notify: {
+      dentist: "cancelled_by_operator",
+      advertiser: "office_booking_cancelled_by_operator",
+    },
   },
   {
     from: "confirmed",

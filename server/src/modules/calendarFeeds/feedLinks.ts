@@ -62,6 +62,7 @@ export function getFeedUser(db: Database, token: string): Promise<FeedUser> {
     .innerJoin("users", "users.id", "calendarFeeds.userId")
     .select(["users.id", "language"])
     .where("tokenHash", "=", hashFeedToken(token))
+    .where("users.suspendedAt", "is", null)
     .executeTakeFirstOrThrow(
       () => new ProblemError("not_found", "No calendar feed has this token"),
     );

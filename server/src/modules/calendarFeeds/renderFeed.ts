@@ -55,7 +55,9 @@ function listFeedSlots(db: Database, userId: string, now: Date): Promise<FeedSlo
     .select(["dentistId", "users.fullName as dentistName"])
     .select(({ fn }) => ["officeTitle", fn.coalesce("nickname", "title").as("ownOfficeName")])
     .select(["bookings.neighbourhood", "bookings.city", "bookings.uf"])
-    .where(({ or }) => or({ "bookings.ownerId": userId, dentistId: userId }))
+    .where(({ and, eb }) =>
+      eb("bookings.ownerId", "=", userId).or(and({ dentistId: userId, isOfficeSuspended: false })),
+    )
     .where("bookings.status", "in", ["confirmed", "completed"])
     .where("bookings.endsAt", ">", addMilliseconds(now, -HISTORY_DAYS * DAY_MS))
     .orderBy(({ eb }) => eb("slots.endsAt", "<=", now))

@@ -52,6 +52,7 @@ export function addFavourite(
       .select("id")
       .where("id", "=", officeId)
       .where("status", "<>", "draft")
+      .where("suspendedAt", "is", null)
       .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
     await transaction
       .insertInto("favourites")

@@ -23,11 +23,16 @@ function parseByteRange(request: Request, response: Response, size: number): Byt
     : undefined;
 }
 
-/** Storage cannot tell: without `s3:ListBucket`, S3 answers 403 for a missing key. */
-async function hasMediaRow(db: Database, fileId: string, variant: FileVariant): Promise<boolean> {
+/**
+ * True if an office that is not suspended has the file. Storage cannot tell that a key is missing:
+ * without `s3:ListBucket`, S3 answers 403.
+ */
+async function isFileServed(db: Database, fileId: string, variant: FileVariant): Promise<boolean> {
   const row = await db
     .selectFrom("media")
-    .select("id")
+    .innerJoin("offices", "offices.id", "media.officeId")
+    .select("media.id")
+    .where("offices.suspendedAt", "is", null)
     .where("fileId", "=", fileId)
     .where((eb) =>
       variant === "thumbnail" ? eb("thumbhash", "is not", null) : eb("kind", "=", variant),
@@ -44,7 +49,7 @@ export async function serveFile(
   response: Response,
 ): Promise<void> {
   const file = parseFileKey(key);
-  if (!file || !(await hasMediaRow(db, file.fileId, file.variant))) {
+  if (!file || !(await isFileServed(db, file.fileId, file.variant))) {
     throw createNotFoundError("file", key);
   }
   const size = await callStorage(logger, () => mediaStorage.getFileSize(key));

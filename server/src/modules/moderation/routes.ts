@@ -1,7 +1,9 @@
 import { endpoints } from "@meumocho/contracts";
 
 import { defineRoute } from "../../http/route";
+import { getBooking } from "../bookings/bookingQueries";
 import { createReport } from "./createReport";
+import { reportBooking } from "./reportBooking";
 import { blockAuthor, blockDentist, deleteUserBlock, listUserBlocks } from "./userBlocks";
 
 export const moderationRoutes = [
@@ -14,6 +16,10 @@ export const moderationRoutes = [
   defineRoute(endpoints.reportReviewReply, (dependencies, { user, params, body }) =>
     createReport(dependencies, user.id, { kind: "reply", id: params.id }, body),
   ),
+  defineRoute(endpoints.reportBooking, async (dependencies, { params, body, ...viewer }) => {
+    await reportBooking(dependencies, viewer.user.id, params.id, body);
+    return getBooking(dependencies, viewer, params.id);
+  }),
   defineRoute(endpoints.blockOfficeOwner, (dependencies, { user, params }) =>
     blockAuthor(dependencies, user.id, { kind: "office", id: params.id }),
   ),

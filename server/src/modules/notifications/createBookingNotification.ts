@@ -2,7 +2,7 @@ import type { NotificationType, Slot } from "@meumocho/contracts";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Transaction } from "../../db/database";
-import type { Dependencies } from "../../dependencies";
+import type { TransactionDependencies } from "../../dependencies";
 import { createNotification } from "./createNotification";
 
 interface BookingNotification {
@@ -21,7 +21,7 @@ interface BookingNotification {
 
 /** Copies the bookings' current values, so call it after their new status is written. */
 export async function createBookingNotification(
-  dependencies: Dependencies,
+  dependencies: TransactionDependencies,
   transaction: Transaction,
   { bookingIds, date, ...notification }: BookingNotification,
 ): Promise<void> {

@@ -9,7 +9,7 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Transaction } from "../../db/database";
 import { toJsonb } from "../../db/json";
-import type { Dependencies } from "../../dependencies";
+import type { TransactionDependencies } from "../../dependencies";
 import { enqueueJob } from "../../jobs/jobQueue";
 import { selectNickname } from "../offices/nickname";
 import { notificationEmailJob, notificationPushJob } from "./deliveryJobs";
@@ -40,7 +40,7 @@ interface NewNotification {
 
 /** Stores a notification and enqueues its delivery. */
 export async function createNotification(
-  { clock, jobQueue, pushSender }: Dependencies,
+  { clock, jobQueue }: TransactionDependencies,
   transaction: Transaction,
   { slots = [], newSlots, agenda, ...notification }: NewNotification,
 ): Promise<void> {
@@ -69,9 +69,7 @@ export async function createNotification(
     .executeTakeFirstOrThrow();
 
   await enqueueJob(jobQueue, transaction, notificationEmailJob, { notificationId });
-  if (pushSender) {
-    for (const { sessionId } of devices) {
-      await enqueueJob(jobQueue, transaction, notificationPushJob, { notificationId, sessionId });
-    }
+  for (const { sessionId } of devices) {
+    await enqueueJob(jobQueue, transaction, notificationPushJob, { notificationId, sessionId });
   }
 }

@@ -26,6 +26,7 @@ interface DueReminder {
   ownerId: string;
   status: BookingStatus;
   startsAt: Date;
+  isOfficeSuspended: boolean;
   endsAt: Date;
   timeZone: string;
 }
@@ -135,19 +136,19 @@ async function claimReminder(
     .using("bookings")
     .whereRef("bookings.id", "=", "reminders.bookingId")
     .where("reminders.id", "=", reminderId)
-    .returning(["type", "bookingId", "slotStartsAt"])
+    .returning(["type", "bookingId", "slotStartsAt", "isOfficeSuspended"])
     .returning(["paymentId", "dentistId", "ownerId", "officeId"])
     .returning(["status", "startsAt", "endsAt", "timeZone"])
     .executeTakeFirst();
 }
 
 async function isReminderEnabled(transaction: Transaction, recipientId: string): Promise<boolean> {
-  const { areRemindersEnabled, deletedAt } = await transaction
+  const { areRemindersEnabled, deletedAt, suspendedAt } = await transaction
     .selectFrom("users")
-    .select(["areRemindersEnabled", "deletedAt"])
+    .select(["areRemindersEnabled", "deletedAt", "suspendedAt"])
     .where("id", "=", recipientId)
     .executeTakeFirstOrThrow();
-  return areRemindersEnabled && deletedAt === null;
+  return areRemindersEnabled && deletedAt === null && suspendedAt === null;
 }
 
 const sendReminder: ReminderSender = async (dependencies, transaction, reminder) => {
@@ -178,6 +179,8 @@ export const reminderJob: PollingJob = {
   process: (dependencies, reminderId) =>
     dependencies.db.transaction().execute(async (transaction) => {
       const reminder = await claimReminder(transaction, reminderId);
-      if (reminder) await sendReminder(dependencies, transaction, reminder);
+      if (reminder && !reminder.isOfficeSuspended) {
+        await sendReminder(dependencies, transaction, reminder);
+      }
     }),
 };

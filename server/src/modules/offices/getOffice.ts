@@ -9,6 +9,7 @@ import { toMedia, toOwnerMedia } from "../media/mediaRows";
 import { hasBlockWithOwner } from "../userBlocks/blockConditions";
 import { hasActiveFutureBookings, selectOffices } from "./officeRows";
 import { toOwnerOffice, toPublicOffice } from "./officeView";
+import { isOfficeVisibleTo } from "./visibility";
 
 type BookedAddress = Pick<
   Office,
@@ -86,13 +87,14 @@ export async function getOffice(
       ),
     ])
     .where("offices.id", "=", officeId)
-    .where((eb) => eb("offices.status", "<>", "draft").or("offices.ownerId", "=", viewerId))
+    .where(isOfficeVisibleTo(viewerId))
     .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
 
   const isOwner = row.ownerId === viewerId;
   const toViewerMedia = isOwner ? toOwnerMedia : toMedia;
   const record = { ...row, media: row.media.map((mediaRow) => toViewerMedia(mediaRow, origin)) };
   if (isOwner) return toOwnerOffice(record);
-  const office = toPublicOffice(record);
+  // `serveFile` answers 404 for the files of a suspended office.
+  const office = toPublicOffice(row.suspendedAt === null ? record : { ...record, media: [] });
   return { ...office, isBookable: office.isBookable && !row.hasUserBlock, ...row.bookedAddress };
 }

@@ -1,10 +1,10 @@
 import type { PasskeySignUp, Session, WebAuthnJson } from "@meumocho/contracts";
 
-import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import type { CurrentUser } from "../../http/route";
 import { createSession, recordReauthentication } from "../auth/sessions";
 import { createUser } from "../users/createUser";
+import { lockUserRow } from "../users/userRows";
 import { insertPasskey } from "./passkeyRows";
 import { createUnknownPasskeyError, verifyAssertion, verifyRegistration } from "./verification";
 
@@ -35,7 +35,7 @@ export async function logInWithPasskey(
   const passkey = await verifyAssertion(dependencies, { purpose: "login" }, credential);
   return dependencies.db.transaction().execute(async (transaction) => {
     // A concurrent password reset either has deleted the passkey, or waits and revokes this session.
-    await lockUser(transaction, passkey.userId);
+    await lockUserRow(transaction, passkey.userId);
     const userRow = await transaction
       .selectFrom("passkeys")
       .innerJoin("users", "users.id", "passkeys.userId")

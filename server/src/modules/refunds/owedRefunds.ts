@@ -1,3 +1,4 @@
+import type { RefundCause } from "@meumocho/contracts";
 import type { Insertable } from "kysely";
 
 import type { Transaction } from "../../db/database";
@@ -23,6 +24,18 @@ function getMissingCents(booking: RefundableBooking, refunds: RefundRow[]): numb
   return booking.grantedRefundCents - sumRefundCents(bookingRefunds);
 }
 
+/** Describes a debt that no new grant caused, by the earlier refund that left it unpaid. */
+function describeRemainingDebt(
+  bookingRefunds: RefundRow[],
+): Pick<NewRefund, "cause"> & Partial<NewRefund> {
+  const ownRefunds = bookingRefunds.filter((refund) => !isExternal(refund));
+  const failedRefund = ownRefunds.findLast(({ failureCode }) => failureCode !== null);
+  if (!failedRefund) return { cause: ownRefunds.at(-1)?.cause ?? "booking_rules" };
+
+  const { cause, failureCode, createdAt } = failedRefund;
+  return { cause, status: "manual_action_required", failureCode, createdAt };
+}
+
 /**
  * Returns the changes after which each booking is owed `grantedRefundCents` less its sent refunds.
  * A row is replaced and never resized, because its id may already be in use as an idempotency key.
@@ -31,6 +44,7 @@ function planOwedRefunds(
   bookings: RefundableBooking[],
   refunds: RefundRow[],
   now: Date,
+  grantCause: RefundCause | undefined,
 ): { obsoleteIds: string[]; newRefunds: NewRefund[] } {
   const obsoleteIds = bookings
     .filter((booking) => getMissingCents(booking, refunds) < 0)
@@ -43,17 +57,15 @@ function planOwedRefunds(
     const missingCents = getMissingCents(booking, keptRefunds);
     if (missingCents <= 0) continue;
 
-    const failedRefund = filterByBooking(refunds, booking).findLast(
-      (refund) => refund.failureCode !== null && !isExternal(refund),
-    );
     newRefunds.push({
       paymentId: booking.paymentId,
       bookingId: booking.id,
       ownerId: booking.ownerId,
-      cause: failedRefund?.cause ?? "booking_rules",
-      status: failedRefund ? "manual_action_required" : "owed",
-      failureCode: failedRefund?.failureCode,
-      createdAt: failedRefund?.createdAt ?? now,
+      status: "owed",
+      createdAt: now,
+      ...(grantCause
+        ? { cause: grantCause }
+        : describeRemainingDebt(filterByBooking(refunds, booking))),
       ...takeSplit(missingCents, {
         preferred: getRemainingSplit([booking], keptRefunds),
         available: getRemainingSplit(bookings, [...keptRefunds, ...newRefunds]),
@@ -69,9 +81,10 @@ export async function updateOwedRefunds(
   paymentId: string,
   bookings: RefundableBooking[],
   now: Date,
+  grantCause: RefundCause | undefined,
 ): Promise<void> {
   const refunds = await listRefundRows(transaction, paymentId);
-  const { obsoleteIds, newRefunds } = planOwedRefunds(bookings, refunds, now);
+  const { obsoleteIds, newRefunds } = planOwedRefunds(bookings, refunds, now, grantCause);
   if (obsoleteIds.length > 0) {
     await transaction.deleteFrom("refunds").where("id", "in", obsoleteIds).execute();
   }

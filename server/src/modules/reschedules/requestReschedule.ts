@@ -10,7 +10,12 @@ import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { createValidationError, ProblemError } from "../../http/problem";
 import { lockOwnBooking } from "../bookings/bookingLock";
-import { hasRescheduleRequest, listBookingSlots, type BookingRow } from "../bookings/bookingRows";
+import {
+  countBookingEvents,
+  hasRescheduleRequest,
+  listBookingSlots,
+  type BookingRow,
+} from "../bookings/bookingRows";
 import { openRescheduleRequest } from "../bookings/rescheduleRequests";
 import { getBookableOffice } from "../checkout/bookableOffice";
 import { assertSlotsAvailable, planCheckout } from "../checkout/checkoutPlan";
@@ -34,13 +39,8 @@ function assertSlotCount(slots: Slot[], expectedCount: number): void {
 }
 
 async function assertBelowRequestLimit(transaction: Transaction, bookingId: string): Promise<void> {
-  const requests = await transaction
-    .selectFrom("bookingEvents")
-    .select("id")
-    .where("bookingId", "=", bookingId)
-    .where("type", "=", "reschedule_requested")
-    .execute();
-  if (requests.length >= MAX_RESCHEDULE_REQUESTS) {
+  const requestCount = await countBookingEvents(transaction, bookingId, "reschedule_requested");
+  if (requestCount >= MAX_RESCHEDULE_REQUESTS) {
     throw new ProblemError(
       "reschedule_limit_reached",
       `The limit is ${MAX_RESCHEDULE_REQUESTS} reschedule requests per booking`,

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
+import { isOfficeVisibleTo } from "../offices/visibility";
 import { formatAuthorName } from "./authorName";
 import { getVisibleOffice } from "./visibleOffice";
 
@@ -21,6 +22,7 @@ export async function listOfficeReviews(
     .where("bookingId", "is", null);
   let query = db
     .selectFrom("reviews")
+    .innerJoin("offices", "offices.id", "reviews.officeId")
     .innerJoin("users", "users.id", "reviews.authorId")
     .leftJoin("reviewReplies as replies", (join) =>
       join.onRef("reviewId", "=", "reviews.id").on("replies.authorId", "not in", blockedIds),
@@ -30,6 +32,7 @@ export async function listOfficeReviews(
     .select(["replies.authorId as replyAuthorId", "replies.text as replyText"])
     .select(["replies.createdAt as replyCreatedAt", "replies.hiddenAt as replyHiddenAt"])
     .where("officeId", "=", officeId)
+    .where(isOfficeVisibleTo(viewerId))
     .where("reviews.hiddenAt", "is", null)
     .where("reviews.authorId", "not in", blockedIds)
     .orderBy("reviews.createdAt", "desc")
@@ -39,7 +42,7 @@ export async function listOfficeReviews(
     query = query.where(sql<boolean>`(reviews.created_at, reviews.id) < (${sql.join(lastKey)})`);
   }
   const rows = await query.execute();
-  // A draft has no reviews, so only an empty page can be a 404.
+  // Only an empty page can be a 404.
   if (rows.length === 0) await getVisibleOffice(db, viewerId, officeId);
 
   const reviews = rows.map((row) => ({

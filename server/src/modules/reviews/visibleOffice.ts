@@ -1,7 +1,8 @@
 import type { Database } from "../../db/database";
 import { createNotFoundError } from "../../http/problem";
+import { isOfficeVisibleTo } from "../offices/visibility";
 
-/** Fails with 404 for another user's draft. */
+/** Fails with 404 unless `isOfficeVisibleTo` holds. */
 export function getVisibleOffice(
   db: Database,
   viewerId: string,
@@ -11,6 +12,6 @@ export function getVisibleOffice(
     .selectFrom("offices")
     .select(["ownerId", "title"])
     .where("id", "=", officeId)
-    .where((builder) => builder("status", "<>", "draft").or("ownerId", "=", viewerId))
+    .where(isOfficeVisibleTo(viewerId))
     .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
 }

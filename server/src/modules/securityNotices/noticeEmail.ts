@@ -16,6 +16,24 @@ const NOTICE_TEXT = {
       event: "Uma nova senha foi definida para a sua conta do Meu Mocho.",
       advice: "Se não foi você, toque em “Esqueci minha senha” no aplicativo e escreva para",
     },
+    account_recovered: {
+      subject: "Este é o novo e-mail da sua conta do Meu Mocho",
+      event:
+        "O suporte alterou o e-mail da sua conta do Meu Mocho para este endereço. Use-o para entrar de novo e, se precisar, toque em “Esqueci minha senha”.",
+      advice: "Se você não pediu essa alteração, escreva agora para",
+    },
+    account_suspended: {
+      subject: "Sua conta do Meu Mocho foi suspensa",
+      event:
+        "Sua conta do Meu Mocho foi suspensa, e as reservas em aberto foram canceladas. Os reembolsos devidos a você serão pagos normalmente.",
+      advice: "Para saber o motivo ou contestar, escreva para",
+    },
+    account_reinstated: {
+      subject: "Sua conta do Meu Mocho foi reativada",
+      event:
+        "Você já pode entrar no Meu Mocho de novo. Se você anuncia consultórios, eles ficam pausados até você publicá-los.",
+      advice: "Em caso de dúvida, escreva para",
+    },
   },
   en: {
     email_changed: {
@@ -28,6 +46,24 @@ const NOTICE_TEXT = {
       subject: "Your Meu Mocho password was changed",
       event: "A new password was set for your Meu Mocho account.",
       advice: "If it was not you, tap “Forgot password?” in the app, and write to",
+    },
+    account_recovered: {
+      subject: "This is the new e-mail of your Meu Mocho account",
+      event:
+        "Support changed the e-mail of your Meu Mocho account to this address. Use it to sign in again, and tap “Forgot password?” if you need to.",
+      advice: "If you did not ask for this, write at once to",
+    },
+    account_suspended: {
+      subject: "Your Meu Mocho account was suspended",
+      event:
+        "Your Meu Mocho account was suspended, and its open bookings were cancelled. Refunds that you are owed will still be paid.",
+      advice: "To learn why or to appeal, write to",
+    },
+    account_reinstated: {
+      subject: "Your Meu Mocho account was reinstated",
+      event:
+        "You can sign in to Meu Mocho again. If you have offices, they stay paused until you publish them.",
+      advice: "If you have questions, write to",
     },
   },
 };

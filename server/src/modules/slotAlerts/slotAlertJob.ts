@@ -46,7 +46,7 @@ async function filterBookableAlerts(
     join users as owners on owners.id = offices.owner_id
     join period_prices as prices on prices.office_id = offices.id and prices.period = alerts.period
     where alerts.id = any (${alerts.map((alert) => alert.id)}::uuid[])
-      and 'dentist' = any (dentists.roles)
+      and 'dentist' = any (dentists.roles) and dentists.suspended_at is null
       and offices.status = 'published' and owners.payout_account_status = 'verified'
       and alerts.date in ${selectAvailableDates(dates)}
       and not exists (

@@ -35,6 +35,7 @@ export const USER_POLICIES = {
   createdAt: { visibleTo: "self", onDeletion: KEEP },
 
   emailConfirmedAt: { visibleTo: "server", onDeletion: null },
+  suspendedAt: { visibleTo: "server", onDeletion: KEEP },
   passwordHash: { visibleTo: "server", onDeletion: null },
   // `anonymizeUser` sets it from the clock.
   deletedAt: { visibleTo: "server", onDeletion: KEEP },

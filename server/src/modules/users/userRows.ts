@@ -5,7 +5,7 @@ import { pickColumns } from "../../db/columnPolicy";
 import type { Database, Transaction } from "../../db/database";
 import { isConstraintViolation } from "../../db/errors";
 import type { Users } from "../../db/schema";
-import { createValidationError, ProblemError } from "../../http/problem";
+import { createNotFoundError, createValidationError, ProblemError } from "../../http/problem";
 import { OWN_USER_COLUMNS } from "./userColumns";
 
 export type UserRow = Selectable<Users>;
@@ -32,6 +32,17 @@ export function updateUserRow(
     .returningAll()
     .executeTakeFirstOrThrow()
     .catch(rethrowUserConstraintError);
+}
+
+/** Takes the same lock as `lockUser`, but accepts a suspended account. */
+export function lockUserRow(transaction: Transaction, userId: string): Promise<UserRow> {
+  return transaction
+    .selectFrom("users")
+    .selectAll()
+    .where("id", "=", userId)
+    .where("deletedAt", "is", null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError("user", userId));
 }
 
 export function findUserByEmail(db: Database, email: string): Promise<UserRow | undefined> {

@@ -7,6 +7,7 @@ import {
   MAX_SLOTS_PER_CHECKOUT,
   MIN_PRICE_CENTS,
   REFUND_NOTICE_HOURS,
+  REPORT_WINDOW_DAYS,
   RESPONSE_WINDOW_HOURS,
   REVIEW_WINDOW_DAYS,
   SERVICE_FEE_PERCENT,
@@ -73,6 +74,19 @@ export function buildTerms(config: Config): LegalDocument {
       ],
     },
     {
+      heading: "Problems with a booking",
+      paragraphs: [
+        `Either party can report a problem in the app until ${REPORT_WINDOW_DAYS} days after the booking's last period, and is told the outcome. The advertiser can refund any part of their share. To settle a dispute, we may refund a booking in full or in part, from the advertiser's share first.`,
+      ],
+    },
+    {
+      heading: "Suspension",
+      paragraphs: [
+        "We may suspend an account for fraud, a false CRO, danger to others or another breach of these terms. It can then no longer sign in, its offices are hidden, and its open and future bookings, in both roles, are cancelled with a full refund to the dentist. Refunds that it is owed are still paid.",
+        `If we suspend only an office, its paid bookings stand, and their dentists can cancel them with a full refund. We tell you of a suspension. To learn why or to appeal, write to ${config.SUPPORT_EMAIL}.`,
+      ],
+    },
+    {
       heading: "Changes, law and contact",
       paragraphs: [
         "The current version of these terms is always available in the app, with its date. A change does not affect bookings already made. Brazilian law applies, and the Portuguese text prevails over this translation.",
@@ -96,7 +110,7 @@ export function buildPrivacyNotice(config: Config): LegalDocument {
       paragraphs: [
         "To perform our contract with you: your name, e-mail, phone, CRO, optional CPF or CNPJ, settings, a hash of your password and the public keys of your passkeys; your offices with their addresses, photos and videos; your bookings, reviews, favourites and period alerts; and an identifier of your phone for notifications. Your fingerprint or face never leaves the phone.",
         "To perform that contract and meet legal duties: the amount, method and status of payments and refunds, and the identifier of your payout account. You give card and bank details to the payment provider directly, and we never receive them.",
-        "In our legitimate interest in a safe, working service: reports and blocks; crash reports, with your account's identifier and the app's version; and short-lived counts of requests by IP address.",
+        "In our legitimate interest in a safe, working service: reports and blocks; a record of our support's actions; crash reports, with your account's identifier and the app's version; and short-lived counts of requests by IP address.",
         "To comply with article 15 of Brazil's Marco Civil da Internet (Law 12.965/2014): access records, with the IP address, source port, date and time.",
         "With your permission: your location, to sort offices by distance. We neither store nor log it, and you can withdraw the permission in the phone's settings. We remove location data from uploaded photos and videos.",
       ],

@@ -7,6 +7,7 @@ import {
   MAX_SLOTS_PER_CHECKOUT,
   MIN_PRICE_CENTS,
   REFUND_NOTICE_HOURS,
+  REPORT_WINDOW_DAYS,
   RESPONSE_WINDOW_HOURS,
   REVIEW_WINDOW_DAYS,
   SERVICE_FEE_PERCENT,
@@ -73,6 +74,19 @@ export function buildTerms(config: Config): LegalDocument {
       ],
     },
     {
+      heading: "Problemas com uma reserva",
+      paragraphs: [
+        `Qualquer das partes pode relatar um problema no aplicativo até ${REPORT_WINDOW_DAYS} dias após o último período da reserva, e é avisada do resultado. O anunciante pode reembolsar qualquer parte do seu repasse. Para resolver uma disputa, podemos reembolsar a reserva no todo ou em parte, descontando primeiro do repasse do anunciante.`,
+      ],
+    },
+    {
+      heading: "Suspensão",
+      paragraphs: [
+        "Podemos suspender uma conta por fraude, CRO falso, risco a terceiros ou outra violação destes termos. A conta perde o acesso, seus consultórios deixam de aparecer, e suas reservas em aberto e futuras, como dentista ou anunciante, são canceladas com reembolso integral ao dentista. Os reembolsos devidos a ela continuam sendo pagos.",
+        `Se suspendermos apenas um consultório, as reservas pagas continuam valendo, e os dentistas podem cancelá-las com reembolso integral. Avisamos você da suspensão. Para saber o motivo ou contestar, escreva para ${config.SUPPORT_EMAIL}.`,
+      ],
+    },
+    {
       heading: "Alterações, lei aplicável e contato",
       paragraphs: [
         "A versão atual destes termos fica sempre disponível no aplicativo, com a data. Uma alteração não afeta reservas já feitas. Aplica-se a lei brasileira, e este texto prevalece sobre suas traduções.",
@@ -96,7 +110,7 @@ export function buildPrivacyNotice(config: Config): LegalDocument {
       paragraphs: [
         "Para executar nosso contrato com você: nome, e-mail, telefone, CRO, CPF ou CNPJ (opcional), preferências, um hash da sua senha e a parte pública das suas chaves de acesso; seus consultórios, com endereços, fotos e vídeos; suas reservas, avaliações, favoritos e avisos de vaga; e um identificador do celular para notificações. Sua digital e seu rosto nunca saem do aparelho.",
         "Para executar esse contrato e cumprir obrigações legais: valor, meio e situação de pagamentos e reembolsos, e o identificador da sua conta de recebimento. Dados de cartão e dados bancários são informados diretamente ao provedor de pagamentos, e nunca os recebemos.",
-        "Por legítimo interesse em um serviço seguro e estável: denúncias e bloqueios; relatórios de falha, com o identificador da sua conta e a versão do aplicativo; e contagens temporárias de acessos por endereço IP.",
+        "Por legítimo interesse em um serviço seguro e estável: denúncias e bloqueios; o registro das ações do nosso suporte; relatórios de falha, com o identificador da sua conta e a versão do aplicativo; e contagens temporárias de acessos por endereço IP.",
         "Para cumprir o artigo 15 do Marco Civil da Internet (Lei 12.965/2014): registros de acesso, com endereço IP, porta de origem, data e hora.",
         "Com a sua permissão: sua localização, para ordenar os consultórios por distância. Não a armazenamos nem registramos, e você pode retirar a permissão nos ajustes do celular. Removemos os dados de localização das fotos e dos vídeos enviados.",
       ],

@@ -159,6 +159,42 @@ export const englishTemplates: Templates = {
       title: "Booking cancelled",
       body: `The booking of ${office} (${dates}) was cancelled because ${amount ?? "its payment"} was refunded outside the app.`,
     }),
+    office_suspended: ({ office }) => ({
+      title: "Your office was suspended",
+      body: `Meu Mocho has suspended ${office}, and dentists no longer see it. To learn why or to appeal, contact support.`,
+    }),
+    office_reinstated: ({ office }) => ({
+      title: "The suspension of your office has ended",
+      body: `You can publish ${office} again.`,
+    }),
+    booked_office_suspended: ({ office, dates }) => ({
+      title: "The office of your booking was suspended",
+      body: `Meu Mocho has suspended ${office} (${dates}). Contact support before you go, or cancel for a full refund.`,
+    }),
+    booked_office_reinstated: ({ office, dates }) => ({
+      title: "The suspension of the office has ended",
+      body: `Your booking of ${office} (${dates}) stands, under the usual cancellation terms.`,
+    }),
+    cancelled_by_operator: ({ office, dates, amount }) => ({
+      title: "Meu Mocho cancelled your booking",
+      body: `Support cancelled your booking of ${office} (${dates}). ${amount ? formatRefundPromise(amount) : "If you did pay, the total comes back to you."}`,
+    }),
+    office_booking_cancelled_by_operator: ({ office, dates }) => ({
+      title: "Meu Mocho cancelled a booking",
+      body: `Support cancelled the booking of ${office} (${dates}), and the payout will be reversed. If the dentist was given an access code, change it.`,
+    }),
+    report_dismissed: ({ office, dates }) => ({
+      title: "Your report was closed",
+      body: `Support reviewed your report about ${office} (${dates}), and closed it with no further action. If you disagree, contact support.`,
+    }),
+    report_refunded: ({ office, dates, amount }) => ({
+      title: "Your report led to a refund",
+      body: `Support reviewed your report about ${office} (${dates}). ${formatRefundPromise(amount)}`,
+    }),
+    report_upheld: ({ office, dates }) => ({
+      title: "We acted on your report",
+      body: `Support reviewed your report about ${office} (${dates}), and suspended the other party's account.`,
+    }),
     booking_reminder: ({ office, dates, startTime }) => ({
       title: "Your booking is coming up",
       body: `${office} (${dates}) is yours from ${startTime}. The address and arrival instructions are in the app.`,

@@ -160,6 +160,42 @@ export const portugueseTemplates: Templates = {
       title: "Reserva cancelada",
       body: `A reserva de ${office} (${dates}) foi cancelada porque o ${amount ? `valor de ${amount}` : "pagamento"} foi reembolsado fora do app.`,
     }),
+    office_suspended: ({ office }) => ({
+      title: "Seu consultório foi suspenso",
+      body: `O Meu Mocho suspendeu ${office}, que não aparece mais para os dentistas. Para saber o motivo ou contestar, fale com o suporte.`,
+    }),
+    office_reinstated: ({ office }) => ({
+      title: "A suspensão do seu consultório terminou",
+      body: `Você já pode publicar ${office} de novo.`,
+    }),
+    booked_office_suspended: ({ office, dates }) => ({
+      title: "O consultório da sua reserva foi suspenso",
+      body: `O Meu Mocho suspendeu ${office} (${dates}). Fale com o suporte antes de ir, ou cancele com reembolso total.`,
+    }),
+    booked_office_reinstated: ({ office, dates }) => ({
+      title: "A suspensão do consultório terminou",
+      body: `Sua reserva de ${office} (${dates}) continua valendo, com as regras normais de cancelamento.`,
+    }),
+    cancelled_by_operator: ({ office, dates, amount }) => ({
+      title: "O Meu Mocho cancelou sua reserva",
+      body: `Sua reserva de ${office} (${dates}) foi cancelada pelo suporte. ${amount ? formatRefundPromise(amount) : "Se você chegou a pagar, o valor total será devolvido."}`,
+    }),
+    office_booking_cancelled_by_operator: ({ office, dates }) => ({
+      title: "O Meu Mocho cancelou uma reserva",
+      body: `A reserva de ${office} (${dates}) foi cancelada pelo suporte, e o repasse será estornado. Se o dentista recebeu um código de acesso, troque-o.`,
+    }),
+    report_dismissed: ({ office, dates }) => ({
+      title: "Seu relato foi encerrado",
+      body: `O suporte analisou seu relato sobre ${office} (${dates}) e o encerrou sem outras medidas. Se você discorda, fale com o suporte.`,
+    }),
+    report_refunded: ({ office, dates, amount }) => ({
+      title: "Seu relato resultou em reembolso",
+      body: `O suporte analisou seu relato sobre ${office} (${dates}). ${formatRefundPromise(amount)}`,
+    }),
+    report_upheld: ({ office, dates }) => ({
+      title: "Tomamos medidas após o seu relato",
+      body: `O suporte analisou seu relato sobre ${office} (${dates}) e suspendeu a conta da outra parte.`,
+    }),
     booking_reminder: ({ office, dates, startTime }) => ({
       title: "Sua reserva está chegando",
       body: `${office} (${dates}) espera por você a partir das ${startTime}. O endereço e as instruções de chegada estão no app.`,

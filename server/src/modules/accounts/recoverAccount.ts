@@ -1,0 +1,29 @@
+import type { Transaction } from "../../db/database";
+import type { TransactionDependencies } from "../../dependencies";
+import { enqueueSecurityNotice } from "../securityNotices/securityNotices";
+import { replaceEmail } from "../users/emailChange";
+import { findUserByEmail, lockUserRow } from "../users/userRows";
+
+/** Moves an account whose mailbox is lost to `email`, and notifies both addresses. */
+export async function recoverAccount(
+  dependencies: TransactionDependencies,
+  transaction: Transaction,
+  userId: string,
+  email: string,
+): Promise<{ previousEmail: string }> {
+  const user = await lockUserRow(transaction, userId);
+  const emailHolder = await findUserByEmail(transaction, email);
+  if (emailHolder) throw new Error(`${email} is already the e-mail of user ${emailHolder.id}`);
+
+  await replaceEmail(dependencies, transaction, user, email);
+  await enqueueSecurityNotice(dependencies, transaction, {
+    userId,
+    type: "account_recovered",
+    email,
+  });
+  // Whoever has the lost mailbox can read the codes that were sent to it.
+  for (const table of ["sessions", "emailCodes"] as const) {
+    await transaction.deleteFrom(table).where("userId", "=", userId).execute();
+  }
+  return { previousEmail: user.email };
+}

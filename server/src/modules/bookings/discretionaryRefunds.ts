@@ -1,0 +1,164 @@
+// Refunds that the owner or the operator decides on, and that no status transition grants.
+import { MAX_OWNER_REFUNDS } from "@meumocho/contracts";
+import type { Insertable } from "kysely";
+
+import type { Transaction } from "../../db/database";
+import type { BookingEvents } from "../../db/schema";
+import type { Dependencies, TransactionDependencies } from "../../dependencies";
+import { findPreviousResult, identifyRequest } from "../../http/idempotency";
+import { ProblemError } from "../../http/problem";
+import { schedulePaymentPoll } from "../payments/paymentRows";
+import { getSplitTotal } from "../payments/splits";
+import {
+  filterByBooking,
+  getRemainingSplit,
+  isExternal,
+  isOwedOrSent,
+  isSent,
+  isUnassigned,
+  sumRefundCents,
+} from "../refunds/balances";
+import { listRefundRows, type RefundRow } from "../refunds/refundRows";
+import { lockOwnBooking, lockPaymentBookings } from "./bookingLock";
+import { balanceRefunds } from "./bookingRefunds";
+import {
+  countBookingEvents,
+  getBookingRow,
+  insertBookingEvents,
+  updateBookings,
+  type BookingRow,
+} from "./bookingRows";
+
+interface RefundRequest {
+  cause: "owner" | "operator";
+  /** Defaults to all that `cause` can refund. */
+  amountCents?: number;
+  eventValues: Pick<Insertable<BookingEvents>, "idempotencyKey" | "requestHash" | "operatorNote">;
+}
+
+interface RefundResult {
+  amountCents: number;
+  /** The part of `amountCents` that is taken from the owner's share. */
+  ownerCents: number;
+  /** What the same `cause` can refund afterwards. */
+  remainingCents: number;
+}
+
+/**
+ * A grant is cumulative: it includes the booking's earlier refunds. If one of those were reversed
+ * or assigned later, the booking would be owed a different amount than was decided.
+ */
+function assertRefundsAreFinal(booking: BookingRow, paymentRefunds: RefundRow[]): void {
+  const externalRefunds = filterByBooking(paymentRefunds, booking)
+    .filter(isExternal)
+    .filter(isSent);
+  let obstacle: string | undefined;
+  if (paymentRefunds.some(isUnassigned)) {
+    obstacle = "its payment has an unassigned refund";
+  } else if (externalRefunds.some(({ cause }) => cause === "chargeback")) {
+    obstacle = "it has a chargeback";
+  } else if (externalRefunds.some(({ status }) => status === "pending")) {
+    obstacle = "it has a pending external refund";
+  }
+  if (obstacle) {
+    throw new ProblemError("refund_blocked", `Cannot refund booking ${booking.id}: ${obstacle}`);
+  }
+}
+
+/** Reconciliation sends the refund after the commit. The caller holds the office lock. */
+async function grantDiscretionaryRefund(
+  transaction: Transaction,
+  booking: BookingRow,
+  request: RefundRequest,
+  now: Date,
+): Promise<RefundResult> {
+  const { id: bookingId, paymentId } = booking;
+  if (booking.paidAt === null) {
+    throw new ProblemError("booking_not_paid", `Booking ${bookingId} was not paid`);
+  }
+  const paymentRefunds = await listRefundRows(transaction, paymentId);
+  const refunds = filterByBooking(paymentRefunds, booking).filter(isOwedOrSent);
+  const remainingSplit = getRemainingSplit([booking], refunds);
+  const refundedCents = sumRefundCents(refunds);
+  const maxCents = Math.min(
+    request.cause === "owner" ? remainingSplit.ownerCents : getSplitTotal(remainingSplit),
+    booking.totalCents - refundedCents,
+  );
+
+  const { amountCents = maxCents, cause, eventValues } = request;
+  if (maxCents === 0 || amountCents > maxCents) {
+    throw new ProblemError(
+      "refund_exceeds_balance",
+      `Booking ${bookingId} has ${maxCents} cents left to refund`,
+    );
+  }
+  assertRefundsAreFinal(booking, paymentRefunds);
+
+  await updateBookings(transaction, [booking], { grantedRefundCents: refundedCents + amountCents });
+  await balanceRefunds(transaction, paymentId, paymentRefunds, now, cause);
+  await insertBookingEvents(transaction, [
+    { ...eventValues, bookingId, type: `${cause}_refunded`, amountCents, createdAt: now },
+  ]);
+  await schedulePaymentPoll(transaction, paymentId, now);
+  return {
+    amountCents,
+    ownerCents: Math.min(amountCents, remainingSplit.ownerCents),
+    remainingCents: maxCents - amountCents,
+  };
+}
+
+/** Refunds `amountCents` of the owner's share. A repeated `idempotencyKey` changes nothing. */
+export function refundAsOwner(
+  dependencies: Dependencies,
+  userId: string,
+  bookingId: string,
+  amountCents: number,
+  idempotencyKey: string | undefined,
+): Promise<void> {
+  const requestIdentity = identifyRequest(idempotencyKey, [bookingId, amountCents]);
+  return dependencies.db.transaction().execute(async (transaction) => {
+    const booking = await lockOwnBooking(dependencies, transaction, userId, bookingId);
+    if (booking.ownerId !== userId) {
+      throw new ProblemError("wrong_party", "Only the office's owner can refund a booking");
+    }
+    // The event stores the key, because an owed row of `refunds` can be replaced.
+    const ownEvents = transaction
+      .selectFrom("bookingEvents")
+      .innerJoin("bookings", "bookings.id", "bookingEvents.bookingId")
+      .select("requestHash")
+      .where("ownerId", "=", userId);
+    if (await findPreviousResult(ownEvents, requestIdentity)) return;
+
+    if ((await countBookingEvents(transaction, bookingId, "owner_refunded")) >= MAX_OWNER_REFUNDS) {
+      throw new ProblemError(
+        "refund_limit_reached",
+        `The limit is ${MAX_OWNER_REFUNDS} owner refunds per booking`,
+      );
+    }
+    await grantDiscretionaryRefund(
+      transaction,
+      booking,
+      { cause: "owner", amountCents, eventValues: requestIdentity },
+      dependencies.clock.now(),
+    );
+  });
+}
+
+/** Refunds from the owner's share first, and then from the platform's fee. */
+export async function refundAsOperator(
+  { clock }: TransactionDependencies,
+  transaction: Transaction,
+  request: { bookingId: string; amountCents?: number; reason?: string },
+): Promise<RefundResult & { booking: BookingRow }> {
+  const { bookingId, amountCents, reason } = request;
+  const { paymentId } = await getBookingRow(transaction, bookingId);
+  await lockPaymentBookings(transaction, paymentId);
+  const booking = await getBookingRow(transaction, bookingId);
+  const result = await grantDiscretionaryRefund(
+    transaction,
+    booking,
+    { cause: "operator", amountCents, eventValues: { operatorNote: reason } },
+    clock.now(),
+  );
+  return { ...result, booking };
+}
