@@ -52,12 +52,13 @@ async function findBookingViolations(pool, acknowledged) {
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   const violations = [];
 
-  for (const { id, paymentIntentId, slots, totalCents } of acknowledged.bookings) {
+  for (const { id, paymentIntentId, requestedSlots, slots, totalCents } of acknowledged.bookings) {
     const row = rowsById.get(id);
+    const expectedSlots = row?.events.includes("reschedule_accepted") ? requestedSlots : slots;
     const expected = [
       paymentIntentId,
       totalCents,
-      slots.map(({ date, period }) => `${date} ${period}`),
+      expectedSlots.map(({ date, period }) => `${date} ${period}`),
     ];
     if (!isDeepStrictEqual([row?.payment_intent_id, row?.total_cents, row?.slots], expected)) {
       violations.push(`acknowledged booking is lost or changed: ${id}`);

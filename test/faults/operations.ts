@@ -132,6 +132,31 @@ export async function answerCheckout(client, checkout, event: "owner_accepted" |
   }
 }
 
+/** Requests new slots for one booking, and gives `answers` concurrently. With none, it times out. */
+export async function rescheduleBooking(client, { bookings, dentist, owner }, answers) {
+  const { random, run } = client;
+  const booking = random.sampleItem(bookings);
+  const date = addDays(booking.slots[0].date, random.sampleInteger(0, 2));
+  const slots = [{ date, period: random.sampleItem(PERIODS) }];
+  // The audit expects these slots if the timeline has an acceptance, acknowledged or not.
+  booking.requestedSlots = slots;
+
+  async function sendStep(party, verb, body, event) {
+    const path = `/bookings/${booking.id}/${verb}`;
+    const { ok } = await postWithRetries(client, party.session, path, body);
+    countOperation(client, verb);
+    if (ok) run.acknowledged.events.push({ bookingIds: [booking.id], event });
+  }
+
+  await sendStep(dentist, "reschedule", { slots }, "reschedule_requested");
+  await Promise.all(
+    answers.map((event) => {
+      const verb = event === "reschedule_accepted" ? "reschedule/accept" : "reschedule/decline";
+      return sendStep(owner, verb, { expectedSlots: slots }, event);
+    }),
+  );
+}
+
 export async function uploadPhoto(client) {
   const { office, owner } = client.random.sampleItem(client.run.population.ownedOffices);
   const form = new FormData();

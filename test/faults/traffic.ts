@@ -5,6 +5,7 @@ import {
   createCheckout,
   payCheckout,
   refundExternally,
+  rescheduleBooking,
   reverseRefund,
   uploadPhoto,
 } from "./operations";
@@ -12,6 +13,14 @@ import { createRandom } from "../support/random";
 
 /** Polling finds a payment whose webhook was lost within about this long. */
 const POLLING_DELAY_MS = 20_000;
+
+const RESCHEDULE_ANSWERS = [
+  ["reschedule_accepted"],
+  ["reschedule_accepted"],
+  ["reschedule_accepted", "reschedule_declined"],
+  ["reschedule_declined"],
+  [],
+];
 
 async function runExternalRefundScenario(client, checkout) {
   await refundExternally(client, checkout);
@@ -28,6 +37,8 @@ async function continueAfterPayment(client, checkout) {
   ]);
   if (answer === "owner_declined") return;
   await Promise.all([
+    random.sampleBoolean(0.4) &&
+      rescheduleBooking(client, checkout, random.sampleItem(RESCHEDULE_ANSWERS)),
     random.sampleBoolean(0.3) && changeBooking(client, checkout, "dentist_cancelled"),
     random.sampleBoolean(0.2) && changeBooking(client, checkout, "owner_cancelled"),
     random.sampleBoolean(checkout.seriesId ? 0.7 : 0.15) &&
