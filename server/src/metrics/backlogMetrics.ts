@@ -39,7 +39,8 @@ function defineGauges(now: Date): GaugeDefinition[] {
         where bookings.status = 'pending_payment' and expires_at <= ${cutoff}
         union all
         select 'response', count(*) from bookings
-        where status = 'requested' and response_deadline_at <= ${cutoff}
+        where (status = 'requested' and response_deadline_at <= ${cutoff})
+          or reschedule_expires_at <= ${cutoff}
         union all
         select 'completion', count(*) from bookings where status = 'confirmed' and ends_at <= ${cutoff}
         union all
