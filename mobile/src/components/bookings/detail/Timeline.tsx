@@ -1,4 +1,4 @@
-import type { BookingDetail } from "@meumocho/contracts";
+import type { BookingDetail, BookingEventType } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,6 +9,13 @@ import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { SlotChangeRows } from "../reschedule/SlotChangeRows";
 import { CollapsibleSection } from "./CollapsibleSection";
+
+/** Under a declined, withdrawn or expired request, `slotChange` would read as a move. */
+const SLOT_CHANGE_TYPES: BookingEventType[] = [
+  "reschedule_requested",
+  "reschedule_accepted",
+  "reschedule_auto_accepted",
+];
 
 export function Timeline({ events }: Pick<BookingDetail, "events">): ReactNode {
   const { t } = useTranslation("bookings");
@@ -40,7 +47,9 @@ export function Timeline({ events }: Pick<BookingDetail, "events">): ReactNode {
                 <Text variant="label" className="font-medium">
                   {formatEvent(event)}
                 </Text>
-                {event.slotChange && <SlotChangeRows {...event.slotChange} />}
+                {event.slotChange && SLOT_CHANGE_TYPES.includes(event.type) && (
+                  <SlotChangeRows {...event.slotChange} />
+                )}
                 <Text variant="caption" color="muted">
                   {formatInstant(event.createdAt)}
                 </Text>
