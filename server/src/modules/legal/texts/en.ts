@@ -70,7 +70,7 @@ export function buildTerms(config: Config): LegalDocument {
       heading: "Content and reviews",
       paragraphs: [
         `You keep the rights to the texts, photos and videos that you publish, and allow us to show them in Meu Mocho. A dentist can review a completed booking once, within ${REVIEW_WINDOW_DAYS} days.`,
-        "We do not tolerate false, abusive or unlawful content, or content that exposes a patient. You can report an office or a review and block its author. We may hide a review or suspend an office that breaks these terms.",
+        "We do not tolerate false, abusive or unlawful content, or content that exposes a patient. You can report an office, a review or its reply, and block the author. We may hide a review or a reply, or suspend an office that breaks these terms.",
       ],
     },
     {
@@ -108,7 +108,7 @@ export function buildPrivacyNotice(config: Config): LegalDocument {
     {
       heading: "What we collect, and why",
       paragraphs: [
-        "To perform our contract with you: your name, e-mail, phone, CRO, optional CPF or CNPJ, settings, a hash of your password and the public keys of your passkeys; your offices with their addresses, photos and videos; your bookings, reviews, favourites and period alerts; and an identifier of your phone for notifications. Your fingerprint or face never leaves the phone.",
+        "To perform our contract with you: your name, e-mail, phone, CRO, optional CPF or CNPJ, settings, a hash of your password and the public keys of your passkeys; your offices with their addresses, photos and videos; your bookings, reviews, replies, trusted and blocked users, favourites and period alerts; and an identifier of your phone for notifications. Your fingerprint or face never leaves the phone.",
         "To perform that contract and meet legal duties: the amount, method and status of payments and refunds, and the identifier of your payout account. You give card and bank details to the payment provider directly, and we never receive them.",
         "In our legitimate interest in a safe, working service: reports and blocks; a record of our support's actions; crash reports, with your account's identifier and the app's version; and short-lived counts of requests by IP address.",
         "To comply with article 15 of Brazil's Marco Civil da Internet (Law 12.965/2014): access records, with the IP address, source port, date and time.",
@@ -121,7 +121,7 @@ export function buildPrivacyNotice(config: Config): LegalDocument {
         "A published office shows its description, media, prices, neighbourhood and an approximate position. Its full address and the advertiser's contact go only to a dentist with a confirmed or completed booking there.",
         "Anyone who has the link to a published office sees its cover photo, title, neighbourhood, city and lowest price, without an account.",
         "Once a booking is confirmed, the dentist's receipt and yearly statement carry the advertiser's name and, if given, CPF or CNPJ, for the dentist's tax records. The receipt also has the office's address. These stay if the booking is later cancelled.",
-        "An advertiser sees the dentist's name and CRO on a paid request, and the contact once it is confirmed. Reviews are visible to other users.",
+        "An advertiser sees the dentist's name and CRO on a paid request, and the contact once it is confirmed. Reviews and their replies are visible to other users. An advertiser can share their bookings' times and dentists' names through a calendar link.",
       ],
     },
     {
@@ -136,7 +136,7 @@ export function buildPrivacyNotice(config: Config): LegalDocument {
       paragraphs: [
         `We keep your data while your account exists. A session expires after ${SESSION_LIFETIME_DAYS} days without use, and an e-mailed code after ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
         "Access records are kept confidential for 6 months, also after the account is deleted, or for longer if an authority requires it.",
-        "Deleting your account erases your name, contacts, CRO, CPF or CNPJ, credentials, devices, favourites, period alerts, photos and videos, and the texts of your offices, reviews and reports. Your offices leave the search.",
+        "Deleting your account erases your name, contacts, CRO, CPF or CNPJ, credentials, devices, favourites, period alerts, photos and videos, and the texts of your offices, reviews, replies and reports. Your offices leave the search.",
         "Booking and payment records, with the address of the booked office, and the stars that you gave are kept without your name, for the other party and for legal duties. If we still owe you a refund, we keep your e-mail until it is settled.",
       ],
     },

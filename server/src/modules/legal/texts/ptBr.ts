@@ -70,7 +70,7 @@ export function buildTerms(config: Config): LegalDocument {
       heading: "Conteúdo e avaliações",
       paragraphs: [
         `Você mantém os direitos sobre os textos, as fotos e os vídeos que publica e nos autoriza a exibi-los no Meu Mocho. O dentista pode avaliar uma reserva concluída uma única vez, em até ${REVIEW_WINDOW_DAYS} dias.`,
-        "Não toleramos conteúdo falso, ofensivo, ilícito ou que exponha um paciente. Você pode denunciar um consultório ou uma avaliação e bloquear o autor. Podemos ocultar a avaliação ou suspender o consultório que violar estes termos.",
+        "Não toleramos conteúdo falso, ofensivo, ilícito ou que exponha um paciente. Você pode denunciar um consultório, uma avaliação ou a resposta a ela e bloquear o autor. Podemos ocultar a avaliação ou a resposta, ou suspender o consultório que violar estes termos.",
       ],
     },
     {
@@ -108,7 +108,7 @@ export function buildPrivacyNotice(config: Config): LegalDocument {
     {
       heading: "O que coletamos e por quê",
       paragraphs: [
-        "Para executar nosso contrato com você: nome, e-mail, telefone, CRO, CPF ou CNPJ (opcional), preferências, um hash da sua senha e a parte pública das suas chaves de acesso; seus consultórios, com endereços, fotos e vídeos; suas reservas, avaliações, favoritos e avisos de vaga; e um identificador do celular para notificações. Sua digital e seu rosto nunca saem do aparelho.",
+        "Para executar nosso contrato com você: nome, e-mail, telefone, CRO, CPF ou CNPJ (opcional), preferências, um hash da sua senha e a parte pública das suas chaves de acesso; seus consultórios, com endereços, fotos e vídeos; suas reservas, avaliações, respostas, usuários que você aceita sempre ou bloqueou, favoritos e avisos de vaga; e um identificador do celular para notificações. Sua digital e seu rosto nunca saem do aparelho.",
         "Para executar esse contrato e cumprir obrigações legais: valor, meio e situação de pagamentos e reembolsos, e o identificador da sua conta de recebimento. Dados de cartão e dados bancários são informados diretamente ao provedor de pagamentos, e nunca os recebemos.",
         "Por legítimo interesse em um serviço seguro e estável: denúncias e bloqueios; o registro das ações do nosso suporte; relatórios de falha, com o identificador da sua conta e a versão do aplicativo; e contagens temporárias de acessos por endereço IP.",
         "Para cumprir o artigo 15 do Marco Civil da Internet (Lei 12.965/2014): registros de acesso, com endereço IP, porta de origem, data e hora.",
@@ -121,7 +121,7 @@ export function buildPrivacyNotice(config: Config): LegalDocument {
         "Um consultório publicado mostra descrição, fotos e vídeos, preços, bairro e uma posição aproximada. O endereço completo e o contato do anunciante só chegam ao dentista que tem ali uma reserva confirmada ou concluída.",
         "Quem tiver o link de um consultório publicado vê a foto de capa, o título, o bairro, a cidade e o menor preço, mesmo sem ter conta.",
         "Depois que uma reserva é confirmada, o recibo e o extrato anual do dentista trazem o nome do anunciante e, se informado, o CPF ou CNPJ, para o livro-caixa. O recibo traz também o endereço do consultório. Esses dados permanecem se a reserva for cancelada depois.",
-        "O anunciante vê o nome e o CRO do dentista em um pedido pago, e o contato depois da confirmação. As avaliações ficam visíveis para os outros usuários.",
+        "O anunciante vê o nome e o CRO do dentista em um pedido pago, e o contato depois da confirmação. As avaliações e suas respostas ficam visíveis para os outros usuários. O anunciante pode compartilhar os horários das reservas e os nomes dos dentistas por um link de calendário.",
       ],
     },
     {
@@ -136,7 +136,7 @@ export function buildPrivacyNotice(config: Config): LegalDocument {
       paragraphs: [
         `Guardamos seus dados enquanto sua conta existir. Uma sessão expira após ${SESSION_LIFETIME_DAYS} dias sem uso, e um código enviado por e-mail, após ${EMAIL_CODE_LIFETIME_MINUTES} minutos.`,
         "Os registros de acesso ficam guardados sob sigilo por 6 meses, mesmo após a exclusão da conta, ou por mais tempo se uma autoridade exigir.",
-        "A exclusão da conta apaga seu nome, contatos, CRO, CPF ou CNPJ, credenciais, aparelhos, favoritos, avisos de vaga, fotos e vídeos, além dos textos dos seus consultórios, avaliações e denúncias. Seus consultórios saem da busca.",
+        "A exclusão da conta apaga seu nome, contatos, CRO, CPF ou CNPJ, credenciais, aparelhos, favoritos, avisos de vaga, fotos e vídeos, além dos textos dos seus consultórios, avaliações, respostas e denúncias. Seus consultórios saem da busca.",
         "Os registros de reservas e pagamentos, com o endereço do consultório reservado, e as estrelas que você deu são mantidos sem o seu nome, para a outra parte e para obrigações legais. Se ainda devermos um reembolso a você, guardamos seu e-mail até que ele seja concluído.",
       ],
     },
