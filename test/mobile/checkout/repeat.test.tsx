@@ -42,7 +42,7 @@ describe("the repeat sheet", () => {
     const taps = [
       [new RegExp(`^${office.title}`)],
       ...dateTaps,
-      ["Every 2 weeks", "radio"],
+      ["2 weeks", "tab"],
       ["Morning", "radio"],
       ["Continue"],
       ["Continue to payment"],
@@ -68,7 +68,7 @@ describe("the repeat sheet", () => {
     await openNewOffice(server);
     await pressControl("Evening", "checkbox");
     await pressControl("Repeat");
-    await pressControl("Every 4 weeks", "radio");
+    await pressControl("4 weeks", "tab");
 
     await pressControl("Start date");
     await fireEventAsync.press(screen.getAllByLabelText("Friday, March 19, 2027").at(-1));

@@ -164,7 +164,7 @@ export const officeScenes: Scene[] = [
       await pressControl(t("periods.morning"), "radio");
       await pressControl(t("office:repeat.count", { count: 24 }));
       await saveScreenshot("dates");
-      await pressControl(t("office:repeat.intervals.2"), "radio");
+      await pressControl(t("office:repeat.intervals.2"), "tab");
       await saveScreenshot("interval");
       await pressControl(t("office:repeat.start"));
       await saveScreenshot("start-date");

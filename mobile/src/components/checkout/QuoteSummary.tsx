@@ -52,8 +52,8 @@ export function QuoteSummary({
       {hasSlots ? (
         <>
           <OverlapNotice slots={quote.overlappingSlots} />
-          <NoRefundWarning quote={quote} isSeries={isSeries} />
           {isModeSelectable && hasSeveralDates && <BookingModeOptions checkout={checkout} />}
+          <NoRefundWarning quote={quote} isSeries={isSeries} />
           <SlotsSection
             title={isSeries ? `${t("bookings:series.title")} · ${countText}` : countText}
             slots={quote.slots}

@@ -9,7 +9,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Chip, Notice, Sheet, Text } from "@/components/ui";
+import { Notice, SegmentedControl, Sheet, Text } from "@/components/ui";
 import { openCheckout } from "@/helpers/checkout/navigation";
 import {
   calculateSeriesTotal,
@@ -102,17 +102,16 @@ export function RepeatSheet({
         />
       }
     >
-      <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
-        {INTERVAL_WEEKS.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={t(`repeat.intervals.${option}`)}
-            isSelected={option === intervalWeeks}
-            onPress={() => setIntervalWeeks(option)}
-          />
-        ))}
-      </View>
+      <FieldGroup title={t("repeat.interval")}>
+        <SegmentedControl
+          options={INTERVAL_WEEKS.map((option) => ({
+            value: String(option),
+            label: t(`repeat.intervals.${option}`),
+          }))}
+          value={String(intervalWeeks)}
+          onChange={(value) => setIntervalWeeks(Number(value) as IntervalWeeks)}
+        />
+      </FieldGroup>
       <StartDateField
         availability={availability}
         startDate={startDate}

@@ -69,7 +69,12 @@ export function SlotCalendar({
       isHighlighted: count > 0,
       isDisabled:
         dateMark !== "ownBooking" && getAvailablePeriods(availability, dayDate).length === 0,
-      marker: <DayMarker marks={marks} />,
+      // The margins keep a mark nearer to its own date than to the one below.
+      marker: (
+        <View className="-mt-1 mb-1.5">
+          <DayMarker marks={marks} />
+        </View>
+      ),
       description:
         marks.map((mark) => t(`availability.marks.${mark}`, { count })).join(", ") || undefined,
     };
