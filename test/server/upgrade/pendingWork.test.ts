@@ -3,11 +3,11 @@ import { beforeEach, describe, expect, it } from "vitest";
 import { settlePendingRefunds } from "../../fakes/paymentProvider/refunds";
 import { setProviderBehaviour } from "../../fakes/paymentProvider/state";
 import { getSuccessBody } from "../../support/factories/apiClient";
-import { fetchBooking, fetchLedger } from "../../support/factories/bookings";
+import { fetchBooking, fetchLedger, fetchSeries } from "../../support/factories/bookings";
 import { advanceClock, advanceClockTo, runDueJobs } from "../../support/factories/clock";
 import { readEmailCode } from "../../support/factories/emailCodes";
 import { listNotifications } from "../../support/factories/notifications";
-import { bookingIds } from "./fixtures/0.1.0/ids.json";
+import { bookingIds, seriesIds } from "./fixtures/0.1.0/ids.json";
 import { setUpUpgradedServer } from "./upgradedServer";
 
 const server = setUpUpgradedServer(beforeEach);
@@ -72,6 +72,14 @@ describe("the reminders that 0.1.0 scheduled", () => {
     const [newest] = await listNotifications(users[userName], type);
     expect(newest.bookingId).toBe(bookingIds[bookingName]);
   });
+});
+
+it("sends the renewal reminder of a series that 0.1.0 confirmed for 10 and 17 March", async () => {
+  await advanceClockTo(server, "2027-03-10T13:00:00Z");
+
+  const { bookings } = await fetchSeries(users.bruno, { id: seriesIds.externalPartial });
+  const reminders = await listNotifications(users.bruno, "renewal_reminder");
+  expect(reminders.map(({ bookingId }) => bookingId)).toContain(bookings[1].id);
 });
 
 describe("the jobs that 0.1.0 queued", () => {
