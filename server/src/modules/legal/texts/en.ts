@@ -55,7 +55,7 @@ export function buildTerms(config: Config): LegalDocument {
       heading: "Cancellations and refunds",
       paragraphs: [
         "The dentist is refunded in full if the advertiser declines, does not answer in time or cancels, and if the dentist cancels before the advertiser accepts.",
-        `A dentist who cancels a confirmed booking more than ${REFUND_NOTICE_HOURS} hours before its first period is refunded the price of the periods, but not the service fee. With ${REFUND_NOTICE_HOURS} hours or less to go, there is no refund. In a weekly series, each date is a separate booking.`,
+        `A dentist who cancels a confirmed booking more than ${REFUND_NOTICE_HOURS} hours before its first period is refunded the price of the periods, but not the service fee. With ${REFUND_NOTICE_HOURS} hours or less to go, there is no refund. In a series, each date is a separate booking.`,
         "The dentist can ask to reschedule a confirmed booking that has not started. If the advertiser accepts, the amounts stay the same and the refund deadline follows the new date. If it had already passed when the dentist asked, the booking remains non-refundable.",
         "Refunds return by the method used to pay. If the provider cannot make one, our support settles it with you. Nothing here limits your rights under the law.",
       ],

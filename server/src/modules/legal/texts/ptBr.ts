@@ -55,7 +55,7 @@ export function buildTerms(config: Config): LegalDocument {
       heading: "Cancelamentos e reembolsos",
       paragraphs: [
         "O dentista recebe reembolso integral se o anunciante recusar, não responder no prazo ou cancelar, e também se o próprio dentista cancelar antes do aceite.",
-        `O dentista que cancela uma reserva confirmada mais de ${REFUND_NOTICE_HOURS} horas antes do primeiro período recebe de volta o preço dos períodos, mas não a taxa de serviço. Faltando ${REFUND_NOTICE_HOURS} horas ou menos, não há reembolso. Em uma série semanal, cada data é uma reserva separada.`,
+        `O dentista que cancela uma reserva confirmada mais de ${REFUND_NOTICE_HOURS} horas antes do primeiro período recebe de volta o preço dos períodos, mas não a taxa de serviço. Faltando ${REFUND_NOTICE_HOURS} horas ou menos, não há reembolso. Em uma série, cada data é uma reserva separada.`,
         "O dentista pode pedir para remarcar uma reserva confirmada que ainda não começou. Se o anunciante aceitar, os valores não mudam e o prazo de reembolso acompanha a nova data. Se o prazo já tinha passado no momento do pedido, a reserva continua sem reembolso.",
         "O reembolso volta pelo meio usado no pagamento. Se o provedor não conseguir fazê-lo, nosso suporte acerta o valor com você. Nada aqui limita os direitos que a lei lhe garante.",
       ],
