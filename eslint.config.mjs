@@ -31,7 +31,7 @@ export default defineConfig(
   {
     files: APP_FILES,
     extends: [expoConfig],
-    // The type checker covers these, and they parse every imported library.
+    // These rules duplicate the type check, and are slow because they parse every imported library.
     rules: Object.fromEntries(
       [
         "no-unresolved",

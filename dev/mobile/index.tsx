@@ -11,7 +11,7 @@ import { createFakePushGateway } from "./fakes/createFakePushGateway";
 import { showCalendarEvents } from "./fakes/showCalendarEvents";
 import { registerPushCommands } from "./registerPushCommands";
 
-/** The API runs on the machine that serves this bundle, at the address the phone reached it by. */
+/** The API has the same host as Metro, whose address on the phone's network is `hostUri`. */
 function getApiUrl(): string {
   const hostUri = Constants.expoConfig?.hostUri;
   if (!hostUri) throw new Error("expoConfig.hostUri is missing: load this entry from Metro");

@@ -7,7 +7,7 @@ import { feature } from "topojson-client";
 
 const BRAZIL_ISO_NUMERIC_CODE = "076";
 
-/** Covers the coastal islands and the headlands that the source's scale leaves out. */
+/** Covers the coastal islands and headlands that the 1:10 million source omits. */
 const MARGIN_KILOMETERS = 25;
 
 const atlas = createRequire(import.meta.url)("world-atlas/countries-10m.json");

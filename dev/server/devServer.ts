@@ -34,7 +34,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const { baseClock, logger, settings } = options;
   const config = readSettings(configSchema, { ...DEV_SETTINGS, ...settings });
 
-  // The fakes stand for other machines, so they do not take the application's connections.
+  // The fakes simulate external services, so they must not use the application's connection pool.
   const fakesPool = createPool(config.DATABASE_URL, logger);
   const clock = await openFakeClock(fakesPool, baseClock);
   const provider = await openFakeProvider(fakesPool, clock);

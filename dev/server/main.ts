@@ -26,7 +26,7 @@ try {
 }
 await migrateDatabase(databaseUrl, logger);
 
-// Listening from here on lets the seed finish before a signal stops the server. The listeners stay,
+// Registered before seeding, so that a signal lets the seed finish. The listeners are not removed,
 // because Ctrl+C under `npm run dev` delivers both signals.
 const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
 

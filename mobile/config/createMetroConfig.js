@@ -6,7 +6,7 @@ const { withNativeWind } = require("nativewind/metro");
 /** The Metro configuration of the app and of both dev entries. */
 exports.createMetroConfig = (projectDirectory) => {
   const config = getDefaultConfig(projectDirectory);
-  // A module is then evaluated at its first use, and the launch skips the other screens' libraries.
+  // `inlineRequires` evaluates a module at its first use, so the launch skips unused libraries.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });

@@ -18,7 +18,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(createRequestLogger(dependencies.logger));
   app.use(compression());
-  // The router adds helmet's other headers to HTML pages. They are 600 bytes that the app ignores.
+  // The router adds helmet's other headers, which take 600 bytes, to HTML responses only.
   app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), helmet.xPoweredBy());
   app.use((_request, response, next) => {
     response.setHeader(SERVER_TIME_HEADER, dependencies.clock.now().toISOString());

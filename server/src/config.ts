@@ -32,7 +32,10 @@ export const configSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
   PORT: portSetting.default(3000),
   AUTH_SECRET: z.string().min(32),
-  /** No default: too low, and all clients share the proxy's address; too high, and they can forge theirs. */
+  /**
+   * Has no default. Too low a value gives every client the proxy's address, and too high a value
+   * lets a client forge its own.
+   */
   TRUST_PROXY: trustProxySetting,
   /** 0 disables the limit. High, because mobile carriers put many users behind one address. */
   MAX_REQUESTS_PER_MINUTE_PER_IP: z.coerce.number().int().min(0).default(6000),

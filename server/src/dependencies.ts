@@ -10,7 +10,7 @@ import { createDatabase, createPool, type Database } from "./db/database";
 import { startJobQueue, type JobQueue } from "./jobs/jobQueue";
 import type { PaymentGateway } from "./modules/payments/paymentGateway";
 
-/** Everything outside the process, apart from the database. An entry point chooses them. */
+/** The external dependencies other than the database. Each entry point supplies its own. */
 export interface Adapters {
   clock: Clock;
   logger: Logger;
@@ -29,7 +29,7 @@ export interface Dependencies extends Adapters {
   jobQueue: JobQueue;
 }
 
-/** What a transaction needs to notify users. The operator's commands have no other dependency. */
+/** The dependencies of a transaction that notifies users, as in an operator command. */
 export type TransactionDependencies = Pick<Dependencies, "clock" | "jobQueue">;
 
 /** The database must be migrated. */

@@ -11,7 +11,7 @@ import { sendSecurityNoticeJob } from "./modules/securityNotices/securityNotices
 import { slotAlertJob } from "./modules/slotAlerts/slotAlertJob";
 import type { PollingJob, QueueJob } from "./jobs/types";
 
-/** A job comes after the jobs that can make its rows due. */
+/** In run order: a job comes after the jobs that can make its rows due. */
 export const pollingJobs: PollingJob[] = [
   holdExpiryJob,
   bookingDeadlineJob,

@@ -91,7 +91,7 @@ describe("the app in Chromium", { timeout: 600_000 }, () => {
     expect(await dentistApp.page.innerText("body")).not.toContain(STREET);
 
     await acceptRequest(ownerApp);
-    // Quicker than the app's next poll.
+    // Reloads instead of waiting for the app's next poll.
     await dentistApp.page.reload();
     await waitForStatus(dentistApp, "confirmed");
     expect(await dentistApp.page.innerText("body")).toContain("Rua Itapeva, 240");

@@ -14,7 +14,7 @@ process.on("message", (message) => {
   if (message.gatewayFault) armedFaults.push(message.gatewayFault);
   else storageErrorCode = message.storageErrorCode;
 });
-// No instance outlives a parent that crashed.
+// Exits if the parent process crashes.
 process.on("disconnect", () => process.exit(1));
 
 const { copyFile } = fs;
@@ -39,7 +39,7 @@ function wrapMethod(method) {
     if (!fault) return gateway[method](input);
 
     if (fault.effect !== "timeoutBefore") await Promise.allSettled([gateway[method](input)]);
-    // The provider has acted, and the server has committed nothing of its response.
+    // The provider's call has taken effect, and the server has not committed its result.
     if (fault.effect === "killAfter") process.kill(process.pid, "SIGKILL");
     process.send({ triggeredFault: fault });
     return new Promise(() => {});

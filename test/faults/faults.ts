@@ -21,7 +21,7 @@ function waitForProgress(run, fraction) {
   return waitUntil(() => run.operationCount >= fraction * run.options.operations);
 }
 
-/** Keeps a fault in place until it has failed `failureCount` more requests with `detail`. */
+/** Waits until `failureCount` more requests have failed with `detail`. */
 function waitForFailures(run, detail, failureCount) {
   const countFailures = () => run.failureDetails.filter((text) => text.includes(detail)).length;
   const expectedCount = countFailures() + failureCount;

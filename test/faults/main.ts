@@ -63,7 +63,7 @@ const run = {
   instances: [],
   report: createReport(),
   acknowledged: { bookings: [], events: [], media: [] },
-  /** The `detail` of each 503, by which a fault sees that it has reached requests. */
+  /** The `detail` of each 503 response, for `waitForFailures`. */
   failureDetails: [],
   operationCount: 0,
   checkoutCount: 0,

@@ -23,7 +23,7 @@ function readLoggedErrors() {
 }
 
 /** A mailer whose SMTP server refuses every recipient and quotes the address, as real ones do. */
-async function createRefusedMailer() {
+async function createRejectingMailer() {
   const smtpServer = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
@@ -82,7 +82,7 @@ describe("the server log", () => {
   });
 
   it("holds an SMTP refusal without the recipient", async () => {
-    const { send } = await createRefusedMailer();
+    const { send } = await createRejectingMailer();
     vi.spyOn(server.dependencies.mailer, "send").mockImplementation(send);
     await createUser(server, { email: EMAIL });
 

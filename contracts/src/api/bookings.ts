@@ -88,7 +88,7 @@ export const bookingSchema = z.object({
   payoutStatus: z.enum(PAYOUT_STATUSES).nullable(),
   /** The owner's share, net of refunds. */
   payoutCents: centsSchema.nullable(),
-  /** What the dentist gets back if the viewer cancels or declines now. Null once it has ended. */
+  /** The refund that a cancellation or decline by the viewer would grant. Null unless active. */
   cancellationRefundCents: centsSchema.nullable(),
 
   createdAt: instantSchema,

@@ -28,7 +28,7 @@ const quoteRequestSchema = selectionSchema.extend({ isSeries: z.boolean().defaul
 
 const checkoutRequestSchema = selectionSchema.extend({
   method: z.enum(PAYMENT_METHODS),
-  /** The total on the dentist's screen. */
+  /** The total that the client displayed. The server refuses the checkout if its own differs. */
   expectedTotalCents: z.int().min(0).optional(),
 });
 
@@ -36,7 +36,7 @@ const checkoutRequestSchema = selectionSchema.extend({
 const quoteSchema = z.object({
   slots: z.array(bookingSlotSchema),
   unavailableSlots: z.array(slotSchema),
-  // These two explain why a slot is unavailable.
+  // `firstDate` and `ownBookings` let the client name the cause of an unavailable slot.
   firstDate: availabilitySchema.shape.firstDate,
   ownBookings: availabilitySchema.shape.ownBookings,
   /** The slots of the caller's active bookings that overlap `slots`. */
@@ -46,7 +46,7 @@ const quoteSchema = z.object({
   subtotalCents: centsSchema,
   feeCents: centsSchema,
   totalCents: centsSchema,
-  /** Of the first date, in a series. It can be in the past. */
+  /** In a series, the deadline of the first date. It can be in the past. */
   refundDeadlineAt: instantSchema.nullable(),
   /** A slot ends more than `PIX_REFUND_WINDOW_DAYS` from now. */
   exceedsPixRefundWindow: z.boolean(),

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { createLineField } from "../input/fields";
 import type { EndpointTable } from "./endpoint";
 
-/** Truncates and never refuses, because nobody can correct a crash report and send it again. */
+/** Truncates to `maxLength` instead of failing, because a refused crash report would be lost. */
 function createTruncatedField(maxLength: number): z.ZodString {
   return z.string().overwrite((text) => text.slice(0, maxLength));
 }

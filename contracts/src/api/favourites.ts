@@ -6,7 +6,7 @@ import { officeCardSchema } from "./search";
 
 const cardFields = officeCardSchema.shape;
 
-/** While an office is paused, its owner can clear the address and the prices. */
+/** The address and price fields are nullable, because the owner of a paused office can clear them. */
 const favouriteCardSchema = officeCardSchema.extend({
   neighbourhood: cardFields.neighbourhood.nullable(),
   city: cardFields.city.nullable(),

@@ -38,7 +38,7 @@ export const bookingReportInputSchema = reportInputSchema.extend({
   reason: z.enum(BOOKING_REPORT_REASONS),
 });
 
-/** Describes the blocked user only by what the blocker had seen. */
+/** Identifies the blocked user only by a value that was already visible to the blocker. */
 const userBlockSchema = z.object({
   /** The block's own id, not the user's. */
   id: idSchema,

@@ -21,7 +21,7 @@ const assertionSchema = z.object({ credential: webAuthnJsonSchema });
 
 const newPasskeySchema = z.object({
   credential: webAuthnJsonSchema,
-  /** Tells passkeys apart in the list, such as `iPhone 15`. */
+  /** The passkey's label in the list, such as `iPhone 15`. */
   deviceName: allowBlank(createLineField(80)).optional(),
 });
 

@@ -24,7 +24,7 @@ export const reviewReplyInputSchema = z.object({
 /** `createdAt` is the time of the first version. */
 const reviewReplySchema = z.object({ text: z.string(), createdAt: instantSchema });
 
-/** A review as its author sees it. */
+/** The author's view of a review. */
 const reviewSchema = z.object({
   id: idSchema,
   bookingId: idSchema,
@@ -35,7 +35,7 @@ const reviewSchema = z.object({
   createdAt: instantSchema,
 });
 
-/** A review as everyone sees it. */
+/** The public view of a review. */
 const officeReviewSchema = reviewSchema.omit({ bookingId: true, authorId: true }).extend({
   /** First name and last initial. Null when the account is deleted. */
   authorName: z.string().nullable(),

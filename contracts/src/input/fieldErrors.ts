@@ -75,7 +75,7 @@ export function addFieldError(
   context.addIssue({ code: "custom", message: code, params: { code }, path });
 }
 
-/** The error must come from a parse with `reportInput: true`, which tells missing from invalid. */
+/** `issue` must come from a parse with `reportInput: true`, or every error becomes `required`. */
 function toFieldError(issue: z.core.$ZodIssue): FieldError {
   const field = issue.path.join(".");
   if (issue.code === "custom") {

@@ -28,7 +28,7 @@ export function createTextField(maxLength: number): z.ZodString {
   return z.string().overwrite(normalizeText).max(maxLength).superRefine(validateCharacters);
 }
 
-/** Accepts a value as people type it, and outputs what `parse` returns. */
+/** A text field whose output is the result of `parse`. */
 export function createParsedField<Value>(
   parse: (text: string) => ParseResult<Value>,
 ): z.ZodType<Value, string> {

@@ -112,7 +112,7 @@ export const ACTIVE_BOOKING_STATUSES: readonly BookingStatus[] = [
 
 export const HOLD_MINUTES: Record<PaymentMethod, number> = { pix: 30, card: 10 };
 export const RESPONSE_WINDOW_HOURS = 24;
-/** A dentist who cancels more than this long before the first slot gets the subtotal back. */
+/** A dentist's cancellation more than this long before `startsAt` refunds the subtotal. */
 export const REFUND_NOTICE_HOURS = 48;
 export const REVIEW_WINDOW_DAYS = 30;
 export const REPORT_WINDOW_DAYS = 7;

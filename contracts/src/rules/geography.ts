@@ -15,7 +15,7 @@ export function getDistanceKilometers(first: GeoPoint, second: GeoPoint): number
   return Math.hypot(northDegrees, eastDegrees) * KILOMETERS_PER_DEGREE;
 }
 
-/** A reason to warn and never to refuse: some municipalities are hundreds of kilometres wide. */
+/** For a warning only, because some municipalities are wider than `MAX_CITY_RADIUS_KILOMETERS`. */
 export function isPinFarFromCity(
   pin: GeoPoint,
   city: GeoPoint & { isStateCentre: boolean },

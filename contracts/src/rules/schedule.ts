@@ -40,7 +40,7 @@ export function toSchedule({ closedWeeklyPeriods, closedOnHolidays }: StoredSche
   return { weekdays: weekdays.filter(({ periods }) => periods.length > 0), closedOnHolidays };
 }
 
-/** An edit that leaves everything it does not name unchanged. */
+/** A partial update: omitted periods and fields keep their stored values. */
 export interface ScheduleChanges {
   periods?: { weekday: number; period: BasePeriod; isOpen: boolean }[];
   closedOnHolidays?: boolean;

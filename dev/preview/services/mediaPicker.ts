@@ -16,7 +16,7 @@ function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   });
 }
 
-/** Resolves with 0 for a video that the browser cannot decode, which the server then judges. */
+/** Resolves with 0 if the browser cannot decode the video, which leaves validation to the server. */
 function readVideoDuration(uri: string): Promise<number> {
   return new Promise((resolve) => {
     const video = document.createElement("video");

@@ -42,7 +42,7 @@ function runAutolinking<Output>(command: string): Output {
   );
 }
 
-/** Maven dependencies have manifests too, which only a Gradle build can see. */
+/** Omits the manifests of Maven dependencies, which only a Gradle build resolves. */
 function listLibraryManifestPaths(): string[] {
   const { modules } = runAutolinking<ExpoModules>("resolve");
   const { dependencies } = runAutolinking<ReactNativeModules>("react-native-config");
@@ -62,7 +62,7 @@ function mergePermissions(manifests: AndroidManifest[]): string[] {
   return [...names].sort();
 }
 
-/** A wider filter would also take the provider's return pages away from the browser. */
+/** A wider intent filter would open the provider's return URLs in the app instead of the browser. */
 function checkAppLinks(manifest: AndroidManifest): void {
   const filters = Manifest.getMainActivityOrThrow(manifest)["intent-filter"] ?? [];
   const webFilters = filters.filter(({ data }) =>

@@ -77,7 +77,7 @@ function checkPrivacyManifest(appDirectory: string): void {
   );
 }
 
-/** With the manifest alone, the app starts on a black screen: the scene must start React Native. */
+/** The scene delegate must start React Native, or the app launches to a black screen. */
 function checkSceneLifecycle(appDirectory: string): void {
   const sceneManifest = readPlist(appDirectory, "Info.plist").UIApplicationSceneManifest;
   assert.match(

@@ -89,7 +89,7 @@ export async function seedPastBookings(
   }
 }
 
-/** A booking in each state that the test logins can meet. */
+/** Creates the test logins' current bookings, in several statuses. */
 export async function seedCurrentBookings(context: SeedContext): Promise<void> {
   const { testDentist } = context;
   const getOffice = (index: number): SeededOffice => getCyclicItem(context.offices, index);

@@ -42,7 +42,7 @@ export function isOutcomeUnknown(error: unknown): boolean {
   );
 }
 
-// Not problemSchema: it would refuse a code that a newer server has added.
+// Does not use `problemSchema`, which would refuse a `code` that a newer server has added.
 function isProblem(body: unknown): body is Problem {
   return typeof body === "object" && body !== null && "code" in body && "status" in body;
 }

@@ -26,7 +26,7 @@ export function createApiClient(services: Services): ApiClient {
     defaultOptions: {
       // A failure shows Retry at once. Reconnecting and returning to the foreground refetch too.
       queries: { retry: false },
-      // By default a write made offline would be queued, and sent when the user no longer expects it.
+      // The default `networkMode` would queue an offline mutation, and send it on reconnection.
       mutations: { networkMode: "always" },
     },
   });

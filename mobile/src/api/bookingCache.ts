@@ -66,7 +66,7 @@ function isInList(booking: Booking, listKey: QueryKey): boolean {
 }
 
 /** Replaces each of `bookings` that a delayed response has made older than its cached copy. */
-function selectLatest(bookings: readonly Booking[], cachedBookings: Booking[]): Booking[] {
+function selectLatestVersions(bookings: readonly Booking[], cachedBookings: Booking[]): Booking[] {
   const cachedById = new Map(cachedBookings.map((copy) => [copy.id, copy]));
   return bookings.map((booking) => {
     const copy = cachedById.get(booking.id);
@@ -106,7 +106,7 @@ function evictOutdatedCopies(
   }
 }
 
-function selectWithAddress(bookings: Booking[]): Booking[] {
+function filterBookingsWithAddress(bookings: Booking[]): Booking[] {
   return bookings.filter(({ viewerRole, address }) => viewerRole === "dentist" && address !== null);
 }
 
@@ -123,14 +123,14 @@ export function subscribeToBookingQueries(queryClient: QueryClient): void {
     // `manual` marks a `setQueryData` call, as opposed to a response.
     if (event.action.type === "success" && !event.action.manual) {
       const data: BookingData = event.action.data;
-      writeCopies(queryClient, selectLatest(listBookings(data), cachedBookings));
+      writeCopies(queryClient, selectLatestVersions(listBookings(data), cachedBookings));
       if ("pages" in data) evictOutdatedCopies(queryClient, queryKey, data);
     }
 
     // Office detail repeats a booking's address, so it is reset when the booking loses its own.
-    const previousBookings = selectWithAddress(cachedBookings);
+    const previousBookings = filterBookingsWithAddress(cachedBookings);
     cachedBookings = listCachedBookings(queryClient);
-    const currentBookings = selectWithAddress(cachedBookings);
+    const currentBookings = filterBookingsWithAddress(cachedBookings);
     for (const { officeId } of excludeBookings(previousBookings, currentBookings)) {
       void queryClient.resetQueries({ queryKey: queryKeys.offices.detail(officeId) });
     }
@@ -140,7 +140,7 @@ export function subscribeToBookingQueries(queryClient: QueryClient): void {
 /** The queries, other than booking lists, whose data depends on the status of `booking`. */
 function listDependentKeys({ officeId, viewerRole }: Booking): QueryKey[] {
   const { bookings, notifications, offices } = queryKeys;
-  // A dentist's only one is the availability, which Office detail refetches on focus.
+  // A dentist's only dependent query is the availability, which Office detail refetches on focus.
   if (viewerRole === "dentist") return [];
   return [notifications.badges, offices.calendars, offices.detail(officeId), bookings.earnings({})];
 }
@@ -153,7 +153,7 @@ export function storeChangedBookings(queryClient: QueryClient, bookings: readonl
   const [firstBooking] = bookings;
   if (!firstBooking) return;
 
-  const latestBookings = selectLatest(bookings, listCachedBookings(queryClient));
+  const latestBookings = selectLatestVersions(bookings, listCachedBookings(queryClient));
   if ("events" in firstBooking) {
     queryClient.setQueryData(queryKeys.bookings.detail(firstBooking.id), firstBooking);
   }

@@ -87,7 +87,7 @@ export function createHttpClient(
     if (serverInstant) synchronizeServerClock(serverInstant);
     if (response.status === 304 && cachedResponse) return cachedResponse.body;
     if (response.status >= 300) throwResponseError(response.status, response.data);
-    // A Wi-Fi login page answers 200 to any request, and must not be cached as data.
+    // A captive portal answers 200 without `SERVER_TIME_HEADER`. Its body must not be cached.
     if (!serverInstant) throw new ApiError("network");
     if (isRead) responseCache.set(url, { etag: response.headers.etag, body: response.data });
     return response.status === 204 ? undefined : response.data;

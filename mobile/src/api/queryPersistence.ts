@@ -57,7 +57,7 @@ function toSavedQuery(query: SavedQuery): SavedQuery {
   };
 }
 
-/** Halves a list until it fits. Its first items remain, which are the soonest of upcoming bookings. */
+/** Halves a list until it fits `maxLength`. It keeps the first items: the earliest bookings. */
 function truncateToLength(query: SavedQuery, maxLength: number): SavedQuery | null {
   if (JSON.stringify(query).length <= maxLength) return query;
 

@@ -13,9 +13,9 @@ import { enqueueRevocation, flushRevocationQueue } from "./sessionRevocation";
 type AuthorizedCall<Result> = (headers: { authorization: string }) => Promise<Result>;
 
 export interface SessionManager {
-  /** Takes the response of any sign-in or sign-up endpoint. The navigator follows by itself. */
+  /** Stores the response of a sign-in or sign-up endpoint, which switches the route guards. */
   startSession(session: Session): Promise<void>;
-  /** Works offline: the server is told in the background. */
+  /** Works offline: the revocation request is queued and sent in the background. */
   signOut(): Promise<void>;
   /** Never rejects. A sign-out that cannot be sent stays queued for the next call. */
   sendQueuedSignOuts(): Promise<void>;
@@ -94,7 +94,7 @@ export function createSessionManager({
       tokens.accessToken = tokenPair.accessToken;
     } catch (error) {
       assertActive(tokens);
-      // Only a refusal signs out. After a timeout or a 5xx the token may still be valid.
+      // Only `invalid_refresh_token` signs out. After a timeout or a 5xx the token may be valid.
       if (hasErrorCode(error, "invalid_refresh_token")) {
         await (error.problem?.isAccountDeleted ? endDeletedAccountSession() : endRevokedSession());
       }

@@ -3,7 +3,7 @@ import type { AxiosAdapter } from "axios";
 import type { ComponentType, Ref } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
-/** Everything that the app needs from the device. The entry point passes it to `AppRoot`. */
+/** The app's device dependencies, which the entry point passes to `AppRoot`. */
 export interface Services {
   /** Origin of the API, without a trailing slash. */
   apiUrl: string;

@@ -15,8 +15,8 @@ interface StoreMigration<State> {
   migrate(savedState: unknown, savedVersion: number): State;
 }
 
-// A copy of AsyncStorage in memory. Route modules load lazily, and with it a store that is created
-// after launch has its saved state on the first render.
+// An in-memory copy of AsyncStorage. Route modules load lazily, and a store that is created after
+// launch must have its saved state on the first render.
 let savedValues = new Map<string, string | null>();
 const reloadFunctions: (() => unknown)[] = [];
 
@@ -65,7 +65,7 @@ export function createMemoryStore<State extends object>(initialState: State): St
   return store;
 }
 
-/** JSON state that survives a sign-out too, so it must say nothing about an account. */
+/** JSON state that also survives a sign-out, so it must hold no account data. */
 export function createDeviceStore<State extends object>(
   name: string,
   initialState: State,

@@ -3,10 +3,10 @@ import type { Booking } from "@meumocho/contracts";
 import type { ExportedSlots } from "@/helpers/bookings/calendarExports";
 import { createAccountStore } from "@/storage/persistedStore";
 
-/** More than the booking window can hold for one dentist. */
+/** Exceeds the 540 base periods of the booking window. */
 const MAX_BOOKING_COUNT = 600;
 
-/** What was added to the phone's calendar, which the app has no permission to read. */
+/** The exported slots by booking. The app has no permission to read the phone's calendar. */
 export const useCalendarExportStore = createAccountStore<{ slotsByBookingId: ExportedSlots }>(
   "calendarExport",
   { slotsByBookingId: {} },

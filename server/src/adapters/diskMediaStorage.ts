@@ -11,7 +11,7 @@ export function createDiskMediaStorage(directory: string): MediaStorage {
     async putFile(key, sourcePath) {
       await mkdir(path.dirname(getFilePath(key)), { recursive: true });
       await copyFile(sourcePath, getFilePath(key));
-      // The file must survive a power loss, as the record that is committed next does.
+      // Flushes to disk, so that the file is as durable as the row that is committed next.
       const file = await open(getFilePath(key), "r+");
       await file.sync().finally(() => file.close());
     },

@@ -37,7 +37,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
   try {
     // Held until the connection closes. It also covers pg-boss, whose createQueue can deadlock.
     await client.query("select pg_advisory_lock(hashtext('meumocho migrations'))");
-    // A migration that waits for a table lock blocks the other instances' queries behind it.
+    // A migration that waits for a table lock also blocks the queries that are queued after it.
     await client.query("set lock_timeout = '3s'");
     await runner({
       dbClient: client,

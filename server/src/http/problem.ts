@@ -9,7 +9,7 @@ import {
 
 type ProblemExtensions = Omit<Problem, "status" | "title" | "code" | "detail">;
 
-/** A refusal that the client receives as an RFC 9457 problem. */
+/** An error that the client receives as an RFC 9457 problem. */
 export class ProblemError extends Error {
   readonly problem: Problem;
 
@@ -28,7 +28,7 @@ export function createValidationError(errors: FieldError[]): ProblemError {
   return new ProblemError("validation_failed", causes.join("; "), { errors });
 }
 
-/** Also the answer for a resource that exists but is private to another user. */
+/** Also used for another user's private resource, so that its existence is not disclosed. */
 export function createNotFoundError(resource: string, id: string): ProblemError {
   return new ProblemError("not_found", `No ${resource} with id ${id}`);
 }

@@ -1,7 +1,7 @@
 import type { Dependencies } from "../dependencies";
 
 /**
- * Work that falls due by the clock. `findDueIds` takes no lock, and several instances can find the
+ * A job for rows with a due time. `findDueIds` takes no lock, and several instances can find the
  * same id, so `process` must lock its rows and check again.
  */
 export interface PollingJob {

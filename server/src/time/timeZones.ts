@@ -20,7 +20,7 @@ export function toLocalTime(instant: Date, timeZone: string): string {
 /** The instant at which clocks in `timeZone` show `time` (HH:mm) on `date`. */
 export function toInstant(date: string, time: string, timeZone: string): Date {
   const wallClock = new Date(`${date}T${time}:00Z`);
-  // The second pass matters only next to a change of offset, should daylight saving time return.
+  // The second pass corrects the estimate near an offset change, such as daylight saving time.
   const estimate = addMilliseconds(wallClock, -tzOffset(timeZone, wallClock) * MINUTE_MS);
   return addMilliseconds(wallClock, -tzOffset(timeZone, estimate) * MINUTE_MS);
 }

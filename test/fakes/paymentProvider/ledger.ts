@@ -12,7 +12,7 @@ export interface PaymentLedger {
   platformCents: number;
 }
 
-/** The money that has really moved for one payment. */
+/** The settled amounts of one payment. */
 export async function getPaymentLedger(
   provider: FakeProvider,
   paymentIntentId: string,

@@ -18,7 +18,7 @@ import {
   type FakeProviderTables,
 } from "./state";
 
-// The top-level domain is reserved, so no bank can hold this key.
+// `.invalid` is a reserved top-level domain, so this key matches no real account.
 const PIX_KEY = "pagamentos@meumocho.invalid";
 /** Some providers accept no expiry under 30 minutes, so a payment outlasts its hold. */
 const EXPIRY_EXTENSION_MS = 30 * MINUTE_MS;
@@ -129,7 +129,7 @@ export async function cancelPayment(
   return getPayment(provider, paymentIntentId);
 }
 
-/** The payer's money arrives, as it can even after expiry or cancellation. Idempotent. */
+/** Marks the payment as succeeded, also after its expiry or cancellation. Idempotent. */
 export async function succeedPayment(
   { clock, db }: FakeProvider,
   paymentIntentId: string,

@@ -19,7 +19,7 @@ export interface FakeProviderBehaviour {
   isAvailable: boolean;
   /** True fails every call after it has taken effect. */
   losesResponses: boolean;
-  /** The status of a new refund. "failed" stands for an owner's balance that is too low. */
+  /** The status of a new refund. "failed" simulates an insufficient owner balance. */
   refundOutcome: ProviderRefund["status"];
   /** If set, every new payment is rejected with it. */
   rejectionReason: PaymentRejectionReason | null;
@@ -54,7 +54,7 @@ export interface FakeProviderTables {
   };
   payments: Split & {
     id: Generated<string>;
-    /** What some webhooks carry in place of `id`. */
+    /** The id that a charge webhook carries instead of `id`. */
     chargeId: Generated<string>;
     deduplicationKey: string | null;
     method: PaymentMethod;

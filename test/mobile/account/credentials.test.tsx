@@ -27,8 +27,8 @@ async function signUpWithPasskey() {
 }
 
 async function openWithPasswordAccount(route: string) {
-  const advertiser = await createUnverifiedOwner(server, { email: EMAIL, language: "en" });
-  const device = await renderApp(server, { signedInAs: advertiser, route });
+  const owner = await createUnverifiedOwner(server, { email: EMAIL, language: "en" });
+  const device = await renderApp(server, { signedInAs: owner, route });
   await waitUntilIdle();
   return device;
 }

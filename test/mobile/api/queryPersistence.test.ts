@@ -60,7 +60,7 @@ it("restores nothing for another user", async () => {
   expect(await restoreCache({ userId: "beatriz" })).toEqual({});
 });
 
-it("evicts the oldest non-essential query when three of 400 kB exceed the limit", async () => {
+it("evicts the oldest normal-priority query when three of 400 kB exceed the limit", async () => {
   const data = "x".repeat(400_000);
   await fetchData("booking", data, HIGH_PRIORITY_PERSISTED_QUERY);
   jest.advanceTimersByTime(1);

@@ -19,7 +19,7 @@ async function submitSignUp(overrides = {}) {
   await pressControl("Create account");
 }
 
-it("leads through role choice to My offices for an advertiser without a CRO", async () => {
+it("leads through role choice to My offices for an owner without a CRO", async () => {
   await submitSignUp();
 
   await pressControl("Advertiser");

@@ -110,7 +110,7 @@ describe("after the owner accepts, the dentist's app", () => {
     expect(screen.queryByText("Update your phone's calendar")).not.toBeOnTheScreen();
   });
 
-  it("does not report a withdrawal that came too late as done", async () => {
+  it("shows an error for a withdrawal of the accepted request", async () => {
     const context = await createRescheduleRequest(server);
     await openBooking(server, context.dentist, context.booking);
     await waitUntilIdle();

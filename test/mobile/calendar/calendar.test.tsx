@@ -43,7 +43,7 @@ async function fetchAvailablePeriods({ owner, office }) {
 }
 
 describe("month view", () => {
-  it("offers to list an office when the owner has none", async () => {
+  it("offers to add an office when the owner has none", async () => {
     await openCalendar(server, { owner: await createOwner(server) });
 
     expect(screen.getByText("No calendar yet")).toBeVisible();

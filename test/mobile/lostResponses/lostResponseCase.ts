@@ -7,7 +7,7 @@ interface LostResponseSteps {
   device: FakeDevice;
   /** Sends the request. The server processes it, then the connection fails until `retry`. */
   submit(): Promise<unknown>;
-  /** What the user does once the connection works again. Defaults to `submit`. */
+  /** The user's action after the connection is restored. Defaults to `submit`. */
   retry?(): Promise<unknown>;
   /** Asserts that the screen shows what the server has. */
   verify(): unknown;

@@ -63,7 +63,7 @@ describe("inbox", () => {
     expect((await dentist.get("/me/badges")).body.unreadNotificationCount).toBe(0);
   });
 
-  it("marks both of an advertiser's notifications read, from the header button", async () => {
+  it("marks both of an owner's notifications read, from the header button", async () => {
     const { owner } = await createRequestedBooking(server);
     await createRequestedBooking(server, { owner });
     await launchAs(owner);

@@ -184,7 +184,7 @@ describe("reviews and moderation", () => {
     expect(screen.queryByText("Sala impecável.", { includeHiddenElements: true })).toBeNull();
   });
 
-  it("undoes the block of an advertiser from the list of blocked users", async () => {
+  it("undoes the block of an owner from the list of blocked users", async () => {
     const { device } = await openNewOffice(server);
     await pressControl("Office options");
     await pressControl("Block the advertiser");

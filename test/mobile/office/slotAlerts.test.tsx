@@ -127,7 +127,7 @@ describe("a slot_available notification", () => {
     ]);
   });
 
-  it("says that the slot was just taken if another dentist was faster", async () => {
+  it("shows the slot as just taken if another dentist has booked it", async () => {
     const { dentist, owner, office } = await createBlockedSlotAlert(server, SLOT);
     await unblockDate({ owner, office });
     await createConfirmedBooking(server, { owner, office, slots: [SLOT] });

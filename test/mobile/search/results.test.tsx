@@ -81,7 +81,7 @@ describe("filters", () => {
     expect(screen.getByLabelText("Remove filter: Mar 4 – 7")).toBeOnTheScreen();
   });
 
-  it("drops a remembered date that has passed", async () => {
+  it("drops a saved date that has passed", async () => {
     await createTwoOffices();
     const { device } = await openSearch(server);
     await applyFilters({ dates: [await getFutureDate(server, 3)] });
@@ -185,7 +185,7 @@ describe("results", () => {
     expect(getCardTitles()).toHaveLength(2);
   });
 
-  it("searches by itself when the connection returns", async () => {
+  it("refetches the search on reconnection", async () => {
     await createTwoOffices();
     await openSearch(server, { isOffline: true });
 

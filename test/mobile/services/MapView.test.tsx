@@ -89,7 +89,7 @@ describe("native markers, which Android can only append", () => {
   }
 
   /** For each native marker after the update, whether it was mounted before. */
-  function listIsRetained(firstMap, secondMap) {
+  function listMarkerRetention(firstMap, secondMap) {
     const listMarkers = () => screen.getAllByLabelText(/^[a-z]$/, { includeHiddenElements: true });
     render(firstMap);
     const firstMarkers = listMarkers();
@@ -98,7 +98,7 @@ describe("native markers, which Android can only append", () => {
   }
 
   it("are replaced only at the last index when the selection changes", () => {
-    expect(listIsRetained(createMap("abc", "a"), createMap("abc", "b"))).toEqual([
+    expect(listMarkerRetention(createMap("abc", "a"), createMap("abc", "b"))).toEqual([
       true,
       true,
       true,
@@ -107,7 +107,7 @@ describe("native markers, which Android can only append", () => {
   });
 
   it("are all replaced when one is inserted in the middle", () => {
-    expect(listIsRetained(createMap("ac"), createMap("abc"))).toEqual([false, false, false]);
+    expect(listMarkerRetention(createMap("ac"), createMap("abc"))).toEqual([false, false, false]);
   });
 });
 

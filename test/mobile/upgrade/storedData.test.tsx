@@ -77,7 +77,7 @@ describe("the stores of 0.1.0", () => {
     });
   });
 
-  it("remember that a booking was added to the calendar", async () => {
+  it("keep the calendar export of a booking", async () => {
     await launchUpgradedApp("dentist", `/bookings/${bookingIds.confirmed}`);
 
     await pressControl("Add to calendar");

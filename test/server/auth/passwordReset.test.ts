@@ -59,7 +59,7 @@ describe("password reset", () => {
     expect((await postAssertion(anonymous, "/auth/passkey/login", authenticator)).status).toBe(422);
   });
 
-  it("lifts the failed login limit for the caller's address", async () => {
+  it("resets the failed login limit for the caller's address", async () => {
     await Promise.all(Array.from({ length: 10 }, () => logIn("wrong")));
 
     await resetPassword(await requestResetCode(server, EMAIL));

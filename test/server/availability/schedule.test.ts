@@ -81,9 +81,9 @@ describe("PUT /offices/:id/schedule", () => {
 
   it("answers 404 for another owner's office", async () => {
     const { office } = await createDraftOffice(server);
-    const advertiser = await createUnverifiedOwner(server);
+    const otherOwner = await createUnverifiedOwner(server);
 
-    const response = await advertiser.put(`/offices/${office.id}/schedule`, {
+    const response = await otherOwner.put(`/offices/${office.id}/schedule`, {
       weekdays: [],
       closedOnHolidays: false,
     });

@@ -52,7 +52,7 @@ describe("POST /bookings", () => {
         checkoutUrl: expect.stringContaining("/dev/checkout/"),
       },
     ],
-  ])("returns the hold deadline and the way to pay by %s", async (method, expected) => {
+  ])("returns the hold deadline and the payment fields of method %s", async (method, expected) => {
     const { postBooking } = await createCheckoutScenario();
 
     const response = await postBooking({ method });

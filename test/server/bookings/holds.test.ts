@@ -200,7 +200,7 @@ describe("late payment", () => {
     expect(await fetchLedger(server, booking)).toEqual(REFUNDED_LEDGER);
   });
 
-  it("refunds money that lands on a cancelled payment without a webhook", async () => {
+  it("refunds a cancelled payment that succeeds without a webhook", async () => {
     const { booking } = await createPendingBooking(server);
     await advanceClock(server, { minutes: 30 });
     await payBooking(server, booking, { sendWebhook: false });
@@ -210,7 +210,7 @@ describe("late payment", () => {
     expect(await fetchLedger(server, booking)).toEqual(REFUNDED_LEDGER);
   });
 
-  it("refunds money that is found after an outage outlasted the hold", async () => {
+  it("refunds a payment that is found after an outage longer than the hold", async () => {
     const { booking } = await createPendingBooking(server);
     await setProviderBehaviour(server.provider, { isAvailable: false });
     await payBooking(server, booking);

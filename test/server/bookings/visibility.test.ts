@@ -31,7 +31,7 @@ function createPrivateOffice() {
   return createPublishedOffice(server, PRIVATE_FIELDS);
 }
 
-describe("what a dentist sees", () => {
+describe("the dentist's view of a booking", () => {
   it.each([
     ["pending", createPendingBooking],
     ["requested", createRequestedBooking],
@@ -69,7 +69,7 @@ describe("what a dentist sees", () => {
   });
 });
 
-describe("what an owner sees", () => {
+describe("the owner's view of a booking", () => {
   it("omits an unpaid booking", async () => {
     const { owner } = await createPendingBooking(server);
 

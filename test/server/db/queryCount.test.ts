@@ -16,7 +16,7 @@ const LIST_PATHS = Object.values(endpoints)
   .filter((endpoint) => endpoint.query?.shape.limit)
   .map((endpoint) => endpoint.path);
 
-/** The seed's large owner has bookings, offices, earnings and notifications. This adds the rest. */
+/** Adds rows to the large owner's lists that the benchmark seed leaves empty. */
 async function seedFullLists() {
   const { config, pool } = server.dependencies;
   await seedDatabase(config.DATABASE_URL, 200, server.clock.now());

@@ -30,7 +30,7 @@ describe("favourites", () => {
     expect(cards).toMatchObject(await searchOffices(dentist));
   });
 
-  it("keeps each user's favourites apart", async () => {
+  it("omits another user's favourites", async () => {
     await createFavourite(await createDentist(server));
     const otherDentist = await createDentist(server);
 

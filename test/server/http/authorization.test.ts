@@ -169,7 +169,7 @@ describe("authorization", () => {
     expect(Object.keys(EXPECTED_STATUSES).sort()).toEqual(Object.keys(endpoints).sort());
   });
 
-  it("answers an anonymous caller as the table says", async () => {
+  it("returns EXPECTED_STATUSES to an anonymous caller", async () => {
     const responses = await sendEveryRequest(
       createApiClient(server),
       await createSampleResources(server),
@@ -178,7 +178,7 @@ describe("authorization", () => {
     expect(responses).toMatchObject(rows.map(([name, [status]]) => ({ name, status })));
   });
 
-  it("answers an unrelated user as the table says", async () => {
+  it("returns EXPECTED_STATUSES to an unrelated user", async () => {
     const resources = await createSampleResources(server);
 
     const responses = await sendEveryRequest(resources.unrelatedUser, resources);
@@ -186,7 +186,7 @@ describe("authorization", () => {
     expect(responses).toMatchObject(rows.map(([name, [, status]]) => ({ name, status })));
   });
 
-  it("answers the wrong party as the table says", async () => {
+  it("returns EXPECTED_STATUSES to the wrong party", async () => {
     const resources = await createSampleResources(server);
 
     for (const [name, [, , statusByParty = {}]] of rows) {

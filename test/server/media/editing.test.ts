@@ -47,11 +47,11 @@ describe("reordering media", () => {
     expect(response.body.errors).toEqual([{ field: "mediaIds", code: "invalid" }]);
   });
 
-  it("returns 404 to another advertiser", async () => {
+  it("returns 404 to another owner", async () => {
     const { photos, mediaPath } = await createDraftWithPhotos(1);
-    const advertiser = await createUnverifiedOwner(server);
+    const otherOwner = await createUnverifiedOwner(server);
 
-    const response = await advertiser.put(`${mediaPath}/order`, buildOrderBody(photos, [0]));
+    const response = await otherOwner.put(`${mediaPath}/order`, buildOrderBody(photos, [0]));
 
     expect(response.status).toBe(404);
   });
@@ -111,11 +111,11 @@ describe("deleting media", () => {
     expect(response.status).toBe(204);
   });
 
-  it("returns 404 to another advertiser", async () => {
+  it("returns 404 to another owner", async () => {
     const { photos, mediaPath } = await createDraftWithPhotos(1);
-    const advertiser = await createUnverifiedOwner(server);
+    const otherOwner = await createUnverifiedOwner(server);
 
-    const response = await advertiser.delete(`${mediaPath}/${photos[0].id}`);
+    const response = await otherOwner.delete(`${mediaPath}/${photos[0].id}`);
 
     expect(response.status).toBe(404);
   });

@@ -8,7 +8,7 @@ import { downloadFile } from "./mediaFiles";
 const server = setUpTestServer();
 
 /** An office with one photo whose recorded size is `megabytes`. */
-async function createOfficeStoring(owner, megabytes) {
+async function createOfficeWithStorageUsage(owner, megabytes) {
   const { office } = await createDraftOffice(server, { owner });
   const [photo] = await uploadPhotos(owner, office.id, 1);
   await server.dependencies.db
@@ -36,7 +36,10 @@ describe("the storage quota", () => {
   });
 
   it("refuses an upload at 500 MB without a verified payout account", async () => {
-    const { uploadPhoto } = await createOfficeStoring(await createUnverifiedOwner(server), 500);
+    const { uploadPhoto } = await createOfficeWithStorageUsage(
+      await createUnverifiedOwner(server),
+      500,
+    );
 
     expect((await uploadPhoto()).body).toMatchObject({
       status: 422,
@@ -46,7 +49,7 @@ describe("the storage quota", () => {
   });
 
   it("accepts an upload at 500 MB with a verified payout account", async () => {
-    const { uploadPhoto } = await createOfficeStoring(await createOwner(server), 500);
+    const { uploadPhoto } = await createOfficeWithStorageUsage(await createOwner(server), 500);
 
     expect((await uploadPhoto()).status).toBe(201);
   });
@@ -54,7 +57,7 @@ describe("the storage quota", () => {
   it("refuses an upload at 10 GB across a verified owner's offices", async () => {
     const owner = await createOwner(server);
     const [{ uploadPhoto }] = await Promise.all(
-      Array.from({ length: 8 }, () => createOfficeStoring(owner, 1280)),
+      Array.from({ length: 8 }, () => createOfficeWithStorageUsage(owner, 1280)),
     );
 
     expect((await uploadPhoto()).body.code).toBe("storage_quota_reached");
@@ -62,7 +65,7 @@ describe("the storage quota", () => {
 
   it("counts a file once when a duplicate shares it", async () => {
     const owner = await createUnverifiedOwner(server);
-    const { office, uploadPhoto } = await createOfficeStoring(owner, 499);
+    const { office, uploadPhoto } = await createOfficeWithStorageUsage(owner, 499);
 
     await owner.post(`/offices/${office.id}/duplicate`);
 
@@ -71,7 +74,7 @@ describe("the storage quota", () => {
 
   it("is freed by a deletion", async () => {
     const owner = await createUnverifiedOwner(server);
-    const { office, photo, uploadPhoto } = await createOfficeStoring(owner, 500);
+    const { office, photo, uploadPhoto } = await createOfficeWithStorageUsage(owner, 500);
 
     await owner.delete(`/offices/${office.id}/media/${photo.id}`);
 

@@ -19,7 +19,7 @@ const server = setUpTestServer();
 const slots = [{ date: "2027-03-09", period: "afternoon" }];
 
 /** The number of notifications of `type` one second before `instant`, and at `instant`. */
-async function countAroundInstant(user, type, instant) {
+async function countNotificationsAroundInstant(user, type, instant) {
   await advanceClockTo(server, new Date(instant).getTime() - 1000);
   const countBefore = (await listNotifications(user, type)).length;
   await advanceClockTo(server, instant);
@@ -36,7 +36,9 @@ describe("the response reminder", () => {
     await advanceClockTo(server, paidAt);
     const { owner } = await createRequestedBooking(server, { slots });
 
-    expect(await countAroundInstant(owner, "response_reminder", dueAt)).toEqual([0, 1]);
+    expect(await countNotificationsAroundInstant(owner, "response_reminder", dueAt)).toEqual([
+      0, 1,
+    ]);
   });
 
   it("is not sent for an accepted request", async () => {
@@ -91,7 +93,11 @@ describe("the booking reminder", () => {
     const { dentist } = await createConfirmedBooking(server, { owner, office, slots });
 
     expect(
-      await countAroundInstant(dentist, "booking_reminder", "2027-03-08T18:00:00-04:00"),
+      await countNotificationsAroundInstant(
+        dentist,
+        "booking_reminder",
+        "2027-03-08T18:00:00-04:00",
+      ),
     ).toEqual([0, 1]);
   });
 
@@ -172,7 +178,11 @@ describe("the review reminder", () => {
     });
 
     expect(
-      await countAroundInstant(dentist, "review_reminder", "2027-03-12T10:00:00-03:00"),
+      await countNotificationsAroundInstant(
+        dentist,
+        "review_reminder",
+        "2027-03-12T10:00:00-03:00",
+      ),
     ).toEqual([0, 1]);
   });
 

@@ -25,7 +25,7 @@ async function listEnglishBodies(user) {
 }
 
 describe("notifications of booking transitions", () => {
-  it("promises the total on a decline, then reports the settled refund", async () => {
+  it("names the total as owed on a decline, then reports the settled refund", async () => {
     const { owner, dentist, booking } = await createRequestedBooking(server, { slots });
 
     await owner.post(`/bookings/${booking.id}/decline`);

@@ -13,14 +13,14 @@ import { setUpTestServer } from "../../support/server/testServer";
 const server = setUpTestServer();
 
 describe("POST /offices", () => {
-  function postWithKey(advertiser) {
-    return advertiser.post("/offices", { title: "Sala 2" }, { "idempotency-key": "key-1" });
+  function postWithKey(owner) {
+    return owner.post("/offices", { title: "Sala 2" }, { "idempotency-key": "key-1" });
   }
 
   it("creates a draft from a title alone", async () => {
-    const advertiser = await createUnverifiedOwner(server);
+    const owner = await createUnverifiedOwner(server);
 
-    const response = await advertiser.post("/offices", { title: "<b>Sala 2</b>" });
+    const response = await owner.post("/offices", { title: "<b>Sala 2</b>" });
 
     expect(response).toMatchObject({
       status: 201,
@@ -29,9 +29,9 @@ describe("POST /offices", () => {
   });
 
   it("creates one draft for two concurrent requests with one Idempotency-Key", async () => {
-    const advertiser = await createUnverifiedOwner(server);
+    const owner = await createUnverifiedOwner(server);
 
-    const [first, second] = await Promise.all([postWithKey(advertiser), postWithKey(advertiser)]);
+    const [first, second] = await Promise.all([postWithKey(owner), postWithKey(owner)]);
 
     expect(second).toMatchObject({ status: 201, body: { id: first.body.id } });
   });
@@ -59,23 +59,23 @@ describe("POST /offices", () => {
 
   it("creates a draft with an Idempotency-Key that another owner has used", async () => {
     await postWithKey(await createUnverifiedOwner(server));
-    const advertiser = await createUnverifiedOwner(server);
+    const otherOwner = await createUnverifiedOwner(server);
 
-    expect((await postWithKey(advertiser)).body.ownerId).toBe(advertiser.id);
+    expect((await postWithKey(otherOwner)).body.ownerId).toBe(otherOwner.id);
   });
 
   it("stores every editable field", async () => {
-    const advertiser = await createUnverifiedOwner(server);
+    const owner = await createUnverifiedOwner(server);
 
-    const response = await advertiser.post("/offices", buildOfficeBody());
+    const response = await owner.post("/offices", buildOfficeBody());
 
     expect(response.body).toMatchObject(buildOfficeBody());
   });
 
   it("accepts a title of 80 emoji", async () => {
-    const advertiser = await createUnverifiedOwner(server);
+    const owner = await createUnverifiedOwner(server);
 
-    const response = await advertiser.post("/offices", { title: "🦷".repeat(80) });
+    const response = await owner.post("/offices", { title: "🦷".repeat(80) });
 
     expect(response.status).toBe(201);
   });
@@ -148,9 +148,9 @@ describe("another owner's draft", () => {
     ["post", "/duplicate"],
   ])("returns 404 for %s /offices/:id%s", async (method, suffix) => {
     const { office } = await createDraftOffice(server);
-    const advertiser = await createUnverifiedOwner(server);
+    const otherOwner = await createUnverifiedOwner(server);
 
-    const response = await advertiser[method](`/offices/${office.id}${suffix}`);
+    const response = await otherOwner[method](`/offices/${office.id}${suffix}`);
 
     expect(response.status).toBe(404);
   });

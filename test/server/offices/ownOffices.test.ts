@@ -10,9 +10,9 @@ const server = setUpTestServer();
 describe("GET /me/offices", () => {
   it("leaves out other owners' offices", async () => {
     await createDraftOffice(server);
-    const advertiser = await createUnverifiedOwner(server);
+    const otherOwner = await createUnverifiedOwner(server);
 
-    expect((await advertiser.get("/me/offices")).body).toEqual({ items: [], nextCursor: null });
+    expect((await otherOwner.get("/me/offices")).body).toEqual({ items: [], nextCursor: null });
   });
 
   it("summarises a published office", async () => {

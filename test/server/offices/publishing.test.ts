@@ -53,10 +53,10 @@ describe("publishing a draft", () => {
   });
 
   it("reports all four unmet checks at once", async () => {
-    const advertiser = await createUnverifiedOwner(server);
-    const { body: office } = await advertiser.post("/offices", { title: "Sala 1" });
+    const owner = await createUnverifiedOwner(server);
+    const { body: office } = await owner.post("/offices", { title: "Sala 1" });
 
-    const response = await advertiser.patch(`/offices/${office.id}`, { status: "published" });
+    const response = await owner.patch(`/offices/${office.id}`, { status: "published" });
 
     expect(response.body.errors.map((error) => error.code)).toEqual([
       "photos_required",

@@ -184,7 +184,7 @@ describe("suspend-user on an owner", () => {
     expect((await dentist.get("/offices?uf=SP")).body.items).toEqual([]);
   });
 
-  it("prints what it changed", async () => {
+  it("prints a summary of the changes", async () => {
     const { owner } = await createConfirmedSeries(server);
 
     expect(await suspendUser(owner)).toBe(

@@ -144,7 +144,7 @@ describe("a crash between the commit and createPayment", () => {
     expect(response.body).toMatchObject({ status: "pending_payment", pixCode: expect.any(String) });
   });
 
-  it("answers the client's retry with the rejection that polling met first", async () => {
+  it("answers the client's retry with the rejection that polling has recorded", async () => {
     const { postBooking } = await crashCheckout();
     await setProviderBehaviour(server.provider, { requiresTaxId: true });
     await advanceClock(server, { seconds: 15 });

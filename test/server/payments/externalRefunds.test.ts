@@ -130,7 +130,7 @@ describe("a partial external refund", () => {
     expect(await listNotifications(owner, "payout_refunded")).toEqual([]);
   });
 
-  it("caps a later refund of the subtotal at what the owner still holds", async () => {
+  it("caps a later refund of the subtotal at the owner's remaining share", async () => {
     const { dentist, booking } = await createConfirmedBooking(server);
     await refundExternally(server, booking, { ownerCents: 5_000, platformCents: 500 });
 

@@ -26,7 +26,7 @@ async function fetchSettledLedger({ booking }) {
 }
 
 describe("POST /bookings/:id/refund", () => {
-  it("returns the standing booking with a pending refund", async () => {
+  it("returns the uncancelled booking with a pending refund", async () => {
     const response = await postRefund(await createConfirmedBooking(server), 5_000);
 
     expect(response.body).toMatchObject({
@@ -76,7 +76,7 @@ describe("POST /bookings/:id/refund", () => {
     expect(response.body).toMatchObject({ status: 422, code: "refund_exceeds_balance" });
   });
 
-  it("answers 409 while a partial chargeback stands", async () => {
+  it("answers 409 while the booking has an unreversed partial chargeback", async () => {
     const context = await createConfirmedBooking(server);
     const chargeback = { ownerCents: 3_000, platformCents: 0, isChargeback: true };
     await refundExternally(server, context.booking, chargeback);

@@ -11,63 +11,60 @@ import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
 
-async function createOnboardingPath(advertiser) {
-  const { url } = await getSuccessBody(advertiser.post("/me/payout-link"));
+async function createOnboardingPath(owner) {
+  const { url } = await getSuccessBody(owner.post("/me/payout-link"));
   return new URL(url).pathname;
 }
 
 describe("payout onboarding", () => {
   it("stores a pending account when the first link is created", async () => {
-    const advertiser = await createUnverifiedOwner(server);
+    const owner = await createUnverifiedOwner(server);
 
-    await advertiser.post("/me/payout-link");
+    await owner.post("/me/payout-link");
 
-    expect((await advertiser.get("/me")).body).toMatchObject({
+    expect((await owner.get("/me")).body).toMatchObject({
       payoutAccountStatus: "pending",
       payoutVerified: false,
     });
   });
 
   it("verifies the account when the hosted page is completed", async () => {
-    const advertiser = await createUnverifiedOwner(server);
+    const owner = await createUnverifiedOwner(server);
 
-    await advertiser.post(await createOnboardingPath(advertiser), { status: "verified" });
+    await owner.post(await createOnboardingPath(owner), { status: "verified" });
 
-    expect((await advertiser.get("/me")).body.payoutVerified).toBe(true);
+    expect((await owner.get("/me")).body.payoutVerified).toBe(true);
   });
 
   it("leads from the hosted page back to meumocho://payout", async () => {
-    const advertiser = await createUnverifiedOwner(server);
-    const redirect = await advertiser.post(await createOnboardingPath(advertiser), {
+    const owner = await createUnverifiedOwner(server);
+    const redirect = await owner.post(await createOnboardingPath(owner), {
       status: "verified",
     });
 
-    const page = await advertiser.get(new URL(redirect.headers.location).pathname);
+    const page = await owner.get(new URL(redirect.headers.location).pathname);
 
     expect(page.text).toContain('href="meumocho://payout"');
   });
 
   it("creates a working link after the previous one was used", async () => {
-    const advertiser = await createUnverifiedOwner(server);
-    await advertiser.post(await createOnboardingPath(advertiser), { status: "pending" });
+    const owner = await createUnverifiedOwner(server);
+    await owner.post(await createOnboardingPath(owner), { status: "pending" });
 
-    await advertiser.post(await createOnboardingPath(advertiser), { status: "verified" });
+    await owner.post(await createOnboardingPath(owner), { status: "verified" });
 
-    expect((await advertiser.get("/me")).body.payoutVerified).toBe(true);
+    expect((await owner.get("/me")).body.payoutVerified).toBe(true);
   });
 
   it.each([0, 1])(
     "verifies the stored account through link %i of two concurrent first links",
     async (index) => {
-      const advertiser = await createUnverifiedOwner(server);
-      const paths = await Promise.all([
-        createOnboardingPath(advertiser),
-        createOnboardingPath(advertiser),
-      ]);
+      const owner = await createUnverifiedOwner(server);
+      const paths = await Promise.all([createOnboardingPath(owner), createOnboardingPath(owner)]);
 
-      await advertiser.post(paths[index], { status: "verified" });
+      await owner.post(paths[index], { status: "verified" });
 
-      expect((await advertiser.get("/me")).body.payoutVerified).toBe(true);
+      expect((await owner.get("/me")).body.payoutVerified).toBe(true);
     },
   );
 
@@ -104,10 +101,10 @@ describe("payout onboarding", () => {
   });
 
   it("returns 503 during a provider outage", async () => {
-    const advertiser = await createUnverifiedOwner(server);
+    const owner = await createUnverifiedOwner(server);
     await setProviderBehaviour(server.provider, { isAvailable: false });
 
-    const response = await advertiser.post("/me/payout-link");
+    const response = await owner.post("/me/payout-link");
 
     expect(response.body).toMatchObject({ status: 503, code: "payment_provider_unavailable" });
   });

@@ -67,7 +67,7 @@ describe("payment webhooks", () => {
     ]);
   });
 
-  it("does not take a webhook as proof of payment", async () => {
+  it("leaves a booking unpaid after a webhook for a pending payment", async () => {
     const { dentist, booking } = await createPendingBooking(server);
 
     await sendWebhook(server.url, { paymentIntentIds: [booking.paymentIntentId] });

@@ -26,7 +26,7 @@ const NEW_SLOT = { date: "2027-03-10", period: "morning" };
 const LATE_SLOT = { date: "2027-03-22", period: "afternoon" };
 
 describe("POST /bookings/:id/reschedule/accept", () => {
-  it("moves the booking to a dearer period and keeps its amounts", async () => {
+  it("moves the booking to a higher-priced period and keeps its amounts", async () => {
     const slot = { date: "2027-03-10", period: "evening" };
 
     const booking = await rescheduleBooking(await createConfirmedBooking(server), [slot]);
@@ -42,7 +42,7 @@ describe("POST /bookings/:id/reschedule/accept", () => {
     });
   });
 
-  it("leaves a kept slot its own price", async () => {
+  it("keeps the price of an unchanged slot", async () => {
     const keptSlot = { date: "2027-03-09", period: "evening" };
     const slots = [{ date: "2027-03-08", period: "morning" }, keptSlot];
 

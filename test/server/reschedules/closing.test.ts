@@ -27,7 +27,7 @@ describe.each([
   ["reschedule_withdrawn", "owner", withdrawReschedule],
   ["reschedule_timed_out", "dentist", () => advanceClock(server, { hours: 24 })],
 ])("%s", (event, recipient, closeRequest) => {
-  it("leaves the booking as it was", async () => {
+  it("leaves the booking unchanged", async () => {
     const context = await createRescheduleRequest(server);
 
     await closeRequest(context);

@@ -132,7 +132,7 @@ describe("a series of 0.1.0", () => {
   });
 });
 
-describe("the money of 0.1.0", () => {
+describe("the earnings and refunds of 0.1.0", () => {
   it.each([
     ["2027-02", { grossCents: 635_000, refundedCents: 380_000, netCents: 255_000 }],
     ["2027-03", { grossCents: 120_000, refundedCents: 0, netCents: 120_000 }],

@@ -62,7 +62,7 @@ export function waitUntilIdle() {
   });
 }
 
-/** Discards what a process loses when it ends. Storage and the device's state remain. */
+/** Discards the app's in-memory state. Storage and the device's state remain. */
 export async function terminateApp() {
   await cleanupAsync();
   runningApp?.device.network.discardPendingResponses();

@@ -33,7 +33,7 @@ export function createApiClient(server, session = undefined) {
   };
 }
 
-/** The body of a response that set-up code needs to succeed. */
+/** Returns the response's body, and throws if the request failed. */
 export async function getSuccessBody(pendingResponse) {
   const response = await pendingResponse;
   if (response.ok) return response.body;

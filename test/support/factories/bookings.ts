@@ -13,7 +13,7 @@ export async function getFutureDate(server, dayCount) {
   return addDays(today, dayCount);
 }
 
-/** The money arrives at the fake provider. */
+/** Makes the booking's payment succeed at the fake provider. */
 export function payBooking(server, booking, { sendWebhook = true } = {}) {
   return getSuccessBody(
     createApiClient(server).post(`/dev/payments/${booking.paymentIntentId}/succeed`, {
@@ -36,7 +36,7 @@ export function reverseRefund(server, booking) {
   );
 }
 
-/** The fake provider's account of the booking's payment. */
+/** The fake provider's ledger of the booking's payment. */
 export function fetchLedger(server, booking) {
   return getSuccessBody(createApiClient(server).get(`/dev/payments/${booking.paymentIntentId}`));
 }

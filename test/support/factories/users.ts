@@ -37,7 +37,7 @@ export function createDentist(server, overrides = {}) {
   return createUser(server, { roles: ["dentist"], cro: "123456", croUf: "SP", ...overrides });
 }
 
-/** An advertiser without a payout account. */
+/** An owner without a payout account. */
 export function createUnverifiedOwner(server, overrides = {}) {
   return createUser(server, {
     roles: ["advertiser"],
@@ -47,7 +47,7 @@ export function createUnverifiedOwner(server, overrides = {}) {
   });
 }
 
-/** An advertiser with a verified payout account. */
+/** An owner with a verified payout account. */
 /** Has the CNPJ 11.444.777/0001-61. */
 export async function createOwnerWithTaxId(server) {
   const owner = await createOwner(server);

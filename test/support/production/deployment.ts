@@ -17,9 +17,9 @@ import { DEV_SETTINGS } from "../../../dev/server/devSettings";
 import { startDatabaseProxy } from "./databaseProxy";
 
 /**
- * What production instances need, and the `settings` that point to it. Instances reach the database
- * through `databaseProxy`. `devServer` shares their database, media and tokens: it serves the /dev
- * routes for set-up, and runs jobs only when its clock is advanced.
+ * Creates the dependencies of production instances, and their `settings`. Instances reach the
+ * database through `databaseProxy`. `devServer` shares their database, media and tokens: it serves
+ * the /dev routes for set-up, and runs jobs only when its clock is advanced.
  */
 export async function createDeployment(templateName?: string) {
   const databaseName = `meumocho_test_${randomUUID().slice(0, 8)}`;

@@ -14,7 +14,7 @@ import { startDevServer } from "../../../dev/server/devServer";
 import type { DevServer } from "../../../dev/server/types";
 import { DEFAULT_BEHAVIOUR, setProviderBehaviour } from "../../fakes/paymentProvider/state";
 
-/** Monday 1 March 2027, 12:00 in São Paulo. The clock stands still until a test advances it. */
+/** Monday 1 March 2027, 12:00 in São Paulo. The clock is fixed until a test advances it. */
 const START_TIME = new Date("2027-03-01T15:00:00Z");
 
 export interface TestServer extends DevServer {

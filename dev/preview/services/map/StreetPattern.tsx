@@ -25,7 +25,7 @@ interface StreetPatternProps {
   offset: { x: number; y: number };
 }
 
-/** An endless invented city. It pans with the map, and depicts no real place. */
+/** A tiled pattern of fictional streets, translated by `offset`. */
 export function StreetPattern({ isDark, offset }: StreetPatternProps): ReactNode {
   const patternId = useId();
   const palette = PALETTES[isDark ? "dark" : "light"];

@@ -7,7 +7,7 @@ const PAY_BUTTON_NAME = /(pay|pagar) R\$/i;
 
 type UpdateOffice = (changes: OfficeChanges) => Promise<Office>;
 
-/** Opens the seeded office that has a video and reviews. The result edits it as its owner. */
+/** Opens the seeded office that has a video and reviews. Returns a function that updates it. */
 async function openOffice({ apiUrl, page }: SceneContext): Promise<UpdateOffice> {
   const { email, password } = TEST_LOGINS.owner;
   const login = await page.request.post(`${apiUrl}/auth/login`, { data: { email, password } });

@@ -13,8 +13,8 @@ import { setRegistrationStatus } from "@/stores/pushStore";
 import { PasswordSavedScreen } from "./PasswordSavedScreen";
 
 /**
- * A password reset for a user who cannot reauthenticate. It keeps the user signed in, because a
- * sign-out would lock the account if the code never arrived.
+ * A password reset for a user who cannot reauthenticate. It keeps the session, because after a
+ * sign-out an undelivered code would leave the user without access.
  */
 export function AccountRecoveryScreen(): ReactNode {
   const { t } = useTranslation(["account", "auth"]);

@@ -7,7 +7,7 @@ import { ErrorNotice, SubmitButton, Text } from "@/components/ui";
 import { useEmailConfirmationForm } from "@/hooks/account/useEmailConfirmationForm";
 import { useApi } from "@/providers/ApiContext";
 
-/** On mount, has the server replace an expired code. Then says which code to enter. */
+/** On mount, requests a new code if the last one has expired. The text states whether it is new. */
 function CodeInstruction({ email }: { email: string }): ReactNode {
   const { t } = useTranslation("auth");
   const api = useApi();

@@ -57,7 +57,7 @@ export function PasskeysScreen(): ReactNode {
             </ScrollArea>
             <ActionBar>
               {!isPasskeySupported && <Notice tone="neutral" message={t("passkeys.unsupported")} />}
-              {/* A longer list shows that only the response was lost. */}
+              {/* If `passkeys` has grown, the request succeeded and only its response was lost. */}
               {passkeys.length <= countBeforeAdding && <ErrorNotice error={error} />}
               <Button
                 label={t("passkeys.add")}

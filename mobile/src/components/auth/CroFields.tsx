@@ -20,7 +20,7 @@ export function CroFields<Input extends CroInput, Output>({
   const { t } = useTranslation("auth");
   return (
     <>
-      {/* First, because a picker takes no focus: under the keyboard its error would go unseen. */}
+      {/* `croUf` comes first: a picker takes no focus, so the keyboard could hide its error. */}
       <FormSelectField
         control={control}
         name={"croUf" as FieldPath<Input>}

@@ -12,7 +12,7 @@ import { EmailCodeField } from "./EmailCodeField";
 import { NewPasswordField } from "./NewPasswordField";
 
 interface ResetCodeStepProps extends ResetCodeRequest {
-  /** Says where the code was sent. */
+  /** The instruction that names the code's recipient. */
   message: string;
   /** Receives the new session. The server has revoked every earlier one. */
   onReset(session: Session): Promise<void>;

@@ -9,7 +9,7 @@ import type { BookingActions } from "@/hooks/bookings/useBookingActions";
 import { CancelDialog } from "./CancelDialog";
 import { DeclineDialog } from "./DeclineDialog";
 
-/** The open dialog or, without one, the last failure. It goes right under the screen's header. */
+/** The dialog of `unconfirmedAction`, or else `error`. Render it directly under the header. */
 export function ActionFeedback({ actions }: { actions: BookingActions }): ReactNode {
   const { unconfirmedAction, error } = actions;
   if (unconfirmedAction === null) return <ErrorNotice error={error} className="mx-4 my-2" />;

@@ -12,7 +12,7 @@ import {
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
-/** What a cancellation or a decline covers, and what it returns to the dentist. */
+/** The slots of `group`, and the refund that cancelling or declining it grants. */
 export function RefundSummary({ group }: { group: BookingGroup }): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatMoney } = useFormatter();

@@ -8,7 +8,7 @@ import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { ResponseCountdown } from "./ResponseCountdown";
 
-/** The time left to answer a request, and the owner's share of it. */
+/** The time until `responseDeadlineAt`, and the owner's payout. */
 export function RequestTerms({ group }: { group: BookingGroup }): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatMoney } = useFormatter();

@@ -14,7 +14,7 @@ import { BookingStatusBadge } from "./BookingStatusBadge";
 export function SeriesDateRow({ booking }: { booking: Booking }): ReactNode {
   const { formatMoney } = useFormatter();
   const { formatSlots } = useSlotFormatter();
-  // Until it is answered the dates of a series share one deadline, which is shown once above them.
+  // Unpaid and requested dates share one deadline, which is shown once above the rows.
   const hasOwnHint = booking.status !== "pending_payment" && booking.status !== "requested";
 
   return (

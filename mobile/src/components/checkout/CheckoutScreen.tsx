@@ -16,7 +16,7 @@ import { PaymentSheet } from "./PaymentSheet";
 import { QuoteSummary } from "./QuoteSummary";
 
 export function CheckoutScreen(): ReactNode {
-  // Booking clears the store while this screen is still leaving.
+  // Read once, because a successful checkout clears the store during the exit transition.
   const [{ request, isRenewal }] = useState(useCheckoutStore.getState);
   return request ? <CheckoutContent request={request} isRenewal={isRenewal} /> : <HomeRedirect />;
 }
@@ -57,7 +57,7 @@ function CheckoutContent({ request, isRenewal }: CheckoutContentProps): ReactNod
         {(quote) => (
           <>
             <QuoteSummary
-              // Losing a slot scrolls back to the top, where the notice is.
+              // A change of slot count resets the scroll position, so that the notice is visible.
               key={quote.slots.length}
               quote={quote}
               office={office}

@@ -22,7 +22,7 @@ export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
   }, [error, saveReport, sendSavedReports]);
 
   function restartNavigator(): void {
-    // A cached response can be the cause. Offline, the cache is the only copy of the bookings.
+    // A cached response can cause the error. Offline it is kept, because it cannot be refetched.
     if (isOnline) queryClient.removeQueries();
     // The boundary's `retry` would reopen a deep link whose screen failed. A new root has no history.
     navigation.dispatch(StackActions.replace(rootRoute.name));

@@ -9,7 +9,7 @@ interface SaveErrorNoticeProps {
   onRetry(): unknown;
 }
 
-/** An ErrorNotice that gives a refusal's specific causes. */
+/** An ErrorNotice that lists the field errors of a non-retryable `error`. */
 export function SaveErrorNotice({ error, onRetry }: SaveErrorNoticeProps): ReactNode {
   const describeError = useErrorDescription();
   if (!error) return null;

@@ -20,7 +20,7 @@ export function createTabOptions(
   };
 }
 
-/** Unlike the default bar, it widens a tab to fit its label: "Meus consultórios" needs that. */
+/** Unlike the default tab bar, sizes each tab by its label, so that "Meus consultórios" fits. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
     <View

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui";
 import { useBadges } from "@/hooks/notifications/useBadges";
 
-/** Opens the inbox from the header of an advertiser tab. */
+/** Opens the inbox from the header of an owner's tab. */
 export function NotificationsButton(): ReactNode {
   const { t } = useTranslation("notifications");
   const { unreadNotificationCount } = useBadges();

@@ -7,7 +7,7 @@ import { getSlotKey } from "@/helpers/office/slots";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import type { SlotSelection } from "@/hooks/office/useSlotSelection";
 
-/** The whole selection, which can span more months than the calendar shows. */
+/** Lists every selected slot, including those outside the calendar's visible month. */
 export function SelectedSlots({ selection }: { selection: SlotSelection }): ReactNode {
   const { t } = useTranslation("office");
   const { formatSlots } = useSlotFormatter();

@@ -69,7 +69,7 @@ export function SlotPicker({
       </SettingsGroup>
       {selection.slots.length > 0 && <SelectedSlots selection={selection} />}
       <RepeatSheet
-        // New defaults discard the choices that were made in the sheet.
+        // A change of `patternDefaults` resets the sheet's form.
         key={JSON.stringify(patternDefaults)}
         office={office}
         availability={availability}

@@ -10,7 +10,7 @@ import { useFirstBookableDate } from "@/hooks/search/useFirstBookableDate";
 
 interface DateRangeFieldProps {
   range: DateRange | null;
-  /** Its time zone sets the first date. */
+  /** The first selectable date depends on the time zone of `uf`. */
   uf: Uf | null;
   onChange(range: DateRange | null): void;
 }

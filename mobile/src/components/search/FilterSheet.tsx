@@ -60,7 +60,7 @@ export function FilterSheet({ search, isOpen, onClose }: FilterSheetProps): Reac
     if (isCleared) clearFilters();
     // The saved state can differ from the one shown, while an area replaces it.
     updateFilters(changes.city ? { ...changes, uf: draft.uf } : changes);
-    // Equal filters have the same query key, which alone starts no request.
+    // Equal filters have the same query key, so they need an explicit refetch.
     if (hashKey([draft]) === hashKey([filters])) void query.refetch();
     handleClose();
   }

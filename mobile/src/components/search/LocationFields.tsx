@@ -33,7 +33,7 @@ export function LocationFields({ location, onChange }: LocationFieldsProps): Rea
 
   function handleUfChange(option: Uf | typeof ANY_UF): void {
     const uf = option === ANY_UF ? null : option;
-    // A picked city belongs to its state.
+    // A change of `uf` clears a selected city, which is in the previous state.
     if (!isTyping && uf !== location.uf) handleTextChange("");
     onChange({ uf });
   }

@@ -13,7 +13,7 @@ interface MapStatusProps {
   movedBounds: MapBounds | null;
 }
 
-/** The one message or action at the top of the map. */
+/** The map's overlay: "Search this area" if `movedBounds` is set, or else the query's status. */
 export function MapStatus({ search, movedBounds }: MapStatusProps): ReactNode {
   const { t } = useTranslation(["search", "common"]);
   const isOnline = useIsOnline();

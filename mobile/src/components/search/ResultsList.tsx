@@ -25,7 +25,7 @@ export function ResultsList({ search, bottomOffset }: ResultsProps): ReactNode {
 
   return (
     <PagedList
-      // A new search starts at the top.
+      // A new `searchKey` resets the scroll position.
       key={searchKey}
       query={query}
       items={offices}

@@ -11,7 +11,7 @@ import { NearMeChip } from "./NearMeChip";
 import { SearchSummaryButton } from "./SearchSummaryButton";
 import { SortChip } from "./SortChip";
 
-/** Everything that changes the search. It is disabled offline, so the last results stay. */
+/** The filter and sort controls. They are disabled offline, which keeps the cached results. */
 export function SearchControls({ search }: { search: OfficeSearch }): ReactNode {
   const { filters, area, sort } = search;
   const nearMe = useNearMe();

@@ -12,7 +12,7 @@ interface SortChipProps {
   isDisabled: boolean;
 }
 
-/** The sort by distance needs the phone's position, so choosing it switches "Near me" on. */
+/** Sorting by distance requires the phone's position, so selecting it enables "Near me". */
 export function SortChip({ sort, nearMe, isDisabled }: SortChipProps): ReactNode {
   const { t } = useTranslation("search");
   const [isOpen, setIsOpen] = useState(false);

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Text } from "./Text";
 
-/** Of the first and the last name. Many dentists type "Dr." or "Dra." before theirs. */
+/** The initials of the first and last names of `fullName`, ignoring a leading "Dr." or "Dra.". */
 function getInitials(fullName: string): string {
   const [firstName = "", ...otherNames] = fullName.replace(/^dra?\.? /i, "").split(" ");
   const lastName = otherNames.pop() ?? "";

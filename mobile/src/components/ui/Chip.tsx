@@ -21,7 +21,7 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-/** Its touch target spaces the rows, so lay chips out with `flex-row flex-wrap gap-x-2`. */
+/** Its touch target provides the row gap, so the parent needs only `flex-row flex-wrap gap-x-2`. */
 export function Chip({
   label,
   onPress,

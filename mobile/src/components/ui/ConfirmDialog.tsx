@@ -13,7 +13,7 @@ import { ErrorNotice } from "./ErrorNotice";
 interface ConfirmDialogProps {
   isOpen: boolean;
   title: string;
-  /** The consequence of confirming, with the amount if money moves. */
+  /** Describes the action's effect, including any amount that is charged or refunded. */
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -57,7 +57,7 @@ export function ConfirmDialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      // iOS presents no Modal while one fades out, and a retry can reopen a dialog at once.
+      // iOS cannot present a Modal during another's fade-out, and a retry can reopen a dialog.
       animationType={Platform.OS === "ios" ? "none" : "fade"}
       onRequestClose={handleDismiss}
     >

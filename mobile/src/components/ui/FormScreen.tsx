@@ -8,9 +8,9 @@ import { SPACING } from "@/tokens/metrics";
 import { ActionBar } from "./ActionBar";
 import { Screen } from "./Screen";
 
-/** Room under the caret for the rest of the field and its error. */
+/** The height below the caret for the rest of the field and its error. */
 const CARET_MARGIN = 56;
-/** Room for the button that follows the last field of a form without a footer. */
+/** The height of the button that follows the last field of a form without a footer. */
 const INLINE_BUTTON_HEIGHT = 56;
 
 interface FormScreenProps {

@@ -25,7 +25,7 @@ interface MonthCalendarProps {
   onDayPress(date: string): void;
 }
 
-/** The library lays out the grid. All text is ours, so its global LocaleConfig is not needed. */
+/** The library renders the grid and no text, so its global LocaleConfig is not needed. */
 export function MonthCalendar({
   month,
   onMonthChange,

@@ -21,7 +21,7 @@ export interface DayAppearance {
   isHoliday?: boolean;
   /** Drawn under the number. */
   marker?: ReactNode;
-  /** What the marker and the tint mean. Screen readers read it after the date. */
+  /** The text alternative of `marker` and the tint. Screen readers read it after the date. */
   description?: string;
 }
 

@@ -23,7 +23,7 @@ interface PagedListProps<Item> {
   /** Scrolls with the items. */
   header?: ReactElement;
   itemSkeleton?: ReactNode;
-  /** Extra room after the last item, for a control that floats over the list. */
+  /** Extra padding after the last item, for a control that floats over the list. */
   bottomOffset?: number;
 }
 
@@ -46,8 +46,8 @@ export function PagedList<Item extends { id: string }>({
   const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
 
-  // FlatList reports each end once. Keeping it as state lets paging resume after a refetch, and
-  // continue after a page that adds no row.
+  // FlatList calls `onEndReached` once per content length. Storing the item count lets paging
+  // resume after a refetch, and continue after a page that adds no row.
   const [itemCountAtEnd, setItemCountAtEnd] = useState(0);
   const itemCount = items?.length ?? 0;
   const needsNextPage = itemCountAtEnd === itemCount && hasNextPage && !isFetching && !error;

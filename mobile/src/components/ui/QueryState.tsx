@@ -21,7 +21,7 @@ interface QueryFallbackProps {
   skeleton: ReactNode;
 }
 
-/** What a query shows while it has no data: the offline state, the error or the skeleton. */
+/** Shown while `query` has no data: the offline state, the error or `skeleton`. */
 export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
   const { getErrorMessage } = useErrorMessages();
@@ -57,7 +57,7 @@ interface QueryStateProps<Data> {
   children(data: Data): ReactNode;
 }
 
-/** Renders a query's data. After a failed refetch it stays, under the error, unless it is gone. */
+/** Renders `query.data`. A failed refetch shows its error above the data, except for `not_found`. */
 export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactNode {
   const isOnline = useIsOnline();
   const { data, error, refetch } = query;

@@ -11,11 +11,11 @@ interface RemoteImageProps {
   url: string | null;
   /** Base64. Shown while the image loads, and if it cannot be loaded. */
   thumbhash?: string | null;
-  /** Leave it out when the text beside the image says the same. */
+  /** The accessibility label. Omit it if adjacent text describes the image. */
   label?: string;
-  /** Keeps every pixel. Otherwise the image is decoded at the size of its view. */
+  /** Decodes at full resolution. Otherwise the image is decoded at the size of its view. */
   isZoomable?: boolean;
-  /** Gives the size and the corners. */
+  /** Must set the size and the corner radius. */
   className: string;
 }
 

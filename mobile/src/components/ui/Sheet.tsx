@@ -24,7 +24,7 @@ import { Text } from "./Text";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 const ANIMATION = { duration: 250 };
-/** Clears the tallest status bar. The top inset cannot tell: it is 0 under the offline banner. */
+/** Exceeds the tallest status bar. A constant, because the top inset is 0 under the offline banner. */
 const TOP_MARGIN = 72;
 
 export const IsInsideSheetContext = createContext(false);
@@ -130,7 +130,8 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={style} className="rounded-t-sheet bg-card" />;
 }
 
-// The sheet takes its height from the scroll content, so that includes the header and the footer's room.
+// The sheet is sized by its scroll content, which must therefore include the header and
+// `footerHeight`.
 function SheetContent({ title, onClose, footer, children }: SheetContentProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

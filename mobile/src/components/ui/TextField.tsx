@@ -23,7 +23,7 @@ export interface TextFieldProps extends FieldProps, Omit<InputProps, "style"> {
   prefix?: string;
   /** An IconButton after the value. */
   trailing?: ReactNode;
-  /** Shows a counter that counts as the server does. Unlike `maxLength`, it cuts no pasted text. */
+  /** Shows a counter of code points. Unlike `maxLength`, it does not truncate pasted text. */
   characterLimit?: number;
   /** Makes the return key "next", which calls this and keeps the keyboard open. */
   onNext?: () => void;

@@ -12,7 +12,7 @@ export type RescheduleActionType = (typeof RESCHEDULE_ACTION_TYPES)[number];
 
 export interface BookingAction {
   type: "accept" | "decline" | "cancel" | RescheduleActionType;
-  /** A snapshot, so that a refetch cannot change the refund that the user is about to confirm. */
+  /** A snapshot, so that a refetch cannot change the refund while its dialog is open. */
   group: BookingGroup;
   /** Blocks the periods that an owner's decline or cancellation releases. */
   blockSlots?: boolean;

@@ -29,7 +29,7 @@ export function groupBookings(bookings: readonly Booking[]): BookingGroup[] {
   return [...groupById.values()];
 }
 
-/** Reschedule requests come last, and each is answered by itself. */
+/** Reschedule requests come last, each in its own group. */
 export function groupRequests(bookings: readonly Booking[]): BookingGroup[] {
   return [
     ...groupBookings(bookings.filter((booking) => !booking.rescheduleRequest)),

@@ -15,7 +15,7 @@ export function buildDirectionsUrl(address: Address, locality: Locality): string
     : `geo:${point}?q=${point}(${label})`;
 }
 
-/** For a message, whose reader can have either platform and no map app. */
+/** An HTTPS URL for sharing, which opens on either platform and without a map app. */
 export function buildMapUrl({ lat, lng }: Address): string {
   return `https://www.google.com/maps/search/?api=1&query=${lat}%2C${lng}`;
 }

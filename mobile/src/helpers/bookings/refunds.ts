@@ -7,7 +7,7 @@ export function getRefundTextKey({ cause, status }: RefundItem): RefundTextKey {
   return cause === "chargeback" && !isOwed ? `chargeback_${status}` : status;
 }
 
-/** The one refund that a list names: the first unsettled one, or else the sum of the settled ones. */
+/** The refund that a list item shows: the first unsettled one, or else the sum of the settled ones. */
 export function summarizeRefunds({ refunds, refundCents }: Booking): RefundItem | undefined {
   const currentRefunds = refunds.filter(({ status }) => status !== "reversed");
   const unsettledRefund = currentRefunds.find(({ status }) => status !== "succeeded");
@@ -17,7 +17,7 @@ export function summarizeRefunds({ refunds, refundCents }: Booking): RefundItem 
   return { cause: cause ?? "chargeback", status: "succeeded", amountCents: refundCents };
 }
 
-/** The owner's share moves at payment, but it is reversed unless the request is accepted. */
+/** The owner's share is transferred at payment, and reversed unless the request is accepted. */
 export function getPayoutTextKey({
   status,
   payoutStatus,

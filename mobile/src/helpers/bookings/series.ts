@@ -29,7 +29,7 @@ export function groupRemainingDates(
   return group;
 }
 
-/** False for an owner's unanswered dates alone, which "Decline all" covers. */
+/** False if `group` has only an owner's unanswered requests, which use "Decline all" instead. */
 export function canCancelTogether(group: BookingGroup): boolean {
   return hasSeveralDates(group) && group.bookings.some(canCancel);
 }

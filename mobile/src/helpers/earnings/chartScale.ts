@@ -6,7 +6,7 @@ interface ChartScale {
   negativeSectionCount: number;
 }
 
-/** Equal steps on both sides of zero that cover every value, with at least one above it. */
+/** Returns equal steps that cover all `values`, with at least one positive section. */
 export function getChartScale(values: number[]): ChartScale {
   const maxValue = Math.max(0, ...values);
   const maxLoss = Math.abs(Math.min(0, ...values));

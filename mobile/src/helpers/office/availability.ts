@@ -25,7 +25,7 @@ export function isSlotAvailable(availability: Availability, { date, period }: Sl
   return getAvailablePeriods(availability, date).includes(period);
 }
 
-/** A selection belongs to one search, so another search for the office starts from its own dates. */
+/** Includes the filter, so that a search with other dates does not reuse the office's selection. */
 export function getSelectionKey(
   officeId: string,
   { date, endDate, period, previousDate }: SlotFilter,

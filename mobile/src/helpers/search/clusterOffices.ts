@@ -4,7 +4,7 @@ import type { OfficeCard } from "@meumocho/contracts";
 const MARKER_WIDTH = 0.22;
 const MARKER_HEIGHT = 0.09;
 
-/** Its marker is at the point of its first office. */
+/** A cluster's marker has the coordinates of its first office. */
 export type OfficeCluster = [OfficeCard, ...OfficeCard[]];
 
 /** Groups the offices whose markers would cover each other on a map `lngDelta` degrees wide. */

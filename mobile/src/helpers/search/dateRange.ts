@@ -4,7 +4,7 @@ import dayjs from "dayjs";
 const BRASILIA_UTC_OFFSET_HOURS = -3;
 const ACRE_UTC_OFFSET_HOURS = -5;
 
-/** Of each state's westernmost time zone, where that is not Brasília's. */
+/** The offset of each state's westernmost time zone, if it differs from Brasília's. */
 const UTC_OFFSET_HOURS: Partial<Record<Uf, number>> = {
   AC: -5,
   AM: -5,
@@ -35,7 +35,7 @@ export function trimDateRange(range: DateRange | null, firstDate: string): DateR
   return range.date < firstDate ? { ...range, date: firstDate } : range;
 }
 
-/** A later date extends a single date to a range. Any other press starts again. */
+/** A later `pressedDate` extends a single date to a range. Any other replaces `range`. */
 export function selectDate(range: DateRange | null, pressedDate: string): DateRange {
   const isExtension = range !== null && range.date === range.endDate && pressedDate > range.date;
   return { date: isExtension ? range.date : pressedDate, endDate: pressedDate };

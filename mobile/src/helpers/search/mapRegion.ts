@@ -8,7 +8,7 @@ export const BRAZIL_REGION: MapRegion = { lat: -14.2, lng: -53.2, latDelta: 42, 
 const MIN_SPAN_DEGREES = 0.03;
 /** Leaves room for the markers at the edges. */
 const MARGIN_FACTOR = 1.5;
-/** Sorted by distance, a page can end in another state. The map opens on its beginning. */
+/** The initial region omits offices whose distance exceeds the first office's by more than this. */
 const NEARBY_RADIUS_METERS = 15_000;
 
 export function convertBoundsToRegion({ north, south, east, west }: MapBounds): MapRegion {
@@ -41,7 +41,7 @@ export function fitRegion(offices: OfficeCard[]): MapRegion | null {
   return { lat, lng, latDelta: span, lngDelta: span };
 }
 
-/** A map that is zoomed far out reports degrees that the API refuses. */
+/** A zoomed-out map can report coordinates outside the range that the API accepts. */
 export function clampBounds({ north, south, east, west }: MapBounds): MapBounds {
   return {
     north: Math.min(north, 90),

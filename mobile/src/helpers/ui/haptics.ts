@@ -4,7 +4,7 @@ export function playSelectionHaptic(): void {
   void selectionAsync();
 }
 
-/** For a commit that succeeded, such as a payment or a publication. */
+/** For a successful write, such as a payment or a publication. */
 export function playSuccessHaptic(): void {
   void notificationAsync(NotificationFeedbackType.Success);
 }

@@ -23,7 +23,7 @@ const personalDataSchema = z
 export function usePersonalDataForm(
   onSaved: (hasNewEmail: boolean) => void,
 ): FormOf<typeof personalDataSchema> {
-  // The user whose values the form opened with. A later read must not count as an edit.
+  // A snapshot from mount, so that a refetch of the user does not count as an edit.
   const [user] = useState(useCurrentUser());
   const updateUser = useUpdateUser();
 

@@ -8,8 +8,8 @@ type RunWithRecovery = <Result>(
 ) => Promise<Result>;
 
 /**
- * A sign-up or a password reset whose response was lost is refused when it is repeated. Once that
- * is possible, a refusal of `sendRequest` runs `signIn` with the credential that it has created.
+ * The server refuses a repeated sign-up or password reset. If an earlier attempt had an unknown
+ * outcome, a refusal of `sendRequest` calls `signIn` with the credential that it may have created.
  */
 export function useLostSessionRecovery(): RunWithRecovery {
   const mayHaveSucceededRef = useRef(false);

@@ -37,7 +37,7 @@ export function useRescheduleForm(booking: Booking, options: RescheduleOptions):
   const params = { id: booking.id };
   const bookedSlots = booking.slots.map(({ date, period }) => ({ date, period }));
   const [date, setDate] = useState(() => getInitialDate(options, { date: bookedSlots[0]?.date }));
-  // A booking of several dates usually keeps most of them.
+  // A booking of several dates starts with its slots selected, because usually only one changes.
   const [selectedSlots, setSelectedSlots] = useState(hasOneDate(bookedSlots) ? [] : bookedSlots);
   const slots = selectedSlots.filter(
     (slot) => isSlotAvailable(options, slot) || includesSlot(bookedSlots, slot),
@@ -69,7 +69,7 @@ export function useRescheduleForm(booking: Booking, options: RescheduleOptions):
     date,
     changeDate(newDate) {
       setDate(newDate);
-      // A selection that the dentist has left incomplete continues on the new date.
+      // A partial selection is kept, so that the dentist can complete it on `newDate`.
       const isPartial = slots.length > 0 && slots.length < bookedSlots.length;
       if (hasOneDate(bookedSlots) && !isPartial) {
         selectSlots(proposeSlots(bookedSlots, options, newDate));

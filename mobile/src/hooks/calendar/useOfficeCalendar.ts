@@ -11,7 +11,7 @@ export type CalendarPosition = Pick<OfficeCalendar, "month" | "today">;
 
 interface OfficeCalendarState {
   query: UseQueryResult<OfficeCalendar>;
-  /** Undefined until the server has said which date is the office's today. */
+  /** Undefined until a response has supplied `today` in the office's time zone. */
   position: CalendarPosition | undefined;
   selectMonth(month: string): void;
 }

@@ -57,7 +57,7 @@ export function useCheckout(request: QuoteRequest): Checkout {
   }
 
   function selectMethod(newMethod: PaymentMethod): void {
-    // A rejection applies to the method that was tried.
+    // `rejectionReason` applies only to the `method` of the rejected attempt.
     if (rejectionReason && newMethod !== method) creation.reset();
     setMethod(newMethod);
   }

@@ -5,8 +5,8 @@ import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/providers/ApiContext";
 
 /**
- * Read once for each visit, and never in the background: the total would change unnoticed, and
- * after a lost response the dentist's own hold would make the slots look taken.
+ * Fetched once per mount. A background refetch could change the total unnoticed or, after a lost
+ * checkout response, report the dentist's own hold as unavailable slots.
  */
 export function useQuote(request: QuoteRequest): UseQueryResult<Quote> {
   const api = useApi();

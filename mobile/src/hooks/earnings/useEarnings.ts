@@ -11,7 +11,7 @@ type MonthPosition = Pick<Earnings, "month" | "currentMonth">;
 
 interface MonthEarnings {
   query: PagedQuery<Earnings>;
-  /** Undefined until the server has said which month is the current one. */
+  /** Undefined until a response has supplied the current month. */
   position: MonthPosition | undefined;
   summary: Earnings | undefined;
   rows: EarningsRow[] | undefined;

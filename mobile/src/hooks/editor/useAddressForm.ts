@@ -80,7 +80,7 @@ export function useAddressForm(props: StepProps): AddressForm {
       const isSameStreet = (["street", "neighbourhood", "city"] as const).every(
         (field) => address[field] === values[field],
       );
-      // A suggestion locates only the street, so a pin already placed on that street is better.
+      // A suggestion's point is the street's, so an existing `pin` on that street is more precise.
       if (isSameStreet) changeValues({ ...suggestedValues, pin: values.pin ?? { lat, lng } });
       else changeLocation({ ...suggestedValues, pin: { lat, lng } });
       setIsCepTyped(false);

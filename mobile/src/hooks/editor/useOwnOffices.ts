@@ -17,7 +17,7 @@ export function useOwnOffices(): PagedQuery<OwnOffice> {
   });
   const { refetch } = query;
 
-  // A tab stays mounted, and the provider or the operator can hide an office meanwhile.
+  // Refetches on focus: the tab stays mounted while a restriction or a suspension hides an office.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   return query;

@@ -28,7 +28,7 @@ export function useFavouriteToggle(officeId: string): UseMutationResult<void, Er
   const request = { params: { id: officeId } };
 
   return useMutation({
-    // Quick taps reach the server in order.
+    // Serialises the requests, so that quick toggles reach the server in order.
     scope: { id: `favourite:${officeId}` },
     mutationFn: (isFavourite) =>
       isFavourite ? api.addFavourite(request) : api.removeFavourite(request),

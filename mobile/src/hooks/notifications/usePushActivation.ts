@@ -29,7 +29,7 @@ function useExpectsNotifications(isEnabled: boolean): boolean {
   return isEnabled && (hasPaidBooking || hasPublishedOffice);
 }
 
-/** Delays the system prompt until push is of use. */
+/** Delays the system's permission prompt until `useExpectsNotifications` is true. */
 export function usePushActivation(): void {
   const { isPushEnabled } = useCurrentUser();
   const isActivated = useIsPushActivated();

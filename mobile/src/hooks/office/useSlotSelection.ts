@@ -21,7 +21,7 @@ export interface SlotSelection {
   clearSlots(): void;
 }
 
-/** Until the dentist changes it, the selection is the slot that they searched for. */
+/** Until the dentist changes it, the selection is the slot that the search filter names. */
 export function useSlotSelection(
   officeId: string,
   availability: Availability | undefined,

@@ -14,7 +14,7 @@ import { queryKeys } from "@/api/queryKeys";
 const RETURN_LINK_PREFIX = "meumocho://bookings/";
 const MUTATION_KEY = ["cardPage"];
 
-/** Opens a booking's `checkoutUrl`. The return proves nothing, so it reads the bookings again. */
+/** Opens a booking's `checkoutUrl`, then refetches the bookings: a return is no proof of payment. */
 export function useCardPage(): UseMutationResult<unknown, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({

@@ -18,7 +18,7 @@ export type PayoutSetupStatus = PayoutAccountStatus | "not_started";
 
 interface PayoutAccount {
   status: PayoutSetupStatus;
-  /** Has the server read the status from the provider. A failure sets `syncError`. */
+  /** Asks the server to read the status from the provider. A failure sets `syncError`. */
   syncAccount(): Promise<void>;
   isSyncing: boolean;
   syncError: Error | null;

@@ -6,7 +6,7 @@ import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
 import { useApi } from "@/providers/ApiContext";
 
 export const DEBOUNCE_DELAY_MS = 250;
-/** As many as fit above the keyboard. */
+/** The number of rows that fit above the keyboard. */
 export const SUGGESTION_COUNT = 5;
 
 /** Each text has its own query, so a late response to an earlier text is never shown. */

@@ -7,7 +7,7 @@ import { useApi } from "@/providers/ApiContext";
 
 import { DEBOUNCE_DELAY_MS, SUGGESTION_COUNT } from "./useCitySuggestions";
 
-/** The locations in `uf` come first. The best one of another state always has a row. */
+/** Lists the locations in `uf` first, and reserves a row for the best match of another state. */
 export function useLocationSuggestions(
   text: string,
   uf: Uf | null,

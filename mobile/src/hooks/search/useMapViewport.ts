@@ -16,7 +16,7 @@ const MARKER_OFFSET = 0.2;
 
 interface MapViewport {
   mapRef: RefObject<MapViewHandle | null>;
-  /** What the map shows. */
+  /** The visible region. */
   region: MapRegion;
   /** Null until the user moves the map away from the results. */
   movedBounds: MapBounds | null;

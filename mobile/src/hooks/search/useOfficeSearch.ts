@@ -21,7 +21,7 @@ import { useSearchCriteria, type SearchCriteria } from "./useSearchCriteria";
 export interface OfficeSearch extends SearchCriteria {
   query: PagedQuery<SearchPage>;
   offices: OfficeCard[];
-  /** Changes with the criteria. */
+  /** Identifies the search criteria. */
   searchKey: string;
   hasFilters: boolean;
   /** `filters.city`, if no municipality has that name. */

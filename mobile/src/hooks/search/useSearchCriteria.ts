@@ -24,7 +24,7 @@ export interface SearchCriteria {
   isUfFromCro: boolean;
 }
 
-/** The saved criteria as they apply now: without past dates, or a location that `area` replaces. */
+/** The saved criteria, without past dates, and without the location if `area` replaces it. */
 export function useSearchCriteria(): SearchCriteria {
   const { croUf } = useCurrentUser();
   const savedFilters = useSearchFiltersStore();

@@ -22,7 +22,7 @@ interface ValidatedFormOptions<Input, Output> {
   schema: z.ZodType<Output, Input>;
   /** Give every field a value: a server error for any other field becomes `submitError`. */
   defaultValues: NoInfer<DefaultValues<Input>>;
-  /** The server's values. When they change, the fields that the user has not edited follow. */
+  /** The server's values. A change updates the fields that the user has not edited. */
   values?: NoInfer<Input>;
   onSubmit(values: Output): unknown;
 }
@@ -91,7 +91,7 @@ export function useValidatedForm<Input extends FieldValues, Output>({
   async function submitValues(values: Output): Promise<void> {
     const typedValues = form.getValues();
     await onSubmit(values);
-    // A navigation from `onSubmit` is dispatched after the submission, and must find a clean form.
+    // A navigation from `onSubmit` is dispatched after the submission, so the form must not be dirty.
     form.reset(typedValues, { keepValues: true, keepDirtyValues: false });
   }
 

@@ -36,7 +36,7 @@ export async function anonymizeOffices(
   await transaction.deleteFrom("slotAlerts").where("officeId", "in", officeIds).execute();
 }
 
-/** Devices are deleted with their sessions. */
+/** Devices are deleted by cascade from `sessions`. */
 export async function deletePrivateRows(transaction: Transaction, userId: string): Promise<void> {
   const tables = [
     "sessions",
@@ -45,7 +45,7 @@ export async function deletePrivateRows(transaction: Transaction, userId: string
     "securityNotices",
     "favourites",
     "calendarFeeds",
-    // Before `notifications`, so that an alert that is being sent has committed its own.
+    // Precedes `notifications`: deleting waits for an alert in flight to commit its notification.
     "slotAlerts",
     "notifications",
   ] as const;

@@ -4,7 +4,7 @@ import { enqueueSecurityNotice } from "../securityNotices/securityNotices";
 import { replaceEmail } from "../users/emailChange";
 import { findUserByEmail, lockUserRow } from "../users/userRows";
 
-/** Moves an account whose mailbox is lost to `email`, and notifies both addresses. */
+/** Sets a new `email` for a user who has lost access to the old one, and notifies both addresses. */
 export async function recoverAccount(
   dependencies: TransactionDependencies,
   transaction: Transaction,
@@ -21,7 +21,7 @@ export async function recoverAccount(
     type: "account_recovered",
     email,
   });
-  // Whoever has the lost mailbox can read the codes that were sent to it.
+  // A third party may control the old mailbox, and so hold a code or a session.
   for (const table of ["sessions", "emailCodes"] as const) {
     await transaction.deleteFrom(table).where("userId", "=", userId).execute();
   }

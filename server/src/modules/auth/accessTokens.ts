@@ -1,6 +1,6 @@
 import { createSecretKey } from "node:crypto";
 
-// It is synchronous. Web Crypto would queue in the thread pool behind password hashes and photos.
+// jsonwebtoken is synchronous. Web Crypto would queue in the thread pool behind argon2 and sharp.
 import jwt from "jsonwebtoken";
 
 import type { Dependencies } from "../../dependencies";

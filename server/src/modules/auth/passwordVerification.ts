@@ -1,7 +1,7 @@
 import * as argon2 from "@node-rs/argon2";
 
 import type { Dependencies } from "../../dependencies";
-import { checkRateLimit, consumeRateLimit, type RateLimit } from "../rateLimits/counters";
+import { assertBelowRateLimit, consumeRateLimit, type RateLimit } from "../rateLimits/counters";
 import { findUserByEmail, type UserRow } from "../users/userRows";
 
 export interface PasswordAttempt {
@@ -26,7 +26,7 @@ async function verifyPassword(
   password: string,
 ): Promise<boolean> {
   if (passwordHash) return argon2.verify(passwordHash, password);
-  // The same work as a verification, so that timing does not reveal whether the account exists.
+  // Costs as much as a verification, so that timing does not reveal whether the account exists.
   await argon2.hash(password);
   return false;
 }
@@ -37,7 +37,7 @@ export async function verifyPasswordAttempt(
   { email, password, clientAddress }: PasswordAttempt,
 ): Promise<UserRow | null> {
   const limit = buildFailedLoginLimit(email, clientAddress);
-  await checkRateLimit(dependencies, limit);
+  await assertBelowRateLimit(dependencies, limit);
 
   const userRow = await findUserByEmail(dependencies.db, email);
   const isPasswordCorrect = await verifyPassword(userRow?.passwordHash, password);
@@ -46,6 +46,6 @@ export async function verifyPasswordAttempt(
     return null;
   }
   // Concurrent guesses all pass the first check. A correct one among them must get the same 429.
-  await checkRateLimit(dependencies, limit);
+  await assertBelowRateLimit(dependencies, limit);
   return userRow;
 }

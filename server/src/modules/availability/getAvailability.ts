@@ -15,7 +15,7 @@ import { DEFAULT_TIME_ZONE, getBookingWindow } from "./bookingWindow";
 import { listOccupiedDates } from "./occupiedDates";
 import { listOwnBookings } from "./ownBookings";
 
-/** The dentist's calendar. The owner previews it as if the office were published. */
+/** The availability that a dentist sees. For the owner, it is computed as if published. */
 export async function getAvailability(
   { clock, db }: Dependencies,
   viewerId: string,

@@ -92,7 +92,7 @@ export async function confirmRescheduleHolds(
     .execute();
 }
 
-/** Makes `releaseSlots` block the booked periods of `bookingIds`, so they are never back on sale. */
+/** Sets `isBlockedOnRelease`, so that `releaseSlots` turns the booked periods into blocks. */
 export async function blockSlotsOnRelease(
   transaction: Transaction,
   bookingIds: string[],

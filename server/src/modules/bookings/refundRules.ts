@@ -20,7 +20,7 @@ export function getBookingRefundDeadline(booking: BookingRow): Date {
   return booking.fixedRefundDeadlineAt ?? getRefundDeadline(booking.startsAt);
 }
 
-/** The booking's deadline if it had passed at `rescheduleRequestedAt`: no new date reopens it. */
+/** Returns the refund deadline if it had passed at `rescheduleRequestedAt`. New slots keep it. */
 export function getFixedRefundDeadline(booking: ReschedulingBookingRow): Date | null {
   const deadline = getBookingRefundDeadline(booking);
   return booking.rescheduleRequestedAt >= deadline ? deadline : null;

@@ -50,7 +50,7 @@ export function planRenewalSlots(
   for (const { date: startDate, period } of lastSlots) {
     for (let date = startDate; date <= lastDate; date = addDays(date, intervalDays)) {
       if (date < firstDate || slots.some((slot) => slot.date >= date)) continue;
-      // A hand-picked series can have a morning and a full day on the same weekday.
+      // A manually selected series can have a morning and a full day on the same weekday.
       if (renewalSlots.some((slot) => areSlotsOverlapping(slot, { date, period }))) continue;
       renewalSlots.push({ date, period });
     }

@@ -1,4 +1,4 @@
-// What the suspension of an office or of a user does to bookings.
+// Updates the bookings of a suspended office or user.
 import { ACTIVE_BOOKING_STATUSES, type NotificationType } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";

@@ -20,7 +20,7 @@ export interface Transition {
   reminders?: ReminderType[];
 }
 
-/** The whole life of a booking. `applyTransition` is the only code that writes a status. */
+/** Every allowed status transition. Only `applyTransition` changes a booking's status. */
 const TRANSITIONS: Transition[] = [
   {
     from: "pending_payment",

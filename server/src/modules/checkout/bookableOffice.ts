@@ -39,7 +39,7 @@ export interface BookableOffice {
   ownerId: string;
   payoutAccountId: string;
   prices: { period: Period; priceCents: number }[];
-  /** What a booking keeps of the office. */
+  /** The office's values that are copied into the booking. */
   snapshot: Pick<BookingRow, (typeof COPIED_COLUMNS)[number] | "officeTitle">;
 }
 

@@ -4,7 +4,7 @@ import type { Transaction } from "../../db/database";
 import { ProblemError } from "../../http/problem";
 import { addMilliseconds, DAY_MS, SECOND_MS } from "../../time/durations";
 
-// A hold costs nothing, so these limits bound how long one account can keep slots unavailable.
+// A hold is unpaid, so these limits bound how long one account can keep slots unavailable.
 
 const MAX_ABANDONED_CHECKOUTS_PER_DAY = 10;
 

@@ -117,7 +117,7 @@ export function getMovementDates({
 }: MovementRecord): Pick<EarningsRow, "date" | "bookingDate"> {
   return {
     date: toLocalDate(movedAt, BRASILIA_TIME_ZONE),
-    // A statement is history, so a reschedule does not change it.
+    // Uses `originalSlots`, so that a reschedule does not change a past statement.
     bookingDate: originalSlots?.[0]?.date ?? toLocalDate(startsAt, timeZone),
   };
 }

@@ -1,4 +1,4 @@
-// Suggestions come from the street table alone. The addresses of offices are private.
+// Suggestions come only from the street table, because office addresses are private.
 import { parseCep, type AddressQuery, type AddressSuggestion } from "@meumocho/contracts";
 
 import type { Database } from "../../db/database";

@@ -19,8 +19,8 @@ async function findCityCodesWithOffices(
 ): Promise<Set<number>> {
   const rows = await db
     .selectFrom(sql<{ code: number }>`unnest(${cityCodes}::integer[])`.as("code"))
-    // One probe a city. The order selects the B-tree on city_code: the GiST index, which has that
-    // column too, is 100 times slower.
+    // One index probe per city. `order by` selects the B-tree on city_code: the GiST index, which
+    // has that column too, is 100 times slower.
     .crossJoinLateral(
       sql`(
         select from offices where city_code = code and status = 'published'

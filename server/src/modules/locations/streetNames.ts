@@ -61,7 +61,7 @@ export function expandStreetType(word: string): string {
   return STREET_TYPES.get(word) ?? word;
 }
 
-/** A lone word is never the type: "al" may be the start of Alvorada. */
+/** A single word is never parsed as `streetType`: "al" may be a prefix of Alvorada. */
 export function parseStreetName(text: string): StreetName {
   // "BR040" and "BR-40" have the same words.
   const words = splitNameWords(toSearchText(text).replace(/(?<=[a-z])(?=\d)/g, " ")).map((word) =>

@@ -65,8 +65,8 @@ export function findStreetsByCep(db: Database, cep: string, limit: number): Prom
 }
 
 /**
- * Returns the exact name, then prominent matches, then the rest. PostgreSQL skips the later branches
- * once it has `limit` rows. The type only ranks partial matches, because people confuse Rua and Avenida.
+ * Returns exact matches, then prominent ones, then the rest. PostgreSQL skips the later branches
+ * once it has `limit` rows. `streetType` only ranks partial matches, because it is often mistyped.
  */
 export async function findStreetsByName(
   db: Database,

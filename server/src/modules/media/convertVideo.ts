@@ -38,7 +38,7 @@ async function runRemuxProcess(request: RemuxRequest): Promise<RemuxResult> {
   }
 }
 
-function createRefusalError(code: VideoRefusalCode): ProblemError {
+function createVideoError(code: VideoRefusalCode): ProblemError {
   return code === "video_too_long"
     ? createFileLimitError(code, MAX_VIDEO_SECONDS, "seconds")
     : createValidationError([{ field: "file", code }]);
@@ -52,7 +52,7 @@ export async function convertVideo(sourcePath: string): Promise<ConvertedFile> {
     outputPath,
     maxDurationSec: MAX_VIDEO_SECONDS,
   });
-  if ("refusalCode" in result) throw createRefusalError(result.refusalCode);
+  if ("refusalCode" in result) throw createVideoError(result.refusalCode);
   return {
     attributes: { kind: "video", thumbhash: null, ...result },
     outputs: [{ variant: "video", path: outputPath }],

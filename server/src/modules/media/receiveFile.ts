@@ -10,7 +10,7 @@ import { isSystemError } from "./systemError";
 
 const MULTIPART_LIMITS = { fileSize: MAX_VIDEO_BYTES, files: 1, fields: 10, fieldSize: 1024 };
 
-/** The largest file, plus room for the multipart framing. */
+/** The largest file, plus a margin for the multipart framing. */
 const MAX_BODY_BYTES = MAX_VIDEO_BYTES + 64 * 1024;
 
 function createFileSizeError(): ProblemError {

@@ -3,7 +3,7 @@ import { MEGABYTE } from "@meumocho/contracts";
 import type { Database } from "../../db/database";
 import { ProblemError } from "../../http/problem";
 
-/** Anyone can create accounts, whereas a verified payout account belongs to an identified person. */
+/** Lower without a verified payout account, because one person can create many such accounts. */
 const UNVERIFIED_QUOTA_MB = 500;
 const VERIFIED_QUOTA_MB = 10_240;
 

@@ -4,16 +4,16 @@ import { getVisibleOffice } from "../reviews/visibleOffice";
 
 export interface ContentReference {
   kind: "office" | "review" | "reply";
-  /** A reply has the id of its review. */
+  /** For a reply, the id of its review. */
   id: string;
 }
 
 interface Content {
   authorId: string;
   officeId: string;
-  /** Only a review and a reply have it. */
+  /** Set when `kind` is "review" or "reply". */
   reviewId?: string;
-  /** Only an office has it. */
+  /** Set when `kind` is "office". */
   officeTitle?: string;
 }
 

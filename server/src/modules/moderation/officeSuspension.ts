@@ -39,7 +39,7 @@ function notifyOwner(
   });
 }
 
-/** Repeating it notifies nobody twice. */
+/** Idempotent: a repeated call sends no notification. */
 export async function suspendOffice(
   dependencies: TransactionDependencies,
   transaction: Transaction,

@@ -72,7 +72,7 @@ export async function dismissReport(
   if (reportCount === 0) throw new Error(`Report ${reportId} is already resolved`);
 }
 
-/** Resolves the dentist's report of `booking`. A refund does not answer the owner's. */
+/** Resolves the dentist's report of `booking` as refunded. The owner's report stays open. */
 export async function resolveRefundedReport(
   dependencies: TransactionDependencies,
   transaction: Transaction,

@@ -87,7 +87,7 @@ export async function listUserBlocks(
   const blocks = rows.map((row) => ({
     id: row.id,
     officeTitle: row.officeTitle,
-    // An office does not show its owner's name.
+    // Null for a block made from an office, because the owner's name is not public.
     authorName: row.officeTitle === null && row.bookingId === null ? formatAuthorName(row) : null,
     dentistName: row.bookingId === null ? null : row.fullName,
     createdAt: row.createdAt.toISOString(),

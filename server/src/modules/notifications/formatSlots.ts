@@ -3,7 +3,7 @@ import type { Slot } from "@meumocho/contracts";
 import { groupBy } from "../locations/groupBy";
 import type { Templates } from "./templates/types";
 
-/** Keeps the end of a push message, which has the amount or the deadline, on a lock screen. */
+/** Keeps a push message short enough for a lock screen to show its amount or deadline. */
 const MAX_NAMED_DATES = 6;
 
 /** `8 and 15 March and 5 April`: each month is named once. */

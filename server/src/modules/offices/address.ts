@@ -31,7 +31,7 @@ function applyCityChanges(current: CityColumns, changes: OfficeChanges): CityCol
   const { city: cityText = current.city, uf = current.uf } = changes;
   if (cityText === null) return { ...EMPTY_CITY, uf };
 
-  // The stored UF chooses between cities of the same name, but does not rule out another state's.
+  // The stored `uf` selects among cities of the same name, and is ignored if it has no such city.
   const isInStoredUf = findCitiesByName(cityText, current.uf).length > 0;
   const city = resolveCity(cityText, changes.uf ?? (isInStoredUf ? current.uf : null));
   return { cityCode: city.ibgeCode, city: city.name, uf: city.uf, timeZone: city.timeZone };

@@ -6,7 +6,7 @@ import { addMilliseconds, MINUTE_MS } from "../../time/durations";
 
 export const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
 
-/** What a challenge is for and, if the caller is signed in, whose it is. */
+/** A challenge's `purpose` and, for a signed-in caller, the `authSubject` that it is bound to. */
 export interface Ceremony {
   purpose: "sign_up" | "login" | "registration" | "reauthentication";
   authSubject?: string;
@@ -14,7 +14,7 @@ export interface Ceremony {
 
 interface Challenge {
   challenge: Uint8Array<ArrayBuffer>;
-  /** The caller's, or a new one for an anonymous caller. A sign-up gives it to the new user. */
+  /** The caller's subject, or a new one for an anonymous caller, which a sign-up then stores. */
   authSubject: string;
 }
 

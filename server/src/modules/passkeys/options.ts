@@ -4,11 +4,11 @@ import { generateAuthenticationOptions, generateRegistrationOptions } from "@sim
 import type { Dependencies } from "../../dependencies";
 import { createEmailTakenError, findUserByEmail } from "../users/userRows";
 import { CHALLENGE_LIFETIME_MS, createChallenge, type Ceremony } from "./challenges";
-import { checkPasskeyLimit, findCredentialIds, type CredentialId } from "./passkeyRows";
+import { assertBelowPasskeyLimit, findCredentialIds, type CredentialId } from "./passkeyRows";
 import { SUPPORTED_ALGORITHM_IDS } from "./relyingParty";
 
-// Refusals that can be known in advance are made here, before the phone stores a passkey that the
-// server would then not accept.
+// The preconditions of a registration are checked with its options, so that the phone does not
+// store a passkey that the server then refuses.
 
 async function buildCreationOptions(
   dependencies: Dependencies,
@@ -62,7 +62,7 @@ export async function createRegistrationOptions(
   user: User,
 ): Promise<WebAuthnJson> {
   const credentialIds = await findCredentialIds(dependencies.db, user.id);
-  checkPasskeyLimit(credentialIds);
+  assertBelowPasskeyLimit(credentialIds);
   const ceremony = { purpose: "registration", authSubject: user.authSubject } as const;
   return buildCreationOptions(dependencies, ceremony, user, credentialIds);
 }

@@ -5,7 +5,7 @@ import { createNotFoundError, ProblemError } from "../../http/problem";
 import type { CurrentUser } from "../../http/route";
 import { lockCurrentUser } from "../users/lockCurrentUser";
 import { updateUserRow } from "../users/userRows";
-import { checkPasskeyLimit, findCredentialIds, insertPasskey } from "./passkeyRows";
+import { assertBelowPasskeyLimit, findCredentialIds, insertPasskey } from "./passkeyRows";
 import { verifyRegistration } from "./verification";
 
 export async function addPasskey(
@@ -17,7 +17,7 @@ export async function addPasskey(
   const registration = await verifyRegistration(dependencies, ceremony, credential);
   return dependencies.db.transaction().execute(async (transaction) => {
     await lockCurrentUser(transaction, user);
-    checkPasskeyLimit(await findCredentialIds(transaction, user.id));
+    assertBelowPasskeyLimit(await findCredentialIds(transaction, user.id));
     await updateUserRow(transaction, user.id, { hasPasskey: true });
     return insertPasskey(transaction, registration.credential, {
       userId: user.id,

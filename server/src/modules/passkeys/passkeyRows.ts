@@ -30,7 +30,7 @@ export function findCredentialIds(db: Database, userId: string): Promise<Credent
 }
 
 /** Throws if a user with `credentialIds` may not add another passkey. */
-export function checkPasskeyLimit(credentialIds: CredentialId[]): void {
+export function assertBelowPasskeyLimit(credentialIds: CredentialId[]): void {
   if (credentialIds.length >= MAX_PASSKEYS) {
     throw new ProblemError(
       "too_many_passkeys",

@@ -12,7 +12,7 @@ const hasUnsettledRefund = builder.exists(
     .where("refunds.status", "in", ["owed", "manual_action_required", "pending"]),
 );
 
-/** Keeps the e-mail address of a dentist who is being deleted where the operator may need it. */
+/** Copies a deleted dentist's `email` to each payment with an unsettled refund, for the operator. */
 export async function saveRefundContact(
   transaction: Transaction,
   dentist: { id: string; email: string },

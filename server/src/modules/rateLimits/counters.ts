@@ -55,7 +55,10 @@ export async function consumeRateLimit(
 }
 
 /** Throws a 429 if no hit is left, and counts none. */
-export async function checkRateLimit(dependencies: Dependencies, limit: RateLimit): Promise<void> {
+export async function assertBelowRateLimit(
+  dependencies: Dependencies,
+  limit: RateLimit,
+): Promise<void> {
   const now = dependencies.clock.now();
   const counter = await dependencies.db
     .selectFrom("rateLimitCounters")

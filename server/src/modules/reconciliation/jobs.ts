@@ -29,7 +29,7 @@ const hasUnsettledRefund = builder.exists(
 
 async function expireHold(dependencies: Dependencies, paymentId: string): Promise<void> {
   try {
-    // A payment that succeeded just before `expiresAt` makes its bookings requested here.
+    // If the payment succeeded just before `expiresAt`, this moves its bookings to "requested".
     await reconcilePayment(dependencies, paymentId);
   } catch (error) {
     // The provider may have answered "succeeded", so the next run must read the payment again.
@@ -45,7 +45,7 @@ async function expireHold(dependencies: Dependencies, paymentId: string): Promis
 
 export const holdExpiryJob: PollingJob = {
   name: "hold-expiry",
-  // If the provider hangs, each hold waits for its timeout, and the slots stay held meanwhile.
+  // High, because during a provider outage each hold waits for a timeout before it is released.
   concurrency: 50,
   findDueIds: ({ clock, db }) =>
     db

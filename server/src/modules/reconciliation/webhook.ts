@@ -25,8 +25,11 @@ async function verifyWebhook(
   }
 }
 
-/** An unpaid one is ignored: its webhook arrived before, or without, the `createPayment` response. */
-async function checkUnknownPayment(
+/**
+ * Reports a payment that has no row, unless it is unpaid: its webhook can arrive before, or
+ * without, the `createPayment` response.
+ */
+async function handleUnknownPayment(
   dependencies: Dependencies,
   paymentIntentId: string,
 ): Promise<void> {
@@ -54,7 +57,7 @@ export async function handleWebhook(
       .where("paymentIntentId", "=", paymentIntentId)
       .executeTakeFirst();
     if (payment) await reconcilePayment(dependencies, payment.id);
-    else await checkUnknownPayment(dependencies, paymentIntentId);
+    else await handleUnknownPayment(dependencies, paymentIntentId);
   }
   for (const payoutAccountId of payoutAccountIds) {
     await syncPayoutAccount(dependencies, payoutAccountId);

@@ -9,7 +9,7 @@ import type { RefundRow } from "./refundRows";
 export type RefundableBooking = Selectable<Bookings>;
 export type RefundAmount = Split & Pick<RefundRow, "bookingId" | "cause" | "status">;
 
-/** The provider does not have it, so it can be replaced. */
+/** True for a refund that does not exist at the provider, and whose row can therefore be replaced. */
 export function isOwed({ status }: RefundAmount): boolean {
   return status === "owed" || status === "manual_action_required";
 }
@@ -45,7 +45,7 @@ export function sumUnassignedCents(refunds: RefundAmount[]): number {
   return sumRefundCents(refunds.filter(isUnassigned));
 }
 
-/** The owner's and the platform's shares of `bookings`, less those of `refunds` that are theirs. */
+/** The owner's and the platform's shares of `bookings`, minus the `refunds` assigned to them. */
 export function getRemainingSplit(bookings: RefundableBooking[], refunds: RefundAmount[]): Split {
   const paidSplits = bookings.map(({ subtotalCents, feeCents }) => ({
     ownerCents: subtotalCents,

@@ -24,8 +24,8 @@ function getMissingCents(booking: RefundableBooking, refunds: RefundRow[]): numb
   return booking.grantedRefundCents - sumRefundCents(bookingRefunds);
 }
 
-/** Describes a debt that no new grant caused, by the earlier refund that left it unpaid. */
-function describeRemainingDebt(
+/** The fields of an owed refund that has no new grant, copied from the booking's earlier refund. */
+function getRemainingRefundFields(
   bookingRefunds: RefundRow[],
 ): Pick<NewRefund, "cause"> & Partial<NewRefund> {
   const ownRefunds = bookingRefunds.filter((refund) => !isExternal(refund));
@@ -65,7 +65,7 @@ function planOwedRefunds(
       createdAt: now,
       ...(grantCause
         ? { cause: grantCause }
-        : describeRemainingDebt(filterByBooking(refunds, booking))),
+        : getRemainingRefundFields(filterByBooking(refunds, booking))),
       ...takeSplit(missingCents, {
         preferred: getRemainingSplit([booking], keptRefunds),
         available: getRemainingSplit(bookings, [...keptRefunds, ...newRefunds]),

@@ -14,7 +14,7 @@ export async function listOfficeReviews(
   { cursor, limit }: PageQuery,
 ): Promise<Page<OfficeReview>> {
   const lastKey = decodeCursor(cursor, instantKeySchema);
-  // An owner who blocked a dentist from a booking still needs to read and answer their review.
+  // A block made from a booking hides no review, so that the owner can still reply to it.
   const blockedIds = db
     .selectFrom("userBlocks")
     .select("blockedId")
@@ -42,7 +42,7 @@ export async function listOfficeReviews(
     query = query.where(sql<boolean>`(reviews.created_at, reviews.id) < (${sql.join(lastKey)})`);
   }
   const rows = await query.execute();
-  // Only an empty page can be a 404.
+  // An office with reviews is visible, so only an empty page needs the check.
   if (rows.length === 0) await getVisibleOffice(db, viewerId, officeId);
 
   const reviews = rows.map((row) => ({

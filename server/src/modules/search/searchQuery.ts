@@ -129,7 +129,7 @@ function matchesOffice(search: Search): Condition {
   if (bookableRegion) {
     conditions.push(
       sql`offices.time_zone = any (${bookableRegion.timeZones})`,
-      // Implied by the time zone, but in the indexes, which then skip the other offices.
+      // Redundant with the time zone condition, but the indexes can filter on longitude.
       sql`offices.approximate_lng between ${bookableRegion.west} and ${bookableRegion.east}`,
     );
   }
@@ -144,7 +144,7 @@ function matchesPrice({ period, maxPriceCents = null }: Search): Condition {
   return sql`${hasPeriod} and ${isInLimit}`;
 }
 
-/** Implied by the outer query. With it, a low `maxPriceCents` finds the candidates by their prices. */
+/** Redundant with the outer query, but lets a low `maxPriceCents` select candidates by price index. */
 function hasPriceInLimit(search: Search): Condition {
   if (typeof search.maxPriceCents !== "number") return sql`true`;
   return sql`exists (

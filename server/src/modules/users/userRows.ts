@@ -60,7 +60,7 @@ export function createEmailTakenError(): ProblemError {
   });
 }
 
-/** Rethrows a constraint violation of the users table as the problem that it stands for. */
+/** Rethrows a constraint violation of the users table as the corresponding problem. */
 export function rethrowUserConstraintError(error: unknown): never {
   if (isConstraintViolation(error, "users_email_key")) throw createEmailTakenError();
   if (isConstraintViolation(error, "users_dentist_has_cro")) {

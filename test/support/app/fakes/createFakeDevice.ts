@@ -66,7 +66,7 @@ function createFakeLocation(state: LocationState): LocationService {
   };
 }
 
-/** The services of one phone, and the state through which a test controls and inspects them. */
+/** The fake services of one phone, with the controls and state that a test uses. */
 export function createFakeDevice(apiUrl: string, options: DeviceOptions) {
   const network = createFakeNetwork();
   const { fileServices, ...fileControls } = createFakeFiles(network.httpAdapter);

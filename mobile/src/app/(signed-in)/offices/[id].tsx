@@ -15,7 +15,7 @@ const slotFilterSchema = z
 export default function OfficeRoute(): ReactNode {
   const params = useLocalSearchParams<"/offices/[id]">();
   const slotFilter = slotFilterSchema.parse(params);
-  // A link to the open route changes only its parameters, and the calendar must start again.
+  // A link to the open route changes only its parameters, so `key` remounts the screen.
   const key = getSelectionKey(params.id, slotFilter);
   return <OfficeScreen key={key} officeId={params.id} slotFilter={slotFilter} />;
 }

@@ -13,7 +13,7 @@ import { ActionFeedback } from "../ActionFeedback";
 import { BookingActionBar } from "./BookingActionBar";
 import { BookingSections } from "./BookingSections";
 
-/** Room under the caret for the rest of the review field, its counter and the submit button. */
+/** The height below the caret for the rest of the review field, its counter and the submit button. */
 const CARET_MARGIN = 190;
 
 export function BookingDetailScreen({ bookingId }: { bookingId: string }): ReactNode {
@@ -31,7 +31,7 @@ export function BookingDetailScreen({ bookingId }: { bookingId: string }): React
         {(booking) => (
           <>
             <KeyboardAwareScrollView
-              // A new status returns to the top, where it is explained.
+              // A change of `status` resets the scroll position, so that StatusCard is visible.
               key={booking.status}
               bottomOffset={CARET_MARGIN}
               contentContainerStyle={contentStyle}

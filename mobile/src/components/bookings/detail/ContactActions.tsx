@@ -12,7 +12,7 @@ import { formatFullAddress, type Address } from "@/helpers/office/address";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
-/** Hands the address or the other party's phone to another app. None of it needs our server. */
+/** Opens the address or the other party's phone number in another app. Makes no API request. */
 export function ContactActions({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatDate } = useFormatter();
@@ -28,7 +28,7 @@ export function ContactActions({ booking }: { booking: Booking }): ReactNode {
     launchApp(() => openURL(url));
   }
 
-  // For a patient, who must not get the arrival instructions: they can hold a door code.
+  // The message is for a patient, so it omits `arrivalInstructions`, which can hold a door code.
   function shareAddress(sharedAddress: Address): void {
     const message = t("contact.shareMessage", {
       date: nextSlot && formatDate(nextSlot.date),

@@ -16,7 +16,7 @@ export function SeriesLink({ booking }: { booking: Booking }): ReactNode {
   const { series } = booking;
   if (series === null || series.bookingCount === 1) return null;
 
-  // Checkout ends on the first date's screen, whose amounts are not what the dentist has just paid.
+  // Checkout opens the first booking of a series, so this names the whole payment's `totalCents`.
   const requestDescription = canAnswer(booking)
     ? t("series.answerAll")
     : t("series.paid", { amount: formatMoney(series.totalCents), dateCount: series.bookingCount });

@@ -11,7 +11,7 @@ import { AddressFields } from "./AddressFields";
 import { LockedAddress } from "./LockedAddress";
 import { PinConfirmation } from "./PinConfirmation";
 
-/** The text is saved together with its pin, because a published office cannot be without one. */
+/** Saves the address and the pin in one request, because a published office requires a pin. */
 export function AddressStep(props: StepProps): ReactNode {
   const { t } = useTranslation("editor");
   const { office, isWizard } = props;

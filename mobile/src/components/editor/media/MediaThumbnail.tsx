@@ -6,7 +6,7 @@ import { IconCircle, RemoteImage } from "@/components/ui";
 const THUMBNAIL_CLASSES = "aspect-[4/3] w-full rounded-card";
 
 interface MediaThumbnailProps {
-  /** Null for a video without a still image. */
+  /** Null for a video without a thumbnail. */
   imageUrl: string | null;
   thumbhash?: string | null;
 }

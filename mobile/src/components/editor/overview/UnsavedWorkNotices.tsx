@@ -7,7 +7,7 @@ import type { EditorStep } from "@/helpers/editor/steps";
 import { useUnsavedSteps } from "@/stores/unsavedEditsStore";
 import { useUploadCounts } from "@/stores/uploadsStore";
 
-/** Leads to the edits and the files that exist only on this phone. */
+/** Links to each step with unsaved edits or failed uploads. */
 export function UnsavedWorkNotices({ officeId }: { officeId: string }): ReactNode {
   const { t } = useTranslation("editor");
   const unsavedSteps = useUnsavedSteps(officeId);

@@ -15,7 +15,7 @@ interface StepFormProps<Input extends FieldValues, Output> {
   form: PersistedForm<Input, Output>;
   /** Replaces the footer's default action, which submits `form`. */
   action?: { label: string; onPress(): unknown };
-  /** A consequence of saving the current values, shown above the action. */
+  /** A warning about the current values, shown above the action. */
   warning?: string;
   children: ReactNode;
 }

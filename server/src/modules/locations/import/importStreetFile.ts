@@ -10,7 +10,7 @@ import { listStagedSegments, stageAddresses, type Segment } from "./staging";
 type ProgressListener = (message: string) => void;
 
 const PROGRESS_INTERVAL_ROWS = 250_000;
-// A type alone, or a phrase that stands for a missing name.
+// Matches a street type without a name, or a placeholder such as "SEM NOME".
 const UNNAMED_STREET = /^\S*$|\bSEM (?:DENOMINACAO|NOME|IDENTIFICACAO)\b/i;
 
 async function* trackProgress(

@@ -35,7 +35,7 @@ function restoreAccents(word: string): string {
 /** `PRACA SAO JOAO XXIII` is `Praça São João XXIII`. */
 export function toProperCase(name: string): string {
   const accentedName = capitalize(name.toLowerCase().replace(/\p{L}+/gu, restoreAccents))
-    // Marco and Se are words too, so these two depend on the preceding word.
+    // "Marco" and "Se" are also valid without accents, so these depend on the preceding word.
     .replace(/ de Marco$/, " de Março")
     .replace(/(?<=^| da )Se$/i, "Sé");
   return UPPER_CASE_PATTERNS.reduce(

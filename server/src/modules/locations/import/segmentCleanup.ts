@@ -5,9 +5,9 @@ import type { Segment } from "./staging";
 
 /** A CEP on this share of a municipality's segments is the single CEP of a small town. */
 const TOWN_WIDE_CEP_SHARE = 0.25;
-/** Streets that truly share a CEP lie within this distance of each other. */
+/** A CEP whose streets are farther apart than this is treated as a placeholder. */
 const MAX_CEP_SPREAD_KILOMETERS = 3;
-/** Around the true street of a placeholder CEP, other streets may have that CEP too. */
+/** Segments within this distance of a placeholder CEP's real street also keep the CEP. */
 const ADJACENT_STREET_KILOMETERS = 0.5;
 /** Farther apart than this, segments with the same name and CEP are different streets. */
 const MAX_MERGE_DISTANCE_KILOMETERS = 2;
@@ -29,8 +29,8 @@ function isScattered([largest, ...others]: [Segment, ...Segment[]]): boolean {
   );
 }
 
-/** A scattered CEP belongs to the street that is nearest to the other CEPs of its sector. */
-function listMisattributed(cepSegments: Segment[], otherCepSegments: Segment[]): Segment[] {
+/** Returns the `cepSegments` that are not at or near the street closest to their sector's centre. */
+function listMisattributedSegments(cepSegments: Segment[], otherCepSegments: Segment[]): Segment[] {
   if (otherCepSegments.length === 0) return cepSegments;
 
   const sectorCentre = {
@@ -58,7 +58,7 @@ export function clearPlaceholderCeps(segments: Segment[]): Segment[] {
       if (isTownWide || !isScattered(cepSegments)) continue;
 
       const otherCepSegments = sectorSegments.filter((segment) => segment.cep !== cep);
-      for (const segment of listMisattributed(cepSegments, otherCepSegments)) {
+      for (const segment of listMisattributedSegments(cepSegments, otherCepSegments)) {
         misattributedSegments.add(segment);
       }
     }
@@ -69,8 +69,8 @@ export function clearPlaceholderCeps(segments: Segment[]): Segment[] {
 }
 
 /**
- * Neighbours disagree about their neighbourhood's name, which splits a stretch of street into
- * several segments. The largest absorbs the others. Input and output are sorted largest first.
+ * Adjacent addresses can have different `neighbourhood` values, which splits a street into several
+ * segments. Merges them into the largest. Input and output are in descending `addressCount` order.
  */
 export function mergeAdjacentSegments(segments: Segment[]): Segment[] {
   const groups = groupBy(segments, ({ street, cep }) => `${street};${cep}`);

@@ -98,7 +98,11 @@ async function copyTracks({ video, audio }: Tracks, trim: Trim, outputPath: stri
 }
 
 /** Reads the output back, because mediabunny drops a track or packets without an error. */
-async function verifyOutput(output: Input, source: Tracks, trim: Trim): Promise<VideoAttributes> {
+async function readVerifiedAttributes(
+  output: Input,
+  source: Tracks,
+  trim: Trim,
+): Promise<VideoAttributes> {
   const { video, audio } = await selectTracks(output);
   const durationSec = await video.computeDuration();
   const isAudioMissing = source.audio !== null && audio === null;
@@ -128,7 +132,7 @@ export async function remuxVideo(request: RemuxRequest): Promise<VideoAttributes
       throw new VideoRefusal("video_too_long");
     }
     await copyTracks(tracks, trim, request.outputPath);
-    return await verifyOutput(output, tracks, trim);
+    return await readVerifiedAttributes(output, tracks, trim);
   } finally {
     input.dispose();
     output.dispose();
