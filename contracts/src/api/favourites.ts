@@ -6,7 +6,7 @@ import { officeCardSchema } from "./search";
 
 const cardFields = officeCardSchema.shape;
 
-/** The address and price fields are nullable, because the owner of a paused office can clear them. */
+/** The address and prices are nullable, because a paused office's owner can clear them. */
 const favouriteCardSchema = officeCardSchema.extend({
   neighbourhood: cardFields.neighbourhood.nullable(),
   city: cardFields.city.nullable(),

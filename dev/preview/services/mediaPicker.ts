@@ -16,7 +16,7 @@ function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   });
 }
 
-/** Resolves with 0 if the browser cannot decode the video, which leaves validation to the server. */
+/** Resolves with 0 if the browser cannot decode the video. The server still validates it. */
 function readVideoDuration(uri: string): Promise<number> {
   return new Promise((resolve) => {
     const video = document.createElement("video");

@@ -62,7 +62,7 @@ function mergePermissions(manifests: AndroidManifest[]): string[] {
   return [...names].sort();
 }
 
-/** A wider intent filter would open the provider's return URLs in the app instead of the browser. */
+/** A wider intent filter would open the provider's return URLs in the app, not the browser. */
 function checkAppLinks(manifest: AndroidManifest): void {
   const filters = Manifest.getMainActivityOrThrow(manifest)["intent-filter"] ?? [];
   const webFilters = filters.filter(({ data }) =>

@@ -12,7 +12,7 @@ export function subscribeToServerClock(listener: () => void): () => void {
   return () => void listeners.delete(listener);
 }
 
-/** The server's time in epoch milliseconds. Use it for deadlines: the phone's clock can be wrong. */
+/** The server's time in epoch milliseconds, for deadlines. The phone's clock can be wrong. */
 export function getServerTime(): number {
   return Date.now() + offsetMs;
 }

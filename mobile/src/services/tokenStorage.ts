@@ -4,7 +4,7 @@ import type { TokenStorage } from "./types";
 
 const REFRESH_TOKEN_KEY = "refreshToken";
 const REVOCATION_QUEUE_KEY = "revocationQueue";
-// Device-only: a refresh token restored to a second phone would be a replay, and revoke the session.
+// A refresh token restored to a second phone would count as a replay, and revoke the session.
 const WRITE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStorage: TokenStorage = {

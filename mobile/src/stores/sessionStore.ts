@@ -4,7 +4,7 @@ import isEqual from "fast-deep-equal";
 import { createAccountStore } from "@/storage/persistedStore";
 
 interface SessionState {
-  /** The app's only copy of the user. It is persisted, so that an offline cold start is signed in. */
+  /** The app's only copy of the user. It is persisted for an offline cold start. */
   user: User | null;
   preferredRole: Role | null;
   /** The app's language when `recordAppLanguage` last ran. */

@@ -65,7 +65,7 @@ async function fillMediaStep(context: SceneContext): Promise<void> {
   await pressControl(t("actions.continue"));
 }
 
-/** Overrides `fields` in the office's response, for a state that is slow to set up through the app. */
+/** Overrides `fields` in the office's response, for a state that is slow to set up. */
 async function reloadWithOfficeFields(page: Page, fields: Partial<Office>): Promise<void> {
   await page.route("**/offices/*", async (route) => {
     const response = await route.fetch();

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
-/** Shown if the office's time zone, used for periods, differs from the phone's, used for deadlines. */
+/** Shown if the office's time zone (for periods) differs from the phone's (for deadlines). */
 export function TimeZoneNotice({ slot }: { slot: BookingSlot }): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatDuration } = useFormatter();

@@ -57,7 +57,7 @@ interface QueryStateProps<Data> {
   children(data: Data): ReactNode;
 }
 
-/** Renders `query.data`. A failed refetch shows its error above the data, except for `not_found`. */
+/** Renders `query.data`, below the error of a failed refetch. `not_found` replaces the data. */
 export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactNode {
   const isOnline = useIsOnline();
   const { data, error, refetch } = query;

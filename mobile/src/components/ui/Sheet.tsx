@@ -24,7 +24,7 @@ import { Text } from "./Text";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 const ANIMATION = { duration: 250 };
-/** Exceeds the tallest status bar. A constant, because the top inset is 0 under the offline banner. */
+/** Exceeds the tallest status bar. The top inset is unusable: it is 0 under the offline banner. */
 const TOP_MARGIN = 72;
 
 export const IsInsideSheetContext = createContext(false);

@@ -7,7 +7,7 @@ export function getRefundTextKey({ cause, status }: RefundItem): RefundTextKey {
   return cause === "chargeback" && !isOwed ? `chargeback_${status}` : status;
 }
 
-/** The refund that a list item shows: the first unsettled one, or else the sum of the settled ones. */
+/** For a list item: the first unsettled refund, or else the sum of the settled ones. */
 export function summarizeRefunds({ refunds, refundCents }: Booking): RefundItem | undefined {
   const currentRefunds = refunds.filter(({ status }) => status !== "reversed");
   const unsettledRefund = currentRefunds.find(({ status }) => status !== "succeeded");

@@ -15,7 +15,7 @@ import type { MapRegion } from "@/services/types";
 const BUILDING_FIELDS = ["street", "number", "city", "uf"] as const;
 const MAP_SPAN_DEGREES = { street: 0.006, city: 0.05, state: 8 };
 
-/** Requires the fields that publishing needs, although the API accepts a partial address in a draft. */
+/** Requires the fields that publishing needs, although the API accepts a partial address. */
 export const addressFormSchema = z.object({
   cep: officeFields.cep,
   uf: ufSchema.nullable(),
@@ -44,7 +44,7 @@ export function toAddressValues(office: Office): AddressValues {
   };
 }
 
-/** If `pin` or one of `BUILDING_FIELDS` changed, sends the whole location that the owner confirmed. */
+/** If `pin` or one of `BUILDING_FIELDS` changed, returns the whole confirmed location. */
 export function toAddressChanges(
   changedFields: Partial<ParsedAddress>,
   { pin, complement, ...location }: ParsedAddress,

@@ -14,7 +14,7 @@ import { queryKeys } from "@/api/queryKeys";
 const RETURN_LINK_PREFIX = "meumocho://bookings/";
 const MUTATION_KEY = ["cardPage"];
 
-/** Opens a booking's `checkoutUrl`, then refetches the bookings: a return is no proof of payment. */
+/** Opens `checkoutUrl`, then refetches the bookings, because a return does not imply payment. */
 export function useCardPage(): UseMutationResult<unknown, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({

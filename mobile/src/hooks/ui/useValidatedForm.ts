@@ -91,7 +91,7 @@ export function useValidatedForm<Input extends FieldValues, Output>({
   async function submitValues(values: Output): Promise<void> {
     const typedValues = form.getValues();
     await onSubmit(values);
-    // A navigation from `onSubmit` is dispatched after the submission, so the form must not be dirty.
+    // A navigation from `onSubmit` is dispatched after the submission, so `isDirty` must be false.
     form.reset(typedValues, { keepValues: true, keepDirtyValues: false });
   }
 

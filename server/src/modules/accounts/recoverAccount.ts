@@ -4,7 +4,7 @@ import { enqueueSecurityNotice } from "../securityNotices/securityNotices";
 import { replaceEmail } from "../users/emailChange";
 import { findUserByEmail, lockUserRow } from "../users/userRows";
 
-/** Sets a new `email` for a user who has lost access to the old one, and notifies both addresses. */
+/** Replaces an address that the user cannot access with `email`, and notifies both. */
 export async function recoverAccount(
   dependencies: TransactionDependencies,
   transaction: Transaction,

@@ -24,7 +24,7 @@ export interface Viewer {
 const NO_CONTACT = { phone: null, email: null };
 const ANONYMOUS_PARTY = { fullName: null, cro: null, croUf: null, ...NO_CONTACT };
 
-/** The other party's contact and, for the dentist, the address are visible only after confirmation. */
+/** Contacts, and the address for a dentist, require `status` "confirmed" or "completed". */
 function selectPrivateFields(
   record: BookingRecord,
   viewerRole: Role,

@@ -12,7 +12,7 @@ const hasUnsettledRefund = builder.exists(
     .where("refunds.status", "in", ["owed", "manual_action_required", "pending"]),
 );
 
-/** Copies a deleted dentist's `email` to each payment with an unsettled refund, for the operator. */
+/** Copies a deleted dentist's `email` to each payment that has an unsettled refund. */
 export async function saveRefundContact(
   transaction: Transaction,
   dentist: { id: string; email: string },

@@ -30,7 +30,7 @@ export function getAssignableCents(booking: RefundableBooking, refunds: RefundRo
   return Math.min(sumUnassignedCents(refunds), getUnrefundedCents(booking, refunds));
 }
 
-/** The bookings that the unassigned refunds must belong to. Empty if the assignment is ambiguous. */
+/** The bookings that the unassigned refunds must belong to. Empty if that is ambiguous. */
 function findUnambiguousBookings(
   bookings: RefundableBooking[],
   refunds: RefundRow[],

@@ -9,7 +9,7 @@ import type { RefundRow } from "./refundRows";
 export type RefundableBooking = Selectable<Bookings>;
 export type RefundAmount = Split & Pick<RefundRow, "bookingId" | "cause" | "status">;
 
-/** True for a refund that does not exist at the provider, and whose row can therefore be replaced. */
+/** True for a refund that does not exist at the provider, so its row can be replaced. */
 export function isOwed({ status }: RefundAmount): boolean {
   return status === "owed" || status === "manual_action_required";
 }

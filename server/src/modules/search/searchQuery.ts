@@ -144,7 +144,7 @@ function matchesPrice({ period, maxPriceCents = null }: Search): Condition {
   return sql`${hasPeriod} and ${isInLimit}`;
 }
 
-/** Redundant with the outer query, but lets a low `maxPriceCents` select candidates by price index. */
+/** Redundant with the outer query, but lets a low `maxPriceCents` use the price index. */
 function hasPriceInLimit(search: Search): Condition {
   if (typeof search.maxPriceCents !== "number") return sql`true`;
   return sql`exists (

@@ -13,7 +13,7 @@ import { ActionFeedback } from "../ActionFeedback";
 import { BookingActionBar } from "./BookingActionBar";
 import { BookingSections } from "./BookingSections";
 
-/** The height below the caret for the rest of the review field, its counter and the submit button. */
+/** The height below the caret for the rest of the review field, its counter and its button. */
 const CARET_MARGIN = 190;
 
 export function BookingDetailScreen({ bookingId }: { bookingId: string }): ReactNode {

@@ -29,7 +29,7 @@ function isScattered([largest, ...others]: [Segment, ...Segment[]]): boolean {
   );
 }
 
-/** Returns the `cepSegments` that are not at or near the street closest to their sector's centre. */
+/** The `cepSegments` that are not on or near the street closest to their sector's centre. */
 function listMisattributedSegments(cepSegments: Segment[], otherCepSegments: Segment[]): Segment[] {
   if (otherCepSegments.length === 0) return cepSegments;
 
