@@ -9,6 +9,9 @@ import type { EndpointTable } from "./endpoint";
 /** The office's availability, in which the booking's own periods count as free. */
 const rescheduleOptionsSchema = availabilitySchema.extend({
   prices: z.array(z.object({ period: periodSchema, priceCents: centsSchema })),
+  isImmediate: z
+    .boolean()
+    .describe("A request that costs no more than was paid is accepted at once"),
   nonRefundableSlots: z
     .array(slotSchema)
     .describe("The available slots whose refund deadline has already passed"),

@@ -84,6 +84,14 @@ describe("a trusted dentist's booking", () => {
 });
 
 describe("a trusted dentist's reschedule", () => {
+  it("is announced by isImmediate in the options", async () => {
+    const { dentist, booking } = await createTrustedDentist(server);
+
+    const response = await dentist.get(`/bookings/${booking.id}/reschedule-options`);
+
+    expect(response.body.isImmediate).toBe(true);
+  });
+
   it("moves the booking at once", async () => {
     const booking = await requestReschedule(await createTrustedDentist(server), slots);
 

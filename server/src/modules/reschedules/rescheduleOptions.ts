@@ -8,6 +8,7 @@ import { listOccupiedDates } from "../availability/occupiedDates";
 import { listOwnBookings } from "../availability/ownBookings";
 import { getSlotTimes } from "../availability/slotTimes";
 import { getRefundDeadline } from "../bookings/refundRules";
+import { canRescheduleImmediately } from "../bookings/rescheduleRequests";
 import { isVisibleTo } from "../bookings/visibility";
 import { getBookableOffice } from "../checkout/bookableOffice";
 import { assertReschedulable } from "./requestReschedule";
@@ -57,6 +58,7 @@ export async function getRescheduleOptions(
     ),
     ownBookings: await listOwnBookings(db, userId, office.id),
     prices: office.prices,
+    isImmediate: await canRescheduleImmediately(db, booking, now),
     nonRefundableSlots: listNonRefundableSlots(days, booking.timeZone, now),
   };
 }

@@ -6,6 +6,7 @@ import type { Dependencies } from "../../dependencies";
 import type { PollingJob } from "../../jobs/types";
 import { selectAvailableDates } from "../availability/availableSlots";
 import { createNotification } from "../notifications/createNotification";
+import { hasBlockWithOwner } from "../userBlocks/blockConditions";
 
 /** Bounds the cost of one poll. With more alerts than this, a full scan takes several polls. */
 const BATCH_SIZE = 500;
@@ -49,10 +50,7 @@ async function filterBookableAlerts(
       and 'dentist' = any (dentists.roles) and dentists.suspended_at is null
       and offices.status = 'published' and owners.payout_account_status = 'verified'
       and alerts.date in ${selectAvailableDates(dates)}
-      and not exists (
-        select from user_blocks
-        where (blocker_id, blocked_id) in ((dentists.id, owners.id), (owners.id, dentists.id))
-      )`.execute(db);
+      and not ${hasBlockWithOwner(sql.ref("dentists.id"))}`.execute(db);
   return rows;
 }
 

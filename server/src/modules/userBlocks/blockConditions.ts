@@ -1,5 +1,5 @@
-// Conditions on the enclosing query's `offices` row. Each array is computed once per statement.
-import { sql, type RawBuilder } from "kysely";
+// Conditions on the enclosing query's `offices` row.
+import { sql, type Expression, type RawBuilder } from "kysely";
 
 /** True if `viewerId` has blocked the office's owner. */
 export function isOwnerBlockedBy(viewerId: string): RawBuilder<boolean> {
@@ -12,7 +12,7 @@ export function isOwnerBlockedBy(viewerId: string): RawBuilder<boolean> {
  * True if either of `viewerId` and the office's owner has blocked the other. A caller must then
  * respond exactly as for an owner without a verified payout account, which conceals the block.
  */
-export function hasBlockWithOwner(viewerId: string): RawBuilder<boolean> {
+export function hasBlockWithOwner(viewerId: string | Expression<string>): RawBuilder<boolean> {
   return sql`(offices.owner_id = any (array(
     select blocked_id from user_blocks where blocker_id = ${viewerId}
     union all
