@@ -5,6 +5,7 @@ import { setUpAppTests, waitUntilIdle } from "../../support/app";
 import { accountChangeCases } from "./cases/accountChanges";
 import { bookingCases } from "./cases/bookings";
 import { checkoutCases } from "./cases/checkout";
+import { clinicCases } from "./cases/clinic";
 import { credentialCases } from "./cases/credentials";
 import { favouriteCases } from "./cases/favourites";
 import { mediaCases } from "./cases/media";
@@ -21,6 +22,7 @@ const CASES: LostResponseCases = {
   ...accountChangeCases,
   ...bookingCases,
   ...checkoutCases,
+  ...clinicCases,
   ...credentialCases,
   ...favouriteCases,
   ...mediaCases,

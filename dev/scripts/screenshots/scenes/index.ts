@@ -1,6 +1,7 @@
 import type { Scene } from "../scene";
 import { authScenes } from "./auth";
 import { calendarScenes } from "./calendar";
+import { clinicScenes } from "./clinic";
 import { earningsScenes } from "./earnings";
 import { bookingScenes } from "./bookings";
 import { editorScenes } from "./editor";
@@ -18,6 +19,7 @@ export const scenes: Scene[] = [
   // One file for each domain.
   ...authScenes,
   ...calendarScenes,
+  ...clinicScenes,
   ...earningsScenes,
   ...bookingScenes,
   ...refundScenes,

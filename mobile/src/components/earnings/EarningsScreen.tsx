@@ -7,6 +7,7 @@ import { EmptyState, MonthStepper, PagedList, Screen, StackHeader, Text } from "
 import { useAllOwnOffices } from "@/hooks/calendar/useAllOwnOffices";
 import { useEarnings } from "@/hooks/earnings/useEarnings";
 
+import { EarningsByOffice } from "./EarningsByOffice";
 import { EarningsChart } from "./EarningsChart";
 import { EarningsFigures } from "./EarningsFigures";
 import { EarningsRowCard } from "./EarningsRowCard";
@@ -40,6 +41,7 @@ export function EarningsScreen(): ReactNode {
       {summary?.history.some((totals) => totals.netCents !== 0) && (
         <EarningsChart history={summary.history} />
       )}
+      {summary && <EarningsByOffice offices={summary.offices} />}
       {rows !== undefined && rows.length > 0 && (
         <Text role="heading" variant="heading" className="pt-3">
           {t("rows.title")}

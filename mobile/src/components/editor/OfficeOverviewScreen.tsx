@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OfficeStatisticsGroup } from "@/components/statistics/OfficeStatisticsGroup";
 import { QueryState, Screen, ScrollArea, StackHeader } from "@/components/ui";
 
 import { OfficeActions } from "./overview/OfficeActions";
@@ -24,6 +25,7 @@ export function OfficeOverviewScreen({ officeId }: { officeId: string }): ReactN
                 <OverviewHeader office={office} />
                 <OfficeActions office={office} />
                 <PublishChecklist office={office} />
+                {office.status !== "draft" && <OfficeStatisticsGroup office={office} />}
                 <StepList office={office} />
               </ScrollArea>
             )}

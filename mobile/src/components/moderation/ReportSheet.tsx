@@ -13,11 +13,10 @@ import {
   Sheet,
   Text,
 } from "@/components/ui";
-import { useReportForm } from "@/hooks/moderation/useReportForm";
-import type { ContentReference } from "@/hooks/moderation/useUserBlocks";
+import { useReportForm, type ReportTarget } from "@/hooks/moderation/useReportForm";
 
 interface ReportSheetProps {
-  content: ContentReference;
+  content: ReportTarget;
   isOpen: boolean;
   onClose(): void;
 }

@@ -1,20 +1,11 @@
 import type { Office, OfficeReview } from "@meumocho/contracts";
-import dayjs from "dayjs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ModerationMenu } from "@/components/moderation/ModerationMenu";
-import {
-  Avatar,
-  Button,
-  Card,
-  ErrorNotice,
-  Notice,
-  RatingStars,
-  SkeletonList,
-  Text,
-} from "@/components/ui";
+import { ReviewCard } from "@/components/reviews/ReviewCard";
+import { Button, ErrorNotice, Notice, RatingStars, SkeletonList, Text } from "@/components/ui";
+import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import type { PagedQuery } from "@/hooks/api/usePagedQuery";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -29,6 +20,7 @@ interface ReviewsSectionProps {
 export function ReviewsSection({ office, query }: ReviewsSectionProps): ReactNode {
   const { t } = useTranslation("office");
   const { formatDecimal } = useFormatter();
+  const isOwnOffice = useCurrentUser().id === office.ownerId;
   const isOnline = useIsOnline();
   const { data: reviews, error, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
 
@@ -79,39 +71,9 @@ export function ReviewsSection({ office, query }: ReviewsSectionProps): ReactNod
         </View>
       </View>
       {reviews?.map((review) => (
-        <ReviewCard key={review.id} review={review} />
+        <ReviewCard key={review.id} review={review} isOwnOffice={isOwnOffice} />
       ))}
       {renderFooter()}
     </OfficeSection>
-  );
-}
-
-function ReviewCard({ review }: { review: OfficeReview }): ReactNode {
-  const { t } = useTranslation(["office", "moderation"]);
-  const { formatMonth } = useFormatter();
-  const name = review.authorName ?? t("moderation:deletedAccount");
-
-  return (
-    <Card className="gap-2">
-      <View className="flex-row items-center gap-3">
-        <Avatar fullName={name} />
-        <View className="flex-1">
-          <Text className="font-semibold">{name}</Text>
-          <Text variant="label" color="muted">
-            {formatMonth(dayjs(review.createdAt).format("YYYY-MM"))}
-          </Text>
-        </View>
-        {!review.isOwn && (
-          <View className="-mr-2">
-            <ModerationMenu
-              content={{ kind: "review", id: review.id }}
-              label={t("reviews.options", { name })}
-            />
-          </View>
-        )}
-      </View>
-      <RatingStars rating={review.stars} size={14} />
-      {review.text !== null && <Text>{review.text}</Text>}
-    </Card>
   );
 }

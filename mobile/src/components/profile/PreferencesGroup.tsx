@@ -14,7 +14,7 @@ function handleLanguageChange(language: Preferences["language"]): void {
 }
 
 export function PreferencesGroup(): ReactNode {
-  const { t } = useTranslation("profile");
+  const { t } = useTranslation(["profile", "clinic"]);
   const preferences = usePreferencesStore();
 
   return (
@@ -23,6 +23,12 @@ export function PreferencesGroup(): ReactNode {
         icon="notifications"
         label={t("preferences.notifications")}
         href="/account/notifications"
+      />
+      <LinkRow
+        icon="calendar"
+        label={t("clinic:feed.title")}
+        description={t("clinic:feed.description")}
+        href="/account/calendar-feed"
       />
       <SelectRow
         icon="language"

@@ -13,7 +13,7 @@ import { LinkRow } from "./LinkRow";
 import { RemoveRoleRow } from "./RemoveRoleRow";
 
 export function RoleGroup(): ReactNode {
-  const { t } = useTranslation(["profile", "earnings", "slotAlerts"]);
+  const { t } = useTranslation(["profile", "earnings", "slotAlerts", "clinic"]);
   const { roles, payoutAccountStatus } = useCurrentUser();
   const { switchRole, isPending, error, croSheet } = useRoleSwitch();
   const isOnline = useIsOnline();
@@ -29,6 +29,14 @@ export function RoleGroup(): ReactNode {
         )}
         {!isDentist && <LinkRow icon="chart" label={t("role.earnings")} href="/earnings" />}
         <LinkRow icon="receipt" label={t("earnings:yearly.title")} href="/yearly-statement" />
+        {!isDentist && (
+          <LinkRow
+            icon="dentist"
+            label={t("clinic:dentists.title")}
+            description={t("clinic:dentists.description")}
+            href="/account/dentists"
+          />
+        )}
         {!isDentist && (
           <LinkRow
             icon="bank"

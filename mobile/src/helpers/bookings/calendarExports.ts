@@ -20,7 +20,9 @@ export interface CalendarChanges {
 type BookingCopy = Booking & Partial<Pick<BookingDetail, "events">>;
 
 function getOriginalSlots({ events, slots }: BookingCopy): Slot[] {
-  const firstMove = events?.find(({ type }) => type === "reschedule_accepted");
+  const firstMove = events?.find(
+    ({ type }) => type === "reschedule_accepted" || type === "reschedule_auto_accepted",
+  );
   return firstMove?.slotChange?.oldSlots ?? slots;
 }
 

@@ -4,10 +4,20 @@ import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useValidatedForm, type FormOf } from "@/hooks/ui/useValidatedForm";
 import { useApi } from "@/providers/ApiContext";
 
-import type { ContentReference } from "./useUserBlocks";
+const REPORT_ENDPOINTS = {
+  office: "reportOffice",
+  review: "reportReview",
+  reply: "reportReviewReply",
+} as const;
+
+export interface ReportTarget {
+  kind: keyof typeof REPORT_ENDPOINTS;
+  /** A reply has the id of its review. */
+  id: string;
+}
 
 export function useReportForm(
-  { kind, id }: ContentReference,
+  { kind, id }: ReportTarget,
   onSent: () => void,
 ): FormOf<typeof reportInputSchema> {
   const api = useApi();
@@ -15,8 +25,7 @@ export function useReportForm(
     schema: reportInputSchema,
     defaultValues: { text: "" },
     async onSubmit(body) {
-      const sendReport = kind === "office" ? api.reportOffice : api.reportReview;
-      await sendReport({ params: { id }, body });
+      await api[REPORT_ENDPOINTS[kind]]({ params: { id }, body });
       playSuccessHaptic();
       onSent();
     },

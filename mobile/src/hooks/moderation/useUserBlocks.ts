@@ -20,24 +20,33 @@ export function useUserBlocks(): PagedQuery<UserBlock> {
   });
 }
 
+/** Returns a function that refetches what depends on whom the user has blocked or trusts. */
+export function useRelationshipRefetch(): () => Promise<unknown> {
+  const queryClient = useQueryClient();
+  return () =>
+    Promise.all([
+      queryClient.invalidateQueries({ queryKey: queryKeys.offices.all }),
+      queryClient.invalidateQueries({ queryKey: queryKeys.bookings.all }),
+    ]);
+}
+
 export function useBlockAuthor(): UseMutationResult<void, Error, ContentReference> {
   const api = useApi();
-  const queryClient = useQueryClient();
+  const refetchRelationships = useRelationshipRefetch();
   return useMutation({
     mutationFn: ({ kind, id }) =>
       kind === "office"
         ? api.blockOfficeOwner({ params: { id } })
         : api.blockReviewAuthor({ params: { id } }),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: queryKeys.offices.all }),
+    onSuccess: () => void refetchRelationships(),
   });
 }
 
 export function useDeleteUserBlock(): UseMutationResult<void, Error, string> {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (id) => api.deleteUserBlock({ params: { id } }),
     // Also after a failure: the block may be gone although the response was lost.
-    onSettled: () => queryClient.invalidateQueries({ queryKey: queryKeys.offices.all }),
+    onSettled: useRelationshipRefetch(),
   });
 }

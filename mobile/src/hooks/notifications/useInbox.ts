@@ -57,7 +57,8 @@ export function useInbox(): Inbox {
   function openNotification(notification: InboxNotification): void {
     const { id, type, bookingId, officeId, slot, readAt } = notification;
     if (readAt === null) markRead(id);
-    if (bookingId) openBooking(bookingId);
+    if (type === "review_received") router.navigate(`/office-reviews/${officeId}`);
+    else if (bookingId) openBooking(bookingId);
     else if (officeId && slot) openAvailableSlot(officeId, slot);
     else if (type === "payout_account_restricted") router.navigate("/payout");
   }

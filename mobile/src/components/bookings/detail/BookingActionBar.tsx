@@ -50,7 +50,12 @@ export function BookingActionBar({ booking, actions }: BookingActionBarProps): R
       </ActionBar>
     );
   }
-  if (booking.viewerRole === "advertiser" || isActive(booking) || booking.isOwnerDeleted) {
+  if (
+    booking.viewerRole === "advertiser" ||
+    isActive(booking) ||
+    booking.isOwnerDeleted ||
+    booking.isOtherPartyBlocked
+  ) {
     return null;
   }
   return (

@@ -33,6 +33,8 @@ export function RescheduleForm({ booking, options, onSent }: RescheduleFormProps
   const form = useRescheduleForm(booking, options);
   const { slots } = form.selection;
   const count = booking.slots.length;
+  const subtotalCents = calculateRescheduleSubtotal(slots, booking.slots, options.prices);
+  const isImmediate = options.isImmediate && subtotalCents <= booking.subtotalCents;
 
   function getRefundWarning(): string | null {
     if (!isBeforeRefundDeadline(booking, now)) return t("form.staysNonRefundable");
@@ -57,7 +59,7 @@ export function RescheduleForm({ booking, options, onSent }: RescheduleFormProps
             {t("form.current", { slots: formatSlots(booking.slots) })}
           </Text>
           <Text variant="label" color="muted">
-            {t("form.explanation")}
+            {t(isImmediate ? "form.immediateExplanation" : "form.explanation")}
           </Text>
         </View>
         <View className="gap-3">
@@ -77,10 +79,7 @@ export function RescheduleForm({ booking, options, onSent }: RescheduleFormProps
         {form.isComplete ? (
           <View className="gap-0.5">
             <Text className="font-semibold">{formatSlots(slots)}</Text>
-            <PriceDifference
-              booking={booking}
-              subtotalCents={calculateRescheduleSubtotal(slots, booking.slots, options.prices)}
-            />
+            <PriceDifference booking={booking} subtotalCents={subtotalCents} />
             {refundWarning !== null && (
               <Text variant="label" color="warning-text">
                 {refundWarning}
@@ -95,7 +94,7 @@ export function RescheduleForm({ booking, options, onSent }: RescheduleFormProps
           </Text>
         )}
         <Button
-          label={t("form.send")}
+          label={t(isImmediate ? "form.sendImmediate" : "form.send")}
           isDisabled={!form.isComplete}
           isLoading={form.isSending}
           requiresNetwork

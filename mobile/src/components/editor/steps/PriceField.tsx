@@ -2,8 +2,9 @@ import { calculatePriceBreakdown, parsePrice, type Period } from "@meumocho/cont
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { FormTextField } from "@/components/ui";
+import { FormTextField, Text } from "@/components/ui";
 import type { priceFormSchema } from "@/helpers/editor/priceForm";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 import type { FormOf } from "@/hooks/ui/useValidatedForm";
@@ -11,10 +12,12 @@ import type { FormOf } from "@/hooks/ui/useValidatedForm";
 interface PriceFieldProps {
   control: FormOf<typeof priceFormSchema>["control"];
   period: Period;
+  /** Undefined when too few other owners in the city have a price for `period`. */
+  medianCents: number | undefined;
 }
 
-export function PriceField({ control, period }: PriceFieldProps): ReactNode {
-  const { t } = useTranslation(["editor", "common"]);
+export function PriceField({ control, period, medianCents }: PriceFieldProps): ReactNode {
+  const { t } = useTranslation(["editor", "common", "clinic"]);
   const { formatCompactMoney, formatPeriodHours } = useFormatter();
   const text = useWatch({ control, name: period }) ?? "";
 
@@ -31,14 +34,21 @@ export function PriceField({ control, period }: PriceFieldProps): ReactNode {
   }
 
   return (
-    <FormTextField
-      control={control}
-      name={period}
-      label={`${t(`common:periods.${period}`)} · ${formatPeriodHours(period)}`}
-      hint={describePrice()}
-      prefix="R$"
-      keyboardType="decimal-pad"
-      autoComplete="off"
-    />
+    <View className="gap-0.5">
+      <FormTextField
+        control={control}
+        name={period}
+        label={`${t(`common:periods.${period}`)} · ${formatPeriodHours(period)}`}
+        hint={describePrice()}
+        prefix="R$"
+        keyboardType="decimal-pad"
+        autoComplete="off"
+      />
+      {medianCents !== undefined && (
+        <Text variant="label" color="brand-text">
+          {t("clinic:medianPrice", { price: formatCompactMoney(medianCents) })}
+        </Text>
+      )}
+    </View>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui";
 import { getCentsByPeriod, priceFormSchema } from "@/helpers/editor/priceForm";
 import { useStepForm, type StepProps } from "@/hooks/editor/useStepForm";
+import { useMedianPrices } from "@/hooks/statistics/useOfficeStatistics";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { PriceField } from "./PriceField";
@@ -14,6 +15,7 @@ import { StepForm } from "./StepForm";
 export function PricesStep(props: StepProps): ReactNode {
   const { t } = useTranslation("editor");
   const { formatDecimal } = useFormatter();
+  const medianPrices = useMedianPrices(props.office);
   const { schedule } = props.office;
 
   function formatSavedPrice(period: Period): string {
@@ -42,7 +44,12 @@ export function PricesStep(props: StepProps): ReactNode {
       warning={isUnbookable ? t("prices.noBookablePeriod") : undefined}
     >
       {PERIODS.map((period) => (
-        <PriceField key={period} control={form.control} period={period} />
+        <PriceField
+          key={period}
+          control={form.control}
+          period={period}
+          medianCents={medianPrices.find((price) => price.period === period)?.priceCents}
+        />
       ))}
       <Notice icon="money" message={t("prices.fee", { percent: SERVICE_FEE_PERCENT })} />
     </StepForm>

@@ -1,0 +1,1 @@
+export { RegularDentistsScreen as default } from "@/components/dentists/RegularDentistsScreen";
