@@ -22,6 +22,19 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it.each([
+  ["Timeline", "Booking created"],
+  ["Equipment included", "Autoclave"],
+])("keeps %s collapsed until it is pressed", async (title, expectedText) => {
+  const { dentist, booking } = await createConfirmedBooking(server);
+  await openBooking(server, dentist, booking);
+  expect(screen.queryByText(expectedText)).not.toBeOnTheScreen();
+
+  await pressControl(title);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 it("states the refund deadline and the refund of R$200.00", async () => {
   const { dentist, booking } = await createConfirmedBooking(server);
 
