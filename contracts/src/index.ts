@@ -1,4 +1,5 @@
 export * from "./api/accounts";
+export * from "./api/agenda";
 export * from "./api/auth";
 export * from "./api/availability";
 export * from "./api/bookings";

@@ -8,10 +8,10 @@ import { ISO_WEEKDAYS } from "../rules/schedule";
 import { dateSchema, idParamsSchema, idSchema, periodSchema, slotSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 
-/** The most dates that one call reads or blocks. */
+/** The most dates that one call reads, blocks or opens. */
 export const MAX_DATES_PER_REQUEST = 366;
 
-/** An owner can block dates from today to this many days after it. */
+/** An owner can block or open dates from today to this many days after it. */
 export const BLOCKING_WINDOW_DAYS = 730;
 
 export const CALENDAR_STATES = ["free", "blocked", "closed", "held", "booked"] as const;
@@ -78,6 +78,8 @@ const blocksSchema = z.object({
   days: z.array(z.object({ date: dateSchema, periods: z.array(basePeriodSchema) })),
 });
 
+const openingsBodySchema = blocksBodySchema.pick({ days: true });
+
 const scheduleBodySchema = z.object({
   weekdays: z
     .array(z.object({ weekday: z.int().min(1).max(7), periods: periodListField }))
@@ -102,9 +104,17 @@ const calendarPeriodSchema = z.object({
     .literal(true)
     .optional()
     .describe("Present on a held or booked period that the owner has also blocked"),
+  isRequested: z
+    .literal(true)
+    .optional()
+    .describe("Present on a booked period whose booking awaits the owner's answer"),
+  hasOpening: z.literal(true).optional().describe("Present if the date's opening lists the period"),
+  periodToOpen: periodSchema
+    .optional()
+    .describe("Present on a closed period if an opening of this period would make it free"),
 });
 
-const calendarDaySchema = z.object({
+export const calendarDaySchema = z.object({
   date: dateSchema,
   holidayName: z.string().nullable().describe("In Portuguese, also if the office stays open"),
   periods: z.array(calendarPeriodSchema),
@@ -121,6 +131,8 @@ export type OwnBooking = z.output<typeof ownBookingSchema>;
 export type Availability = z.output<typeof availabilitySchema>;
 export type BlocksBody = z.output<typeof blocksBodySchema>;
 export type Blocks = z.output<typeof blocksSchema>;
+export type OpeningsBody = z.output<typeof openingsBodySchema>;
+export type Openings = Blocks;
 export type CalendarState = (typeof CALENDAR_STATES)[number];
 export type CalendarPeriod = z.output<typeof calendarPeriodSchema>;
 export type CalendarDay = z.output<typeof calendarDaySchema>;
@@ -144,6 +156,16 @@ export const availabilityEndpoints = {
     access: "advertiser",
     params: idParamsSchema,
     body: blocksBodySchema,
+    status: 200,
+    response: blocksSchema,
+  },
+  replaceOpenings: {
+    method: "put",
+    path: "/offices/:id/openings",
+    summary: "Replace the listed dates' periods that are open despite the schedule or a holiday",
+    access: "advertiser",
+    params: idParamsSchema,
+    body: openingsBodySchema,
     status: 200,
     response: blocksSchema,
   },

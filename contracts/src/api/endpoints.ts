@@ -1,4 +1,5 @@
 import { accountEndpoints } from "./accounts";
+import { agendaEndpoints } from "./agenda";
 import { authEndpoints } from "./auth";
 import { availabilityEndpoints } from "./availability";
 import { bookingEndpoints } from "./bookings";
@@ -29,6 +30,7 @@ import { userEndpoints } from "./users";
 /** Every call of the API, by operation name. */
 export const endpoints = {
   ...accountEndpoints,
+  ...agendaEndpoints,
   ...authEndpoints,
   ...availabilityEndpoints,
   ...bookingEndpoints,

@@ -43,6 +43,7 @@ describe("GET /me/export", () => {
       offices: [{ street: "Avenida Paulista" }, { street: "Avenida Paulista" }],
       media: matchAnyItem({ url: asOwner.office.media[0].url }),
       periodPrices: matchAnyItem({ period: "full_day", priceCents: 50_000 }),
+      openings: [{ date: "2027-03-31", periods: ["morning"] }],
       blocks: [{ date: "2027-03-31", period: "morning" }],
       bookings: [
         {

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
-import { setSchedule } from "../../support/factories/availability";
+import { openPeriods, setSchedule } from "../../support/factories/availability";
 import { createPendingBooking, payBooking } from "../../support/factories/bookings";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { searchOffices } from "../../support/factories/search";
@@ -32,7 +32,8 @@ function createDayArbitrary(day) {
   });
   return fc
     .record({
-      openPeriods: fc.oneof(fc.constant(BASE_PERIODS), fc.subarray(BASE_PERIODS)),
+      scheduledPeriods: fc.oneof(fc.constant(BASE_PERIODS), fc.subarray(BASE_PERIODS)),
+      openedPeriods: fc.subarray(BASE_PERIODS),
       blockedPeriods: fc.oneof(fc.constant([]), fc.subarray(BASE_PERIODS)),
       booking: fc.option(booking, { freq: 2 }),
     })
@@ -51,10 +52,14 @@ function getOccupancy({ booking, blockedPeriods }, basePeriod) {
   return blockedPeriods.includes(basePeriod) ? "blocked" : null;
 }
 
+function isOpen(model, day, basePeriod) {
+  if (day.openedPeriods.includes(basePeriod)) return true;
+  return day.scheduledPeriods.includes(basePeriod) && !(day.isHoliday && model.closedOnHolidays);
+}
+
 function listExpectedPeriods(model, day) {
-  if (day.isHoliday && model.closedOnHolidays) return [];
   return model.pricedPeriods.filter((period) =>
-    splitPeriod(period).every((part) => day.openPeriods.includes(part) && !getOccupancy(day, part)),
+    splitPeriod(period).every((part) => isOpen(model, day, part) && !getOccupancy(day, part)),
   );
 }
 
@@ -86,17 +91,30 @@ async function createOfficeFromModel(owner, { days, pricedPeriods, closedOnHolid
   const ownedOffice = await createPublishedOffice(server, { owner });
   const dentist = await createDentist(server);
   for (const day of days) await occupyDay({ ...ownedOffice, dentist }, day);
-  const weekdays = days.map((day) => ({ weekday: day.weekday, periods: day.openPeriods }));
+  const weekdays = days.map((day) => ({ weekday: day.weekday, periods: day.scheduledPeriods }));
   await setSchedule(ownedOffice, { weekdays, closedOnHolidays });
+  for (const day of days) await openPeriods(ownedOffice, day.date, day.openedPeriods);
   const prices = pricedPeriods.map((period) => ({ period, priceCents: 20_000 }));
   return getSuccessBody(owner.patch(`/offices/${ownedOffice.office.id}`, { prices }));
 }
 
-async function listOwnerCalendarStates(owner, office) {
-  const { days } = await getSuccessBody(owner.get(`/offices/${office.id}/calendar?month=2027-03`));
+function listStates({ days }) {
   return DAYS.map(({ date }) =>
     days.find((day) => day.date === date).periods.map(({ state }) => state),
   );
+}
+
+async function listOwnerCalendarStates(owner, office) {
+  return listStates(
+    await getSuccessBody(owner.get(`/offices/${office.id}/calendar?month=2027-03`)),
+  );
+}
+
+async function listAgendaStates(owner, office) {
+  const { items } = await getSuccessBody(
+    owner.get("/me/agenda?date=2027-03-26&endDate=2027-03-29"),
+  );
+  return listStates(items.find((item) => item.officeId === office.id));
 }
 
 async function listDentistCalendarSlots(dentist, office) {
@@ -135,7 +153,7 @@ async function listBookableSlots(dentist, office) {
   return bookableSlots;
 }
 
-it("gives the model's availability in both calendars, search and POST /bookings", async () => {
+it("gives the model's availability in both calendars, the agenda, search and POST /bookings", async () => {
   const owner = await createOwner(server);
   const dentist = await createDentist(server);
 
@@ -144,14 +162,17 @@ it("gives the model's availability in both calendars, search and POST /bookings"
     const expectedSlots = model.days.flatMap((day) =>
       listExpectedPeriods(model, day).map((period) => ({ date: day.date, period })),
     );
+    const expectedStates = model.days.map((day) => listExpectedStates(model, day));
 
     expect({
       ownerCalendar: await listOwnerCalendarStates(owner, office),
+      agenda: await listAgendaStates(owner, office),
       dentistCalendar: await listDentistCalendarSlots(dentist, office),
       search: await listSearchableSlots(dentist, office),
       booking: await listBookableSlots(dentist, office),
     }).toEqual({
-      ownerCalendar: model.days.map((day) => listExpectedStates(model, day)),
+      ownerCalendar: expectedStates,
+      agenda: expectedStates,
       dentistCalendar: expectedSlots,
       search: expectedSlots,
       booking: expectedSlots,

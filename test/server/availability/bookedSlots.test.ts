@@ -41,12 +41,13 @@ describe("a booking in the owner's calendar", () => {
     ["requested", createRequestedBooking],
     ["confirmed", createConfirmedBooking],
     ["completed", createCompletedBooking],
-  ])("is booked, with its id and the dentist's name, when %s", async (_status, createBooking) => {
+  ])("is booked, with its id and the dentist's name, when %s", async (status, createBooking) => {
     const scenario = await createBooking(server, { slots });
 
     expect(await getCalendarAfternoon(scenario)).toEqual({
       period: "afternoon",
       state: "booked",
+      isRequested: status === "requested" || undefined,
       bookingId: scenario.booking.id,
       dentistName: "Ana Souza",
     });

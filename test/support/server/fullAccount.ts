@@ -29,6 +29,7 @@ export const PERSONAL_VALUES = [
 async function actAsOwner(server, owner) {
   const texts = {
     title: SIGNED_TEXT,
+    nickname: "Sala da Zuleica",
     description: SIGNED_TEXT,
     rules: SIGNED_TEXT,
     arrivalInstructions: SIGNED_TEXT,
@@ -39,6 +40,7 @@ async function actAsOwner(server, owner) {
   const { office } = await createPublishedOffice(server, { owner, ...texts });
   const days = [{ date: await getFutureDate(server, 30), periods: ["morning"] }];
   await getSuccessBody(owner.put(`/offices/${office.id}/blocks`, { days }));
+  await getSuccessBody(owner.put(`/offices/${office.id}/openings`, { days }));
   const parties = await createRepliedReview(server, { owner, office, replyText: SIGNED_TEXT });
   await getSuccessBody(owner.put(`/me/trusted-dentists/${parties.dentist.id}`));
   await getSuccessBody(owner.post("/me/calendar-feed"));

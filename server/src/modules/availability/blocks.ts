@@ -1,9 +1,5 @@
 import {
-  addDays,
   areSlotsOverlapping,
-  BASE_PERIODS,
-  BLOCKING_WINDOW_DAYS,
-  getBasePeriods,
   type Blocks,
   type BlocksBody,
   type FieldError,
@@ -12,20 +8,9 @@ import {
 import type { Transaction } from "../../db/database";
 import { lockOwnOffice } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
-import { createValidationError, ProblemError } from "../../http/problem";
-import { toLocalDate } from "../../time/timeZones";
-import { DEFAULT_TIME_ZONE } from "./bookingWindow";
+import { ProblemError } from "../../http/problem";
+import { assertDatesInRange, toBaseDays } from "./dayLists";
 import { writeBlocks } from "./occupancies";
-
-function assertDatesInRange(days: BlocksBody["days"], today: string): void {
-  const lastDate = addDays(today, BLOCKING_WINDOW_DAYS);
-  const errors = days.flatMap(({ date }, index): FieldError[] =>
-    date < today || date > lastDate
-      ? [{ field: `days.${index}.date`, code: "date_out_of_range" }]
-      : [],
-  );
-  if (errors.length > 0) throw createValidationError(errors);
-}
 
 async function assertNoBookedSlots(
   transaction: Transaction,
@@ -66,13 +51,10 @@ export function replaceBlocks(
     const office = await lockOwnOffice(transaction, ownerId, officeId);
     if (days.length === 0) return { days: [] };
 
-    assertDatesInRange(days, toLocalDate(clock.now(), office.timeZone ?? DEFAULT_TIME_ZONE));
+    assertDatesInRange(days, office, clock.now());
     if (!keepBookings) await assertNoBookedSlots(transaction, officeId, days);
 
-    const blockedDays = days.map(({ date, periods }) => ({
-      date,
-      periods: BASE_PERIODS.filter((period) => periods.flatMap(getBasePeriods).includes(period)),
-    }));
+    const blockedDays = toBaseDays(days);
     await writeBlocks(transaction, officeId, blockedDays);
     return { days: blockedDays };
   });

@@ -117,6 +117,7 @@ export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Boo
       : null,
     office: {
       title: record.officeTitle,
+      nickname: viewerRole === "advertiser" ? record.currentOffice.nickname : null,
       neighbourhood: record.neighbourhood,
       city: record.city,
       uf: record.uf,
