@@ -1,4 +1,4 @@
-import type { Booking } from "@meumocho/contracts";
+import { getOfficeName, type Booking } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,7 +13,7 @@ export function OfficeLink({ booking }: { booking: Booking }): ReactNode {
 
   return (
     <Touchable accessibilityHint={t("detail.openOffice")} onPress={() => openBookedOffice(booking)}>
-      <OfficeRow {...office} locality={formatLocality(office)}>
+      <OfficeRow {...office} title={getOfficeName(office)} locality={formatLocality(office)}>
         <Icon name="chevronRight" size={16} color="muted" />
       </OfficeRow>
     </Touchable>

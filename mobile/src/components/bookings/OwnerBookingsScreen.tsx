@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EarningsButton } from "@/components/earnings/EarningsButton";
@@ -22,7 +23,8 @@ type Segment = (typeof SEGMENTS)[number];
 
 export function OwnerBookingsScreen(): ReactNode {
   const { t } = useTranslation(["bookings", "common"]);
-  const [segment, setSegment] = useState<Segment>("requests");
+  const params = useLocalSearchParams();
+  const segment = SEGMENTS.find((value) => value === params.segment) ?? "requests";
   const { query, groups } = useBookingList("advertiser", segment);
   const { formatSlots } = useSlotFormatter();
 
@@ -37,7 +39,7 @@ export function OwnerBookingsScreen(): ReactNode {
 
   function handleSegmentChange(value: Segment): void {
     actions.resetActions();
-    setSegment(value);
+    router.setParams({ segment: value });
   }
 
   function renderGroup(group: BookingGroup): ReactElement {

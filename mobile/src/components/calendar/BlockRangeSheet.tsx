@@ -1,4 +1,4 @@
-import { MAX_DATES_PER_REQUEST, type OwnOffice } from "@meumocho/contracts";
+import { getOfficeName, MAX_DATES_PER_REQUEST, type OwnOffice } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -84,7 +84,7 @@ export function BlockRangeSheet({
           message={t("range.occupied", { count: countOccupiedSlots(results) })}
         />
         {results.map((result) => (
-          <DetailSection key={result.office.id} title={result.office.title}>
+          <DetailSection key={result.office.id} title={getOfficeName(result.office)}>
             {result.occupiedSlots.map((slot, index) => (
               <SlotRow
                 key={index}

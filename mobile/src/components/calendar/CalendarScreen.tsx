@@ -3,11 +3,18 @@ import { router } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AgendaView } from "@/components/agenda/AgendaView";
 import { NotificationsButton } from "@/components/notifications/NotificationsButton";
-import { EmptyState, QueryState, Screen, TabHeader } from "@/components/ui";
-import { chooseOffice } from "@/helpers/calendar/officeChoice";
+import { EmptyState, QueryState, Screen, SegmentedControl, TabHeader } from "@/components/ui";
+import { chooseOffice, MAX_OFFICE_COUNT_WITHOUT_SEARCH } from "@/helpers/calendar/officeChoice";
 import { useAllOwnOffices } from "@/hooks/calendar/useAllOwnOffices";
-import { setCalendarOfficeId, useCalendarOfficeId } from "@/stores/calendarStore";
+import {
+  CALENDAR_MODES,
+  setCalendarMode,
+  setCalendarOfficeId,
+  useCalendarMode,
+  useCalendarOfficeId,
+} from "@/stores/calendarStore";
 
 import { CalendarSkeleton } from "./CalendarSkeleton";
 import { OfficeCalendarView } from "./OfficeCalendarView";
@@ -15,6 +22,8 @@ import { OfficeCalendarView } from "./OfficeCalendarView";
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation(["calendar", "common"]);
   const officesQuery = useAllOwnOffices();
+  const officeCount = officesQuery.data?.length;
+  const mode = useCalendarMode();
   const storedOfficeId = useCalendarOfficeId();
   const office = chooseOffice(officesQuery.data ?? [], storedOfficeId);
 
@@ -40,9 +49,24 @@ export function CalendarScreen(): ReactNode {
       <TabHeader title={t("common:tabs.calendar")}>
         <NotificationsButton />
       </TabHeader>
-      <QueryState query={officesQuery} skeleton={<CalendarSkeleton className="p-4" />}>
-        {renderCalendar}
-      </QueryState>
+      {officeCount !== 0 && (
+        <SegmentedControl
+          options={CALENDAR_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
+          value={mode}
+          onChange={setCalendarMode}
+          className="mx-4 my-1"
+        />
+      )}
+      {mode === "month" || officeCount === 0 ? (
+        <QueryState query={officesQuery} skeleton={<CalendarSkeleton className="p-4" />}>
+          {renderCalendar}
+        </QueryState>
+      ) : (
+        <AgendaView
+          mode={mode}
+          isSearchable={(officeCount ?? 0) > MAX_OFFICE_COUNT_WITHOUT_SEARCH}
+        />
+      )}
     </Screen>
   );
 }

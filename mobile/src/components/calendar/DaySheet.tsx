@@ -1,16 +1,24 @@
 import {
   getIsoWeekday,
+  getOfficeName,
   type CalendarDay,
   type CalendarPeriod,
-  type OwnOffice,
 } from "@meumocho/contracts";
 import { router } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, DetailSection, Notice, Sheet } from "@/components/ui";
-import { getBlockAction, getSlotAction, type BlockAction } from "@/helpers/calendar/blockPlan";
+import { Button, DetailSection, ErrorNotice, Notice, Sheet, Text } from "@/components/ui";
+import {
+  getBlockAction,
+  getSlotAction,
+  listPeriodsToOpen,
+  type BlockAction,
+  type NamedOffice,
+  type OpeningAction,
+} from "@/helpers/calendar/blockPlan";
 import type { BlockMutation } from "@/hooks/calendar/useChangeBlocks";
+import { useChangeOpening } from "@/hooks/calendar/useChangeOpening";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
@@ -18,9 +26,9 @@ import { BlockErrorNotice } from "./BlockErrorNotice";
 import { SlotRow } from "./SlotRow";
 
 interface DaySheetProps {
-  office: OwnOffice;
+  office: NamedOffice;
   day: CalendarDay;
-  isPast: boolean;
+  today: string;
   blockMutation: BlockMutation;
   isOpen: boolean;
   onClose(): void;
@@ -29,28 +37,37 @@ interface DaySheetProps {
 export function DaySheet({
   office,
   day,
-  isPast,
+  today,
   blockMutation,
   isOpen,
   onClose,
 }: DaySheetProps): ReactNode {
   const { t } = useTranslation(["calendar", "common"]);
   const { formatDate, formatPeriodHours, formatWeekday } = useFormatter();
-  const { mutate: changeBlocks, variables, isPending, error } = blockMutation;
+  const openingMutation = useChangeOpening();
+  const pendingChange = [blockMutation, openingMutation].find(
+    ({ isPending }) => isPending,
+  )?.variables;
+  const { date } = day;
+  const isPast = date < today;
   const hasBlockedBooking = !isPast && day.periods.some((slot) => slot.isBlockedOnRelease);
   useAnnouncement(isOpen && hasBlockedBooking ? t("bookingsStay") : undefined);
 
   function getButtonProps(
-    action: BlockAction,
+    action: BlockAction | OpeningAction,
     slots: CalendarPeriod[],
   ): Omit<ComponentProps<typeof Button>, "label"> {
-    const periods = slots.map((slot) => slot.period);
-    const range = { date: day.date, endDate: day.date };
+    const periods = action === "open" ? listPeriodsToOpen(slots) : slots.map((slot) => slot.period);
+    const range = { date, endDate: date };
     return {
       requiresNetwork: true,
-      isDisabled: isPending,
-      isLoading: isPending && variables.periods.join() === periods.join(),
-      onPress: () => changeBlocks({ offices: [office], action, range, periods }),
+      // The booking window starts tomorrow, so an opening of today would have no effect.
+      isDisabled: pendingChange !== undefined || (action === "open" && date === today),
+      isLoading: pendingChange?.periods.join() === periods.join(),
+      onPress: () =>
+        action === "open" || action === "close"
+          ? openingMutation.mutate({ officeId: office.id, action, date, periods })
+          : blockMutation.mutate({ offices: [office], action, range, periods }),
     };
   }
 
@@ -67,55 +84,69 @@ export function DaySheet({
       <Button
         label={label}
         accessibilityLabel={`${label} ${t(`common:periods.${slot.period}`)}`}
-        variant={action === "block" ? "outline" : "tinted"}
+        variant={action === "block" || action === "close" ? "outline" : "tinted"}
         size="compact"
-        className="min-w-28"
+        className="min-w-28 max-w-[40%]"
         {...getButtonProps(action, [slot])}
       />
     );
   }
 
   function renderDayButton(): ReactNode {
-    const action = getBlockAction(day.periods);
+    const canOpen = listPeriodsToOpen(day.periods).length > 0;
+    const action = getBlockAction(day.periods) ?? (canOpen ? "open" : null);
     if (!action || isPast) return null;
     return <Button label={t(`day.fullDay.${action}`)} {...getButtonProps(action, day.periods)} />;
   }
 
+  function renderOpeningError(className?: string): ReactNode {
+    const { error, variables, mutate } = openingMutation;
+    if (variables?.officeId !== office.id || variables.date !== date) return null;
+    return <ErrorNotice error={error} onRetry={() => mutate(variables)} className={className} />;
+  }
+
   return (
-    <Sheet
-      title={`${formatWeekday(getIsoWeekday(day.date), "full")}, ${formatDate(day.date, "short")}`}
-      isOpen={isOpen}
-      onClose={onClose}
-      footer={renderDayButton()}
-    >
-      {day.holidayName !== null && (
-        <Notice
-          tone="neutral"
-          icon="calendar"
-          message={t("day.holiday", { name: day.holidayName })}
-        />
-      )}
-      {hasBlockedBooking && <Notice tone="warning" message={t("bookingsStay")} />}
-      <BlockErrorNotice error={error} onRetry={changeBlocks} />
-      <DetailSection>
-        {day.periods.map((slot) => (
-          <SlotRow
-            key={slot.period}
-            slot={slot}
-            detail={formatPeriodHours(slot.period)}
-            onNavigate={onClose}
-          >
-            {renderSlotButton(slot)}
-          </SlotRow>
-        ))}
-      </DetailSection>
-      {!isPast && day.periods.some((slot) => slot.state === "closed") && (
-        <Notice
-          tone="neutral"
-          message={t("day.closedReason")}
-          action={{ label: t("day.editSchedule"), onPress: handleSchedulePress }}
-        />
-      )}
-    </Sheet>
+    <>
+      {!isOpen && renderOpeningError("m-4")}
+      <Sheet
+        title={`${formatWeekday(getIsoWeekday(day.date), "full")}, ${formatDate(day.date, "short")}`}
+        isOpen={isOpen}
+        onClose={onClose}
+        footer={renderDayButton()}
+      >
+        <Text color="muted" numberOfLines={2}>
+          {getOfficeName(office)}
+        </Text>
+        {day.holidayName !== null && (
+          <Notice
+            tone="neutral"
+            icon="calendar"
+            message={t("day.holiday", { name: day.holidayName })}
+          />
+        )}
+        {hasBlockedBooking && <Notice tone="warning" message={t("bookingsStay")} />}
+        <BlockErrorNotice error={blockMutation.error} onRetry={blockMutation.mutate} />
+        {renderOpeningError()}
+        <DetailSection>
+          {day.periods.map((slot) => (
+            <SlotRow
+              key={slot.period}
+              slot={slot}
+              detail={formatPeriodHours(slot.period)}
+              onNavigate={onClose}
+            >
+              {renderSlotButton(slot)}
+            </SlotRow>
+          ))}
+        </DetailSection>
+        {!isPast && day.periods.some((slot) => slot.state === "closed") && (
+          <Notice
+            tone="neutral"
+            message={t("day.closedReason")}
+            action={{ label: t("day.editSchedule"), onPress: handleSchedulePress }}
+          />
+        )}
+      </Sheet>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import type { OwnOffice } from "@meumocho/contracts";
+import { getOfficeName, type OwnOffice } from "@meumocho/contracts";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -55,7 +55,7 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
           {offices.length > 1 ? (
             <OfficePicker offices={offices} officeId={office.id} onChange={setCalendarOfficeId} />
           ) : (
-            <Text color="muted">{office.title}</Text>
+            <Text color="muted">{getOfficeName(office)}</Text>
           )}
           <View className="flex-row gap-3">
             <Button
@@ -102,7 +102,7 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
         <DaySheet
           office={office}
           day={selectedDay}
-          isPast={selectedDay.date < position.today}
+          today={position.today}
           blockMutation={blockMutation}
           isOpen={openSheet === "day"}
           onClose={() => setOpenSheet(null)}

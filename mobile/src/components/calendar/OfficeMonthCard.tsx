@@ -8,11 +8,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card, MonthCalendar, Text, type DayAppearance } from "@/components/ui";
+import { Card, MonthCalendar, type DayAppearance } from "@/components/ui";
 import type { CalendarPosition } from "@/hooks/calendar/useOfficeCalendar";
-import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { CalendarLegend } from "./CalendarLegend";
+import { HolidayList } from "./HolidayList";
 import { StateMarkers } from "./StateMarkers";
 
 const HISTORY_DAYS = 365;
@@ -27,7 +27,6 @@ interface OfficeMonthCardProps {
 
 export function OfficeMonthCard({ position, days, ...handlers }: OfficeMonthCardProps): ReactNode {
   const { t } = useTranslation(["calendar", "common"]);
-  const { formatDate } = useFormatter();
   const { month, today } = position;
   const holidays = days.filter((day) => day.holidayName !== null);
 
@@ -65,18 +64,7 @@ export function OfficeMonthCard({ position, days, ...handlers }: OfficeMonthCard
           {...handlers}
         />
       </View>
-      {holidays.length > 0 && (
-        <View className="gap-1 px-3 pb-3">
-          {holidays.map(({ date, holidayName }) => (
-            <Text key={date} variant="caption">
-              <Text variant="caption" color="danger-text" className="font-semibold">
-                {formatDate(date, "short")}
-              </Text>
-              {` · ${holidayName}`}
-            </Text>
-          ))}
-        </View>
-      )}
+      {holidays.length > 0 && <HolidayList holidays={holidays} className="pb-3" />}
       <CalendarLegend />
     </Card>
   );

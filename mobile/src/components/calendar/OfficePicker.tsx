@@ -1,14 +1,12 @@
-import type { OwnOffice } from "@meumocho/contracts";
+import { getOfficeName, type OwnOffice } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, OptionRow, Sheet, Text, TextField, Touchable } from "@/components/ui";
-import { filterOffices } from "@/helpers/calendar/officeChoice";
+import { filterOffices, MAX_OFFICE_COUNT_WITHOUT_SEARCH } from "@/helpers/calendar/officeChoice";
 import { getOfficeState } from "@/helpers/editor/officeState";
 import { useOfficeStateLabel } from "@/hooks/editor/useOfficeStateLabel";
-
-const MAX_COUNT_WITHOUT_SEARCH = 8;
 
 interface OfficePickerProps {
   offices: OwnOffice[];
@@ -22,8 +20,9 @@ export function OfficePicker({ onChange, ...props }: OfficePickerProps): ReactNo
   const { t } = useTranslation("calendar");
   const [isOpen, setIsOpen] = useState(false);
   const { offices, officeId, allOfficesLabel } = props;
-  const valueText = offices.find((office) => office.id === officeId)?.title ?? allOfficesLabel;
-  const isSearchable = offices.length > MAX_COUNT_WITHOUT_SEARCH;
+  const selectedOffice = offices.find((office) => office.id === officeId);
+  const valueText = selectedOffice ? getOfficeName(selectedOffice) : allOfficesLabel;
+  const isSearchable = offices.length > MAX_OFFICE_COUNT_WITHOUT_SEARCH;
 
   function handleChange(newOfficeId: string | undefined): void {
     setIsOpen(false);
@@ -93,7 +92,7 @@ function OfficeOptions({
           <OptionRow
             key={office.id}
             role="radio"
-            label={office.title}
+            label={getOfficeName(office)}
             description={[getStateLabel(getOfficeState(office)), office.neighbourhood, office.city]
               .filter(Boolean)
               .join(" · ")}

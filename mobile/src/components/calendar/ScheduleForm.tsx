@@ -1,4 +1,4 @@
-import { hasBookablePeriod, type Office, type Schedule } from "@meumocho/contracts";
+import { getOfficeName, hasBookablePeriod, type Office, type Schedule } from "@meumocho/contracts";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -46,7 +46,7 @@ export function ScheduleForm({ office, savedSchedule }: ScheduleFormProps): Reac
         <View className="gap-3">
           <View>
             <Text numberOfLines={1} className="font-semibold">
-              {office.title}
+              {getOfficeName(office)}
             </Text>
             <Text variant="label" color="muted">
               {t("schedule.instructions")}

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
 import { openBooking } from "@/helpers/bookings/navigation";
+import { getSlotKind } from "@/helpers/calendar/slotKind";
 
 import { StateMarkers } from "./StateMarkers";
 
@@ -25,6 +26,13 @@ export function SlotRow({ slot, detail, onNavigate, children }: SlotRowProps): R
   const { t } = useTranslation(["calendar", "common"]);
   const { period, state, bookingId, dentistName } = slot;
 
+  function describeSlot(): string {
+    const kind = getSlotKind(slot);
+    if (kind === "free" && slot.hasOpening) return t("day.opened");
+    if (kind === "booked" && dentistName) return t("day.bookedBy", { dentistName });
+    return t(`day.descriptions.${kind}`, { dentistName });
+  }
+
   const summary = (
     <>
       <StateMarkers states={[state]} size={18} />
@@ -36,7 +44,7 @@ export function SlotRow({ slot, detail, onNavigate, children }: SlotRowProps): R
           </Text>
         </View>
         <Text variant="label" color="muted">
-          {dentistName ? t("day.bookedBy", { dentistName }) : t(`day.descriptions.${state}`)}
+          {describeSlot()}
         </Text>
         {slot.isBlockedOnRelease && (
           <Text variant="label" color="danger-text">

@@ -29,7 +29,7 @@ export function EarningsRowCard({ row }: { row: EarningsRow }): ReactNode {
         </Text>
       </View>
       <Text variant="label" color="muted" numberOfLines={1}>
-        {row.officeTitle}
+        {row.officeNickname ?? row.officeTitle}
       </Text>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption" color="muted">

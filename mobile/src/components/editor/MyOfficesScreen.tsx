@@ -1,7 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
+import { OwnerSummary } from "@/components/agenda/OwnerSummary";
 import { NotificationsButton } from "@/components/notifications/NotificationsButton";
 import { EmptyState, IconButton, PagedList, Screen, TabHeader } from "@/components/ui";
 import { getOfficeState } from "@/helpers/editor/officeState";
@@ -20,6 +22,13 @@ export function MyOfficesScreen(): ReactNode {
   const hasHiddenOffice = query.data?.some(
     (office) => getOfficeState(office) === "payout_unverified",
   );
+  const hasOnlyDrafts = (query.data ?? []).every((office) => office.status === "draft");
+  const header = (
+    <View className="gap-3">
+      {hasHiddenOffice && <HiddenOfficeNotice />}
+      <OwnerSummary />
+    </View>
+  );
 
   return (
     <Screen>
@@ -31,7 +40,7 @@ export function MyOfficesScreen(): ReactNode {
         query={query}
         items={query.data}
         label={t("common:tabs.offices")}
-        header={hasHiddenOffice ? <HiddenOfficeNotice /> : undefined}
+        header={hasOnlyDrafts ? undefined : header}
         renderItem={(office) => <OwnOfficeCard office={office} />}
         itemSkeleton={OWN_OFFICE_SKELETON}
         emptyState={

@@ -17,7 +17,7 @@ export function NewOfficeScreen(): ReactNode {
     officeId: null,
     step: "basics",
     schema: basicsSchema,
-    savedValues: { title: "", description: "" },
+    savedValues: { title: "", description: "", nickname: "" },
     async onSubmit(basics) {
       const draft = await createOffice.mutateAsync(basics);
       setDraftId(draft.id);

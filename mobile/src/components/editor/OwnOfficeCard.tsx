@@ -1,4 +1,4 @@
-import type { OwnOffice } from "@meumocho/contracts";
+import { getOfficeName, type OwnOffice } from "@meumocho/contracts";
 import { router } from "expo-router";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
@@ -52,7 +52,7 @@ export function OwnOfficeCard({ office }: { office: OwnOffice }): ReactNode {
           <View className="flex-1 justify-between gap-2">
             <View>
               <Text numberOfLines={3} className="font-semibold">
-                {office.title}
+                {getOfficeName(office)}
               </Text>
               <Text variant="label" color="muted" numberOfLines={1}>
                 {office.city === null ? t("summaries.noAddress") : formatLocality(office)}

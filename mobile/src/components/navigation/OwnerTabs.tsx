@@ -2,6 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAgendaPrefetch } from "@/hooks/agenda/useAgenda";
 import { useBadges } from "@/hooks/notifications/useBadges";
 
 import { createTabOptions, TabBar } from "./TabBar";
@@ -9,6 +10,7 @@ import { createTabOptions, TabBar } from "./TabBar";
 export function OwnerTabs(): ReactNode {
   const { t } = useTranslation();
   const { pendingRequestCount } = useBadges();
+  useAgendaPrefetch();
 
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

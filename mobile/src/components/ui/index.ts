@@ -10,6 +10,7 @@ export { DetailRow, DetailSection } from "./DetailSection";
 export { DialogFrame } from "./DialogFrame";
 export { EmptyState } from "./EmptyState";
 export { ErrorNotice } from "./ErrorNotice";
+export { FigureCard } from "./FigureCard";
 export { FormPasswordField } from "./FormPasswordField";
 export { FormScreen } from "./FormScreen";
 export { FormSelectField } from "./FormSelectField";

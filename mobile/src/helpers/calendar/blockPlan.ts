@@ -1,4 +1,5 @@
 import {
+  getBasePeriods,
   listDates,
   type BasePeriod,
   type Blocks,
@@ -10,9 +11,12 @@ import {
 import type { DateRange } from "@/helpers/search/dateRange";
 
 export type BlockAction = "block" | "unblock";
+export type OpeningAction = "open" | "close";
+
+export type NamedOffice = Pick<OwnOffice, "id" | "nickname" | "title">;
 
 export interface BlockChange {
-  offices: OwnOffice[];
+  offices: NamedOffice[];
   action: BlockAction;
   range: DateRange;
   periods: readonly BasePeriod[];
@@ -70,7 +74,14 @@ export function getBlockAction(slots: CalendarPeriod[]): BlockAction | null {
   return slots.some(isBlocked) ? "unblock" : null;
 }
 
-/** `getBlockAction` for one slot. A held or booked slot has no action of its own. */
-export function getSlotAction(slot: CalendarPeriod): BlockAction | null {
-  return isOccupied(slot) ? null : getBlockAction([slot]);
+/** Null for a slot that is held, booked, or closed for lack of a price. */
+export function getSlotAction(slot: CalendarPeriod): BlockAction | OpeningAction | null {
+  if (isOccupied(slot)) return null;
+  if (slot.periodToOpen) return "open";
+  return slot.state === "free" && slot.hasOpening ? "close" : getBlockAction([slot]);
+}
+
+/** The periods that an opening needs to make the closed ones of `slots` free. */
+export function listPeriodsToOpen(slots: CalendarPeriod[]): BasePeriod[] {
+  return slots.flatMap(({ periodToOpen }) => (periodToOpen ? getBasePeriods(periodToOpen) : []));
 }

@@ -1,5 +1,7 @@
 import { toSearchText, type OwnOffice } from "@meumocho/contracts";
 
+export const MAX_OFFICE_COUNT_WITHOUT_SEARCH = 8;
+
 /**
  * Returns the office with `officeId`, or else the oldest published one, or else the oldest.
  * `offices` is newest first, so adding an office does not change the result.
@@ -15,11 +17,16 @@ export function chooseOffice(
   );
 }
 
-/** The offices whose title, neighbourhood or city contain every word of `text`. */
-export function filterOffices(offices: OwnOffice[], text: string): OwnOffice[] {
+type SearchableOffice = Partial<Pick<OwnOffice, "nickname" | "title" | "neighbourhood" | "city">>;
+
+/** The offices whose nickname, title, neighbourhood or city contain every word of `text`. */
+export function filterOffices<Office extends SearchableOffice>(
+  offices: Office[],
+  text: string,
+): Office[] {
   const words = toSearchText(text).split(" ");
-  return offices.filter(({ title, neighbourhood, city }) => {
-    const officeText = toSearchText([title, neighbourhood, city].join(" "));
+  return offices.filter(({ nickname, title, neighbourhood, city }) => {
+    const officeText = toSearchText([nickname, title, neighbourhood, city].join(" "));
     return words.every((word) => officeText.includes(word));
   });
 }

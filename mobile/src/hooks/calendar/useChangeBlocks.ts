@@ -1,5 +1,9 @@
-import type { OwnOffice } from "@meumocho/contracts";
-import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+} from "@tanstack/react-query";
 
 import type { Api } from "@/api/apiFunctions";
 import { queryKeys } from "@/api/queryKeys";
@@ -7,13 +11,14 @@ import {
   listMonths,
   planBlocks,
   type BlockChange,
+  type NamedOffice,
   type OccupiedSlot,
 } from "@/helpers/calendar/blockPlan";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useApi } from "@/providers/ApiContext";
 
 export interface OfficeBlockResult {
-  office: OwnOffice;
+  office: NamedOffice;
   occupiedSlots: OccupiedSlot[];
 }
 
@@ -36,7 +41,7 @@ export type BlockMutation = UseMutationResult<OfficeBlockResult[], BlockRequestE
 
 async function changeOfficeBlocks(
   api: Api,
-  office: OwnOffice,
+  office: NamedOffice,
   change: BlockChange,
 ): Promise<OfficeBlockResult> {
   const params = { id: office.id };
@@ -61,6 +66,12 @@ async function changeBlocks(api: Api, request: BlockRequest): Promise<OfficeBloc
   }
 }
 
+/** Needed after an error too, because the write may have succeeded and its response been lost. */
+export async function refetchCalendars(queryClient: QueryClient): Promise<void> {
+  await queryClient.invalidateQueries({ queryKey: queryKeys.offices.all, refetchType: "none" });
+  await queryClient.invalidateQueries({ queryKey: queryKeys.offices.calendars });
+}
+
 export function useChangeBlocks(): BlockMutation {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -70,10 +81,6 @@ export function useChangeBlocks(): BlockMutation {
     scope: { id: "blocks" },
     mutationFn: (request) => changeBlocks(api, request),
     onSuccess: () => playSuccessHaptic(),
-    // Also after an error, because the write may have succeeded and its response been lost.
-    async onSettled() {
-      await queryClient.invalidateQueries({ queryKey: queryKeys.offices.all, refetchType: "none" });
-      await queryClient.invalidateQueries({ queryKey: queryKeys.offices.calendars });
-    },
+    onSettled: () => refetchCalendars(queryClient),
   });
 }

@@ -22,7 +22,7 @@ function useOfficeMutation<Variables>(
   });
 }
 
-type DraftFields = Pick<NewOffice, "title" | "description" | "complement">;
+type DraftFields = Pick<NewOffice, "title" | "nickname" | "description" | "complement">;
 
 export function useCreateOffice(): OfficeMutation<DraftFields> {
   const api = useApi();
@@ -40,7 +40,14 @@ export function useDuplicateOffice(officeId: string): OfficeMutation<DraftFields
 
 export function useUpdateOffice(officeId: string): OfficeMutation<OfficeChanges> {
   const api = useApi();
-  return useOfficeMutation((body) => api.updateOffice({ params: { id: officeId }, body }));
+  const queryClient = useQueryClient();
+  return useOfficeMutation(async (body) => {
+    const office = await api.updateOffice({ params: { id: officeId }, body });
+    // Bookings and earnings repeat the nickname.
+    if ("nickname" in body)
+      void queryClient.invalidateQueries({ queryKey: queryKeys.bookings.all });
+    return office;
+  });
 }
 
 export function useDeleteDraft(officeId: string): UseMutationResult<void, Error, void> {

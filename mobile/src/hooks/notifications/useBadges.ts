@@ -32,7 +32,8 @@ export function useRefetchOnNewNotification(): void {
   useEffect(() => {
     if (unreadNotificationCount === undefined) return;
     if (unreadNotificationCount > previousCountRef.current) {
-      for (const queryKey of [queryKeys.notifications.inboxes, queryKeys.bookings.all]) {
+      const { notifications, bookings, offices } = queryKeys;
+      for (const queryKey of [notifications.inboxes, bookings.all, offices.calendars]) {
         void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
       }
     }

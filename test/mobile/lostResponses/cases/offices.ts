@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { fillFields, pressControl, renderApp } from "../../../support/app";
+import { setSchedule } from "../../../support/factories/availability";
 import { createDraftOffice } from "../../../support/factories/offices";
 import { createUnverifiedOwner } from "../../../support/factories/users";
 import { openCalendar } from "../../calendar/openCalendar";
@@ -58,6 +59,17 @@ export const officeCases: LostResponseCases = {
       device,
       submit: () => pressControl("Delete draft"),
       verify: () => expect(screen.getByText("No offices yet")).toBeOnTheScreen(),
+    };
+  },
+  async replaceOpenings(server) {
+    const ownedOffice = await createDraftOffice(server);
+    await setSchedule(ownedOffice, { weekdays: [] });
+    const device = await openCalendar(server, ownedOffice);
+    await pressControl("Saturday, March 6, 2027");
+    return {
+      device,
+      submit: () => pressControl("Open full day"),
+      verify: () => expect(screen.getAllByText("Free, open only on this day")).toHaveLength(3),
     };
   },
   async replaceBlocks(server) {

@@ -1,4 +1,4 @@
-import type { Booking } from "@meumocho/contracts";
+import { getOfficeName, type Booking } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -21,7 +21,7 @@ export function CardHeader({ booking, title }: CardHeaderProps): ReactNode {
       <View className="flex-1 gap-0.5">
         <Text className="font-semibold">{title}</Text>
         <Text variant="label" numberOfLines={2}>
-          {office.title}
+          {getOfficeName(office)}
         </Text>
         <Text variant="label" color="muted" numberOfLines={1}>
           {viewerRole === "dentist"

@@ -1,3 +1,4 @@
+import { getOfficeName } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -42,7 +43,7 @@ export function RequestCard({ group, actions }: RequestCardProps): ReactNode {
           <Text className="font-semibold">{formatSlots(slots)}</Text>
           {isSeries && <Text variant="label">{formatWeeklyPattern(slots)}</Text>}
           <Text variant="label" color="muted" numberOfLines={2}>
-            {booking.office.title}
+            {getOfficeName(booking.office)}
           </Text>
         </View>
         <RequestTerms group={group} />

@@ -1,4 +1,4 @@
-import type { Booking } from "@meumocho/contracts";
+import { getOfficeName, type Booking } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -23,7 +23,7 @@ export function RescheduleCard({ booking, actions }: RescheduleCardProps): React
       <View className="flex-1 gap-2">
         <DentistSummary dentist={booking.dentist} />
         <Text variant="label" color="muted" numberOfLines={2}>
-          {booking.office.title}
+          {getOfficeName(booking.office)}
         </Text>
       </View>
       <Icon name="chevronRight" size={16} color="muted" />

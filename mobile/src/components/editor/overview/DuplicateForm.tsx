@@ -7,7 +7,11 @@ import { Button, ErrorNotice, FormTextField, Text } from "@/components/ui";
 import { useDuplicateOffice } from "@/hooks/editor/useOfficeMutations";
 import { useValidatedForm } from "@/hooks/ui/useValidatedForm";
 
-const duplicateSchema = z.object(officeFields).pick({ title: true, complement: true });
+import { NicknameField } from "../NicknameField";
+
+const duplicateSchema = z
+  .object(officeFields)
+  .pick({ nickname: true, title: true, complement: true });
 
 interface DuplicateFormProps {
   office: Office;
@@ -19,7 +23,7 @@ export function DuplicateForm({ office, onDuplicated }: DuplicateFormProps): Rea
   const duplicateOffice = useDuplicateOffice(office.id);
   const { control, setFocus, submit, isSubmitting, submitError } = useValidatedForm({
     schema: duplicateSchema,
-    defaultValues: { title: office.title, complement: office.complement ?? "" },
+    defaultValues: { nickname: "", title: office.title, complement: office.complement ?? "" },
     async onSubmit(body) {
       const draft = await duplicateOffice.mutateAsync(body);
       onDuplicated(draft.id);
@@ -29,6 +33,7 @@ export function DuplicateForm({ office, onDuplicated }: DuplicateFormProps): Rea
   return (
     <>
       <Text color="muted">{t("duplicate.message")}</Text>
+      <NicknameField control={control} name="nickname" onNext={() => setFocus("title")} />
       <FormTextField
         control={control}
         name="title"

@@ -1,4 +1,4 @@
-import type { Office } from "@meumocho/contracts";
+import { getOfficeName, type Office } from "@meumocho/contracts";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -29,8 +29,9 @@ export function OverviewHeader({ office }: { office: Office }): ReactNode {
       )}
       <View className="gap-1.5">
         <Text role="heading" variant="heading">
-          {office.title}
+          {getOfficeName(office)}
         </Text>
+        {office.nickname !== null && <Text color="muted">{office.title}</Text>}
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <OfficeStateBadge state={state} />
           <Text variant="label" color="muted" className="shrink">

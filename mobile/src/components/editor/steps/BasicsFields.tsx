@@ -6,7 +6,11 @@ import { z } from "zod";
 import { FormTextField } from "@/components/ui";
 import type { FormOf } from "@/hooks/ui/useValidatedForm";
 
-export const basicsSchema = z.object(officeFields).pick({ title: true, description: true });
+import { NicknameField } from "../NicknameField";
+
+export const basicsSchema = z
+  .object(officeFields)
+  .pick({ title: true, description: true, nickname: true });
 
 export function BasicsFields({ form }: { form: FormOf<typeof basicsSchema> }): ReactNode {
   const { t } = useTranslation("editor");
@@ -29,6 +33,7 @@ export function BasicsFields({ form }: { form: FormOf<typeof basicsSchema> }): R
         characterLimit={MAX_OFFICE_TEXT_LENGTHS.description}
         multiline
       />
+      <NicknameField control={form.control} name="nickname" />
     </>
   );
 }

@@ -6,8 +6,12 @@ import { BasicsFields, basicsSchema } from "./BasicsFields";
 import { StepForm } from "./StepForm";
 
 export function BasicsStep(props: StepProps): ReactNode {
-  const { title, description } = props.office;
-  const form = useStepForm(props, basicsSchema, { title, description: description ?? "" });
+  const { title, description, nickname } = props.office;
+  const form = useStepForm(props, basicsSchema, {
+    title,
+    description: description ?? "",
+    nickname: nickname ?? "",
+  });
   return (
     <StepForm {...props} form={form}>
       <BasicsFields form={form} />

@@ -1,0 +1,43 @@
+import type { AgendaOffice } from "@meumocho/contracts";
+import type { ComponentProps, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
+
+import { HolidayList } from "@/components/calendar/HolidayList";
+import { Text } from "@/components/ui";
+import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
+import { useScrollContentStyle } from "@/hooks/ui/useScrollContentStyle";
+import { SPACING } from "@/tokens/metrics";
+
+import { AgendaOfficeCard } from "./AgendaOfficeCard";
+
+/** A week's card has 21 chips, so the list mounts fewer cards than FlatList's defaults would. */
+const VIRTUALIZATION = { initialNumToRender: 6, maxToRenderPerBatch: 4, windowSize: 5 };
+
+interface AgendaListProps extends Pick<ComponentProps<typeof AgendaOfficeCard>, "onSlotPress"> {
+  offices: AgendaOffice[];
+  onRefresh(): Promise<unknown>;
+}
+
+export function AgendaList({ offices, onRefresh, onSlotPress }: AgendaListProps): ReactNode {
+  const { t } = useTranslation("calendar");
+  const holidays = offices[0]?.days.filter((day) => day.holidayName !== null) ?? [];
+
+  return (
+    <FlatList
+      {...VIRTUALIZATION}
+      data={offices}
+      keyExtractor={(office) => office.officeId}
+      renderItem={({ item }) => <AgendaOfficeCard office={item} onSlotPress={onSlotPress} />}
+      ListHeaderComponent={holidays.length > 0 ? <HolidayList holidays={holidays} /> : null}
+      ListFooterComponent={
+        <Text variant="caption" color="muted" className="text-center">
+          {t(offices.length > 0 ? "agenda.hint" : "picker.noMatch")}
+        </Text>
+      }
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={useScrollContentStyle(SPACING.item)}
+      keyboardDismissMode="on-drag"
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import type { CalendarPeriod, CalendarState } from "@meumocho/contracts";
+
+/** `requested` is a case of the state `booked`, and `reschedule` one of `held`. */
+export type SlotKind = CalendarState | "requested" | "reschedule";
+
+export function getSlotKind({ state, bookingId, isRequested }: CalendarPeriod): SlotKind {
+  if (state === "held" && bookingId !== null) return "reschedule";
+  return isRequested ? "requested" : state;
+}

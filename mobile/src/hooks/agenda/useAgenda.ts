@@ -1,0 +1,74 @@
+import { addDays, type AgendaOffice, type Page } from "@meumocho/contracts";
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useCallback, useEffect, useRef } from "react";
+
+import type { Api } from "@/api/apiFunctions";
+import { queryKeys } from "@/api/queryKeys";
+import { HIGH_PRIORITY_PERSISTED_QUERY, PERSISTED_QUERY } from "@/api/queryPersistence";
+import { getAgendaRange, isDateInRange, selectRange } from "@/helpers/agenda/ranges";
+import type { DateRange } from "@/helpers/search/dateRange";
+import { useToday } from "@/hooks/api/useToday";
+import { useApi } from "@/providers/ApiContext";
+
+type AgendaOptions = UseQueryOptions<Page<AgendaOffice>>;
+
+/**
+ * The query that covers `range`. The persisted ones have no date in their key, so each response
+ * replaces the last, and yesterday's is still found offline.
+ */
+function getQueryOptions(api: Api, range: DateRange, today: string): AgendaOptions {
+  function createOptions(name: string, query: DateRange): AgendaOptions {
+    return {
+      queryKey: queryKeys.offices.agenda(name),
+      queryFn: ({ signal }) => api.getAgenda({ query, signal }),
+    };
+  }
+
+  // Three dates, so that tomorrow is still covered after a night offline.
+  const nextDays = { date: today, endDate: addDays(today, 2) };
+  if (isDateInRange(range.date, nextDays) && isDateInRange(range.endDate, nextDays)) {
+    return { ...HIGH_PRIORITY_PERSISTED_QUERY, ...createOptions("nextDays", nextDays) };
+  }
+  const week = getAgendaRange("week", range.date);
+  return isDateInRange(today, week)
+    ? { ...PERSISTED_QUERY, ...createOptions("currentWeek", week) }
+    : createOptions(week.date, week);
+}
+
+/** `range` lies within one week, or within the next three days. Refetches on focus. */
+export function useAgenda(range: DateRange): UseQueryResult<AgendaOffice[] | undefined> {
+  const { date, endDate } = range;
+  return useQuery({
+    ...getQueryOptions(useApi(), range, useToday()),
+    enabled: useIsFocused(),
+    select: useCallback(
+      (page: Page<AgendaOffice>) => selectRange(page.items, { date, endDate }),
+      [date, endDate],
+    ),
+  });
+}
+
+/** Keeps today and tomorrow cached, whichever tab is open, and refetches when the date changes. */
+export function useAgendaPrefetch(): void {
+  const queryClient = useQueryClient();
+  const today = useToday();
+  const previousTodayRef = useRef(today);
+  useQuery({
+    ...getQueryOptions(useApi(), getAgendaRange("day", today), today),
+    notifyOnChangeProps: [],
+  });
+
+  useEffect(() => {
+    if (today === previousTodayRef.current) return;
+    previousTodayRef.current = today;
+    // A request in flight asks for the dates of the previous `today`.
+    const filters = { queryKey: queryKeys.offices.agendas };
+    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+  }, [queryClient, today]);
+}

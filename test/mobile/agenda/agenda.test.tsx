@@ -1,0 +1,156 @@
+import { act, screen } from "@testing-library/react-native";
+import { Share } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import {
+  fillFields,
+  pressControl,
+  renderApp,
+  restartApp,
+  setUpAppTests,
+  waitUntilIdle,
+} from "../../support/app";
+import { blockPeriods } from "../../support/factories/availability";
+import {
+  createConfirmedBooking,
+  createPendingBooking,
+  createRequestedBooking,
+} from "../../support/factories/bookings";
+import { createRescheduleRequest } from "../../support/factories/reschedules";
+import { createNicknamedOffice, getChipText, openAgenda } from "./openAgenda";
+
+const server = setUpAppTests();
+
+function buildTuesdaySlots(period) {
+  return [{ date: "2027-03-02", period }];
+}
+
+describe("a chip", () => {
+  it("distinguishes a booking, a request, a reschedule request and an unpaid hold", async () => {
+    const ownedOffice = await createNicknamedOffice(server);
+    await createRescheduleRequest(server, {
+      ...ownedOffice,
+      slots: [{ date: "2027-03-06", period: "morning" }],
+      newSlots: [{ date: "2027-03-07", period: "morning" }],
+    });
+    await createRequestedBooking(server, { ...ownedOffice, slots: buildTuesdaySlots("afternoon") });
+    await createPendingBooking(server, { ...ownedOffice, slots: buildTuesdaySlots("evening") });
+
+    await openAgenda(server, ownedOffice, "Week");
+
+    expect(getChipText("Sala 1, Sat, Mar 6, Morning")).toBe("Booked, Ana Souza");
+    expect(getChipText("Sala 1, Sun, Mar 7, Morning")).toBe("Reschedule, Ana Souza");
+    expect(getChipText("Sala 1, Tue, Mar 2, Afternoon")).toBe("Request, Ana Souza");
+    expect(getChipText("Sala 1, Tue, Mar 2, Evening")).toBe("Held");
+  });
+
+  it("opens its booking", async () => {
+    const ownedOffice = await createNicknamedOffice(server);
+    await createConfirmedBooking(server, { ...ownedOffice, slots: buildTuesdaySlots("afternoon") });
+    await openAgenda(server, ownedOffice, "Week");
+
+    await pressControl("Sala 1, Tue, Mar 2, Afternoon");
+
+    expect(await screen.findByRole("button", { name: "WhatsApp" })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [[], "Blocked"],
+    [["evening"], "Free"],
+  ])("with the blocks %j is %s after a press", async (blockedPeriods, expected) => {
+    const ownedOffice = await createNicknamedOffice(server);
+    await blockPeriods(ownedOffice, "2027-03-01", blockedPeriods);
+    await openAgenda(server, ownedOffice, "Day");
+
+    await pressControl("Sala 1, Mon, Mar 1, Evening");
+    await waitUntilIdle();
+
+    expect(getChipText("Sala 1, Mon, Mar 1, Evening")).toBe(expected);
+  });
+
+  it("is blocked by Retry after a failed press", async () => {
+    const device = await openAgenda(server, await createNicknamedOffice(server), "Day");
+    const stopFailing = device.network.failRequests(/^PUT /);
+    await pressControl("Sala 1, Mon, Mar 1, Evening");
+    await waitUntilIdle();
+    stopFailing();
+
+    await pressControl("Retry");
+    await waitUntilIdle();
+
+    expect(getChipText("Sala 1, Mon, Mar 1, Evening")).toBe("Blocked");
+  });
+});
+
+it.each([
+  ["Day", -120, "Tue, Mar 2"],
+  ["Day", -20, "Mon, Mar 1"],
+  ["Week", 120, "Feb 22 – 28"],
+])("in the %s view, a swipe of %d points shows %s", async (mode, translationX, expected) => {
+  await openAgenda(server, await createNicknamedOffice(server), mode);
+
+  await act(async () => fireGestureHandler(getByGestureTestId("swipePager"), [{ translationX }]));
+
+  expect(await screen.findByRole("heading", { name: expected })).toBeOnTheScreen();
+});
+
+it("shows tomorrow offline, although Calendar was never opened", async () => {
+  const ownedOffice = await createNicknamedOffice(server);
+  await createConfirmedBooking(server, { ...ownedOffice, slots: buildTuesdaySlots("afternoon") });
+  const route = "/advertiser/profile";
+  const device = await renderApp(server, { signedInAs: ownedOffice.owner, route });
+
+  await restartApp(device, { isOffline: true, route: "/advertiser/calendar" });
+  await pressControl("Day", "tab");
+  await pressControl("Next day");
+
+  expect(getChipText("Sala 1, Tue, Mar 2, Afternoon")).toBe("Booked, Ana Souza");
+});
+
+it("mounts 6 of 12 offices, and finds the last by its nickname", async () => {
+  const { owner, office } = await createNicknamedOffice(server);
+  for (let number = 2; number <= 12; number += 1) {
+    const copy = await owner.post(`/offices/${office.id}/duplicate`, {
+      nickname: `Sala ${number}`,
+    });
+    await owner.patch(`/offices/${copy.body.id}`, { status: "published" });
+  }
+  await openAgenda(server, { owner }, "Day");
+  expect(screen.getAllByText(/^Sala \d+$/)).toHaveLength(6);
+
+  await fillFields({ "Search by name": "sala 12" });
+
+  expect(screen.getByText(/^Sala \d+$/)).toHaveTextContent("Sala 12");
+});
+
+describe("sharing", () => {
+  async function getSharedMessage(buttonName) {
+    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+    await pressControl(buttonName);
+    await waitUntilIdle();
+    return share.mock.lastCall[0].message;
+  }
+
+  it("lists a day by period across offices, and marks a request", async () => {
+    const first = await createNicknamedOffice(server);
+    const second = await createNicknamedOffice(server, { owner: first.owner, nickname: "Sala 2" });
+    await createRequestedBooking(server, { ...first, slots: buildTuesdaySlots("evening") });
+    await createConfirmedBooking(server, { ...second, slots: buildTuesdaySlots("full_day") });
+    await openAgenda(server, first, "Day");
+    await pressControl("Next day");
+
+    expect((await getSharedMessage("Share this day")).split("\n")).toEqual([
+      "Tuesday, March 2, 2027",
+      "Full day 07:00–22:00 · Sala 2 · Ana Souza",
+      "Evening 18:00–22:00 · Sala 1 · Ana Souza (not confirmed yet)",
+    ]);
+  });
+
+  it("ends a week with its Sunday, also without bookings", async () => {
+    await openAgenda(server, await createNicknamedOffice(server), "Week");
+
+    const paragraphs = (await getSharedMessage("Share this week")).split("\n\n");
+
+    expect(paragraphs.slice(6)).toEqual(["Sunday, March 7, 2027\nNo bookings"]);
+  });
+});
