@@ -1,6 +1,7 @@
 import { endpoints } from "@meumocho/contracts";
 import { insertStreets } from "@meumocho/server/modules/locations/streets";
 import { addMilliseconds, DAY_MS } from "@meumocho/server/time/durations";
+import { toLocalDate } from "@meumocho/server/time/timeZones";
 import pg from "pg";
 
 import { startDevServer, type DevServerOptions } from "../devServer";
@@ -11,6 +12,7 @@ import { ROOM_SET_COUNT } from "./media/readSeedMedia";
 import { seedCurrentBookings, seedPastBookings, type SeedContext } from "./seedBookings";
 import { callEndpoint, signUp } from "./seedClient";
 import { copyRoomPhotos, seedOffice, type SeededOffice } from "./seedOffice";
+import { seedOwnerWeek } from "./seedOwnerWeek";
 
 const TEST_DENTIST = {
   ...TEST_LOGINS.dentist,
@@ -50,7 +52,9 @@ async function insertSeedData(
   }
 
   const context = { testDentist, dentists, offices, rewindClock };
+  const today = toLocalDate(dependencies.clock.now(), "America/Sao_Paulo");
   await seedPastBookings(context, data.reviews);
+  await seedOwnerWeek(context, today);
   await callEndpoint(testDentist, endpoints.markAllNotificationsRead, {});
   await callEndpoint(testOwner, endpoints.markAllNotificationsRead, {});
   await seedCurrentBookings(context);

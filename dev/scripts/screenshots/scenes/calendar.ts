@@ -11,6 +11,31 @@ function locateDates({ page, t }: SceneContext, state: "free" | "booked"): Locat
 
 export const calendarScenes: Scene[] = [
   {
+    name: "calendar-agenda",
+    login: "owner",
+    async run({ page, t, pressControl, saveScreenshot }) {
+      await saveScreenshot("summary");
+      await pressControl(new RegExp(`^${t("calendar:agenda.today")}`));
+      await saveScreenshot("today");
+
+      await page.mouse.move(280, 250);
+      await page.mouse.down();
+      await page.mouse.move(60, 250, { steps: 8 });
+      await page.mouse.up();
+      await saveScreenshot("after-swipe");
+
+      await pressControl(t("calendar:modes.week"), "tab");
+      await saveScreenshot("week");
+      await pressControl(t("calendar:agenda.next.week"));
+      await saveScreenshot("next-week");
+      await page
+        .locator(`[aria-valuetext="${t("calendar:states.closed")}"]`)
+        .last()
+        .click();
+      await saveScreenshot("closed-day");
+    },
+  },
+  {
     name: "calendar",
     login: "owner",
     async run(context) {
@@ -19,7 +44,7 @@ export const calendarScenes: Scene[] = [
       await pressControl(t("calendar:picker.title"));
       await saveScreenshot("picker");
       // This office has a weekly series that reaches into the next month.
-      await pressControl(/^Sala para endodontia/, "radio");
+      await pressControl(/^Pinheiros/, "radio");
       await pressControl(t("actions.nextMonth"));
       await saveScreenshot("month");
 

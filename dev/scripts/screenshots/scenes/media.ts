@@ -2,6 +2,7 @@ import type { Scene } from "../scene";
 
 /** The seeded office that has a video. */
 const OFFICE_TITLE = /^Consultório completo com vista/;
+const OFFICE_NICKNAME = /^Paulista/;
 const VIDEO_URL_PATTERN = "**/media/*.mp4";
 
 export const mediaScenes: Scene[] = [
@@ -9,7 +10,7 @@ export const mediaScenes: Scene[] = [
     name: "media-video",
     login: "owner",
     async run({ page, t, pressControl, saveScreenshot }) {
-      await page.getByText(OFFICE_TITLE).click();
+      await pressControl(OFFICE_NICKNAME);
       await pressControl(new RegExp(`^${t("editor:steps.media.name")}`));
       await saveScreenshot("tiles");
       await pressControl(t("editor:media.position.video", { number: 4, total: 4 }));

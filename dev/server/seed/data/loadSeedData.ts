@@ -28,6 +28,7 @@ const officeSchema = z.strictObject({
   fields: z.strictObject({
     ...locationShape,
     title: z.string(),
+    nickname: z.string().optional(),
     description: z.string(),
     number: z.string(),
     complement: z.string(),
