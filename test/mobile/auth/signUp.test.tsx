@@ -111,7 +111,7 @@ it("opens the privacy notice from the acceptance sentence, and keeps the typed n
 
 it("drops the booking e-mail warning once the sign-up code is entered", async () => {
   await submitSignUp();
-  const warning = await screen.findByText(/You get no e-mail about bookings/);
+  const warning = await screen.findByText(/You get no booking details by e-mail/);
 
   await pressControl("Confirm e-mail");
   await fillFields({ "8-digit code": await readEmailCode(server, "maria@example.com") });

@@ -9,6 +9,8 @@ interface LostResponseSteps {
   submit(): Promise<unknown>;
   /** The user's action after the connection is restored. Defaults to `submit`. */
   retry?(): Promise<unknown>;
+  /** Mutations that stay pending until `retry`, because they await a dialog. */
+  blockedMutationCount?: number;
   /** Asserts that the screen shows what the server has. */
   verify(): unknown;
 }

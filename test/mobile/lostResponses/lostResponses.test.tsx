@@ -69,12 +69,18 @@ it.each(Object.entries(CASES))(
   async (endpointName, setUpCase) => {
     const { method, path } = endpoints[endpointName];
     const pattern = new RegExp(`^${method.toUpperCase()} ${path.replace(/:\w+/g, "[^/]+")}$`);
-    const { device, submit, retry = submit, verify } = await setUpCase(server);
+    const {
+      device,
+      submit,
+      retry = submit,
+      blockedMutationCount,
+      verify,
+    } = await setUpCase(server);
     await waitUntilIdle();
 
     const outage = device.network.startOutageAfter(pattern);
     await submit();
-    await waitUntilIdle();
+    await waitUntilIdle({ blockedMutationCount });
     expect(outage.getLostStatus()).toBeLessThan(300);
     outage.end();
     await retry();

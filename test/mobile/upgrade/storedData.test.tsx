@@ -107,9 +107,7 @@ describe("the session of 0.1.0, online", () => {
   });
 
   it("completes a queued upload", async () => {
-    const device = await launchUpgradedApp("owner", `${DRAFT_ROUTE}/media`, { isOnline: true });
-    // Stores a file at the URI that the queue holds.
-    device.queuePickedMedia([{}]);
+    await launchUpgradedApp("owner", `${DRAFT_ROUTE}/media`, { isOnline: true });
 
     await pressControl("Retry");
 

@@ -43,6 +43,8 @@ export function setUpUpgradedApp() {
   return async function launchUpgradedApp(phoneName, route, { isOnline = false } = {}) {
     const device = createFakeDevice(server.url, {});
     await device.services.tokenStorage.setRefreshToken(PHONES[phoneName].refreshToken);
+    // Stores a file at the URI that the upload queue holds.
+    device.queuePickedMedia([{}]);
     await restoreStorage(phoneName);
     synchronizeServerClock("2027-03-01T15:00:00Z");
     setIsConnected(isOnline);

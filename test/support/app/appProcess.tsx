@@ -49,14 +49,14 @@ export async function launchApp(device: FakeDevice, route: string) {
   await waitFor(() => expect(runningApp?.queryClient).toBeDefined());
 }
 
-/** Waits until the app has no request, query or mutation in flight. */
-export function waitUntilIdle() {
+/** Waits until the app has no request, query or mutation in flight, beyond `blockedMutationCount`. */
+export function waitUntilIdle({ blockedMutationCount = 0 } = {}) {
   const { device, queryClient } = runningApp!;
   let idlePollCount = 0;
   return waitFor(() => {
     const pendingCount =
       device.network.getPendingCount() + queryClient!.isFetching() + queryClient!.isMutating();
-    idlePollCount = pendingCount === 0 ? idlePollCount + 1 : 0;
+    idlePollCount = pendingCount === blockedMutationCount ? idlePollCount + 1 : 0;
     // Rendering one response can start the next request, so one idle poll is not enough.
     if (idlePollCount < 3) throw new Error(`The app is not idle: pendingCount is ${pendingCount}`);
   });

@@ -38,6 +38,7 @@ async function setUpReauthentication(server, submit: () => Promise<void>) {
   return {
     device,
     submit,
+    blockedMutationCount: 1,
     verify: () => expect(screen.getByText("Password saved")).toBeOnTheScreen(),
   };
 }
