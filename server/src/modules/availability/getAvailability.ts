@@ -20,7 +20,7 @@ export async function getAvailability(
   { clock, db }: Dependencies,
   viewerId: string,
   officeId: string,
-  query: AvailabilityQuery,
+  query: AvailabilityQuery & { ignoredBookingId?: string },
 ): Promise<Availability> {
   const office = await db
     .selectFrom("offices")
@@ -48,7 +48,12 @@ export async function getAvailability(
   const dates = listDates(startDate, endDate);
   const datesInWindow = dates.filter((date) => date >= window.firstDate && date <= window.lastDate);
   const bookableDates = isBookable || isOwner ? datesInWindow : [];
-  const periodsByDate = await getAvailablePeriodsByDate(db, officeId, bookableDates);
+  const periodsByDate = await getAvailablePeriodsByDate(
+    db,
+    officeId,
+    bookableDates,
+    query.ignoredBookingId,
+  );
   const days = dates.map((date) => ({
     date,
     availablePeriods: periodsByDate.get(date) ?? [],

@@ -1,11 +1,8 @@
-import { listDates, type RescheduleOptions, type Slot } from "@meumocho/contracts";
+import type { RescheduleOptions, Slot } from "@meumocho/contracts";
 
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
-import { getAvailablePeriodsByDate } from "../availability/availableSlots";
-import { getBookingWindow } from "../availability/bookingWindow";
-import { listOccupiedDates } from "../availability/occupiedDates";
-import { listOwnBookings } from "../availability/ownBookings";
+import { getAvailability } from "../availability/getAvailability";
 import { getSlotTimes } from "../availability/slotTimes";
 import { getRefundDeadline } from "../bookings/refundRules";
 import { canRescheduleImmediately } from "../bookings/rescheduleRequests";
@@ -30,10 +27,11 @@ function listNonRefundableSlots(
 }
 
 export async function getRescheduleOptions(
-  { clock, db }: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   bookingId: string,
 ): Promise<RescheduleOptions> {
+  const { clock, db } = dependencies;
   const booking = await db
     .selectFrom("bookings")
     .selectAll()
@@ -44,21 +42,13 @@ export async function getRescheduleOptions(
   assertReschedulable(booking, userId, now);
 
   const office = await getBookableOffice(db, booking.officeId, userId);
-  const window = getBookingWindow(now, booking.timeZone);
-  const dates = listDates(window.firstDate, window.lastDate);
-  const periodsByDate = await getAvailablePeriodsByDate(db, office.id, dates, bookingId);
-  const days = [...periodsByDate].map(([date, availablePeriods]) => ({ date, availablePeriods }));
+  const availability = await getAvailability(dependencies, userId, office.id, {
+    ignoredBookingId: bookingId,
+  });
   return {
-    ...window,
-    days,
-    partlyBookedDates: await listOccupiedDates(
-      db,
-      office.id,
-      dates.filter((date) => periodsByDate.get(date)?.length),
-    ),
-    ownBookings: await listOwnBookings(db, userId, office.id),
+    ...availability,
     prices: office.prices,
     isImmediate: await canRescheduleImmediately(db, booking, now),
-    nonRefundableSlots: listNonRefundableSlots(days, booking.timeZone, now),
+    nonRefundableSlots: listNonRefundableSlots(availability.days, booking.timeZone, now),
   };
 }
