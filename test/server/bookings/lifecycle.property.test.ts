@@ -76,6 +76,10 @@ function resolveSlots(slots) {
   );
 }
 
+function getPath({ id, series }, isWholeSeries) {
+  return isWholeSeries && series ? `/booking-series/${series.id}` : `/bookings/${id}`;
+}
+
 /** Steps that act on one of the most recent bookings. */
 const BOOKING_STEPS = {
   async pay({ booking }, step) {
@@ -83,11 +87,7 @@ const BOOKING_STEPS = {
     await sendWebhooks(booking, step.webhookCount);
   },
   answer({ booking, owner }, { action, isWholeSeries }) {
-    const path =
-      isWholeSeries && booking.series
-        ? `/booking-series/${booking.series.id}`
-        : `/bookings/${booking.id}`;
-    return owner.post(`${path}/${action}`);
+    return owner.post(`${getPath(booking, isWholeSeries)}/${action}`);
   },
   async requestReschedule(scenario, step) {
     const { booking, dentist } = scenario;
@@ -99,8 +99,8 @@ const BOOKING_STEPS = {
     const path = `/bookings/${booking.id}/reschedule`;
     return action === "withdraw" ? dentist.delete(path) : owner.post(`${path}/${action}`);
   },
-  cancel({ booking, dentist, owner }, { isByOwner }) {
-    return (isByOwner ? owner : dentist).post(`/bookings/${booking.id}/cancel`);
+  cancel({ booking, dentist, owner }, { isByOwner, isWholeSeries }) {
+    return (isByOwner ? owner : dentist).post(`${getPath(booking, isWholeSeries)}/cancel`);
   },
   async refundPayment({ booking: { paymentIntentId } }, { isChargeback, webhookCount }) {
     const { ownerCents, platformCents } = await getPaymentLedger(server.provider, paymentIntentId);

@@ -40,7 +40,11 @@ export const stepArbitrary = fc.oneof(
     index,
     action: fc.constantFrom("accept", "decline", "withdraw"),
   }),
-  defineStep(4, "cancel", { index, isByOwner: fc.boolean() }),
+  defineStep(4, "cancel", {
+    index,
+    isByOwner: fc.boolean(),
+    isWholeSeries: fc.constantFrom(false, false, true),
+  }),
   defineStep(1, "refundPayment", { index, isChargeback: fc.boolean(), webhookCount }),
   defineStep(4, "refundBooking", {
     index,
