@@ -52,8 +52,9 @@ export function SlotCalendar({
 
   // A later entry replaces an earlier one of the same date.
   const markByDate = new Map<string, DayMark>();
-  for (const markedDate of availability.partlyBookedDates)
+  for (const markedDate of availability.partlyBookedDates) {
     markByDate.set(markedDate, "partlyBooked");
+  }
   for (const slot of otherOfficeSlots) markByDate.set(slot.date, "otherOfficeBooking");
   for (const slot of ownSlots) markByDate.set(slot.date, "ownBooking");
   const usedMarks = new Set(markByDate.values());
