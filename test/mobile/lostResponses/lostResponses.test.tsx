@@ -14,6 +14,7 @@ import { notificationCases } from "./cases/notifications";
 import { officeCases } from "./cases/offices";
 import { payoutCases } from "./cases/payout";
 import { rescheduleCases } from "./cases/reschedules";
+import { remedyCases } from "./cases/remedies";
 import { sessionCases } from "./cases/sessions";
 import { slotAlertCases } from "./cases/slotAlerts";
 import type { LostResponseCases } from "./lostResponseCase";
@@ -31,6 +32,7 @@ const CASES: LostResponseCases = {
   ...officeCases,
   ...payoutCases,
   ...rescheduleCases,
+  ...remedyCases,
   ...sessionCases,
   ...slotAlertCases,
 };

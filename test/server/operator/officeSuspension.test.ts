@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 
+import { getSuccessBody } from "../../support/factories/apiClient";
 import {
   createConfirmedBooking,
   createPendingBooking,
@@ -46,9 +47,13 @@ describe("a suspended office", () => {
       stranger.get(new URL(photo.thumbnailUrl).pathname),
       stranger.put(`/me/favourites/${office.id}`),
       stranger.post(`/offices/${office.id}/block-owner`),
+      stranger.post(`/offices/${office.id}/slot-alerts`, {
+        date: "2027-04-06",
+        period: "afternoon",
+      }),
     ]);
 
-    expect(responses.map(({ status }) => status)).toEqual(Array(8).fill(404));
+    expect(responses.map(({ status }) => status)).toEqual(Array(9).fill(404));
   });
 
   it("opens without media for a dentist who has paid for a booking", async () => {
@@ -58,6 +63,17 @@ describe("a suspended office", () => {
       isBookable: false,
       media: [],
     });
+  });
+
+  it("is absent from a dentist's slot alerts", async () => {
+    const { office, booking } = await createConfirmedBooking(server);
+    const dentist = await createDentist(server);
+    const [{ date, period }] = booking.slots;
+    await getSuccessBody(dentist.post(`/offices/${office.id}/slot-alerts`, { date, period }));
+
+    await runOperatorCommand(server, "suspend-office", office.id);
+
+    expect((await dentist.get("/me/slot-alerts")).body.items).toEqual([]);
   });
 
   it("cannot be published", async () => {

@@ -18,7 +18,7 @@ it("findAuditViolations reports a refund on the wrong date, although its payment
 
   expect(await findAuditViolations({ pool, now })).toEqual([
     `booking lacks the refund that the rules grant: ${cancelledBooking.id}`,
-    `server refunded more than the rules grant: ${otherBooking.id}`,
+    `server refunded more than was granted: ${otherBooking.id}`,
     `fully refunded booking is not cancelled: ${otherBooking.id}`,
     `payment does not reconcile: ${series.id} refund_missing`,
   ]);

@@ -10,6 +10,7 @@ import { notificationScenes } from "./notifications";
 import { officeScenes } from "./office";
 import { profileScenes } from "./profile";
 import { refundScenes } from "./refunds";
+import { remedyScenes } from "./remedies";
 import { rescheduleScenes } from "./reschedule";
 import { searchScenes } from "./search";
 import { sharingScenes } from "./sharing";
@@ -23,6 +24,7 @@ export const scenes: Scene[] = [
   ...earningsScenes,
   ...bookingScenes,
   ...refundScenes,
+  ...remedyScenes,
   ...rescheduleScenes,
   ...editorScenes,
   ...mediaScenes,

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Text } from "@/components/ui";
 import { getPayoutTextKey, getRefundTextKey, summarizeRefunds } from "@/helpers/bookings/refunds";
-import { hasReviewPrompt } from "@/helpers/bookings/status";
+import { hasReviewPrompt, isActiveAtSuspendedOffice } from "@/helpers/bookings/status";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -20,6 +20,7 @@ export function BookingHint({ booking }: { booking: Booking }): ReactNode {
   const { holdExpiresAt, rescheduleRequest, responseDeadlineAt } = booking;
 
   function getHint(): string | null {
+    if (isActiveAtSuspendedOffice(booking)) return t("hints.officeSuspended");
     if (rescheduleRequest)
       return t("hints.reschedule", { slots: formatSlots(rescheduleRequest.slots) });
     if (booking.viewerRole === "advertiser") {

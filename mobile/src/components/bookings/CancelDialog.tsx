@@ -20,12 +20,19 @@ export interface ActionDialogProps {
 }
 
 type CancellationTextKey =
-  "unpaid" | "advertiser" | "request" | "feeKept" | "alreadyRefunded" | "noRefund";
+  | "unpaid"
+  | "advertiser"
+  | "request"
+  | "officeSuspended"
+  | "feeKept"
+  | "alreadyRefunded"
+  | "noRefund";
 
 function getCancellationTextKey(booking: Booking): CancellationTextKey {
   if (booking.status === "pending_payment") return "unpaid";
   if (booking.viewerRole === "advertiser") return "advertiser";
   if (booking.status === "requested") return "request";
+  if (booking.isOfficeSuspended) return "officeSuspended";
   if (isSubtotalRefunded(booking)) return "alreadyRefunded";
   return booking.cancellationRefundCents === 0 ? "noRefund" : "feeKept";
 }

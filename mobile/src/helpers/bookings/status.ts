@@ -85,6 +85,15 @@ export function hasReviewPrompt(
   return canReview(booking, now) && !bookings.some(isLaterCompleted);
 }
 
+export function canReport({ report, reportDeadlineAt }: Booking, now: number): boolean {
+  if (report?.status === "open" || reportDeadlineAt === null) return false;
+  return now < Date.parse(reportDeadlineAt);
+}
+
+export function isActiveAtSuspendedOffice(booking: Booking): boolean {
+  return booking.isOfficeSuspended && isActive(booking);
+}
+
 /** What the dentist pays, or what the owner receives. */
 export function getViewerAmountCents(booking: Booking): number {
   return booking.viewerRole === "dentist" ? booking.totalCents : (booking.payoutCents ?? 0);

@@ -1,16 +1,18 @@
 import type { Booking } from "@meumocho/contracts";
 import { useTranslation } from "react-i18next";
 
-import { getNextSlot, isActive } from "@/helpers/bookings/status";
+import { getNextSlot, isActive, isActiveAtSuspendedOffice } from "@/helpers/bookings/status";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
-/** The texts for `statusReason`, or else for `status`, in the variant for `viewerRole`. */
+/** The texts for a suspension, `statusReason` or else `status`, in the variant for `viewerRole`. */
 export function useStatusText(booking: Booking): { title: string; message: string } {
   const { t } = useTranslation("bookings");
   const { formatDate, formatInstant, formatPeriodHours } = useFormatter();
   const now = useServerTime(60_000);
-  const key = booking.statusReason ?? booking.status;
+  const key = isActiveAtSuspendedOffice(booking)
+    ? "office_suspended"
+    : (booking.statusReason ?? booking.status);
   const deadlineAt = booking.holdExpiresAt ?? booking.responseDeadlineAt;
   const nextSlot = getNextSlot(booking, now);
 

@@ -5,7 +5,6 @@ import { createDatabase, createPool } from "../../db/database";
 import { closeDependencies } from "../../dependencies";
 import { startJobQueue } from "../../jobs/jobQueue";
 import { createLogger } from "../../logger";
-import { openProductionDependencies, readProductionConfig } from "../../productionDependencies";
 import { parseCommandLine } from "./parseCommandLine";
 import { runCommand } from "./runCommand";
 
@@ -13,6 +12,9 @@ async function runCommandLine(): Promise<string> {
   const invocation = parseCommandLine(process.argv.slice(2), process.env);
   const { command, values } = invocation;
   if (command.readProvider) {
+    // Imported on demand, because the other commands do not need the adapters' libraries.
+    const { openProductionDependencies, readProductionConfig } =
+      await import("../../productionDependencies");
     const dependencies = await openProductionDependencies(await readProductionConfig(process.env));
     await command.readProvider(dependencies, values).finally(() => closeDependencies(dependencies));
   }

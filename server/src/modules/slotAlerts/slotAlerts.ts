@@ -30,6 +30,7 @@ export function createSlotAlert(
       .innerJoin("users as owners", "owners.id", "offices.ownerId")
       .select(["ownerId", "title", "timeZone"])
       .where("offices.id", "=", officeId)
+      .where("offices.suspendedAt", "is", null)
       .where("status", "<>", "draft")
       .where("owners.deletedAt", "is", null)
       .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
@@ -72,6 +73,7 @@ export async function listSlotAlerts(
     .select(["slotAlerts.id", "officeId", "title as officeTitle", "date", "period"])
     .where("userId", "=", userId)
     .where("expiresAt", ">", clock.now())
+    .where("offices.suspendedAt", "is", null)
     .orderBy("officeId")
     .execute();
   return { items: alerts.toSorted(compareSlots), nextCursor: null };

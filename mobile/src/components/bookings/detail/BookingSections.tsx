@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { PendingPayment } from "@/components/payment/PendingPayment";
+import { RemedyGroup } from "@/components/remedies/RemedyGroup";
+import { ReportNotice } from "@/components/remedies/ReportNotice";
 import { createGroup } from "@/helpers/bookings/groups";
 import { canCancel } from "@/helpers/bookings/status";
 import type { BookingActions } from "@/hooks/bookings/useBookingActions";
@@ -44,16 +46,20 @@ export function BookingSections({ booking, actions }: BookingSectionsProps): Rea
         <CalendarUpdateNotice booking={booking} />
         <RescheduleRequestCard booking={booking} actions={actions} />
         <RescheduleButton booking={booking} />
+        <ReportNotice report={booking.report} />
         <RefundNotices booking={booking} />
         <SeriesLink booking={booking} />
       </View>
-      {booking.status === "confirmed" && <ContactActions booking={booking} />}
+      {booking.status === "confirmed" && !booking.isOfficeSuspended && (
+        <ContactActions booking={booking} />
+      )}
       <ReviewSection booking={booking} />
       {booking.viewerRole === "dentist" && <AddressSection booking={booking} />}
       <PartySection booking={booking} />
       <SlotsSection title={t("slots.title")} slots={booking.slots} />
       <AmountsSection booking={booking} />
       <ExportGroup booking={booking} />
+      <RemedyGroup booking={booking} />
       {canCancel(booking) && (
         <CancellationSection
           booking={booking}

@@ -23,12 +23,14 @@ export function CancellationSection({ booking, onCancel }: CancellationSectionPr
   function getTerms(): string {
     if (booking.viewerRole === "advertiser") return t("terms.advertiser");
     if (status !== "requested" && status !== "confirmed") return t("terms.unpaid");
+    const amount = formatMoney(cancellationRefundCents ?? 0);
+    if (booking.isOfficeSuspended) return t("terms.officeSuspended", { amount });
     if (isSubtotalRefunded(booking)) return t("cancel.consequence.alreadyRefunded");
     return t(
       `terms.${status}.${isBeforeRefundDeadline(booking, now) ? "beforeDeadline" : "afterDeadline"}`,
       {
         deadline: refundDeadlineAt && formatInstant(refundDeadlineAt),
-        amount: formatMoney(cancellationRefundCents ?? 0),
+        amount,
       },
     );
   }

@@ -2,7 +2,7 @@ import type { Booking } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 
 import { Card, Text } from "@/components/ui";
-import { STATUS_TONES } from "@/helpers/bookings/status";
+import { isActiveAtSuspendedOffice, STATUS_TONES } from "@/helpers/bookings/status";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { useStatusText } from "@/hooks/bookings/useStatusText";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
@@ -12,11 +12,13 @@ import { BookingStatusBadge } from "../BookingStatusBadge";
 export function StatusCard({ booking }: { booking: Booking }): ReactNode {
   const { title, message } = useStatusText(booking);
   const { formatSlots } = useSlotFormatter();
-  const hasDateInTitle = booking.status === "confirmed" || booking.status === "completed";
+  const isSuspended = isActiveAtSuspendedOffice(booking);
+  const hasDateInTitle =
+    !isSuspended && (booking.status === "confirmed" || booking.status === "completed");
   useAnnouncement(title);
 
   return (
-    <Card railTone={STATUS_TONES[booking.status]} className="gap-1">
+    <Card railTone={isSuspended ? "danger" : STATUS_TONES[booking.status]} className="gap-1">
       <BookingStatusBadge status={booking.status} />
       <Text role="heading" variant="heading" className="pt-1">
         {title}

@@ -1,0 +1,63 @@
+import { addDays, endpoints } from "@meumocho/contracts";
+
+import { callEndpoint, sendRequest } from "../../../server/seed/seedClient";
+import type { Scene } from "../scene";
+import { createParties, openBookingsTab, openItem } from "./bookingsFixture";
+
+/** A confirmed booking of six dates, at a paused office. */
+async function createSixDateBooking(apiUrl: string): ReturnType<typeof createParties> {
+  const parties = await createParties(apiUrl);
+  const { dentist, owner, office, firstDate } = parties;
+  const slots = [7, 8, 9, 14, 15, 16].map((offset) => ({
+    date: addDays(firstDate, offset),
+    period: "afternoon" as const,
+  }));
+  const booking = await callEndpoint(dentist, endpoints.createBooking, {
+    body: { officeId: office.id, slots, method: "pix" },
+  });
+  await sendRequest(dentist, "post", `/dev/payments/${booking.paymentIntentId}/succeed`);
+  await callEndpoint(owner, endpoints.acceptBooking, { params: booking });
+  await callEndpoint(owner, endpoints.updateOffice, { params: office, body: { status: "paused" } });
+  return parties;
+}
+
+export const remedyScenes: Scene[] = [
+  {
+    name: "remedies-dentist",
+    async run(context) {
+      const { apiUrl, t, pressControl, saveScreenshot } = context;
+      const { logins, dentist, office } = await createSixDateBooking(apiUrl);
+      const commandLine = ["suspend-office", office.id];
+      await sendRequest(dentist, "post", "/dev/operator-commands", { commandLine });
+      await openBookingsTab(context, logins.dentist);
+      await saveScreenshot("list");
+      await openItem(context, t("bookingStatuses.confirmed"));
+      await pressControl(t("remedies:report.action"));
+      await pressControl(t("remedies:report.reasons.no_access"), "radio");
+      await saveScreenshot("report");
+      await pressControl(t("remedies:report.submit"));
+      await saveScreenshot("sent");
+      await context.page
+        .getByText(t("bookings:status.office_suspended.title"))
+        .scrollIntoViewIfNeeded();
+      await saveScreenshot("suspended-office");
+    },
+  },
+  {
+    name: "remedies-owner",
+    async run(context) {
+      const { apiUrl, page, t, pressControl, saveScreenshot } = context;
+      await openBookingsTab(context, (await createSixDateBooking(apiUrl)).logins.advertiser);
+      await page.getByText(t("bookings:segments.confirmed")).click();
+      await openItem(context, t("bookingStatuses.confirmed"));
+      await page.getByText(t("remedies:refund.action")).scrollIntoViewIfNeeded();
+      await saveScreenshot("actions");
+      await pressControl(t("remedies:refund.action"));
+      await page
+        .getByRole("button", { name: /· R\$\s?200$/ })
+        .first()
+        .click();
+      await saveScreenshot("refund");
+    },
+  },
+];

@@ -1,0 +1,110 @@
+import { screen } from "@testing-library/react-native";
+
+import { fillFields, pressControl, renderApp, setUpAppTests } from "../../support/app";
+import {
+  createCompletedBooking,
+  createConfirmedBooking,
+  fetchBooking,
+} from "../../support/factories/bookings";
+import { advanceClock } from "../../support/factories/clock";
+import { createDentist, PASSWORD } from "../../support/factories/users";
+import { openBooking } from "./openBooking";
+
+const server = setUpAppTests({ SUPPORT_EMAIL: "support@example.com" });
+
+describe("Report a problem", () => {
+  it("offers an owner only the owner's reasons", async () => {
+    const { owner, booking } = await createCompletedBooking(server);
+    await openBooking(server, owner, booking);
+
+    await pressControl("Report a problem");
+
+    expect(screen.getByRole("radio", { name: "The dentist did not show up" })).toBeOnTheScreen();
+    expect(screen.getAllByRole("radio")).toHaveLength(3);
+  });
+
+  it("is absent 7 days after the last slot", async () => {
+    const { dentist, booking } = await createCompletedBooking(server);
+    await advanceClock(server, { days: 7, minutes: 1 });
+
+    await openBooking(server, dentist, booking);
+
+    expect(screen.queryByText("Report a problem")).not.toBeOnTheScreen();
+  });
+});
+
+describe("Refund the dentist, for three dates of R$200", () => {
+  async function openAsOwner() {
+    const dates = ["2027-03-08", "2027-03-09", "2027-03-10"];
+    const slots = dates.map((date) => ({ date, period: "afternoon" }));
+    const { owner, booking } = await createConfirmedBooking(server, { slots });
+    await openBooking(server, owner, booking);
+    return { owner, booking };
+  }
+
+  it("refunds R$400 through the shortcuts of two dates", async () => {
+    const { owner, booking } = await openAsOwner();
+
+    for (const shortcut of ["Mar 8 · R$200", "Mar 9 · R$200"]) {
+      await pressControl("Refund the dentist");
+      await pressControl(shortcut);
+      await pressControl("Refund R$200.00");
+    }
+
+    expect((await fetchBooking(owner, booking)).refundCents).toBe(40_000);
+  });
+
+  it("shows what the owner keeps of a typed amount", async () => {
+    await openAsOwner();
+    await pressControl("Refund the dentist");
+
+    await fillFields({ "Refund amount": "R$ 12,5" });
+
+    expect(screen.getByText("You keep R$587.50 of R$600.00.")).toBeOnTheScreen();
+  });
+
+  it("refuses R$600.01 under the field", async () => {
+    await openAsOwner();
+    await pressControl("Refund the dentist");
+    await fillFields({ "Refund amount": "600,01" });
+
+    await pressControl("Refund");
+
+    expect(screen.getByText("Enter an amount from R$0.01 up to your payout.")).toBeOnTheScreen();
+  });
+});
+
+describe("a confirmed booking at a suspended office", () => {
+  async function openAsDentist() {
+    const slots = [{ date: "2027-03-02", period: "afternoon" }];
+    const { dentist, office, booking } = await createConfirmedBooking(server, { slots });
+    await server.runOperatorCommand("suspend-office", office.id);
+    await openBooking(server, dentist, booking);
+  }
+
+  it("warns the dentist, and offers no directions", async () => {
+    await openAsDentist();
+
+    expect(screen.getByText("Meu Mocho has suspended this office")).toBeOnTheScreen();
+    expect(screen.queryByText("Directions")).not.toBeOnTheScreen();
+  });
+
+  it("offers the total for a cancellation after the refund deadline", async () => {
+    await openAsDentist();
+
+    expect(screen.getByText(/cancel and get R\$220\.00 back/)).toBeOnTheScreen();
+  });
+});
+
+it("tells a suspended user at sign-in to write to support", async () => {
+  const { id, user } = await createDentist(server);
+  await server.runOperatorCommand("suspend-user", id);
+  await renderApp(server);
+  await fillFields({ "E-mail": user.email, Password: PASSWORD });
+
+  await pressControl("Sign in");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(
+    "This account is suspended. To learn why or to appeal, write to support@example.com.",
+  );
+});
