@@ -4,7 +4,7 @@ import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 
 import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
-import { setSchedule } from "../../support/factories/availability";
+import { openPeriods, setSchedule } from "../../support/factories/availability";
 import {
   createDraftOffice,
   createPublishedOffice,
@@ -86,6 +86,15 @@ describe("GET /share/offices/:id", () => {
 
     const responses = [await fetchPage(office.id), await fetchCover(office.id)];
     expect(responses.map((response) => response.status)).toEqual([404, 404]);
+  });
+
+  it("shows an office whose only bookable period is an opening", async () => {
+    const { owner, office } = await createPublishedOffice(server);
+    await setSchedule({ owner, office }, { weekdays: [] });
+
+    await openPeriods({ owner, office }, "2027-03-09", ["evening"]);
+
+    expect((await fetchPage(office.id)).text).toContain("A partir de R$\u00a0250");
   });
 
   it("answers a draft as it answers an unknown id", async () => {

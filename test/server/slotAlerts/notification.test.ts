@@ -2,7 +2,7 @@ import { slotAlertJob } from "@meumocho/server/modules/slotAlerts/slotAlertJob";
 import { describe, expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
-import { blockPeriods, setSchedule } from "../../support/factories/availability";
+import { blockPeriods, openPeriods, setSchedule } from "../../support/factories/availability";
 import { createConfirmedBooking, createPendingBooking } from "../../support/factories/bookings";
 import { advanceClock, advanceClockTo, runDueJobs } from "../../support/factories/clock";
 import { listNotifications, registerDevice } from "../../support/factories/notifications";
@@ -54,6 +54,11 @@ describe("slot_available", () => {
       cause: "a schedule change",
       close: (context) => setSchedule(context, MONDAYS_ONLY),
       open: (context) => setSchedule(context, {}),
+    },
+    {
+      cause: "an opening",
+      close: (context) => setSchedule(context, MONDAYS_ONLY),
+      open: (context) => openPeriods(context, SLOT.date, [SLOT.period]),
     },
     {
       cause: "a new price",
