@@ -26,7 +26,7 @@ export function validateDateOrder(
   if (date && endDate && endDate < date) addFieldError(context, "end_before_start", ["endDate"]);
 }
 
-/** Two entries with the same `key` could contradict each other. */
+/** Reports the field error `duplicate` for each entry that repeats an earlier value of `key`. */
 function createUniqueKeyValidator<Key extends string>(
   key: Key,
 ): (entries: Record<Key, unknown>[], context: z.RefinementCtx) => void {

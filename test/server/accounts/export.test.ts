@@ -86,7 +86,7 @@ describe("GET /me/export", () => {
     expect((await owner.get("/me/export")).body.offices[0].description).toBe(description);
   });
 
-  it("holds no record of another user", async () => {
+  it("contains no record of another user", async () => {
     await createFullAccount(server);
     const otherUser = await createUser(server);
 

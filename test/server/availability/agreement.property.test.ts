@@ -11,7 +11,7 @@ import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
 
-// The model imports nothing from the product, so that it cannot share a fault with it.
+// The model imports no product code, so that a product bug cannot also be in the expected values.
 const BASE_PERIODS = ["morning", "afternoon", "evening"];
 const PERIODS = [...BASE_PERIODS, "full_day"];
 const DAYS = [

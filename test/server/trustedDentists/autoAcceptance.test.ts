@@ -59,7 +59,7 @@ describe("a trusted dentist's booking", () => {
     expect((await createRequestedBooking(server, { dentist })).booking.status).toBe("requested");
   });
 
-  it("stays requested if the trust ends between checkout and payment", async () => {
+  it("stays requested if the owner revokes the trust between checkout and payment", async () => {
     const context = await createTrustedDentist(server);
     const { owner, dentist, booking } = await createPendingBooking(server, { ...context, slots });
     await owner.delete(`/me/trusted-dentists/${dentist.id}`);
@@ -119,7 +119,7 @@ describe("a trusted dentist's reschedule", () => {
     ]);
   });
 
-  it("waits for the owner if today's price is 1 cent higher than what was paid", async () => {
+  it("stays open if the current price exceeds the paid subtotal by 1 cent", async () => {
     const context = await createTrustedDentist(server);
     await context.owner.patch(`/offices/${context.office.id}`, {
       priceChanges: { morning: 20_001 },

@@ -26,7 +26,7 @@ export const PERSONAL_VALUES = [
   TAX_ID,
 ];
 
-async function actAsOwner(server, owner) {
+async function createOwnerRecords(server, owner) {
   const texts = {
     title: SIGNED_TEXT,
     nickname: "Sala da Zuleica",
@@ -48,7 +48,7 @@ async function actAsOwner(server, owner) {
   return parties;
 }
 
-async function actAsDentist(server, dentist) {
+async function createDentistRecords(server, dentist) {
   const parties = await createCompletedBooking(server, { dentist });
   const { booking, office } = parties;
   await getSuccessBody(
@@ -66,14 +66,17 @@ async function actAsDentist(server, dentist) {
   return parties;
 }
 
-/** A recently authenticated user with both roles, a row in every table, and her name in every text. */
+/**
+ * A recently authenticated user with both roles, a row in every table, and their name in every
+ * text.
+ */
 export async function createFullAccount(server) {
   const client = await createOwner(server, { ...PROFILE, roles: ["dentist", "advertiser"] });
   await getSuccessBody(client.patch("/me", { taxId: TAX_ID }));
   await getSuccessBody(client.post("/devices", { pushId: "push-zuleica", platform: "ios" }));
   await addPasskey(client, { deviceName: "iPhone de Zuleica" });
-  const asOwner = await actAsOwner(server, client);
-  const asDentist = await actAsDentist(server, client);
+  const asOwner = await createOwnerRecords(server, client);
+  const asDentist = await createDentistRecords(server, client);
   await getSuccessBody(client.post("/auth/reauthenticate", { password: PASSWORD }));
   await getSuccessBody(client.patch("/me", { email: "zuleica@example.com" }));
   await getSuccessBody(client.put("/me/password", { password: PASSWORD }));

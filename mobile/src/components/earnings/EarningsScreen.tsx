@@ -16,7 +16,7 @@ import { StatementBar } from "./StatementBar";
 export function EarningsScreen(): ReactNode {
   const { t } = useTranslation("earnings");
   const [officeId, setOfficeId] = useState<string>();
-  // A draft has never had a booking.
+  // Drafts are omitted, because they have no bookings.
   const offices = useAllOwnOffices().data?.filter((office) => office.status !== "draft") ?? [];
   const { query, position, summary, rows, selectMonth } = useEarnings(officeId);
 

@@ -94,7 +94,7 @@ export function isActiveAtSuspendedOffice(booking: Booking): boolean {
   return booking.isOfficeSuspended && isActive(booking);
 }
 
-/** What the dentist pays, or what the owner receives. */
+/** `totalCents` for the dentist, and `payoutCents` for the owner. */
 export function getViewerAmountCents(booking: Booking): number {
   return booking.viewerRole === "dentist" ? booking.totalCents : (booking.payoutCents ?? 0);
 }

@@ -27,7 +27,7 @@ export function useStatusText(booking: Booking): { title: string; message: strin
     defaultValue: "",
   };
   const title = t(`status.${key}.title`, options);
-  // The message of an ended booking can suggest booking the office again.
+  // The default message can suggest booking again, which is impossible in these two cases.
   if (booking.isOwnerDeleted && key !== "owner_account_deleted") {
     return { title, message: t("detail.ownerDeleted") };
   }

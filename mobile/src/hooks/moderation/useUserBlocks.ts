@@ -5,7 +5,7 @@ import { queryKeys } from "@/api/queryKeys";
 import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
 import { useApi } from "@/providers/ApiContext";
 
-/** Something that another user wrote. */
+/** Identifies an office or a review of another user. */
 export interface ContentReference {
   kind: "office" | "review";
   id: string;

@@ -8,7 +8,7 @@ import { formatLocality } from "@/helpers/office/address";
 
 interface CardHeaderProps {
   booking: Booking;
-  /** When the booking or the series takes place. */
+  /** The formatted dates of the booking or the series. */
   title: string;
 }
 
