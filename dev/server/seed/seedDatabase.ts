@@ -47,6 +47,8 @@ async function insertSeedData(
       source && ((target: SeededOffice) => copyRoomPhotos(dependencies.db, source, target));
     offices.push(await seedOffice(owner, office, index, addRoomPhotos));
   }
+  // Occupancy counts free periods from `created_at`, which must precede the past bookings.
+  await dependencies.pool.query("update offices set created_at = created_at - interval '1 year'");
   for (const office of offices.slice(4, 6)) {
     await callEndpoint(testDentist, endpoints.addFavourite, { params: office });
   }

@@ -1,23 +1,26 @@
-import { endpoints, type Booking, type Page } from "@meumocho/contracts";
+import { endpoints, type Booking, type OwnOffice, type Page } from "@meumocho/contracts";
 
 import { callEndpoint, sendRequest } from "../../../server/seed/seedClient";
 import { TEST_LOGINS } from "../../../server/testLogins";
 import type { Scene } from "../scene";
+
+async function listOwnerItems<Item>(serverUrl: string, path: string): Promise<Item[]> {
+  const { accessToken } = await callEndpoint({ serverUrl }, endpoints.logIn, {
+    body: TEST_LOGINS.owner,
+  });
+  const page = (await sendRequest({ serverUrl, accessToken }, "get", path)) as Page<Item>;
+  return page.items;
+}
 
 export const clinicScenes: Scene[] = [
   {
     name: "clinic-dentists",
     login: "owner",
     async run({ apiUrl, page, t, pressControl, saveScreenshot }) {
-      const client = { serverUrl: apiUrl };
-      const { accessToken } = await callEndpoint(client, endpoints.logIn, {
-        body: TEST_LOGINS.owner,
-      });
-      const { items } = (await sendRequest(
-        { ...client, accessToken },
-        "get",
+      const items = await listOwnerItems<Booking>(
+        apiUrl,
         "/bookings?role=advertiser&segment=confirmed",
-      )) as Page<Booking>;
+      );
 
       await pressControl(t("tabs.bookings"), "tab");
       await saveScreenshot("request");
@@ -34,11 +37,16 @@ export const clinicScenes: Scene[] = [
   {
     name: "clinic-reviews",
     login: "owner",
-    async run({ page, t, pressControl, saveScreenshot }) {
-      const rating = page.getByText(/^\d[.,]\d · /).first();
-      await rating.scrollIntoViewIfNeeded();
+    async run({ apiUrl, page, t, pressControl, saveScreenshot }) {
+      const offices = await listOwnerItems<OwnOffice>(apiUrl, endpoints.listOwnOffices.path);
+      const officeId = offices.find(({ ratingCount }) => ratingCount > 0)?.id;
+
+      await page.getByText(t("clinic:occupancy.past")).first().scrollIntoViewIfNeeded();
       await saveScreenshot("offices");
-      await rating.click();
+      await page.goto(new URL(`/editor/${officeId}/prices`, page.url()).href);
+      await page.getByRole("textbox").first().waitFor();
+      await saveScreenshot("prices");
+      await page.goto(new URL(`/editor/${officeId}`, page.url()).href);
       await page.getByText(t("clinic:reviews.open")).scrollIntoViewIfNeeded();
       await saveScreenshot("overview");
       await pressControl(t("clinic:reviews.open"));
