@@ -4,6 +4,7 @@ import { createLineField } from "../input/fields";
 import type { Period } from "../rules/periods";
 import {
   createPageSchema,
+  dateSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -93,6 +94,8 @@ const notificationSchema = z.object({
   bookingId: idSchema.nullable(),
   officeId: idSchema.nullable(),
   slot: slotSchema.optional().describe("The slot of a `slot_available` notification"),
+  /** Only an `agenda_reminder` has it. */
+  agendaDate: dateSchema.optional(),
   /** `title` and `body` are in the user's current language. */
   title: z.string(),
   body: z.string(),

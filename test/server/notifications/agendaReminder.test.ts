@@ -25,7 +25,7 @@ describe("the agenda reminder", () => {
   it("lists the dentists of 2 offices in one notification, in order of arrival", async () => {
     const { owner } = await createConfirmedBooking(server);
     await createConfirmedBooking(server, {
-      ...(await createPublishedOffice(server, { owner, title: "Sala 2" })),
+      ...(await createPublishedOffice(server, { owner, nickname: "Sala 2" })),
       dentist: await createDentist(server, { fullName: "Bruno Reis" }),
       slots: ["morning", "evening"].map((period) => ({ date: "2027-03-08", period })),
     });

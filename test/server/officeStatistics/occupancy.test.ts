@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
-import { blockPeriods, setSchedule } from "../../support/factories/availability";
+import { blockPeriods, openPeriods, setSchedule } from "../../support/factories/availability";
 import {
   createCompletedBooking,
   createConfirmedBooking,
@@ -56,6 +56,14 @@ describe("the occupancy of the next 30 days", () => {
     await blockPeriods(context, "2027-03-09", ["morning"]);
 
     expect((await fetchOccupancy(context)).upcoming.offeredPeriodCount).toBe(4);
+  });
+
+  it("offers an opening on a day that the schedule closes", async () => {
+    const context = await createPublishedOffice(server);
+    await setSchedule(context, TUESDAY_MORNINGS);
+    await openPeriods(context, "2027-03-06", ["afternoon"]);
+
+    expect((await fetchOccupancy(context)).upcoming.offeredPeriodCount).toBe(6);
   });
 
   it.each([

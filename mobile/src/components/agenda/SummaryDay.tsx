@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,7 +6,7 @@ import { Icon, Skeleton, Text, Touchable } from "@/components/ui";
 import { listEntries, type AgendaEntry } from "@/helpers/agenda/entries";
 import type { useAgenda } from "@/hooks/agenda/useAgenda";
 import { useFormatter } from "@/hooks/ui/useFormatter";
-import { setAgendaDate, setCalendarMode } from "@/stores/calendarStore";
+import { openAgendaDay } from "@/hooks/calendar/openAgendaDay";
 
 const MAX_ENTRY_COUNT = 4;
 
@@ -24,12 +23,6 @@ export function SummaryDay({ name, date, query }: SummaryDayProps): ReactNode {
   const entries = listEntries(query.data ?? [], date).filter((entry) => !entry.isRequested);
   const omittedCount = entries.length - MAX_ENTRY_COUNT;
 
-  function handlePress(): void {
-    setCalendarMode("day");
-    setAgendaDate(date);
-    router.navigate("/advertiser/calendar");
-  }
-
   function renderFooter(): ReactNode {
     if (!query.data && query.isFetching) return <Skeleton className="h-5 w-2/3" />;
     if (!query.data) return <FooterText text={t("summary.notLoaded")} />;
@@ -38,7 +31,11 @@ export function SummaryDay({ name, date, query }: SummaryDayProps): ReactNode {
   }
 
   return (
-    <Touchable accessibilityHint={t("summary.openDay")} onPress={handlePress} className="gap-1 p-3">
+    <Touchable
+      accessibilityHint={t("summary.openDay")}
+      onPress={() => openAgendaDay(date)}
+      className="gap-1 p-3"
+    >
       <View className="flex-row items-center gap-2">
         <Text className="font-semibold">{name}</Text>
         <Text variant="label" color="muted" className="flex-1">

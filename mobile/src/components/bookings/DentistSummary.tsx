@@ -5,9 +5,10 @@ import { View } from "react-native";
 
 import { Avatar, IconCircle, Text } from "@/components/ui";
 
-export function DentistSummary({ dentist }: Pick<Booking, "dentist">): ReactNode {
-  const { t } = useTranslation("bookings");
-  const { fullName, cro, croUf } = dentist;
+export function DentistSummary({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation(["bookings", "clinic"]);
+  const { fullName, cro, croUf } = booking.dentist;
+  const count = booking.dentistHistory?.completedBookingCount;
 
   return (
     <View className="flex-row items-center gap-3">
@@ -21,6 +22,11 @@ export function DentistSummary({ dentist }: Pick<Booking, "dentist">): ReactNode
         {cro !== null && (
           <Text variant="label" color="muted">
             {t("party.cro", { cro, croUf })}
+          </Text>
+        )}
+        {count !== undefined && (
+          <Text variant="label" color={count > 0 ? "brand-text" : "muted"}>
+            {t("clinic:dentists.completedBookings", { count })}
           </Text>
         )}
       </View>

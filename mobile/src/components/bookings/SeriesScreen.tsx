@@ -87,7 +87,7 @@ function SeriesContent({
     <>
       <ScrollArea onRefresh={onRefresh}>
         <OfficeLink booking={firstBooking} />
-        {!isDentist && <DentistSummary dentist={firstBooking.dentist} />}
+        {!isDentist && <DentistSummary booking={firstBooking} />}
         {!hasAllDates && !isOnline && <Notice tone="neutral" message={t("series.incomplete")} />}
         <UnassignedRefundNotice booking={firstBooking} />
         <Card className="pb-1">

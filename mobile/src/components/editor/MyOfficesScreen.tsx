@@ -8,6 +8,7 @@ import { NotificationsButton } from "@/components/notifications/NotificationsBut
 import { EmptyState, IconButton, PagedList, Screen, TabHeader } from "@/components/ui";
 import { getOfficeState } from "@/helpers/editor/officeState";
 import { useOwnOffices } from "@/hooks/editor/useOwnOffices";
+import { useOccupancyLookup } from "@/hooks/statistics/useOfficeStatistics";
 
 import { HiddenOfficeNotice } from "./HiddenOfficeNotice";
 import { OWN_OFFICE_SKELETON, OwnOfficeCard } from "./OwnOfficeCard";
@@ -19,6 +20,7 @@ function openNewOffice(): void {
 export function MyOfficesScreen(): ReactNode {
   const { t } = useTranslation(["editor", "common"]);
   const query = useOwnOffices();
+  const findOccupancy = useOccupancyLookup();
   const hasHiddenOffice = query.data?.some(
     (office) => getOfficeState(office) === "payout_unverified",
   );
@@ -41,7 +43,9 @@ export function MyOfficesScreen(): ReactNode {
         items={query.data}
         label={t("common:tabs.offices")}
         header={hasOnlyDrafts ? undefined : header}
-        renderItem={(office) => <OwnOfficeCard office={office} />}
+        renderItem={(office) => (
+          <OwnOfficeCard office={office} occupancy={findOccupancy(office.id)} />
+        )}
         itemSkeleton={OWN_OFFICE_SKELETON}
         emptyState={
           <EmptyState

@@ -1,4 +1,4 @@
-import { getOfficeName, type OwnOffice } from "@meumocho/contracts";
+import { getOfficeName, type OfficeOccupancy, type OwnOffice } from "@meumocho/contracts";
 import { router } from "expo-router";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ShareOfficeButton } from "@/components/office/ShareOfficeButton";
+import { OfficeFigures } from "@/components/statistics/OfficeFigures";
 import { Card, Icon, RemoteImage, Skeleton, Text } from "@/components/ui";
 import { getOfficeState } from "@/helpers/editor/officeState";
 import { formatLocality } from "@/helpers/office/address";
@@ -35,7 +36,12 @@ function describeUnavailability(office: OwnOffice, t: TFunction<"editor">): stri
   return t("list.missing", { items: items.join(", ") });
 }
 
-export function OwnOfficeCard({ office }: { office: OwnOffice }): ReactNode {
+interface OwnOfficeCardProps {
+  office: OwnOffice;
+  occupancy: OfficeOccupancy | undefined;
+}
+
+export function OwnOfficeCard({ office, occupancy }: OwnOfficeCardProps): ReactNode {
   const { t } = useTranslation("editor");
   const { formatCompactMoney } = useFormatter();
   const hint = describeUnavailability(office, t);
@@ -68,6 +74,11 @@ export function OwnOfficeCard({ office }: { office: OwnOffice }): ReactNode {
             </View>
           </View>
         </View>
+        {office.status !== "draft" && (
+          <View className="border-t border-divider">
+            <OfficeFigures office={office} occupancy={occupancy} />
+          </View>
+        )}
         {hint !== null && (
           <View className="flex-row items-center gap-2 border-t border-divider px-3 py-2.5">
             <Text variant="label" color="muted" className="flex-1">

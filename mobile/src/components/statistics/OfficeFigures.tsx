@@ -55,7 +55,7 @@ function OccupancyMeter({
 
   return (
     <View accessible aria-label={`${label}: ${value}`} className="flex-1 justify-between gap-1">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
+      <View>
         <Text variant="caption" color="muted">
           {label}
         </Text>

@@ -13,8 +13,10 @@ interface SeriesAmounts {
 }
 
 /** True if the dentist is offered the renewal of `booking`'s series. */
-export function canRenew({ viewerRole, series, status, isOwnerDeleted }: Booking): boolean {
-  if (viewerRole !== "dentist" || isOwnerDeleted || (series?.bookingCount ?? 1) === 1) return false;
+export function canRenew(booking: Booking): boolean {
+  const { viewerRole, series, status } = booking;
+  if (booking.isOwnerDeleted || booking.isOtherPartyBlocked) return false;
+  if (viewerRole !== "dentist" || (series?.bookingCount ?? 1) === 1) return false;
   return status === "confirmed" || status === "completed";
 }
 

@@ -8,8 +8,10 @@ import { PERSISTED_QUERY } from "@/api/queryPersistence";
 import { openBooking } from "@/helpers/bookings/navigation";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
+import { openAgendaDay } from "@/hooks/calendar/openAgendaDay";
 import { useOpenAvailableSlot } from "@/hooks/slotAlerts/useOpenAvailableSlot";
 import { useApi } from "@/providers/ApiContext";
+import { useActiveRole } from "@/stores/sessionStore";
 
 interface Inbox {
   query: PagedQuery<InboxNotification>;
@@ -22,6 +24,7 @@ export function useInbox(): Inbox {
   const api = useApi();
   const queryClient = useQueryClient();
   const openAvailableSlot = useOpenAvailableSlot();
+  const role = useActiveRole();
   const { language } = useCurrentUser();
   const query = usePagedQuery({
     ...PERSISTED_QUERY,
@@ -55,11 +58,12 @@ export function useInbox(): Inbox {
   });
 
   function openNotification(notification: InboxNotification): void {
-    const { id, type, bookingId, officeId, slot, readAt } = notification;
+    const { id, type, bookingId, officeId, slot, agendaDate, readAt } = notification;
     if (readAt === null) markRead(id);
     if (type === "review_received") router.navigate(`/office-reviews/${officeId}`);
     else if (bookingId) openBooking(bookingId);
     else if (officeId && slot) openAvailableSlot(officeId, slot);
+    else if (agendaDate && role === "advertiser") openAgendaDay(agendaDate, "dismissTo");
     else if (type === "payout_account_restricted") router.navigate("/payout");
   }
 

@@ -29,6 +29,7 @@ export async function listNotifications(
     bookingId: row.bookingId,
     officeId: row.officeId,
     slot: getLinkedSlot(row),
+    agendaDate: row.agenda?.date,
     ...renderNotification(row),
     readAt: row.readAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),

@@ -22,7 +22,7 @@ export function PartySection({ booking }: { booking: Booking }): ReactNode {
           <DetailRow label={t("party.name")} value={fullName ?? ""} />
         ) : (
           <View className="py-2">
-            <DentistSummary dentist={booking.dentist} />
+            <DentistSummary booking={booking} />
           </View>
         )}
         {phone !== null && <DetailRow label={t("party.phone")} value={formatPhone(phone)} />}

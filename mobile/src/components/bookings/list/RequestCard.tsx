@@ -35,7 +35,7 @@ export function RequestCard({ group, actions }: RequestCardProps): ReactNode {
       <Touchable onPress={handleOpen} className="gap-3">
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
-            <DentistSummary dentist={booking.dentist} />
+            <DentistSummary booking={booking} />
           </View>
           <Icon name="chevronRight" size={16} color="muted" />
         </View>

@@ -21,7 +21,7 @@ export function RescheduleCard({ booking, actions }: RescheduleCardProps): React
       className="flex-row items-center gap-2 border-b border-divider pb-3"
     >
       <View className="flex-1 gap-2">
-        <DentistSummary dentist={booking.dentist} />
+        <DentistSummary booking={booking} />
         <Text variant="label" color="muted" numberOfLines={2}>
           {getOfficeName(booking.office)}
         </Text>

@@ -1,0 +1,10 @@
+import { router } from "expo-router";
+
+import { setAgendaDate, setCalendarMode } from "@/stores/calendarStore";
+
+/** Requires the advertiser role to be the active one. */
+export function openAgendaDay(date: string, method: "navigate" | "dismissTo" = "navigate"): void {
+  setCalendarMode("day");
+  setAgendaDate(date);
+  router[method]("/advertiser/calendar");
+}
