@@ -196,7 +196,7 @@ describe("a date", () => {
     });
     const device = await openDay(ownedOffice);
 
-    await pressControl(/Booked by Ana Souza/);
+    await pressControl(/Requested by Ana Souza/);
 
     await waitUntilIdle();
     expect(device.network.requests).toContain(`GET /bookings/${booking.id}`);

@@ -108,6 +108,14 @@ describe("deleting an account with a row in every table", () => {
     expect(await findTablesContaining(server, PERSONAL_VALUES)).toEqual([]);
   });
 
+  it("deletes the openings of the offices that are kept", async () => {
+    const { client } = await createFullAccount(server);
+
+    await getSuccessBody(client.delete("/me"));
+
+    expect(await countRows(server, "openings")).toBe(0);
+  });
+
   it("leaves the user id only in the records that are kept", async () => {
     const { client } = await createFullAccount(server);
 
