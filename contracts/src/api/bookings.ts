@@ -110,7 +110,7 @@ export const bookingSchema = z.object({
   /** The office as it was when booked, with its current cover. */
   office: z.object({
     title: z.string(),
-    /** The office's current one. Null for the dentist. */
+    /** The office's current nickname. Null for the dentist. */
     nickname: z.string().nullable(),
     neighbourhood: z.string(),
     city: z.string(),

@@ -61,7 +61,7 @@ async function insertSeedData(
   await callEndpoint(testOwner, endpoints.markAllNotificationsRead, {});
   await seedCurrentBookings(context);
 
-  // The addresses are confirmed after the jobs have run, so that the past sends no e-mail.
+  // `emailConfirmedAt` is set after the jobs have run, so that seeded notifications are not e-mailed.
   await jobRunner.runDueJobs();
   await dependencies.db
     .updateTable("users")

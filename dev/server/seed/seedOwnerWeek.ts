@@ -6,7 +6,7 @@ import { callEndpoint, sendRequest } from "./seedClient";
 
 const BOOKED_DAYS_AGO = 6;
 
-/** Office 2 is closed at weekends, so the other two have a booking today and tomorrow. */
+/** Office 2 is closed at weekends, so offices 0 and 1 have a booking today and tomorrow. */
 const WEEK_BOOKINGS: [dayOffset: number, Period, officeIndex: number, dentistIndex: number][] = [
   [-4, "morning", 0, 0],
   [-2, "full_day", 1, 3],

@@ -70,7 +70,7 @@ export function SlotCalendar({
       isHighlighted: count > 0,
       isDisabled:
         dateMark !== "ownBooking" && getAvailablePeriods(availability, dayDate).length === 0,
-      // The margins keep a mark nearer to its own date than to the one below.
+      // The margins keep the marker closer to its own date than to the next row.
       marker: (
         <View className="-mt-1 mb-1.5">
           <DayMarker marks={marks} />

@@ -81,7 +81,7 @@ export function getSlotAction(slot: CalendarPeriod): BlockAction | OpeningAction
   return slot.state === "free" && slot.hasOpening ? "close" : getBlockAction([slot]);
 }
 
-/** The periods that an opening needs to make the closed ones of `slots` free. */
+/** The base periods that an opening must list to make the closed `slots` free. */
 export function listPeriodsToOpen(slots: CalendarPeriod[]): BasePeriod[] {
   return slots.flatMap(({ periodToOpen }) => (periodToOpen ? getBasePeriods(periodToOpen) : []));
 }

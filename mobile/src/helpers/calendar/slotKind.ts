@@ -1,6 +1,6 @@
 import type { CalendarPeriod, CalendarState } from "@meumocho/contracts";
 
-/** `requested` is a case of the state `booked`, and `reschedule` one of `held`. */
+/** `requested` refines the state `booked`, and `reschedule` refines `held`. */
 export type SlotKind = CalendarState | "requested" | "reschedule";
 
 export function getSlotKind({ state, bookingId, isRequested }: CalendarPeriod): SlotKind {

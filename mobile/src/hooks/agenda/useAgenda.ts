@@ -19,8 +19,8 @@ import { useApi } from "@/providers/ApiContext";
 type AgendaOptions = UseQueryOptions<Page<AgendaOffice>>;
 
 /**
- * The query that covers `range`. The persisted ones have no date in their key, so each response
- * replaces the last, and yesterday's is still found offline.
+ * The query that covers `range`. Persisted queries have no date in their key, so each response
+ * replaces the previous one, which is still readable offline after `today` changes.
  */
 function getQueryOptions(api: Api, range: DateRange, today: string): AgendaOptions {
   function createOptions(name: string, query: DateRange): AgendaOptions {
@@ -30,7 +30,7 @@ function getQueryOptions(api: Api, range: DateRange, today: string): AgendaOptio
     };
   }
 
-  // Three dates, so that tomorrow is still covered after a night offline.
+  // Three dates, so that the cached response still covers tomorrow after midnight.
   const nextDays = { date: today, endDate: addDays(today, 2) };
   if (isDateInRange(range.date, nextDays) && isDateInRange(range.endDate, nextDays)) {
     return { ...HIGH_PRIORITY_PERSISTED_QUERY, ...createOptions("nextDays", nextDays) };
@@ -67,7 +67,7 @@ export function useAgendaPrefetch(): void {
   useEffect(() => {
     if (today === previousTodayRef.current) return;
     previousTodayRef.current = today;
-    // A request in flight asks for the dates of the previous `today`.
+    // A request in flight has the date range of the previous `today`.
     const filters = { queryKey: queryKeys.offices.agendas };
     void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
   }, [queryClient, today]);

@@ -12,7 +12,7 @@ export function useCurrentMonthTotals(): MonthTotals | undefined {
   return useQuery({
     ...PERSISTED_QUERY,
     queryKey: queryKeys.bookings.currentMonthTotals,
-    // The totals cover every page, so the smallest one is enough.
+    // The totals cover every page, so the request uses the minimum `limit`.
     queryFn: ({ signal }) => api.getEarnings({ query: { limit: 1 }, signal }),
     enabled: useIsFocused(),
   }).data;

@@ -43,7 +43,7 @@ export function useUpdateOffice(officeId: string): OfficeMutation<OfficeChanges>
   const queryClient = useQueryClient();
   return useOfficeMutation(async (body) => {
     const office = await api.updateOffice({ params: { id: officeId }, body });
-    // Bookings and earnings repeat the nickname.
+    // Booking and earnings responses include the nickname.
     if ("nickname" in body)
       void queryClient.invalidateQueries({ queryKey: queryKeys.bookings.all });
     return office;

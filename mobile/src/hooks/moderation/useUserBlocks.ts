@@ -20,7 +20,7 @@ export function useUserBlocks(): PagedQuery<UserBlock> {
   });
 }
 
-/** Returns a function that refetches what depends on whom the user has blocked or trusts. */
+/** Returns a function that refetches the queries that depend on user blocks and trusted dentists. */
 export function useRelationshipRefetch(): () => Promise<unknown> {
   const queryClient = useQueryClient();
   return () =>

@@ -28,7 +28,7 @@ export function useInbox(): Inbox {
   const { language } = useCurrentUser();
   const query = usePagedQuery({
     ...PERSISTED_QUERY,
-    // The server writes the texts in the account's language.
+    // The server renders the texts in the account's language, so `language` is part of the key.
     queryKey: queryKeys.notifications.inbox(language),
     queryFn: ({ pageParam, signal }) =>
       api.listNotifications({ query: { cursor: pageParam }, signal }),

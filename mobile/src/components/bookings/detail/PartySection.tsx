@@ -8,7 +8,7 @@ import { DetailRow, DetailSection } from "@/components/ui";
 
 import { DentistSummary } from "../DentistSummary";
 
-/** The other party, as far as the viewer may see them. */
+/** The other party's fields that are visible to the viewer. */
 export function PartySection({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation(["bookings", "common"]);
   const isDentist = booking.viewerRole === "dentist";

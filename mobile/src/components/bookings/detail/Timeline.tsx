@@ -10,7 +10,7 @@ import { useFormatter } from "@/hooks/ui/useFormatter";
 import { SlotChangeRows } from "../reschedule/SlotChangeRows";
 import { CollapsibleSection } from "./CollapsibleSection";
 
-/** Under a declined, withdrawn or expired request, `slotChange` would read as a move. */
+/** The events that show `slotChange`. Under the others it would imply that the slots changed. */
 const SLOT_CHANGE_TYPES: BookingEventType[] = [
   "reschedule_requested",
   "reschedule_accepted",
