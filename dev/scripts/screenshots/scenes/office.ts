@@ -103,7 +103,7 @@ export const officeScenes: Scene[] = [
     async run(context) {
       const { t, pressControl, saveScreenshot } = context;
       await openOffice(context);
-      await pressControl(t("periods.afternoon"), "checkbox");
+      await context.page.getByRole("checkbox", { disabled: false }).last().click();
       await pressControl(t("actions.nextMonth"));
       await pressControl(/\b25\b.*\d{4}$/);
       await pressControl(t("periods.evening"), "checkbox");
