@@ -85,6 +85,7 @@ describe("the owner's Bookings", () => {
 
   it.each([
     ["dentist's CRO", "CRO-SP 123456"],
+    ["conditional payout", "The payout depends on your answer"],
     ["time left", /^(24 h|23 h 59 min) left$/],
   ])("shows the %s on a request", async (_field, expectedText) => {
     const { owner } = await createRequestedBooking(server);
