@@ -3,12 +3,18 @@ import { fireEventAsync, renderAsync, screen } from "@testing-library/react-nati
 import { View } from "react-native";
 
 import { ApiError } from "@/api/ApiError";
-import { MonthCalendar, PagedList, Text, TextField } from "@/components/ui";
+import { CountBadge, MonthCalendar, PagedList, Text, TextField } from "@/components/ui";
 import { SheetContainer, SheetHost } from "@/components/ui/SheetHost";
 import { usePagedQuery } from "@/hooks/api/usePagedQuery";
 
 import { pressControl } from "../../support/app/interactions";
 import { renderComponent } from "../../support/app/renderComponent";
+
+it("limits the font scale of CountBadge to 1.3", async () => {
+  await renderComponent(<CountBadge count={100} />);
+
+  expect(await screen.findByText("99+")).toHaveProp("maxFontSizeMultiplier", 1.3);
+});
 
 describe("TextField", () => {
   it("counts an emoji as one character", async () => {
