@@ -67,6 +67,30 @@ describe("account deletion page", () => {
     expect((await client.get("/me")).status).toBe(200);
   });
 
+  it("confirms the deletion again when the same form is re-posted", async () => {
+    await createUser(server, { email: EMAIL });
+    const code = await requestDeletionCode();
+    await submitCode(code);
+
+    expect((await submitCode(code)).text).toContain("Your account has been deleted.");
+  });
+
+  it("does not reveal a deletion to a wrong code", async () => {
+    await createUser(server, { email: EMAIL });
+    await submitCode(await requestDeletionCode());
+
+    expect((await submitCode("00000000")).text).toContain("This code is wrong or has expired");
+  });
+
+  it("refuses a used code once a new account has the e-mail", async () => {
+    await createUser(server, { email: EMAIL });
+    const code = await requestDeletionCode();
+    await submitCode(code);
+    await createUser(server, { email: EMAIL });
+
+    expect((await submitCode(code)).text).toContain("This code is wrong or has expired");
+  });
+
   it("lists the confirmed booking that prevents the deletion", async () => {
     await createConfirmedBooking(server, {
       dentist: await createDentist(server, { email: EMAIL }),

@@ -1,13 +1,18 @@
+import { randomUUID } from "node:crypto";
+
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
+import { ProblemError } from "../../http/problem";
 import type { CurrentUser } from "../../http/route";
 import { recordDeletedAccountSessions } from "../auth/sessions";
 import { closeBookingsOfUser } from "../bookings/accountClosure";
-import { redeemEmailCode } from "../emailCodes/redeemCode";
+import { hashEmailCode, redeemEmailCode, type EmailCode } from "../emailCodes/redeemCode";
+import { calculateCodeExpiry } from "../emailCodes/sendCodeJob";
 import { lockCurrentUser } from "../users/lockCurrentUser";
 import { anonymizeBookings } from "../bookings/anonymizeBookings";
 import { anonymizePayments } from "../payments/personalData";
 import { anonymizeReceipts } from "../receipts/receiptParties";
+import { findUserByEmail } from "../users/userRows";
 import { anonymizeOffices, anonymizeUser, deletePrivateRows } from "./anonymization";
 import { anonymizeAuditLog } from "./auditLog";
 
@@ -35,14 +40,45 @@ export function deleteOwnAccount(dependencies: Dependencies, user: CurrentUser):
   });
 }
 
-export function deleteAccountWithCode(
+/** True if `emailCode` has deleted an account, and its address has no new one. */
+async function isDeletionRepeated(
+  { clock, config, db }: Dependencies,
+  emailCode: EmailCode,
+): Promise<boolean> {
+  const usedCode = await db
+    .selectFrom("emailCodes")
+    .select("id")
+    .where("codeHash", "=", hashEmailCode(config.AUTH_SECRET, emailCode))
+    .where("expiresAt", ">", clock.now())
+    .executeTakeFirst();
+  return usedCode !== undefined && !(await findUserByEmail(db, emailCode.email));
+}
+
+/** Idempotent: the hash of the used code is kept for one more lifetime, for a re-posted form. */
+export async function deleteAccountWithCode(
   dependencies: Dependencies,
   email: string,
   code: string,
 ): Promise<void> {
-  return redeemEmailCode(
-    dependencies,
-    { purpose: "account_deletion", email, code },
-    (transaction, id) => deleteAccount(dependencies, transaction, { id, email }),
-  );
+  const emailCode: EmailCode = { purpose: "account_deletion", email, code };
+  try {
+    await redeemEmailCode(dependencies, emailCode, async (transaction, userId) => {
+      await deleteAccount(dependencies, transaction, { id: userId, email });
+      await transaction
+        .insertInto("emailCodes")
+        .values({
+          id: randomUUID(),
+          userId,
+          purpose: emailCode.purpose,
+          codeHash: hashEmailCode(dependencies.config.AUTH_SECRET, emailCode),
+          expiresAt: calculateCodeExpiry(dependencies.clock.now()),
+        })
+        .execute();
+    });
+  } catch (error) {
+    // Checked after `redeemEmailCode`, so that its attempt limit applies.
+    const isCodeRefused =
+      error instanceof ProblemError && error.problem.code === "validation_failed";
+    if (!isCodeRefused || !(await isDeletionRepeated(dependencies, emailCode))) throw error;
+  }
 }

@@ -7,7 +7,7 @@ import { computeKeyedHash } from "../../keyedHash";
 import { consumeRateLimit } from "../rateLimits/counters";
 import { buildCodeAttemptLimit } from "./limits";
 
-interface EmailCode {
+export interface EmailCode {
   purpose: EmailCodePurpose;
   /** Identifies the account. */
   email: string;
