@@ -15,6 +15,8 @@ import { HOUR_MS } from "../../time/durations";
 import { holdRescheduleSlots, releaseRescheduleHolds } from "../availability/occupancies";
 import { getSlotTimes } from "../availability/slotTimes";
 import { createBookingNotification } from "../notifications/createBookingNotification";
+import { filterByBooking, isOwedOrSent } from "../refunds/balances";
+import { listRefundRows } from "../refunds/refundRows";
 import { isTrusted } from "../trustedDentists/trustedDentists";
 import {
   assertOfficeNotSuspended,
@@ -82,7 +84,10 @@ export async function canRescheduleImmediately(
   booking: BookingRow,
   now: Date,
 ): Promise<boolean> {
-  return now < getBookingRefundDeadline(booking) && (await isTrusted(db, booking));
+  if (now >= getBookingRefundDeadline(booking) || !(await isTrusted(db, booking))) return false;
+  // After a refund, `subtotalCents` is more than the owner keeps for the new slots.
+  const paymentRefunds = await listRefundRows(db, booking.paymentId);
+  return !filterByBooking(paymentRefunds, booking).some(isOwedOrSent);
 }
 
 /** `slots` are in chronological order, and the caller has checked that they are available. */
