@@ -8,8 +8,9 @@ import {
 
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, createValidationError } from "../../http/problem";
-import { isOfficeVisibleTo } from "../offices/visibility";
-import { hasBlockWithOwner } from "../userBlocks/blockConditions";
+import { hasBlockWithOwner } from "../officeAccess/blockConditions";
+import { IS_ACCEPTING_BOOKINGS } from "../officeAccess/bookingConditions";
+import { isOfficeVisibleTo } from "../officeAccess/visibility";
 import { getAvailablePeriodsByDate } from "./availableSlots";
 import { DEFAULT_TIME_ZONE, getBookingWindow } from "./bookingWindow";
 import { listOccupiedDates } from "./occupiedDates";
@@ -24,8 +25,12 @@ export async function getAvailability(
 ): Promise<Availability> {
   const office = await db
     .selectFrom("offices")
-    .innerJoin("users", "users.id", "offices.ownerId")
-    .select(["offices.ownerId", "offices.status", "offices.timeZone", "users.payoutAccountStatus"])
+    .innerJoin("users as owners", "owners.id", "offices.ownerId")
+    .select([
+      "offices.ownerId",
+      "offices.timeZone",
+      IS_ACCEPTING_BOOKINGS.as("isAcceptingBookings"),
+    ])
     .select(hasBlockWithOwner(viewerId).as("hasUserBlock"))
     .where("offices.id", "=", officeId)
     .where(isOfficeVisibleTo(viewerId))
@@ -41,10 +46,7 @@ export async function getAvailability(
     ]);
   }
 
-  const isBookable =
-    office.status === "published" &&
-    office.payoutAccountStatus === "verified" &&
-    !office.hasUserBlock;
+  const isBookable = office.isAcceptingBookings && !office.hasUserBlock;
   const dates = listDates(startDate, endDate);
   const datesInWindow = dates.filter((date) => date >= window.firstDate && date <= window.lastDate);
   const bookableDates = isBookable || isOwner ? datesInWindow : [];

@@ -5,7 +5,8 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Database } from "../../db/database";
 import { ProblemError } from "../../http/problem";
 import type { BookingRow } from "../bookings/bookingRows";
-import { hasBlockWithOwner } from "../userBlocks/blockConditions";
+import { IS_ACCEPTING_BOOKINGS } from "../officeAccess/bookingConditions";
+import { hasBlockWithOwner } from "../officeAccess/blockConditions";
 
 const COPIED_COLUMNS = [
   "street",
@@ -50,7 +51,7 @@ export async function getBookableOffice(
 ): Promise<BookableOffice> {
   const row = await db
     .selectFrom("offices")
-    .innerJoin("users", "users.id", "offices.ownerId")
+    .innerJoin("users as owners", "owners.id", "offices.ownerId")
     .select(["offices.id", "ownerId", "payoutAccountId", "title as officeTitle", ...COPIED_COLUMNS])
     .select((builder) =>
       jsonArrayFrom(
@@ -61,8 +62,7 @@ export async function getBookableOffice(
       ).as("prices"),
     )
     .where("offices.id", "=", officeId)
-    .where("status", "=", "published")
-    .where("payoutAccountStatus", "=", "verified")
+    .where(IS_ACCEPTING_BOOKINGS)
     .where(({ not }) => not(hasBlockWithOwner(dentistId)))
     .$narrowType<Record<RequiredColumn, NotNull>>()
     .executeTakeFirst();

@@ -5,10 +5,11 @@ import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
 import { createNotFoundError } from "../../http/problem";
+import { IS_ACCEPTING_BOOKINGS } from "../officeAccess/bookingConditions";
 import { assertRowQuota } from "../rateLimits/rowQuota";
 import { isOpenOnSomeDate } from "../availability/availableSlots";
 import { selectCardColumns, selectLowestPrice, toCard, type CardRow } from "../search/officeCards";
-import { hasBlockWithOwner, isOwnerBlockedBy } from "../userBlocks/blockConditions";
+import { hasBlockWithOwner, isOwnerBlockedBy } from "../officeAccess/blockConditions";
 
 /** Keeps an office that is paused, but not one that is suspended or whose owner is deleted or blocked. */
 export async function listFavourites(
@@ -22,7 +23,7 @@ export async function listFavourites(
     select
       ${selectCardColumns(userId)},
       favourites.created_at as added_at,
-      offices.status = 'published' and owners.payout_account_status is not distinct from 'verified'
+      ${IS_ACCEPTING_BOOKINGS} is true
         and lowest_price.period is not null and not ${hasBlockWithOwner(userId)} as is_bookable
     from favourites
     join offices on offices.id = favourites.office_id

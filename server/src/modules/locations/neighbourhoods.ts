@@ -2,6 +2,7 @@ import { toSearchText, type Uf } from "@meumocho/contracts";
 import { sql } from "kysely";
 
 import type { Database } from "../../db/database";
+import { IS_ACCEPTING_BOOKINGS } from "../officeAccess/bookingConditions";
 import { findCitiesByName } from "./cities";
 import { listPartialMatches } from "./cityMatches";
 
@@ -28,7 +29,7 @@ const BEST_SPELLING = sql`
     from offices
     join users as owners on owners.id = offices.owner_id
     where (neighbourhood_key, city_code) = (matches.neighbourhood_key, matches.city_code)
-      and offices.status = 'published' and owners.payout_account_status = 'verified'
+      and ${IS_ACCEPTING_BOOKINGS}
     limit 20
   ) as spellings
   order by

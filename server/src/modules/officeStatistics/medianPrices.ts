@@ -3,6 +3,7 @@ import { sql } from "kysely";
 
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
+import { IS_ACCEPTING_BOOKINGS } from "../officeAccess/bookingConditions";
 
 const MIN_OTHER_OWNER_COUNT = 5;
 
@@ -23,12 +24,11 @@ export async function listMedianPrices(
   const medianCents = sql`percentile_cont(0.5) within group (order by price_cents)`;
   return db
     .selectFrom("offices")
-    .innerJoin("users", "users.id", "offices.ownerId")
+    .innerJoin("users as owners", "owners.id", "offices.ownerId")
     .innerJoin("periodPrices", "periodPrices.officeId", "offices.id")
     .select(["period", sql<number>`ceil(${medianCents})::integer`.as("priceCents")])
     .where("offices.cityCode", "=", cityCode)
-    .where("offices.status", "=", "published")
-    .where("payoutAccountStatus", "=", "verified")
+    .where(IS_ACCEPTING_BOOKINGS)
     .where("ownerId", "<>", ownerId)
     .groupBy("period")
     .having(({ fn }) => fn.count("ownerId").distinct(), ">=", MIN_OTHER_OWNER_COUNT)

@@ -6,10 +6,10 @@ import type { DB } from "../../db/schema";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
 import { toMedia, toOwnerMedia } from "../media/mediaRows";
-import { hasBlockWithOwner } from "../userBlocks/blockConditions";
+import { hasBlockWithOwner } from "../officeAccess/blockConditions";
 import { hasActiveFutureBookings, selectOffices } from "./officeRows";
 import { toOwnerOffice, toPublicOffice } from "./officeView";
-import { isOfficeVisibleTo } from "./visibility";
+import { isOfficeVisibleTo } from "../officeAccess/visibility";
 
 type BookedAddress = Pick<
   Office,

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 
 import type { Dependencies } from "../../dependencies";
 import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
-import { isOfficeVisibleTo } from "../offices/visibility";
+import { isOfficeVisibleTo } from "../officeAccess/visibility";
 import { formatAuthorName } from "./authorName";
 import { getVisibleOffice } from "./visibleOffice";
 

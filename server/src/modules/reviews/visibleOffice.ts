@@ -1,6 +1,6 @@
 import type { Database } from "../../db/database";
 import { createNotFoundError } from "../../http/problem";
-import { isOfficeVisibleTo } from "../offices/visibility";
+import { isOfficeVisibleTo } from "../officeAccess/visibility";
 
 /** Fails with 404 unless `isOfficeVisibleTo` holds. */
 export function getVisibleOffice(

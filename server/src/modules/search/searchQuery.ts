@@ -12,7 +12,8 @@ import {
 import { sql, type RawBuilder, type SqlBool } from "kysely";
 
 import { isOpenOnSomeDate, selectAvailableDates } from "../availability/availableSlots";
-import { hasBlockWithOwner } from "../userBlocks/blockConditions";
+import { IS_OWNER_VERIFIED } from "../officeAccess/bookingConditions";
+import { hasBlockWithOwner } from "../officeAccess/blockConditions";
 import { selectCardColumns, selectLowestPrice, type CardRow } from "./officeCards";
 import type { SearchScope } from "./searchScope";
 
@@ -42,7 +43,7 @@ export function buildSearchQuery(search: Search): RawBuilder<SearchRow> {
     from (${selectCandidates(search)} limit ${CANDIDATE_LIMIT}) as offices
     join users as owners on owners.id = offices.owner_id
     cross join lateral ${selectCardPrice(search)} as lowest_price
-    where owners.payout_account_status = 'verified' and not ${hasBlockWithOwner(search.viewerId)}
+    where ${IS_OWNER_VERIFIED} and not ${hasBlockWithOwner(search.viewerId)}
     order by offices.sort_value ${direction}, offices.id ${direction}
     limit ${search.rowCount}`;
 }

@@ -10,6 +10,7 @@ import { isOpenOnSomeDate } from "../availability/availableSlots";
 import { selectCover, type Cover } from "../media/cover";
 import { buildFileKey } from "../media/fileKeys";
 import { callStorage } from "../media/storageCall";
+import { IS_ACCEPTING_BOOKINGS } from "../officeAccess/bookingConditions";
 import { selectLowestPrice } from "../search/officeCards";
 
 /** The allow-list of what is shown without a session. A search card has each of these. */
@@ -43,8 +44,7 @@ export function findSharedOffice(
     ])
     .select(({ ref }) => selectCover(ref("offices.id")).as("cover"))
     .where("offices.id", "=", officeId)
-    .where("offices.status", "=", "published")
-    .where("owners.payoutAccountStatus", "=", "verified")
+    .where(IS_ACCEPTING_BOOKINGS)
     .$narrowType<Record<"neighbourhood" | "city" | "uf" | "cover", NotNull>>()
     .executeTakeFirst();
 }

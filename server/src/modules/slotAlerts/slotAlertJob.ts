@@ -6,7 +6,8 @@ import type { Dependencies } from "../../dependencies";
 import type { PollingJob } from "../../jobs/types";
 import { selectAvailableDates } from "../availability/availableSlots";
 import { createNotification } from "../notifications/createNotification";
-import { hasBlockWithOwner } from "../userBlocks/blockConditions";
+import { IS_ACCEPTING_BOOKINGS } from "../officeAccess/bookingConditions";
+import { hasBlockWithOwner } from "../officeAccess/blockConditions";
 
 /** Bounds the cost of one poll. With more alerts than this, a full scan takes several polls. */
 const BATCH_SIZE = 500;
@@ -48,7 +49,7 @@ async function filterBookableAlerts(
     join period_prices as prices on prices.office_id = offices.id and prices.period = alerts.period
     where alerts.id = any (${alerts.map((alert) => alert.id)}::uuid[])
       and 'dentist' = any (dentists.roles) and dentists.suspended_at is null
-      and offices.status = 'published' and owners.payout_account_status = 'verified'
+      and ${IS_ACCEPTING_BOOKINGS}
       and alerts.date in ${selectAvailableDates(dates)}
       and not ${hasBlockWithOwner(sql.ref("dentists.id"))}`.execute(db);
   return rows;
