@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Platform, View } from "react-native";
+import { Modal, Platform } from "react-native";
 
 import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
 import { ThemeScope } from "@/providers/ThemeScope";
@@ -51,6 +51,25 @@ export function ConfirmDialog({
 
   useDismissOnBlur(isOpen, handleDismiss);
 
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        label={confirmLabel}
+        tone={tone}
+        isLoading={isLoading}
+        requiresNetwork={requiresNetwork}
+        onPress={onConfirm}
+      />
+      <Button
+        label={cancelLabel ?? t("actions.cancel")}
+        variant="ghost"
+        isDisabled={isLoading}
+        onPress={onCancel}
+      />
+    </>
+  );
+
   return (
     <Modal
       visible={isOpen && !isReauthenticating}
@@ -62,24 +81,8 @@ export function ConfirmDialog({
       onRequestClose={handleDismiss}
     >
       <ThemeScope>
-        <DialogFrame title={title} message={message} onDismiss={handleDismiss}>
+        <DialogFrame title={title} message={message} onDismiss={handleDismiss} footer={footer}>
           {children}
-          <ErrorNotice error={error} />
-          <View className="gap-2 pt-1">
-            <Button
-              label={confirmLabel}
-              tone={tone}
-              isLoading={isLoading}
-              requiresNetwork={requiresNetwork}
-              onPress={onConfirm}
-            />
-            <Button
-              label={cancelLabel ?? t("actions.cancel")}
-              variant="ghost"
-              isDisabled={isLoading}
-              onPress={onCancel}
-            />
-          </View>
         </DialogFrame>
       </ThemeScope>
     </Modal>

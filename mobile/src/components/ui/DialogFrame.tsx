@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useSinglePress } from "@/hooks/ui/useSinglePress";
 
@@ -11,11 +12,20 @@ interface DialogFrameProps {
   message: string;
   onDismiss(): void;
   children: ReactNode;
+  /** Stays visible while `children` scroll. */
+  footer?: ReactNode;
 }
 
 /** The scrim and the centred card of a dialog. It covers its parent. */
-export function DialogFrame({ title, message, onDismiss, children }: DialogFrameProps): ReactNode {
+export function DialogFrame({
+  title,
+  message,
+  onDismiss,
+  children,
+  footer,
+}: DialogFrameProps): ReactNode {
   const handleScrimPress = useSinglePress(onDismiss);
+  const insets = useSafeAreaInsets();
   return (
     <View
       accessibilityViewIsModal
@@ -23,22 +33,29 @@ export function DialogFrame({ title, message, onDismiss, children }: DialogFrame
       className="absolute inset-0 bg-scrim"
     >
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow items-center justify-center px-6 py-16"
+        <View
+          className="flex-1 items-center justify-center px-4"
+          style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
         >
           <Pressable aria-hidden onPress={handleScrimPress} className="absolute inset-0" />
-          <View className="w-full max-w-sm gap-4 rounded-sheet border border-divider bg-card p-5">
-            <View className="gap-2">
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              <Text color="muted">{message}</Text>
-            </View>
-            {children}
+          <View className="my-3 w-full max-w-sm shrink overflow-hidden rounded-sheet border border-divider bg-card">
+            <ScrollView
+              bounces={false}
+              persistentScrollbar
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 p-5"
+            >
+              <View className="gap-2">
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                <Text color="muted">{message}</Text>
+              </View>
+              {children}
+            </ScrollView>
+            {footer && <View className="gap-2 border-t border-divider px-5 py-3">{footer}</View>}
           </View>
-        </ScrollView>
+        </View>
       </KeyboardAvoidingView>
     </View>
   );
