@@ -1,6 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, pressControl, renderApp, setUpAppTests } from "../../support/app";
+import {
+  fillFields,
+  pressControl,
+  renderApp,
+  setUpAppTests,
+  waitUntilIdle,
+} from "../../support/app";
 import {
   createCompletedBooking,
   createConfirmedBooking,
@@ -49,6 +55,7 @@ describe("Refund the dentist, for three dates of R$200", () => {
       await pressControl("Refund the dentist");
       await pressControl(shortcut);
       await pressControl("Refund R$200.00");
+      await waitUntilIdle();
     }
 
     expect((await fetchBooking(owner, booking)).refundCents).toBe(40_000);

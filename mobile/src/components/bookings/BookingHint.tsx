@@ -21,8 +21,9 @@ export function BookingHint({ booking }: { booking: Booking }): ReactNode {
 
   function getHint(): string | null {
     if (isActiveAtSuspendedOffice(booking)) return t("hints.officeSuspended");
-    if (rescheduleRequest)
+    if (rescheduleRequest) {
       return t("hints.reschedule", { slots: formatSlots(rescheduleRequest.slots) });
+    }
     if (booking.viewerRole === "advertiser") {
       const payoutTextKey = getPayoutTextKey(booking);
       return payoutTextKey && t(`hints.payout.${payoutTextKey}`);

@@ -4,8 +4,8 @@ import { isSlotAvailable } from "@/helpers/office/availability";
 
 export function canReschedule(booking: Booking, now: number): boolean {
   const { viewerRole, status, rescheduleRequest, startsAt } = booking;
-  if (viewerRole !== "dentist" || status !== "confirmed" || booking.isOtherPartyBlocked)
-    return false;
+  if (viewerRole !== "dentist" || status !== "confirmed") return false;
+  if (booking.isOtherPartyBlocked || booking.isOfficeSuspended) return false;
   return rescheduleRequest === null && now < Date.parse(startsAt);
 }
 

@@ -37,6 +37,13 @@ function openOfficeToRebook(booking: Booking, now: number): void {
   }
 }
 
+function canBookAgain(booking: Booking): boolean {
+  if (booking.viewerRole === "advertiser" || isActive(booking)) return false;
+  const hasEndedInSuspension =
+    booking.isOfficeSuspended || booking.statusReason === "operator_cancelled";
+  return !hasEndedInSuspension && !booking.isOwnerDeleted && !booking.isOtherPartyBlocked;
+}
+
 export function BookingActionBar({ booking, actions }: BookingActionBarProps): ReactNode {
   const { t } = useTranslation("bookings");
   const now = useServerTime(60_000);
@@ -50,14 +57,7 @@ export function BookingActionBar({ booking, actions }: BookingActionBarProps): R
       </ActionBar>
     );
   }
-  if (
-    booking.viewerRole === "advertiser" ||
-    isActive(booking) ||
-    booking.isOwnerDeleted ||
-    booking.isOtherPartyBlocked
-  ) {
-    return null;
-  }
+  if (!canBookAgain(booking)) return null;
   return (
     <ActionBar>
       <Button
