@@ -77,6 +77,14 @@ async function findBookingViolations(pool, acknowledged) {
     if (!acknowledgedIds.has(id) && !events.includes("payment_unavailable")) {
       violations.push(`booking was never acknowledged: ${id}`);
     }
+    const acknowledgedRefunds = acknowledged.events.filter(
+      ({ bookingIds, event }) => event === "owner_refunded" && bookingIds.includes(id),
+    );
+    if (
+      events.filter((event) => event === "owner_refunded").length !== acknowledgedRefunds.length
+    ) {
+      violations.push(`owner's refunds differ from the acknowledged ones: ${id}`);
+    }
   }
   return violations;
 }

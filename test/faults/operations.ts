@@ -1,11 +1,11 @@
 import { addDays, PERIODS } from "@meumocho/contracts";
 import { isDatabaseUnavailableError } from "@meumocho/server/db/errors";
-import { assignRefundManually } from "@meumocho/server/modules/reconciliation/manualAssignment";
 
 import { succeedPayment } from "../fakes/paymentProvider/payments";
 import { createRefund, reverseLastRefund } from "../fakes/paymentProvider/refunds";
 import { createWebhook } from "../fakes/paymentProvider/webhooks";
 import { TINY_PHOTO } from "../support/factories/offices";
+import { runOperatorCommand } from "../support/server/operator";
 import { postOnce, postWithRetries } from "./retryingClient";
 
 // Each function is one operation: it retries until it has an answer, and records an acknowledged write.
@@ -85,17 +85,27 @@ export async function reverseRefund(client, checkout) {
   countOperation(client, "reverse a refund");
 }
 
-export async function assignRefund(client, checkout) {
-  const { clock, dependencies } = client.run.deployment.devServer;
-  const { id: bookingId } = client.random.sampleItem(checkout.bookings);
+/** Runs an operator command on one of the checkout's bookings. */
+export async function runBookingCommand(client, checkout, commandName, ...options) {
+  const { id } = client.random.sampleItem(checkout.bookings);
   try {
-    await assignRefundManually(dependencies.db, { bookingId }, clock.now());
-    countOperation(client, "assign a refund");
+    await runOperatorCommand(client.run.deployment.devServer, commandName, id, ...options);
+    countOperation(client, `operator:${commandName}`);
   } catch (error) {
-    const isRefused = /has no unassigned refund|is already refunded/.test(error.message);
+    const isRefused =
+      error.problem || /has no unassigned refund|is already refunded/.test(error.message);
     // An instance that lost its connection holds the office lock for longer than the statement timeout.
     if (!isRefused && !isDatabaseUnavailableError(error)) throw error;
   }
+}
+
+/** Refunds 40% of the share, so that a third refund of one booking must be refused. */
+export async function refundAsOwner(client, { bookings, owner }) {
+  const { id, subtotalCents } = client.random.sampleItem(bookings);
+  const body = { amountCents: Math.floor(subtotalCents * 0.4) };
+  const { ok } = await postWithRetries(client, owner.session, `/bookings/${id}/refund`, body);
+  countOperation(client, "refund as the owner");
+  if (ok) client.run.acknowledged.events.push({ bookingIds: [id], event: "owner_refunded" });
 }
 
 const ACTIONS = {

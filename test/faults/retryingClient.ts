@@ -13,6 +13,8 @@ const EXPECTED_PROBLEM_CODES = [
   "media_limit_reached",
   "not_found",
   "payment_provider_unavailable",
+  "refund_blocked",
+  "refund_exceeds_balance",
   "service_unavailable",
   "slot_unavailable",
   "too_many_abandoned_checkouts",

@@ -1,12 +1,13 @@
 import {
   answerCheckout,
-  assignRefund,
   changeBooking,
   createCheckout,
   payCheckout,
+  refundAsOwner,
   refundExternally,
   rescheduleBooking,
   reverseRefund,
+  runBookingCommand,
   uploadPhoto,
 } from "./operations";
 import { createRandom } from "../support/random";
@@ -24,7 +25,9 @@ const RESCHEDULE_ANSWERS = [
 
 async function runExternalRefundScenario(client, checkout) {
   await refundExternally(client, checkout);
-  if (checkout.seriesId && client.random.sampleBoolean(0.7)) await assignRefund(client, checkout);
+  if (checkout.seriesId && client.random.sampleBoolean(0.7)) {
+    await runBookingCommand(client, checkout, "assign-refund");
+  }
   if (client.random.sampleBoolean(0.3)) await reverseRefund(client, checkout);
 }
 
@@ -41,6 +44,14 @@ async function continueAfterPayment(client, checkout) {
       rescheduleBooking(client, checkout, random.sampleItem(RESCHEDULE_ANSWERS)),
     random.sampleBoolean(0.3) && changeBooking(client, checkout, "dentist_cancelled"),
     random.sampleBoolean(0.2) && changeBooking(client, checkout, "owner_cancelled"),
+    random.sampleBoolean(0.15) && Promise.all([1, 2, 3].map(() => refundAsOwner(client, checkout))),
+    random.sampleBoolean(0.15) &&
+      runBookingCommand(
+        client,
+        checkout,
+        "refund-booking",
+        ...random.sampleItem([[], ["--amount-cents=500"]]),
+      ),
     random.sampleBoolean(checkout.seriesId ? 0.7 : 0.15) &&
       runExternalRefundScenario(client, checkout),
   ]);

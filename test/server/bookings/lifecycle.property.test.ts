@@ -16,7 +16,12 @@ import { advanceClock, runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { createDentist } from "../../support/factories/users";
 import { findAuditViolations } from "../../support/server/audit";
-import { assignAllRefunds, assignRefund, selectOperatorView } from "../../support/server/operator";
+import {
+  assignAllRefunds,
+  assignRefund,
+  runOperatorCommand,
+  selectOperatorView,
+} from "../../support/server/operator";
 import { resetTestServer } from "../../support/server/serverLifecycle";
 import { setUpTestServer } from "../../support/server/testServer";
 import { stepArbitrary } from "./stepArbitrary";
@@ -126,6 +131,14 @@ const BOOKING_STEPS = {
     const request = { idempotencyKey: null, paymentIntentId, split, isChargeback };
     scenario.intendedRefundIds.push((await createRefund(server.provider, request)).refundId);
     await sendWebhooks(scenario.booking, webhookCount);
+  },
+  refundAsOwner({ booking, owner }, { amountCents }) {
+    return owner.post(`/bookings/${booking.id}/refund`, { amountCents });
+  },
+  async refundAsOperator({ booking }, { options }) {
+    await runOperatorCommand(server, "refund-booking", booking.id, ...options).catch((error) => {
+      if (!error.problem) throw error;
+    });
   },
   async reverseRefund({ booking }, { webhookCount }) {
     await reverseLastRefund(server.provider, booking.paymentIntentId);

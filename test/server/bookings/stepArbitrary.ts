@@ -53,6 +53,11 @@ export const stepArbitrary = fc.oneof(
     isChargeback: fc.boolean(),
     webhookCount,
   }),
+  defineStep(3, "refundAsOwner", { index, amountCents: fc.constantFrom(1, 1_000, 2_005) }),
+  defineStep(2, "refundAsOperator", {
+    index,
+    options: fc.constantFrom([], ["--amount-cents=2100"]),
+  }),
   defineStep(2, "assignRefunds"),
   defineStep(2, "reverseRefund", { index, webhookCount }),
   defineStep(1, "settleRefunds", { status: fc.constantFrom("succeeded", "failed") }),

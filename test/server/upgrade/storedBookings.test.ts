@@ -104,6 +104,15 @@ describe("a booking of 0.1.0", () => {
 
     expect(response.body.items).toHaveLength(bookingCount);
   });
+
+  it.each([
+    ["cancelledLate", expect.any(String)],
+    ["cancelledEarly", null],
+  ])("%s derives reportDeadlineAt from its timeline", async (name, expected) => {
+    const response = await users.ana.get(`/bookings/${bookingIds[name]}`);
+
+    expect(response.body.reportDeadlineAt).toEqual(expected);
+  });
 });
 
 describe("a series of 0.1.0", () => {
