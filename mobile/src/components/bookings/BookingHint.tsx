@@ -44,7 +44,7 @@ export function BookingHint({ booking }: { booking: Booking }): ReactNode {
   const hint = getHint();
   if (hint === null) return null;
   return (
-    <Text variant="label" color="muted">
+    <Text variant="label" color={isActiveAtSuspendedOffice(booking) ? "danger-text" : "muted"}>
       {hint}
     </Text>
   );

@@ -27,10 +27,10 @@ export function RefundSheet({ booking, isOpen, onClose }: RefundSheetProps): Rea
   const amountCents = amount.success ? amount.value : 0;
 
   const shortcuts = [
+    { name: t("refund.wholeShare"), cents: payoutCents },
     ...listDatePrices(booking)
       .filter(({ priceCents }) => priceCents < payoutCents)
       .map(({ date, priceCents }) => ({ name: formatDate(date, "short"), cents: priceCents })),
-    { name: t("refund.wholeShare"), cents: payoutCents },
   ];
   const submitLabel = amount.success
     ? t("refund.submitAmount", { amount: formatMoney(amountCents) })

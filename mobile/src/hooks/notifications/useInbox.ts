@@ -65,6 +65,9 @@ export function useInbox(): Inbox {
     else if (officeId && slot) openAvailableSlot(officeId, slot);
     else if (agendaDate && role === "advertiser") openAgendaDay(agendaDate, "dismissTo");
     else if (type === "payout_account_restricted") router.navigate("/payout");
+    else if (type === "office_suspended" || type === "office_reinstated") {
+      router.navigate(`/editor/${officeId}`);
+    }
   }
 
   return { query, markAllRead, openNotification };

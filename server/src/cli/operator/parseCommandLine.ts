@@ -118,8 +118,9 @@ export function parseCommandLine(
   environment: NodeJS.ProcessEnv,
 ): Invocation {
   const command = COMMANDS.get(name);
-  if (!command)
+  if (!command) {
     throw new Error(`The command must be one of: ${[...COMMANDS.keys()].sort().join(", ")}`);
+  }
   try {
     return { name, command, values: parseValues(command, args, environment) };
   } catch (error) {
