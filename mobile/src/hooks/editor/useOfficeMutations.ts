@@ -44,8 +44,9 @@ export function useUpdateOffice(officeId: string): OfficeMutation<OfficeChanges>
   return useOfficeMutation(async (body) => {
     const office = await api.updateOffice({ params: { id: officeId }, body });
     // Booking and earnings responses include the nickname.
-    if ("nickname" in body)
+    if ("nickname" in body) {
       void queryClient.invalidateQueries({ queryKey: queryKeys.bookings.all });
+    }
     return office;
   });
 }
