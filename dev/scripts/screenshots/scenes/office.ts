@@ -103,7 +103,7 @@ export const officeScenes: Scene[] = [
     async run(context) {
       const { t, pressControl, saveScreenshot } = context;
       await openOffice(context);
-      await context.page.getByRole("checkbox", { disabled: false }).last().click();
+      await context.page.getByRole("checkbox").filter({ hasText: "R$" }).first().click();
       await pressControl(t("actions.nextMonth"));
       await pressControl(/\b25\b.*\d{4}$/);
       await pressControl(t("periods.evening"), "checkbox");
