@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AgendaView } from "@/components/agenda/AgendaView";
 import { NotificationsButton } from "@/components/notifications/NotificationsButton";
 import { EmptyState, QueryState, Screen, SegmentedControl, TabHeader } from "@/components/ui";
 import { chooseOffice, MAX_OFFICE_COUNT_WITHOUT_SEARCH } from "@/helpers/calendar/officeChoice";
@@ -16,6 +15,7 @@ import {
   useCalendarOfficeId,
 } from "@/stores/calendarStore";
 
+import { AgendaView } from "./agenda/AgendaView";
 import { CalendarSkeleton } from "./CalendarSkeleton";
 import { OfficeCalendarView } from "./OfficeCalendarView";
 

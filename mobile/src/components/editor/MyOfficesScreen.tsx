@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { OwnerSummary } from "@/components/agenda/OwnerSummary";
 import { NotificationsButton } from "@/components/notifications/NotificationsButton";
 import { EmptyState, IconButton, PagedList, Screen, TabHeader } from "@/components/ui";
 import { getOfficeState } from "@/helpers/editor/officeState";
@@ -12,6 +11,7 @@ import { useOccupancyLookup } from "@/hooks/statistics/useOfficeStatistics";
 
 import { HiddenOfficeNotice } from "./HiddenOfficeNotice";
 import { OWN_OFFICE_SKELETON, OwnOfficeCard } from "./OwnOfficeCard";
+import { OwnerSummary } from "./summary/OwnerSummary";
 
 function openNewOffice(): void {
   router.navigate("/editor/new");

@@ -55,7 +55,7 @@ function toDateRange(dates: string[]): RawBuilder<unknown> {
  * True if the `offices` row opens `prices.period` on `date`, which is one of `dates`. The openings
  * are read only if the weekly schedule or a holiday closes the period.
  */
-export function isOpenOnDate(date: RawBuilder<string>, dates: string[]): RawBuilder<SqlBool> {
+function isOpenOnDate(date: RawBuilder<string>, dates: string[]): RawBuilder<SqlBool> {
   const holidays = dates.filter((candidate) => getHolidayName(candidate) !== null);
   return sql`(
     not (

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Icon, Skeleton, Text, Touchable } from "@/components/ui";
 import { listEntries, type AgendaEntry } from "@/helpers/agenda/entries";
 import type { useAgenda } from "@/hooks/agenda/useAgenda";
+import { useToday } from "@/hooks/api/useToday";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 import { openAgendaDay } from "@/hooks/calendar/openAgendaDay";
 
@@ -20,6 +21,7 @@ interface SummaryDayProps {
 export function SummaryDay({ name, date, query }: SummaryDayProps): ReactNode {
   const { t } = useTranslation("calendar");
   const { formatDate } = useFormatter();
+  const isToday = date === useToday();
   const entries = listEntries(query.data ?? [], date).filter((entry) => !entry.isRequested);
   const omittedCount = entries.length - MAX_ENTRY_COUNT;
 

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Share, View } from "react-native";
 
-import { DaySheet } from "@/components/calendar/DaySheet";
 import { EmptyState, ErrorNotice, QueryState, TextField } from "@/components/ui";
 import { getAgendaRange, type AgendaMode } from "@/helpers/agenda/ranges";
 import type { NamedOffice } from "@/helpers/calendar/blockPlan";
@@ -16,6 +15,7 @@ import { useToday } from "@/hooks/api/useToday";
 import { useChangeBlocks } from "@/hooks/calendar/useChangeBlocks";
 import { setAgendaDate, useAgendaDate } from "@/stores/calendarStore";
 
+import { DaySheet } from "../DaySheet";
 import { AgendaList } from "./AgendaList";
 import { AgendaToolbar } from "./AgendaToolbar";
 import { SwipePager } from "./SwipePager";

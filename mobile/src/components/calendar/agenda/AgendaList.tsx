@@ -3,12 +3,12 @@ import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
-import { HolidayList } from "@/components/calendar/HolidayList";
 import { Text } from "@/components/ui";
 import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
 import { useScrollContentStyle } from "@/hooks/ui/useScrollContentStyle";
 import { SPACING } from "@/tokens/metrics";
 
+import { HolidayList } from "../HolidayList";
 import { AgendaOfficeCard } from "./AgendaOfficeCard";
 
 /** A week's card has 21 chips, so the list mounts fewer cards than FlatList's defaults would. */
