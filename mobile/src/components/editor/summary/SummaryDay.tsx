@@ -35,7 +35,7 @@ export function SummaryDay({ name, date, query }: SummaryDayProps): ReactNode {
   return (
     <Touchable
       accessibilityHint={t("summary.openDay")}
-      onPress={() => openAgendaDay(date)}
+      onPress={() => openAgendaDay(isToday ? undefined : date)}
       className="gap-1 p-3"
     >
       <View className="flex-row items-center gap-2">
