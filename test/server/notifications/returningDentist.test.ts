@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { createConfirmedBooking, createConfirmedSeries } from "../../support/factories/bookings";
 import { advanceClockTo } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
+import { blockDentist } from "../../support/factories/regularDentists";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -35,6 +36,20 @@ describe("the renewal reminder of a series on 8, 15 and 22 March", () => {
     await dentist.post(`/bookings/${series.bookings[2].id}/cancel`);
 
     expect(await collectReminders(dentist)).toMatchObject([{ bookingId: series.bookings[1].id }]);
+  });
+
+  it("is not sent while the office is paused", async () => {
+    const { dentist, owner, office } = await createConfirmedSeries(server);
+    await owner.patch(`/offices/${office.id}`, { status: "paused" });
+
+    expect(await collectReminders(dentist)).toEqual([]);
+  });
+
+  it("is not sent to a blocked dentist", async () => {
+    const { dentist, owner, series } = await createConfirmedSeries(server);
+    await blockDentist({ owner, booking: series.bookings[0] });
+
+    expect(await collectReminders(dentist)).toEqual([]);
   });
 
   it("is not sent after the series is cancelled", async () => {

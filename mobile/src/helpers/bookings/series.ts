@@ -15,7 +15,9 @@ interface SeriesAmounts {
 /** True if the dentist is offered the renewal of `booking`'s series. */
 export function canRenew(booking: Booking): boolean {
   const { viewerRole, series, status } = booking;
-  if (booking.isOwnerDeleted || booking.isOtherPartyBlocked) return false;
+  if (booking.isOwnerDeleted || booking.isOtherPartyBlocked || booking.isOfficeSuspended) {
+    return false;
+  }
   if (viewerRole !== "dentist" || (series?.bookingCount ?? 1) === 1) return false;
   return status === "confirmed" || status === "completed";
 }

@@ -3,6 +3,8 @@ import { sql } from "kysely";
 
 import type { Database } from "../../db/database";
 import { addMilliseconds, DAY_MS } from "../../time/durations";
+import { hasBlockWithOwner } from "../officeAccess/blockConditions";
+import { IS_ACCEPTING_BOOKINGS } from "../officeAccess/bookingConditions";
 
 const WEEK_SECONDS = 7 * 24 * 60 * 60;
 
@@ -31,6 +33,21 @@ export async function hasOpenReviewPrompt(
     .where("reviews.id", "is", null)
     .executeTakeFirst();
   return notification !== undefined;
+}
+
+export async function canBookOffice(
+  db: Database,
+  { dentistId, officeId }: RemindedBooking,
+): Promise<boolean> {
+  const office = await db
+    .selectFrom("offices")
+    .innerJoin("users as owners", "owners.id", "offices.ownerId")
+    .select("offices.id")
+    .where("offices.id", "=", officeId)
+    .where(IS_ACCEPTING_BOOKINGS)
+    .where(({ not }) => not(hasBlockWithOwner(dentistId)))
+    .executeTakeFirst();
+  return office !== undefined;
 }
 
 export async function hasRenewalNotification(

@@ -8,6 +8,7 @@ import { toLocalDate } from "../../time/timeZones";
 import { sendAgendaReminder } from "./agendaReminder";
 import { createBookingNotification } from "./createBookingNotification";
 import {
+  canBookOffice,
   hasOpenReviewPrompt,
   hasRenewalNotification,
   isSeriesContinued,
@@ -99,6 +100,7 @@ const sendReviewReminder: ReminderSender = async (dependencies, transaction, rem
 
 const sendRenewalReminder: ReminderSender = async (dependencies, transaction, reminder) => {
   if (reminder.status !== "confirmed" || reminder.startsAt <= dependencies.clock.now()) return;
+  if (!(await canBookOffice(transaction, reminder))) return;
   if (await isSeriesContinued(transaction, reminder)) return;
   if (await hasRenewalNotification(transaction, reminder)) return;
 
