@@ -76,6 +76,20 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it.each([
+  ["pix", 1],
+  ["card", 0],
+])(
+  "shows for a %s booking moved to day 90 %i warnings of a refund through support",
+  async (method, expectedCount) => {
+    await openForm({ method, slots: [{ date: "2027-05-28", period: "afternoon" }] });
+
+    await pressControl(/May 30/);
+
+    expect(screen.queryAllByText(/a refund goes through support/)).toHaveLength(expectedCount);
+  },
+);
+
 it("deselects a slot that was taken while the form was open", async () => {
   const context = await openForm();
   await pressControl(/March 10/);

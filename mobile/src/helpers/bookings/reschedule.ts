@@ -1,4 +1,11 @@
-import { areSameSlots, type Availability, type Booking, type Slot } from "@meumocho/contracts";
+import {
+  addDays,
+  areSameSlots,
+  PIX_REFUND_WINDOW_DAYS,
+  type Availability,
+  type Booking,
+  type Slot,
+} from "@meumocho/contracts";
 
 import { isSlotAvailable } from "@/helpers/office/availability";
 
@@ -7,6 +14,15 @@ export function canReschedule(booking: Booking, now: number): boolean {
   if (viewerRole !== "dentist" || status !== "confirmed") return false;
   if (booking.isOtherPartyBlocked || booking.isOfficeSuspended) return false;
   return rescheduleRequest === null && now < Date.parse(startsAt);
+}
+
+export function exceedsPixRefundWindow(
+  { method, paidAt }: Booking,
+  slots: readonly Slot[],
+): boolean {
+  if (method !== "pix" || paidAt === null) return false;
+  const windowEndDate = addDays(paidAt.slice(0, 10), PIX_REFUND_WINDOW_DAYS);
+  return slots.some(({ date }) => date >= windowEndDate);
 }
 
 /** True if a request for `slots` is open, or has been accepted. */

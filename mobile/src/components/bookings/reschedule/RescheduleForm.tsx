@@ -1,5 +1,6 @@
 import {
   calculateRescheduleSubtotal,
+  PIX_REFUND_WINDOW_DAYS,
   type Booking,
   type RescheduleOptions,
 } from "@meumocho/contracts";
@@ -10,6 +11,7 @@ import { View } from "react-native";
 import { SelectedSlots } from "@/components/office/SelectedSlots";
 import { SlotCalendar } from "@/components/office/SlotCalendar";
 import { ActionBar, Button, ErrorNotice, ScrollArea, Text } from "@/components/ui";
+import { exceedsPixRefundWindow } from "@/helpers/bookings/reschedule";
 import { isBeforeRefundDeadline } from "@/helpers/bookings/status";
 import { includesSlot } from "@/helpers/office/slots";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
@@ -39,7 +41,10 @@ export function RescheduleForm({ booking, options, onSent }: RescheduleFormProps
   function getRefundWarning(): string | null {
     if (!isBeforeRefundDeadline(booking, now)) return t("form.staysNonRefundable");
     const isTooSoon = slots.some((slot) => includesSlot(options.nonRefundableSlots, slot));
-    return isTooSoon ? t("form.becomesNonRefundable") : null;
+    if (isTooSoon) return t("form.becomesNonRefundable");
+    return exceedsPixRefundWindow(booking, slots)
+      ? t("form.pixRefund", { days: PIX_REFUND_WINDOW_DAYS })
+      : null;
   }
 
   async function handleSend(): Promise<void> {
