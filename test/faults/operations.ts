@@ -142,7 +142,7 @@ export async function answerCheckout(client, checkout, event: "owner_accepted" |
   }
 }
 
-/** Requests new slots for one booking, and gives `answers` concurrently. With none, it times out. */
+/** Requests new slots for one booking, and sends `answers` concurrently. With none, it times out. */
 export async function rescheduleBooking(client, { bookings, dentist, owner }, answers) {
   const { random, run } = client;
   const booking = random.sampleItem(bookings);

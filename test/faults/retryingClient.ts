@@ -7,7 +7,7 @@ const RETRY_DELAY_MS = 250;
 /** Far longer than any injected fault, so exceeding it means that the servers did not recover. */
 const RECOVERY_TIMEOUT_MS = 120_000;
 
-/** What a valid request can get when it races another, or repeats one whose response was lost. */
+/** The codes that a valid request can get in a race, or as a retry after a lost response. */
 const EXPECTED_PROBLEM_CODES = [
   "invalid_transition",
   "media_limit_reached",

@@ -164,7 +164,7 @@ async function bookSlots({ dentists, office, owner, scenarios }, step) {
   return BOOKING_STEPS.answer(scenarios[0], { action: "accept", isWholeSeries: true });
 }
 
-async function filterConfirmed(scenarios) {
+async function filterConfirmedScenarios(scenarios) {
   const { rows } = await server.dependencies.pool.query(
     "select id from bookings where status = 'confirmed'",
   );
@@ -180,7 +180,7 @@ async function runStep(state, step) {
     return setProviderBehaviour(server.provider, { ...HEALTHY_PROVIDER, ...step.changes });
   }
   const scenarios = step.type.endsWith("Reschedule")
-    ? await filterConfirmed(state.scenarios)
+    ? await filterConfirmedScenarios(state.scenarios)
     : state.scenarios;
   const scenario = scenarios[step.index % scenarios.length];
   return scenario && BOOKING_STEPS[step.type](scenario, step);

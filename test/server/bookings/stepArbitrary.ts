@@ -21,7 +21,7 @@ export const stepArbitrary = fc.oneof(
     index,
     path: fc.constantFrom("/bookings", "/booking-series"),
     method: fc.constantFrom("pix", "card"),
-    // Random steps alone rarely get as far as a confirmed booking.
+    // Random steps alone rarely produce a confirmed booking.
     isAcceptedAtOnce: fc.boolean(),
     slots: defineSlots(1),
   }),

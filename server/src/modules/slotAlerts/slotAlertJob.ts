@@ -68,7 +68,7 @@ function sendAlert(dependencies: Dependencies, alertId: string): Promise<void> {
     const [bookableAlert] = await filterBookableAlerts(transaction, [alert]);
     if (!bookableAlert) return;
 
-    // The dentist removes an alert, or the account, without the office's lock.
+    // The alert can be deleted concurrently, because its deletion does not take the office lock.
     const { numDeletedRows } = await transaction
       .deleteFrom("slotAlerts")
       .where("id", "=", alertId)
@@ -85,7 +85,7 @@ function sendAlert(dependencies: Dependencies, alertId: string): Promise<void> {
   });
 }
 
-/** Polls availability itself, so the code that frees a slot does not have to know about alerts. */
+/** Polls availability, so that the code that releases a slot has no dependency on alerts. */
 export const slotAlertJob: PollingJob = {
   name: "send-slot-alerts",
   findDueIds: async (dependencies) =>
