@@ -94,7 +94,7 @@ const notificationSchema = z.object({
   bookingId: idSchema.nullable(),
   officeId: idSchema.nullable(),
   slot: slotSchema.optional().describe("The slot of a `slot_available` notification"),
-  /** Only an `agenda_reminder` has it. */
+  /** Set when `type` is "agenda_reminder". */
   agendaDate: dateSchema.optional(),
   /** `title` and `body` are in the user's current language. */
   title: z.string(),

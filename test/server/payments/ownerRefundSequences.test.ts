@@ -1,4 +1,4 @@
-// An owner refund combined with other features. Each date costs R$200 plus a fee of R$20.
+// Sequences that include an owner refund. Each date costs R$200 plus a fee of R$20.
 import { parse } from "csv-parse/sync";
 import { describe, expect, it } from "vitest";
 

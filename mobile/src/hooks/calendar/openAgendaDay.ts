@@ -2,10 +2,7 @@ import { router } from "expo-router";
 
 import { setAgendaDate, setCalendarMode } from "@/stores/calendarStore";
 
-/**
- * Requires the advertiser role to be the active one.
- * An undefined `date` follows today.
- */
+/** The active role must be "advertiser". An undefined `date` selects the current date. */
 export function openAgendaDay(
   date: string | undefined,
   method: "navigate" | "dismissTo" = "navigate",

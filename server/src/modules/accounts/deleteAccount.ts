@@ -54,7 +54,7 @@ async function isDeletionRepeated(
   return usedCode !== undefined && !(await findUserByEmail(db, emailCode.email));
 }
 
-/** Idempotent: the hash of the used code is kept for one more lifetime, for a re-posted form. */
+/** Idempotent for a re-posted form: the used code's hash is kept for another code lifetime. */
 export async function deleteAccountWithCode(
   dependencies: Dependencies,
   email: string,
