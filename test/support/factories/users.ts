@@ -47,7 +47,6 @@ export function createUnverifiedOwner(server, overrides = {}) {
   });
 }
 
-/** An owner with a verified payout account. */
 /** Has the CNPJ 11.444.777/0001-61. */
 export async function createOwnerWithTaxId(server) {
   const owner = await createOwner(server);
@@ -55,6 +54,7 @@ export async function createOwnerWithTaxId(server) {
   return owner;
 }
 
+/** An owner with a verified payout account. */
 export async function createOwner(server, overrides = {}) {
   const owner = await createUnverifiedOwner(server, overrides);
   await getSuccessBody(owner.post("/me/payout-link"));

@@ -11,7 +11,7 @@ import { usePagedQuery, type PagedQuery } from "@/hooks/api/usePagedQuery";
 import { openAgendaDay } from "@/hooks/calendar/openAgendaDay";
 import { useOpenAvailableSlot } from "@/hooks/slotAlerts/useOpenAvailableSlot";
 import { useApi } from "@/providers/ApiContext";
-import { useActiveRole } from "@/stores/sessionStore";
+import { setActiveRole, useActiveRole } from "@/stores/sessionStore";
 
 interface Inbox {
   query: PagedQuery<InboxNotification>;
@@ -25,7 +25,7 @@ export function useInbox(): Inbox {
   const queryClient = useQueryClient();
   const openAvailableSlot = useOpenAvailableSlot();
   const role = useActiveRole();
-  const { language } = useCurrentUser();
+  const { language, roles } = useCurrentUser();
   const query = usePagedQuery({
     ...PERSISTED_QUERY,
     // The server renders the texts in the account's language, so `language` is part of the key.
@@ -57,13 +57,20 @@ export function useInbox(): Inbox {
     onSuccess: refreshNotifications,
   });
 
+  function openAgenda(date: string): void {
+    if (role === "advertiser") return openAgendaDay(date, "dismissTo");
+    setActiveRole("advertiser");
+    // The owner's routes exist only after the navigator has rendered with the new role.
+    setTimeout(() => openAgendaDay(date));
+  }
+
   function openNotification(notification: InboxNotification): void {
     const { id, type, bookingId, officeId, slot, agendaDate, readAt } = notification;
     if (readAt === null) markRead(id);
     if (type === "review_received") router.navigate(`/office-reviews/${officeId}`);
     else if (bookingId) openBooking(bookingId);
     else if (officeId && slot) openAvailableSlot(officeId, slot);
-    else if (agendaDate && role === "advertiser") openAgendaDay(agendaDate, "dismissTo");
+    else if (agendaDate && roles.includes("advertiser")) openAgenda(agendaDate);
     else if (type === "payout_account_restricted") router.navigate("/payout");
     else if (type === "office_suspended" || type === "office_reinstated") {
       router.navigate(`/editor/${officeId}`);
