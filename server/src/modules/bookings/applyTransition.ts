@@ -67,10 +67,10 @@ export async function applyTransition(
   const grant =
     transition.refund &&
     (await grantRefunds(transaction, paymentId, bookings, transition.refund, now));
-  const totalCents = sumCents(bookings.map((booking) => booking.totalCents));
+  const paidCents = sumCents(bookings.map(({ paidAt, totalCents }) => (paidAt ? totalCents : 0)));
   const amountCentsByRole = {
-    dentist: grant?.refundCents ?? totalCents,
-    advertiser: grant?.payoutCents ?? totalCents,
+    dentist: grant?.refundCents ?? paidCents,
+    advertiser: grant?.payoutCents ?? paidCents,
   };
 
   for (const role of ROLES) {
