@@ -2,7 +2,7 @@ import type { Language } from "@meumocho/contracts";
 import type { TFunction } from "i18next";
 import type { Page } from "playwright-core";
 
-import { DOUBLE_TAP_RADIUS, DOUBLE_TAP_TIMEOUT_MS } from "../../mobile/src/constants/doubleTap";
+import { DOUBLE_TAP_TIMEOUT_MS } from "../../mobile/src/constants/doubleTap";
 import { createI18n } from "../../mobile/src/i18n";
 import type { en } from "../../mobile/src/i18n/locales/en";
 
@@ -20,19 +20,12 @@ export interface PreviewDriver {
 }
 
 export function createPreviewDriver(page: Page, language: Language): PreviewDriver {
-  let lastPressY = -Infinity;
-
   const pressControl: PreviewDriver["pressControl"] = async (name, role = "button") => {
     // Sheets and dialogs come last in the document, after the screen that they cover.
     const control = page.getByRole(role, { name, exact: true }).last();
     await control.click({ trial: true });
-    const box = await control.boundingBox();
-    const pressY = box ? box.y + box.height / 2 : lastPressY;
     // The app ignores a quick press at the position of the previous one.
-    if (Math.abs(pressY - lastPressY) <= DOUBLE_TAP_RADIUS) {
-      await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
-    }
-    lastPressY = pressY;
+    await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
     await control.click();
   };
 
