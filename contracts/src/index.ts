@@ -3,6 +3,7 @@ export * from "./api/agenda";
 export * from "./api/auth";
 export * from "./api/availability";
 export * from "./api/bookings";
+export * from "./api/bookingSchemas";
 export * from "./api/calendarFeeds";
 export * from "./api/checkout";
 export * from "./api/common";

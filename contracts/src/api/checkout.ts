@@ -5,7 +5,7 @@ import { dateField, idField } from "../input/fields";
 import { PAYMENT_METHODS } from "../rules/bookings";
 import { areSlotsOverlapping, MAX_SLOTS_PER_CHECKOUT } from "../rules/periods";
 import { availabilitySchema } from "./availability";
-import { bookingDetailSchema, bookingSeriesSchema, bookingSlotSchema } from "./bookings";
+import { bookingDetailSchema, bookingSeriesSchema, bookingSlotSchema } from "./bookingSchemas";
 import { centsSchema, idempotencyHeadersSchema, instantSchema, periodSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 
