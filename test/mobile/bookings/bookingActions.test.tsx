@@ -84,7 +84,7 @@ describe("refetches", () => {
     expect(await listRequestsAfter(network, `POST /bookings/${booking.id}/cancel`)).toEqual([]);
   });
 
-  it("reads the confirmed list and the badges after the owner accepts", async () => {
+  it("reads the confirmed list, the agenda and the badges after the owner accepts", async () => {
     const { booking, owner } = await createRequestedBooking(server);
     const route = "/advertiser/bookings";
     const { network } = await renderApp(server, { signedInAs: owner, route });
@@ -94,6 +94,7 @@ describe("refetches", () => {
 
     expect(await listRequestsAfter(network, `POST /bookings/${booking.id}/accept`)).toEqual([
       "GET /bookings",
+      "GET /me/agenda",
       "GET /me/badges",
     ]);
   });

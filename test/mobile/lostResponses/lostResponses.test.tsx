@@ -78,7 +78,7 @@ it.each(Object.entries(CASES))(
       blockedMutationCount,
       verify,
     } = await setUpCase(server);
-    await waitUntilIdle();
+    await waitUntilIdle({ blockedMutationCount });
 
     const outage = device.network.startOutageAfter(pattern);
     await submit();

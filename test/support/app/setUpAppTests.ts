@@ -1,5 +1,6 @@
 import { createApiClient, getSuccessBody } from "../factories/apiClient";
 import { terminateApp } from "./appProcess";
+import { waitForSentRequests } from "./fakes/createFakeNetwork";
 
 /**
  * Starts a server for this test file, as `setUpTestServer` does for server tests: it has its own
@@ -26,7 +27,11 @@ export function setUpAppTests(settings: Record<string, string> = {}) {
     server.url = url;
   });
   beforeEach(() => getSuccessBody(host.post(`${serverPath}/reset`)));
-  afterEach(terminateApp);
+  afterEach(async () => {
+    await terminateApp();
+    // A write that is still running could deadlock with the next reset.
+    await waitForSentRequests();
+  });
   afterAll(() => getSuccessBody(host.delete(serverPath)));
 
   return server;

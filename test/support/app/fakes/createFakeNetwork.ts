@@ -23,8 +23,17 @@ interface Interception {
   send: AxiosAdapter;
 }
 
+const sentRequests: Promise<unknown>[] = [];
+
 function sendRequest(config: InternalAxiosRequestConfig) {
-  return sendOverHttp({ ...config, proxy: false });
+  const response = sendOverHttp({ ...config, proxy: false });
+  sentRequests.push(response);
+  return response;
+}
+
+/** Waits until the server has answered every request, including those of a terminated app. */
+export async function waitForSentRequests() {
+  await Promise.allSettled(sentRequests.splice(0));
 }
 
 async function simulateFailure(
