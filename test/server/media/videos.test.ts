@@ -119,8 +119,8 @@ describe("a refused video", () => {
     });
   });
 
-  it("gets 422 if its 4 million ctts entries exceed the converter's heap", async () => {
-    const video = setCttsEntryCount(readFixture("h264-60s.mp4"), 4_000_000);
+  it("gets 422 if its 2 million ctts entries exceed the converter's heap", async () => {
+    const video = setCttsEntryCount(readFixture("h264-60s.mp4"), 2_000_000);
 
     const problem = await uploadToNewOffice(server, video);
 

@@ -20,7 +20,7 @@ import { countPackets, findStartSec, selectTracks, type Tracks } from "./tracks"
 import { VideoRefusal } from "./videoRefusal";
 
 /** mediabunny buffers the whole `moov` box, outside the heap limit. A minute needs under 1 MB. */
-const MAX_MOVIE_BOX_BYTES = 32 * 1024 * 1024;
+const MAX_MOVIE_BOX_BYTES = 16 * 1024 * 1024;
 const OUTPUT_CHUNK_BYTES = 1024 * 1024;
 /** A copy stops at the first frame past the end, and so omits the B-frames that depend on it. */
 const MAX_END_LOSS_SEC = 2;
