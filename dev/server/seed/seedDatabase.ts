@@ -8,10 +8,10 @@ import { startDevServer, type DevServerOptions } from "../devServer";
 import { TEST_LOGINS } from "../testLogins";
 import type { DevServer } from "../types";
 import { loadSeedData } from "./data/loadSeedData";
-import { ROOM_SET_COUNT } from "./media/readSeedMedia";
+import { insertSeedPhotos, storeSeedPhotos } from "./media/storeSeedPhotos";
 import { seedCurrentBookings, seedPastBookings, type SeedContext } from "./seedBookings";
 import { callEndpoint, signUp } from "./seedClient";
-import { copyRoomPhotos, seedOffice, type SeededOffice } from "./seedOffice";
+import { seedOffice, type SeededOffice } from "./seedOffice";
 import { seedOwnerWeek } from "./seedOwnerWeek";
 
 const TEST_DENTIST = {
@@ -38,14 +38,14 @@ async function insertSeedData(
   );
 
   await insertStreets(dependencies.db, data.streets);
+  await storeSeedPhotos(dependencies.mediaStorage);
   const offices: SeededOffice[] = [];
   for (const [index, office] of data.offices.entries()) {
     const ownerIndex = data.owners.findIndex(({ email }) => email === office.ownerEmail);
     const owner = owners[ownerIndex] ?? testOwner;
-    const source = offices[index % ROOM_SET_COUNT];
-    const addRoomPhotos =
-      source && ((target: SeededOffice) => copyRoomPhotos(dependencies.db, source, target));
-    offices.push(await seedOffice(owner, office, index, addRoomPhotos));
+    const addPhotos = ({ id }: SeededOffice): Promise<void> =>
+      insertSeedPhotos(dependencies.db, id, index);
+    offices.push(await seedOffice(owner, office, index, addPhotos));
   }
   // Occupancy counts free periods from `created_at`, which must precede the past bookings.
   await dependencies.pool.query("update offices set created_at = created_at - interval '1 year'");

@@ -1,13 +1,10 @@
 import { readFile } from "node:fs/promises";
 
-/** The number of "reception" and of "sterilisation" photos. Each office has its own "treatment". */
-export const ROOM_SET_COUNT = 3;
+/** In gallery order. */
+export const ROOMS = ["treatment", "reception", "sterilisation"] as const;
 
 /** Reads a 1000x750 WebP illustration. */
-export function readSeedPhoto(
-  room: "treatment" | "reception" | "sterilisation",
-  index: number,
-): Promise<Buffer> {
+export function readSeedPhoto(room: (typeof ROOMS)[number], index: number): Promise<Buffer> {
   return readFile(new URL(`${room}-${index}.webp`, import.meta.url));
 }
 
