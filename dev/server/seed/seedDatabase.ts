@@ -61,6 +61,8 @@ async function insertSeedData(
   await callEndpoint(testOwner, endpoints.markAllNotificationsRead, {});
   await seedCurrentBookings(context);
 
+  // The queued e-mail and push jobs have no recipient, and take seconds to run.
+  await dependencies.jobQueue.clearStorage();
   // `emailConfirmedAt` is set after the jobs have run, so that seeded notifications are not e-mailed.
   await jobRunner.runDueJobs();
   await dependencies.db
@@ -75,7 +77,7 @@ async function runSeedServer(options: DevServerOptions): Promise<void> {
   let daysAgo = 0;
   const seedServer = await startDevServer({
     ...options,
-    settings: { ...options.settings, PORT: "0" },
+    settings: { ...options.settings, PORT: "0", MAX_REQUESTS_PER_MINUTE_PER_IP: "0" },
     baseClock: { now: () => addMilliseconds(options.baseClock.now(), -daysAgo * DAY_MS) },
   });
   try {
