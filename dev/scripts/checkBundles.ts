@@ -7,7 +7,7 @@ import path from "node:path";
 import { MOBILE_DIRECTORY, runExpo } from "./runExpo";
 
 const MEGABYTE = 1_000_000;
-const MAX_BUNDLE_BYTES = 8 * MEGABYTE;
+const MAX_BUNDLE_BYTES = 7.6 * MEGABYTE;
 // Source map paths start at the repository root.
 const ENTRY_SOURCE = "/mobile/index.tsx";
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|server)\/|\/node_modules\/react-native-web\//;

@@ -2,12 +2,13 @@ import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 
 import { Button, Text } from "@/components/ui";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { showSnackbar } from "@/stores/snackbarStore";
 import { COLORS } from "@/tokens/colors";
+
+import { QrCode } from "./QrCode";
 
 const QR_CODE_SIZE = 168;
 
@@ -41,7 +42,7 @@ export function PixPayment({ pixCode }: { pixCode: string }): ReactNode {
         className="self-center rounded-card border border-divider p-4"
         style={{ backgroundColor: COLORS.light.card }}
       >
-        <QRCode value={pixCode} size={QR_CODE_SIZE} />
+        <QrCode value={pixCode} size={QR_CODE_SIZE} />
       </View>
       <Text variant="label" color="muted" className="text-center">
         {t("pix.instructions")}
