@@ -48,7 +48,7 @@ export const remedyScenes: Scene[] = [
     async run(context) {
       const { apiUrl, page, t, pressControl, saveScreenshot } = context;
       await openBookingsTab(context, (await createSixDateBooking(apiUrl)).logins.advertiser);
-      await page.getByText(t("bookings:segments.confirmed")).click();
+      await page.getByText(t("bookings:segments.confirmed"), { exact: true }).click();
       await openItem(context, t("bookingStatuses.confirmed"));
       await page.getByText(t("remedies:refund.action")).scrollIntoViewIfNeeded();
       await saveScreenshot("actions");
