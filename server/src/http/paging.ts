@@ -1,4 +1,5 @@
-import type { Page } from "@meumocho/contracts";
+import type { Page, PageQuery } from "@meumocho/contracts";
+import { sql, type SelectQueryBuilder, type StringReference } from "kysely";
 import { z } from "zod";
 
 import { createValidationError } from "./problem";
@@ -36,3 +37,27 @@ export const instantKeySchema = z.tuple([
   z.iso.datetime({ precision: 3 }).startsWith("2"),
   z.guid(),
 ]);
+
+/**
+ * Orders `query` by `keyColumns`, an instant and an id, and reads the `limit + 1` rows after `cursor`
+ * that `toPage` takes.
+ */
+export function readPageRows<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  keyColumns: [StringReference<Tables, Table>, StringReference<Tables, Table>],
+  direction: "asc" | "desc",
+  { cursor, limit }: PageQuery,
+): Promise<Row[]> {
+  const [instantColumn, idColumn] = keyColumns;
+  const firstRows = query
+    .orderBy(instantColumn, direction)
+    .orderBy(idColumn, direction)
+    .limit(limit + 1);
+  const lastKey = decodeCursor(cursor, instantKeySchema);
+  if (!lastKey) return firstRows.execute();
+
+  const key = sql`(${sql.ref(instantColumn)}, ${sql.ref(idColumn)})`;
+  return firstRows
+    .where(key, direction === "asc" ? ">" : "<", sql`(${sql.join(lastKey)})`)
+    .execute();
+}

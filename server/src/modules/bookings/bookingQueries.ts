@@ -13,7 +13,7 @@ import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Dependencies } from "../../dependencies";
-import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
+import { readPageRows, toPage } from "../../http/paging";
 import { createNotFoundError } from "../../http/problem";
 import { selectBookingRecords } from "./bookingRecords";
 import { toBooking, type Viewer } from "./bookingView";
@@ -35,33 +35,20 @@ const SEGMENT_FILTERS: Record<BookingSegment | "all", SegmentFilter> = {
 export async function listBookings(
   { clock, db }: Dependencies,
   viewer: Viewer,
-  { cursor, limit, role, segment }: BookingListQuery,
+  { role, segment, ...pageQuery }: BookingListQuery,
 ): Promise<Page<Booking>> {
   const { statuses, order } = SEGMENT_FILTERS[segment ?? "all"];
   let query = selectBookingRecords(db)
     .where(isVisibleInRole(viewer.user.id, role))
-    .where("bookings.status", "in", statuses)
-    .orderBy("bookings.startsAt", order)
-    .orderBy("bookings.id", order)
-    .limit(limit + 1);
+    .where("bookings.status", "in", statuses);
   if (segment === "requests") {
     query = query.where((builder) =>
       builder("bookings.status", "=", "requested").or("rescheduleExpiresAt", "is not", null),
     );
   }
 
-  const lastKey = decodeCursor(cursor, instantKeySchema);
-  if (lastKey) {
-    const operator = order === "asc" ? ">" : "<";
-    query = query.where(
-      sql`(bookings.starts_at, bookings.id)`,
-      operator,
-      sql`(${sql.join(lastKey)})`,
-    );
-  }
-
-  const records = await query.execute();
-  const page = toPage(records, limit, (record) => [record.startsAt, record.id]);
+  const records = await readPageRows(query, ["bookings.startsAt", "bookings.id"], order, pageQuery);
+  const page = toPage(records, pageQuery.limit, (record) => [record.startsAt, record.id]);
   const now = clock.now();
   return { ...page, items: page.items.map((record) => toBooking(record, viewer, now)) };
 }

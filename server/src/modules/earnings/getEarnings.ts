@@ -10,7 +10,6 @@ import { sql } from "kysely";
 
 import type { Database } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
-import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
 import {
   BRASILIA_TIME_ZONE,
   getCurrentMonth,
@@ -50,12 +49,9 @@ export async function getEarnings(
   query: EarningsFilter & PageQuery,
 ): Promise<Earnings> {
   const currentMonth = getCurrentMonth(clock.now());
-  const { month = currentMonth, officeId, limit } = query;
+  const { month = currentMonth, officeId } = query;
   const filter = { ownerId, officeId, firstMonth: month, lastMonth: month };
-  const rows = await listEarningsRows(db, filter, {
-    limit: limit + 1,
-    after: decodeCursor(query.cursor, instantKeySchema),
-  });
+  const page = await listEarningsRows(db, filter, query);
 
   const firstMonth = addMonths(month, 1 - HISTORY_MONTH_COUNT);
   const sums = await selectMovements(db, { ...filter, firstMonth })
@@ -81,6 +77,6 @@ export async function getEarnings(
       getMonthTotals(addMonths(firstMonth, index)),
     ),
     offices: await listOfficeTotals(db, filter),
-    ...toPage(rows, limit, (row) => [row.movedAt, row.id]),
+    ...page,
   };
 }

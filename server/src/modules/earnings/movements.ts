@@ -1,8 +1,9 @@
-import { addMonths, type EarningsRow } from "@meumocho/contracts";
+import { addMonths, type EarningsRow, type Page, type PageQuery } from "@meumocho/contracts";
 import { sql, type SelectQueryBuilder } from "kysely";
 
 import type { Database } from "../../db/database";
 import type { DB } from "../../db/schema";
+import { readPageRows, toPage } from "../../http/paging";
 import { toInstant, toLocalDate } from "../../time/timeZones";
 import type { BookingRow } from "../bookings/bookingRows";
 import { selectNickname } from "../offices/nickname";
@@ -122,26 +123,20 @@ export function getMovementDates({
   };
 }
 
-/** Latest first. `page.after` is the `movedAt` and `id` of the previous page's last row. */
+/** Latest first. */
 export async function listEarningsRows(
   db: Database,
   filter: MovementFilter & { ownerId: string },
-  page?: { limit: number; after?: [string, string] },
-): Promise<EarningsRow[]> {
-  let query = selectMovementRecords(db, filter)
-    .select(({ ref }) =>
-      selectNickname(ref("movements.officeId"), filter.ownerId).as("officeNickname"),
-    )
-    .orderBy("movedAt", "desc")
-    .orderBy("movements.id", "desc");
-  if (page) query = query.limit(page.limit);
-  if (page?.after) {
-    query = query.where(sql<boolean>`(moved_at, movements.id) < (${sql.join(page.after)})`);
-  }
-
-  return (await query.execute()).map((row) => ({
-    ...row,
-    ...getMovementDates(row),
-    movedAt: row.movedAt.toISOString(),
+  pageQuery: PageQuery,
+): Promise<Page<EarningsRow>> {
+  const query = selectMovementRecords(db, filter).select(({ ref }) =>
+    selectNickname(ref("movements.officeId"), filter.ownerId).as("officeNickname"),
+  );
+  const records = await readPageRows(query, ["movedAt", "movements.id"], "desc", pageQuery);
+  const rows = records.map((record) => ({
+    ...record,
+    ...getMovementDates(record),
+    movedAt: record.movedAt.toISOString(),
   }));
+  return toPage(rows, pageQuery.limit, ({ movedAt, id }) => [movedAt, id]);
 }

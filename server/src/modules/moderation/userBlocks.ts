@@ -1,10 +1,10 @@
 import type { Page, PageQuery, UserBlock } from "@meumocho/contracts";
-import { sql, type Insertable } from "kysely";
+import type { Insertable } from "kysely";
 
 import { lockUser } from "../../db/locks";
 import type { UserBlocks } from "../../db/schema";
 import type { Dependencies } from "../../dependencies";
-import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
+import { readPageRows, toPage } from "../../http/paging";
 import { createNotFoundError, ProblemError } from "../../http/problem";
 import { isVisibleTo } from "../bookings/visibility";
 import { assertRowQuota } from "../rateLimits/rowQuota";
@@ -68,21 +68,14 @@ export async function blockDentist(
 export async function listUserBlocks(
   { db }: Dependencies,
   blockerId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<UserBlock>> {
-  const lastKey = decodeCursor(cursor, instantKeySchema);
-  let query = db
+  const query = db
     .selectFrom("userBlocks as blocks")
     .innerJoin("users", "users.id", "blocks.blockedId")
     .select(["blocks.id", "officeTitle", "bookingId", "blocks.createdAt", "fullName", "deletedAt"])
-    .where("blockerId", "=", blockerId)
-    .orderBy("blocks.createdAt", "desc")
-    .orderBy("blocks.id", "desc")
-    .limit(limit + 1);
-  if (lastKey) {
-    query = query.where(sql<boolean>`(blocks.created_at, blocks.id) < (${sql.join(lastKey)})`);
-  }
-  const rows = await query.execute();
+    .where("blockerId", "=", blockerId);
+  const rows = await readPageRows(query, ["blocks.createdAt", "blocks.id"], "desc", pageQuery);
 
   const blocks = rows.map((row) => ({
     id: row.id,
@@ -92,7 +85,7 @@ export async function listUserBlocks(
     dentistName: row.bookingId === null ? null : row.fullName,
     createdAt: row.createdAt.toISOString(),
   }));
-  return toPage(blocks, limit, ({ createdAt, id }) => [createdAt, id]);
+  return toPage(blocks, pageQuery.limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
 export async function deleteUserBlock(

@@ -1,9 +1,8 @@
 import { type OwnOffice, type Page, type PageQuery } from "@meumocho/contracts";
-import { sql } from "kysely";
 
 import { pickColumns } from "../../db/columnPolicy";
 import type { Dependencies } from "../../dependencies";
-import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
+import { readPageRows, toPage } from "../../http/paging";
 import { selectCover, toCoverFields } from "../media/cover";
 import { OWN_OFFICE_COLUMNS } from "./officeColumns";
 import { computeOfficeFields, selectOffices } from "./officeRows";
@@ -11,25 +10,19 @@ import { computeOfficeFields, selectOffices } from "./officeRows";
 export async function listOwnOffices(
   { clock, db }: Dependencies,
   ownerId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
   origin: string,
 ): Promise<Page<OwnOffice>> {
-  let query = selectOffices(db, clock.now())
+  const query = selectOffices(db, clock.now())
     .select(({ ref }) => selectCover(ref("offices.id")).as("cover"))
-    .where("offices.ownerId", "=", ownerId)
-    .orderBy("offices.createdAt", "desc")
-    .orderBy("offices.id", "desc")
-    .limit(limit + 1);
-  const lastKey = decodeCursor(cursor, instantKeySchema);
-  if (lastKey) {
-    query = query.where(sql<boolean>`(offices.created_at, offices.id) < (${sql.join(lastKey)})`);
-  }
+    .where("offices.ownerId", "=", ownerId);
+  const rows = await readPageRows(query, ["offices.createdAt", "offices.id"], "desc", pageQuery);
 
-  const offices = (await query.execute()).map((row): OwnOffice => ({
+  const offices = rows.map((row): OwnOffice => ({
     ...pickColumns(row, OWN_OFFICE_COLUMNS),
     ...computeOfficeFields(row),
     ...toCoverFields(row.cover, origin),
     lowestPriceCents: row.lowestPriceCents,
   }));
-  return toPage(offices, limit, (office) => [office.createdAt, office.id]);
+  return toPage(offices, pageQuery.limit, (office) => [office.createdAt, office.id]);
 }

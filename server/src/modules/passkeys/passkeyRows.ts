@@ -1,10 +1,10 @@
 import { MAX_PASSKEYS, type Page, type PageQuery, type Passkey } from "@meumocho/contracts";
 import type { WebAuthnCredential } from "@simplewebauthn/server";
-import { sql, type Insertable, type Selectable } from "kysely";
+import type { Insertable, Selectable } from "kysely";
 
 import type { Database, Transaction } from "../../db/database";
 import type { Passkeys } from "../../db/schema";
-import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
+import { readPageRows, toPage } from "../../http/paging";
 import { ProblemError } from "../../http/problem";
 
 /** The authenticator's id for a passkey, in the shape that WebAuthn options list it. */
@@ -64,15 +64,9 @@ export async function insertPasskey(
 export async function listPasskeys(
   db: Database,
   userId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<Passkey>> {
-  const key = decodeCursor(cursor, instantKeySchema);
-  let query = db.selectFrom("passkeys").selectAll().where("userId", "=", userId);
-  if (key) query = query.where(sql<boolean>`(created_at, id) > (${key[0]}, ${key[1]})`);
-  const rows = await query
-    .orderBy("createdAt")
-    .orderBy("id")
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows.map(toPasskey), limit, (passkey) => [passkey.createdAt, passkey.id]);
+  const query = db.selectFrom("passkeys").selectAll().where("userId", "=", userId);
+  const rows = await readPageRows(query, ["createdAt", "id"], "asc", pageQuery);
+  return toPage(rows.map(toPasskey), pageQuery.limit, (passkey) => [passkey.createdAt, passkey.id]);
 }

@@ -1,8 +1,7 @@
 import type { OfficeReview, Page, PageQuery } from "@meumocho/contracts";
-import { sql } from "kysely";
 
 import type { Dependencies } from "../../dependencies";
-import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
+import { readPageRows, toPage } from "../../http/paging";
 import { isOfficeVisibleTo } from "../officeAccess/visibility";
 import { formatAuthorName } from "./authorName";
 import { getVisibleOffice } from "./visibleOffice";
@@ -11,16 +10,15 @@ export async function listOfficeReviews(
   { db }: Dependencies,
   viewerId: string,
   officeId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<OfficeReview>> {
-  const lastKey = decodeCursor(cursor, instantKeySchema);
   // A block made from a booking hides no review, so that the owner can still reply to it.
   const blockedIds = db
     .selectFrom("userBlocks")
     .select("blockedId")
     .where("blockerId", "=", viewerId)
     .where("bookingId", "is", null);
-  let query = db
+  const query = db
     .selectFrom("reviews")
     .innerJoin("offices", "offices.id", "reviews.officeId")
     .innerJoin("users", "users.id", "reviews.authorId")
@@ -34,14 +32,8 @@ export async function listOfficeReviews(
     .where("officeId", "=", officeId)
     .where(isOfficeVisibleTo(viewerId))
     .where("reviews.hiddenAt", "is", null)
-    .where("reviews.authorId", "not in", blockedIds)
-    .orderBy("reviews.createdAt", "desc")
-    .orderBy("reviews.id", "desc")
-    .limit(limit + 1);
-  if (lastKey) {
-    query = query.where(sql<boolean>`(reviews.created_at, reviews.id) < (${sql.join(lastKey)})`);
-  }
-  const rows = await query.execute();
+    .where("reviews.authorId", "not in", blockedIds);
+  const rows = await readPageRows(query, ["reviews.createdAt", "reviews.id"], "desc", pageQuery);
   // An office with reviews is visible, so only an empty page needs the check.
   if (rows.length === 0) await getVisibleOffice(db, viewerId, officeId);
 
@@ -59,5 +51,5 @@ export async function listOfficeReviews(
     isOwnReplyHidden: row.replyAuthorId === viewerId && row.replyHiddenAt !== null,
     createdAt: row.createdAt.toISOString(),
   }));
-  return toPage(reviews, limit, ({ createdAt, id }) => [createdAt, id]);
+  return toPage(reviews, pageQuery.limit, ({ createdAt, id }) => [createdAt, id]);
 }

@@ -1,10 +1,9 @@
 import type { Page, PageQuery, TrustedDentist } from "@meumocho/contracts";
-import { sql } from "kysely";
 
 import type { Database } from "../../db/database";
 import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
-import { decodeCursor, instantKeySchema, toPage } from "../../http/paging";
+import { readPageRows, toPage } from "../../http/paging";
 import { createNotFoundError } from "../../http/problem";
 
 interface Parties {
@@ -62,22 +61,15 @@ export async function untrustDentist({ db }: Dependencies, parties: Parties): Pr
 export async function listTrustedDentists(
   { db }: Dependencies,
   ownerId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<TrustedDentist>> {
-  const lastKey = decodeCursor(cursor, instantKeySchema);
-  let query = db
+  const query = db
     .selectFrom("trustedDentists as trust")
     .innerJoin("users", "users.id", "trust.dentistId")
     .select(["users.id", "fullName", "trust.createdAt"])
-    .where("ownerId", "=", ownerId)
-    .orderBy("trust.createdAt", "desc")
-    .orderBy("users.id", "desc")
-    .limit(limit + 1);
-  if (lastKey) {
-    query = query.where(sql<boolean>`(trust.created_at, users.id) < (${sql.join(lastKey)})`);
-  }
-  const rows = await query.execute();
+    .where("ownerId", "=", ownerId);
+  const rows = await readPageRows(query, ["trust.createdAt", "users.id"], "desc", pageQuery);
 
   const dentists = rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
-  return toPage(dentists, limit, ({ createdAt, id }) => [createdAt, id]);
+  return toPage(dentists, pageQuery.limit, ({ createdAt, id }) => [createdAt, id]);
 }
