@@ -6,7 +6,7 @@ import { countDaysBetween } from "../rules/dates";
 import { calendarDaySchema, validateDateOrder } from "./availability";
 import { createPageSchema, idSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
-import { officeStatusSchema } from "./offices";
+import { officeStatusSchema } from "./officeSchemas";
 
 const MAX_AGENDA_DAYS = 7;
 

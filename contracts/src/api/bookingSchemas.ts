@@ -60,8 +60,8 @@ export const bookingSchema = z.object({
     .object({
       slots: z.array(slotSchema),
       expiresAt: instantSchema,
-      subtotalCents:
-        centsSchema /** The booking's deadline if the owner accepts. It can be in the past. */,
+      subtotalCents: centsSchema,
+      /** The booking's deadline if the owner accepts. It can be in the past. */
       refundDeadlineAt: instantSchema,
     })
     .nullable(),

@@ -1,18 +1,22 @@
 import { z } from "zod";
 
 import { addFieldError } from "../input/fieldErrors";
-import { dateField, idField } from "../input/fields";
+import { idField } from "../input/fields";
 import { PAYMENT_METHODS } from "../rules/bookings";
 import { areSlotsOverlapping, MAX_SLOTS_PER_CHECKOUT } from "../rules/periods";
 import { availabilitySchema } from "./availability";
 import { bookingDetailSchema, bookingSeriesSchema, bookingSlotSchema } from "./bookingSchemas";
-import { centsSchema, idempotencyHeadersSchema, instantSchema, periodSchema } from "./common";
+import {
+  centsSchema,
+  idempotencyHeadersSchema,
+  instantSchema,
+  slotField,
+  slotSchema,
+} from "./common";
 import type { EndpointTable } from "./endpoint";
 
-const slotSchema = z.object({ date: dateField, period: periodSchema });
-
 export const slotListField = z
-  .array(slotSchema)
+  .array(slotField)
   .min(1)
   .max(MAX_SLOTS_PER_CHECKOUT, { abort: true })
   .superRefine((slots, context) => {
@@ -40,9 +44,7 @@ const quoteSchema = z.object({
   firstDate: availabilitySchema.shape.firstDate,
   ownBookings: availabilitySchema.shape.ownBookings,
   /** The slots of the caller's active bookings that overlap `slots`. */
-  overlappingSlots: z.array(
-    bookingSlotSchema.pick({ date: true, period: true }).extend({ officeTitle: z.string() }),
-  ),
+  overlappingSlots: z.array(slotSchema.extend({ officeTitle: z.string() })),
   subtotalCents: centsSchema,
   feeCents: centsSchema,
   totalCents: centsSchema,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idField } from "../input/fields";
+import { dateField, idField } from "../input/fields";
 import { UFS } from "../input/uf";
 import { EQUIPMENT } from "../rules/equipment";
 import { PERIODS } from "../rules/periods";
@@ -20,7 +20,13 @@ export const centsSchema = z.int();
 export const ufSchema = z.enum(UFS);
 export const periodSchema = z.enum(PERIODS);
 export const slotSchema = z.object({ date: dateSchema, period: periodSchema });
+export const periodPriceSchema = z.object({ period: periodSchema, priceCents: centsSchema });
 export const equipmentSchema = z.enum(EQUIPMENT);
+
+export type PeriodPrice = z.output<typeof periodPriceSchema>;
+
+/** `slotSchema` for a request, whose date is validated. */
+export const slotField = z.object({ date: dateField, period: periodSchema });
 
 export const idParamsSchema = z.object({ id: idField });
 

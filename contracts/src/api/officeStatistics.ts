@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { centsSchema, idParamsSchema, idSchema, periodSchema } from "./common";
+import { idParamsSchema, idSchema, periodPriceSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 
 export const OCCUPANCY_WINDOW_DAYS = 30;
@@ -21,8 +21,6 @@ const officeOccupancySchema = z.object({
   upcoming: occupancyRateSchema,
 });
 
-const medianPriceSchema = z.object({ period: periodSchema, priceCents: centsSchema });
-
 export type OccupancyRate = z.output<typeof occupancyRateSchema>;
 export type OfficeOccupancy = z.output<typeof officeOccupancySchema>;
 
@@ -42,6 +40,6 @@ export const officeStatisticsEndpoints = {
     access: "advertiser",
     params: idParamsSchema,
     status: 200,
-    response: z.object({ items: z.array(medianPriceSchema) }),
+    response: z.object({ items: z.array(periodPriceSchema) }),
   },
 } as const satisfies EndpointTable;

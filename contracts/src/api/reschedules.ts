@@ -3,12 +3,12 @@ import { z } from "zod";
 import { availabilitySchema } from "./availability";
 import { bookingCall } from "./bookings";
 import { slotListField } from "./checkout";
-import { centsSchema, periodSchema, slotSchema } from "./common";
+import { periodPriceSchema, slotSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 
 /** The office's availability, in which the booking's own periods count as free. */
 const rescheduleOptionsSchema = availabilitySchema.extend({
-  prices: z.array(z.object({ period: periodSchema, priceCents: centsSchema })),
+  prices: z.array(periodPriceSchema),
   isImmediate: z
     .boolean()
     .describe("A request that costs no more than was paid is accepted at once"),

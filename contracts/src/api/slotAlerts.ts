@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import { dateField } from "../input/fields";
-import { createPageSchema, idParamsSchema, idSchema, periodSchema, slotSchema } from "./common";
+import { createPageSchema, idParamsSchema, idSchema, slotField, slotSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 
 export const MAX_SLOT_ALERTS_PER_USER = 20;
@@ -21,7 +20,7 @@ export const slotAlertEndpoints = {
     summary: "Ask for one notification when a slot is bookable. A repeat returns the same alert",
     access: "dentist",
     params: idParamsSchema,
-    body: z.object({ date: dateField, period: periodSchema }),
+    body: slotField,
     status: 201,
     response: slotAlertSchema,
   },
