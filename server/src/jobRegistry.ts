@@ -1,4 +1,4 @@
-import { deleteExpiredRowsJob } from "./modules/auth/expiredRowsJob";
+import { deleteExpiredRowsJob } from "./jobs/expiredRowsJob";
 import { bookingDeadlineJob } from "./modules/bookings/deadlineJob";
 import { sendEmailCodeJob } from "./modules/emailCodes/sendCodeJob";
 import { deleteUnusedFilesJob } from "./modules/media/fileDeletion";

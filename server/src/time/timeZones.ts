@@ -2,6 +2,8 @@ import { tzOffset } from "@date-fns/tz";
 
 import { addMilliseconds, MINUTE_MS } from "./durations";
 
+export const BRASILIA_TIME_ZONE = "America/Sao_Paulo";
+
 /** ISO 8601, as clocks in `timeZone` show it. */
 function toWallClock(instant: Date, timeZone: string): string {
   return addMilliseconds(instant, tzOffset(timeZone, instant) * MINUTE_MS).toISOString();

@@ -81,7 +81,7 @@ async function exportOffices(db: Database, { user, origin }: Viewer): Promise<Ex
       .selectFrom("slotOccupancies")
       .select(["officeId", "date", "period"])
       .where("officeId", "in", officeIds)
-      .where((eb) => eb("bookingId", "is", null).or("isBlockedOnRelease", "=", true))
+      .where((builder) => builder("bookingId", "is", null).or("isBlockedOnRelease", "=", true))
       .execute(),
   };
 }

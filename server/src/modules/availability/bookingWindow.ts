@@ -1,9 +1,9 @@
 import { addDays, BOOKING_WINDOW_DAYS, listDates } from "@meumocho/contracts";
 
-import { toLocalDate } from "../../time/timeZones";
+import { BRASILIA_TIME_ZONE, toLocalDate } from "../../time/timeZones";
 
 /** For a draft that has no city yet. */
-export const DEFAULT_TIME_ZONE = "America/Sao_Paulo";
+export const DEFAULT_TIME_ZONE = BRASILIA_TIME_ZONE;
 
 /** The dates that can be booked. Both ends are included. */
 export interface BookingWindow {

@@ -9,7 +9,7 @@ import {
 } from "@meumocho/contracts";
 
 import type { Database } from "../../db/database";
-import { groupBy } from "../locations/groupBy";
+import { groupBy } from "../../groupBy";
 import { listAvailableSlots } from "./availableSlots";
 import { getHolidayName } from "./holidays";
 

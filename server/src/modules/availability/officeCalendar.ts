@@ -1,8 +1,8 @@
 import { addDays, listDates, type OfficeCalendar } from "@meumocho/contracts";
 
 import type { Dependencies } from "../../dependencies";
-import { createNotFoundError } from "../../http/problem";
 import { toLocalDate } from "../../time/timeZones";
+import { getOwnOffice } from "../officeAccess/officeLookups";
 import { DEFAULT_TIME_ZONE } from "./bookingWindow";
 import { getCalendarDaysByOffice } from "./calendarDays";
 
@@ -17,12 +17,7 @@ export async function getOfficeCalendar(
   officeId: string,
   requestedMonth: string | undefined,
 ): Promise<OfficeCalendar> {
-  const { timeZone } = await db
-    .selectFrom("offices")
-    .select("timeZone")
-    .where("id", "=", officeId)
-    .where("ownerId", "=", ownerId)
-    .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
+  const { timeZone } = await getOwnOffice(db, ownerId, officeId);
   const today = toLocalDate(clock.now(), timeZone ?? DEFAULT_TIME_ZONE);
   const month = requestedMonth ?? today.slice(0, 7);
   const daysByOffice = await getCalendarDaysByOffice(db, [officeId], listMonthDates(month));

@@ -1,4 +1,4 @@
-import { ACTIVE_BOOKING_STATUSES, type BookingEventType } from "@meumocho/contracts";
+import { ACTIVE_BOOKING_STATUSES } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
@@ -60,11 +60,6 @@ function createConfirmedBookingsError(
   );
 }
 
-const CLOSING_EVENTS = {
-  dentist: { pending_payment: "dentist_cancelled", requested: "dentist_cancelled" },
-  owner: { pending_payment: "owner_account_deleted", requested: "owner_account_deleted" },
-} satisfies Record<string, Record<string, BookingEventType>>;
-
 /**
  * Throws `has_confirmed_bookings` if a confirmed booking of `user` has a future `endsAt`, and
  * otherwise releases holds and refunds open requests. The caller holds the user lock.
@@ -85,14 +80,14 @@ export async function closeBookingsOfUser(
     activeBookings.map((booking) => [booking.paymentId, booking.dentistId]),
   );
   for (const [paymentId, dentistId] of dentistIdByPaymentId) {
-    const events = dentistId === user.id ? CLOSING_EVENTS.dentist : CLOSING_EVENTS.owner;
+    const event = dentistId === user.id ? "dentist_cancelled" : "owner_account_deleted";
     const bookings = await applyDueDeadlines(dependencies, transaction, paymentId);
     for (const status of ["pending_payment", "requested"] as const) {
       await applyTransition(
         dependencies,
         transaction,
         bookings.filter((booking) => booking.status === status),
-        events[status],
+        event,
       );
     }
   }

@@ -4,7 +4,7 @@ import type { Insertable } from "kysely";
 import type { Transaction } from "../../db/database";
 import type { Bookings, BookingSlots } from "../../db/schema";
 import { occupySlots } from "../availability/occupancies";
-import { getTimeRange } from "./bookingRows";
+import { getTimeRange, insertBookingEvents } from "./bookingRows";
 
 type DerivedColumn = "id" | "position" | "startsAt" | "endsAt" | keyof PriceBreakdown;
 
@@ -33,9 +33,9 @@ export async function insertBookings(
 
   await transaction.insertInto("bookings").values(bookingRows).execute();
   await transaction.insertInto("bookingSlots").values(slotRows).execute();
-  await transaction
-    .insertInto("bookingEvents")
-    .values(bookings.map(({ id }) => ({ bookingId: id, type: "created", createdAt })))
-    .execute();
+  await insertBookingEvents(
+    transaction,
+    bookings.map(({ id }) => ({ bookingId: id, type: "created", createdAt })),
+  );
   await occupySlots(transaction, officeId, slotRows);
 }

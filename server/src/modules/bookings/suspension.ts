@@ -3,7 +3,7 @@ import { ACTIVE_BOOKING_STATUSES, type NotificationType } from "@meumocho/contra
 
 import type { Transaction } from "../../db/database";
 import type { TransactionDependencies } from "../../dependencies";
-import { groupBy } from "../locations/groupBy";
+import { groupBy } from "../../groupBy";
 import { createBookingNotification } from "../notifications/createBookingNotification";
 import { listActiveBookings, lockOfficesOfUser } from "./accountClosure";
 import { applyTransition } from "./applyTransition";

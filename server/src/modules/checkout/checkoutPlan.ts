@@ -3,22 +3,20 @@ import {
   compareSlots,
   sumPriceBreakdowns,
   type PriceBreakdown,
+  type PricedSlot,
   type QuoteRequest,
   type Slot,
 } from "@meumocho/contracts";
 
 import type { Database } from "../../db/database";
+import { groupBy } from "../../groupBy";
 import { createValidationError, ProblemError } from "../../http/problem";
 import { findUnavailableSlots } from "../availability/availableSlots";
 import { getBookingWindow } from "../availability/bookingWindow";
-import { getSlotTimes } from "../availability/slotTimes";
+import { getSlotTimes, type TimeRange } from "../availability/slotTimes";
 import type { BookableOffice } from "./bookableOffice";
 
-interface PlannedSlot extends Slot {
-  priceCents: number;
-  startsAt: Date;
-  endsAt: Date;
-}
+type PlannedSlot = PricedSlot & TimeRange;
 
 export interface CheckoutPlan extends PriceBreakdown {
   /** The first date of the booking window. */
@@ -38,11 +36,6 @@ function planSlot(office: BookableOffice, { date, period }: Slot): PlannedSlot |
     priceCents: price.priceCents,
     ...getSlotTimes({ date, period }, office.snapshot.timeZone),
   };
-}
-
-function groupSlotsByDate(slots: PlannedSlot[]): PlannedSlot[][] {
-  const dates = new Set(slots.map((slot) => slot.date));
-  return [...dates].map((date) => slots.filter((slot) => slot.date === date));
 }
 
 /** Prices the slots that can be booked and lists those that cannot. */
@@ -71,7 +64,9 @@ export async function planCheckout(
     else plannedSlots.push(plannedSlot);
   }
 
-  const slotGroups = request.isSeries ? groupSlotsByDate(plannedSlots) : [plannedSlots];
+  const slotGroups = request.isSeries
+    ? [...groupBy(plannedSlots, ({ date }) => date).values()]
+    : [plannedSlots];
   return {
     ...sumPriceBreakdowns(slotGroups.map(calculatePriceBreakdown)),
     firstDate,

@@ -10,8 +10,8 @@ import { sql } from "kysely";
 
 import type { Database } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
+import { BRASILIA_TIME_ZONE } from "../../time/timeZones";
 import {
-  BRASILIA_TIME_ZONE,
   getCurrentMonth,
   listEarningsRows,
   selectMovements,

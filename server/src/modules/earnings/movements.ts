@@ -4,11 +4,9 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import type { Database } from "../../db/database";
 import type { DB } from "../../db/schema";
 import { readPageRows, toPage } from "../../http/paging";
-import { toInstant, toLocalDate } from "../../time/timeZones";
+import { BRASILIA_TIME_ZONE, toInstant, toLocalDate } from "../../time/timeZones";
 import type { BookingRow } from "../bookings/bookingRows";
 import { selectNickname } from "../offices/nickname";
-
-export const BRASILIA_TIME_ZONE = "America/Sao_Paulo";
 
 type Movement = Pick<
   EarningsRow,

@@ -4,9 +4,9 @@ import { parseUf, toSearchText, UF_NAMES, UFS, ufSchema, type Uf } from "@meumoc
 import { parse } from "csv-parse/sync";
 import { z } from "zod";
 
+import { groupBy } from "../../groupBy";
 import { createValidationError } from "../../http/problem";
 import { BRASILIA_CODE, FEDERAL_DISTRICT_REGIONS } from "./cityAliases";
-import { groupBy } from "./groupBy";
 import { expandTitle, splitNameWords } from "./nameWords";
 
 const cityRowSchema = z.object({

@@ -7,7 +7,7 @@ export interface Cover {
   thumbhash: string | null;
 }
 
-/** An office's first photo: `select((eb) => selectCover(eb.ref("offices.id")).as("cover"))`. */
+/** A subquery of the office's first photo. */
 export function selectCover(officeId: Expression<string>): RawBuilder<Cover | null> {
   return sql`(
     select json_build_object('fileId', media.file_id, 'thumbhash', media.thumbhash)

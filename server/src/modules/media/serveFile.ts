@@ -34,8 +34,10 @@ async function isFileServed(db: Database, fileId: string, variant: FileVariant):
     .select("media.id")
     .where("offices.suspendedAt", "is", null)
     .where("fileId", "=", fileId)
-    .where((eb) =>
-      variant === "thumbnail" ? eb("thumbhash", "is not", null) : eb("kind", "=", variant),
+    .where((builder) =>
+      variant === "thumbnail"
+        ? builder("thumbhash", "is not", null)
+        : builder("kind", "=", variant),
     )
     .limit(1)
     .executeTakeFirst();

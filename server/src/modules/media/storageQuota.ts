@@ -18,9 +18,9 @@ export async function assertStorageQuota(db: Database, ownerId: string): Promise
     .where("ownerId", "=", ownerId);
   const { payoutAccountStatus, storedBytes } = await db
     .selectFrom("users")
-    .select((eb) => [
+    .select((builder) => [
       "payoutAccountStatus",
-      eb
+      builder
         .selectFrom(files.as("files"))
         .select(({ fn }) => fn.sum("files.sizeBytes").as("sum"))
         .as("storedBytes"),

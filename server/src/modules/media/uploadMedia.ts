@@ -8,7 +8,8 @@ import type { Database } from "../../db/database";
 import { lockOwnOffice, lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { findPreviousResult, identifyRequest, type RequestIdentity } from "../../http/idempotency";
-import { createNotFoundError, ProblemError } from "../../http/problem";
+import { ProblemError } from "../../http/problem";
+import { getOwnOffice } from "../officeAccess/officeLookups";
 import type { ConvertedFile } from "./convertedFile";
 import { convertFile } from "./convertFile";
 import { buildFileKey } from "./fileKeys";
@@ -103,12 +104,7 @@ function insertMedia(
 export async function uploadMedia(dependencies: Dependencies, upload: Upload): Promise<MediaRow> {
   const { db, logger } = dependencies;
   // These checks come before the body is read. `insertMedia` repeats them under the office's lock.
-  await db
-    .selectFrom("offices")
-    .select("id")
-    .where("id", "=", upload.officeId)
-    .where("ownerId", "=", upload.ownerId)
-    .executeTakeFirstOrThrow(() => createNotFoundError("office", upload.officeId));
+  await getOwnOffice(db, upload.ownerId, upload.officeId);
   const rows = await listMediaRows(db, upload.officeId);
   // A retry needs no capacity, because its first attempt created the item.
   const isRetry = rows.some((row) => row.idempotencyKey === upload.idempotencyKey);

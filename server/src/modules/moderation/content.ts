@@ -1,6 +1,6 @@
 import type { Database } from "../../db/database";
 import { createNotFoundError, ProblemError } from "../../http/problem";
-import { getVisibleOffice } from "../reviews/visibleOffice";
+import { getVisibleOffice } from "../officeAccess/officeLookups";
 
 export interface ContentReference {
   kind: "office" | "review" | "reply";

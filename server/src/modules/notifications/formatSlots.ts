@@ -1,6 +1,6 @@
 import type { Slot } from "@meumocho/contracts";
 
-import { groupBy } from "../locations/groupBy";
+import { groupBy } from "../../groupBy";
 import type { Templates } from "./templates/types";
 
 /** Keeps a push message short enough for a lock screen to show its amount or deadline. */

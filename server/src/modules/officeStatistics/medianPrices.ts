@@ -2,8 +2,8 @@ import { PERIODS, type PeriodPrice } from "@meumocho/contracts";
 import { sql } from "kysely";
 
 import type { Dependencies } from "../../dependencies";
-import { createNotFoundError } from "../../http/problem";
 import { IS_ACCEPTING_BOOKINGS } from "../officeAccess/bookingConditions";
+import { getOwnOffice } from "../officeAccess/officeLookups";
 
 const MIN_OTHER_OWNER_COUNT = 5;
 
@@ -13,12 +13,7 @@ export async function listMedianPrices(
   ownerId: string,
   officeId: string,
 ): Promise<PeriodPrice[]> {
-  const { cityCode } = await db
-    .selectFrom("offices")
-    .select("cityCode")
-    .where("id", "=", officeId)
-    .where("ownerId", "=", ownerId)
-    .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
+  const { cityCode } = await getOwnOffice(db, ownerId, officeId);
   if (cityCode === null) return [];
 
   const medianCents = sql`percentile_cont(0.5) within group (order by price_cents)`;

@@ -9,9 +9,8 @@ import {
 import { sql, type RawBuilder } from "kysely";
 
 import type { Dependencies } from "../../dependencies";
-import { toLocalDate } from "../../time/timeZones";
+import { BRASILIA_TIME_ZONE, toLocalDate } from "../../time/timeZones";
 import { selectAvailableDates } from "../availability/availableSlots";
-import { BRASILIA_TIME_ZONE } from "../earnings/movements";
 
 /**
  * The rate of the enclosing query's `offices` row in the window that starts on `firstDate`. Earlier

@@ -20,7 +20,7 @@ const hasHeldBooking = builder.exists(
     .where("bookings.status", "=", "pending_payment"),
 );
 
-const hasUnsettledRefund = builder.exists(
+const hasRefundInProgress = builder.exists(
   builder
     .selectFrom("refunds")
     .whereRef("refunds.paymentId", "=", "payments.id")
@@ -84,10 +84,10 @@ function createReconciliationJob(name: string, filter: Expression<SqlBool>): Pol
 
 /** Each job has its own timer and concurrency, so a backlog in one does not delay the others. */
 export const reconciliationJobs = [
-  createReconciliationJob("refund-reconciliation", hasUnsettledRefund),
+  createReconciliationJob("refund-reconciliation", hasRefundInProgress),
   createReconciliationJob("open-payment-reconciliation", isPending),
   createReconciliationJob(
     "closed-payment-reconciliation",
-    builder.not(isPending.or(hasUnsettledRefund)),
+    builder.not(isPending.or(hasRefundInProgress)),
   ),
 ];

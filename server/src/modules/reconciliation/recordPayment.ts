@@ -3,7 +3,7 @@ import type { Dependencies } from "../../dependencies";
 import { findUnavailableSlots } from "../availability/availableSlots";
 import { applyTransition } from "../bookings/applyTransition";
 import { applyDueDeadlines, lockPaymentBookings } from "../bookings/bookingLock";
-import { markBookingsPaid, type BookingRow } from "../bookings/bookingRows";
+import { listBookingSlots, markBookingsPaid, type BookingRow } from "../bookings/bookingRows";
 import { submitPaidBookings } from "../bookings/submitPaidBookings";
 import type { ProviderPayment } from "../payments/paymentGateway";
 import {
@@ -18,11 +18,7 @@ import { getNextPollTime } from "./pollSchedule";
 import { recordRefunds } from "./recordRefunds";
 
 async function hasTakenSlot(transaction: Transaction, booking: BookingRow): Promise<boolean> {
-  const slots = await transaction
-    .selectFrom("bookingSlots")
-    .select(["date", "period"])
-    .where("bookingId", "=", booking.id)
-    .execute();
+  const slots = await listBookingSlots(transaction, booking.id);
   return (await findUnavailableSlots(transaction, booking.officeId, slots)).length > 0;
 }
 

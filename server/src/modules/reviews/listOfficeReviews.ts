@@ -2,9 +2,9 @@ import type { OfficeReview, Page, PageQuery } from "@meumocho/contracts";
 
 import type { Dependencies } from "../../dependencies";
 import { readPageRows, toPage } from "../../http/paging";
+import { getVisibleOffice } from "../officeAccess/officeLookups";
 import { isOfficeVisibleTo } from "../officeAccess/visibility";
 import { formatAuthorName } from "./authorName";
-import { getVisibleOffice } from "./visibleOffice";
 
 export async function listOfficeReviews(
   { db }: Dependencies,

@@ -1,6 +1,6 @@
 import { getDistanceKilometers } from "@meumocho/contracts";
 
-import { groupBy } from "../groupBy";
+import { groupBy } from "../../../groupBy";
 import type { Segment } from "./staging";
 
 /** A CEP on this share of a municipality's segments is the single CEP of a small town. */

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import type { PollingJob } from "../../jobs/types";
+import type { PollingJob } from "./types";
 
 const EXPIRING_TABLES = [
   "sessions",
