@@ -1,14 +1,15 @@
 // npm run screenshots -- [SCENE_PREFIX...] [--theme light,dark] [--language pt-BR,en]
-//   [--width 320,390] [--height POINTS] [--preview-url URL --api-url URL]
+//   [--width 320,390] [--font-scale 1,2] [--height POINTS] [--preview-url URL --api-url URL]
 import { parseArgs } from "node:util";
 
 import { LANGUAGES } from "@meumocho/contracts";
 import { z } from "zod";
 
 import { launchChromium } from "../chromium";
-import { runScene, type Variant } from "./runScene";
+import { runScene } from "./runScene";
 import { scenes } from "./scenes";
 import { runWithServers, type ServerUrls } from "./servers";
+import type { Variant } from "./variant";
 
 const PHONE_HEIGHTS = { "320": 568, "390": 844 };
 
@@ -18,6 +19,7 @@ const { values: options, positionals: scenePrefixes } = parseArgs({
     theme: { type: "string", default: "light" },
     language: { type: "string", default: "pt-BR" },
     width: { type: "string", default: "390" },
+    "font-scale": { type: "string", default: "1" },
     height: { type: "string" },
     "preview-url": { type: "string" },
     "api-url": { type: "string" },
@@ -31,11 +33,13 @@ function parseList<const Value extends string>(
   return z.array(z.literal(allowedValues)).parse(text.split(","));
 }
 
+const languages = parseList(options.language, LANGUAGES);
+const fontScales = z.array(z.coerce.number().positive()).parse(options["font-scale"].split(","));
 const variants: Variant[] = parseList(options.theme, ["light", "dark"]).flatMap((theme) =>
-  parseList(options.language, LANGUAGES).flatMap((language) =>
-    parseList(options.width, ["320", "390"]).map((width) => ({
+  parseList(options.width, ["320", "390"]).flatMap((width) =>
+    fontScales.map((fontScale) => ({
       theme,
-      language,
+      fontScale,
       viewport: { width: Number(width), height: Number(options.height ?? PHONE_HEIGHTS[width]) },
     })),
   ),
@@ -59,9 +63,9 @@ async function runSelectedScenes(urls: ServerUrls): Promise<void> {
   const browser = await launchChromium();
   try {
     for (const scene of selectedScenes) {
-      for (const variant of variants) {
+      for (const language of languages) {
         if (isInterrupted) return;
-        const hasPassed = await runScene(browser, urls, scene, variant);
+        const hasPassed = await runScene(browser, urls, scene, language, variants);
         if (!hasPassed) process.exitCode = 1;
       }
     }

@@ -1,14 +1,12 @@
-import { spawn } from "node:child_process";
+import { fork } from "node:child_process";
 import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { createServer, type AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { setTimeout } from "node:timers/promises";
 
 import { dropDatabase, getDatabaseUrl } from "../../server/databases";
-
-const POLL_INTERVAL_MS = 500;
+import { startExportedPreview } from "../exportedPreview";
 
 export interface ServerUrls {
   apiUrl: string;
@@ -23,49 +21,36 @@ async function findFreePort(): Promise<string> {
   return String(port);
 }
 
-function isResponding(url: string): Promise<boolean> {
-  return fetch(url).then(
-    () => true,
-    () => false,
-  );
-}
-
 /** Runs `task` against a new dev server and preview, on a seeded database that it then drops. */
 export async function runWithServers(task: (urls: ServerUrls) => Promise<void>): Promise<void> {
-  const [apiPort, previewPort] = await Promise.all([findFreePort(), findFreePort()]);
-  const previewUrl = `http://localhost:${previewPort}`;
+  const previewServer = await startExportedPreview();
+  // The passkey domain is `localhost`.
+  const previewUrl = `http://localhost:${previewServer.port}`;
+  const apiPort = await findFreePort();
   const databaseName = `meumocho_screenshots_${process.pid}`;
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), "meumocho-screenshots-"));
-  const expoArguments = ["dev/preview", "--localhost", "--port", previewPort];
-  const child = spawn(
-    process.execPath,
-    ["--import", "tsx", "dev/scripts/startDev.ts", ...expoArguments],
-    {
-      env: {
-        ...process.env,
-        EXPO_UNSTABLE_HEADLESS: "1",
-        PORT: apiPort,
-        DATABASE_URL: getDatabaseUrl(databaseName),
-        MEDIA_DIRECTORY: mediaDirectory,
-        PASSKEY_ORIGIN: previewUrl,
-      },
-      stdio: ["ignore", "ignore", "inherit"],
+  const apiProcess = fork("dev/server/main.ts", {
+    env: {
+      ...process.env,
+      PORT: apiPort,
+      DATABASE_URL: getDatabaseUrl(databaseName),
+      MEDIA_DIRECTORY: mediaDirectory,
+      PASSKEY_ORIGIN: previewUrl,
     },
-  );
-  const childExit = once(child, "exit");
+    stdio: ["ignore", "ignore", "inherit", "ipc"],
+  });
+  const apiExit = once(apiProcess, "exit");
 
   try {
-    // Expo starts only after the API is ready.
-    while (!(await isResponding(previewUrl))) {
-      if (child.exitCode !== null) {
-        throw new Error(`startDev.ts exited with code ${child.exitCode}`);
-      }
-      await setTimeout(POLL_INTERVAL_MS);
+    // The dev server sends one message, when it is seeded and listening.
+    await Promise.race([once(apiProcess, "message"), apiExit]);
+    if (apiProcess.exitCode !== null) {
+      throw new Error(`dev/server/main.ts exited with code ${apiProcess.exitCode}`);
     }
     await task({ apiUrl: `http://localhost:${apiPort}`, previewUrl });
   } finally {
-    child.kill("SIGTERM");
-    await childExit;
+    apiProcess.kill("SIGTERM");
+    await Promise.all([apiExit, previewServer.stop()]);
     await rm(mediaDirectory, { recursive: true });
     await dropDatabase(databaseName);
   }

@@ -68,6 +68,9 @@ export const authScenes: Scene[] = [
       await pressControl(t("actions.close"));
       await pressControl(t("account:passkeys.title"));
       await saveScreenshot("list");
+      await page.getByRole("button", { name: t("account:passkeys.remove", { name: "" }) }).click();
+      await saveScreenshot("removal");
+      await pressControl(t("actions.cancel"));
       await page.request.post(`${apiUrl}/dev/clock`, { data: { advanceMinutes: 11 } });
       await pressControl(t("account:passkeys.add"));
       await saveScreenshot("reauthentication");

@@ -2,7 +2,14 @@ import { addDays, endpoints, type Role } from "@meumocho/contracts";
 
 import { callEndpoint, sendRequest } from "../../../server/seed/seedClient";
 import type { Scene, SceneContext } from "../scene";
-import { createLimitBookings, createParties, openBookingsTab, openItem } from "./bookingsFixture";
+import {
+  createConfirmedBooking,
+  createLimitBookings,
+  createParties,
+  openBookingsTab,
+  openItem,
+  pauseOffice,
+} from "./bookingsFixture";
 
 async function openLimitBookings(context: SceneContext, role: Role): Promise<void> {
   await openBookingsTab(context, (await createLimitBookings(context.apiUrl))[role]);
@@ -46,8 +53,7 @@ export const bookingScenes: Scene[] = [
       await pressControl(t("bookings:cancel.action.booking"));
       await saveScreenshot("cancel");
       await pressControl(t("bookings:cancel.dismiss"));
-      await page.getByText(t("bookings:detail.equipment")).scrollIntoViewIfNeeded();
-      await saveScreenshot("timeline");
+      await saveScreenshot("timeline", page.getByText(t("bookings:detail.equipment")));
       await pressControl(t("actions.back"));
       await pressControl(t("bookings:series.open", { dateCount: 4 }));
       await saveScreenshot("series");
@@ -91,8 +97,7 @@ export const bookingScenes: Scene[] = [
       await page.getByText(t("checkout:taken.skipped")).waitFor();
       await saveScreenshot("renewal");
       await page.goto(`/offices/${officeId}`);
-      await page.getByText(t("office:availability.marks.partlyBooked")).scrollIntoViewIfNeeded();
-      await saveScreenshot("calendar");
+      await saveScreenshot("calendar", page.getByText(t("office:availability.marks.partlyBooked")));
       await page.goto("/dentist/bookings");
       await pressControl(t("bookings:series.open", { dateCount: 3 }));
       await pressControl(t("bookings:cancel.action.remaining"));
@@ -135,6 +140,23 @@ export const bookingScenes: Scene[] = [
       await saveScreenshot("request");
       await pressControl(t("bookings:accept.action.booking"));
       await saveScreenshot("confirmed");
+    },
+  },
+  {
+    name: "bookings-overlap",
+    async run(context) {
+      const { apiUrl, page, t, pressControl, saveScreenshot } = context;
+      const parties = await createParties(apiUrl);
+      const otherParties = await createParties(apiUrl);
+      await openBookingsTab(context, parties.logins.dentist);
+      await saveScreenshot("empty");
+      await createConfirmedBooking(parties, [7]);
+      const date = addDays(parties.firstDate, 7);
+      await page.goto(`/offices/${otherParties.office.id}?date=${date}&period=afternoon`);
+      await page.getByText(t("office:bar.feeIncluded")).waitFor();
+      await pressControl(t("office:bar.book"));
+      await saveScreenshot("checkout", page.getByText(t("checkout:overlap.title")));
+      await Promise.all([parties, otherParties].map(pauseOffice));
     },
   },
 ];

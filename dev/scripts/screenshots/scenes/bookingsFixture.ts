@@ -72,9 +72,31 @@ export async function createParties(apiUrl: string): Promise<Parties> {
   return { logins, dentist, owner, office, firstDate: getCyclicItem(days, 0).date };
 }
 
+/** Books the afternoons that are `dayOffsets` after `firstDate`, pays by Pix and accepts. */
+export async function createConfirmedBooking(
+  { dentist, owner, office, firstDate }: Parties,
+  dayOffsets: number[],
+): Promise<Booking> {
+  const slots = dayOffsets.map((offset) => ({
+    date: addDays(firstDate, offset),
+    period: "afternoon" as const,
+  }));
+  const booking = await callEndpoint(dentist, endpoints.createBooking, {
+    body: { officeId: office.id, slots, method: "pix" },
+  });
+  await sendRequest(dentist, "post", `/dev/payments/${booking.paymentIntentId}/succeed`);
+  return callEndpoint(owner, endpoints.acceptBooking, { params: booking });
+}
+
+/** Keeps the office out of the scenes of Search. */
+export async function pauseOffice({ owner, office }: Parties): Promise<void> {
+  await callEndpoint(owner, endpoints.updateOffice, { params: office, body: { status: "paused" } });
+}
+
 /** The bookings that the seed lacks: two of 30 slots, and an unpaid one. */
 export async function createLimitBookings(apiUrl: string): Promise<Logins> {
-  const { logins, dentist, owner, office, firstDate } = await createParties(apiUrl);
+  const parties = await createParties(apiUrl);
+  const { logins, dentist, owner, office, firstDate } = parties;
 
   function createBooking(
     period: Period,
@@ -97,7 +119,6 @@ export async function createLimitBookings(apiUrl: string): Promise<Logins> {
     await sendRequest(dentist, "post", `/dev/payments/${paymentIntentId}/succeed`);
   }
   await callEndpoint(owner, endpoints.acceptBooking, { params: confirmedBooking });
-  // Keeps the office out of the scenes of Search.
-  await callEndpoint(owner, endpoints.updateOffice, { params: office, body: { status: "paused" } });
+  await pauseOffice(parties);
   return logins;
 }

@@ -66,7 +66,7 @@ export const calendarScenes: Scene[] = [
       await saveScreenshot("day");
       await pressControl(t("actions.close"));
 
-      // The next variant needs these dates free again.
+      // The next language needs these dates free again.
       await selectRange();
       await pressControl(t("calendar:actions.unblock"), "tab");
       await pressControl(t("calendar:range.submit.unblock"));
@@ -85,6 +85,8 @@ export const calendarScenes: Scene[] = [
       await pressControl(t("calendar:schedule.title"));
       await pressControl(t("calendar:schedule.presets.weekdayEvenings"), "radio");
       await saveScreenshot("schedule");
+      await pressControl(t("actions.back"));
+      await saveScreenshot("unsaved-changes");
     },
   },
 ];

@@ -3,6 +3,7 @@ import { endpoints, type Booking, type OwnOffice, type Page } from "@meumocho/co
 import { callEndpoint, sendRequest } from "../../../server/seed/seedClient";
 import { TEST_LOGINS } from "../../../server/testLogins";
 import type { Scene } from "../scene";
+import { createParties, pauseOffice } from "./bookingsFixture";
 
 async function listOwnerItems<Item>(serverUrl: string, path: string): Promise<Item[]> {
   const { accessToken } = await callEndpoint({ serverUrl }, endpoints.logIn, {
@@ -24,12 +25,12 @@ export const clinicScenes: Scene[] = [
 
       await pressControl(t("tabs.bookings"), "tab");
       await saveScreenshot("request");
-      await page.goto(new URL(`/bookings/${items[0]?.id}`, page.url()).href);
+      await page.goto(`/bookings/${items[0]?.id}`);
       await page.getByRole("switch", { name: t("clinic:trust.label") }).click();
       await saveScreenshot("booking");
       await pressControl(t("clinic:block.action"));
       await saveScreenshot("block");
-      await page.goto(new URL("/account/dentists", page.url()).href);
+      await page.goto("/account/dentists");
       await page.getByText(t("clinic:trust.rules")).waitFor();
       await saveScreenshot("list");
     },
@@ -41,14 +42,9 @@ export const clinicScenes: Scene[] = [
       const offices = await listOwnerItems<OwnOffice>(apiUrl, endpoints.listOwnOffices.path);
       const officeId = offices.find(({ ratingCount }) => ratingCount > 0)?.id;
 
-      await page.getByText(t("clinic:occupancy.past")).first().scrollIntoViewIfNeeded();
-      await saveScreenshot("offices");
-      await page.goto(new URL(`/editor/${officeId}/prices`, page.url()).href);
-      await page.getByRole("textbox").first().waitFor();
-      await saveScreenshot("prices");
-      await page.goto(new URL(`/editor/${officeId}`, page.url()).href);
-      await page.getByText(t("clinic:reviews.open")).scrollIntoViewIfNeeded();
-      await saveScreenshot("overview");
+      await saveScreenshot("offices", page.getByText(t("clinic:occupancy.past")).first());
+      await page.goto(`/editor/${officeId}`);
+      await saveScreenshot("overview", page.getByText(t("clinic:reviews.open")));
       await pressControl(t("clinic:reviews.open"));
       await page.getByText(t("clinic:reply.action.create"), { exact: true }).first().click();
       await page.getByLabel(t("clinic:reply.label")).fill("Obrigado pela visita. Volte sempre!");
@@ -61,9 +57,8 @@ export const clinicScenes: Scene[] = [
     name: "clinic-earnings",
     login: "owner",
     async run({ page, t, saveScreenshot }) {
-      await page.goto(new URL("/earnings", page.url()).href);
-      await page.getByText(t("earnings:rows.title")).scrollIntoViewIfNeeded();
-      await saveScreenshot("offices");
+      await page.goto("/earnings");
+      await saveScreenshot("offices", page.getByText(t("earnings:rows.title")));
     },
   },
   {
@@ -76,8 +71,27 @@ export const clinicScenes: Scene[] = [
       await pressControl(t("clinic:feed.create"));
       await saveScreenshot("link");
       await pressControl(t("clinic:feed.revoke.action"));
+      await saveScreenshot("dialog");
       await pressControl(t("clinic:feed.revoke.confirm"));
       await saveScreenshot("revoked");
+    },
+  },
+  {
+    name: "clinic-median",
+    login: "owner",
+    async run({ apiUrl, page, t, pressControl, saveScreenshot }) {
+      // A median needs five other owners in the city.
+      const otherParties = await Promise.all(
+        Array.from({ length: 5 }, () => createParties(apiUrl)),
+      );
+      await pressControl(/^Paulista/);
+      await pressControl(t("editor:steps.prices.name"));
+      await page
+        .getByText(t("clinic:medianPrice", { price: "" }))
+        .first()
+        .waitFor();
+      await saveScreenshot("prices");
+      await Promise.all(otherParties.map(pauseOffice));
     },
   },
 ];

@@ -12,11 +12,10 @@ export const earningsScenes: Scene[] = [
       await pressControl(t("tabs.bookings"), "tab");
       await pressControl(t("earnings:title"));
       await saveScreenshot("month");
-      await page
-        .getByText(t("earnings:rows.bookingDate", { date: "" }))
-        .last()
-        .scrollIntoViewIfNeeded();
-      await saveScreenshot("rows");
+      await saveScreenshot(
+        "rows",
+        page.getByText(t("earnings:rows.bookingDate", { date: "" })).last(),
+      );
     },
   },
   {

@@ -56,8 +56,7 @@ async function fillMediaStep(context: SceneContext): Promise<void> {
 
   await page.route(UPLOAD_URL_PATTERN, (route) => route.abort(), { times: 1 });
   await pickMediaFiles(context, "image/jpeg", photos.slice(2));
-  await page.getByRole("button", { name: t("actions.retry") }).scrollIntoViewIfNeeded();
-  await saveScreenshot("media-failed");
+  await saveScreenshot("media-failed", page.getByRole("button", { name: t("actions.retry") }));
 
   await throttleUploads(page, UPLOAD_BYTES_PER_SECOND);
   await pressControl(t("actions.retry"));
@@ -107,6 +106,9 @@ export const editorScenes: Scene[] = [
       await pressControl(t("editor:publish.action"));
       await saveScreenshot("blocked");
       await pressControl(t("actions.close"));
+      await pressControl(t("editor:deletion.action"));
+      await saveScreenshot("deletion");
+      await pressControl(t("actions.cancel"));
       await pressControl(t("actions.back"));
       await saveScreenshot("draft-list");
     },

@@ -1,4 +1,5 @@
 import type { Office, OfficeChanges, OwnOffice, Page, Session } from "@meumocho/contracts";
+import type { Locator } from "playwright-core";
 
 import { TEST_LOGINS } from "../../../server/testLogins";
 import type { Scene, SceneContext } from "../scene";
@@ -21,11 +22,8 @@ async function openOffice({ apiUrl, page }: SceneContext): Promise<UpdateOffice>
   return async (data) => (await page.request.patch(apiUrl + path, { headers, data })).json();
 }
 
-async function scrollToHeading({ page }: SceneContext, name: string): Promise<void> {
-  await page.getByRole("heading", { name, exact: true }).evaluate((heading) => {
-    heading.style.scrollMarginTop = "72px";
-    heading.scrollIntoView();
-  });
+function locateHeading({ page }: SceneContext, name: string): Locator {
+  return page.getByRole("heading", { name, exact: true });
 }
 
 async function submitPayment({ page, pressControl }: SceneContext): Promise<void> {
@@ -33,7 +31,7 @@ async function submitPayment({ page, pressControl }: SceneContext): Promise<void
   await page.getByRole("timer").waitFor();
 }
 
-/** Frees the slots, and keeps the next variant under the limit of unpaid checkouts. */
+/** Frees the slots, and keeps the next language under the limit of unpaid checkouts. */
 async function expireHold({ apiUrl, page }: SceneContext): Promise<void> {
   await page.request.post(`${apiUrl}/dev/clock`, { data: { advanceMinutes: 30 } });
 }
@@ -51,16 +49,13 @@ export const officeScenes: Scene[] = [
       await saveScreenshot("top");
       await pressControl(t("office:gallery.photo", { position: 3, total: 4 }));
       await pressControl(t("actions.close"));
-      await page
-        .getByLabel(t("office:gallery.video", { position: 4, total: 4 }))
-        .scrollIntoViewIfNeeded();
-      await saveScreenshot("video");
-      await scrollToHeading(context, t("office:equipment"));
-      await saveScreenshot("equipment");
-      await scrollToHeading(context, t("office:location.title"));
-      await saveScreenshot("terms");
-      await scrollToHeading(context, t("office:reviews.title"));
-      await saveScreenshot("reviews");
+      await saveScreenshot(
+        "video",
+        page.getByLabel(t("office:gallery.video", { position: 4, total: 4 })),
+      );
+      await saveScreenshot("equipment", locateHeading(context, t("office:equipment")));
+      await saveScreenshot("terms", locateHeading(context, t("office:location.title")));
+      await saveScreenshot("reviews", locateHeading(context, t("office:reviews.title")));
     },
   },
   {
@@ -107,8 +102,7 @@ export const officeScenes: Scene[] = [
       await pressControl(t("actions.nextMonth"));
       await pressControl(/\b25\b.*\d{4}$/);
       await pressControl(t("periods.evening"), "checkbox");
-      await scrollToHeading(context, t("office:availability.title"));
-      await saveScreenshot("calendar");
+      await saveScreenshot("calendar", locateHeading(context, t("office:availability.title")));
       await pressControl(t("office:bar.book"));
       await saveScreenshot("summary");
       await pressControl(t("checkout:continue"));
@@ -147,8 +141,7 @@ export const officeScenes: Scene[] = [
       await pressControl(PAY_BUTTON_NAME);
       await saveScreenshot("unavailable");
       await pressControl(t("actions.back"));
-      await scrollToHeading(context, t("office:availability.title"));
-      await saveScreenshot("paused-office");
+      await saveScreenshot("paused-office", locateHeading(context, t("office:availability.title")));
       await updateOffice({ status: "published" });
     },
   },
@@ -170,8 +163,7 @@ export const officeScenes: Scene[] = [
       await saveScreenshot("start-date");
       await pressControl(t("actions.continue"));
       await saveScreenshot("summary");
-      await scrollToHeading(context, t("checkout:terms.title"));
-      await saveScreenshot("terms");
+      await saveScreenshot("terms", locateHeading(context, t("checkout:terms.title")));
       await pressControl(t("checkout:continue"));
       await saveScreenshot("sheet");
       await submitPayment(context);

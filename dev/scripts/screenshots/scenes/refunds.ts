@@ -3,13 +3,20 @@ import { addDays, endpoints, type Booking, type CheckoutRequest } from "@meumoch
 import { getCyclicItem } from "../../../server/seed/cyclicItem";
 import { callEndpoint, sendRequest } from "../../../server/seed/seedClient";
 import type { Scene } from "../scene";
-import { createParties, openBookingsTab, openItem, type Logins } from "./bookingsFixture";
+import {
+  createParties,
+  openBookingsTab,
+  openItem,
+  pauseOffice,
+  type Logins,
+} from "./bookingsFixture";
 
 const ONE_DATE = { ownerCents: 20_000, platformCents: 2_000 };
 
 /** A series with an unassigned refund and a refund on hold, and a reversed chargeback. */
 async function createRefundedBookings(apiUrl: string): Promise<Logins> {
-  const { logins, dentist, owner, office, firstDate } = await createParties(apiUrl);
+  const parties = await createParties(apiUrl);
+  const { logins, dentist, owner, office, firstDate } = parties;
   const buildCheckout = (dayOffsets: number[]): CheckoutRequest => ({
     officeId: office.id,
     slots: dayOffsets.map((offset) => ({ date: addDays(firstDate, offset), period: "afternoon" })),
@@ -40,7 +47,7 @@ async function createRefundedBookings(apiUrl: string): Promise<Logins> {
   });
   await callProvider(booking, "reverse-refund");
 
-  await callEndpoint(owner, endpoints.updateOffice, { params: office, body: { status: "paused" } });
+  await pauseOffice(parties);
   return logins;
 }
 
@@ -66,12 +73,10 @@ export const refundScenes: Scene[] = [
       const { apiUrl, page, t, pressControl, saveScreenshot } = context;
       await openBookingsTab(context, (await createRefundedBookings(apiUrl)).advertiser);
       await pressControl(t("earnings:title"));
-      await page.getByText(t("earnings:rows.unassignedDate")).scrollIntoViewIfNeeded();
-      await saveScreenshot("earnings");
+      await saveScreenshot("earnings", page.getByText(t("earnings:rows.unassignedDate")));
       await openItem(context, t("earnings:rows.chargeback_reversal", { date: "" }));
       await saveScreenshot("chargeback");
-      await page.getByText(t("bookings:detail.equipment")).scrollIntoViewIfNeeded();
-      await saveScreenshot("timeline");
+      await saveScreenshot("timeline", page.getByText(t("bookings:detail.equipment")));
     },
   },
 ];

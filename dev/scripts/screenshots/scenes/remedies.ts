@@ -1,23 +1,18 @@
-import { addDays, endpoints } from "@meumocho/contracts";
-
-import { callEndpoint, sendRequest } from "../../../server/seed/seedClient";
+import { sendRequest } from "../../../server/seed/seedClient";
 import type { Scene } from "../scene";
-import { createParties, openBookingsTab, openItem } from "./bookingsFixture";
+import {
+  createConfirmedBooking,
+  createParties,
+  openBookingsTab,
+  openItem,
+  pauseOffice,
+} from "./bookingsFixture";
 
 /** A confirmed booking of six dates, at a paused office. */
 async function createSixDateBooking(apiUrl: string): ReturnType<typeof createParties> {
   const parties = await createParties(apiUrl);
-  const { dentist, owner, office, firstDate } = parties;
-  const slots = [7, 8, 9, 14, 15, 16].map((offset) => ({
-    date: addDays(firstDate, offset),
-    period: "afternoon" as const,
-  }));
-  const booking = await callEndpoint(dentist, endpoints.createBooking, {
-    body: { officeId: office.id, slots, method: "pix" },
-  });
-  await sendRequest(dentist, "post", `/dev/payments/${booking.paymentIntentId}/succeed`);
-  await callEndpoint(owner, endpoints.acceptBooking, { params: booking });
-  await callEndpoint(owner, endpoints.updateOffice, { params: office, body: { status: "paused" } });
+  await createConfirmedBooking(parties, [7, 8, 9, 14, 15, 16]);
+  await pauseOffice(parties);
   return parties;
 }
 
@@ -37,10 +32,10 @@ export const remedyScenes: Scene[] = [
       await saveScreenshot("report");
       await pressControl(t("remedies:report.submit"));
       await saveScreenshot("sent");
-      await context.page
-        .getByText(t("bookings:status.office_suspended.title"))
-        .scrollIntoViewIfNeeded();
-      await saveScreenshot("suspended-office");
+      await saveScreenshot(
+        "suspended-office",
+        context.page.getByText(t("bookings:status.office_suspended.title")),
+      );
     },
   },
   {
@@ -50,8 +45,7 @@ export const remedyScenes: Scene[] = [
       await openBookingsTab(context, (await createSixDateBooking(apiUrl)).logins.advertiser);
       await page.getByText(t("bookings:segments.confirmed"), { exact: true }).click();
       await openItem(context, t("bookingStatuses.confirmed"));
-      await page.getByText(t("remedies:refund.action")).scrollIntoViewIfNeeded();
-      await saveScreenshot("actions");
+      await saveScreenshot("actions", page.getByText(t("remedies:refund.action")));
       await pressControl(t("remedies:refund.action"));
       await page
         .getByRole("button", { name: /· R\$\s?200$/ })

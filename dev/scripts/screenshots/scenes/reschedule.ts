@@ -1,5 +1,14 @@
+import { endpoints } from "@meumocho/contracts";
+
+import { callEndpoint } from "../../../server/seed/seedClient";
 import type { Scene } from "../scene";
-import { openItem } from "./bookingsFixture";
+import {
+  createConfirmedBooking,
+  createParties,
+  openBookingsTab,
+  openItem,
+  pauseOffice,
+} from "./bookingsFixture";
 
 export const rescheduleScenes: Scene[] = [
   {
@@ -15,14 +24,11 @@ export const rescheduleScenes: Scene[] = [
       await page.getByRole("checkbox", { disabled: false }).last().click();
       await saveScreenshot("selected");
       await pressControl(t("reschedule:form.send"));
-      await page.getByText(t("reschedule:actions.withdrawReschedule")).scrollIntoViewIfNeeded();
-      await saveScreenshot("requested");
+      await saveScreenshot("requested", page.getByText(t("reschedule:actions.withdrawReschedule")));
       await pressControl(t("reschedule:actions.withdrawReschedule"));
-      await page.getByText(t("bookings:detail.equipment")).scrollIntoViewIfNeeded();
-      await saveScreenshot("collapsed");
+      await saveScreenshot("collapsed", page.getByText(t("bookings:detail.equipment")));
       await pressControl(t("bookings:timeline.title"));
-      await page.getByText(t("bookings:detail.equipment")).scrollIntoViewIfNeeded();
-      await saveScreenshot("timeline");
+      await saveScreenshot("timeline", page.getByText(t("bookings:detail.equipment")));
     },
   },
   {
@@ -30,8 +36,33 @@ export const rescheduleScenes: Scene[] = [
     login: "owner",
     async run({ page, t, pressControl, saveScreenshot }) {
       await pressControl(new RegExp(`^${t("tabs.bookings")}`), "tab");
-      await page.getByText(t("reschedule:request.title")).scrollIntoViewIfNeeded();
-      await saveScreenshot("requests");
+      await saveScreenshot("requests", page.getByText(t("reschedule:request.title")));
+    },
+  },
+  {
+    name: "reschedule-calendar",
+    async run(context) {
+      const { apiUrl, page, t, pressControl, saveScreenshot } = context;
+      const parties = await createParties(apiUrl);
+      const booking = await createConfirmedBooking(parties, [7]);
+      await openBookingsTab(context, parties.logins.dentist);
+      await openItem(context, t("bookingStatuses.confirmed"));
+      await pressControl(t("bookings:calendar.action"));
+      await pressControl(t("bookings:calendar.action"));
+      await saveScreenshot("repeat-export");
+      await pressControl(t("actions.cancel"));
+
+      await pressControl(t("reschedule:title"));
+      // Four months exceed `PIX_REFUND_WINDOW_DAYS`.
+      for (let index = 0; index < 4; index++) await pressControl(t("actions.nextMonth"));
+      await pressControl(/\b10\b.*\d{4}$/);
+      await saveScreenshot("pix-warning");
+      await pressControl(t("reschedule:form.send"));
+      await page.getByText(t("reschedule:actions.withdrawReschedule")).waitFor();
+      await callEndpoint(parties.owner, endpoints.acceptReschedule, { params: booking, body: {} });
+      await page.reload();
+      await saveScreenshot("update-prompt", page.getByText(t("reschedule:calendar.title")));
+      await pauseOffice(parties);
     },
   },
 ];

@@ -106,4 +106,31 @@ export const searchScenes: Scene[] = [
       await callEndpoint(owner, endpoints.updateOffice, { params, body: { status: "published" } });
     },
   },
+  {
+    name: "search-equipment",
+    login: "dentist",
+    async run({ page, t, pressControl, saveScreenshot }) {
+      await pressControl(t("search:bar.label"));
+      await pressControl(t("equipment.curing_light"), "checkbox");
+      await pressControl(t("equipment.vacuum_pump"), "checkbox");
+      await saveScreenshot("sheet", page.getByText(t("search:filters.equipment"), { exact: true }));
+      await pressControl(t("search:filters.apply"));
+      await saveScreenshot("results");
+      await page.getByText(/^Consultório completo com vista/).click();
+      await saveScreenshot("office", page.getByText(t("office:searchedEquipment.present")));
+    },
+  },
+  {
+    name: "search-failures",
+    login: "dentist",
+    async run({ page, t, pressControl, saveScreenshot }) {
+      await page.context().grantPermissions([]);
+      await pressControl(t("search:nearMe.label"), "checkbox");
+      await saveScreenshot("location-denied");
+      await pressControl(t("search:nearMe.dismiss"));
+      await page.route("**/favourites/*", (route) => route.abort());
+      await page.getByRole("checkbox", { name: "Consultório completo com vista" }).click();
+      await saveScreenshot("favourite", page.getByText(t("search:favourites.saveFailed")));
+    },
+  },
 ];

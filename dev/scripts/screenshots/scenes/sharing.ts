@@ -11,8 +11,7 @@ export const sharingScenes: Scene[] = [
     login: "owner",
     async run(context) {
       const { apiUrl, page, t, saveScreenshot } = context;
-      await page.getByLabel(t("office:share.label")).first().scrollIntoViewIfNeeded();
-      await saveScreenshot("my-offices");
+      await saveScreenshot("my-offices", page.getByLabel(t("office:share.label")).first());
       await openItem(context, "Consultório completo com vista");
       await page.waitForURL(/editor/);
       await page.goto(apiUrl + SHARED_OFFICE_PATH_PREFIX + path.posix.basename(page.url()));
@@ -39,8 +38,7 @@ export const sharingScenes: Scene[] = [
       await page.getByText(t("earnings:yearly.title")).waitFor();
       await saveScreenshot("earnings");
       await page.goto("/account/personal-data");
-      await page.getByText(t("account:personalData.ownerTaxIdNote")).scrollIntoViewIfNeeded();
-      await saveScreenshot("tax-id");
+      await saveScreenshot("tax-id", page.getByText(t("account:personalData.ownerTaxIdNote")));
     },
   },
 ];

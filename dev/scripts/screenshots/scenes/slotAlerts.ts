@@ -2,14 +2,15 @@ import { addDays, endpoints } from "@meumocho/contracts";
 
 import { callEndpoint, sendRequest } from "../../../server/seed/seedClient";
 import type { Scene } from "../scene";
-import { createParties, openBookingsTab, openItem } from "./bookingsFixture";
+import { createParties, openBookingsTab, openItem, pauseOffice } from "./bookingsFixture";
 
 export const slotAlertScenes: Scene[] = [
   {
     name: "slot-alerts",
     async run(context) {
       const { apiUrl, page, t, pressControl, saveScreenshot } = context;
-      const { logins, owner, office, firstDate } = await createParties(apiUrl);
+      const parties = await createParties(apiUrl);
+      const { logins, owner, office, firstDate } = parties;
       const date = addDays(firstDate, 3);
       await callEndpoint(owner, endpoints.replaceBlocks, {
         params: office,
@@ -21,8 +22,7 @@ export const slotAlertScenes: Scene[] = [
       await saveScreenshot("empty");
 
       await page.goto(`/offices/${office.id}?date=${date}`);
-      await page.getByText(t("slotAlerts:action")).scrollIntoViewIfNeeded();
-      await saveScreenshot("row");
+      await saveScreenshot("row", page.getByText(t("slotAlerts:action")));
       await pressControl(t("slotAlerts:action"));
       await page.getByRole("switch", { name: t("periods.afternoon") }).click();
       await saveScreenshot("periods");
@@ -40,11 +40,7 @@ export const slotAlertScenes: Scene[] = [
       await page.goto("/dentist/notifications");
       await openItem(context, "microscópio");
       await saveScreenshot("opened");
-      // Keeps the office out of the scenes of Search.
-      await callEndpoint(owner, endpoints.updateOffice, {
-        params: office,
-        body: { status: "paused" },
-      });
+      await pauseOffice(parties);
     },
   },
 ];
