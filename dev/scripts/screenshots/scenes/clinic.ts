@@ -26,12 +26,12 @@ export const clinicScenes: Scene[] = [
       await pressControl(t("tabs.bookings"), "tab");
       await saveScreenshot("request");
       await page.goto(`/bookings/${items[0]?.id}`);
-      await page.getByRole("switch", { name: t("clinic:trust.label") }).click();
+      await page.getByRole("switch", { name: t("dentists:trust.label") }).click();
       await saveScreenshot("booking");
-      await pressControl(t("clinic:block.action"));
+      await pressControl(t("dentists:block.action"));
       await saveScreenshot("block");
       await page.goto("/account/dentists");
-      await page.getByText(t("clinic:trust.rules")).waitFor();
+      await page.getByText(t("dentists:trust.rules")).waitFor();
       await saveScreenshot("list");
     },
   },
@@ -42,14 +42,14 @@ export const clinicScenes: Scene[] = [
       const offices = await listOwnerItems<OwnOffice>(apiUrl, endpoints.listOwnOffices.path);
       const officeId = offices.find(({ ratingCount }) => ratingCount > 0)?.id;
 
-      await saveScreenshot("offices", page.getByText(t("clinic:occupancy.past")).first());
+      await saveScreenshot("offices", page.getByText(t("statistics:occupancy.past")).first());
       await page.goto(`/editor/${officeId}`);
-      await saveScreenshot("overview", page.getByText(t("clinic:reviews.open")));
-      await pressControl(t("clinic:reviews.open"));
-      await page.getByText(t("clinic:reply.action.create"), { exact: true }).first().click();
-      await page.getByLabel(t("clinic:reply.label")).fill("Obrigado pela visita. Volte sempre!");
+      await saveScreenshot("overview", page.getByText(t("reviews:open")));
+      await pressControl(t("reviews:open"));
+      await page.getByText(t("reviews:reply.action.create"), { exact: true }).first().click();
+      await page.getByLabel(t("reviews:reply.label")).fill("Obrigado pela visita. Volte sempre!");
       await saveScreenshot("form");
-      await pressControl(t("clinic:reply.submit"));
+      await pressControl(t("reviews:reply.submit"));
       await saveScreenshot("replied");
     },
   },
@@ -66,13 +66,13 @@ export const clinicScenes: Scene[] = [
     login: "owner",
     async run({ t, pressControl, saveScreenshot }) {
       await pressControl(t("tabs.profile"), "tab");
-      await pressControl(t("clinic:feed.title"));
+      await pressControl(t("calendarFeed:title"));
       await saveScreenshot("empty");
-      await pressControl(t("clinic:feed.create"));
+      await pressControl(t("calendarFeed:create"));
       await saveScreenshot("link");
-      await pressControl(t("clinic:feed.revoke.action"));
+      await pressControl(t("calendarFeed:revoke.action"));
       await saveScreenshot("dialog");
-      await pressControl(t("clinic:feed.revoke.confirm"));
+      await pressControl(t("calendarFeed:revoke.confirm"));
       await saveScreenshot("revoked");
     },
   },
@@ -87,7 +87,7 @@ export const clinicScenes: Scene[] = [
       await pressControl(/^Paulista/);
       await pressControl(t("editor:steps.prices.name"));
       await page
-        .getByText(t("clinic:medianPrice", { price: "" }))
+        .getByText(t("statistics:medianPrice", { price: "" }))
         .first()
         .waitFor();
       await saveScreenshot("prices");

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Avatar, IconCircle, Text } from "@/components/ui";
 
 export function DentistSummary({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useTranslation(["bookings", "clinic"]);
+  const { t } = useTranslation(["bookings", "dentists"]);
   const { fullName, cro, croUf } = booking.dentist;
   const count = booking.dentistHistory?.completedBookingCount;
 
@@ -26,7 +26,7 @@ export function DentistSummary({ booking }: { booking: Booking }): ReactNode {
         )}
         {count !== undefined && (
           <Text variant="label" color={count > 0 ? "brand-text" : "muted"}>
-            {t("clinic:dentists.completedBookings", { count })}
+            {t("dentists:completedBookings", { count })}
           </Text>
         )}
       </View>

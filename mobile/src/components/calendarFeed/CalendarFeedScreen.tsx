@@ -16,13 +16,13 @@ import { FeedActions } from "./FeedActions";
 import { FeedLinkCard } from "./FeedLinkCard";
 
 export function CalendarFeedScreen(): ReactNode {
-  const { t } = useTranslation("clinic");
+  const { t } = useTranslation("calendarFeed");
   const feed = useCalendarFeed();
   const { query, url, createLink } = feed;
 
   return (
     <Screen>
-      <StackHeader title={t("feed.title")} />
+      <StackHeader title={t("title")} />
       <QueryState query={query}>
         {({ createdAt }) => (
           <ScrollArea onRefresh={query.refetch}>
@@ -30,10 +30,10 @@ export function CalendarFeedScreen(): ReactNode {
               <>
                 <EmptyState
                   icon="calendar"
-                  title={t("feed.emptyTitle")}
-                  message={t("feed.emptyMessage")}
+                  title={t("emptyTitle")}
+                  message={t("emptyMessage")}
                   action={{
-                    label: t("feed.create"),
+                    label: t("create"),
                     isLoading: createLink.isPending,
                     requiresNetwork: true,
                     onPress: createLink.mutate,
@@ -47,7 +47,7 @@ export function CalendarFeedScreen(): ReactNode {
                 <FeedActions feed={feed} />
               </>
             )}
-            <Notice tone="neutral" icon="lock" message={t("feed.privacy")} />
+            <Notice tone="neutral" icon="lock" message={t("privacy")} />
           </ScrollArea>
         )}
       </QueryState>

@@ -20,7 +20,7 @@ interface FeedActionRowProps {
 
 /** Both actions disable the current link, so both need a confirmation. */
 function FeedActionRow({ action, mutation }: FeedActionRowProps): ReactNode {
-  const { t } = useTranslation("clinic");
+  const { t } = useTranslation("calendarFeed");
   const [isOpen, setIsOpen] = useState(false);
 
   function handleCancel(): void {
@@ -33,15 +33,15 @@ function FeedActionRow({ action, mutation }: FeedActionRowProps): ReactNode {
     <>
       <ActionRow
         icon={action === "replace" ? "retry" : "delete"}
-        label={t(`feed.${action}.action`)}
+        label={t(`${action}.action`)}
         isDestructive={action === "revoke"}
         onPress={() => setIsOpen(true)}
       />
       <ConfirmDialog
         isOpen={isOpen}
-        title={t(`feed.${action}.title`)}
-        message={t("feed.consequence")}
-        confirmLabel={t(`feed.${action}.confirm`)}
+        title={t(`${action}.title`)}
+        message={t("consequence")}
+        confirmLabel={t(`${action}.confirm`)}
         tone="danger"
         isLoading={mutation.isPending}
         error={mutation.error}

@@ -13,26 +13,26 @@ interface FeedLinkCardProps {
 }
 
 export function FeedLinkCard({ url, createdAt }: FeedLinkCardProps): ReactNode {
-  const { t } = useTranslation("clinic");
+  const { t } = useTranslation("calendarFeed");
   const { formatInstant } = useFormatter();
 
   async function copyLink(text: string): Promise<void> {
     await setStringAsync(text);
-    showSnackbar(t("feed.copied"));
+    showSnackbar(t("copied"));
   }
 
   return (
     <Card railTone="success" className="gap-3">
-      <Text className="font-semibold">{t("feed.active", { time: formatInstant(createdAt) })}</Text>
+      <Text className="font-semibold">{t("active", { time: formatInstant(createdAt) })}</Text>
       <Text variant="label" color="muted">
-        {t(url === null ? "feed.notStored" : "feed.instructions")}
+        {t(url === null ? "notStored" : "instructions")}
       </Text>
       {url !== null && (
         <>
           <Text selectable variant="label" className="rounded-control bg-neutral-tint p-3">
             {url}
           </Text>
-          <Button icon="copy" label={t("feed.copy")} onPress={() => copyLink(url)} />
+          <Button icon="copy" label={t("copy")} onPress={() => copyLink(url)} />
         </>
       )}
     </Card>

@@ -16,7 +16,7 @@ import { useBlockDentist, useSetTrust } from "@/hooks/dentists/useRegularDentist
 
 /** The owner's controls for the dentist's future bookings. Renders nothing for the dentist. */
 export function DentistActions({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useTranslation(["clinic", "moderation"]);
+  const { t } = useTranslation(["dentists", "moderation"]);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const blockDentist = useBlockDentist(booking.id);
   const { dentist, dentistHistory, dentistId } = booking;
@@ -69,7 +69,7 @@ export function DentistActions({ booking }: { booking: Booking }): ReactNode {
 }
 
 function TrustRow({ dentistId, isTrusted }: { dentistId: string; isTrusted: boolean }): ReactNode {
-  const { t } = useTranslation("clinic");
+  const { t } = useTranslation("dentists");
   const isOnline = useIsOnline();
   const { mutate: setTrust, variables, isPending, isError, error } = useSetTrust(dentistId);
 

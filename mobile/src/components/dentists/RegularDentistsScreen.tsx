@@ -19,14 +19,14 @@ const SEGMENTS = ["trusted", "blocked"] as const;
 type Segment = (typeof SEGMENTS)[number];
 
 export function RegularDentistsScreen(): ReactNode {
-  const { t } = useTranslation("clinic");
+  const { t } = useTranslation("dentists");
   const [segment, setSegment] = useState<Segment>("trusted");
 
   return (
     <Screen>
-      <StackHeader title={t("dentists.title")} />
+      <StackHeader title={t("title")} />
       <SegmentedControl
-        options={SEGMENTS.map((value) => ({ value, label: t(`dentists.segments.${value}`) }))}
+        options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
         value={segment}
         onChange={setSegment}
         className="mx-4"
@@ -41,12 +41,12 @@ export function RegularDentistsScreen(): ReactNode {
 }
 
 function TrustedDentistList(): ReactNode {
-  const { t } = useTranslation("clinic");
+  const { t } = useTranslation("dentists");
   const query = useTrustedDentists();
 
   return (
     <PagedList
-      label={t("dentists.segments.trusted")}
+      label={t("segments.trusted")}
       query={query}
       items={query.data}
       header={
@@ -67,7 +67,7 @@ function TrustedDentistList(): ReactNode {
 }
 
 function TrustedDentistCard({ dentist }: { dentist: TrustedDentist }): ReactNode {
-  const { t } = useTranslation("clinic");
+  const { t } = useTranslation("dentists");
   const setTrust = useSetTrust(dentist.id);
 
   return (

@@ -9,7 +9,7 @@ import { useFormatter } from "@/hooks/ui/useFormatter";
 const COLLAPSED_ROW_COUNT = 6;
 
 export function EarningsByOffice({ offices }: Pick<Earnings, "offices">): ReactNode {
-  const { t } = useTranslation("clinic");
+  const { t } = useTranslation("earnings");
   const { formatMoney } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleOffices = isExpanded ? offices : offices.slice(0, COLLAPSED_ROW_COUNT);
@@ -17,14 +17,14 @@ export function EarningsByOffice({ offices }: Pick<Earnings, "offices">): ReactN
 
   return (
     <View className="pt-3">
-      <DetailSection title={t("earnings.title")}>
+      <DetailSection title={t("byOffice.title")}>
         {visibleOffices.map(({ officeId, name, netCents }) => (
           <DetailRow key={officeId} label={name} value={formatMoney(netCents)} />
         ))}
       </DetailSection>
       {visibleOffices.length < offices.length && (
         <Button
-          label={t("earnings.showAll", { officeCount: offices.length })}
+          label={t("byOffice.showAll", { officeCount: offices.length })}
           variant="ghost"
           size="compact"
           onPress={() => setIsExpanded(true)}

@@ -14,7 +14,7 @@ function handleLanguageChange(language: Preferences["language"]): void {
 }
 
 export function PreferencesGroup(): ReactNode {
-  const { t } = useTranslation(["profile", "clinic"]);
+  const { t } = useTranslation(["profile", "calendarFeed"]);
   const preferences = usePreferencesStore();
 
   return (
@@ -26,8 +26,8 @@ export function PreferencesGroup(): ReactNode {
       />
       <LinkRow
         icon="calendar"
-        label={t("clinic:feed.title")}
-        description={t("clinic:feed.description")}
+        label={t("calendarFeed:title")}
+        description={t("calendarFeed:description")}
         href="/account/calendar-feed"
       />
       <SelectRow

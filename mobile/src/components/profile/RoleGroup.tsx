@@ -13,7 +13,7 @@ import { LinkRow } from "./LinkRow";
 import { RemoveRoleRow } from "./RemoveRoleRow";
 
 export function RoleGroup(): ReactNode {
-  const { t } = useTranslation(["profile", "earnings", "slotAlerts", "clinic"]);
+  const { t } = useTranslation(["profile", "earnings", "slotAlerts", "dentists"]);
   const { roles, payoutAccountStatus } = useCurrentUser();
   const { switchRole, isPending, error, croSheet } = useRoleSwitch();
   const isOnline = useIsOnline();
@@ -32,8 +32,8 @@ export function RoleGroup(): ReactNode {
         {!isDentist && (
           <LinkRow
             icon="dentist"
-            label={t("clinic:dentists.title")}
-            description={t("clinic:dentists.description")}
+            label={t("dentists:title")}
+            description={t("dentists:description")}
             href="/account/dentists"
           />
         )}

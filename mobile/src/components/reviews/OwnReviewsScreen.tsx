@@ -7,24 +7,18 @@ import { useOfficeReviews } from "@/hooks/office/useOfficeReviews";
 import { ReviewCard } from "./ReviewCard";
 
 export function OwnReviewsScreen({ officeId }: { officeId: string }): ReactNode {
-  const { t } = useTranslation(["office", "clinic"]);
+  const { t } = useTranslation(["reviews", "office"]);
   const query = useOfficeReviews(officeId);
 
   return (
     <Screen>
-      <StackHeader title={t("reviews.title")} />
+      <StackHeader title={t("office:reviews.title")} />
       <PagedList
-        label={t("reviews.title")}
+        label={t("office:reviews.title")}
         query={query}
         items={query.data}
         renderItem={(review) => <ReviewCard review={review} isOwnOffice />}
-        emptyState={
-          <EmptyState
-            icon="star"
-            title={t("clinic:reviews.emptyTitle")}
-            message={t("clinic:reviews.emptyMessage")}
-          />
-        }
+        emptyState={<EmptyState icon="star" title={t("emptyTitle")} message={t("emptyMessage")} />}
       />
     </Screen>
   );

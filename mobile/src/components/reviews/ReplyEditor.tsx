@@ -13,7 +13,7 @@ interface ReplyEditorProps {
 
 /** The form is outside the sheet, so closing the sheet keeps the typed text. */
 export function ReplyEditor({ review, authorName }: ReplyEditorProps): ReactNode {
-  const { t } = useTranslation(["clinic", "errors"]);
+  const { t } = useTranslation(["reviews", "errors"]);
   const [isOpen, setIsOpen] = useState(false);
   const { control, submit, isSubmitting, submitError } = useReplyForm(review, () => {
     setIsOpen(false);

@@ -18,7 +18,7 @@ interface ReviewCardProps {
 }
 
 export function ReviewCard({ review, isOwnOffice }: ReviewCardProps): ReactNode {
-  const { t } = useTranslation(["office", "moderation", "clinic"]);
+  const { t } = useTranslation(["office", "moderation", "reviews"]);
   const { formatMonth } = useFormatter();
   const name = review.authorName ?? t("moderation:deletedAccount");
 
@@ -47,7 +47,7 @@ export function ReviewCard({ review, isOwnOffice }: ReviewCardProps): ReactNode 
         <View className="flex-row items-start border-l-2 border-brand pl-3">
           <View className="flex-1 gap-0.5">
             <Text variant="label" color="muted" className="font-semibold">
-              {t("clinic:reply.heading")}
+              {t("reviews:reply.heading")}
             </Text>
             <Text>{review.reply.text}</Text>
           </View>

@@ -15,7 +15,7 @@ interface OfficeFiguresProps {
 
 /** An office's occupancy and rating, for its owner. */
 export function OfficeFigures({ office, occupancy }: OfficeFiguresProps): ReactNode {
-  const { t } = useTranslation("clinic");
+  const { t } = useTranslation("statistics");
   const { formatDecimal } = useFormatter();
   const { ratingAvg, ratingCount } = office;
 

@@ -9,7 +9,7 @@ import { useOccupancyLookup } from "@/hooks/statistics/useOfficeStatistics";
 import { OfficeFigures } from "./OfficeFigures";
 
 export function OfficeStatisticsGroup({ office }: { office: Office }): ReactNode {
-  const { t } = useTranslation("clinic");
+  const { t } = useTranslation("reviews");
   const findOccupancy = useOccupancyLookup();
 
   return (
@@ -17,7 +17,7 @@ export function OfficeStatisticsGroup({ office }: { office: Office }): ReactNode
       <OfficeFigures office={office} occupancy={findOccupancy(office.id)} />
       <ActionRow
         icon="star"
-        label={t("reviews.open")}
+        label={t("open")}
         onPress={() => router.navigate(`/office-reviews/${office.id}`)}
       />
     </SettingsGroup>

@@ -11,7 +11,7 @@ import { useServerTime } from "@/hooks/api/useServerTime";
 import { ReviewForm } from "./ReviewForm";
 
 export function ReviewSection({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useTranslation(["bookings", "errors", "clinic"]);
+  const { t } = useTranslation(["bookings", "errors", "reviews"]);
   const now = useServerTime(60_000);
   const { review, reviewDeadlineAt, viewerRole } = booking;
 
@@ -23,7 +23,7 @@ export function ReviewSection({ booking }: { booking: Booking }): ReactNode {
           {review.text !== null && <Text>{review.text}</Text>}
           {viewerRole === "advertiser" && (
             <Button
-              label={t("clinic:reviews.open")}
+              label={t("reviews:open")}
               variant="tinted"
               size="compact"
               onPress={() => router.navigate(`/office-reviews/${booking.officeId}`)}

@@ -17,7 +17,7 @@ interface PriceFieldProps {
 }
 
 export function PriceField({ control, period, medianCents }: PriceFieldProps): ReactNode {
-  const { t } = useTranslation(["editor", "common", "clinic"]);
+  const { t } = useTranslation(["editor", "common", "statistics"]);
   const { formatCompactMoney, formatPeriodHours } = useFormatter();
   const text = useWatch({ control, name: period }) ?? "";
 
@@ -46,7 +46,7 @@ export function PriceField({ control, period, medianCents }: PriceFieldProps): R
       />
       {medianCents !== undefined && (
         <Text variant="label" color="brand-text">
-          {t("clinic:medianPrice", { price: formatCompactMoney(medianCents) })}
+          {t("statistics:medianPrice", { price: formatCompactMoney(medianCents) })}
         </Text>
       )}
     </View>
