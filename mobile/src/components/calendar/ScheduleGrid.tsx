@@ -11,7 +11,6 @@ import {
   type OpenWeekdays,
   type WeeklyCells,
 } from "@/helpers/calendar/weeklySchedule";
-import { playSelectionHaptic } from "@/helpers/ui/haptics";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 const HEADER_TEXT_PROPS = {
@@ -35,10 +34,8 @@ export function ScheduleGrid({ value, onChange }: ScheduleInputProps): ReactNode
       role: "checkbox",
       "aria-label": label,
       "aria-checked": areCellsOpen(value, cells),
-      onPress() {
-        playSelectionHaptic();
-        onChange(toggleCells(value, cells));
-      },
+      hasHaptic: true,
+      onPress: () => onChange(toggleCells(value, cells)),
     };
   }
 

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { ConfirmDialog, Touchable } from "@/components/ui";
-import { playSelectionHaptic } from "@/helpers/ui/haptics";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useFavouriteToggle } from "@/hooks/favourites/useFavouriteToggle";
 import { useErrorMessages } from "@/hooks/ui/useErrorMessages";
@@ -27,11 +26,6 @@ export function FavouriteButton({ office }: FavouriteButtonProps): ReactNode {
   const toggle = useFavouriteToggle(office.id);
   const isFavourite = toggle.isPending ? toggle.variables : office.isFavourite;
 
-  function handlePress(): void {
-    playSelectionHaptic();
-    toggle.mutate(!isFavourite);
-  }
-
   return (
     <>
       <Touchable
@@ -39,7 +33,8 @@ export function FavouriteButton({ office }: FavouriteButtonProps): ReactNode {
         aria-label={t("favourites.toggle", { title: office.title })}
         aria-checked={isFavourite}
         disabled={!isOnline}
-        onPress={handlePress}
+        hasHaptic
+        onPress={() => toggle.mutate(!isFavourite)}
         className="items-center justify-center"
       >
         <View className="size-9 items-center justify-center rounded-full bg-card">

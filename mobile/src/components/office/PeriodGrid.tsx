@@ -5,7 +5,6 @@ import { View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
 import { sortPrices } from "@/helpers/office/slots";
-import { playSelectionHaptic } from "@/helpers/ui/haptics";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
@@ -43,10 +42,8 @@ export function PeriodGrid({ role, prices, getState, onPress }: PeriodGridProps)
         aria-valuetext={`${formatPeriodHours(period)}, ${priceText}`}
         aria-checked={isChecked}
         disabled={isUnavailable || isDisabled}
-        onPress={() => {
-          playSelectionHaptic();
-          onPress(period);
-        }}
+        hasHaptic
+        onPress={() => onPress(period)}
         className={mergeClassNames(
           "grow basis-2/5 rounded-card border px-3 py-2",
           isChecked ? "border-brand bg-brand-tint" : "border-divider bg-card",

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text, Touchable } from "@/components/ui";
-import { playSelectionHaptic } from "@/helpers/ui/haptics";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
@@ -23,12 +22,12 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
         role="checkbox"
         aria-label={formatWeekday(weekday, "full")}
         aria-checked={isChecked}
-        onPress={() => {
-          playSelectionHaptic();
+        hasHaptic
+        onPress={() =>
           onChange(
             isChecked ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday],
-          );
-        }}
+          )
+        }
         className={mergeClassNames(
           "min-w-0 flex-1 items-center justify-center rounded-card border",
           isChecked ? "border-brand-fill bg-brand-fill" : "border-divider",

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { IconName } from "@/constants/icons";
-import { playSelectionHaptic } from "@/helpers/ui/haptics";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 
 import { Icon } from "./Icon";
@@ -35,18 +34,14 @@ export function Chip({
   const color = isSelected ? "brand-text" : "foreground";
   const leadingIcon = isSelected && role !== "button" ? "check" : icon;
 
-  function handlePress(): void {
-    playSelectionHaptic();
-    onPress();
-  }
-
   return (
     <Touchable
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === "button" ? undefined : isSelected}
       disabled={isDisabled}
-      onPress={handlePress}
+      hasHaptic
+      onPress={onPress}
       className="max-w-full py-1"
     >
       <View

@@ -27,22 +27,30 @@ export function FigureCard({
   onPress,
 }: FigureCardProps): ReactNode {
   const { tintClassName, textColor } = TONES[tone];
-  const props = {
+  const frameProps = {
     "aria-label": `${label}: ${value}`,
     className: `min-w-[45%] grow gap-1 rounded-card p-3 ${tintClassName}`,
-    children: (
-      <>
-        <View className="flex-row items-center gap-1.5">
-          <Icon name={icon} size={16} color={textColor} />
-          <Text variant="label" color={textColor} className="shrink font-medium">
-            {label}
-          </Text>
-        </View>
-        <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit>
-          {value}
-        </Text>
-      </>
-    ),
   };
-  return onPress ? <Touchable onPress={onPress} {...props} /> : <View accessible {...props} />;
+  const content = (
+    <>
+      <View className="flex-row items-center gap-1.5">
+        <Icon name={icon} size={16} color={textColor} />
+        <Text variant="label" color={textColor} className="shrink font-medium">
+          {label}
+        </Text>
+      </View>
+      <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} {...frameProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible {...frameProps}>
+      {content}
+    </View>
+  );
 }

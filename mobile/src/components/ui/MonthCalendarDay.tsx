@@ -2,7 +2,6 @@ import { createContext, use, type ReactNode } from "react";
 import { View } from "react-native";
 import type { DateData } from "react-native-calendars";
 
-import { playSelectionHaptic } from "@/helpers/ui/haptics";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
@@ -56,10 +55,8 @@ export function MonthCalendarDay({ date }: { date?: DateData }): ReactNode {
       aria-valuetext={description}
       aria-selected={isSelected}
       disabled={isDisabled}
-      onPress={() => {
-        playSelectionHaptic();
-        calendar.onDayPress(date.dateString);
-      }}
+      hasHaptic
+      onPress={() => calendar.onDayPress(date.dateString)}
       className="w-full min-w-0 items-center gap-0.5"
     >
       <View

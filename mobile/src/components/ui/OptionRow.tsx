@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { playSelectionHaptic } from "@/helpers/ui/haptics";
-
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -24,11 +22,6 @@ export function OptionRow({
   isDisabled,
   onPress,
 }: OptionRowProps): ReactNode {
-  function handlePress(): void {
-    playSelectionHaptic();
-    onPress();
-  }
-
   return (
     <Touchable
       role={role}
@@ -36,7 +29,8 @@ export function OptionRow({
       aria-checked={isChecked}
       accessibilityHint={description}
       disabled={isDisabled}
-      onPress={handlePress}
+      hasHaptic
+      onPress={onPress}
       className="flex-row items-center gap-3 py-3"
     >
       <Icon

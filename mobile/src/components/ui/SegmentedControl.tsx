@@ -1,16 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { playSelectionHaptic } from "@/helpers/ui/haptics";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 
-import { CountBadge } from "./CountBadge";
 import type { Option } from "./OptionSheet";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 interface SegmentedControlProps<Value extends string> {
-  options: readonly (Option<Value> & { badgeCount?: number })[];
+  options: readonly Option<Value>[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
   className?: string;
@@ -34,15 +32,13 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => {
-              playSelectionHaptic();
-              onChange(option.value);
-            }}
+            hasHaptic
+            onPress={() => onChange(option.value)}
             className="shrink grow px-0.5 py-1"
           >
             <View
               className={mergeClassNames(
-                "grow flex-row items-center justify-center gap-1.5 rounded-control border px-1.5",
+                "grow flex-row items-center justify-center rounded-control border px-1.5",
                 isSelected ? "border-brand bg-card" : "border-transparent",
               )}
             >
@@ -53,7 +49,6 @@ export function SegmentedControl<Value extends string>({
               >
                 {option.label}
               </Text>
-              <CountBadge count={option.badgeCount ?? 0} />
             </View>
           </Touchable>
         );

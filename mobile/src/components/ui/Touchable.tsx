@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps } from "react-native";
 
+import { playSelectionHaptic } from "@/helpers/ui/haptics";
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 import { useSinglePress } from "@/hooks/ui/useSinglePress";
 
@@ -9,6 +10,8 @@ export interface TouchableProps extends PressableProps {
   onPress(): unknown;
   /** For a stepper, where each tap of a quick sequence counts. */
   isRepeatable?: boolean;
+  /** For a control that changes a selection. */
+  hasHaptic?: boolean;
 }
 
 /** The base of every control: a 44-point target that dims when pressed, and acts once per double tap. */
@@ -16,9 +19,13 @@ export function Touchable({
   className,
   onPress,
   isRepeatable,
+  hasHaptic,
   ...props
 }: TouchableProps): ReactNode {
-  const handlePress = useSinglePress(onPress, isRepeatable);
+  const handlePress = useSinglePress(() => {
+    if (hasHaptic) playSelectionHaptic();
+    return onPress();
+  }, isRepeatable);
   return (
     <Pressable
       role="button"

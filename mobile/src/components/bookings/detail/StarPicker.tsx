@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Star, Text, Touchable } from "@/components/ui";
-import { playSelectionHaptic } from "@/helpers/ui/haptics";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 const STAR_COUNTS = [1, 2, 3, 4, 5] as const;
@@ -29,10 +28,8 @@ export function StarPicker({ value, error, onChange }: StarPickerProps): ReactNo
             role="radio"
             aria-label={t("common:rating", { rating: starCount })}
             aria-checked={starCount === value}
-            onPress={() => {
-              playSelectionHaptic();
-              onChange(starCount);
-            }}
+            hasHaptic
+            onPress={() => onChange(starCount)}
             className="size-12 items-center justify-center"
           >
             <Star fillFraction={starCount <= value ? 1 : 0} size={36} />
