@@ -1,10 +1,9 @@
 import type { Problem } from "@meumocho/contracts";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ActionRow, Notice, SettingsGroup } from "@/components/ui";
+import { LinkRow, Notice, SettingsGroup } from "@/components/ui";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 interface BlockingBookingsProps {
@@ -25,12 +24,12 @@ export function BlockingBookings({ bookings }: BlockingBookingsProps): ReactNode
       />
       <SettingsGroup>
         {bookings.map(({ id, role, officeTitle, date }) => (
-          <ActionRow
+          <LinkRow
             key={id}
             icon="bookings"
             label={officeTitle}
             description={`${formatDate(date)} · ${t(`deletion.role.${role}`)}`}
-            onPress={() => router.navigate(`/bookings/${id}`)}
+            href={`/bookings/${id}`}
           />
         ))}
       </SettingsGroup>

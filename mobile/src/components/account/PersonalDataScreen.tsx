@@ -5,24 +5,17 @@ import { useTranslation } from "react-i18next";
 import { ContactFields } from "@/components/auth/ContactFields";
 import { CroFields } from "@/components/auth/CroFields";
 import { FormSectionHeading } from "@/components/auth/FormSectionHeading";
-import {
-  FormScreen,
-  FormTextField,
-  StackHeader,
-  SubmitButton,
-  UnsavedChangesGuard,
-} from "@/components/ui";
+import { FormScreen, StackHeader, SubmitButton, UnsavedChangesGuard } from "@/components/ui";
 import { usePersonalDataForm } from "@/hooks/account/usePersonalDataForm";
-import { useTaxIdHint } from "@/hooks/account/useTaxIdHint";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 
 import { EmailConfirmationSheet } from "./EmailConfirmationSheet";
+import { TaxIdField } from "./TaxIdField";
 
 export function PersonalDataScreen(): ReactNode {
   const { t } = useTranslation(["account", "auth", "common"]);
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const taxIdHint = useTaxIdHint(t("personalData.taxIdHint"));
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
   const form = usePersonalDataForm((hasNewEmail) =>
     hasNewEmail ? setIsConfirmingEmail(true) : goBack(),
@@ -39,16 +32,10 @@ export function PersonalDataScreen(): ReactNode {
       footer={<SubmitButton label={t("common:actions.save")} form={form} />}
     >
       <ContactFields form={form} nextFieldName="taxId" />
-      <FormTextField
+      <TaxIdField
         control={form.control}
         name="taxId"
-        label={t("personalData.taxId")}
-        hint={taxIdHint}
-        icon="receipt"
-        // A CNPJ can contain letters, so a numeric keypad is not enough.
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
+        hint={t("personalData.taxIdHint")}
         onNext={() => form.setFocus("cro")}
       />
       <FormSectionHeading title={t("auth:cro.title")} message={t("auth:signUp.croMessage")} />

@@ -1,16 +1,12 @@
 import { REFUND_NOTICE_HOURS } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { DetailSection, OptionRow } from "@/components/ui";
+import { DetailSection, OptionList } from "@/components/ui";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import type { Checkout } from "@/hooks/checkout/useCheckout";
 
-const BOOKING_MODES = [
-  { name: "single", isSeries: false },
-  { name: "perDate", isSeries: true },
-] as const;
+const BOOKING_MODES = ["single", "perDate"] as const;
 
 export function BookingModeOptions({ checkout }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation("checkout");
@@ -18,19 +14,16 @@ export function BookingModeOptions({ checkout }: { checkout: Checkout }): ReactN
 
   return (
     <DetailSection title={t("modes.title")}>
-      <View role="radiogroup">
-        {BOOKING_MODES.map(({ name, isSeries }) => (
-          <OptionRow
-            key={name}
-            role="radio"
-            label={t(`modes.${name}.label`)}
-            description={t(`modes.${name}.description`, { hours: REFUND_NOTICE_HOURS })}
-            isChecked={isSeries === checkout.isSeries}
-            isDisabled={checkout.isPaying || !isOnline}
-            onPress={() => checkout.selectIsSeries(isSeries)}
-          />
-        ))}
-      </View>
+      <OptionList
+        options={BOOKING_MODES.map((mode) => ({
+          value: mode,
+          label: t(`modes.${mode}.label`),
+          description: t(`modes.${mode}.description`, { hours: REFUND_NOTICE_HOURS }),
+        }))}
+        value={checkout.isSeries ? "perDate" : "single"}
+        isDisabled={checkout.isPaying || !isOnline}
+        onChange={(mode) => checkout.selectIsSeries(mode === "perDate")}
+      />
     </DetailSection>
   );
 }

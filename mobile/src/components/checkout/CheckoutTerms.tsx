@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { IconRow } from "@/components/office/IconRow";
-import { Notice, Text } from "@/components/ui";
+import { IconRow, Notice, Text } from "@/components/ui";
 import { isBeforeRefundDeadline } from "@/helpers/bookings/status";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useFormatter } from "@/hooks/ui/useFormatter";

@@ -6,20 +6,18 @@ import {
 } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import { TaxIdField } from "@/components/account/TaxIdField";
 import {
   Button,
   DetailRow,
   DetailSection,
-  FormTextField,
   Notice,
-  OptionRow,
+  OptionList,
   Sheet,
   SubmitButton,
 } from "@/components/ui";
 import type { Checkout } from "@/hooks/checkout/useCheckout";
-import { useTaxIdHint } from "@/hooks/account/useTaxIdHint";
 import { useTaxIdForm } from "@/hooks/checkout/useTaxIdForm";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -32,9 +30,8 @@ interface PaymentSheetProps {
 }
 
 export function PaymentSheet({ checkout, quote }: PaymentSheetProps): ReactNode {
-  const { t } = useTranslation(["checkout", "account", "bookings"]);
+  const { t } = useTranslation(["checkout", "bookings"]);
   const { formatMoney } = useFormatter();
-  const taxIdHint = useTaxIdHint(t("payment.taxIdHint"));
   const taxIdForm = useTaxIdForm(handlePay);
   const { isPaying, outdatedTotalCents = quote.totalCents } = checkout;
   const hasNewTotal = outdatedTotalCents !== quote.totalCents;
@@ -76,33 +73,20 @@ export function PaymentSheet({ checkout, quote }: PaymentSheetProps): ReactNode 
       {isTaxIdRequired && (
         <>
           <Notice tone="warning" message={t("payment.rejections.tax_id_required")} />
-          <FormTextField
-            control={taxIdForm.control}
-            name="taxId"
-            label={t("account:personalData.taxId")}
-            hint={taxIdHint}
-            icon="receipt"
-            // A CNPJ can contain letters, so the keyboard is not numeric.
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-          />
+          <TaxIdField control={taxIdForm.control} name="taxId" hint={t("payment.taxIdHint")} />
         </>
       )}
       <DetailSection>
-        <View role="radiogroup">
-          {PAYMENT_METHODS.map((method) => (
-            <OptionRow
-              key={method}
-              role="radio"
-              label={t(`payment.methods.${method}`)}
-              description={t(`payment.hints.${method}`, { minutes: HOLD_MINUTES[method] })}
-              isChecked={method === checkout.method}
-              isDisabled={isPaying || taxIdForm.isSubmitting}
-              onPress={() => checkout.selectMethod(method)}
-            />
-          ))}
-        </View>
+        <OptionList
+          options={PAYMENT_METHODS.map((method) => ({
+            value: method,
+            label: t(`payment.methods.${method}`),
+            description: t(`payment.hints.${method}`, { minutes: HOLD_MINUTES[method] }),
+          }))}
+          value={checkout.method}
+          isDisabled={isPaying || taxIdForm.isSubmitting}
+          onChange={checkout.selectMethod}
+        />
         <DetailRow label={t("bookings:amounts.total")} value={amount} isEmphasized />
       </DetailSection>
       {checkout.method === "pix" && quote.exceedsPixRefundWindow && (

@@ -7,10 +7,10 @@ import { View } from "react-native";
 import {
   Button,
   EmptyState,
-  ErrorNotice,
   FormTextField,
-  OptionRow,
+  OptionList,
   Sheet,
+  SubmitButton,
   Text,
 } from "@/components/ui";
 import { useReportForm, type ReportTarget } from "@/hooks/moderation/useReportForm";
@@ -24,13 +24,8 @@ interface ReportSheetProps {
 export function ReportSheet({ content, isOpen, onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation("moderation");
   const [isSent, setIsSent] = useState(false);
-  const { control, submit, isSubmitting, submitError } = useReportForm(content, () =>
-    setIsSent(true),
-  );
-  const { value: chosenReason, onChange: setReason } = useController({
-    control,
-    name: "reason",
-  }).field;
+  const form = useReportForm(content, () => setIsSent(true));
+  const { field: reasonField } = useController({ control: form.control, name: "reason" });
   const sheetProps = { title: t(`${content.kind}.report`), isOpen, onClose };
 
   if (isSent) {
@@ -49,32 +44,19 @@ export function ReportSheet({ content, isOpen, onClose }: ReportSheetProps): Rea
     <Sheet
       {...sheetProps}
       footer={
-        <>
-          <ErrorNotice error={submitError} onRetry={submit} />
-          <Button
-            label={t("report.submit")}
-            isDisabled={!chosenReason}
-            isLoading={isSubmitting}
-            requiresNetwork
-            onPress={submit}
-          />
-        </>
+        <SubmitButton label={t("report.submit")} form={form} isDisabled={!reasonField.value} />
       }
     >
-      <View role="radiogroup">
+      <View>
         <Text color="muted">{t("report.question")}</Text>
-        {REPORT_REASONS.map((reason) => (
-          <OptionRow
-            key={reason}
-            role="radio"
-            label={t(`report.reasons.${reason}`)}
-            isChecked={reason === chosenReason}
-            onPress={() => setReason(reason)}
-          />
-        ))}
+        <OptionList
+          options={REPORT_REASONS.map((value) => ({ value, label: t(`report.reasons.${value}`) }))}
+          value={reasonField.value}
+          onChange={reasonField.onChange}
+        />
       </View>
       <FormTextField
-        control={control}
+        control={form.control}
         name="text"
         label={t("report.details")}
         characterLimit={MAX_REPORT_LENGTH}

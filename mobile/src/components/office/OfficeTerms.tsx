@@ -2,10 +2,9 @@ import { REFUND_NOTICE_HOURS, type Office } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Text } from "@/components/ui";
+import { IconRow, Text } from "@/components/ui";
 import { formatLocality, formatStreetLine } from "@/helpers/office/address";
 
-import { IconRow } from "./IconRow";
 import { OfficeSection } from "./OfficeSection";
 
 interface OfficeTermsProps {

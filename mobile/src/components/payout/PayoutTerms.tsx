@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { DetailSection, IconCircle, Text } from "@/components/ui";
+import { DetailSection, IconRow } from "@/components/ui";
 
 const TERMS = [
   { name: "share", icon: "money" },
@@ -17,14 +17,12 @@ export function PayoutTerms(): ReactNode {
   return (
     <DetailSection title={t("terms.title")}>
       {TERMS.map(({ name, icon }) => (
-        <View key={name} accessible className="flex-row gap-3 py-3">
-          <IconCircle icon={icon} size="small" />
-          <View className="flex-1">
-            <Text className="font-medium">{t(`terms.${name}.title`)}</Text>
-            <Text variant="label" color="muted">
-              {t(`terms.${name}.message`, { percent: SERVICE_FEE_PERCENT })}
-            </Text>
-          </View>
+        <View key={name} className="py-3">
+          <IconRow
+            icon={icon}
+            title={t(`terms.${name}.title`)}
+            message={t(`terms.${name}.message`, { percent: SERVICE_FEE_PERCENT })}
+          />
         </View>
       ))}
     </DetailSection>

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SettingsGroup } from "@/components/ui";
-
-import { LinkRow } from "./LinkRow";
+import { LinkRow, SettingsGroup } from "@/components/ui";
 
 export function AboutGroup(): ReactNode {
   const { t } = useTranslation(["profile", "account"]);

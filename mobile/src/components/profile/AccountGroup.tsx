@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SettingsGroup } from "@/components/ui";
+import { LinkRow, SettingsGroup } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
-
-import { LinkRow } from "./LinkRow";
 
 export function AccountGroup(): ReactNode {
   const { t } = useTranslation(["account", "profile"]);

@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SelectRow, SettingsGroup } from "@/components/ui";
+import { LinkRow, SelectRow, SettingsGroup } from "@/components/ui";
 import { setPreferences, usePreferencesStore, type Preferences } from "@/stores/preferencesStore";
 import { enqueueUserChanges } from "@/stores/sessionStore";
-
-import { LinkRow } from "./LinkRow";
 
 function handleLanguageChange(language: Preferences["language"]): void {
   setPreferences({ language });

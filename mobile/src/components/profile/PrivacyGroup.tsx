@@ -2,11 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ActionRow, ErrorNotice, SettingsGroup } from "@/components/ui";
+import { ActionRow, ErrorNotice, LinkRow, SettingsGroup } from "@/components/ui";
 import { useExportAccount } from "@/hooks/account/useExportAccount";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
-
-import { LinkRow } from "./LinkRow";
 
 export function PrivacyGroup(): ReactNode {
   const { t } = useTranslation(["profile", "account"]);

@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { CroSheet } from "@/components/auth/CroSheet";
-import { ActionRow, ErrorNotice, SettingsGroup } from "@/components/ui";
+import { ActionRow, ErrorNotice, LinkRow, SettingsGroup } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useRoleSwitch } from "@/hooks/account/useRoleSwitch";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useActiveRole } from "@/stores/sessionStore";
 
-import { LinkRow } from "./LinkRow";
 import { RemoveRoleRow } from "./RemoveRoleRow";
 
 export function RoleGroup(): ReactNode {

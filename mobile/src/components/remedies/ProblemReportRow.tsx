@@ -8,15 +8,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  ActionRow,
-  Button,
-  ErrorNotice,
-  FormTextField,
-  OptionRow,
-  Sheet,
-  Text,
-} from "@/components/ui";
+import { ActionRow, FormTextField, OptionList, Sheet, SubmitButton, Text } from "@/components/ui";
 import { useProblemReportForm } from "@/hooks/remedies/useProblemReportForm";
 
 export function ProblemReportRow({ booking }: { booking: Booking }): ReactNode {
@@ -25,18 +17,6 @@ export function ProblemReportRow({ booking }: { booking: Booking }): ReactNode {
   const form = useProblemReportForm(booking.id, () => setIsOpen(false));
   const { field: reasonField } = useController({ control: form.control, name: "reason" });
 
-  const footer = (
-    <>
-      <ErrorNotice error={form.submitError} onRetry={form.submit} />
-      <Button
-        label={t("report.submit")}
-        isDisabled={!reasonField.value}
-        isLoading={form.isSubmitting}
-        requiresNetwork
-        onPress={form.submit}
-      />
-    </>
-  );
   return (
     <>
       <ActionRow icon="report" label={t("report.action")} onPress={() => setIsOpen(true)} />
@@ -44,19 +24,20 @@ export function ProblemReportRow({ booking }: { booking: Booking }): ReactNode {
         title={t("report.action")}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        footer={footer}
+        footer={
+          <SubmitButton label={t("report.submit")} form={form} isDisabled={!reasonField.value} />
+        }
       >
-        <View role="radiogroup">
+        <View>
           <Text color="muted">{t("report.question")}</Text>
-          {BOOKING_REPORT_REASONS_BY_ROLE[booking.viewerRole].map((reason) => (
-            <OptionRow
-              key={reason}
-              role="radio"
-              label={t(`report.reasons.${reason}`)}
-              isChecked={reason === reasonField.value}
-              onPress={() => reasonField.onChange(reason)}
-            />
-          ))}
+          <OptionList
+            options={BOOKING_REPORT_REASONS_BY_ROLE[booking.viewerRole].map((value) => ({
+              value,
+              label: t(`report.reasons.${value}`),
+            }))}
+            value={reasonField.value}
+            onChange={reasonField.onChange}
+          />
         </View>
         <FormTextField
           control={form.control}

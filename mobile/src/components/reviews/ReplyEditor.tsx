@@ -2,7 +2,7 @@ import { MAX_REVIEW_LENGTH, type OfficeReview } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ErrorNotice, FormTextField, Notice, Sheet } from "@/components/ui";
+import { Button, FormTextField, Notice, Sheet, SubmitButton } from "@/components/ui";
 import { useReplyForm } from "@/hooks/reviews/useReplyForm";
 import { showSnackbar } from "@/stores/snackbarStore";
 
@@ -15,7 +15,7 @@ interface ReplyEditorProps {
 export function ReplyEditor({ review, authorName }: ReplyEditorProps): ReactNode {
   const { t } = useTranslation(["reviews", "errors"]);
   const [isOpen, setIsOpen] = useState(false);
-  const { control, submit, isSubmitting, submitError } = useReplyForm(review, () => {
+  const form = useReplyForm(review, () => {
     setIsOpen(false);
     showSnackbar(t("reply.published"));
   });
@@ -40,20 +40,10 @@ export function ReplyEditor({ review, authorName }: ReplyEditorProps): ReactNode
         title={title}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        footer={
-          <>
-            <ErrorNotice error={submitError} onRetry={submit} />
-            <Button
-              label={t("reply.submit")}
-              isLoading={isSubmitting}
-              requiresNetwork
-              onPress={submit}
-            />
-          </>
-        }
+        footer={<SubmitButton label={t("reply.submit")} form={form} />}
       >
         <FormTextField
-          control={control}
+          control={form.control}
           name="text"
           label={t("reply.label")}
           hint={t("reply.hint")}

@@ -1,9 +1,8 @@
 import type { Office } from "@meumocho/contracts";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionRow, SettingsGroup } from "@/components/ui";
+import { LinkRow, SettingsGroup } from "@/components/ui";
 import { useOccupancyLookup } from "@/hooks/statistics/useOfficeStatistics";
 
 import { OfficeFigures } from "./OfficeFigures";
@@ -15,11 +14,7 @@ export function OfficeStatisticsGroup({ office }: { office: Office }): ReactNode
   return (
     <SettingsGroup>
       <OfficeFigures office={office} occupancy={findOccupancy(office.id)} />
-      <ActionRow
-        icon="star"
-        label={t("open")}
-        onPress={() => router.navigate(`/office-reviews/${office.id}`)}
-      />
+      <LinkRow icon="star" label={t("open")} href={`/office-reviews/${office.id}`} />
     </SettingsGroup>
   );
 }

@@ -1,19 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
-import { OptionRow } from "./OptionRow";
+import { OptionList, type SelectionProps } from "./OptionList";
 import { Sheet } from "./Sheet";
-
-export interface Option<Value extends string> {
-  value: Value;
-  label: string;
-}
-
-export interface SelectionProps<Value extends string> {
-  options: readonly Option<Value>[];
-  value: Value | null | undefined;
-  onChange(value: Value): void;
-}
 
 interface OptionSheetProps<Value extends string> extends SelectionProps<Value> {
   title: string;
@@ -30,22 +18,14 @@ export function OptionSheet<Value extends string>({
   value,
   onChange,
 }: OptionSheetProps<Value>): ReactNode {
+  function handleChange(newValue: Value): void {
+    onChange(newValue);
+    onClose();
+  }
+
   return (
     <Sheet title={title} isOpen={isOpen} onClose={onClose}>
-      <View role="radiogroup">
-        {options.map((option) => (
-          <OptionRow
-            key={option.value}
-            role="radio"
-            label={option.label}
-            isChecked={option.value === value}
-            onPress={() => {
-              onChange(option.value);
-              onClose();
-            }}
-          />
-        ))}
-      </View>
+      <OptionList options={options} value={value} onChange={handleChange} />
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 
-import type { Option } from "./OptionSheet";
+import type { Option } from "./OptionList";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 
-import { OptionSheet, type SelectionProps } from "./OptionSheet";
+import type { SelectionProps } from "./OptionList";
+import { OptionSheet } from "./OptionSheet";
 import { PickerField, type PickerFieldProps } from "./PickerField";
 
 export type SelectFieldProps<Value extends string> = SelectionProps<Value> &

@@ -3,7 +3,8 @@ import { useState, type ReactNode } from "react";
 import type { IconName } from "@/constants/icons";
 
 import { ActionRow } from "./ActionRow";
-import { OptionSheet, type SelectionProps } from "./OptionSheet";
+import type { SelectionProps } from "./OptionList";
+import { OptionSheet } from "./OptionSheet";
 
 interface SelectRowProps<Value extends string> extends SelectionProps<Value> {
   label: string;

@@ -6,14 +6,21 @@ import { ErrorNotice } from "./ErrorNotice";
 interface SubmitButtonProps {
   label: string;
   form: { submit(): Promise<void>; isSubmitting: boolean; submitError: unknown };
+  isDisabled?: boolean;
 }
 
 /** A form's main button, under the failure that no field shows. */
-export function SubmitButton({ label, form }: SubmitButtonProps): ReactNode {
+export function SubmitButton({ label, form, isDisabled }: SubmitButtonProps): ReactNode {
   return (
     <>
       <ErrorNotice error={form.submitError} onRetry={form.submit} />
-      <Button label={label} isLoading={form.isSubmitting} requiresNetwork onPress={form.submit} />
+      <Button
+        label={label}
+        isLoading={form.isSubmitting}
+        isDisabled={isDisabled}
+        requiresNetwork
+        onPress={form.submit}
+      />
     </>
   );
 }

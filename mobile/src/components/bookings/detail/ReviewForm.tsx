@@ -4,14 +4,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  FormTextField,
-  Text,
-  UnsavedChangesGuard,
-} from "@/components/ui";
+import { Card, FormTextField, SubmitButton, Text, UnsavedChangesGuard } from "@/components/ui";
 import { useReviewForm } from "@/hooks/bookings/useReviewForm";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
@@ -25,8 +18,8 @@ interface ReviewFormProps {
 export function ReviewForm({ booking, deadlineAt }: ReviewFormProps): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatInstant } = useFormatter();
-  const { control, submit, isSubmitting, submitError, hasUnsavedChanges } = useReviewForm(booking);
-  const { field, fieldState } = useController({ control, name: "stars" });
+  const form = useReviewForm(booking);
+  const { field, fieldState } = useController({ control: form.control, name: "stars" });
 
   return (
     <Card className="gap-3">
@@ -44,21 +37,15 @@ export function ReviewForm({ booking, deadlineAt }: ReviewFormProps): ReactNode 
         onChange={field.onChange}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="text"
         label={t("review.text")}
         placeholder={t("review.placeholder")}
         characterLimit={MAX_REVIEW_LENGTH}
         multiline
       />
-      <ErrorNotice error={submitError} onRetry={submit} />
-      <Button
-        label={t("review.submit")}
-        isLoading={isSubmitting}
-        requiresNetwork
-        onPress={submit}
-      />
-      <UnsavedChangesGuard isEnabled={hasUnsavedChanges} />
+      <SubmitButton label={t("review.submit")} form={form} />
+      <UnsavedChangesGuard isEnabled={form.hasUnsavedChanges} />
     </Card>
   );
 }

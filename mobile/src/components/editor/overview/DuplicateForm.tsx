@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Button, ErrorNotice, FormTextField, Text } from "@/components/ui";
+import { FormTextField, SubmitButton, Text } from "@/components/ui";
 import { useDuplicateOffice } from "@/hooks/editor/useOfficeMutations";
 import { useValidatedForm } from "@/hooks/ui/useValidatedForm";
 
@@ -21,7 +21,7 @@ interface DuplicateFormProps {
 export function DuplicateForm({ office, onDuplicated }: DuplicateFormProps): ReactNode {
   const { t } = useTranslation("editor");
   const duplicateOffice = useDuplicateOffice(office.id);
-  const { control, setFocus, submit, isSubmitting, submitError } = useValidatedForm({
+  const form = useValidatedForm({
     schema: duplicateSchema,
     defaultValues: { nickname: "", title: office.title, complement: office.complement ?? "" },
     async onSubmit(body) {
@@ -33,27 +33,21 @@ export function DuplicateForm({ office, onDuplicated }: DuplicateFormProps): Rea
   return (
     <>
       <Text color="muted">{t("duplicate.message")}</Text>
-      <NicknameField control={control} name="nickname" onNext={() => setFocus("title")} />
+      <NicknameField control={form.control} name="nickname" onNext={() => form.setFocus("title")} />
       <FormTextField
-        control={control}
+        control={form.control}
         name="title"
         label={t("duplicate.titleField")}
         characterLimit={MAX_OFFICE_TEXT_LENGTHS.title}
-        onNext={() => setFocus("complement")}
+        onNext={() => form.setFocus("complement")}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="complement"
         label={t("duplicate.complementField")}
         placeholder={t("address.complementPlaceholder")}
       />
-      <ErrorNotice error={submitError} onRetry={submit} />
-      <Button
-        label={t("duplicate.submit")}
-        isLoading={isSubmitting}
-        requiresNetwork
-        onPress={submit}
-      />
+      <SubmitButton label={t("duplicate.submit")} form={form} />
     </>
   );
 }

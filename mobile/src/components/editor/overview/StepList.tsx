@@ -1,9 +1,8 @@
 import type { Office } from "@meumocho/contracts";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionRow, SettingsGroup } from "@/components/ui";
+import { LinkRow, SettingsGroup } from "@/components/ui";
 import type { IconName } from "@/constants/icons";
 import { EDITOR_STEPS, type EditorStep } from "@/helpers/editor/steps";
 import { useOfficeSummaries } from "@/hooks/editor/useOfficeSummaries";
@@ -24,19 +23,19 @@ export function StepList({ office }: { office: Office }): ReactNode {
   return (
     <SettingsGroup title={t("overview.details")}>
       {EDITOR_STEPS.map((step) => (
-        <ActionRow
+        <LinkRow
           key={step}
           icon={STEP_ICONS[step]}
           label={t(`steps.${step}.name`)}
           description={summaries[step]}
-          onPress={() => router.navigate(`/editor/${office.id}/${step}`)}
+          href={`/editor/${office.id}/${step}`}
         />
       ))}
-      <ActionRow
+      <LinkRow
         icon="calendar"
         label={t("calendar:schedule.title")}
         description={summaries.schedule}
-        onPress={() => router.navigate(`/schedule/${office.id}`)}
+        href={`/schedule/${office.id}`}
       />
     </SettingsGroup>
   );

@@ -1,7 +1,7 @@
 import { router, type Href } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
 
-import { ActionRow } from "@/components/ui";
+import { ActionRow } from "./ActionRow";
 
 type LinkRowProps = Omit<ComponentProps<typeof ActionRow>, "onPress"> & { href: Href };
 

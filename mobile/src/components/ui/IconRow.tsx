@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { IconCircle, Text } from "@/components/ui";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/tokens/tones";
+
+import { IconCircle } from "./IconCircle";
+import { Text } from "./Text";
 
 interface IconRowProps {
   icon: IconName;
