@@ -25,6 +25,8 @@ export function createI18n(language: Language): I18n {
     initAsync: false,
     // React Native renders strings as text, never as HTML.
     interpolation: { escapeValue: false },
+    // Keys are typed, so one is missing only if it contains a value that a newer server has added.
+    parseMissingKeyHandler: (_key, defaultValue) => defaultValue ?? i18n.t("unknownValue"),
   });
   return i18n;
 }

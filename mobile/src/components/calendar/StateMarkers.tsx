@@ -39,7 +39,8 @@ export function StateMarkers({ states, size = MARKER_SIZE }: StateMarkersProps):
       viewBox={`0 0 ${MARKER_SIZE * states.length} ${MARKER_SIZE}`}
     >
       {states.map((state, index) => {
-        const { color, strokePath, fillPath } = MARKERS[state];
+        // The default is for a state that a newer server has added.
+        const { color, strokePath, fillPath } = MARKERS[state] ?? MARKERS.closed;
         return (
           <G key={index} transform={`translate(${index * MARKER_SIZE} 0)`}>
             <Path

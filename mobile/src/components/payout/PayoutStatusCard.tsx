@@ -22,7 +22,8 @@ interface PayoutStatusCardProps {
 
 export function PayoutStatusCard({ status, children }: PayoutStatusCardProps): ReactNode {
   const { t } = useTranslation("payout");
-  const { icon, tone } = STATUS_APPEARANCES[status];
+  // The default is for a status that a newer server has added.
+  const { icon, tone } = STATUS_APPEARANCES[status] ?? STATUS_APPEARANCES.not_started;
   const title = t(`statuses.${status}.title`);
   useAnnouncement(title);
 

@@ -10,12 +10,17 @@ import { Text } from "./Text";
 
 interface StatusBadgeProps {
   label: string;
-  tone: Tone;
+  tone?: Tone;
   icon?: IconName;
   className?: string;
 }
 
-export function StatusBadge({ label, tone, icon, className }: StatusBadgeProps): ReactNode {
+export function StatusBadge({
+  label,
+  tone = "neutral",
+  icon,
+  className,
+}: StatusBadgeProps): ReactNode {
   const { tintClassName, textColor } = TONES[tone];
   return (
     <View

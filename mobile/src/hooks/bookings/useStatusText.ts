@@ -7,7 +7,7 @@ import { useFormatter } from "@/hooks/ui/useFormatter";
 
 /** The texts for a suspension, `statusReason` or else `status`, in the variant for `viewerRole`. */
 export function useStatusText(booking: Booking): { title: string; message: string } {
-  const { t } = useTranslation("bookings");
+  const { t } = useTranslation(["bookings", "common"]);
   const { formatDate, formatInstant, formatPeriodHours } = useFormatter();
   const now = useServerTime(60_000);
   const key = isActiveAtSuspendedOffice(booking)
@@ -23,10 +23,13 @@ export function useStatusText(booking: Booking): { title: string; message: strin
     date: nextSlot && formatDate(nextSlot.date),
     shortDate: nextSlot && formatDate(nextSlot.date, "short"),
     hours: nextSlot && formatPeriodHours(nextSlot.period),
-    // For a reason that a newer server has added.
-    defaultValue: "",
+    // The defaults are for a reason that a newer server has added.
+    defaultValue: t("common:unknownValue"),
   };
-  const title = t(`status.${key}.title`, options);
+  const title = t(`status.${key}.title`, {
+    ...options,
+    defaultValue: t(`common:bookingStatuses.${booking.status}`),
+  });
   // The default message can suggest booking again, which is impossible in these two cases.
   if (booking.isOwnerDeleted && key !== "owner_account_deleted") {
     return { title, message: t("detail.ownerDeleted") };

@@ -123,6 +123,16 @@ export function createFakeNetwork() {
       });
       return () => resume();
     },
+    /** Replaces the JSON string `value` with `newValue` in every response. */
+    replaceResponseValue(value: string, newValue: string) {
+      addInterception({
+        pattern: /./,
+        async send(config) {
+          const response = await sendRequest(config);
+          return { ...response, data: response.data.replaceAll(`"${value}"`, `"${newValue}"`) };
+        },
+      });
+    },
     getPendingCount: () => pendingResponses.size,
     /** A terminated app never receives the responses to its requests in flight. */
     discardPendingResponses: () => pendingResponses.clear(),

@@ -34,7 +34,8 @@ export function PeriodChip({ slot, contextLabel, onPress }: PeriodChipProps): Re
   const [isBusy, setIsBusy] = useState(false);
   const { period, dentistName } = slot;
   const kind = getSlotKind(slot);
-  const { tone, className } = APPEARANCES[kind];
+  // The default is for a state that a newer server has added.
+  const { tone, className } = APPEARANCES[kind] ?? APPEARANCES.closed;
   const showsState = kind !== "booked" || !dentistName;
 
   async function handlePress(): Promise<void> {

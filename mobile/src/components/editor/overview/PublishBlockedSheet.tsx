@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionRow, SettingsGroup, Sheet } from "@/components/ui";
+import { ActionRow, Notice, SettingsGroup, Sheet } from "@/components/ui";
 import type { IconName } from "@/constants/icons";
 import { getPublishCheckRoute } from "@/helpers/editor/routes";
 
@@ -28,7 +28,7 @@ export function PublishBlockedSheet({
   isOpen,
   onClose,
 }: PublishBlockedSheetProps): ReactNode {
-  const { t } = useTranslation(["editor", "errors"]);
+  const { t } = useTranslation(["editor", "errors", "common"]);
   const unmetChecks = PUBLISH_CHECKS.filter((check) =>
     fieldErrors.some(({ code }) => code === check),
   );
@@ -40,17 +40,21 @@ export function PublishBlockedSheet({
 
   return (
     <Sheet title={t("publish.blockedTitle")} isOpen={isOpen} onClose={onClose}>
-      <SettingsGroup>
-        {unmetChecks.map((check) => (
-          <ActionRow
-            key={check}
-            icon={CHECK_ICONS[check]}
-            label={t(`publish.fixes.${check}`)}
-            description={t(`errors:field.${check}`)}
-            onPress={() => handleCheckPress(check)}
-          />
-        ))}
-      </SettingsGroup>
+      {/* Only checks that a newer server has added are unmet. */}
+      {unmetChecks.length === 0 && <Notice message={t("common:unknownValue")} />}
+      {unmetChecks.length > 0 && (
+        <SettingsGroup>
+          {unmetChecks.map((check) => (
+            <ActionRow
+              key={check}
+              icon={CHECK_ICONS[check]}
+              label={t(`publish.fixes.${check}`)}
+              description={t(`errors:field.${check}`)}
+              onPress={() => handleCheckPress(check)}
+            />
+          ))}
+        </SettingsGroup>
+      )}
     </Sheet>
   );
 }
