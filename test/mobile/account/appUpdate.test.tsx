@@ -90,3 +90,16 @@ it("shows the update screen when a download is the first refused request", async
 
   expect(await screen.findByText("Update Meu Mocho")).toBeOnTheScreen();
 });
+
+it("hides the dialog of a refused request, which would cover the update screen", async () => {
+  const { dentist, booking } = await createConfirmedBooking(server);
+  await renderApp(server, { signedInAs: dentist, route: `/bookings/${booking.id}` });
+  await pressControl("Cancel booking");
+  await waitUntilIdle();
+  mockAppVersion = "1.9.0";
+
+  await pressControl("Yes, cancel");
+
+  await screen.findByText("Update Meu Mocho");
+  expect(screen.queryByText("Cancel this booking?", { includeHiddenElements: true })).toBeNull();
+});

@@ -4,6 +4,7 @@ import { Modal, Platform } from "react-native";
 
 import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
 import { ThemeScope } from "@/providers/ThemeScope";
+import { useAppUpdateStore } from "@/stores/appUpdateStore";
 import { useIsReauthenticating } from "@/stores/reauthenticationStore";
 
 import { Button } from "./Button";
@@ -42,8 +43,9 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
-  // The confirmed action may ask for the password, and a Modal would cover that prompt.
+  // The confirmed action can open the password prompt or the update screen, which a Modal covers.
   const isReauthenticating = useIsReauthenticating();
+  const isUpdateScreenOpen = useAppUpdateStore((state) => state.isScreenOpen);
 
   function handleDismiss(): void {
     if (!isLoading) onCancel();
@@ -72,7 +74,7 @@ export function ConfirmDialog({
 
   return (
     <Modal
-      visible={isOpen && !isReauthenticating}
+      visible={isOpen && !isReauthenticating && !isUpdateScreenOpen}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
