@@ -42,6 +42,16 @@ describe("sharing an office", () => {
     expect(await readSharedMessage()).toContain(`/share/offices/${office.id}`);
   });
 
+  it("offers a retry after the share sheet fails to open", async () => {
+    const { owner } = await createPublishedOffice(server);
+    await renderApp(server, { signedInAs: owner });
+    jest.spyOn(Share, "share").mockRejectedValueOnce(new Error("No activity found"));
+
+    await pressControl(SHARE_BUTTON_NAME);
+
+    expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  });
+
   it("is not offered for a draft", async () => {
     const { owner } = await createDraftOffice(server);
 
