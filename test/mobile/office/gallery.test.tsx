@@ -57,6 +57,16 @@ it("plays a video only once the full-screen view is swiped to it", async () => {
   expect(findPlayer()).toMatchObject({ source: video.url, playing: true });
 });
 
+it("counts a tap that immediately follows one on Next", async () => {
+  await openViewer();
+  const event = { nativeEvent: { pageX: 300, pageY: 700 } };
+  await fireEventAsync.press(screen.getByRole("button", { name: "Next" }), event);
+
+  await fireEventAsync.press(screen.getByRole("button", { name: "Close" }), event);
+
+  expect(screen.queryByRole("button", { name: "Next" })).toBeNull();
+});
+
 it("pauses a video with its button", async () => {
   await openViewer();
   await swipeToPage(1);

@@ -2,7 +2,9 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { FlatList } from "react-native";
 
 import { goOnline, pressControl, renderApp, setUpAppTests } from "../../support/app";
+import { createPublishedOffice } from "../../support/factories/offices";
 import { createDentist } from "../../support/factories/users";
+import { openAgenda } from "../agenda/openAgenda";
 
 const server = setUpAppTests();
 
@@ -23,6 +25,15 @@ it("scrolls the list to offset 0 on a press of the selected tab", async () => {
   await renderApp(server, { signedInAs: await createDentist(server), route: "/dentist/bookings" });
 
   await pressControl("Bookings", "tab");
+
+  await waitFor(() => expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true }));
+});
+
+it("scrolls the week view to offset 0 on a press of the selected tab", async () => {
+  const scrollToOffset = jest.spyOn(FlatList.prototype, "scrollToOffset").mockClear();
+  await openAgenda(server, await createPublishedOffice(server), "Week");
+
+  await pressControl("Calendar", "tab");
 
   await waitFor(() => expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true }));
 });

@@ -3,7 +3,7 @@ import { fireEventAsync, renderAsync, screen } from "@testing-library/react-nati
 import { View } from "react-native";
 
 import { ApiError } from "@/api/ApiError";
-import { CountBadge, MonthCalendar, PagedList, Text, TextField } from "@/components/ui";
+import { Avatar, CountBadge, MonthCalendar, PagedList, Text, TextField } from "@/components/ui";
 import { SheetContainer, SheetHost } from "@/components/ui/SheetHost";
 import { usePagedQuery } from "@/hooks/api/usePagedQuery";
 
@@ -159,4 +159,15 @@ describe("PagedList", () => {
     expect(await screen.findByText("last")).toBeOnTheScreen();
     expect(screen.getByText("first")).toBeOnTheScreen();
   });
+});
+
+it("shows no initials in the Avatar of a deleted account", async () => {
+  await renderComponent(
+    <>
+      <Avatar fullName="Dra. Ana Souza" />
+      <Avatar fullName={null} />
+    </>,
+  );
+
+  expect(await screen.findAllByText(/^[A-Z]+$/, { includeHiddenElements: true })).toHaveLength(1);
 });

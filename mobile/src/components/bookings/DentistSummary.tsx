@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Avatar, IconCircle, Text } from "@/components/ui";
+import { Avatar, Text } from "@/components/ui";
 
 export function DentistSummary({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation(["bookings", "dentists"]);
@@ -12,11 +12,7 @@ export function DentistSummary({ booking }: { booking: Booking }): ReactNode {
 
   return (
     <View className="flex-row items-center gap-3">
-      {fullName === null ? (
-        <IconCircle icon="person" tone="neutral" />
-      ) : (
-        <Avatar fullName={fullName} />
-      )}
+      <Avatar fullName={fullName} />
       <View className="flex-1">
         <Text className="font-semibold">{fullName ?? t("party.deleted")}</Text>
         {cro !== null && (

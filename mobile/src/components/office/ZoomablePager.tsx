@@ -96,12 +96,14 @@ export function ZoomablePager({ media, initialIndex, onClose }: ZoomablePagerPro
           icon="chevronLeft"
           label={t("gallery.previous")}
           isDisabled={visibleIndex === 0}
+          isRepeatable
           onPress={() => galleryRef.current?.setIndex(visibleIndex - 1)}
         />
         <IconButton
           icon="chevronRight"
           label={t("gallery.next")}
           isDisabled={visibleIndex === total - 1}
+          isRepeatable
           onPress={() => galleryRef.current?.setIndex(visibleIndex + 1)}
         />
       </View>

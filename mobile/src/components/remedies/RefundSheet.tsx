@@ -17,7 +17,7 @@ interface RefundSheetProps {
 
 export function RefundSheet({ booking, isOpen, onClose }: RefundSheetProps): ReactNode {
   const { t } = useTranslation("remedies");
-  const { formatCompactMoney, formatDate, formatMoney } = useFormatter();
+  const { formatCompactMoney, formatDate, formatDecimal, formatMoney } = useFormatter();
   const payoutCents = booking.payoutCents ?? 0;
   const form = useRefundForm(booking.id, payoutCents, onClose);
   const amount = parseRefundAmount(
@@ -37,7 +37,7 @@ export function RefundSheet({ booking, isOpen, onClose }: RefundSheetProps): Rea
     : t("refund.submit");
 
   function setAmount(cents: number): void {
-    form.setValue("amount", formatMoney(cents).replace(/^R\$\s?/, ""), { shouldValidate: true });
+    form.setValue("amount", formatDecimal(cents / 100, 2), { shouldValidate: true });
   }
 
   return (

@@ -25,7 +25,7 @@ export function ReviewCard({ review, isOwnOffice }: ReviewCardProps): ReactNode 
   return (
     <Card className="gap-2">
       <View className="flex-row items-center gap-3">
-        <Avatar fullName={name} />
+        <Avatar fullName={review.authorName} />
         <View className="flex-1">
           <Text className="font-semibold">{name}</Text>
           <Text variant="label" color="muted">

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { IconCircle } from "./IconCircle";
 import { Text } from "./Text";
 
 /** The initials of the first and last names of `fullName`, ignoring a leading "Dr." or "Dra.". */
@@ -10,7 +11,10 @@ function getInitials(fullName: string): string {
   return [firstName, lastName].map((name) => [...name][0]?.toUpperCase()).join("");
 }
 
-export function Avatar({ fullName }: { fullName: string }): ReactNode {
+/** `fullName` is null for a deleted account. */
+export function Avatar({ fullName }: { fullName: string | null }): ReactNode {
+  if (fullName === null) return <IconCircle icon="person" tone="neutral" />;
+
   return (
     <View aria-hidden className="size-12 items-center justify-center rounded-full bg-brand-tint">
       <Text variant="heading" color="brand-text" allowFontScaling={false}>

@@ -1,5 +1,6 @@
 import type { AgendaOffice } from "@meumocho/contracts";
-import type { ComponentProps, ReactNode } from "react";
+import { useScrollToTop } from "expo-router";
+import { useRef, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
@@ -22,9 +23,12 @@ interface AgendaListProps extends Pick<ComponentProps<typeof AgendaOfficeCard>, 
 export function AgendaList({ offices, onRefresh, onSlotPress }: AgendaListProps): ReactNode {
   const { t } = useTranslation("calendar");
   const holidays = offices[0]?.days.filter((day) => day.holidayName !== null) ?? [];
+  const listRef = useRef<FlatList<AgendaOffice>>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlatList
+      ref={listRef}
       {...VIRTUALIZATION}
       data={offices}
       keyExtractor={(office) => office.officeId}
