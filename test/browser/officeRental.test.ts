@@ -45,7 +45,7 @@ async function publishOffice(driver) {
   await fillField(`${t("periods.afternoon")} · 13:00–18:00`, "200");
   await pressControl(t("editor:wizard.submit"));
   await pressControl(t("editor:publish.action"));
-  await pressControl(t("editor:published.dismiss"));
+  await pressControl(t("common:actions.notNow"));
   await pressControl(t("actions.back"));
 }
 

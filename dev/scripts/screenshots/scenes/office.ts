@@ -80,7 +80,7 @@ export const officeScenes: Scene[] = [
       await saveScreenshot("report");
       await pressControl(t("moderation:report.submit"));
       await saveScreenshot("sent");
-      await pressControl(t("moderation:report.done"));
+      await pressControl(t("common:actions.done"));
       await pressControl(t("office:options"));
       await pressControl(t("moderation:office.block"));
       await saveScreenshot("block");

@@ -28,7 +28,7 @@ export const searchScenes: Scene[] = [
       await pressControl(/ 15\b.* \d{4}$/);
       await pressControl(/ 19\b.* \d{4}$/);
       await saveScreenshot("dates");
-      await pressControl(t("search:dates.done"));
+      await pressControl(t("common:actions.done"));
       await pressControl(t("periods.afternoon"), "radio");
       await saveScreenshot("sheet");
       await pressControl(t("search:filters.apply"));
@@ -127,7 +127,7 @@ export const searchScenes: Scene[] = [
       await page.context().grantPermissions([]);
       await pressControl(t("search:nearMe.label"), "checkbox");
       await saveScreenshot("location-denied");
-      await pressControl(t("search:nearMe.dismiss"));
+      await pressControl(t("common:actions.notNow"));
       await page.route("**/favourites/*", (route) => route.abort());
       await page.getByRole("checkbox", { name: "Consultório completo com vista" }).click();
       await saveScreenshot("favourite", page.getByText(t("search:favourites.saveFailed")));

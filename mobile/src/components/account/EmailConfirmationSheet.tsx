@@ -30,12 +30,12 @@ function EmailChangeCancellation({ currentEmail }: { currentEmail: string }): Re
 }
 
 function EmailConfirmationContent({ onClose }: { onClose(): void }): ReactNode {
-  const { t } = useTranslation("account");
+  const { t } = useTranslation(["account", "common"]);
   const user = useCurrentUser();
   const [requestedEmail] = useState(user.pendingEmail ?? user.email);
   const { email } = user;
   const unconfirmedEmail = getUnconfirmedEmail(user);
-  const closeAction = { label: t("done"), onPress: onClose };
+  const closeAction = { label: t("common:actions.done"), onPress: onClose };
 
   if (user.pendingEmail === null && email !== requestedEmail) {
     return (

@@ -6,7 +6,7 @@ import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 export function PasswordSavedScreen({ message }: { message: string }): ReactNode {
-  const { t } = useTranslation("account");
+  const { t } = useTranslation(["account", "common"]);
   const goBack = useGoBack();
   useAnnouncement(t("password.savedTitle"));
 
@@ -18,7 +18,7 @@ export function PasswordSavedScreen({ message }: { message: string }): ReactNode
           tone="success"
           title={t("password.savedTitle")}
           message={message}
-          action={{ label: t("done"), onPress: goBack }}
+          action={{ label: t("common:actions.done"), onPress: goBack }}
         />
       </ScrollArea>
     </Screen>

@@ -42,7 +42,7 @@ interface OwnOfficeCardProps {
 }
 
 export function OwnOfficeCard({ office, occupancy }: OwnOfficeCardProps): ReactNode {
-  const { t } = useTranslation("editor");
+  const { t } = useTranslation(["editor", "common"]);
   const { formatCompactMoney } = useFormatter();
   const hint = describeUnavailability(office, t);
 
@@ -68,7 +68,7 @@ export function OwnOfficeCard({ office, occupancy }: OwnOfficeCardProps): ReactN
               <OfficeStateBadge state={getOfficeState(office)} />
               {office.lowestPriceCents !== null && (
                 <Text variant="label" className="font-medium">
-                  {t("list.lowestPrice", { price: formatCompactMoney(office.lowestPriceCents) })}
+                  {t("common:lowestPrice", { price: formatCompactMoney(office.lowestPriceCents) })}
                 </Text>
               )}
             </View>

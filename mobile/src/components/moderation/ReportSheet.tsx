@@ -22,7 +22,7 @@ interface ReportSheetProps {
 }
 
 export function ReportSheet({ content, isOpen, onClose }: ReportSheetProps): ReactNode {
-  const { t } = useTranslation("moderation");
+  const { t } = useTranslation(["moderation", "common"]);
   const [isSent, setIsSent] = useState(false);
   const form = useReportForm(content, () => setIsSent(true));
   const { field: reasonField } = useController({ control: form.control, name: "reason" });
@@ -30,7 +30,7 @@ export function ReportSheet({ content, isOpen, onClose }: ReportSheetProps): Rea
 
   if (isSent) {
     return (
-      <Sheet {...sheetProps} footer={<Button label={t("report.done")} onPress={onClose} />}>
+      <Sheet {...sheetProps} footer={<Button label={t("common:actions.done")} onPress={onClose} />}>
         <EmptyState
           icon="success"
           tone="success"

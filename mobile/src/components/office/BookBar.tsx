@@ -32,7 +32,7 @@ export function BookBar({
   lowestPriceCents,
   onBook,
 }: BookBarProps): ReactNode {
-  const { t } = useTranslation("office");
+  const { t } = useTranslation(["office", "common"]);
   const { formatCompactMoney, formatMoney } = useFormatter();
   const { formatSlots } = useSlotFormatter();
   const { prices, isBookable } = office;
@@ -42,7 +42,7 @@ export function BookBar({
       return formatMoney(calculatePriceBreakdown(priceSlots(slots, prices)).totalCents);
     }
     if (lowestPriceCents === undefined) return undefined;
-    return t("bar.from", { price: formatCompactMoney(lowestPriceCents) });
+    return t("common:lowestPrice", { price: formatCompactMoney(lowestPriceCents) });
   }
 
   function getCaption(): string {

@@ -16,7 +16,7 @@ interface DateRangeFieldProps {
 }
 
 export function DateRangeField({ range, uf, onChange }: DateRangeFieldProps): ReactNode {
-  const { t } = useTranslation("search");
+  const { t } = useTranslation(["search", "common"]);
   const rangeText = useDateRangeText(range);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -38,7 +38,7 @@ export function DateRangeField({ range, uf, onChange }: DateRangeFieldProps): Re
         onPress={handleClear}
         className="shrink"
       />
-      <Button label={t("dates.done")} onPress={handleClose} className="grow" />
+      <Button label={t("common:actions.done")} onPress={handleClose} className="grow" />
     </View>
   );
 

@@ -35,7 +35,7 @@ export function NearMeChip({ nearMe, isDisabled }: NearMeChipProps): ReactNode {
         title={t("nearMe.deniedTitle")}
         message={t("nearMe.deniedMessage")}
         confirmLabel={t("common:actions.openSettings")}
-        cancelLabel={t("nearMe.dismiss")}
+        cancelLabel={t("common:actions.notNow")}
         onConfirm={handleOpenSettings}
         onCancel={dismissFailure}
       />
@@ -44,7 +44,7 @@ export function NearMeChip({ nearMe, isDisabled }: NearMeChipProps): ReactNode {
         title={t("nearMe.failedTitle")}
         message={t("nearMe.failedMessage")}
         confirmLabel={t("common:actions.retry")}
-        cancelLabel={t("nearMe.dismiss")}
+        cancelLabel={t("common:actions.notNow")}
         onConfirm={toggleNearMe}
         onCancel={dismissFailure}
       />

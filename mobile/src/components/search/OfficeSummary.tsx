@@ -59,7 +59,7 @@ function PriceSummary({ office, isCompact }: OfficeSummaryProps): ReactNode {
   return (
     <View className="shrink flex-row flex-wrap items-baseline gap-x-1">
       <Text variant={isCompact ? "label" : "body"} color="brand-text" className="font-semibold">
-        {t("card.price", { price: formatCompactMoney(lowestPriceCents) })}
+        {t("common:lowestPrice", { price: formatCompactMoney(lowestPriceCents) })}
       </Text>
       {lowestPricePeriod && (
         <Text variant="label" color="muted">{`· ${t(`common:periods.${lowestPricePeriod}`)}`}</Text>

@@ -37,7 +37,7 @@ export function PublishedSheet({ office, isOpen, onClose }: PublishedSheetProps)
           <Text>{t("published.alwaysOpen")}</Text>
           <View className="gap-2">
             <Button label={t("published.setSchedule")} onPress={handleSchedulePress} />
-            <Button label={t("published.dismiss")} variant="ghost" onPress={onClose} />
+            <Button label={t("common:actions.notNow")} variant="ghost" onPress={onClose} />
           </View>
         </>
       ) : (
