@@ -41,11 +41,11 @@ it("sends a switch that was made offline on reconnection", async () => {
   expect((await user.get("/me")).body.preferredRole).toBe("advertiser");
 });
 
-describe("Stop using as Dentist", () => {
+describe("Remove the Dentist role", () => {
   async function confirmRemoval() {
     await renderApp(server, { signedInAs: user, role: "advertiser", route: "/advertiser/profile" });
-    await pressControl("Stop using as Dentist");
-    await pressControl("Yes, stop");
+    await pressControl("Remove the Dentist role");
+    await pressControl("Yes, remove");
     await waitUntilIdle();
   }
 

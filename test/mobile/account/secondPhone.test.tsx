@@ -55,7 +55,9 @@ it("keeps its tabs when the other phone switches role", async () => {
 
   await returnToForeground();
 
-  expect(await screen.findByRole("button", { name: "Stop using as Advertiser" })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: "Remove the Advertiser role" }),
+  ).toBeOnTheScreen();
 });
 
 it("keeps the other phone's notification setting when it changes another", async () => {

@@ -20,7 +20,7 @@ it("lists the searched equipment first, as present or missing", async () => {
   const groups = await screen.findAllByLabelText(/: (Curing light|Autoclave|Wi-Fi|Parking)$/);
   expect(groups.map((group) => group.props["aria-label"])).toEqual([
     "Has what you searched for: Wi-Fi",
-    "You searched for, but it lacks: Parking",
+    "Searched for, but missing: Parking",
     "Clinical: Curing light",
     "Sterilisation: Autoclave",
   ]);

@@ -60,11 +60,11 @@ export const accountChangeCases: LostResponseCases = {
   async removeRole(server) {
     const user = await createDentist(server, { roles: ["dentist", "advertiser"] });
     const device = await renderApp(server, { signedInAs: user, route: "/dentist/profile" });
-    await pressControl("Stop using as Advertiser");
+    await pressControl("Remove the Advertiser role");
     return {
       device,
-      submit: () => pressControl("Yes, stop"),
-      verify: () => expect(screen.queryByText(/Stop using as/)).toBeNull(),
+      submit: () => pressControl("Yes, remove"),
+      verify: () => expect(screen.queryByText(/Remove the \w+ role/)).toBeNull(),
     };
   },
   async deleteAccount(server) {
