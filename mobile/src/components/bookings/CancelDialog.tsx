@@ -1,10 +1,9 @@
-import type { Booking } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmDialog } from "@/components/ui";
 import { hasSeveralDates, type BookingGroup } from "@/helpers/bookings/groups";
-import { isSubtotalRefunded } from "@/helpers/bookings/refunds";
+import { getCancellationTextKey } from "@/helpers/bookings/refunds";
 import { getCancellationScope } from "@/helpers/bookings/status";
 
 import { RefundSummary } from "./RefundSummary";
@@ -17,24 +16,6 @@ export interface ActionDialogProps {
   onConfirm(): Promise<void>;
   onCancel(): void;
   children: ReactNode;
-}
-
-type CancellationTextKey =
-  | "unpaid"
-  | "advertiser"
-  | "request"
-  | "officeSuspended"
-  | "feeKept"
-  | "alreadyRefunded"
-  | "noRefund";
-
-function getCancellationTextKey(booking: Booking): CancellationTextKey {
-  if (booking.status === "pending_payment") return "unpaid";
-  if (booking.viewerRole === "advertiser") return "advertiser";
-  if (booking.status === "requested") return "request";
-  if (booking.isOfficeSuspended) return "officeSuspended";
-  if (isSubtotalRefunded(booking)) return "alreadyRefunded";
-  return booking.cancellationRefundCents === 0 ? "noRefund" : "feeKept";
 }
 
 export function CancelDialog({ group, children, ...dialogProps }: ActionDialogProps): ReactNode {

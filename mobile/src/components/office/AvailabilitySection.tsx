@@ -40,25 +40,22 @@ export function AvailabilitySection({
   const { data: availability, error, refetch } = query;
 
   function renderContent(): ReactNode {
-    const alertRow = availability && !isPreview && (
-      <SlotAlertRow office={office} availability={availability} />
-    );
-    if (!office.isBookable && !isPreview) {
-      return (
-        <>
-          <Notice tone="warning" message={t("availability.notBookable")} />
-          {alertRow}
-        </>
-      );
-    }
-    if (availability?.days.every((day) => day.availablePeriods.length === 0)) {
+    const isUnbookable = !office.isBookable && !isPreview;
+    const isSoldOut = availability?.days.every((day) => day.availablePeriods.length === 0);
+    if (isUnbookable || isSoldOut) {
       return (
         <>
           <Notice
-            tone="neutral"
-            message={t("availability.soldOut", { days: BOOKING_WINDOW_DAYS })}
+            tone={isUnbookable ? "warning" : "neutral"}
+            message={
+              isUnbookable
+                ? t("availability.notBookable")
+                : t("availability.soldOut", { days: BOOKING_WINDOW_DAYS })
+            }
           />
-          {alertRow}
+          {availability && !isPreview && (
+            <SlotAlertRow office={office} availability={availability} />
+          )}
         </>
       );
     }

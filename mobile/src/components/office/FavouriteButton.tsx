@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { ConfirmDialog, Touchable } from "@/components/ui";
@@ -8,6 +7,8 @@ import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useFavouriteToggle } from "@/hooks/favourites/useFavouriteToggle";
 import { useErrorMessages } from "@/hooks/ui/useErrorMessages";
 import { useTheme } from "@/hooks/ui/useTheme";
+
+import { ButtonDisc } from "./ButtonDisc";
 
 // Drawn here because the Material Symbols font has no filled heart.
 const HEART_PATH =
@@ -17,7 +18,6 @@ interface FavouriteButtonProps {
   office: { id: string; title: string; isFavourite: boolean };
 }
 
-/** A heart on a disc, which keeps it legible over a photo. */
 export function FavouriteButton({ office }: FavouriteButtonProps): ReactNode {
   const { t } = useTranslation(["search", "common"]);
   const { colors } = useTheme();
@@ -27,7 +27,7 @@ export function FavouriteButton({ office }: FavouriteButtonProps): ReactNode {
   const isFavourite = toggle.isPending ? toggle.variables : office.isFavourite;
 
   return (
-    <>
+    <ButtonDisc>
       <Touchable
         role="checkbox"
         aria-label={t("favourites.toggle", { title: office.title })}
@@ -37,17 +37,15 @@ export function FavouriteButton({ office }: FavouriteButtonProps): ReactNode {
         onPress={() => toggle.mutate(!isFavourite)}
         className="items-center justify-center"
       >
-        <View className="size-9 items-center justify-center rounded-full bg-card">
-          <Svg width={20} height={20} viewBox="0 0 24 24">
-            <Path
-              d={HEART_PATH}
-              fill={isFavourite ? colors.danger : "none"}
-              stroke={isFavourite ? colors.danger : colors.foreground}
-              strokeWidth={2}
-              strokeLinejoin="round"
-            />
-          </Svg>
-        </View>
+        <Svg width={20} height={20} viewBox="0 0 24 24">
+          <Path
+            d={HEART_PATH}
+            fill={isFavourite ? colors.danger : "none"}
+            stroke={isFavourite ? colors.danger : colors.foreground}
+            strokeWidth={2}
+            strokeLinejoin="round"
+          />
+        </Svg>
       </Touchable>
       {toggle.isError && (
         <ConfirmDialog
@@ -60,6 +58,6 @@ export function FavouriteButton({ office }: FavouriteButtonProps): ReactNode {
           onCancel={toggle.reset}
         />
       )}
-    </>
+    </ButtonDisc>
   );
 }

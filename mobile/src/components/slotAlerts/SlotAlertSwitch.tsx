@@ -31,7 +31,8 @@ export function SlotAlertSwitch({ officeId, slot, alert }: SlotAlertSwitchProps)
       <SwitchRow
         label={t(`periods.${slot.period}`)}
         description={alert ? t("slotAlerts:active") : formatPeriodHours(slot.period)}
-        value={alert ? !isPending : isPending}
+        // While `isPending`, the switch already shows the requested value.
+        value={isPending ? !alert : Boolean(alert)}
         isDisabled={isPending || !isOnline}
         onChange={toggleAlert}
       />

@@ -31,3 +31,21 @@ export function isSubtotalRefunded(booking: Booking): boolean {
     booking.cancellationRefundCents === 0 && (booking.refundCents ?? 0) >= booking.subtotalCents
   );
 }
+
+type CancellationTextKey =
+  | "unpaid"
+  | "advertiser"
+  | "request"
+  | "officeSuspended"
+  | "feeKept"
+  | "alreadyRefunded"
+  | "noRefund";
+
+export function getCancellationTextKey(booking: Booking): CancellationTextKey {
+  if (booking.status === "pending_payment") return "unpaid";
+  if (booking.viewerRole === "advertiser") return "advertiser";
+  if (booking.status === "requested") return "request";
+  if (booking.isOfficeSuspended) return "officeSuspended";
+  if (isSubtotalRefunded(booking)) return "alreadyRefunded";
+  return booking.cancellationRefundCents === 0 ? "noRefund" : "feeKept";
+}

@@ -90,6 +90,13 @@ export function canReport({ report, reportDeadlineAt }: Booking, now: number): b
   return now < Date.parse(reportDeadlineAt);
 }
 
+export function canBookAgain(booking: Booking): boolean {
+  if (booking.viewerRole === "advertiser" || isActive(booking)) return false;
+  const hasEndedInSuspension =
+    booking.isOfficeSuspended || booking.statusReason === "operator_cancelled";
+  return !hasEndedInSuspension && !booking.isOwnerDeleted && !booking.isOtherPartyBlocked;
+}
+
 export function isActiveAtSuspendedOffice(booking: Booking): boolean {
   return booking.isOfficeSuspended && isActive(booking);
 }

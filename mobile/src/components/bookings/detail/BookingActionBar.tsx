@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ActionBar, Button } from "@/components/ui";
 import { createGroup } from "@/helpers/bookings/groups";
-import { canAnswer, canReview, isActive } from "@/helpers/bookings/status";
+import { canAnswer, canBookAgain, canReview } from "@/helpers/bookings/status";
 import { getSelectionKey } from "@/helpers/office/availability";
 import { openOffice } from "@/helpers/office/navigation";
 import { useServerTime } from "@/hooks/api/useServerTime";
@@ -35,13 +35,6 @@ function openOfficeToRebook(booking: Booking, now: number): void {
     const lastSlot = booking.slots.at(-1);
     openOffice(booking.officeId, { previousDate: lastSlot?.date, period: lastSlot?.period });
   }
-}
-
-function canBookAgain(booking: Booking): boolean {
-  if (booking.viewerRole === "advertiser" || isActive(booking)) return false;
-  const hasEndedInSuspension =
-    booking.isOfficeSuspended || booking.statusReason === "operator_cancelled";
-  return !hasEndedInSuspension && !booking.isOwnerDeleted && !booking.isOtherPartyBlocked;
 }
 
 export function BookingActionBar({ booking, actions }: BookingActionBarProps): ReactNode {
