@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import {
   pressControl,
@@ -30,6 +31,15 @@ describe("the repeat sheet", () => {
     const bookings = await fetchUpcomingBookings(dentist);
     expect(bookings).toHaveLength(12);
     expect(bookings[11].slots).toMatchObject([{ date: "2027-05-25", period: "afternoon" }]);
+  });
+
+  it("announces 5 times after an increment from 4", async () => {
+    await openNewOffice(server);
+    await pressControl("Repeat");
+
+    await pressControl("More times");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("5 times");
   });
 
   it.each([

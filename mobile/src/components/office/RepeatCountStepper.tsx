@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
 import { Chip, IconButton, Text } from "@/components/ui";
 import {
@@ -24,6 +24,11 @@ export function RepeatCountStepper({
 }: RepeatCountStepperProps): ReactNode {
   const { t } = useTranslation("office");
 
+  function changeCount(count: number): void {
+    AccessibilityInfo.announceForAccessibility(t("repeat.count", { count }));
+    onChange(count);
+  }
+
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2">
       <View className="flex-row items-center rounded-card border border-divider">
@@ -32,12 +37,12 @@ export function RepeatCountStepper({
           label={t("repeat.decrement")}
           isDisabled={repeatCount <= MIN_REPEAT_COUNT}
           isRepeatable
-          onPress={() => onChange(repeatCount - 1)}
+          onPress={() => changeCount(repeatCount - 1)}
         />
         <Text
           variant="heading"
           aria-label={t("repeat.count", { count: repeatCount })}
-          aria-live="polite"
+
           className="min-w-8 text-center"
         >
           {repeatCount}
@@ -47,7 +52,7 @@ export function RepeatCountStepper({
           label={t("repeat.increment")}
           isDisabled={repeatCount >= getMaxRepeatCount(intervalWeeks)}
           isRepeatable
-          onPress={() => onChange(repeatCount + 1)}
+          onPress={() => changeCount(repeatCount + 1)}
         />
       </View>
       <View className="flex-row gap-2">
@@ -58,7 +63,7 @@ export function RepeatCountStepper({
             label={String(count)}
             accessibilityLabel={t("repeat.count", { count })}
             isSelected={count === repeatCount}
-            onPress={() => onChange(count)}
+            onPress={() => changeCount(count)}
           />
         ))}
       </View>
