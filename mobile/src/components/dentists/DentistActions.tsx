@@ -12,7 +12,7 @@ import {
   SwitchRow,
 } from "@/components/ui";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
-import { useBlockDentist, useSetTrust } from "@/hooks/dentists/useRegularDentists";
+import { useBlockDentist, useSetTrust } from "@/hooks/dentists/useMyDentists";
 
 /** The owner's controls for the dentist's future bookings. Renders nothing for the dentist. */
 export function DentistActions({ booking }: { booking: Booking }): ReactNode {

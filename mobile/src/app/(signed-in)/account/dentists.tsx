@@ -1,1 +1,1 @@
-export { RegularDentistsScreen as default } from "@/components/dentists/RegularDentistsScreen";
+export { MyDentistsScreen as default } from "@/components/dentists/MyDentistsScreen";

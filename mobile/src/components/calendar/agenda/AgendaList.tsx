@@ -23,6 +23,8 @@ interface AgendaListProps extends Pick<ComponentProps<typeof AgendaOfficeCard>, 
 export function AgendaList({ offices, onRefresh, onSlotPress }: AgendaListProps): ReactNode {
   const { t } = useTranslation("calendar");
   const holidays = offices[0]?.days.filter((day) => day.holidayName !== null) ?? [];
+  const contentStyle = useScrollContentStyle(SPACING.item);
+  const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlatList<AgendaOffice>>(null);
   useScrollToTop(listRef);
 
@@ -39,8 +41,8 @@ export function AgendaList({ offices, onRefresh, onSlotPress }: AgendaListProps)
           {t(offices.length > 0 ? "agenda.hint" : "picker.noMatch")}
         </Text>
       }
-      refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={useScrollContentStyle(SPACING.item)}
+      refreshControl={refreshControl}
+      contentContainerStyle={contentStyle}
       keyboardDismissMode="on-drag"
     />
   );

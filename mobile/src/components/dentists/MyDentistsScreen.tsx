@@ -12,13 +12,13 @@ import {
   StackHeader,
   Text,
 } from "@/components/ui";
-import { useSetTrust, useTrustedDentists } from "@/hooks/dentists/useRegularDentists";
+import { useSetTrust, useTrustedDentists } from "@/hooks/dentists/useMyDentists";
 
 const SEGMENTS = ["trusted", "blocked"] as const;
 
 type Segment = (typeof SEGMENTS)[number];
 
-export function RegularDentistsScreen(): ReactNode {
+export function MyDentistsScreen(): ReactNode {
   const { t } = useTranslation("dentists");
   const [segment, setSegment] = useState<Segment>("trusted");
 
