@@ -3,6 +3,7 @@ import { z } from "zod";
 import { addFieldError } from "../input/fieldErrors";
 import { dateField, monthField } from "../input/fields";
 import { BOOKING_STATUSES } from "../rules/bookings";
+import { countDaysBetween } from "../rules/dates";
 import { BASE_PERIODS, PERIODS } from "../rules/periods";
 import { ISO_WEEKDAYS } from "../rules/schedule";
 import { dateSchema, idParamsSchema, idSchema, periodSchema, slotSchema } from "./common";
@@ -80,6 +81,26 @@ const blocksSchema = z.object({
 
 const openingsBodySchema = blocksBodySchema.pick({ days: true });
 
+const blockChangeSchema = z
+  .object({
+    date: dateField.describe("Dates before the office's today are skipped"),
+    endDate: dateField,
+    periods: periodListField.min(1),
+    isBlocked: z.boolean(),
+  })
+  .superRefine(validateDateOrder)
+  .superRefine(({ date, endDate }, context) => {
+    if (countDaysBetween(date, endDate) >= MAX_DATES_PER_REQUEST) {
+      addFieldError(context, "date_out_of_range", ["endDate"]);
+    }
+  });
+
+const openingChangeSchema = z.object({
+  date: dateField,
+  periods: periodListField.min(1),
+  isOpen: z.boolean(),
+});
+
 const scheduleBodySchema = z.object({
   weekdays: z
     .array(z.object({ weekday: z.int().min(1).max(7), periods: periodListField }))
@@ -126,11 +147,15 @@ const calendarSchema = z.object({
   days: z.array(calendarDaySchema),
 });
 
+const changedDaysSchema = calendarSchema.pick({ days: true });
+
 export type AvailabilityQuery = z.output<typeof availabilityQuerySchema>;
 export type OwnBooking = z.output<typeof ownBookingSchema>;
 export type Availability = z.output<typeof availabilitySchema>;
 export type BlocksBody = z.output<typeof blocksBodySchema>;
 export type Blocks = z.output<typeof blocksSchema>;
+export type BlockChangeBody = z.output<typeof blockChangeSchema>;
+export type OpeningChangeBody = z.output<typeof openingChangeSchema>;
 export type OpeningsBody = z.output<typeof openingsBodySchema>;
 export type Openings = Blocks;
 export type CalendarState = (typeof CALENDAR_STATES)[number];
@@ -159,6 +184,16 @@ export const availabilityEndpoints = {
     status: 200,
     response: blocksSchema,
   },
+  changeBlocks: {
+    method: "patch",
+    path: "/offices/:id/blocks",
+    summary: "Block or unblock periods of a date range; other periods and all bookings stay",
+    access: "advertiser",
+    params: idParamsSchema,
+    body: blockChangeSchema,
+    status: 200,
+    response: changedDaysSchema,
+  },
   replaceOpenings: {
     method: "put",
     path: "/offices/:id/openings",
@@ -168,6 +203,16 @@ export const availabilityEndpoints = {
     body: openingsBodySchema,
     status: 200,
     response: blocksSchema,
+  },
+  changeOpening: {
+    method: "patch",
+    path: "/offices/:id/openings",
+    summary: "Add periods to a date's opening, or remove them; its other periods stay",
+    access: "advertiser",
+    params: idParamsSchema,
+    body: openingChangeSchema,
+    status: 200,
+    response: changedDaysSchema,
   },
   replaceSchedule: {
     method: "put",

@@ -15,6 +15,7 @@ export const queryKeys = {
     calendars: ["offices", "calendar"],
     agendas: ["offices", "calendar", "agenda"],
     agenda: (rangeName: string) => ["offices", "calendar", "agenda", rangeName],
+    calendarMonths: (officeId: string) => ["offices", "calendar", officeId],
     calendarMonth: (officeId: string, month = "current") => [
       "offices",
       "calendar",

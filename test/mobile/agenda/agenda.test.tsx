@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import {
   fillFields,
+  goOffline,
   pressControl,
   renderApp,
   restartApp,
@@ -68,9 +69,33 @@ describe("a chip", () => {
     expect(getChipText("Sala 1, Mon, Mar 1, Evening")).toBe(expected);
   });
 
+  it("is blocked with one request", async () => {
+    const ownedOffice = await createNicknamedOffice(server);
+    const { network } = await openAgenda(server, ownedOffice, "Week");
+    const previousCount = network.requests.length;
+
+    await pressControl("Sala 1, Tue, Mar 2, Evening");
+    await waitUntilIdle();
+
+    expect(network.requests.slice(previousCount)).toEqual([
+      `PATCH /offices/${ownedOffice.office.id}/blocks`,
+    ]);
+  });
+
+  it("shows a block of the week view in the offline day view", async () => {
+    await openAgenda(server, await createNicknamedOffice(server), "Week");
+    await pressControl("Sala 1, Mon, Mar 1, Evening");
+    await waitUntilIdle();
+    await goOffline();
+
+    await pressControl("Day", "tab");
+
+    expect(getChipText("Sala 1, Mon, Mar 1, Evening")).toBe("Blocked");
+  });
+
   it("is blocked by Retry after a failed press", async () => {
     const device = await openAgenda(server, await createNicknamedOffice(server), "Day");
-    const stopFailing = device.network.failRequests(/^PUT /);
+    const stopFailing = device.network.failRequests(/^PATCH /);
     await pressControl("Sala 1, Mon, Mar 1, Evening");
     await waitUntilIdle();
     stopFailing();

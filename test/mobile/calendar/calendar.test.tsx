@@ -216,7 +216,7 @@ describe("a date", () => {
   it("blocks the rest of the day when a hold arrives just before the write", async () => {
     const ownedOffice = await createPublishedOffice(server);
     const device = await openDay(ownedOffice);
-    const writeRequest = `PUT /offices/${ownedOffice.office.id}/blocks`;
+    const writeRequest = `PATCH /offices/${ownedOffice.office.id}/blocks`;
     const resumeRequests = device.network.pauseRequests(writeRequest);
     await pressControl("Block full day");
     await waitFor(() => expect(device.network.requests).toContain(writeRequest));
@@ -231,7 +231,7 @@ describe("a date", () => {
 
   it("still reports a failed block after its sheet closes", async () => {
     const device = await openDay(await createPublishedOffice(server));
-    device.network.failRequests(/^PUT/, "timeout");
+    device.network.failRequests(/^PATCH/, "timeout");
 
     await pressControl("Block Morning");
     await pressControl("Close");

@@ -121,7 +121,7 @@ describe("date range", () => {
       await advanceClock(server, { minutes: 1 });
       await createDraftOffice(server, { owner, title: "Sala 3" });
       const { network } = await selectRange({ owner });
-      const restoreRequests = network.failRequests(`PUT /offices/${office.id}/blocks`, "network");
+      const restoreRequests = network.failRequests(`PATCH /offices/${office.id}/blocks`, "network");
       await pressControl("In all my 3 offices", "checkbox");
       await pressControl("Evening", "checkbox");
       await pressControl("Block these dates");

@@ -40,6 +40,8 @@ const CASES: LostResponseCases = {
 const EXEMPT_ENDPOINTS: (keyof Endpoints)[] = [
   // The app does not call these.
   "receivePaymentWebhook",
+  "replaceBlocks",
+  "replaceOpenings",
   "replaceSchedule",
   "submitAccountDeletionCode",
   "submitAccountDeletionEmail",

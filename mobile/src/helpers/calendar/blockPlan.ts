@@ -1,10 +1,8 @@
 import {
   getBasePeriods,
-  listDates,
   type BasePeriod,
-  type Blocks,
+  type CalendarDay,
   type CalendarPeriod,
-  type OfficeCalendar,
   type OwnOffice,
 } from "@meumocho/contracts";
 
@@ -24,13 +22,6 @@ export interface BlockChange {
 
 export type OccupiedSlot = CalendarPeriod & { date: string };
 
-interface BlockPlan {
-  /** Every block of each date after the change, because the server replaces a date's blocks. */
-  days: Blocks["days"];
-  /** The held and booked slots that the change blocks. They keep their bookings. */
-  occupiedSlots: OccupiedSlot[];
-}
-
 function isOccupied({ state }: CalendarPeriod): boolean {
   return state === "held" || state === "booked";
 }
@@ -39,33 +30,16 @@ function isBlocked({ state, isBlockedOnRelease }: CalendarPeriod): boolean {
   return state === "blocked" || isBlockedOnRelease === true;
 }
 
-export function listMonths(range: DateRange): string[] {
-  return [...new Set(listDates(range.date, range.endDate).map((date) => date.slice(0, 7)))];
-}
-
-/** Closed and occupied periods are blocked too, so that no schedule or cancellation frees them. */
-function isBlockedAfter(change: BlockChange, slot: CalendarPeriod): boolean {
-  return change.periods.includes(slot.period) ? change.action === "block" : isBlocked(slot);
-}
-
-export function planBlocks(calendars: OfficeCalendar[], change: BlockChange): BlockPlan {
-  const days = calendars.flatMap(({ days, today }) =>
-    days.filter(
-      ({ date }) => date >= today && date >= change.range.date && date <= change.range.endDate,
-    ),
+/** The held and booked slots among `periods` of `days`. A block leaves them their bookings. */
+export function listOccupiedSlots(
+  days: CalendarDay[],
+  periods: readonly BasePeriod[],
+): OccupiedSlot[] {
+  return days.flatMap((day) =>
+    day.periods
+      .filter((slot) => periods.includes(slot.period) && isOccupied(slot))
+      .map((slot) => ({ ...slot, date: day.date })),
   );
-  const occupiedSlots = days.flatMap(({ date, periods }) =>
-    periods
-      .filter((slot) => change.periods.includes(slot.period) && isOccupied(slot))
-      .map((slot): OccupiedSlot => ({ ...slot, date, isBlockedOnRelease: true })),
-  );
-  return {
-    days: days.map(({ date, periods }) => ({
-      date,
-      periods: periods.filter((slot) => isBlockedAfter(change, slot)).map((slot) => slot.period),
-    })),
-    occupiedSlots: change.action === "block" ? occupiedSlots : [],
-  };
 }
 
 /** The action to offer for `slots` together. Null if all of them are closed. */

@@ -1,15 +1,8 @@
-import {
-  useMutation,
-  useQueryClient,
-  type QueryClient,
-  type UseMutationResult,
-} from "@tanstack/react-query";
+import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 
-import type { Api } from "@/api/apiFunctions";
-import { queryKeys } from "@/api/queryKeys";
+import { CALENDAR_MUTATION_SCOPE, refetchCalendars, storeChangedDays } from "@/api/calendarCache";
 import {
-  listMonths,
-  planBlocks,
+  listOccupiedSlots,
   type BlockChange,
   type NamedOffice,
   type OccupiedSlot,
@@ -39,48 +32,39 @@ export class BlockRequestError extends Error {
 
 export type BlockMutation = UseMutationResult<OfficeBlockResult[], BlockRequestError, BlockRequest>;
 
-async function changeOfficeBlocks(
-  api: Api,
-  office: NamedOffice,
-  change: BlockChange,
-): Promise<OfficeBlockResult> {
-  const params = { id: office.id };
-  // A plan made from the cached calendar would erase the blocks that another phone has added.
-  const calendars = await Promise.all(
-    listMonths(change.range).map((month) => api.getOfficeCalendar({ params, query: { month } })),
-  );
-  const { days, occupiedSlots } = planBlocks(calendars, change);
-  await api.replaceBlocks({ params, body: { days, keepBookings: true } });
-  return { office, occupiedSlots };
-}
-
-async function changeBlocks(api: Api, request: BlockRequest): Promise<OfficeBlockResult[]> {
-  const results = [...(request.results ?? [])];
-  try {
-    for (const office of request.offices.slice(results.length)) {
-      results.push(await changeOfficeBlocks(api, office, request));
-    }
-    return results;
-  } catch (error) {
-    throw new BlockRequestError({ ...request, results }, error);
-  }
-}
-
-/** Needed after an error too, because the write may have succeeded and its response been lost. */
-export async function refetchCalendars(queryClient: QueryClient): Promise<void> {
-  await queryClient.invalidateQueries({ queryKey: queryKeys.offices.all, refetchType: "none" });
-  await queryClient.invalidateQueries({ queryKey: queryKeys.offices.calendars });
-}
-
 export function useChangeBlocks(): BlockMutation {
   const api = useApi();
   const queryClient = useQueryClient();
 
+  async function changeOfficeBlocks(
+    office: NamedOffice,
+    { action, range, periods }: BlockChange,
+  ): Promise<OfficeBlockResult> {
+    const isBlocked = action === "block";
+    const { days } = await api.changeBlocks({
+      params: { id: office.id },
+      body: { ...range, periods: [...periods], isBlocked },
+    });
+    storeChangedDays(queryClient, office.id, days);
+    return { office, occupiedSlots: isBlocked ? listOccupiedSlots(days, periods) : [] };
+  }
+
+  async function changeBlocks(request: BlockRequest): Promise<OfficeBlockResult[]> {
+    const results = [...(request.results ?? [])];
+    try {
+      for (const office of request.offices.slice(results.length)) {
+        results.push(await changeOfficeBlocks(office, request));
+      }
+      return results;
+    } catch (error) {
+      throw new BlockRequestError({ ...request, results }, error);
+    }
+  }
+
   return useMutation({
-    // Changes run in series, because each one reads the blocks that it then replaces.
-    scope: { id: "blocks" },
-    mutationFn: (request) => changeBlocks(api, request),
+    scope: CALENDAR_MUTATION_SCOPE,
+    mutationFn: changeBlocks,
     onSuccess: () => playSuccessHaptic(),
-    onSettled: () => refetchCalendars(queryClient),
+    onError: () => refetchCalendars(queryClient),
   });
 }

@@ -1,7 +1,10 @@
 import {
   areSlotsOverlapping,
+  BASE_PERIODS,
+  type BlockChangeBody,
   type Blocks,
   type BlocksBody,
+  type CalendarDay,
   type FieldError,
 } from "@meumocho/contracts";
 
@@ -9,8 +12,10 @@ import type { Transaction } from "../../db/database";
 import { lockOwnOffice } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
-import { assertDatesInRange, toBaseDays } from "./dayLists";
-import { writeBlocks } from "./occupancies";
+import { listDatesInWindow } from "./bookingWindow";
+import { listCalendarDays } from "./calendarDays";
+import { assertDatesInRange, getEditableRange, toBaseDays } from "./dayLists";
+import { insertBlocks, removeBlocks } from "./occupancies";
 
 async function assertNoBookedSlots(
   transaction: Transaction,
@@ -55,7 +60,32 @@ export function replaceBlocks(
     if (!keepBookings) await assertNoBookedSlots(transaction, officeId, days);
 
     const blockedDays = toBaseDays(days);
-    await writeBlocks(transaction, officeId, blockedDays);
+    const dates = days.map((day) => day.date);
+    await removeBlocks(transaction, officeId, dates, BASE_PERIODS);
+    await insertBlocks(transaction, officeId, blockedDays);
     return { days: blockedDays };
   });
+}
+
+/** Writes only `periods`, so it keeps another phone's changes to the others. Returns the changed days. */
+export async function changeBlocks(
+  { clock, db }: Dependencies,
+  ownerId: string,
+  officeId: string,
+  { date: startDate, endDate, periods, isBlocked }: BlockChangeBody,
+): Promise<CalendarDay[]> {
+  const changedDates = await db.transaction().execute(async (transaction) => {
+    const office = await lockOwnOffice(transaction, ownerId, officeId);
+    const now = clock.now();
+    assertDatesInRange([{ date: endDate }], office, now, () => "endDate");
+
+    const dates = listDatesInWindow(getEditableRange(office, now), startDate, endDate);
+    await removeBlocks(transaction, officeId, dates, periods);
+    if (isBlocked) {
+      const days = toBaseDays(dates.map((date) => ({ date, periods })));
+      await insertBlocks(transaction, officeId, days);
+    }
+    return dates;
+  });
+  return listCalendarDays(db, officeId, changedDates);
 }

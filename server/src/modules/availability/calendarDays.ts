@@ -130,3 +130,13 @@ export async function getCalendarDaysByOffice(
     officeIds.map((officeId) => [officeId, dates.map((date) => buildDay(officeId, date))]),
   );
 }
+
+/** The owner's view of `dates` for one office. */
+export async function listCalendarDays(
+  db: Database,
+  officeId: string,
+  dates: string[],
+): Promise<CalendarDay[]> {
+  const daysByOffice = await getCalendarDaysByOffice(db, [officeId], dates);
+  return daysByOffice.get(officeId) ?? [];
+}

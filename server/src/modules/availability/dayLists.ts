@@ -1,4 +1,4 @@
-// The `days` of a request that replaces blocks or openings.
+// The dates and periods of a request that writes blocks or openings.
 import {
   addDays,
   BASE_PERIODS,
@@ -13,16 +13,26 @@ import { createValidationError } from "../../http/problem";
 import { toLocalDate } from "../../time/timeZones";
 import { DEFAULT_TIME_ZONE } from "./bookingWindow";
 
-export function assertDatesInRange(
-  days: BlocksBody["days"],
+/** The dates whose blocks and openings the owner can change. Both ends are included. */
+export function getEditableRange(
   office: { timeZone: string | null },
   now: Date,
-): void {
+): { firstDate: string; lastDate: string } {
   const today = toLocalDate(now, office.timeZone ?? DEFAULT_TIME_ZONE);
-  const lastDate = addDays(today, BLOCKING_WINDOW_DAYS);
+  return { firstDate: today, lastDate: addDays(today, BLOCKING_WINDOW_DAYS) };
+}
+
+/** `getField` names the request field of the element of `days` at `index`. */
+export function assertDatesInRange(
+  days: { date: string }[],
+  office: { timeZone: string | null },
+  now: Date,
+  getField = (index: number): string => `days.${index}.date`,
+): void {
+  const { firstDate, lastDate } = getEditableRange(office, now);
   const errors = days.flatMap(({ date }, index): FieldError[] =>
-    date < today || date > lastDate
-      ? [{ field: `days.${index}.date`, code: "date_out_of_range" }]
+    date < firstDate || date > lastDate
+      ? [{ field: getField(index), code: "date_out_of_range" }]
       : [],
   );
   if (errors.length > 0) throw createValidationError(errors);

@@ -3,6 +3,7 @@ import {
   getBasePeriods,
   type BasePeriod,
   type Blocks,
+  type Period,
   type Slot,
 } from "@meumocho/contracts";
 import { expressionBuilder, type Expression, type SqlBool } from "kysely";
@@ -105,27 +106,36 @@ export async function blockSlotsOnRelease(
     .execute();
 }
 
-/** Replaces the blocks of the dates in `days`. A held or booked period keeps its booking. */
-export async function writeBlocks(
+export async function removeBlocks(
   transaction: Transaction,
   officeId: string,
-  days: Blocks["days"],
+  dates: string[],
+  periods: readonly Period[],
 ): Promise<void> {
-  const dates = days.map((day) => day.date);
+  const filter = builder.and([
+    builder("officeId", "=", officeId),
+    builder("date", "in", dates),
+    builder("period", "in", periods.flatMap(getBasePeriods)),
+  ]);
   await transaction
     .deleteFrom("slotOccupancies")
-    .where("officeId", "=", officeId)
-    .where("date", "in", dates)
+    .where(filter)
     .where("bookingId", "is", null)
     .execute();
   await transaction
     .updateTable("slotOccupancies")
     .set({ isBlockedOnRelease: false })
-    .where("officeId", "=", officeId)
-    .where("date", "in", dates)
+    .where(filter)
     .where("isBlockedOnRelease", "=", true)
     .execute();
+}
 
+/** No period of `days` may be blocked already. A held or booked one keeps its booking. */
+export async function insertBlocks(
+  transaction: Transaction,
+  officeId: string,
+  days: Blocks["days"],
+): Promise<void> {
   const rows = days.flatMap(({ date, periods }) =>
     periods.map((period) => ({ officeId, date, period })),
   );

@@ -4,7 +4,7 @@ import type { Dependencies } from "../../dependencies";
 import { toLocalDate } from "../../time/timeZones";
 import { getOwnOffice } from "../officeAccess/officeLookups";
 import { DEFAULT_TIME_ZONE } from "./bookingWindow";
-import { getCalendarDaysByOffice } from "./calendarDays";
+import { listCalendarDays } from "./calendarDays";
 
 function listMonthDates(month: string): string[] {
   const firstDate = `${month}-01`;
@@ -20,6 +20,5 @@ export async function getOfficeCalendar(
   const { timeZone } = await getOwnOffice(db, ownerId, officeId);
   const today = toLocalDate(clock.now(), timeZone ?? DEFAULT_TIME_ZONE);
   const month = requestedMonth ?? today.slice(0, 7);
-  const daysByOffice = await getCalendarDaysByOffice(db, [officeId], listMonthDates(month));
-  return { month, today, days: daysByOffice.get(officeId) ?? [] };
+  return { month, today, days: await listCalendarDays(db, officeId, listMonthDates(month)) };
 }

@@ -2,10 +2,10 @@ import { endpoints } from "@meumocho/contracts";
 
 import { defineRoute } from "../../http/route";
 import { getAgenda } from "./agenda";
-import { replaceBlocks } from "./blocks";
+import { changeBlocks, replaceBlocks } from "./blocks";
 import { getAvailability } from "./getAvailability";
 import { getOfficeCalendar } from "./officeCalendar";
-import { replaceOpenings } from "./openings";
+import { changeOpening, replaceOpenings } from "./openings";
 import { replaceSchedule } from "./schedule";
 
 export const availabilityRoutes = [
@@ -15,9 +15,15 @@ export const availabilityRoutes = [
   defineRoute(endpoints.replaceBlocks, (dependencies, { user, params, body }) =>
     replaceBlocks(dependencies, user.id, params.id, body),
   ),
+  defineRoute(endpoints.changeBlocks, async (dependencies, { user, params, body }) => ({
+    days: await changeBlocks(dependencies, user.id, params.id, body),
+  })),
   defineRoute(endpoints.replaceOpenings, (dependencies, { user, params, body }) =>
     replaceOpenings(dependencies, user.id, params.id, body),
   ),
+  defineRoute(endpoints.changeOpening, async (dependencies, { user, params, body }) => ({
+    days: await changeOpening(dependencies, user.id, params.id, body),
+  })),
   defineRoute(endpoints.replaceSchedule, (dependencies, { user, params, body }) =>
     replaceSchedule(dependencies, user.id, params.id, body),
   ),

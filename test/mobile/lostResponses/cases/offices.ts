@@ -61,7 +61,7 @@ export const officeCases: LostResponseCases = {
       verify: () => expect(screen.getByText("No offices yet")).toBeOnTheScreen(),
     };
   },
-  async replaceOpenings(server) {
+  async changeOpening(server) {
     const ownedOffice = await createDraftOffice(server);
     await setSchedule(ownedOffice, { weekdays: [] });
     const device = await openCalendar(server, ownedOffice);
@@ -72,7 +72,7 @@ export const officeCases: LostResponseCases = {
       verify: () => expect(screen.getAllByText("Free, open only on this day")).toHaveLength(3),
     };
   },
-  async replaceBlocks(server) {
+  async changeBlocks(server) {
     const device = await openCalendar(server, await createDraftOffice(server));
     await pressControl("Wednesday, March 10, 2027");
     return {
