@@ -12,12 +12,15 @@ import { createRouter } from "./router";
 import { createRequestLimiter } from "./modules/rateLimits/requestLimiter";
 import { routes } from "./routes";
 
+/** Below this size, gzip saves little more than the headers that it adds. */
+const MIN_COMPRESSED_BYTES = 512;
+
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.set("trust proxy", dependencies.config.TRUST_PROXY);
 
   app.use(createRequestLogger(dependencies.logger));
-  app.use(compression());
+  app.use(compression({ threshold: MIN_COMPRESSED_BYTES }));
   // The router adds helmet's other headers, which take 600 bytes, to HTML responses only.
   app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), helmet.xPoweredBy());
   app.use((_request, response, next) => {

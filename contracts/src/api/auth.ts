@@ -5,8 +5,11 @@ import { DEFAULT_LANGUAGE, LANGUAGES } from "../rules/languages";
 import type { EndpointTable } from "./endpoint";
 import { normalizeCro, personalDataFields, userSchema } from "./users";
 
-const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
-export const sessionSchema = tokenPairSchema.extend({ user: userSchema });
+export const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: userSchema,
+});
 const refreshTokenBodySchema = z.object({ refreshToken: z.string().min(1).max(500) });
 
 /** Pass an object with these fields through `normalizeCro`. */
@@ -27,7 +30,6 @@ const passwordResetSchema = z.object({
   password: newPasswordField,
 });
 
-export type TokenPair = z.output<typeof tokenPairSchema>;
 export type Session = z.output<typeof sessionSchema>;
 export type SignUp = z.output<typeof signUpSchema>;
 export type SignUpProfile = Omit<SignUp, "password">;
@@ -55,11 +57,11 @@ export const authEndpoints = {
   refreshSession: {
     method: "post",
     path: "/auth/refresh",
-    summary: "Exchange a refresh token for a new token pair",
+    summary: "Exchange a refresh token for a new token pair and the current user",
     access: "public",
     body: refreshTokenBodySchema,
     status: 200,
-    response: tokenPairSchema,
+    response: sessionSchema,
   },
   logOut: {
     method: "post",

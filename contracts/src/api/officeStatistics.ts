@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idParamsSchema, idSchema, periodPriceSchema } from "./common";
+import { centsSchema, idParamsSchema, idSchema, periodPriceSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 
 export const OCCUPANCY_WINDOW_DAYS = 30;
@@ -21,17 +21,25 @@ const officeOccupancySchema = z.object({
   upcoming: occupancyRateSchema,
 });
 
+const ownerStatisticsSchema = z.object({
+  /** The current month in Brasília time. */
+  earnings: z.object({ month: z.string(), netCents: centsSchema }),
+  /** Drafts are omitted. */
+  occupancies: z.array(officeOccupancySchema),
+});
+
+export type OwnerStatistics = z.output<typeof ownerStatisticsSchema>;
 export type OccupancyRate = z.output<typeof occupancyRateSchema>;
 export type OfficeOccupancy = z.output<typeof officeOccupancySchema>;
 
 export const officeStatisticsEndpoints = {
-  listOfficeOccupancies: {
+  getOwnerStatistics: {
     method: "get",
-    path: "/me/occupancy",
-    summary: "Count the booked and offered periods of each of the owner's offices, except drafts",
+    path: "/me/statistics",
+    summary: "Get the owner's earnings of the current month, and the occupancy of each office",
     access: "advertiser",
     status: 200,
-    response: z.object({ items: z.array(officeOccupancySchema) }),
+    response: ownerStatisticsSchema,
   },
   listMedianPrices: {
     method: "get",

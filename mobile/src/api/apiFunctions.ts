@@ -6,12 +6,8 @@ import {
   type Endpoints,
 } from "@meumocho/contracts";
 
-import type { HttpClient, HttpRequest } from "./httpClient";
+import type { HttpClient, HttpRequest, RequestOptions } from "./httpClient";
 import type { SessionManager } from "./sessionManager";
-
-interface RequestOptions {
-  signal?: AbortSignal;
-}
 
 type ApiFunction<Declaration extends Endpoint> = keyof EndpointRequest<Declaration> extends never
   ? (request?: RequestOptions) => Promise<EndpointResponse<Declaration>>

@@ -12,16 +12,29 @@ import type { Services } from "@/services/types";
 import { recordUpdateRequirement } from "@/stores/appUpdateStore";
 
 import { ApiError, createResponseError } from "./ApiError";
-import type { ResponseCache } from "./responseCache";
+import {
+  readSavedResponse,
+  saveResponse,
+  type CachedResponse,
+  type ResponseCache,
+} from "./responseCache";
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
-export interface HttpRequest {
+export interface RequestOptions {
+  signal?: AbortSignal;
+  /**
+   * For a large read that every launch repeats. Its last response is saved under this name, so
+   * that the next launch gets a 304 if nothing has changed.
+   */
+  storageKey?: string;
+}
+
+export interface HttpRequest extends RequestOptions {
   params?: unknown;
   query?: unknown;
   headers?: Record<string, string | undefined>;
   body?: unknown;
-  signal?: AbortSignal;
 }
 
 export interface HttpClient {
@@ -56,6 +69,8 @@ export function createHttpClient(
 ): HttpClient {
   const instance = axios.create({
     adapter: httpAdapter,
+    // The server ignores `accept`, and axios's default adds 30 bytes to every request.
+    headers: { accept: "*/*" },
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     validateStatus: () => true,
@@ -69,10 +84,26 @@ export function createHttpClient(
     return instance.getUri({ url: apiUrl + path, params: query });
   };
 
+  async function findResponse(
+    url: string,
+    { storageKey }: RequestOptions,
+  ): Promise<CachedResponse | undefined> {
+    return storageKey ? readSavedResponse(storageKey) : responseCache.get(url);
+  }
+
+  function storeResponse(
+    url: string,
+    { storageKey }: RequestOptions,
+    response: CachedResponse,
+  ): void {
+    if (storageKey) saveResponse(storageKey, response);
+    else responseCache.set(url, response);
+  }
+
   const sendRequest: HttpClient["sendRequest"] = async (endpoint, request) => {
     const url = buildUrl(endpoint, request);
     const isRead = endpoint.method === "get";
-    const cachedResponse = isRead ? responseCache.get(url) : undefined;
+    const cachedResponse = isRead ? await findResponse(url, request) : undefined;
     const response = await instance
       .request({
         method: endpoint.method,
@@ -89,7 +120,7 @@ export function createHttpClient(
     if (response.status >= 300) throwResponseError(response.status, response.data);
     // A captive portal answers 200 without `SERVER_TIME_HEADER`. Its body must not be cached.
     if (!serverInstant) throw new ApiError("network");
-    if (isRead) responseCache.set(url, { etag: response.headers.etag, body: response.data });
+    if (isRead) storeResponse(url, request, { etag: response.headers.etag, body: response.data });
     return response.status === 204 ? undefined : response.data;
   };
 

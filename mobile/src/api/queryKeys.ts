@@ -33,7 +33,6 @@ export const queryKeys = {
     reviews: (officeId: string) => ["offices", "reviews", officeId],
     slotAlerts: ["offices", "slotAlerts"],
     allReviews: ["offices", "reviews"],
-    occupancies: ["offices", "occupancies"],
     medianPrices: (officeId: string, city: string | null) => [
       "offices",
       "medianPrices",
@@ -45,7 +44,7 @@ export const queryKeys = {
   bookings: {
     all: ["bookings"],
     earnings: (filter: { month?: string; officeId?: string }) => ["bookings", "earnings", filter],
-    currentMonthTotals: ["bookings", "currentMonthTotals"],
+    ownerStatistics: ["bookings", "ownerStatistics"],
     detail: (bookingId: string) => ["bookings", "detail", bookingId],
     allDetails: ["bookings", "detail"],
     list: (role: string, segment: string) => ["bookings", "list", role, segment],

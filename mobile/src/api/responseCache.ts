@@ -1,11 +1,16 @@
-const MAX_ENTRY_COUNT = 50;
+// The last response to a read, with the ETag that makes the next read conditional.
+import AsyncStorage from "@react-native-async-storage/async-storage";
 
-interface CachedResponse {
+const MAX_ENTRY_COUNT = 50;
+/** Sign-out deletes these keys. */
+const STORAGE_KEY_PREFIX = "response:";
+
+export interface CachedResponse {
   etag: string | undefined;
   body: unknown;
 }
 
-/** The last response of each URL, for conditional requests. It is kept in memory only. */
+/** Responses by URL, in memory. It evicts the least recently used one. */
 export interface ResponseCache {
   get(url: string): CachedResponse | undefined;
   set(url: string, response: CachedResponse): void;
@@ -14,13 +19,34 @@ export interface ResponseCache {
 
 export function createResponseCache(): ResponseCache {
   const responses = new Map<string, CachedResponse>();
+
+  function setResponse(url: string, response: CachedResponse): void {
+    // A Map keeps the order of first insertion.
+    responses.delete(url);
+    responses.set(url, response);
+    const [oldestUrl] = responses.keys();
+    if (oldestUrl && responses.size > MAX_ENTRY_COUNT) responses.delete(oldestUrl);
+  }
+
   return {
-    get: (url) => responses.get(url),
-    set(url, response) {
-      responses.set(url, response);
-      const [oldestUrl] = responses.keys();
-      if (oldestUrl && responses.size > MAX_ENTRY_COUNT) responses.delete(oldestUrl);
+    get(url) {
+      const response = responses.get(url);
+      if (response) setResponse(url, response);
+      return response;
     },
+    set: setResponse,
     clear: () => responses.clear(),
   };
+}
+
+/** Resolves to undefined if storage fails, which only makes the request unconditional. */
+export function readSavedResponse(storageKey: string): Promise<CachedResponse | undefined> {
+  return AsyncStorage.getItem(STORAGE_KEY_PREFIX + storageKey)
+    .then((json) => (json === null ? undefined : JSON.parse(json)))
+    .catch(() => undefined);
+}
+
+export function saveResponse(storageKey: string, response: CachedResponse): void {
+  const json = JSON.stringify(response);
+  AsyncStorage.setItem(STORAGE_KEY_PREFIX + storageKey, json).catch(() => undefined);
 }

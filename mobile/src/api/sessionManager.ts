@@ -2,8 +2,9 @@ import { endpoints, type Session } from "@meumocho/contracts";
 
 import type { TokenStorage } from "@/services/types";
 import { getCurrentLink, setDeferredLink } from "@/stores/deferredLinkStore";
+import { resetPushRegistration } from "@/stores/pushStore";
 import { finishReauthentication, requestReauthentication } from "@/stores/reauthenticationStore";
-import { setSessionUser } from "@/stores/sessionStore";
+import { setSessionUser, updateSessionUser } from "@/stores/sessionStore";
 import { setSignOutReason } from "@/stores/signOutReasonStore";
 
 import { ApiError, hasErrorCode } from "./ApiError";
@@ -53,6 +54,8 @@ export function createSessionManager({
   async function startSession({ accessToken, refreshToken, user }: Session): Promise<void> {
     activeTokens = { accessToken };
     await tokenStorage.setRefreshToken(refreshToken);
+    // A password reset replaces the session, and the server deletes the previous one's device.
+    resetPushRegistration();
     setSessionUser(user);
     void sendQueuedSignOuts();
   }
@@ -86,12 +89,13 @@ export function createSessionManager({
     try {
       const refreshToken = await tokenStorage.getRefreshToken();
       if (refreshToken === null) throw new ApiError("invalid_refresh_token");
-      const tokenPair = await httpClient.sendRequest(endpoints.refreshSession, {
+      const session = await httpClient.sendRequest(endpoints.refreshSession, {
         body: { refreshToken },
       });
       assertActive(tokens);
-      await tokenStorage.setRefreshToken(tokenPair.refreshToken);
-      tokens.accessToken = tokenPair.accessToken;
+      await tokenStorage.setRefreshToken(session.refreshToken);
+      tokens.accessToken = session.accessToken;
+      updateSessionUser(session.user);
     } catch (error) {
       assertActive(tokens);
       // Only `invalid_refresh_token` signs out. After a timeout or a 5xx the token may be valid.

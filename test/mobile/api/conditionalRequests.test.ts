@@ -1,4 +1,5 @@
 import { createApiClient } from "@/api/apiClient";
+import { createResponseCache } from "@/api/responseCache";
 
 import { createFakeDevice } from "../../support/app/fakes/createFakeDevice";
 import { setUpAppTests } from "../../support/app/setUpAppTests";
@@ -7,15 +8,16 @@ import { createDentist, PASSWORD } from "../../support/factories/users";
 const server = setUpAppTests();
 
 /** Signs in, and reads GET /me once. */
-async function createClientWithCachedUser() {
+async function createClientWithCachedUser(options = {}) {
   const dentist = await createDentist(server);
   const { services } = createFakeDevice(server.url, {});
   const httpAdapter = jest.fn(services.httpAdapter);
-  const client = createApiClient({ ...services, httpAdapter });
+  const createClient = () => createApiClient({ ...services, httpAdapter });
+  const client = createClient();
   await client.sessionManager.startSession(dentist.session);
-  await client.api.getCurrentUser();
+  await client.api.getCurrentUser(options);
   const getLastStatus = async () => (await httpAdapter.mock.results.at(-1).value).status;
-  return { ...client, dentist, getLastStatus };
+  return { ...client, dentist, createClient, getLastStatus };
 }
 
 it("returns the previous body for a 304 response", async () => {
@@ -35,13 +37,38 @@ it("returns the new body once the resource has changed", async () => {
   expect(user.fullName).toBe("Ana Prado");
 });
 
-it("keeps no response after sign-out", async () => {
-  const { api, dentist, sessionManager, getLastStatus } = await createClientWithCachedUser();
-  await sessionManager.signOut();
-  const body = { email: dentist.user.email, password: PASSWORD };
-  await sessionManager.startSession(await api.logIn({ body }));
+it.each([
+  [{}, 200],
+  [{ storageKey: "user" }, 304],
+])("with the options %j, gets a %i after a restart", async (options, expectedStatus) => {
+  const { createClient, getLastStatus } = await createClientWithCachedUser(options);
 
-  await api.getCurrentUser();
+  await createClient().api.getCurrentUser(options);
 
-  expect(await getLastStatus()).toBe(200);
+  expect(await getLastStatus()).toBe(expectedStatus);
+});
+
+it.each([{}, { storageKey: "user" }])(
+  "with the options %j, keeps no response after sign-out",
+  async (options) => {
+    const { api, dentist, sessionManager, getLastStatus } =
+      await createClientWithCachedUser(options);
+    await sessionManager.signOut();
+    const body = { email: dentist.user.email, password: PASSWORD };
+    await sessionManager.startSession(await api.logIn({ body }));
+
+    await api.getCurrentUser(options);
+
+    expect(await getLastStatus()).toBe(200);
+  },
+);
+
+it("evicts the least recently read of 51 responses", () => {
+  const cache = createResponseCache();
+  for (let index = 0; index < 50; index += 1) cache.set(`/${index}`, { etag: "1", body: index });
+  cache.get("/0");
+
+  cache.set("/50", { etag: "1", body: 50 });
+
+  expect([cache.get("/0")?.body, cache.get("/1")?.body]).toEqual([0, undefined]);
 });

@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { renderApp, setUpAppTests } from "../../support/app";
+import { renderApp, restartApp, setUpAppTests, waitUntilIdle } from "../../support/app";
 import { createFakeNetwork } from "../../support/app/fakes/createFakeNetwork";
 import { createConfirmedBooking } from "../../support/factories/bookings";
 
@@ -31,4 +31,27 @@ it.each([
 
   const expectedRequests = paths.map((path) => `GET ${insertIds(path)}`);
   await waitFor(() => expect(requests).toEqual(expect.arrayContaining(expectedRequests)));
+});
+
+it("downloads only the session and the badges at an owner's cold start without changes", async () => {
+  const { owner } = await createConfirmedBooking(server);
+  const device = await renderApp(server, { signedInAs: owner });
+  await waitUntilIdle();
+  const httpAdapter = jest.spyOn(device.services, "httpAdapter");
+
+  await restartApp(device);
+  await waitUntilIdle();
+
+  const responses = await Promise.all(httpAdapter.mock.results.map(({ value }) => value));
+  expect(
+    responses.map(({ status, config }) => `${status} ${new URL(config.url).pathname}`).sort(),
+  ).toEqual([
+    "200 /auth/refresh",
+    "200 /me/badges",
+    "304 /bookings",
+    "304 /bookings",
+    "304 /me/agenda",
+    "304 /me/offices",
+    "304 /me/statistics",
+  ]);
 });

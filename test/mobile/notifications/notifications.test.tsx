@@ -120,11 +120,22 @@ describe("push", () => {
     await waitFor(() => expect(countRegistrations(device)).toBe(1));
   });
 
-  it("registers the phone of an owner with a published office once per launch", async () => {
+  it("registers the phone of an owner with a published office once per session", async () => {
     const { owner } = await createPendingBooking(server);
     const device = await launchAs(owner);
 
     await returnToForeground();
+    await restartApp(device);
+    await waitUntilIdle();
+
+    expect(countRegistrations(device)).toBe(1);
+  });
+
+  it("registers again at launch if pushId has changed", async () => {
+    const { owner } = await createPendingBooking(server);
+    const device = await launchAs(owner);
+    jest.spyOn(device.pushGateway, "register").mockResolvedValue("rotated-push-id");
+
     await restartApp(device);
     await waitUntilIdle();
 
@@ -134,6 +145,7 @@ describe("push", () => {
   it("shows the inbox without an error when the registration fails", async () => {
     const { dentist } = await createConfirmedBooking(server);
     const device = await launchAs(dentist);
+    jest.spyOn(device.pushGateway, "register").mockResolvedValue("rotated-push-id");
     device.network.failRequests("POST /devices");
 
     await restartApp(device, { route: "/dentist/notifications" });

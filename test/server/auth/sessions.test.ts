@@ -63,6 +63,15 @@ describe("POST /auth/refresh", () => {
     expect((await getCurrentUser(tokens)).status).toBe(200);
   });
 
+  it("returns the current user", async () => {
+    const { session, patch } = await createUser(server);
+    const changedUser = await getSuccessBody(patch("/me", { fullName: "Ana Prado" }));
+
+    const response = await refreshSession(session);
+
+    expect(response.body.user).toEqual(changedUser);
+  });
+
   it("returns the same refresh token to a retry one day after a lost response", async () => {
     const { session } = await createUser(server);
     const lostTokens = await getSuccessBody(refreshSession(session));

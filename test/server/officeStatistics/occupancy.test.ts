@@ -18,7 +18,7 @@ const server = setUpTestServer();
 const TUESDAY_MORNINGS = { weekdays: [{ weekday: 2, periods: ["morning"] }] };
 
 async function fetchOccupancy({ owner }) {
-  return (await getSuccessBody(owner.get("/me/occupancy"))).items[0];
+  return (await getSuccessBody(owner.get("/me/statistics"))).occupancies[0];
 }
 
 describe("the occupancy of the next 30 days", () => {
@@ -100,11 +100,22 @@ describe("the occupancy of the last 30 days", () => {
   });
 });
 
-describe("GET /me/occupancy", () => {
+describe("GET /me/statistics", () => {
   it("omits drafts and other owners' offices", async () => {
     await createPublishedOffice(server);
     const { owner } = await createDraftOffice(server);
 
-    expect((await owner.get("/me/occupancy")).body).toEqual({ items: [] });
+    expect((await owner.get("/me/statistics")).body.occupancies).toEqual([]);
+  });
+
+  it.each([
+    ["2027-04-01T02:59:00Z", { month: "2027-03", netCents: 20_000 }],
+    ["2027-04-01T03:00:00Z", { month: "2027-04", netCents: 0 }],
+  ])("at %s, has the earnings %j after a payment in March", async (instant, expected) => {
+    const { owner } = await createConfirmedBooking(server);
+
+    await advanceClockTo(server, instant);
+
+    expect((await owner.get("/me/statistics")).body.earnings).toEqual(expected);
   });
 });

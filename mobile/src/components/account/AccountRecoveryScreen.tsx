@@ -8,7 +8,6 @@ import { EmptyState, FormScreen, StackHeader, SubmitButton } from "@/components/
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useResetEmailForm, type ResetCodeRequest } from "@/hooks/auth/usePasswordResetForms";
 import { useSessionManager } from "@/providers/ApiContext";
-import { setRegistrationStatus } from "@/stores/pushStore";
 
 import { PasswordSavedScreen } from "./PasswordSavedScreen";
 
@@ -27,8 +26,6 @@ export function AccountRecoveryScreen(): ReactNode {
 
   async function handleReset(session: Session): Promise<void> {
     await startSession(session);
-    // The push registration was deleted with the previous session.
-    setRegistrationStatus("unregistered");
     void queryClient.invalidateQueries();
     setIsSaved(true);
   }

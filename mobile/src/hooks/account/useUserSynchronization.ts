@@ -1,5 +1,5 @@
 import { useCalendars } from "expo-localization";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 
 import { subscribeToResume } from "@/api/subscribeToResume";
 import { useResumeEffect } from "@/hooks/api/useResumeEffect";
@@ -20,8 +20,13 @@ export function useUserSynchronization(): void {
   const { mutate: sendChanges } = useUpdateUser();
   // A separate request, so that a refused `timeZone` cannot block `unsentChanges`.
   const { mutate: sendTimeZone } = useUpdateUser();
+  const isFirstResumeRef = useRef(true);
 
-  useResumeEffect(refreshUser);
+  useResumeEffect(() => {
+    // At launch the user arrives with the access token.
+    if (!isFirstResumeRef.current) void refreshUser();
+    isFirstResumeRef.current = false;
+  });
   useEffect(() => recordAppLanguage(language), [language]);
 
   useEffect(() => {

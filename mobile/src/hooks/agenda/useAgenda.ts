@@ -23,17 +23,17 @@ type AgendaOptions = UseQueryOptions<Page<AgendaOffice>>;
  * replaces the previous one, which is still readable offline after `today` changes.
  */
 function getQueryOptions(api: Api, range: DateRange, today: string): AgendaOptions {
-  function createOptions(name: string, query: DateRange): AgendaOptions {
+  function createOptions(name: string, query: DateRange, storageKey?: string): AgendaOptions {
     return {
       queryKey: queryKeys.offices.agenda(name),
-      queryFn: ({ signal }) => api.getAgenda({ query, signal }),
+      queryFn: ({ signal }) => api.getAgenda({ query, signal, storageKey }),
     };
   }
 
   // Three dates, so that the cached response still covers tomorrow after midnight.
   const nextDays = { date: today, endDate: addDays(today, 2) };
   if (isDateInRange(range.date, nextDays) && isDateInRange(range.endDate, nextDays)) {
-    return { ...HIGH_PRIORITY_PERSISTED_QUERY, ...createOptions("nextDays", nextDays) };
+    return { ...HIGH_PRIORITY_PERSISTED_QUERY, ...createOptions("nextDays", nextDays, "agenda") };
   }
   const week = getAgendaRange("week", range.date);
   return isDateInRange(today, week)

@@ -36,7 +36,10 @@ export function useSegmentQuery(
 
   function fetchPage(cursor: string | undefined, signal: AbortSignal): Promise<Page<Booking>> {
     const limit = isNeededOffline ? MAX_PAGE_SIZE : undefined;
-    return api.listBookings({ query: { role, segment, cursor, limit }, signal });
+    // A dentist's list is not saved, because `bookingCache` could not evict an address from it.
+    const isSaved = role === "advertiser" && isNeededOffline && !cursor;
+    const storageKey = isSaved ? `ownerBookings:${segment}` : undefined;
+    return api.listBookings({ query: { role, segment, cursor, limit }, signal, storageKey });
   }
 
   async function fetchAllPages(signal: AbortSignal): Promise<Page<Booking>> {

@@ -13,7 +13,11 @@ export function useOwnOffices(): PagedQuery<OwnOffice> {
     ...PERSISTED_QUERY,
     queryKey: queryKeys.offices.ownPages,
     queryFn: ({ pageParam, signal }) =>
-      api.listOwnOffices({ query: { cursor: pageParam, limit: MAX_PAGE_SIZE }, signal }),
+      api.listOwnOffices({
+        query: { cursor: pageParam, limit: MAX_PAGE_SIZE },
+        signal,
+        storageKey: pageParam ? undefined : "ownOffices",
+      }),
   });
   const { refetch } = query;
 

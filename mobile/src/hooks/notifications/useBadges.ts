@@ -9,24 +9,26 @@ import { useApi } from "@/providers/ApiContext";
 const POLL_INTERVAL_MS = 60_000;
 const EMPTY_BADGES: Badges = { unreadNotificationCount: 0, pendingRequestCount: 0 };
 
-function useBadgesQuery(): UseQueryResult<Badges> {
+function useBadgesQuery({ enabled }: { enabled: boolean }): UseQueryResult<Badges> {
   const api = useApi();
   return useQuery({
     ...PERSISTED_QUERY,
     queryKey: queryKeys.notifications.badges,
     queryFn: ({ signal }) => api.getBadges({ signal }),
     refetchInterval: POLL_INTERVAL_MS,
+    enabled,
   });
 }
 
+/** Reads the counts that `useRefetchOnNewNotification` polls. */
 export function useBadges(): Badges {
-  return useBadgesQuery().data ?? EMPTY_BADGES;
+  return useBadgesQuery({ enabled: false }).data ?? EMPTY_BADGES;
 }
 
 /** Without push, an increase of `unreadNotificationCount` is the only signal of a booking change. */
 export function useRefetchOnNewNotification(): void {
   const queryClient = useQueryClient();
-  const unreadNotificationCount = useBadgesQuery().data?.unreadNotificationCount;
+  const unreadNotificationCount = useBadgesQuery({ enabled: true }).data?.unreadNotificationCount;
   const previousCountRef = useRef(Infinity);
 
   useEffect(() => {

@@ -7,12 +7,14 @@ import { useApi } from "@/providers/ApiContext";
 import { useServices } from "@/providers/ServicesContext";
 import { PushPermissionError } from "@/services/PushPermissionError";
 import {
+  getRegisteredPushId,
+  setRegisteredPushId,
   setRegistrationStatus,
   useIsPushActivated,
   useRegistrationStatus,
 } from "@/stores/pushStore";
 
-/** Registers the phone for push once per session, retrying in the foreground and on reconnection. */
+/** Reads `pushId` at each launch and sends a new one, retrying in the foreground and on reconnection. */
 export function useDeviceRegistration(): void {
   const api = useApi();
   const { pushGateway } = useServices();
@@ -23,7 +25,9 @@ export function useDeviceRegistration(): void {
   const { mutate: registerDevice, isPending } = useMutation({
     async mutationFn() {
       const pushId = await pushGateway.register();
+      if (pushId === getRegisteredPushId()) return;
       await api.registerDevice({ body: { pushId, platform: Platform.OS } });
+      setRegisteredPushId(pushId);
     },
     onSuccess: () => setRegistrationStatus("registered"),
     onError: (error) =>

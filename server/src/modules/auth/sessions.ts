@@ -1,6 +1,6 @@
 import { hash, randomBytes, randomUUID } from "node:crypto";
 
-import { SESSION_LIFETIME_DAYS, type Session, type TokenPair } from "@meumocho/contracts";
+import { SESSION_LIFETIME_DAYS, type Session } from "@meumocho/contracts";
 
 import type { Database, Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
@@ -89,10 +89,10 @@ async function belongsToDeletedAccount(db: Database, refreshToken: string): Prom
 export async function refreshSession(
   dependencies: Dependencies,
   refreshToken: string,
-): Promise<TokenPair> {
+): Promise<Session> {
   const { clock, config, db } = dependencies;
   const nextRefreshToken = deriveNextRefreshToken(config.AUTH_SECRET, refreshToken);
-  const claims = await db
+  const row = await db
     .updateTable("sessions")
     .from("users")
     .set({
@@ -104,9 +104,10 @@ export async function refreshSession(
     .where("familyKeyHash", "=", hashToken(getFamilyKey(refreshToken)))
     .where("refreshTokenHash", "in", [hashToken(refreshToken), hashToken(nextRefreshToken)])
     .where("expiresAt", ">", clock.now())
-    .returning(["sessions.id as sessionId", "users.authSubject"])
+    .returningAll("users")
+    .returning("sessions.id as sessionId")
     .executeTakeFirst();
-  if (!claims) {
+  if (!row) {
     await revokeSession(db, refreshToken);
     throw new ProblemError(
       "invalid_refresh_token",
@@ -117,8 +118,9 @@ export async function refreshSession(
     );
   }
   return {
-    accessToken: signAccessToken(dependencies, claims),
+    accessToken: signAccessToken(dependencies, row),
     refreshToken: nextRefreshToken,
+    user: toUser(row),
   };
 }
 

@@ -4,6 +4,7 @@ import {
   type Earnings,
   type EarningsFilter,
   type MonthTotals,
+  type OwnerStatistics,
   type PageQuery,
 } from "@meumocho/contracts";
 import { sql } from "kysely";
@@ -79,4 +80,15 @@ export async function getEarnings(
     offices: await listOfficeTotals(db, filter),
     ...page,
   };
+}
+
+export async function getCurrentMonthEarnings(
+  { clock, db }: Dependencies,
+  ownerId: string,
+): Promise<OwnerStatistics["earnings"]> {
+  const month = getCurrentMonth(clock.now());
+  const { netCents } = await selectMovements(db, { ownerId, firstMonth: month, lastMonth: month })
+    .select(({ fn, lit }) => fn.coalesce(fn.sum<number>("amountCents"), lit(0)).as("netCents"))
+    .executeTakeFirstOrThrow();
+  return { month, netCents };
 }

@@ -39,7 +39,7 @@ const ENDPOINT_LIMITS = new Map<Endpoint, EndpointLimit>([
   [endpoints.setPassword, { maxHits: 20, concurrency: 2 }],
   // Aggregates over a city, or over 60 days of up to 200 offices.
   [endpoints.listMedianPrices, { maxHits: 300, concurrency: 1 }],
-  [endpoints.listOfficeOccupancies, { maxHits: 300, concurrency: 1 }],
+  [endpoints.getOwnerStatistics, { maxHits: 300, concurrency: 1 }],
   // Calls to the payment provider.
   [endpoints.createPayoutLink, { maxHits: 50, concurrency: 4 }],
   [endpoints.syncPayoutAccount, { maxHits: 200, concurrency: 4 }],

@@ -7,8 +7,8 @@ import { View } from "react-native";
 import { Card, FigureCard } from "@/components/ui";
 import { useAgenda } from "@/hooks/agenda/useAgenda";
 import { useToday } from "@/hooks/api/useToday";
-import { useCurrentMonthTotals } from "@/hooks/earnings/useCurrentMonthTotals";
 import { useBadges } from "@/hooks/notifications/useBadges";
+import { useOwnerStatistics } from "@/hooks/statistics/useOfficeStatistics";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { SummaryDay } from "./SummaryDay";
@@ -20,7 +20,7 @@ export function OwnerSummary(): ReactNode {
   const tomorrow = addDays(today, 1);
   const agendaQuery = useAgenda({ date: today, endDate: tomorrow });
   const { pendingRequestCount } = useBadges();
-  const totals = useCurrentMonthTotals();
+  const earnings = useOwnerStatistics()?.earnings;
 
   return (
     <View className="gap-3">
@@ -39,9 +39,9 @@ export function OwnerSummary(): ReactNode {
         />
         <FigureCard
           label={t("summary.earnings", {
-            month: formatShortMonth(totals?.month ?? today.slice(0, 7)),
+            month: formatShortMonth(earnings?.month ?? today.slice(0, 7)),
           })}
-          value={totals ? formatCompactMoney(totals.netCents) : "–"}
+          value={earnings ? formatCompactMoney(earnings.netCents) : "–"}
           icon="chart"
           tone="brand"
           onPress={() => router.navigate("/earnings")}
