@@ -22,6 +22,7 @@ export async function sendRequest(
     method: method.toUpperCase(),
     headers: {
       authorization: `Bearer ${client.accessToken}`,
+      "accept-encoding": "identity",
       ...(!isUpload && { "content-type": "application/json" }),
     },
     body: isUpload ? body : JSON.stringify(body),
@@ -32,15 +33,17 @@ export async function sendRequest(
   return response.status === 204 ? undefined : response.json();
 }
 
-/** For endpoints whose only path parameter is `id`. The seed sends no query or extra header. */
+/** For endpoints whose only path parameter is `id`. The seed sends no extra header. */
 export function callEndpoint<Declaration extends Endpoint>(
   client: SeedClient,
   endpoint: Declaration,
   request: Omit<EndpointRequest<Declaration>, "query" | "headers">,
+  query: Record<string, string> = {},
 ): Promise<EndpointResponse<Declaration>> {
   const { params, body } = request as { params?: { id: string }; body?: unknown };
   const path = params ? endpoint.path.replace(":id", params.id) : endpoint.path;
-  return sendRequest(client, endpoint.method, path, body) as Promise<EndpointResponse<Declaration>>;
+  const url = `${path}?${new URLSearchParams(query)}`;
+  return sendRequest(client, endpoint.method, url, body) as Promise<EndpointResponse<Declaration>>;
 }
 
 export async function signUp(

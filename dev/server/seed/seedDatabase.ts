@@ -1,16 +1,18 @@
 import { endpoints } from "@meumocho/contracts";
+import type { Dependencies } from "@meumocho/server/dependencies";
 import { insertStreets } from "@meumocho/server/modules/locations/streets";
 import { addMilliseconds, DAY_MS } from "@meumocho/server/time/durations";
 import { toLocalDate } from "@meumocho/server/time/timeZones";
+import pLimit from "p-limit";
 import pg from "pg";
 
 import { startDevServer, type DevServerOptions } from "../devServer";
 import { TEST_LOGINS } from "../testLogins";
 import type { DevServer } from "../types";
-import { loadSeedData } from "./data/loadSeedData";
+import { loadSeedData, type SeedData } from "./data/loadSeedData";
 import { insertSeedPhotos, storeSeedPhotos } from "./media/storeSeedPhotos";
 import { seedCurrentBookings, seedPastBookings, type SeedContext } from "./seedBookings";
-import { callEndpoint, signUp } from "./seedClient";
+import { callEndpoint, signUp, type SeedClient } from "./seedClient";
 import { seedOffice, type SeededOffice } from "./seedOffice";
 import { seedOwnerWeek } from "./seedOwnerWeek";
 
@@ -22,41 +24,56 @@ const TEST_DENTIST = {
 };
 const TEST_OWNER = { ...TEST_LOGINS.owner, fullName: "Ricardo Tanaka", phone: "11 98765-0202" };
 
+const OFFICE_CONCURRENCY = 4;
+
+async function seedOffices(
+  { db, pool }: Dependencies,
+  data: SeedData,
+  owners: SeedClient[],
+  testOwner: SeedClient,
+): Promise<SeededOffice[]> {
+  const offices = await pLimit(OFFICE_CONCURRENCY).map(data.offices, (office, index) => {
+    const ownerIndex = data.owners.findIndex(({ email }) => email === office.ownerEmail);
+    const owner = owners[ownerIndex] ?? testOwner;
+    return seedOffice(owner, office, index, ({ id }) => insertSeedPhotos(db, id, index));
+  });
+  // Occupancy counts free periods from `created_at`, which must precede the past bookings. It also
+  // orders an owner's offices.
+  await pool.query(
+    "update offices set created_at = created_at - make_interval(days => 365 - array_position($1, id))",
+    [offices.map(({ id }) => id)],
+  );
+  return offices;
+}
+
 async function insertSeedData(
   { dependencies, jobRunner, url }: DevServer,
   rewindClock: SeedContext["rewindClock"],
 ): Promise<void> {
   const data = loadSeedData();
   const { password } = TEST_LOGINS.owner;
-  const testDentist = await signUp(url, TEST_DENTIST, "dentist");
-  const testOwner = await signUp(url, TEST_OWNER, "advertiser");
-  const dentists = await Promise.all(
-    data.dentists.map((user) => signUp(url, { ...user, password }, "dentist")),
-  );
-  const owners = await Promise.all(
-    data.owners.map((user) => signUp(url, { ...user, password }, "advertiser")),
-  );
+  const [testDentist, testOwner, dentists, owners] = await Promise.all([
+    signUp(url, TEST_DENTIST, "dentist"),
+    signUp(url, TEST_OWNER, "advertiser"),
+    Promise.all(data.dentists.map((user) => signUp(url, { ...user, password }, "dentist"))),
+    Promise.all(data.owners.map((user) => signUp(url, { ...user, password }, "advertiser"))),
+  ]);
 
   await insertStreets(dependencies.db, data.streets);
-  await storeSeedPhotos(dependencies.mediaStorage);
-  const offices: SeededOffice[] = [];
-  for (const [index, office] of data.offices.entries()) {
-    const ownerIndex = data.owners.findIndex(({ email }) => email === office.ownerEmail);
-    const owner = owners[ownerIndex] ?? testOwner;
-    const addPhotos = ({ id }: SeededOffice): Promise<void> =>
-      insertSeedPhotos(dependencies.db, id, index);
-    offices.push(await seedOffice(owner, office, index, addPhotos));
-  }
-  // Occupancy counts free periods from `created_at`, which must precede the past bookings.
-  await dependencies.pool.query("update offices set created_at = created_at - interval '1 year'");
+  const [offices] = await Promise.all([
+    seedOffices(dependencies, data, owners, testOwner),
+    storeSeedPhotos(dependencies.mediaStorage),
+  ]);
   for (const office of offices.slice(4, 6)) {
     await callEndpoint(testDentist, endpoints.addFavourite, { params: office });
   }
 
-  const context = { testDentist, dentists, offices, rewindClock };
   const today = toLocalDate(dependencies.clock.now(), "America/Sao_Paulo");
+  const context = { testDentist, dentists, offices, today, rewindClock };
   await seedPastBookings(context, data.reviews);
-  await seedOwnerWeek(context, today);
+  // The reminders of reviewed bookings send nothing, and each takes a transaction to process.
+  await dependencies.db.deleteFrom("reminders").execute();
+  await seedOwnerWeek(context);
   await callEndpoint(testDentist, endpoints.markAllNotificationsRead, {});
   await callEndpoint(testOwner, endpoints.markAllNotificationsRead, {});
   await seedCurrentBookings(context);

@@ -1,13 +1,15 @@
 import { addDays, endpoints, getIsoWeekday, type Period } from "@meumocho/contracts";
 
 import { getCyclicItem } from "./cyclicItem";
-import type { SeedContext } from "./seedBookings";
-import { callEndpoint, sendRequest } from "./seedClient";
+import { listFreeSlots, payBooking, type SeedContext } from "./seedBookings";
+import { callEndpoint } from "./seedClient";
 
 const BOOKED_DAYS_AGO = 6;
 
+type WeekBooking = [dayOffset: number, Period, officeIndex: number, dentistIndex: number];
+
 /** Office 2 is closed at weekends, so offices 0 and 1 have a booking today and tomorrow. */
-const WEEK_BOOKINGS: [dayOffset: number, Period, officeIndex: number, dentistIndex: number][] = [
+const WEEK_BOOKINGS: WeekBooking[] = [
   [-4, "morning", 0, 0],
   [-2, "full_day", 1, 3],
   [-2, "afternoon", 2, 4],
@@ -21,7 +23,7 @@ const WEEK_BOOKINGS: [dayOffset: number, Period, officeIndex: number, dentistInd
 ];
 
 /** Closes the office at weekends, except for the morning of the next Saturday. */
-async function seedOpening({ offices }: SeedContext, today: string): Promise<void> {
+async function seedOpening({ offices, today }: SeedContext): Promise<void> {
   const office = getCyclicItem(offices, 2);
   const weekdays = [1, 2, 3, 4, 5].map((weekday) => ({ weekday, periods: ["full_day" as const] }));
   await callEndpoint(office.owner, endpoints.replaceSchedule, {
@@ -35,28 +37,33 @@ async function seedOpening({ offices }: SeedContext, today: string): Promise<voi
   });
 }
 
+async function confirmBookingIfFree(
+  { dentists, offices, today }: SeedContext,
+  [dayOffset, period, officeIndex, dentistIndex]: WeekBooking,
+): Promise<void> {
+  const office = getCyclicItem(offices, officeIndex);
+  const dentist = getCyclicItem(dentists, dentistIndex);
+  const date = addDays(today, dayOffset);
+  const freeSlots = await listFreeSlots(dentist, office, { date, endDate: date });
+  if (!freeSlots.some((slot) => slot.period === period)) return;
+
+  const booking = await callEndpoint(dentist, endpoints.createBooking, {
+    body: { officeId: office.id, slots: [{ date, period }], method: "pix" },
+  });
+  await payBooking(dentist, booking);
+  await callEndpoint(office.owner, endpoints.acceptBooking, { params: booking });
+}
+
 /** The test owner's days around `today`: confirmed bookings, a block and an opening. */
-export async function seedOwnerWeek(context: SeedContext, today: string): Promise<void> {
+export async function seedOwnerWeek(context: SeedContext): Promise<void> {
   context.rewindClock(BOOKED_DAYS_AGO);
-  await seedOpening(context, today);
+  await seedOpening(context);
 
   const blockedOffice = getCyclicItem(context.offices, 1);
   await callEndpoint(blockedOffice.owner, endpoints.replaceBlocks, {
     params: blockedOffice,
-    body: { days: [{ date: addDays(today, 1), periods: ["evening"] }] },
+    body: { days: [{ date: addDays(context.today, 1), periods: ["evening"] }] },
   });
 
-  for (const [dayOffset, period, officeIndex, dentistIndex] of WEEK_BOOKINGS) {
-    const office = getCyclicItem(context.offices, officeIndex);
-    const dentist = getCyclicItem(context.dentists, dentistIndex);
-    const date = addDays(today, dayOffset);
-    const { days } = await callEndpoint(dentist, endpoints.getAvailability, { params: office });
-    if (!days.some((day) => day.date === date && day.availablePeriods.includes(period))) continue;
-
-    const booking = await callEndpoint(dentist, endpoints.createBooking, {
-      body: { officeId: office.id, slots: [{ date, period }], method: "pix" },
-    });
-    await sendRequest(dentist, "post", `/dev/payments/${booking.paymentIntentId}/succeed`);
-    await callEndpoint(office.owner, endpoints.acceptBooking, { params: booking });
-  }
+  await Promise.all(WEEK_BOOKINGS.map((booking) => confirmBookingIfFree(context, booking)));
 }
