@@ -3,9 +3,16 @@ import "@testing-library/react-native/dont-cleanup-after-each";
 import "react-native-gesture-handler/jestSetup";
 
 import { cleanupAsync, configure } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+// Babel inlines this variable, but does not transform expo-router's build.
+process.env.EXPO_OS = Platform.OS;
 
 // A wait ends as soon as its condition holds, so only a failing test takes this long.
 configure({ asyncUtilTimeout: 20_000 });
+
+// React's development build captures a stack for every element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
 
 // A real server's response can render at any time, so act() cannot wrap every update. The library
 // still sets this flag around each render and event. Its own clean-up hook would leave it set.
