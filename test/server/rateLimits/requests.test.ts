@@ -1,10 +1,20 @@
-import { describe, expect, it } from "vitest";
+import { createApp } from "@meumocho/server/app";
+import { startHttpServer } from "@meumocho/server/httpServer";
+import { beforeEach, describe, expect, it } from "vitest";
 
 import { createApiClient } from "../../support/factories/apiClient";
+import { collectSqlStatements } from "../../support/server/sqlStatements";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer({ MAX_REQUESTS_PER_MINUTE_PER_IP: "3" });
-const anonymous = createApiClient(server);
+let anonymous;
+
+// The counts are in the app's memory, so each test needs its own app.
+beforeEach(async () => {
+  const { port, stop } = await startHttpServer(createApp(server.dependencies), 0, "127.0.0.1");
+  anonymous = createApiClient({ url: `http://127.0.0.1:${port}` });
+  return stop;
+});
 
 function sendRequests(count) {
   return Promise.all(Array.from({ length: count }, () => anonymous.get("/legal")));
@@ -24,6 +34,12 @@ describe("a limit of 3 requests a minute per IP address", () => {
 
     expect(response.body.detail).toBe("The limit is 3 requests per IP address in 1 min");
     expect(response.headers["retry-after"]).toBe("60");
+  });
+
+  it("refuses a request without an SQL statement", async () => {
+    await sendRequests(3);
+
+    expect(await collectSqlStatements(() => anonymous.get("/legal"))).toEqual([]);
   });
 
   it("starts a new window after 60 s", async () => {

@@ -7,24 +7,32 @@ import { ProblemError } from "../../http/problem";
 import { computeKeyedHash } from "../../keyedHash";
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from "../../time/durations";
 
-/** At most `maxHits` for `key` in a fixed window, which starts at the first hit. */
-export interface RateLimit {
+/** At most `maxHits` in a fixed window, which starts at the first hit. */
+export interface RateLimitRule {
   problemCode: ProblemCode;
   /** What is counted, in the plural, for the problem's `detail`. */
   description: string;
-  key: string[];
   maxHits: number;
   windowMinutes: number;
+}
+
+/** The hits of `key` are counted in PostgreSQL, across instances. */
+export interface RateLimit extends RateLimitRule {
+  key: string[];
 }
 
 function hashKey({ config }: Dependencies, limit: RateLimit): string {
   return computeKeyedHash(config.AUTH_SECRET, ["rate_limit", limit.problemCode, ...limit.key]);
 }
 
-function createRateLimitError(limit: RateLimit, now: Date, expiresAt: Date): ProblemError {
+export function createRateLimitError(
+  rule: RateLimitRule,
+  now: Date,
+  expiresAt: Date,
+): ProblemError {
   return new ProblemError(
-    limit.problemCode,
-    `The limit is ${limit.maxHits} ${limit.description} in ${limit.windowMinutes} min`,
+    rule.problemCode,
+    `The limit is ${rule.maxHits} ${rule.description} in ${rule.windowMinutes} min`,
     { retryAfterSeconds: Math.ceil((expiresAt.getTime() - now.getTime()) / SECOND_MS) },
   );
 }
