@@ -65,6 +65,15 @@ describe("the feed's events", () => {
     ]);
   });
 
+  it("fold a line after 74 bytes, between characters", async () => {
+    const ownedOffice = await createPublishedOffice(server, { title: `A${"ç".repeat(40)}` });
+    const { dentist } = await createConfirmedBooking(server, ownedOffice);
+
+    const response = await fetch(await createFeedUrl(dentist));
+
+    expect(await response.text()).toContain(`\r\nSUMMARY:A${"ç".repeat(32)}\r\n çççççççç\r\n`);
+  });
+
   it("omit a request and a cancelled booking", async () => {
     const { dentist, booking } = await createConfirmedBooking(server);
     await dentist.post(`/bookings/${booking.id}/cancel`);

@@ -1,5 +1,7 @@
+import { setImmediate } from "node:timers/promises";
+
 import type { Language, Uf } from "@meumocho/contracts";
-import ical, { ICalEventStatus, type ICalEventData } from "ical-generator";
+import ical, { ICalEvent, ICalEventStatus, type ICalEventData } from "ical-generator";
 import { sql } from "kysely";
 
 import type { Database } from "../../db/database";
@@ -8,8 +10,12 @@ import { addMilliseconds, DAY_MS } from "../../time/durations";
 import type { FeedUser } from "./feedLinks";
 
 const HISTORY_DAYS = 30;
-/** Bounds the rendering time, which blocks the event loop. The next slots have priority over past ones. */
+/** The next slots have priority over past ones. */
 const MAX_EVENT_COUNT = 5000;
+/** The events rendered in one turn of the event loop, during which other requests wait. */
+const EVENTS_PER_CHUNK = 100;
+/** RFC 5545 allows 75, and a continuation line starts with a space. */
+const MAX_LINE_BYTES = 74;
 const REFRESH_INTERVAL_SECONDS = 3600;
 
 const TEXTS: Record<Language, { description: string; deletedAccount: string }> = {
@@ -86,14 +92,31 @@ function toEvent(slot: FeedSlot, user: FeedUser, now: Date): ICalEventData {
   };
 }
 
+const textEncoder = new TextEncoder();
+const lineBuffer = new Uint8Array(MAX_LINE_BYTES);
+
+/** Replaces ical-generator's folding, which takes over a second for `MAX_EVENT_COUNT` events. */
+function foldLine(line: string): string {
+  const { read: fittingLength } = textEncoder.encodeInto(line, lineBuffer);
+  if (fittingLength === line.length) return line;
+  return `${line.slice(0, fittingLength)}\r\n ${foldLine(line.slice(fittingLength))}`;
+}
+
 /** One event per slot of the user's confirmed bookings, in both roles. Times are in UTC. */
 export async function renderFeed({ clock, db }: Dependencies, user: FeedUser): Promise<string> {
   const now = clock.now();
   const slots = await listFeedSlots(db, user.id, now);
-  return ical({
+  const calendar = ical({
     name: "Meu Mocho",
     prodId: { company: "Meu Mocho", product: "Bookings" },
     ttl: REFRESH_INTERVAL_SECONDS,
-    events: slots.map((slot) => toEvent(slot, user, now)),
-  }).toString();
+  });
+
+  let eventsText = "";
+  for (const [index, slot] of slots.entries()) {
+    if (index % EVENTS_PER_CHUNK === 0) await setImmediate();
+    const event = new ICalEvent(toEvent(slot, user, now), calendar);
+    eventsText += event.toString().split("\r\n").map(foldLine).join("\r\n");
+  }
+  return calendar.toString().replace("END:VCALENDAR", (lastLine) => eventsText + lastLine);
 }
