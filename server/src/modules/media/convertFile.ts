@@ -13,10 +13,9 @@ const PHOTO_SIGNATURES = [/^ffd8ff/, /^89504e470d0a1a0a/, /^52494646.{8}57454250
 /** The types of the first box of an MP4 or MOV. No other format starts a remux process. */
 const VIDEO_BOX_TYPES = ["ftyp", "moov", "mdat", "free", "skip", "wide"];
 
-// One conversion of each kind at a time bounds the memory. Other uploads wait on disk.
-const photoQueue = pLimit(1);
-const videoQueue = pLimit(1);
-// An owner has one file in those queues at most, so owners are served round-robin.
+// One conversion at a time, because a photo or a video can take 300 MB. Other uploads wait on disk.
+const conversionQueue = pLimit(1);
+// An owner has one file in that queue at most, so owners are served round-robin.
 const limitPerOwner = createKeyedLimiter(1);
 
 /** Chooses the format by content. The file's name and declared media type are ignored. */
@@ -26,6 +25,6 @@ export async function convertFile(sourcePath: string, ownerId: string): Promise<
   const isVideo = VIDEO_BOX_TYPES.includes(header.toString("latin1", 4, 8));
   if (!isPhoto && !isVideo) throw createUnsupportedFileError();
   return limitPerOwner(ownerId, () =>
-    isPhoto ? photoQueue(convertPhoto, sourcePath) : videoQueue(convertVideo, sourcePath),
+    conversionQueue(isPhoto ? convertPhoto : convertVideo, sourcePath),
   );
 }

@@ -14,7 +14,7 @@ import type { VideoRefusalCode } from "./video/videoRefusal";
 // mediabunny parses a whole sample table synchronously, before any limit can apply. A worker thread
 // would not contain that: the server's --max-old-space-size overrides a worker's `resourceLimits`.
 const NODE_ARGUMENTS = [
-  "--max-old-space-size=160",
+  "--max-old-space-size=96",
   "--max-semi-space-size=4",
   `--import=${import.meta.resolve("tsx")}`,
   path.join(import.meta.dirname, "video/remuxProcess.ts"),
