@@ -16,7 +16,9 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 /** Both ends are included. */
 export function listDates(startDate: string, endDate: string): string[] {
   const length = countDaysBetween(startDate, endDate) + 1;
-  return Array.from({ length }, (_, index) => addDays(startDate, index));
+  const start = dayjs.utc(startDate);
+  // `format` takes three times as long, and a booking window has 180 dates.
+  return Array.from({ length }, (_, index) => start.add(index, "day").toISOString().slice(0, 10));
 }
 
 /** 1 is Monday and 7 is Sunday. */

@@ -108,18 +108,27 @@ export function isOpenOnSomeDate(now: Date): RawBuilder<SqlBool> {
   return sql`(${isScheduled()} or exists ${selectOpenedDates(bookingWindow, holidays)})`;
 }
 
-export function listAvailableSlots(
+export interface PeriodAvailability {
+  officeId: string;
+  period: Period;
+  availableDates: string[];
+}
+
+/** One row for each priced period of each office, in the order of `PERIODS`. */
+export function listPeriodAvailabilities(
   db: Database,
   officeIds: string[],
   dates: string[],
   ignoredBookingId?: string,
-): Promise<(Slot & { officeId: string })[]> {
+): Promise<PeriodAvailability[]> {
+  const availableDates = selectAvailableDates(dates, ignoredBookingId);
   return db
     .selectFrom("offices")
     .innerJoin("periodPrices as prices", "prices.officeId", "offices.id")
-    .crossJoinLateral(selectAvailableDates(dates, ignoredBookingId).as("days"))
-    .select(["prices.officeId", "days.date", "prices.period"])
+    .select(["prices.officeId", "prices.period"])
+    .select(sql<string[]>`to_json(array${availableDates})`.as("availableDates"))
     .where("offices.id", "in", officeIds)
+    .orderBy(sql`array_position(${PERIODS}::text[], prices.period)`)
     .execute();
 }
 
@@ -130,11 +139,13 @@ export async function getAvailablePeriodsByDate(
   dates: string[],
   ignoredBookingId?: string,
 ): Promise<Map<string, Period[]>> {
-  const slots = await listAvailableSlots(db, [officeId], dates, ignoredBookingId);
-  const slotKeys = new Set(slots.map(({ date, period }) => `${date} ${period}`));
-  return new Map(
-    dates.map((date) => [date, PERIODS.filter((period) => slotKeys.has(`${date} ${period}`))]),
-  );
+  const periodsByDate = new Map(dates.map((date): [string, Period[]] => [date, []]));
+  const distinctDates = [...periodsByDate.keys()];
+  const rows = await listPeriodAvailabilities(db, [officeId], distinctDates, ignoredBookingId);
+  for (const { period, availableDates } of rows) {
+    for (const date of availableDates) periodsByDate.get(date)?.push(period);
+  }
+  return periodsByDate;
 }
 
 /** The elements of `slots` that are unpriced, occupied or closed. */

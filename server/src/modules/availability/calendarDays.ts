@@ -10,7 +10,7 @@ import {
 
 import type { Database } from "../../db/database";
 import { groupBy } from "../../groupBy";
-import { listAvailableSlots } from "./availableSlots";
+import { listPeriodAvailabilities } from "./availableSlots";
 import { getHolidayName } from "./holidays";
 
 interface OfficeDate {
@@ -96,8 +96,8 @@ export async function getCalendarDaysByOffice(
   dates: string[],
 ): Promise<Map<string, CalendarDay[]>> {
   if (officeIds.length === 0) return new Map();
-  const [slots, occupancies, openings, prices] = await Promise.all([
-    listAvailableSlots(db, officeIds, dates),
+  const [availabilities, occupancies, openings] = await Promise.all([
+    listPeriodAvailabilities(db, officeIds, dates),
     listOccupancies(db, officeIds, dates),
     db
       .selectFrom("openings")
@@ -105,22 +105,19 @@ export async function getCalendarDaysByOffice(
       .where("officeId", "in", officeIds)
       .where("date", "in", dates)
       .execute(),
-    db
-      .selectFrom("periodPrices")
-      .select(["officeId", "period"])
-      .where("officeId", "in", officeIds)
-      .execute(),
   ]);
-  const slotsByDay = groupBy(slots, toDayKey);
+  const availabilitiesByOffice = groupBy(availabilities, (row) => row.officeId);
   const occupanciesByDay = groupBy(occupancies, toDayKey);
   const openingsByDay = new Map(openings.map((opening) => [toDayKey(opening), opening]));
-  const pricesByOffice = groupBy(prices, (price) => price.officeId);
 
   function buildDay(officeId: string, date: string): CalendarDay {
     const dayKey = toDayKey({ officeId, date });
+    const rows = availabilitiesByOffice.get(officeId) ?? [];
     return toCalendarDay(date, {
-      pricedPeriods: pricesByOffice.get(officeId)?.map((price) => price.period) ?? [],
-      availablePeriods: slotsByDay.get(dayKey)?.map((slot) => slot.period) ?? [],
+      pricedPeriods: rows.map((row) => row.period),
+      availablePeriods: rows
+        .filter((row) => row.availableDates.includes(date))
+        .map((row) => row.period),
       openedPeriods: openingsByDay.get(dayKey)?.periods ?? [],
       occupancies: occupanciesByDay.get(dayKey) ?? [],
     });
