@@ -1,5 +1,5 @@
 import type { Booking, BookingReportReason, BookingSlot } from "@meumocho/contracts";
-import { sql, type SelectQueryBuilder } from "kysely";
+import { expressionBuilder, sql, type SelectQueryBuilder } from "kysely";
 import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 
 import type { Database } from "../../db/database";
@@ -62,68 +62,77 @@ const BLOCKER_IDS = sql<string[]>`array(
     and blocked_id in (bookings.owner_id, bookings.dentist_id)
 )`;
 
+const builder = expressionBuilder<DB, "bookings">();
+
+const RELATED_COLUMNS = [
+  jsonArrayFrom(
+    builder
+      .selectFrom("bookingSlots")
+      .select(["date", "period", "priceCents", "bookingSlots.startsAt", "bookingSlots.endsAt"])
+      .whereRef("bookingId", "=", "bookings.id")
+      .orderBy("bookingSlots.startsAt"),
+  ).as("slots"),
+  jsonObjectFrom(
+    builder
+      .selectFrom("payments")
+      .select([...PAYMENT_COLUMNS, "expiresAt"])
+      .whereRef("payments.id", "=", "bookings.paymentId"),
+  )
+    .$notNull()
+    .as("payment"),
+  jsonArrayFrom(
+    builder
+      .selectFrom("refunds")
+      .select(["bookingId", "cause", "refunds.status", "ownerCents", "platformCents"])
+      .whereRef("refunds.paymentId", "=", "bookings.paymentId")
+      .where(({ eb, ref }) => eb("bookingId", "=", ref("bookings.id")).or("bookingId", "is", null))
+      .orderBy("refunds.createdAt")
+      .orderBy("sequenceNumber"),
+  ).as("refunds"),
+  jsonObjectFrom(
+    builder
+      .selectFrom("users")
+      .select(["fullName", "phone", "email"])
+      .whereRef("users.id", "=", "bookings.ownerId")
+      .where("deletedAt", "is", null),
+  ).as("owner"),
+  jsonObjectFrom(
+    builder
+      .selectFrom("users")
+      .select(["fullName", "phone", "email", "cro", "croUf"])
+      .whereRef("users.id", "=", "bookings.dentistId")
+      .where("deletedAt", "is", null),
+  ).as("dentist"),
+  DENTIST_HISTORY.as("dentistHistory"),
+  BLOCKER_IDS.as("blockerIds"),
+  jsonObjectFrom(
+    builder
+      .selectFrom("reviews")
+      .select(["stars", "text"])
+      .whereRef("bookingId", "=", "bookings.id"),
+  ).as("review"),
+  jsonArrayFrom(
+    builder
+      .selectFrom("reports")
+      .select(["reporterId", "reason", "resolution"])
+      .whereRef("bookingId", "=", "bookings.id")
+      .orderBy("resolvedAt")
+      .$narrowType<{ reason: BookingReportReason }>(),
+  ).as("reports"),
+  // Read from the office, because a door code or a nickname can change after the booking.
+  jsonObjectFrom(
+    builder
+      .selectFrom("offices")
+      .select(["arrivalInstructions", "nickname", "suspendedAt"])
+      .whereRef("offices.id", "=", "bookings.officeId"),
+  )
+    .$notNull()
+    .as("currentOffice"),
+  selectCover(builder.ref("bookings.officeId")).as("cover"),
+];
+
 export function selectBookingRecords(
   db: Database,
 ): SelectQueryBuilder<DB, "bookings", BookingRecord> {
-  return db
-    .selectFrom("bookings")
-    .selectAll()
-    .select(({ ref, selectFrom }) => [
-      jsonArrayFrom(
-        selectFrom("bookingSlots")
-          .select(["date", "period", "priceCents", "bookingSlots.startsAt", "bookingSlots.endsAt"])
-          .whereRef("bookingId", "=", "bookings.id")
-          .orderBy("bookingSlots.startsAt"),
-      ).as("slots"),
-      jsonObjectFrom(
-        selectFrom("payments")
-          .select([...PAYMENT_COLUMNS, "expiresAt"])
-          .whereRef("payments.id", "=", "bookings.paymentId"),
-      )
-        .$notNull()
-        .as("payment"),
-      jsonArrayFrom(
-        selectFrom("refunds")
-          .select(["bookingId", "cause", "refunds.status", "ownerCents", "platformCents"])
-          .whereRef("refunds.paymentId", "=", "bookings.paymentId")
-          .where((builder) =>
-            builder("bookingId", "=", ref("bookings.id")).or("bookingId", "is", null),
-          )
-          .orderBy("refunds.createdAt")
-          .orderBy("sequenceNumber"),
-      ).as("refunds"),
-      jsonObjectFrom(
-        selectFrom("users")
-          .select(["fullName", "phone", "email"])
-          .whereRef("users.id", "=", "bookings.ownerId")
-          .where("deletedAt", "is", null),
-      ).as("owner"),
-      jsonObjectFrom(
-        selectFrom("users")
-          .select(["fullName", "phone", "email", "cro", "croUf"])
-          .whereRef("users.id", "=", "bookings.dentistId")
-          .where("deletedAt", "is", null),
-      ).as("dentist"),
-      DENTIST_HISTORY.as("dentistHistory"),
-      BLOCKER_IDS.as("blockerIds"),
-      jsonObjectFrom(
-        selectFrom("reviews").select(["stars", "text"]).whereRef("bookingId", "=", "bookings.id"),
-      ).as("review"),
-      jsonArrayFrom(
-        selectFrom("reports")
-          .select(["reporterId", "reason", "resolution"])
-          .whereRef("bookingId", "=", "bookings.id")
-          .orderBy("resolvedAt")
-          .$narrowType<{ reason: BookingReportReason }>(),
-      ).as("reports"),
-      // Read from the office, because a door code or a nickname can change after the booking.
-      jsonObjectFrom(
-        selectFrom("offices")
-          .select(["arrivalInstructions", "nickname", "suspendedAt"])
-          .whereRef("offices.id", "=", "bookings.officeId"),
-      )
-        .$notNull()
-        .as("currentOffice"),
-      selectCover(ref("bookings.officeId")).as("cover"),
-    ]);
+  return db.selectFrom("bookings").selectAll().select(RELATED_COLUMNS);
 }

@@ -35,7 +35,7 @@ export async function listFavourites(
     order by favourites.created_at desc, favourites.office_id desc
     limit ${limit + 1}`.execute(db);
 
-  const cards = rows.map((row) => ({ ...toCard(row, origin), distanceMeters: null }));
+  const cards = rows.map((row) => toCard(row, origin, null));
   return toPage(cards, limit, (card) => [card.addedAt, card.id]);
 }
 

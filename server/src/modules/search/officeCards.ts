@@ -4,7 +4,10 @@ import { sql, type Expression, type RawBuilder, type SqlBool } from "kysely";
 import { selectCover, toCoverFields, type Cover } from "../media/cover";
 import { getAverageRating } from "../offices/averageRating";
 
-type ComputedFields = Pick<FavouriteCard, "coverUrl" | "coverThumbhash" | "ratingAvg">;
+type ComputedFields = Pick<
+  FavouriteCard,
+  "coverUrl" | "coverThumbhash" | "ratingAvg" | "distanceMeters"
+>;
 
 interface ComputedFieldInputs {
   cover: Cover | null;
@@ -13,8 +16,7 @@ interface ComputedFieldInputs {
 }
 
 /** A row of `selectCardColumns`. */
-export type CardRow<Card> = Omit<Card, keyof ComputedFields | "distanceMeters"> &
-  ComputedFieldInputs;
+export type CardRow<Card> = Omit<Card, keyof ComputedFields> & ComputedFieldInputs;
 
 /**
  * A lateral subquery of the cheapest `prices` row of the `offices` row that meets `condition`.
@@ -48,6 +50,12 @@ export function selectCardColumns(viewerId: string): RawBuilder<unknown> {
 export function toCard<Row extends ComputedFieldInputs>(
   row: Row,
   origin: string,
+  distanceMeters: number | null,
 ): Row & ComputedFields {
-  return { ...row, ...toCoverFields(row.cover, origin), ratingAvg: getAverageRating(row) };
+  return {
+    distanceMeters,
+    ratingAvg: getAverageRating(row),
+    ...toCoverFields(row.cover, origin),
+    ...row,
+  };
 }

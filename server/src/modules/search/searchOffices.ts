@@ -17,10 +17,11 @@ export interface SearchRequest {
 
 const EARTH_RADIUS_METERS = 6_371_000;
 
-const SORT_VALUE_SCHEMAS: Record<SearchSort, z.ZodNumber> = {
-  rating: z.int32(),
-  price: z.int32(),
-  distance: z.number().nonnegative(),
+/** A key starts with its `sort`, so that the cursor of one order is refused in another. */
+const KEY_SCHEMAS: Record<SearchSort, z.ZodType<[SearchSort, number, string]>> = {
+  rating: z.tuple([z.literal("rating"), z.int32(), z.guid()]),
+  price: z.tuple([z.literal("price"), z.int32(), z.guid()]),
+  distance: z.tuple([z.literal("distance"), z.number().nonnegative(), z.guid()]),
 };
 
 /** `chord` is the straight line between two points of the unit sphere. */
@@ -33,11 +34,7 @@ export async function searchOffices(
   { viewerId, query, now, origin }: SearchRequest,
 ): Promise<SearchPage> {
   const sort = query.sort ?? (typeof query.lat === "number" ? "distance" : "rating");
-  // The key starts with `sort`, so that the cursor of one order is refused in another.
-  const key = decodeCursor(
-    query.cursor,
-    z.tuple([z.literal(sort), SORT_VALUE_SCHEMAS[sort], z.guid()]),
-  );
+  const key = decodeCursor(query.cursor, KEY_SCHEMAS[sort]);
 
   const cities = query.city ? findCitiesByName(query.city, query.uf ?? null) : null;
   const isCityUnknown = cities?.length === 0;
@@ -53,10 +50,7 @@ export async function searchOffices(
     rowCount: query.limit + 1,
     now,
   }).execute(db);
-  const cards = rows.map((row) => ({
-    ...toCard(row, origin),
-    distanceMeters: row.chord && toMeters(row.chord),
-  }));
+  const cards = rows.map((row) => toCard(row, origin, row.chord && toMeters(row.chord)));
   return {
     ...toPage(cards, query.limit, (card) => [sort, card.sortValue, card.id]),
     isCityUnknown,

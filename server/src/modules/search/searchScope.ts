@@ -1,6 +1,10 @@
 import type { SearchFilters } from "@meumocho/contracts";
 
-import { getBookingWindow, listDatesInWindow } from "../availability/bookingWindow";
+import {
+  getBookingWindow,
+  listDatesInWindow,
+  type BookingWindow,
+} from "../availability/bookingWindow";
 import { CITIES, type City } from "../locations/cities";
 
 /** The locations and dates that a search's filters select. Null sets no limit. */
@@ -36,16 +40,6 @@ function toRegion(timeZones: string[]): Region {
   };
 }
 
-/** The time zones whose booking window has a date from `startDate` to `endDate`. */
-function listBookableTimeZones(startDate: string, endDate: string, now: Date): string[] {
-  function isBookable(timeZone: string): boolean {
-    const { firstDate, lastDate } = getBookingWindow(now, timeZone);
-    return startDate <= lastDate && endDate >= firstDate;
-  }
-  const isBookableEverywhere = [WESTERNMOST_TIME_ZONE, EASTERNMOST_TIME_ZONE].every(isBookable);
-  return isBookableEverywhere ? TIME_ZONES : TIME_ZONES.filter(isBookable);
-}
-
 /** Returns null if no searched date is bookable in `cities`, or in `filters.uf`. */
 export function resolveSearchScope(
   filters: SearchFilters,
@@ -55,11 +49,17 @@ export function resolveSearchScope(
   const cityCodes = cities && cities.map(({ ibgeCode }) => ibgeCode);
   if (!filters.date && !filters.endDate) return { cityCodes, dates: null, bookableRegion: null };
 
-  const { firstDate } = getBookingWindow(now, WESTERNMOST_TIME_ZONE);
-  const { lastDate } = getBookingWindow(now, EASTERNMOST_TIME_ZONE);
-  const startDate = filters.date ?? firstDate;
+  const westernWindow = getBookingWindow(now, WESTERNMOST_TIME_ZONE);
+  const easternWindow = getBookingWindow(now, EASTERNMOST_TIME_ZONE);
+  const widestWindow = { firstDate: westernWindow.firstDate, lastDate: easternWindow.lastDate };
+  const startDate = filters.date ?? widestWindow.firstDate;
   const endDate = filters.endDate ?? startDate;
-  const timeZones = listBookableTimeZones(startDate, endDate, now);
+
+  const hasSearchedDate = ({ firstDate, lastDate }: BookingWindow): boolean =>
+    startDate <= lastDate && endDate >= firstDate;
+  const timeZones = [westernWindow, easternWindow].every(hasSearchedDate)
+    ? TIME_ZONES
+    : TIME_ZONES.filter((timeZone) => hasSearchedDate(getBookingWindow(now, timeZone)));
   const hasBookableCity = (cities ?? CITIES).some(
     (city) => (!filters.uf || city.uf === filters.uf) && timeZones.includes(city.timeZone),
   );
@@ -67,7 +67,7 @@ export function resolveSearchScope(
 
   return {
     cityCodes,
-    dates: listDatesInWindow({ firstDate, lastDate }, startDate, endDate),
+    dates: listDatesInWindow(widestWindow, startDate, endDate),
     bookableRegion: timeZones.length < TIME_ZONES.length ? toRegion(timeZones) : null,
   };
 }
