@@ -25,7 +25,6 @@ export const queryKeys = {
     searches: ["offices", "search"],
     search: (query: object) => ["offices", "search", query],
     favourites: ["offices", "favourites"],
-    hasPublished: ["offices", "hasPublished"],
     detail: (officeId: string) => ["offices", "detail", officeId],
     allDetails: ["offices", "detail"],
     ownPages: ["offices", "ownPages"],

@@ -25,15 +25,35 @@ export const HIGH_PRIORITY_PERSISTED_QUERY = { gcTime: Infinity, meta: { persist
 
 type SavedQuery = DehydratedState["queries"][number];
 
+interface MeasuredQuery {
+  query: SavedQuery;
+  /** Of `query` as JSON. */
+  length: number;
+}
+
+function measureQuery(query: SavedQuery): MeasuredQuery {
+  return { query, length: JSON.stringify(query).length };
+}
+
 function getPriority(query: Pick<SavedQuery, "meta">): number {
   return Number(query.meta?.persistencePriority ?? 0);
 }
 
-function compareByRetention(first: SavedQuery, second: SavedQuery): number {
-  return (
-    getPriority(second) - getPriority(first) ||
-    second.state.dataUpdatedAt - first.state.dataUpdatedAt
-  );
+/**
+ * High-priority queries come first, shortest first, so that a long list is truncated instead of
+ * evicting the others. The rest follow, latest first.
+ */
+function sortByRetention(queries: MeasuredQuery[]): MeasuredQuery[] {
+  const filterByPriority = ({ meta }: typeof PERSISTED_QUERY): MeasuredQuery[] =>
+    queries.filter(({ query }) => getPriority(query) === meta.persistencePriority);
+  return [
+    ...filterByPriority(HIGH_PRIORITY_PERSISTED_QUERY).sort(
+      (first, second) => first.length - second.length,
+    ),
+    ...filterByPriority(PERSISTED_QUERY).sort(
+      (first, second) => second.query.state.dataUpdatedAt - first.query.state.dataUpdatedAt,
+    ),
+  ];
 }
 
 function isPagedData(data: unknown): data is InfiniteData<Page<unknown>> {
@@ -58,8 +78,11 @@ function toSavedQuery(query: SavedQuery): SavedQuery {
 }
 
 /** Halves a list until it fits `maxLength`. It keeps the first items: the earliest bookings. */
-function truncateToLength(query: SavedQuery, maxLength: number): SavedQuery | null {
-  if (JSON.stringify(query).length <= maxLength) return query;
+function truncateToLength(
+  { query, length }: MeasuredQuery,
+  maxLength: number,
+): MeasuredQuery | null {
+  if (length <= maxLength) return { query, length };
 
   const { state } = query;
   const items = isPagedData(state.data) ? state.data.pages.flatMap((page) => page.items) : [];
@@ -67,22 +90,22 @@ function truncateToLength(query: SavedQuery, maxLength: number): SavedQuery | nu
 
   const page = { items: items.slice(0, Math.floor(items.length / 2)), nextCursor: null };
   const data = { pages: [page], pageParams: [undefined] };
-  return truncateToLength({ ...query, state: { ...state, data } }, maxLength);
+  return truncateToLength(measureQuery({ ...query, state: { ...state, data } }), maxLength);
 }
 
 function serializeCache(client: PersistedClient): string {
   const candidates = client.clientState.queries
     .filter((query) => client.timestamp - query.state.dataUpdatedAt <= MAX_QUERY_AGE_MS)
     .map(toSavedQuery)
-    .sort(compareByRetention);
+    .map(measureQuery);
 
   const queries: SavedQuery[] = [];
   let remainingLength = MAX_CACHE_LENGTH;
-  for (const candidate of candidates) {
-    const query = truncateToLength(candidate, remainingLength);
-    if (query === null) continue;
-    queries.push(query);
-    remainingLength -= JSON.stringify(query).length;
+  for (const candidate of sortByRetention(candidates)) {
+    const truncated = truncateToLength(candidate, remainingLength);
+    if (truncated === null) continue;
+    queries.push(truncated.query);
+    remainingLength -= truncated.length;
   }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }

@@ -71,6 +71,19 @@ it("evicts the oldest normal-priority query when three of 400 kB exceed the limi
   expect(Object.keys(await restoreCache())).toEqual(["booking", "newerOffice"]);
 });
 
+it("keeps a 200 kB agenda beside a newer 800 kB list of the same priority", async () => {
+  const items = Array.from({ length: 8 }, () => "x".repeat(100_000));
+  await fetchData("agenda", "x".repeat(200_000), HIGH_PRIORITY_PERSISTED_QUERY);
+  jest.advanceTimersByTime(1);
+  await fetchData(
+    "list",
+    { pages: [{ items }], pageParams: [undefined] },
+    HIGH_PRIORITY_PERSISTED_QUERY,
+  );
+
+  expect(Object.keys(await restoreCache())).toEqual(["agenda", "list"]);
+});
+
 it("keeps the first 5 of 7 pages", async () => {
   const pages = [1, 2, 3, 4, 5, 6, 7];
   await fetchData("list", { pages, pageParams: pages }, PERSISTED_QUERY);

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { NotificationsButton } from "@/components/notifications/NotificationsButton";
 import { EmptyState, QueryState, Screen, SegmentedControl, TabHeader } from "@/components/ui";
 import { chooseOffice, MAX_OFFICE_COUNT_WITHOUT_SEARCH } from "@/helpers/calendar/officeChoice";
-import { useAllOwnOffices } from "@/hooks/calendar/useAllOwnOffices";
+import { useOwnOffices } from "@/hooks/editor/useOwnOffices";
 import {
   CALENDAR_MODES,
   setCalendarMode,
@@ -21,7 +21,7 @@ import { OfficeCalendarView } from "./OfficeCalendarView";
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation(["calendar", "common"]);
-  const officesQuery = useAllOwnOffices();
+  const officesQuery = useOwnOffices();
   const officeCount = officesQuery.data?.length;
   const mode = useCalendarMode();
   const storedOfficeId = useCalendarOfficeId();

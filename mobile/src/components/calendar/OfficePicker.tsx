@@ -3,10 +3,17 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Icon, OptionRow, Sheet, Text, TextField, Touchable } from "@/components/ui";
-import { filterOffices, MAX_OFFICE_COUNT_WITHOUT_SEARCH } from "@/helpers/calendar/officeChoice";
+import { Button, Icon, OptionRow, SearchField, Sheet, Text, Touchable } from "@/components/ui";
+import {
+  filterOffices,
+  MAX_OFFICE_COUNT_WITHOUT_SEARCH,
+  sortByName,
+} from "@/helpers/calendar/officeChoice";
 import { getOfficeState } from "@/helpers/editor/officeState";
 import { useOfficeStateLabel } from "@/hooks/editor/useOfficeStateLabel";
+
+/** A sheet mounts all of its rows at once. */
+const COLLAPSED_ROW_COUNT = 20;
 
 interface OfficePickerProps {
   offices: OwnOffice[];
@@ -65,19 +72,16 @@ function OfficeOptions({
   const { t } = useTranslation("calendar");
   const getStateLabel = useOfficeStateLabel();
   const [searchText, setSearchText] = useState("");
-  const matchingOffices = filterOffices(offices, searchText);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const matchingOffices = sortByName(filterOffices(offices, searchText));
+  const visibleOffices = isExpanded
+    ? matchingOffices
+    : matchingOffices.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
     <>
       {isSearchable && (
-        <TextField
-          label={t("picker.search")}
-          icon="search"
-          value={searchText}
-          onChangeText={setSearchText}
-          autoCorrect={false}
-          returnKeyType="search"
-        />
+        <SearchField label={t("picker.search")} value={searchText} onChangeText={setSearchText} />
       )}
       <View role="radiogroup">
         {allOfficesLabel !== undefined && (
@@ -88,7 +92,7 @@ function OfficeOptions({
             onPress={() => onChange(undefined)}
           />
         )}
-        {matchingOffices.map((office) => (
+        {visibleOffices.map((office) => (
           <OptionRow
             key={office.id}
             role="radio"
@@ -102,6 +106,14 @@ function OfficeOptions({
         ))}
         {matchingOffices.length === 0 && <Text color="muted">{t("picker.noMatch")}</Text>}
       </View>
+      {visibleOffices.length < matchingOffices.length && (
+        <Button
+          label={t("picker.showAll", { officeCount: matchingOffices.length })}
+          variant="ghost"
+          size="compact"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </>
   );
 }

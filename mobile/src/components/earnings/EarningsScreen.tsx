@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import { OfficePicker } from "@/components/calendar/OfficePicker";
 import { EmptyState, MonthStepper, PagedList, Screen, StackHeader, Text } from "@/components/ui";
-import { useAllOwnOffices } from "@/hooks/calendar/useAllOwnOffices";
 import { useEarnings } from "@/hooks/earnings/useEarnings";
+import { useOwnOffices } from "@/hooks/editor/useOwnOffices";
 
 import { EarningsByOffice } from "./EarningsByOffice";
 import { EarningsChart } from "./EarningsChart";
@@ -17,7 +17,7 @@ export function EarningsScreen(): ReactNode {
   const { t } = useTranslation("earnings");
   const [officeId, setOfficeId] = useState<string>();
   // Drafts are omitted, because they have no bookings.
-  const offices = useAllOwnOffices().data?.filter((office) => office.status !== "draft") ?? [];
+  const offices = useOwnOffices().data?.filter((office) => office.status !== "draft") ?? [];
   const { query, position, summary, rows, selectMonth } = useEarnings(officeId);
 
   const header = (

@@ -1,10 +1,19 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { NotificationsButton } from "@/components/notifications/NotificationsButton";
-import { EmptyState, IconButton, PagedList, Screen, TabHeader } from "@/components/ui";
+import {
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  SearchField,
+  TabHeader,
+  Text,
+} from "@/components/ui";
+import { filterOffices, MAX_OFFICE_COUNT_WITHOUT_SEARCH } from "@/helpers/calendar/officeChoice";
 import { getOfficeState } from "@/helpers/editor/officeState";
 import { useOwnOffices } from "@/hooks/editor/useOwnOffices";
 import { useOccupancyLookup } from "@/hooks/statistics/useOfficeStatistics";
@@ -18,13 +27,14 @@ function openNewOffice(): void {
 }
 
 export function MyOfficesScreen(): ReactNode {
-  const { t } = useTranslation(["editor", "common"]);
+  const { t } = useTranslation(["editor", "common", "calendar"]);
   const query = useOwnOffices();
   const findOccupancy = useOccupancyLookup();
-  const hasHiddenOffice = query.data?.some(
-    (office) => getOfficeState(office) === "payout_unverified",
-  );
-  const hasOnlyDrafts = (query.data ?? []).every((office) => office.status === "draft");
+  const [searchText, setSearchText] = useState("");
+  const offices = query.data ?? [];
+  const isSearching = searchText !== "";
+  const hasHiddenOffice = offices.some((office) => getOfficeState(office) === "payout_unverified");
+  const hasOnlyDrafts = offices.every((office) => office.status === "draft");
   const header = (
     <View className="gap-3">
       {hasHiddenOffice && <HiddenOfficeNotice />}
@@ -38,22 +48,35 @@ export function MyOfficesScreen(): ReactNode {
         <IconButton icon="add" label={t("list.add")} color="brand-text" onPress={openNewOffice} />
         <NotificationsButton />
       </TabHeader>
+      {(offices.length > MAX_OFFICE_COUNT_WITHOUT_SEARCH || isSearching) && (
+        <View className="px-4 pb-1">
+          <SearchField
+            label={t("calendar:picker.search")}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      )}
       <PagedList
         query={query}
-        items={query.data}
+        items={filterOffices(offices, searchText)}
         label={t("common:tabs.offices")}
-        header={hasOnlyDrafts ? undefined : header}
+        header={hasOnlyDrafts || isSearching ? undefined : header}
         renderItem={(office) => (
           <OwnOfficeCard office={office} occupancy={findOccupancy(office.id)} />
         )}
         itemSkeleton={OWN_OFFICE_SKELETON}
         emptyState={
-          <EmptyState
-            icon="office"
-            title={t("empty.title")}
-            message={t("empty.message")}
-            action={{ label: t("empty.action"), onPress: openNewOffice }}
-          />
+          isSearching ? (
+            <Text color="muted">{t("calendar:picker.noMatch")}</Text>
+          ) : (
+            <EmptyState
+              icon="office"
+              title={t("empty.title")}
+              message={t("empty.message")}
+              action={{ label: t("empty.action"), onPress: openNewOffice }}
+            />
+          )
         }
       />
     </Screen>

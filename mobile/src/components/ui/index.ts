@@ -35,6 +35,7 @@ export { RatingStars, Star } from "./RatingStars";
 export { RemoteImage } from "./RemoteImage";
 export { Screen } from "./Screen";
 export { ScrollArea } from "./ScrollArea";
+export { SearchField } from "./SearchField";
 export { SegmentedControl } from "./SegmentedControl";
 export { SelectField } from "./SelectField";
 export { SelectRow } from "./SelectRow";

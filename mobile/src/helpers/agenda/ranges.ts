@@ -1,4 +1,4 @@
-import { addDays, getIsoWeekday, type AgendaOffice } from "@meumocho/contracts";
+import { addDays, getIsoWeekday, listDates, type AgendaOffice } from "@meumocho/contracts";
 
 import type { DateRange } from "@/helpers/search/dateRange";
 
@@ -27,4 +27,11 @@ export function selectRange(offices: AgendaOffice[], range: DateRange): AgendaOf
       ...office,
       days: office.days.filter((day) => isDateInRange(day.date, range)),
     }));
+}
+
+/** `offices` with the dates of `range`, whose `periods` are empty until the range has loaded. */
+export function buildLoadingOffices(offices: AgendaOffice[], range: DateRange): AgendaOffice[] {
+  const dates = listDates(range.date, range.endDate);
+  const days = dates.map((date) => ({ date, holidayName: null, periods: [] }));
+  return offices.map((office) => ({ ...office, days }));
 }

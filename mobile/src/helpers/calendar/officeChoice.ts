@@ -1,4 +1,4 @@
-import { toSearchText, type OwnOffice } from "@meumocho/contracts";
+import { getOfficeName, toSearchText, type OwnOffice } from "@meumocho/contracts";
 
 export const MAX_OFFICE_COUNT_WITHOUT_SEARCH = 8;
 
@@ -29,4 +29,10 @@ export function filterOffices<Office extends SearchableOffice>(
     const officeText = toSearchText([nickname, title, neighbourhood, city].join(" "));
     return words.every((word) => officeText.includes(word));
   });
+}
+
+/** The order of the agenda: "Sala 2" comes before "Sala 10". */
+export function sortByName(offices: OwnOffice[]): OwnOffice[] {
+  const { compare } = new Intl.Collator("pt-BR", { numeric: true });
+  return [...offices].sort((first, second) => compare(getOfficeName(first), getOfficeName(second)));
 }

@@ -11,8 +11,14 @@ import { useCallback, useEffect, useRef } from "react";
 import type { Api } from "@/api/apiFunctions";
 import { queryKeys } from "@/api/queryKeys";
 import { HIGH_PRIORITY_PERSISTED_QUERY, PERSISTED_QUERY } from "@/api/queryPersistence";
-import { getAgendaRange, isDateInRange, selectRange } from "@/helpers/agenda/ranges";
+import {
+  buildLoadingOffices,
+  getAgendaRange,
+  isDateInRange,
+  selectRange,
+} from "@/helpers/agenda/ranges";
 import type { DateRange } from "@/helpers/search/dateRange";
+import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useToday } from "@/hooks/api/useToday";
 import { useApi } from "@/providers/ApiContext";
 
@@ -44,9 +50,15 @@ function getQueryOptions(api: Api, range: DateRange, today: string): AgendaOptio
 /** `range` lies within one week, or within the next three days. Refetches on focus. */
 export function useAgenda(range: DateRange): UseQueryResult<AgendaOffice[] | undefined> {
   const { date, endDate } = range;
+  const isOnline = useIsOnline();
   return useQuery({
     ...getQueryOptions(useApi(), range, useToday()),
     enabled: useIsFocused(),
+    // The list stays mounted while another range loads, so it keeps its scroll position.
+    placeholderData: (previousPage) =>
+      previousPage && isOnline
+        ? { ...previousPage, items: buildLoadingOffices(previousPage.items, { date, endDate }) }
+        : undefined,
     select: useCallback(
       (page: Page<AgendaOffice>) => selectRange(page.items, { date, endDate }),
       [date, endDate],

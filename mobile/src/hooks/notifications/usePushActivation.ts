@@ -1,30 +1,23 @@
-import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { queryKeys } from "@/api/queryKeys";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useSegmentQuery } from "@/hooks/bookings/useBookingList";
-import { useApi } from "@/providers/ApiContext";
+import { useOwnOfficesQuery } from "@/hooks/editor/useOwnOffices";
 import { activatePush, useIsPushActivated } from "@/stores/pushStore";
 import { useActiveRole } from "@/stores/sessionStore";
 
 /** True once the user has a paid upcoming booking or a published office. */
 function useExpectsNotifications(isEnabled: boolean): boolean {
-  const api = useApi();
   const role = useActiveRole();
 
   // `useBookingPrefetch` fetches this list.
   const { data: bookings = [] } = useSegmentQuery("dentist", "upcoming", { enabled: false });
   // An unpaid booking does not count, because the prompt would interrupt its payment.
   const hasPaidBooking = bookings.some((booking) => booking.paidAt !== null);
-  const { data: hasPublishedOffice = false } = useQuery({
-    queryKey: queryKeys.offices.hasPublished,
-    async queryFn({ signal }) {
-      const { items } = await api.listOwnOffices({ query: {}, signal });
-      return items.some((office) => office.status === "published");
-    },
+  const { data: offices = [] } = useOwnOfficesQuery({
     enabled: isEnabled && role === "advertiser",
   });
+  const hasPublishedOffice = offices.some((office) => office.status === "published");
 
   return isEnabled && (hasPaidBooking || hasPublishedOffice);
 }

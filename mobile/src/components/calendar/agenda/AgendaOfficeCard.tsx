@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { OfficeStateBadge } from "@/components/editor/OfficeStateBadge";
-import { Card, Text } from "@/components/ui";
+import { Card, Skeleton, Text } from "@/components/ui";
 import { useToday } from "@/hooks/api/useToday";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
@@ -48,6 +48,7 @@ export function AgendaOfficeCard({ office, onSlotPress }: AgendaOfficeCardProps)
       {office.days.map((day) => (
         <View key={day.date} className="flex-row gap-1">
           {showsDates && <DateLabel day={day} />}
+          {day.periods.length === 0 && <Skeleton className="min-h-11 flex-1" />}
           {day.periods.map((slot) => (
             <PeriodChip
               key={slot.period}

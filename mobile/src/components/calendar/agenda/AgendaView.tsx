@@ -4,7 +4,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Share, View } from "react-native";
 
-import { EmptyState, ErrorNotice, QueryState, TextField } from "@/components/ui";
+import { EmptyState, ErrorNotice, QueryState, SearchField } from "@/components/ui";
 import { getAgendaRange, type AgendaMode } from "@/helpers/agenda/ranges";
 import type { NamedOffice } from "@/helpers/calendar/blockPlan";
 import { filterOffices } from "@/helpers/calendar/officeChoice";
@@ -62,21 +62,14 @@ export function AgendaView({ mode, isSearchable }: AgendaViewProps): ReactNode {
       <AgendaToolbar
         mode={mode}
         range={range}
-        canShare={offices.length > 0}
+        canShare={offices.length > 0 && !query.isPlaceholderData}
         onStep={handleStep}
         onTodayPress={() => setAgendaDate(undefined)}
         onShare={sharing.mutate}
       />
-      <View className="gap-2 px-4">
+      <View className="gap-2 px-4 pb-1">
         {isSearchable && (
-          <TextField
-            label={t("agenda.search")}
-            icon="search"
-            value={searchText}
-            onChangeText={setSearchText}
-            autoCorrect={false}
-            returnKeyType="search"
-          />
+          <SearchField label={t("agenda.search")} value={searchText} onChangeText={setSearchText} />
         )}
         <ErrorNotice error={sharing.error} onRetry={sharing.mutate} />
         {visibleError && (
