@@ -135,6 +135,18 @@ describe("GET /me/expenses/statement", () => {
     });
   });
 
+  it("names the owner on an unassigned refund if only the second date is confirmed", async () => {
+    const { dentist, owner, series } = await createRequestedSeries(server, { weekCount: 2 });
+    await getSuccessBody(owner.post(`/bookings/${series.bookings[1].id}/accept`));
+
+    await refundExternally(server, series.bookings[0], { ownerCents: 5_000, platformCents: 0 });
+
+    expect((await fetchStatement(dentist, "expenses")).at(-1)).toMatchObject({
+      Tipo: "Reembolso",
+      Anunciante: "Carlos Lima",
+    });
+  });
+
   it("keeps the office title =1+1 as text", async () => {
     const ownedOffice = await createPublishedOffice(server, { title: "=1+1" });
     const { dentist } = await createConfirmedBooking(server, ownedOffice);

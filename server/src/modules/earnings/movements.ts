@@ -55,13 +55,14 @@ export function selectMovements(
   const refundCondition = isOwner
     ? sql`owner_id = ${filter.ownerId} and refunds.owner_cents > 0`
     : sql`payment_id in (select payment_id from bookings where ${bookingCondition})`;
+  // An unassigned refund takes a confirmed booking if there is one, which discloses the owner.
   const refunds = sql`(
     select
       refunds.id, cause, refunds.owner_cents, refunds.platform_cents,
       settled_at, reversed_at, office_id,
       coalesce(
         booking_id,
-        (select id from bookings where payment_id = payments.id and position = 1)
+        (select id from bookings where payment_id = payments.id order by confirmed_at, position limit 1)
       ) as booking_id,
       case when booking_id is null and is_series then payments.id end as unassigned_series_id
     from refunds
