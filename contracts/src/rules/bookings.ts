@@ -22,6 +22,7 @@ export const BOOKING_STATUS_REASONS = [
   "owner_cancelled",
   "owner_account_deleted",
   "operator_cancelled",
+  "operator_terminated",
   "external_refund",
 ] as const;
 
@@ -42,6 +43,7 @@ export const BOOKING_EVENT_TYPES = [
   "owner_cancelled",
   "owner_account_deleted",
   "operator_cancelled",
+  "operator_terminated",
   "external_refund",
   "completed",
   "reschedule_requested",

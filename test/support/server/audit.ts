@@ -28,10 +28,8 @@ const INVARIANT_QUERIES = {
   "booking's refunds exceed its total": `select id from balances where sent_cents + owed_cents > total_cents`,
   "booking lacks the refund that the rules grant": `
     select id from balances where sent_cents + owed_cents < greatest(rule_cents, discretionary_cents)`,
-  // A discretionary grant includes the earlier dashboard refunds, so the server repeats a reversed one.
   "server refunded more than was granted": `
-    select id from balances
-    where own_cents > rule_cents + discretionary_cents + sign(discretionary_cents) * reversed_dashboard_cents`,
+    select id from balances where own_cents > rule_cents + discretionary_cents`,
   "owner refunded more than their share": `select id from balances where owner_granted_cents > subtotal_cents`,
   "booking is owed what it was already refunded": `
     select id from balances where owed_cents > greatest(granted_refund_cents - sent_cents, 0)`,
@@ -86,7 +84,8 @@ const COMMON_TABLES = `
     select bookings.*, sums.*, grants.*, case
       when paid_at is null or status not in ('declined', 'expired', 'cancelled') then 0
       when status_reason = 'external_refund' then 0
-      when status_reason <> 'dentist_cancelled' or confirmed_at is null or is_office_suspended then total_cents
+      when status_reason not in ('dentist_cancelled', 'operator_terminated') then total_cents
+      when confirmed_at is null or is_office_suspended then total_cents
       when id in (select booking_id from late_reschedules) then 0
       when exists (
         select from booking_events where booking_id = bookings.id and type = 'dentist_cancelled'
@@ -100,7 +99,6 @@ const COMMON_TABLES = `
         coalesce(sum(cents) filter (where status in ('owed', 'manual_action_required')), 0) as owed_cents,
         coalesce(sum(cents) filter (where status = 'succeeded'), 0) as succeeded_cents,
         coalesce(sum(cents) filter (where settled_at is not null), 0) as settled_cents,
-        coalesce(sum(cents) filter (where cause = 'dashboard' and status = 'reversed'), 0) as reversed_dashboard_cents,
         coalesce(sum(cents) filter (
           where cause in ('booking_rules', 'owner', 'operator') and status not in ('failed', 'reversed')
         ), 0) as own_cents

@@ -1,7 +1,7 @@
 import { ACTIVE_BOOKING_STATUSES } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
-import type { Dependencies } from "../../dependencies";
+import type { TransactionDependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { toLocalDate } from "../../time/timeZones";
 import { selectNickname } from "../offices/nickname";
@@ -65,7 +65,7 @@ function createConfirmedBookingsError(
  * otherwise releases holds and refunds open requests. The caller holds the user lock.
  */
 export async function closeBookingsOfUser(
-  dependencies: Dependencies,
+  dependencies: TransactionDependencies,
   transaction: Transaction,
   user: { id: string; email: string },
 ): Promise<void> {

@@ -46,6 +46,7 @@ export const BOOKING_POLICIES = {
   lng: { visibleTo: "confirmedParties", onDeletion: KEEP },
 
   grantedRefundCents: { visibleTo: "server", onDeletion: KEEP },
+  grantedExternalCents: { visibleTo: "server", onDeletion: KEEP },
 } satisfies ColumnPolicies<Bookings>;
 
 export const CONFIRMED_BOOKING_COLUMNS = listColumns(BOOKING_POLICIES, "visibleTo", [

@@ -5,7 +5,14 @@ import { sumCents, type RefundCause } from "@meumocho/contracts";
 import type { Transaction } from "../../db/database";
 import { eraseUnusedRefundContact } from "../payments/personalData";
 import { assignUnambiguousRefunds } from "../refunds/assignment";
-import { getRemainingSplit, isOwedOrSent } from "../refunds/balances";
+import {
+  filterByBooking,
+  getRemainingSplit,
+  isExternal,
+  isOwedOrSent,
+  isSent,
+  sumRefundCents,
+} from "../refunds/balances";
 import { updateOwedRefunds } from "../refunds/owedRefunds";
 import { listRefundRows, type RefundRow } from "../refunds/refundRows";
 import {
@@ -30,6 +37,23 @@ interface RefundGrant {
   refundCents: number;
   /** The amount that the owner keeps of the bookings. */
   payoutCents: number;
+}
+
+/** Lowers each grant by its `grantedExternalCents` that were reversed, so that they are not owed. */
+export async function revokeReversedGrants(
+  transaction: Transaction,
+  paymentId: string,
+): Promise<void> {
+  const refunds = await listRefundRows(transaction, paymentId);
+  for (const booking of await listBookingRows(transaction, paymentId)) {
+    const externalRefunds = filterByBooking(refunds, booking).filter(isExternal).filter(isSent);
+    const reversedCents = booking.grantedExternalCents - sumRefundCents(externalRefunds);
+    if (reversedCents <= 0) continue;
+    await updateBookings(transaction, [booking], {
+      grantedRefundCents: booking.grantedRefundCents - reversedCents,
+      grantedExternalCents: booking.grantedExternalCents - reversedCents,
+    });
+  }
 }
 
 /**
@@ -72,7 +96,12 @@ export async function grantRefunds(
       booking.grantedRefundCents,
       calculateGrantedCents(booking, refunds, rule, now),
     );
-    await updateBookings(transaction, [booking], { grantedRefundCents });
+    const centsWithoutExternalRefunds = Math.max(
+      booking.grantedRefundCents - booking.grantedExternalCents,
+      calculateGrantedCents(booking, [], rule, now),
+    );
+    const grantedExternalCents = grantedRefundCents - centsWithoutExternalRefunds;
+    await updateBookings(transaction, [booking], { grantedRefundCents, grantedExternalCents });
   }
   const change = await balanceRefunds(transaction, paymentId, refunds, now, "booking_rules");
   return {

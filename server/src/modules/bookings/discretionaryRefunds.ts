@@ -1,5 +1,5 @@
 // Refunds that the owner or the operator decides on, and that no status transition grants.
-import { MAX_OWNER_REFUNDS } from "@meumocho/contracts";
+import { MAX_OWNER_REFUNDS, sumCents } from "@meumocho/contracts";
 import type { Insertable } from "kysely";
 
 import type { Transaction } from "../../db/database";
@@ -44,10 +44,7 @@ interface RefundResult {
   remainingCents: number;
 }
 
-/**
- * A grant is cumulative: it includes the booking's earlier refunds. If one of those were reversed
- * or assigned later, the booking would be owed a different amount than was decided.
- */
+/** Until these are decided, it is not known how much of the booking the dentist already has back. */
 function assertRefundsAreFinal(booking: BookingRow, paymentRefunds: RefundRow[]): void {
   const externalRefunds = filterByBooking(paymentRefunds, booking)
     .filter(isExternal)
@@ -66,6 +63,28 @@ function assertRefundsAreFinal(booking: BookingRow, paymentRefunds: RefundRow[])
 }
 
 /** Reconciliation sends the refund after the commit. The caller holds the office lock. */
+async function raiseGrant(
+  transaction: Transaction,
+  booking: BookingRow,
+  paymentRefunds: RefundRow[],
+  { cause, amountCents, eventValues }: Required<RefundRequest>,
+  now: Date,
+): Promise<void> {
+  const { id: bookingId, paymentId } = booking;
+  const refunds = filterByBooking(paymentRefunds, booking).filter(isOwedOrSent);
+  // A grant is cumulative, so it must also include the external refunds that exceed it.
+  const externalCents = sumRefundCents(refunds) - booking.grantedRefundCents;
+  await updateBookings(transaction, [booking], {
+    grantedRefundCents: booking.grantedRefundCents + externalCents + amountCents,
+    grantedExternalCents: booking.grantedExternalCents + externalCents,
+  });
+  await balanceRefunds(transaction, paymentId, paymentRefunds, now, cause);
+  await insertBookingEvents(transaction, [
+    { ...eventValues, bookingId, type: `${cause}_refunded`, amountCents, createdAt: now },
+  ]);
+  await schedulePaymentPoll(transaction, paymentId, now);
+}
+
 async function grantDiscretionaryRefund(
   transaction: Transaction,
   booking: BookingRow,
@@ -79,13 +98,12 @@ async function grantDiscretionaryRefund(
   const paymentRefunds = await listRefundRows(transaction, paymentId);
   const refunds = filterByBooking(paymentRefunds, booking).filter(isOwedOrSent);
   const remainingSplit = getRemainingSplit([booking], refunds);
-  const refundedCents = sumRefundCents(refunds);
   const maxCents = Math.min(
     request.cause === "owner" ? remainingSplit.ownerCents : getSplitTotal(remainingSplit),
-    booking.totalCents - refundedCents,
+    booking.totalCents - sumRefundCents(refunds),
   );
 
-  const { amountCents = maxCents, cause, eventValues } = request;
+  const { amountCents = maxCents } = request;
   if (maxCents === 0 || amountCents > maxCents) {
     throw new ProblemError(
       "refund_exceeds_balance",
@@ -94,12 +112,7 @@ async function grantDiscretionaryRefund(
   }
   assertRefundsAreFinal(booking, paymentRefunds);
 
-  await updateBookings(transaction, [booking], { grantedRefundCents: refundedCents + amountCents });
-  await balanceRefunds(transaction, paymentId, paymentRefunds, now, cause);
-  await insertBookingEvents(transaction, [
-    { ...eventValues, bookingId, type: `${cause}_refunded`, amountCents, createdAt: now },
-  ]);
-  await schedulePaymentPoll(transaction, paymentId, now);
+  await raiseGrant(transaction, booking, paymentRefunds, { ...request, amountCents }, now);
   return {
     amountCents,
     ownerCents: Math.min(amountCents, remainingSplit.ownerCents),
@@ -161,4 +174,28 @@ export async function refundAsOperator(
     clock.now(),
   );
   return { ...result, booking };
+}
+
+/** Refunds the prices of the slots that start after `now`, up to the owner's remaining share. */
+export async function refundFutureSlots(
+  transaction: Transaction,
+  booking: BookingRow,
+  now: Date,
+): Promise<{ amountCents: number }> {
+  const futureSlots = await transaction
+    .selectFrom("bookingSlots")
+    .select("priceCents")
+    .where("bookingId", "=", booking.id)
+    .where("startsAt", ">", now)
+    .execute();
+  const refunds = await listRefundRows(transaction, booking.paymentId);
+  const amountCents = Math.min(
+    sumCents(futureSlots.map(({ priceCents }) => priceCents)),
+    getRemainingSplit([booking], refunds.filter(isOwedOrSent)).ownerCents,
+  );
+  if (amountCents > 0) {
+    const request = { cause: "operator", amountCents, eventValues: {} } as const;
+    await raiseGrant(transaction, booking, refunds, request, now);
+  }
+  return { amountCents };
 }

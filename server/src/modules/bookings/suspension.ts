@@ -8,7 +8,8 @@ import { createBookingNotification } from "../notifications/createBookingNotific
 import { listActiveBookings, lockOfficesOfUser } from "./accountClosure";
 import { applyTransition } from "./applyTransition";
 import { applyDueDeadlines } from "./bookingLock";
-import { updateBookings, type BookingRow } from "./bookingRows";
+import { getBookingRow, updateBookings, type BookingRow } from "./bookingRows";
+import { refundFutureSlots } from "./discretionaryRefunds";
 
 function groupByPayment(bookings: BookingRow[]): Map<string, [BookingRow, ...BookingRow[]]> {
   return groupBy(bookings, ({ paymentId }) => paymentId);
@@ -33,6 +34,22 @@ async function cancelAsOperator(
   return totalRefundCents;
 }
 
+/** Ends a booking whose owner keeps the slots that have started. Returns the refunded amount. */
+async function terminateBooking(
+  dependencies: TransactionDependencies,
+  transaction: Transaction,
+  booking: BookingRow,
+): Promise<number> {
+  const { amountCents } = await refundFutureSlots(transaction, booking, dependencies.clock.now());
+  const { refundCents } = await applyTransition(
+    dependencies,
+    transaction,
+    [await getBookingRow(transaction, booking.id)],
+    "operator_terminated",
+  );
+  return amountCents + refundCents;
+}
+
 /** Cancels the user's active bookings in both roles. The caller holds the user lock. */
 export async function cancelBookingsOfUser(
   dependencies: TransactionDependencies,
@@ -44,7 +61,16 @@ export async function cancelBookingsOfUser(
     await applyDueDeadlines(dependencies, transaction, paymentId);
   }
   const bookings = await listActiveBookings(transaction, userId);
-  return { bookings, refundCents: await cancelAsOperator(dependencies, transaction, bookings) };
+  const startedBookings = bookings.filter(
+    ({ dentistId, status, startsAt }) =>
+      dentistId === userId && status === "confirmed" && startsAt <= dependencies.clock.now(),
+  );
+  const otherBookings = bookings.filter((booking) => !startedBookings.includes(booking));
+  let refundCents = await cancelAsOperator(dependencies, transaction, otherBookings);
+  for (const booking of startedBookings) {
+    refundCents += await terminateBooking(dependencies, transaction, booking);
+  }
+  return { bookings, refundCents };
 }
 
 function listOfficeBookings(transaction: Transaction, officeId: string): Promise<BookingRow[]> {

@@ -189,6 +189,14 @@ const TRANSITIONS: Transition[] = [
   },
   {
     from: "confirmed",
+    event: "operator_terminated",
+    to: "cancelled",
+    statusReason: "operator_terminated",
+    refund: "subtotal_until_deadline",
+    notify: { advertiser: "office_booking_cancelled_by_operator" },
+  },
+  {
+    from: "confirmed",
     event: "external_refund",
     to: "cancelled",
     statusReason: "external_refund",

@@ -2,7 +2,7 @@ import type { Transaction } from "../../db/database";
 import type { Dependencies } from "../../dependencies";
 import { applyTransition } from "../bookings/applyTransition";
 import { applyDueDeadlines } from "../bookings/bookingLock";
-import { balanceRefunds } from "../bookings/bookingRefunds";
+import { balanceRefunds, revokeReversedGrants } from "../bookings/bookingRefunds";
 import { recordRefundEvents } from "../bookings/refundEvents";
 import type { ProviderRefund } from "../payments/paymentGateway";
 import type { PaymentRow } from "../payments/paymentRows";
@@ -41,6 +41,7 @@ export async function recordRefunds(
   const now = dependencies.clock.now();
   const previousRefunds = await listRefundRows(transaction, payment.id);
   await saveProviderRefunds(transaction, payment, previousRefunds, providerRefunds, now);
+  await revokeReversedGrants(transaction, payment.id);
   const change = await balanceRefunds(transaction, payment.id, previousRefunds, now);
 
   await recordRefundEvents(dependencies, transaction, change);

@@ -179,9 +179,9 @@ export const englishTemplates: Templates = {
       title: "Meu Mocho cancelled your booking",
       body: `Support cancelled your booking of ${office} (${dates}). ${amount ? formatRefundPromise(amount) : "If you did pay, the total comes back to you."}`,
     }),
-    office_booking_cancelled_by_operator: ({ office, dates }) => ({
+    office_booking_cancelled_by_operator: ({ office, dates, amount }) => ({
       title: "Meu Mocho cancelled a booking",
-      body: `Support cancelled the booking of ${office} (${dates}), and the payout will be reversed. If the dentist was given an access code, change it.`,
+      body: `Support cancelled the booking of ${office} (${dates}). ${amount ? `You keep ${amount}.` : "Its payout will be reversed."} If the dentist was given an access code, change it.`,
     }),
     report_dismissed: ({ office, dates }) => ({
       title: "Your report was closed",

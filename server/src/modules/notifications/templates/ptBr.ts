@@ -180,9 +180,9 @@ export const portugueseTemplates: Templates = {
       title: "O Meu Mocho cancelou sua reserva",
       body: `Sua reserva de ${office} (${dates}) foi cancelada pelo suporte. ${amount ? formatRefundPromise(amount) : "Se você chegou a pagar, o valor total será devolvido."}`,
     }),
-    office_booking_cancelled_by_operator: ({ office, dates }) => ({
+    office_booking_cancelled_by_operator: ({ office, dates, amount }) => ({
       title: "O Meu Mocho cancelou uma reserva",
-      body: `A reserva de ${office} (${dates}) foi cancelada pelo suporte, e o repasse será estornado. Se o dentista recebeu um código de acesso, troque-o.`,
+      body: `A reserva de ${office} (${dates}) foi cancelada pelo suporte. ${amount ? `Você fica com ${amount}.` : "O repasse será estornado."} Se o dentista recebeu um código de acesso, troque-o.`,
     }),
     report_dismissed: ({ office, dates }) => ({
       title: "Seu relato foi encerrado",
