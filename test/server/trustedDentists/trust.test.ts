@@ -6,7 +6,11 @@ import {
   createRequestedBooking,
   fetchBooking,
 } from "../../support/factories/bookings";
-import { blockDentist, createTrustedDentist } from "../../support/factories/regularDentists";
+import {
+  blockDentist,
+  createBlockedDentist,
+  createTrustedDentist,
+} from "../../support/factories/regularDentists";
 import { listAllPages } from "../../support/factories/search";
 import { createOwner } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
@@ -56,6 +60,14 @@ describe("/me/trusted-dentists", () => {
       expect((await owner[method](`/me/trusted-dentists/${dentist.id}`)).status).toBe(404);
     },
   );
+
+  it("refuses a blocked dentist with dentist_blocked", async () => {
+    const { owner, dentist } = await createBlockedDentist(server);
+
+    const response = await owner.put(`/me/trusted-dentists/${dentist.id}`);
+
+    expect(response.body).toMatchObject({ status: 409, code: "dentist_blocked" });
+  });
 
   it("answers 404 for a dentist whom only another owner has confirmed", async () => {
     const { dentist } = await createConfirmedBooking(server);

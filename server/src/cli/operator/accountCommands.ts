@@ -1,5 +1,6 @@
 import { formatMoney } from "@meumocho/contracts";
 
+import { deleteSuspendedAccount } from "../../modules/accounts/deleteAccount";
 import { recoverAccount } from "../../modules/accounts/recoverAccount";
 import { reinstateUser, suspendUser } from "../../modules/moderation/userSuspension";
 import { defineCommand } from "./command";
@@ -25,6 +26,13 @@ export const accountCommands = {
     },
   }),
 
+  "delete-user": defineCommand({
+    operands: ["userId"],
+    async run(dependencies, transaction, { userId }) {
+      await deleteSuspendedAccount(dependencies, transaction, userId);
+      return `Deleted user ${userId} and erased their personal data.`;
+    },
+  }),
   "change-email": defineCommand({
     operands: ["userId", "email"],
     async run(dependencies, transaction, { userId, email }) {

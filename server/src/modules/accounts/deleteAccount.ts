@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { Transaction } from "../../db/database";
-import type { Dependencies } from "../../dependencies";
+import type { Dependencies, TransactionDependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import type { CurrentUser } from "../../http/route";
 import { recordDeletedAccountSessions } from "../auth/sessions";
@@ -12,13 +12,13 @@ import { lockCurrentUser } from "../users/lockCurrentUser";
 import { anonymizeBookings } from "../bookings/anonymizeBookings";
 import { anonymizePayments } from "../payments/personalData";
 import { anonymizeReceipts } from "../receipts/receiptParties";
-import { findUserByEmail } from "../users/userRows";
+import { findUserByEmail, lockUserRow } from "../users/userRows";
 import { anonymizeOffices, anonymizeUser, deletePrivateRows } from "./anonymization";
 import { anonymizeAuditLog } from "./auditLog";
 
 /** The caller holds the user's lock. `closeBookingsOfUser` takes the locks of the offices. */
 async function deleteAccount(
-  dependencies: Dependencies,
+  dependencies: TransactionDependencies,
   transaction: Transaction,
   user: { id: string; email: string },
 ): Promise<void> {
@@ -33,9 +33,34 @@ async function deleteAccount(
   await anonymizeUser(transaction, user.id, dependencies.clock.now());
 }
 
+/** Deletion erases the audit reasons and the receipts' tax id, which are the operator's evidence. */
+async function assertNoSuspension(transaction: Transaction, userId: string): Promise<void> {
+  const suspension = await transaction
+    .selectFrom("users")
+    .leftJoin("offices", "offices.ownerId", "users.id")
+    .select("users.id")
+    .where("users.id", "=", userId)
+    .where(({ fn }) => fn.coalesce("users.suspendedAt", "offices.suspendedAt"), "is not", null)
+    .executeTakeFirst();
+  if (suspension) {
+    throw new ProblemError("has_suspension", "The account or one of its offices is suspended");
+  }
+}
+
+export async function deleteSuspendedAccount(
+  dependencies: TransactionDependencies,
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const user = await lockUserRow(transaction, userId);
+  if (user.suspendedAt === null) throw new Error(`User ${userId} is not suspended`);
+  await deleteAccount(dependencies, transaction, user);
+}
+
 export function deleteOwnAccount(dependencies: Dependencies, user: CurrentUser): Promise<void> {
   return dependencies.db.transaction().execute(async (transaction) => {
     const userRow = await lockCurrentUser(transaction, user);
+    await assertNoSuspension(transaction, user.id);
     await deleteAccount(dependencies, transaction, userRow);
   });
 }
@@ -63,6 +88,7 @@ export async function deleteAccountWithCode(
   const emailCode: EmailCode = { purpose: "account_deletion", email, code };
   try {
     await redeemEmailCode(dependencies, emailCode, async (transaction, userId) => {
+      await assertNoSuspension(transaction, userId);
       await deleteAccount(dependencies, transaction, { id: userId, email });
       await transaction
         .insertInto("emailCodes")

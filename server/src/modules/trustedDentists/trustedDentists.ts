@@ -4,7 +4,7 @@ import type { Database } from "../../db/database";
 import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { readPageRows, toPage } from "../../http/paging";
-import { createNotFoundError } from "../../http/problem";
+import { createNotFoundError, ProblemError } from "../../http/problem";
 
 interface Parties {
   ownerId: string;
@@ -24,6 +24,16 @@ async function assertConfirmedBefore(db: Database, { ownerId, dentistId }: Parti
     .executeTakeFirstOrThrow(() => createNotFoundError("dentist", dentistId));
 }
 
+async function assertNotBlocked(db: Database, { ownerId, dentistId }: Parties): Promise<void> {
+  const block = await db
+    .selectFrom("userBlocks")
+    .select("id")
+    .where(({ and }) => and({ blockerId: ownerId, blockedId: dentistId }))
+    .executeTakeFirst();
+  if (block)
+    throw new ProblemError("dentist_blocked", `The owner has blocked dentist ${dentistId}`);
+}
+
 export async function isTrusted(db: Database, { ownerId, dentistId }: Parties): Promise<boolean> {
   const row = await db
     .selectFrom("trustedDentists")
@@ -38,6 +48,7 @@ export function trustDentist({ clock, db }: Dependencies, parties: Parties): Pro
   return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, parties.ownerId);
     await assertConfirmedBefore(transaction, parties);
+    await assertNotBlocked(transaction, parties);
     await transaction
       .insertInto("trustedDentists")
       .values({ ...parties, createdAt: clock.now() })
