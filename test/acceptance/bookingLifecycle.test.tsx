@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl, renderApp, restartApp, setUpAppTests } from "../support/app";
+import { pressControl, renderApp, restartApp, runPolls, setUpAppTests } from "../support/app";
 import {
   createCompletedBooking,
   createConfirmedBooking,
@@ -40,6 +40,7 @@ it("check 8: cancelling a confirmed booking 72 h before it starts refunds the su
   await pressControl("Yes, cancel");
   await screen.findByText("You cancelled this booking");
   await runDueJobs(server);
+  await runPolls(4_000);
 
   expect(await screen.findByText("R$200.00 refunded")).toBeOnTheScreen();
   expect(screen.getByText("Cancelled")).toBeOnTheScreen();

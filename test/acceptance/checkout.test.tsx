@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl, returnToForeground, setUpAppTests } from "../support/app";
+import { pressControl, returnToForeground, runPolls, setUpAppTests } from "../support/app";
 import { bookPeriods, openNewOffice, submitPayment } from "../support/app/checkoutSteps";
 import {
   createRequestedBooking,
@@ -30,6 +30,7 @@ it("check 5: a Pix booking unpaid for 30 minutes expires, and its slot is bookab
   await screen.findByLabelText("Pix QR code");
 
   await advanceClock(server, { minutes: 30 });
+  await runPolls(4_000);
 
   await screen.findByText("Expired");
   await pressControl("Back");

@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import {
   pressControl,
   renderApp,
+  renderIdleApp,
   restartApp,
   setUpAppTests,
   waitUntilIdle,
@@ -37,8 +38,7 @@ beforeEach(() => {
 describe("a launch below MIN_APP_VERSION", () => {
   beforeEach(async () => {
     const { dentist } = await createConfirmedBooking(server);
-    const device = await renderApp(server, { signedInAs: dentist });
-    await waitUntilIdle();
+    const device = await renderIdleApp(server, { signedInAs: dentist });
     mockAppVersion = "1.9.0";
     await restartApp(device);
   });
@@ -69,11 +69,10 @@ describe("a launch below MIN_APP_VERSION", () => {
 
 it("shows the update screen when an upload is the first refused request", async () => {
   const { owner, office } = await createDraftOffice(server);
-  const device = await renderApp(server, {
+  const device = await renderIdleApp(server, {
     signedInAs: owner,
     route: `/editor/${office.id}/media`,
   });
-  await waitUntilIdle();
   mockAppVersion = "1.9.0";
 
   device.queuePickedMedia([{}]);

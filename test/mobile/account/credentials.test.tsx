@@ -4,6 +4,7 @@ import {
   fillFields,
   pressControl,
   renderApp,
+  renderIdleApp,
   setUpAppTests,
   waitUntilIdle,
 } from "../../support/app";
@@ -28,8 +29,7 @@ async function signUpWithPasskey() {
 
 async function openWithPasswordAccount(route: string) {
   const owner = await createUnverifiedOwner(server, { email: EMAIL, language: "en" });
-  const device = await renderApp(server, { signedInAs: owner, route });
-  await waitUntilIdle();
+  const device = await renderIdleApp(server, { signedInAs: owner, route });
   return device;
 }
 

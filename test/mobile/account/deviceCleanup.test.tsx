@@ -6,7 +6,7 @@ import { clearCachedFiles } from "@/services/files";
 import { dismissNotifications } from "@/services/pushGateway";
 import { tokenStorage } from "@/services/tokenStorage";
 
-import { renderApp, returnToForeground, setUpAppTests, waitUntilIdle } from "../../support/app";
+import { renderIdleApp, returnToForeground, setUpAppTests, waitUntilIdle } from "../../support/app";
 import { signOut } from "../../support/app/accountFlows";
 import { createDentist } from "../../support/factories/users";
 
@@ -44,11 +44,10 @@ let dentist;
 beforeEach(async () => {
   mockSecureItems.clear();
   dentist = await createDentist(server);
-  await renderApp(server, {
+  await renderIdleApp(server, {
     signedInAs: dentist,
     services: { tokenStorage, clearCachedFiles, dismissNotifications },
   });
-  await waitUntilIdle();
   for (const path of CACHED_PATHS) {
     new File(Paths.cache, path).create({ intermediates: true, overwrite: true });
   }

@@ -1,11 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   fillFields,
   goOffline,
   goOnline,
   pressControl,
+  receiveLink,
   renderApp,
   restartApp,
   returnToForeground,
@@ -33,10 +34,8 @@ describe("a deep link opened while signed out", () => {
 
   it("resumes when a meumocho:// URL reaches the running app", async () => {
     const { dentist, booking } = await createConfirmedBooking(server);
-    const addEventListener = jest.spyOn(jest.requireMock("expo-linking"), "addEventListener");
     await renderApp(server);
-    const [, handleUrl] = addEventListener.mock.lastCall!;
-    await act(() => handleUrl({ url: `meumocho://bookings/${booking.id}` }));
+    await receiveLink(`meumocho://bookings/${booking.id}`);
 
     await submitCredentials(dentist.user.email);
 

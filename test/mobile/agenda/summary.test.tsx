@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import {
   pressControl,
   renderApp,
+  renderIdleApp,
   returnToForeground,
   setUpAppTests,
   waitUntilIdle,
@@ -19,8 +20,7 @@ async function openSummary(createBooking = createConfirmedBooking) {
   const ownedOffice = await createNicknamedOffice(server);
   const slots = [{ date: "2027-03-02", period: "afternoon" }];
   await createBooking(server, { ...ownedOffice, slots });
-  await renderApp(server, { signedInAs: ownedOffice.owner });
-  await waitUntilIdle();
+  await renderIdleApp(server, { signedInAs: ownedOffice.owner });
 }
 
 function getDayRow(name) {

@@ -1,6 +1,12 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { renderApp, restartApp, setUpAppTests, waitUntilIdle } from "../../support/app";
+import {
+  renderApp,
+  renderIdleApp,
+  restartApp,
+  setUpAppTests,
+  waitUntilIdle,
+} from "../../support/app";
 import { createFakeNetwork } from "../../support/app/fakes/createFakeNetwork";
 import { createConfirmedBooking } from "../../support/factories/bookings";
 
@@ -35,8 +41,7 @@ it.each([
 
 it("downloads only the session and the badges at an owner's cold start without changes", async () => {
   const { owner } = await createConfirmedBooking(server);
-  const device = await renderApp(server, { signedInAs: owner });
-  await waitUntilIdle();
+  const device = await renderIdleApp(server, { signedInAs: owner });
   const httpAdapter = jest.spyOn(device.services, "httpAdapter");
 
   await restartApp(device);

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import {
   pressControl,
-  renderApp,
+  renderIdleApp,
   returnToForeground,
   setUpAppTests,
   waitUntilIdle,
@@ -87,8 +87,7 @@ describe("refetches", () => {
   it("reads the confirmed list, the agenda and the badges after the owner accepts", async () => {
     const { booking, owner } = await createRequestedBooking(server);
     const route = "/advertiser/bookings";
-    const { network } = await renderApp(server, { signedInAs: owner, route });
-    await waitUntilIdle();
+    const { network } = await renderIdleApp(server, { signedInAs: owner, route });
 
     await pressControl("Accept");
 

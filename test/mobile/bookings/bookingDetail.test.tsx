@@ -1,7 +1,12 @@
-import { timeoutManager } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, pressControl, setUpAppTests } from "../../support/app";
+import {
+  fillFields,
+  listPollIntervals,
+  pressControl,
+  runPolls,
+  setUpAppTests,
+} from "../../support/app";
 import { createApiClient } from "../../support/factories/apiClient";
 import {
   createCompletedBooking,
@@ -22,29 +27,22 @@ describe("status", () => {
     await openBooking(server, dentist, booking);
 
     await payBooking(server, booking);
+    await runPolls(4_000);
 
     expect(await screen.findByText(/^The advertiser answers by /)).toBeOnTheScreen();
     expect(screen.queryByLabelText("Pix QR code")).toBeNull();
   });
 
   it("stops polling once the booking has expired", async () => {
-    const startTimer = jest.spyOn(timeoutManager, "setInterval");
-    const stopTimer = jest.spyOn(timeoutManager, "clearInterval");
-    const listActiveIntervals = () =>
-      startTimer.mock.calls
-        .filter(
-          (_, index) => !stopTimer.mock.calls.flat().includes(startTimer.mock.results[index].value),
-        )
-        .map(([, intervalMs]) => intervalMs);
     const { dentist, booking } = await createPendingBooking(server);
     await openBooking(server, dentist, booking);
-    expect(listActiveIntervals()).toContain(4_000);
+    expect(listPollIntervals()).toContain(4_000);
 
     await advanceClockTo(server, booking.holdExpiresAt);
-    await runDueJobs(server);
+    await runPolls(4_000);
     await screen.findByText("The payment was not confirmed in time");
 
-    expect(listActiveIntervals()).not.toContain(4_000);
+    expect(listPollIntervals()).not.toContain(4_000);
   });
 
   it("names the R$660.00 paid for three dates on the first date of a requested series", async () => {

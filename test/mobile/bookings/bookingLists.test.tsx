@@ -57,7 +57,7 @@ describe("the dentist's Bookings", () => {
     expect(await screen.findByText("R$200.00 refunded")).toBeOnTheScreen();
   });
 
-  it("counts all 22 dates of a series that a page of 20 cuts", async () => {
+  it("counts all 22 dates of a series that spans two pages of 20", async () => {
     const { dentist, owner, series } = await createRequestedSeries(server, { weekCount: 22 });
     await owner.post(`/booking-series/${series.id}/decline`);
     await renderApp(server, { signedInAs: dentist, route: "/dentist/bookings" });

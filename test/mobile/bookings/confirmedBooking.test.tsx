@@ -1,8 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
-import { Share } from "react-native";
 
-import { pressControl, restartApp, setUpAppTests, waitUntilIdle } from "../../support/app";
+import {
+  pressControl,
+  restartApp,
+  setUpAppTests,
+  shareMessage,
+  waitUntilIdle,
+} from "../../support/app";
 import { createConfirmedBooking } from "../../support/factories/bookings";
 import { openBooking } from "./openBooking";
 
@@ -61,16 +66,12 @@ it.each([
 });
 
 it("shares the date, the address and a map link, without the arrival instructions", async () => {
-  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   const { dentist, booking } = await createConfirmedBooking(server);
   await openBooking(server, dentist, booking);
 
-  await pressControl("Share address");
-  await waitUntilIdle();
-
-  expect(share).toHaveBeenCalledWith({
-    message: `The address of your appointment on Mon, Mar 8: ${FULL_ADDRESS}\nhttps://www.google.com/maps/search/?api=1&query=-23.561414%2C-46.655881`,
-  });
+  expect(await shareMessage("Share address")).toBe(
+    `The address of your appointment on Mon, Mar 8: ${FULL_ADDRESS}\nhttps://www.google.com/maps/search/?api=1&query=-23.561414%2C-46.655881`,
+  );
 });
 
 describe("Add to calendar", () => {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp, setUpAppTests, waitUntilIdle } from "../../support/app";
+import { renderIdleApp, setUpAppTests } from "../../support/app";
 import { createConfirmedBooking } from "../../support/factories/bookings";
 import { advanceClockTo } from "../../support/factories/clock";
 
@@ -16,8 +16,7 @@ describe("a booking of 5, 19 and 26 March, on 6 March", () => {
     const { dentist, booking } = await createConfirmedBooking(server, { slots });
     await createConfirmedBooking(server, { dentist, slots: buildMornings("2027-03-12") });
     await advanceClockTo(server, "2027-03-06T15:00:00Z");
-    await renderApp(server, { signedInAs: dentist, route: getRoute(booking) });
-    await waitUntilIdle();
+    await renderIdleApp(server, { signedInAs: dentist, route: getRoute(booking) });
   }
 
   it("is listed as 19 March, after a booking of 12 March", async () => {

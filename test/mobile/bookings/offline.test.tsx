@@ -5,6 +5,7 @@ import {
   goOnline,
   pressControl,
   renderApp,
+  renderIdleApp,
   restartApp,
   returnToForeground,
   setUpAppTests,
@@ -24,8 +25,7 @@ const server = setUpAppTests();
 describe("the cache", () => {
   it("renders Bookings before its request returns", async () => {
     const { dentist } = await createConfirmedBooking(server);
-    const device = await renderApp(server, { signedInAs: dentist, route: "/dentist/profile" });
-    await waitUntilIdle();
+    const device = await renderIdleApp(server, { signedInAs: dentist, route: "/dentist/profile" });
     device.network.pauseRequests("GET /bookings");
 
     await restartApp(device, { route: "/dentist/bookings" });
@@ -49,8 +49,7 @@ describe("the cache", () => {
   it("adds the address to an opened booking when the list reports its acceptance", async () => {
     const { dentist, owner, booking } = await createRequestedBooking(server);
     const route = `/bookings/${booking.id}`;
-    const device = await renderApp(server, { signedInAs: dentist, route });
-    await waitUntilIdle();
+    const device = await renderIdleApp(server, { signedInAs: dentist, route });
     await owner.post(`/bookings/${booking.id}/accept`);
 
     await restartApp(device, { route: "/dentist/profile" });

@@ -7,13 +7,14 @@ import {
   setUpAppTests,
   waitUntilIdle,
 } from "../../support/app";
+import { submitCredentials } from "../../support/app/accountFlows";
 import {
   createCompletedBooking,
   createConfirmedBooking,
   fetchBooking,
 } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
-import { createDentist, PASSWORD } from "../../support/factories/users";
+import { createDentist } from "../../support/factories/users";
 import { openBooking } from "./openBooking";
 
 const server = setUpAppTests({ SUPPORT_EMAIL: "support@example.com" });
@@ -82,7 +83,7 @@ describe("Refund the dentist, for three dates of R$200", () => {
 });
 
 describe("a confirmed booking at a suspended office", () => {
-  async function openAsDentist() {
+  async function openAfterSuspension() {
     const slots = [{ date: "2027-03-02", period: "afternoon" }];
     const { dentist, office, booking } = await createConfirmedBooking(server, { slots });
     await server.runOperatorCommand("suspend-office", office.id);
@@ -90,14 +91,14 @@ describe("a confirmed booking at a suspended office", () => {
   }
 
   it("warns the dentist, and offers no directions", async () => {
-    await openAsDentist();
+    await openAfterSuspension();
 
     expect(screen.getByText("Meu Mocho has suspended this office")).toBeOnTheScreen();
     expect(screen.queryByText("Directions")).not.toBeOnTheScreen();
   });
 
   it("offers the total for a cancellation after the refund deadline", async () => {
-    await openAsDentist();
+    await openAfterSuspension();
 
     expect(screen.getByText(/cancel and get R\$220\.00 back/)).toBeOnTheScreen();
   });
@@ -107,9 +108,8 @@ it("tells a suspended user at sign-in to write to support", async () => {
   const { id, user } = await createDentist(server);
   await server.runOperatorCommand("suspend-user", id);
   await renderApp(server);
-  await fillFields({ "E-mail": user.email, Password: PASSWORD });
 
-  await pressControl("Sign in");
+  await submitCredentials(user.email);
 
   expect(await screen.findByRole("alert")).toHaveTextContent(
     "This account is suspended. To learn why or to appeal, write to support@example.com.",

@@ -29,17 +29,13 @@ async function sendRequest({ dentist, booking }) {
 it("requests the same period on another date in 5 taps from launch", async () => {
   const { dentist } = await createConfirmedBooking(server);
   await renderApp(server, { signedInAs: dentist });
-  const taps = [
-    [/^Bookings/, "tab"],
-    [/Mon, Mar 8/, "button"],
-    ["Reschedule", "button"],
-    [/March 10/, "button"],
-    ["Request reschedule", "button"],
-  ] as const;
 
-  for (const [name, role] of taps) await pressControl(name, role);
+  await pressControl(/^Bookings/, "tab");
+  await pressControl(/Mon, Mar 8/);
+  await pressControl("Reschedule");
+  await pressControl(/March 10/);
+  await pressControl("Request reschedule");
 
-  expect(taps).toHaveLength(5);
   expect(await screen.findByText("To: Wed, Mar 10 · Afternoon")).toBeOnTheScreen();
 });
 

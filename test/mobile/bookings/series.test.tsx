@@ -22,9 +22,11 @@ describe("Renew", () => {
   it("reaches Pix for the next three Mondays in 4 taps from Search", async () => {
     const { dentist } = await createConfirmedSeries(server);
     await renderApp(server, { signedInAs: dentist });
-    const taps = [["Bookings", "tab"], ["Renew"], ["Continue to payment"], ["Pay R$660.00"]];
 
-    for (const [name, role] of taps) await pressControl(name, role);
+    await pressControl("Bookings", "tab");
+    await pressControl("Renew");
+    await pressControl("Continue to payment");
+    await pressControl("Pay R$660.00");
 
     await screen.findByLabelText("Pix QR code");
     const dates = (await fetchUpcomingBookings(dentist)).map(({ slots }) => slots[0].date);

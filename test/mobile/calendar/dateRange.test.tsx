@@ -10,7 +10,7 @@ import {
 import { createConfirmedBooking, createPendingBooking } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
 import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
-import { openCalendar } from "./openCalendar";
+import { getDayDescription, openCalendar } from "./openCalendar";
 
 const server = setUpAppTests();
 
@@ -60,11 +60,9 @@ describe("date range", () => {
     await submitRange("Block these dates");
 
     await waitUntilIdle();
-    expect(
-      screen.getByRole("button", { name: "Thursday, April 1, 2027" }),
-    ).toHaveAccessibilityValue({
-      text: "Morning: Blocked, Afternoon: Blocked, Evening: Blocked",
-    });
+    expect(getDayDescription("Thursday, April 1, 2027")).toBe(
+      "Morning: Blocked, Afternoon: Blocked, Evening: Blocked",
+    );
   });
 
   it.each([

@@ -1,8 +1,12 @@
-import { renderApp, waitUntilIdle } from "../../support/app";
+import { screen } from "@testing-library/react-native";
+
+import { renderIdleApp } from "../../support/app";
 
 /** Launches the app as `owner` on the Calendar tab, and waits for the month. */
-export async function openCalendar(server, { owner }) {
-  const device = await renderApp(server, { signedInAs: owner, route: "/advertiser/calendar" });
-  await waitUntilIdle();
-  return device;
+export function openCalendar(server, { owner }) {
+  return renderIdleApp(server, { signedInAs: owner, route: "/advertiser/calendar" });
+}
+
+export function getDayDescription(dateLabel) {
+  return screen.getByRole("button", { name: dateLabel }).props.accessibilityValue.text;
 }

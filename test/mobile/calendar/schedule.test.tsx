@@ -1,12 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { listUnpricedPeriods, toggleCells } from "@/helpers/calendar/weeklySchedule";
-
 import { fillFields, pressControl, setUpAppTests, waitUntilIdle } from "../../support/app";
 import { setSchedule } from "../../support/factories/availability";
 import { createConfirmedBooking } from "../../support/factories/bookings";
 import { createPublishedOffice } from "../../support/factories/offices";
-import { openCalendar } from "./openCalendar";
+import { getDayDescription, openCalendar } from "./openCalendar";
 
 const server = setUpAppTests();
 
@@ -43,11 +41,9 @@ describe("weekly schedule", () => {
     await pressControl("Save");
 
     await waitUntilIdle();
-    expect(
-      screen.getByRole("button", { name: "Wednesday, March 10, 2027" }),
-    ).toHaveAccessibilityValue({
-      text: "Morning: Closed, Afternoon: Booked, Evening: Closed",
-    });
+    expect(getDayDescription("Wednesday, March 10, 2027")).toBe(
+      "Morning: Closed, Afternoon: Booked, Evening: Closed",
+    );
   });
 
   it("opens from a date that it closes", async () => {
@@ -124,29 +120,5 @@ describe("weekly schedule", () => {
     await pressControl("Back");
 
     expect(await screen.findByRole("button", { name: "Keep editing" })).toBeVisible();
-  });
-
-  it("opens a whole column that is partly open", () => {
-    const changes = toggleCells([{ weekday: 2, periods: ["morning", "evening"] }], {
-      weekdays: [1, 2],
-      periods: ["evening"],
-    });
-
-    expect(changes).toEqual([
-      { weekday: 1, period: "evening", isOpen: true },
-      { weekday: 2, period: "evening", isOpen: true },
-    ]);
-  });
-
-  it("counts a period as unpriced when only the full day has a price and its day is partial", () => {
-    const periods = listUnpricedPeriods(
-      [
-        { weekday: 4, periods: ["evening"] },
-        { weekday: 5, periods: ["morning", "afternoon", "evening"] },
-      ],
-      [{ period: "full_day", priceCents: 50_000 }],
-    );
-
-    expect(periods).toEqual(["evening"]);
   });
 });

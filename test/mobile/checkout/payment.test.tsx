@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { openAuthSessionAsync } from "expo-web-browser";
 
@@ -7,9 +7,10 @@ import { synchronizeServerClock } from "@/services/serverClock";
 import {
   goOffline,
   pressControl,
+  receiveLink,
   renderApp,
+  renderIdleApp,
   setUpAppTests,
-  waitUntilIdle,
 } from "../../support/app";
 import {
   bookPeriods,
@@ -45,8 +46,7 @@ it("counts a Pix hold down by the server's clock", async () => {
 
 it("removes the Pix code when the hold ends while the phone is offline", async () => {
   const { booking, dentist } = await createPendingBooking(server);
-  await renderApp(server, { signedInAs: dentist, route: `/bookings/${booking.id}` });
-  await waitUntilIdle();
+  await renderIdleApp(server, { signedInAs: dentist, route: `/bookings/${booking.id}` });
   await goOffline();
 
   synchronizeServerClock(booking.holdExpiresAt);
@@ -100,16 +100,14 @@ it("stays pending after a return from the card page without a payment", async ()
 });
 
 it("keeps one Booking detail on the stack when the router receives the return link", async () => {
-  const addLinkListener = jest.spyOn(require("expo-linking"), "addEventListener");
   const { dentist } = await openNewOffice(server);
   await bookPeriods("Afternoon");
   await submitPayment("Credit card");
   await screen.findByRole("button", { name: "Open the payment page" });
   const [booking] = await fetchUpcomingBookings(dentist);
   await payBooking(server, booking);
-  const [, handleLink] = addLinkListener.mock.lastCall;
 
-  await act(() => handleLink({ url: `meumocho://bookings/${booking.id}` }));
+  await receiveLink(`meumocho://bookings/${booking.id}`);
   await pressControl("Back");
 
   expect(await screen.findByRole("button", { name: "Book" })).toBeOnTheScreen();

@@ -10,12 +10,9 @@ import {
   createBlockedDentist,
   createTrustedDentist,
 } from "../../support/factories/regularDentists";
+import { openBooking } from "../bookings/openBooking";
 
 const server = setUpAppTests();
-
-function openBooking(signedInAs, booking) {
-  return renderApp(server, { signedInAs, route: `/bookings/${booking.id}` });
-}
 
 describe("a request", () => {
   it("shows the dentist's completed bookings with this owner", async () => {
@@ -29,7 +26,7 @@ describe("a request", () => {
   it("of a new dentist offers a block, but not Always accept", async () => {
     const { owner, booking } = await createRequestedBooking(server);
 
-    await openBooking(owner, booking);
+    await openBooking(server, owner, booking);
 
     expect(await screen.findByRole("button", { name: "Block the dentist" })).toBeOnTheScreen();
     expect(screen.queryByRole("switch", { name: "Always accept" })).not.toBeOnTheScreen();
@@ -40,7 +37,7 @@ describe("Always accept", () => {
   it("is off by default", async () => {
     const { owner, booking } = await createConfirmedBooking(server);
 
-    await openBooking(owner, booking);
+    await openBooking(server, owner, booking);
 
     expect(await screen.findByRole("switch", { name: "Always accept" })).not.toBeChecked();
   });
@@ -55,7 +52,7 @@ describe("Always accept", () => {
 
   it("is disabled offline", async () => {
     const { owner, booking } = await createConfirmedBooking(server);
-    await openBooking(owner, booking);
+    await openBooking(server, owner, booking);
     const trustSwitch = await screen.findByRole("switch", { name: "Always accept" });
 
     await goOffline();
@@ -80,7 +77,7 @@ describe("a block", () => {
     const { dentist, office, booking } = await createCompletedBooking(server);
     await dentist.post(`/offices/${office.id}/block-owner`);
 
-    await openBooking(dentist, booking);
+    await openBooking(server, dentist, booking);
 
     expect(await screen.findByText(/^You blocked this advertiser/)).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Book again" })).not.toBeOnTheScreen();

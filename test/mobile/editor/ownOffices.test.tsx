@@ -7,7 +7,7 @@ import {
   createPublishedOffice,
   uploadPhotos,
 } from "../../support/factories/offices";
-import { createUnverifiedOwner } from "../../support/factories/users";
+import { changePayoutAccount, createUnverifiedOwner } from "../../support/factories/users";
 import { MORNING_FIELD, openEditor } from "./openEditor";
 
 const server = setUpAppTests();
@@ -35,7 +35,7 @@ describe("My offices", () => {
 
   it("marks a published office as hidden when the payout account is restricted", async () => {
     const { owner } = await createPublishedOffice(server);
-    await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);
+    await changePayoutAccount(owner, "restrict");
 
     await renderApp(server, { signedInAs: owner });
 
@@ -47,7 +47,7 @@ describe("My offices", () => {
     await renderApp(server, { signedInAs: owner });
     await screen.findByText("Published");
     await pressControl("Profile", "tab");
-    await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);
+    await changePayoutAccount(owner, "restrict");
 
     await pressControl("My offices", "tab");
 

@@ -1,6 +1,7 @@
-import type { Endpoints } from "@meumocho/contracts";
+import { endpoints, type Endpoints } from "@meumocho/contracts";
+import { screen } from "@testing-library/react-native";
 
-import type { setUpAppTests } from "../../support/app";
+import { type setUpAppTests, waitUntilIdle } from "../../support/app";
 import type { FakeDevice } from "../../support/app/fakes/createFakeDevice";
 
 interface LostResponseSteps {
@@ -21,3 +22,32 @@ export type LostResponseCases = {
     server: ReturnType<typeof setUpAppTests>,
   ) => Promise<LostResponseSteps>;
 };
+
+export function defineLostResponseTests(server, cases: LostResponseCases) {
+  it.each(Object.entries(cases))(
+    "shows the server's state after a lost response to %s and a retry",
+    async (endpointName, setUpCase) => {
+      const { method, path } = endpoints[endpointName];
+      const pattern = new RegExp(`^${method.toUpperCase()} ${path.replace(/:\w+/g, "[^/]+")}$`);
+      const {
+        device,
+        submit,
+        retry = submit,
+        blockedMutationCount,
+        verify,
+      } = await setUpCase(server);
+      await waitUntilIdle({ blockedMutationCount });
+
+      const outage = device.network.startOutageAfter(pattern);
+      await submit();
+      await waitUntilIdle({ blockedMutationCount });
+      expect(outage.getLostStatus()).toBeLessThan(300);
+      outage.end();
+      await retry();
+      await waitUntilIdle();
+
+      await verify();
+      expect(screen.queryAllByRole("alert").map((alert) => alert.props.children)).toEqual([]);
+    },
+  );
+}

@@ -4,7 +4,7 @@ import {
   firePushMessage,
   goOffline,
   pressControl,
-  renderApp,
+  renderIdleApp,
   returnToForeground,
   setUpAppTests,
   waitUntilIdle,
@@ -12,13 +12,12 @@ import {
 import { setDeviceTimeZone } from "../../support/app/mocks/localization";
 import { createConfirmedBooking, createRequestedBooking } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
-import { createOwner } from "../../support/factories/users";
+import { changePayoutAccount, createOwner } from "../../support/factories/users";
 
 const server = setUpAppTests();
 
-async function openInbox(user, route = "/dentist/notifications") {
-  await renderApp(server, { signedInAs: user, route });
-  await waitUntilIdle();
+function openInbox(signedInAs, route = "/dentist/notifications") {
+  return renderIdleApp(server, { signedInAs, route });
 }
 
 afterEach(() => {
@@ -41,7 +40,7 @@ it("refetches the notifications and the unread count when the tab is opened agai
 
 it("opens the payout account from a payout_account_restricted notification", async () => {
   const owner = await createOwner(server);
-  await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);
+  await changePayoutAccount(owner, "restrict");
   await openInbox(owner, "/notifications");
 
   await pressControl(/^Unread: /);
@@ -51,9 +50,8 @@ it("opens the payout account from a payout_account_restricted notification", asy
 
 it("shows the restriction in Profile when its push message arrives", async () => {
   const owner = await createOwner(server);
-  const device = await renderApp(server, { signedInAs: owner, route: "/advertiser/profile" });
-  await waitUntilIdle();
-  await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);
+  const device = await renderIdleApp(server, { signedInAs: owner, route: "/advertiser/profile" });
+  await changePayoutAccount(owner, "restrict");
 
   await firePushMessage(device, { bookingId: null, wasTapped: false });
 

@@ -1,4 +1,3 @@
-import { timeoutManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 
@@ -8,9 +7,10 @@ import { setPreferences } from "@/stores/preferencesStore";
 import {
   firePushMessage,
   pressControl,
-  renderApp,
+  renderIdleApp,
   restartApp,
   returnToForeground,
+  runPolls,
   setUpAppTests,
   waitUntilIdle,
 } from "../../support/app";
@@ -25,10 +25,8 @@ import { createDentist, createOwner } from "../../support/factories/users";
 
 const server = setUpAppTests();
 
-async function launchAs(user, options = {}) {
-  const device = await renderApp(server, { signedInAs: user, ...options });
-  await waitUntilIdle();
-  return device;
+function launchAs(signedInAs, options = {}) {
+  return renderIdleApp(server, { signedInAs, ...options });
 }
 
 async function openNotificationSettings() {
@@ -97,12 +95,10 @@ describe("inbox", () => {
 
   it("shows a new notification after the 60 s poll", async () => {
     const { dentist, owner, booking } = await createRequestedBooking(server);
-    const setInterval = jest.spyOn(timeoutManager, "setInterval");
     await launchAs(dentist, { route: "/dentist/notifications" });
     await owner.post(`/bookings/${booking.id}/accept`);
-    const [pollBadges] = setInterval.mock.calls.find(([, delayMs]) => delayMs === 60_000);
 
-    await act(async () => pollBadges());
+    await runPolls(60_000);
 
     expect(await screen.findByLabelText(/^Unread: /)).toBeOnTheScreen();
   });

@@ -1,28 +1,19 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 
-import { pressControl, renderApp, setUpAppTests } from "../../support/app";
+import {
+  pressControl,
+  receiveLink,
+  renderApp,
+  setUpAppTests,
+  shareMessage,
+} from "../../support/app";
 import { submitCredentials } from "../../support/app/accountFlows";
 import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
 import { createDentist } from "../../support/factories/users";
 
 const server = setUpAppTests();
-const addLinkListener = jest.spyOn(jest.requireMock("expo-linking"), "addEventListener");
 const SHARE_BUTTON_NAME = "Share office";
-
-async function readSharedMessage() {
-  const share = jest
-    .spyOn(Share, "share")
-    .mockClear()
-    .mockResolvedValue({ action: "sharedAction" });
-  await pressControl(SHARE_BUTTON_NAME);
-  await waitFor(() => expect(share).toHaveBeenCalledTimes(1));
-  return share.mock.calls[0][0].message;
-}
-
-function openLink(url: string) {
-  return act(() => addLinkListener.mock.lastCall[1]({ url }));
-}
 
 describe("sharing an office", () => {
   it("sends its title and link from Office detail", async () => {
@@ -30,7 +21,7 @@ describe("sharing an office", () => {
     const dentist = await createDentist(server);
     await renderApp(server, { signedInAs: dentist, route: `/offices/${office.id}` });
 
-    expect(await readSharedMessage()).toBe(
+    expect(await shareMessage(SHARE_BUTTON_NAME)).toBe(
       `Consultório na Paulista, on Meu Mocho:\n${server.url}/share/offices/${office.id}`,
     );
   });
@@ -39,7 +30,7 @@ describe("sharing an office", () => {
     const { owner, office } = await createPublishedOffice(server);
     await renderApp(server, { signedInAs: owner });
 
-    expect(await readSharedMessage()).toContain(`/share/offices/${office.id}`);
+    expect(await shareMessage(SHARE_BUTTON_NAME)).toContain(`/share/offices/${office.id}`);
   });
 
   it("offers a retry after the share sheet fails to open", async () => {
@@ -67,7 +58,7 @@ describe("a shared link", () => {
     const { office } = await createPublishedOffice(server);
     await renderApp(server, { signedInAs: await createDentist(server) });
 
-    await openLink(`https://api.meumocho.invalid/share/offices/${office.id}?fbclid=abc`);
+    await receiveLink(`https://api.meumocho.invalid/share/offices/${office.id}?fbclid=abc`);
 
     expect(await screen.findByRole("button", { name: "Book" })).toBeOnTheScreen();
   });
@@ -76,7 +67,7 @@ describe("a shared link", () => {
     const { office } = await createPublishedOffice(server);
     const dentist = await createDentist(server);
     await renderApp(server);
-    await openLink(`https://api.meumocho.invalid/share/offices/${office.id}`);
+    await receiveLink(`https://api.meumocho.invalid/share/offices/${office.id}`);
 
     await submitCredentials(dentist.user.email);
 

@@ -153,7 +153,7 @@ describe("account deletion", () => {
     await pressControl("Yes, delete");
   }
 
-  it("ends on Sign in, with the account gone", async () => {
+  it("is confirmed on Sign in, and GET /me then returns 401", async () => {
     const { dentist } = await openAsDentist(server);
 
     await confirmDeletion();

@@ -7,7 +7,7 @@ import { createPublishedOffice } from "../../support/factories/offices";
 const server = setUpAppTests();
 
 describe("favourites", () => {
-  it("lists the office whose heart was pressed", async () => {
+  it("lists the office whose Favourite checkbox was checked", async () => {
     await createOfficesInTwoCities(server);
     await openSearch(server);
 
@@ -17,7 +17,7 @@ describe("favourites", () => {
     await waitFor(() => expect(getCardTitles()).toEqual(["Sala Cambuí"]));
   });
 
-  it("unchecks the heart in Search after a removal in Favourites", async () => {
+  it("unchecks Favourite in Search after a removal in Favourites", async () => {
     const { office } = await createPublishedOffice(server, { title: "Sala Paulista" });
     const { dentist, device } = await openSearch(server);
     await dentist.put(`/me/favourites/${office.id}`);

@@ -1,9 +1,6 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { getFirstBookableDate, selectDate, trimDateRange } from "@/helpers/search/dateRange";
-import { removeDuplicateOffices } from "@/helpers/search/removeDuplicateOffices";
-
 import {
   goOnline,
   pressControl,
@@ -93,31 +90,6 @@ describe("filters", () => {
     expect(getCardTitles()).toHaveLength(2);
     expect(screen.getByText("Any date · Any period")).toBeOnTheScreen();
   });
-
-  it.each([
-    ["2027-03-01", { date: "2027-03-02", endDate: "2027-03-09" }],
-    ["2027-03-09", { date: "2027-03-09", endDate: "2027-03-09" }],
-    ["2027-03-10", null],
-  ])("trims 2 to 9 March from %s on", (firstDate, expected) => {
-    expect(trimDateRange({ date: "2027-03-02", endDate: "2027-03-09" }, firstDate)).toEqual(
-      expected,
-    );
-  });
-
-  it.each([
-    ["SP", "2027-03-03"],
-    ["MT", "2027-03-03"],
-    ["AC", "2027-03-02"],
-    [null, "2027-03-02"],
-  ] as const)("at 01:30 on 2 March in Brasília, offers uf %s the dates from %s", (uf, expected) => {
-    expect(getFirstBookableDate(Date.parse("2027-03-02T04:30:00Z"), uf)).toBe(expected);
-  });
-
-  it("starts a new range when the second date is before the first", () => {
-    const range = selectDate({ date: "2027-03-09", endDate: "2027-03-09" }, "2027-03-02");
-
-    expect(range).toEqual({ date: "2027-03-02", endDate: "2027-03-02" });
-  });
 });
 
 describe("results", () => {
@@ -167,12 +139,6 @@ describe("results", () => {
     await fireEventAsync(screen.getByLabelText("Offices"), "endReached");
 
     await waitFor(() => expect(screen.getByLabelText("Offices").props.data).toHaveLength(21));
-  });
-
-  it("lists an office that is on two pages once, at its first index", () => {
-    const offices = removeDuplicateOffices([{ id: "a" }, { id: "b" }, { id: "a" }]);
-
-    expect(offices).toEqual([{ id: "a" }, { id: "b" }]);
   });
 
   it("shows the last results with the search disabled after an offline restart", async () => {

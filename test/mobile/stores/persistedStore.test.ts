@@ -21,19 +21,16 @@ it("gives a store that is created after launch its saved state at once", async (
 });
 
 it.each([
-  ["account", createAccountStore("filters", { city: "" }), ""],
-  ["memory", createMemoryStore({ city: "" }), ""],
-  ["device", createDeviceStore("filters", { city: "" }), "Manaus"],
-])(
-  "leaves the expected state in the %s store after sign-out",
-  async (_kind, store, expectedCity) => {
-    store.setState({ city: "Manaus" });
+  ["", "account", createAccountStore("filters", { city: "" })],
+  ["", "memory", createMemoryStore({ city: "" })],
+  ["Manaus", "device", createDeviceStore("filters", { city: "" })],
+])("leaves city %j in the %s store after sign-out", async (expectedCity, _kind, store) => {
+  store.setState({ city: "Manaus" });
 
-    await clearAccountStorage();
+  await clearAccountStorage();
 
-    expect(store.getState()).toEqual({ city: expectedCity });
-  },
-);
+  expect(store.getState()).toEqual({ city: expectedCity });
+});
 
 it("deletes an AsyncStorage key that no store owns on sign-out", async () => {
   await AsyncStorage.setItem("draft", "Rua Augusta, 100");

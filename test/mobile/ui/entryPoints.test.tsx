@@ -1,21 +1,20 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   firePushMessage,
-  renderApp,
+  receiveLink,
+  renderIdleApp,
   restartApp,
   setUpAppTests,
-  waitUntilIdle,
 } from "../../support/app";
 import {
   createPendingBooking,
   createRequestedBooking,
   payBooking,
 } from "../../support/factories/bookings";
-import { createUnverifiedOwner } from "../../support/factories/users";
+import { changePayoutAccount, createUnverifiedOwner } from "../../support/factories/users";
 
 const server = setUpAppTests();
-const addLinkListener = jest.spyOn(require("expo-linking"), "addEventListener");
 
 // Each test caches the screen's earlier state first, as a phone has it when the user leaves the app.
 describe.each([
@@ -26,20 +25,13 @@ describe.each([
   },
   {
     start: "warm",
-    openLink: (_device, route) =>
-      act(() => addLinkListener.mock.lastCall[1]({ url: `meumocho:/${route}` })),
+    openLink: (_device, route) => receiveLink(`meumocho:/${route}`),
     tapMessage: (device, message) => firePushMessage(device, { ...message, wasTapped: true }),
   },
 ])("on a $start start", ({ openLink, tapMessage }) => {
-  async function openHome(user) {
-    const device = await renderApp(server, { signedInAs: user });
-    await waitUntilIdle();
-    return device;
-  }
-
   it("shows the paid booking for the card page's return link", async () => {
     const { dentist, booking } = await createPendingBooking(server, { method: "card" });
-    const device = await openHome(dentist);
+    const device = await renderIdleApp(server, { signedInAs: dentist });
     await payBooking(server, booking);
 
     await openLink(device, `/bookings/${booking.id}`);
@@ -50,9 +42,8 @@ describe.each([
   it("shows the verified account for the payout page's return link", async () => {
     const owner = await createUnverifiedOwner(server);
     await owner.post("/me/payout-link");
-    const device = await openHome(owner);
-    const { payoutAccountId } = (await owner.get("/me")).body;
-    await owner.post(`/dev/payout-accounts/${payoutAccountId}/verify`);
+    const device = await renderIdleApp(server, { signedInAs: owner });
+    await changePayoutAccount(owner, "verify");
 
     await openLink(device, "/payout");
 
@@ -61,7 +52,7 @@ describe.each([
 
   it("shows the confirmed booking for a tapped push message", async () => {
     const { dentist, owner, booking } = await createRequestedBooking(server);
-    const device = await openHome(dentist);
+    const device = await renderIdleApp(server, { signedInAs: dentist });
     await owner.post(`/bookings/${booking.id}/accept`);
 
     await tapMessage(device, { bookingId: booking.id });

@@ -1,14 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { createDentist, PASSWORD } from "../factories/users";
-import { waitUntilIdle } from "./appProcess";
 import { fillFields, pressControl } from "./interactions";
-import { renderApp } from "./renderApp";
+import { renderIdleApp } from "./renderApp";
 
 export async function openAsDentist(server: { url: string }, route = "/dentist/profile") {
   const dentist = await createDentist(server, { language: "en" });
-  const device = await renderApp(server, { signedInAs: dentist, route });
-  await waitUntilIdle();
+  const device = await renderIdleApp(server, { signedInAs: dentist, route });
   return { dentist, device };
 }
 

@@ -1,7 +1,7 @@
 // Launches and terminates the app. Only one app runs at a time.
 import path from "node:path";
 
-import { type QueryClient, timeoutManager, useQueryClient } from "@tanstack/react-query";
+import { type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { cleanupAsync, render, waitFor } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
@@ -10,25 +10,13 @@ import { useEffect } from "react";
 import { AppProviders } from "@/AppProviders";
 
 import type { FakeDevice } from "./fakes/createFakeDevice";
+import { clearQueryTimeouts } from "./queryTimers";
 
 const routeContext = getMockContext(path.join(__dirname, "../../../mobile/src/app"));
 // With a cold cache, transforming the routes inside a test would use up its timeout.
 for (const key of routeContext.keys()) routeContext(key);
 
 let runningApp: { device: FakeDevice; queryClient?: QueryClient } | null = null;
-
-// The timers of query garbage collection and of stalled uploads outlive an unmount.
-const queryTimers = new Set<ReturnType<typeof setTimeout>>();
-timeoutManager.setTimeoutProvider({
-  setTimeout(callback, delay) {
-    const timer = setTimeout(callback, delay);
-    queryTimers.add(timer);
-    return timer;
-  },
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 function Router({ route }: { route: string }) {
   const queryClient = useQueryClient();
@@ -67,6 +55,5 @@ export async function terminateApp() {
   await cleanupAsync();
   runningApp?.device.network.discardPendingResponses();
   runningApp = null;
-  for (const timer of queryTimers) clearTimeout(timer);
-  queryTimers.clear();
+  clearQueryTimeouts();
 }

@@ -1,10 +1,13 @@
 export { waitUntilIdle } from "./appProcess";
-export { fillFields, pressControl } from "./interactions";
+export { fillFields, pressControl, shareMessage } from "./interactions";
+export { listPollIntervals, runPolls } from "./queryTimers";
 export {
   firePushMessage,
   goOffline,
   goOnline,
+  receiveLink,
   renderApp,
+  renderIdleApp,
   restartApp,
   returnToForeground,
 } from "./renderApp";

@@ -11,6 +11,7 @@ import { createApiClient, getSuccessBody } from "../factories/apiClient";
 import { PASSWORD } from "../factories/users";
 import { launchApp, terminateApp, waitUntilIdle } from "./appProcess";
 import { createFakeDevice, type DeviceOptions, type FakeDevice } from "./fakes/createFakeDevice";
+import { emitUrl } from "./mocks/linking";
 import { setDeviceLanguage } from "./mocks/localization";
 import { setIsConnected } from "./mocks/netInfo";
 
@@ -69,6 +70,13 @@ export async function renderApp(server: { url: string }, options: RenderOptions 
   return device;
 }
 
+/** `renderApp`, and then waits for the responses to the launch's requests. */
+export async function renderIdleApp(server: { url: string }, options: RenderOptions) {
+  const device = await renderApp(server, options);
+  await waitUntilIdle();
+  return device;
+}
+
 /** A cold start on the same phone once the app is idle. Storage and connectivity carry over. */
 export async function restartApp(device: FakeDevice, options: LaunchOptions = {}) {
   await waitUntilIdle();
@@ -93,4 +101,9 @@ export async function returnToForeground() {
 
 export async function firePushMessage(device: FakeDevice, message: PushMessage) {
   await act(async () => device.pushGateway.fireMessage(message));
+}
+
+/** Delivers `url` to the running app, as the operating system does. */
+export async function receiveLink(url: string) {
+  await act(() => emitUrl(url));
 }

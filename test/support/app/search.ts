@@ -62,7 +62,7 @@ export async function applyFilters({ state, city, dates, period, equipment = [] 
 export function getCardTitles() {
   return screen
     .queryAllByLabelText(/^Favourite: /)
-    .map((heart) => heart.props.accessibilityLabel.replace("Favourite: ", ""));
+    .map((checkbox) => checkbox.props.accessibilityLabel.replace("Favourite: ", ""));
 }
 
 export async function selectSort(option: string) {

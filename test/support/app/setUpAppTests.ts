@@ -11,9 +11,6 @@ export function setUpAppTests(settings: Record<string, string> = {}) {
   let serverPath: string;
   const server = {
     url: "",
-    /** Oldest first. Mail is sent by `runDueJobs`. */
-    getEmails: (): Promise<{ to: string; subject: string; text: string }[]> =>
-      getSuccessBody(host.get(`${serverPath}/emails`)),
     getLogLines: (): Promise<string[]> => getSuccessBody(host.get(`${serverPath}/log-lines`)),
     insertStreets: (streets: object[]) =>
       getSuccessBody(host.post(`${serverPath}/streets`, streets)),

@@ -29,13 +29,7 @@ jest.mock("expo-crypto", () => {
   return { randomUUID, getRandomBytes: (count: number) => Uint8Array.from(randomBytes(count)) };
 });
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock("expo-linking", () => ({
-  ...jest.requireActual("expo-linking"),
-  addEventListener: () => ({ remove: () => {} }),
-  createURL: (path: string) => `meumocho://${path}`,
-  openSettings: jest.fn(async () => {}),
-  openURL: jest.fn(async () => true),
-}));
+jest.mock("expo-linking", () => require("./mocks/linking").linkingMock);
 jest.mock("expo-localization", () => require("./mocks/localization"));
 jest.mock("expo-symbols", () => ({ SymbolView: "SymbolView" }));
 jest.mock("expo-web-browser", () => ({

@@ -54,12 +54,17 @@ export async function createOwnerWithTaxId(server) {
   return owner;
 }
 
+/** Applies `action`, "verify" or "restrict", at the fake provider, which sends its webhook. */
+export async function changePayoutAccount(owner, action) {
+  const { payoutAccountId } = await getSuccessBody(owner.get("/me"));
+  await getSuccessBody(owner.post(`/dev/payout-accounts/${payoutAccountId}/${action}`));
+}
+
 /** An owner with a verified payout account. */
 export async function createOwner(server, overrides = {}) {
   const owner = await createUnverifiedOwner(server, overrides);
   await getSuccessBody(owner.post("/me/payout-link"));
-  const { payoutAccountId } = await getSuccessBody(owner.get("/me"));
-  await getSuccessBody(owner.post(`/dev/payout-accounts/${payoutAccountId}/verify`));
+  await changePayoutAccount(owner, "verify");
   owner.session.user = await getSuccessBody(owner.get("/me"));
   return { ...owner, user: owner.session.user };
 }

@@ -45,10 +45,6 @@ app.post("/servers/:id/reset", async (request, response) => {
   response.end();
 });
 
-app.get("/servers/:id/emails", (request, response) => {
-  response.json(servers.get(request.params.id).smtpServer.emails);
-});
-
 app.get("/servers/:id/log-lines", (request, response) => {
   response.json(servers.get(request.params.id).logLines);
 });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl, renderApp, waitUntilIdle } from "../../../support/app";
-import { createUnverifiedOwner } from "../../../support/factories/users";
+import { pressControl, renderApp, renderIdleApp } from "../../../support/app";
+import { changePayoutAccount, createUnverifiedOwner } from "../../../support/factories/users";
 import type { LostResponseCases } from "../lostResponseCase";
 
 export const payoutCases: LostResponseCases = {
@@ -17,10 +17,8 @@ export const payoutCases: LostResponseCases = {
   async syncPayoutAccount(server) {
     const owner = await createUnverifiedOwner(server);
     await owner.post("/me/payout-link");
-    const device = await renderApp(server, { signedInAs: owner, route: "/payout" });
-    await waitUntilIdle();
-    const { payoutAccountId } = (await owner.get("/me")).body;
-    await owner.post(`/dev/payout-accounts/${payoutAccountId}/verify`);
+    const device = await renderIdleApp(server, { signedInAs: owner, route: "/payout" });
+    await changePayoutAccount(owner, "verify");
     return {
       device,
       submit: () => pressControl("Check again"),

@@ -110,7 +110,7 @@ export function createFakeNetwork() {
       addInterception({ pattern, send: (config) => resumed.then(() => sendRequest(config)) });
       return () => resume();
     },
-    /** `pauseRequests` for the first matching request only, so that later ones overtake it. */
+    /** `pauseRequests` for the first matching request only, so that later ones finish first. */
     pauseNextRequest(pattern: RequestPattern) {
       let resume: () => void;
       const resumed = new Promise<void>((resolve) => (resume = resolve));
