@@ -2,7 +2,11 @@ import { describe, expect, it } from "vitest";
 
 import { DEFAULT_BEHAVIOUR, setProviderBehaviour } from "../../fakes/paymentProvider/state";
 import { getSuccessBody } from "../../support/factories/apiClient";
-import { createPendingSeries, payBooking } from "../../support/factories/bookings";
+import {
+  createConfirmedBooking,
+  createPendingSeries,
+  payBooking,
+} from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { createDentist } from "../../support/factories/users";
@@ -60,11 +64,29 @@ describe("abandoned checkouts", () => {
     expect((await postBooking(parties)).status).toBe(201);
   });
 
-  it("does not count a checkout that was paid", async () => {
+  it("counts a paid request that the dentist cancels", async () => {
     const parties = await repeatCheckout(10, async (dentist, booking) => {
       await payBooking(server, booking);
       await cancelBooking(dentist, booking);
     });
+
+    expect((await postBooking(parties)).status).toBe(429);
+  });
+
+  it("counts an expired hold that is paid late", async () => {
+    const parties = await repeatCheckout(10, async (_dentist, booking) => {
+      await expireHold();
+      await payBooking(server, booking);
+    });
+
+    expect((await postBooking(parties)).status).toBe(429);
+  });
+
+  it("does not count a confirmed booking that the dentist cancels", async () => {
+    const parties = await repeatCheckout(9, cancelBooking);
+    const { booking } = await createConfirmedBooking(server, parties);
+
+    await cancelBooking(parties.dentist, booking);
 
     expect((await postBooking(parties)).status).toBe(201);
   });

@@ -1,12 +1,20 @@
-import { MAX_UNPAID_CHECKOUTS } from "@meumocho/contracts";
+import { MAX_UNPAID_CHECKOUTS, type BookingStatusReason } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
 import { ProblemError } from "../../http/problem";
 import { addMilliseconds, DAY_MS, SECOND_MS } from "../../time/durations";
 
-// A hold is unpaid, so these limits bound how long one account can keep slots unavailable.
+// A hold is unpaid and a cancelled request is refunded in full, so these limits bound how long one
+// account can keep slots unavailable at no cost.
 
 const MAX_ABANDONED_CHECKOUTS_PER_DAY = 10;
+/** A late payment replaces "hold_expired" with "payment_after_expiry" or "slot_unavailable". */
+const ABANDONMENT_REASONS: BookingStatusReason[] = [
+  "dentist_cancelled",
+  "hold_expired",
+  "payment_after_expiry",
+  "slot_unavailable",
+];
 
 export async function assertBelowUnpaidCheckoutLimit(
   transaction: Transaction,
@@ -27,7 +35,7 @@ export async function assertBelowUnpaidCheckoutLimit(
   }
 }
 
-/** A checkout is abandoned if it could be paid, and expired or was cancelled without a payment. */
+/** A checkout is abandoned if it was not paid in time, or its dentist cancelled an unconfirmed date. */
 export async function assertBelowAbandonedCheckoutLimit(
   transaction: Transaction,
   dentistId: string,
@@ -38,13 +46,13 @@ export async function assertBelowAbandonedCheckoutLimit(
     .select("createdAt")
     .where("dentistId", "=", dentistId)
     .where("createdAt", ">", addMilliseconds(now, -DAY_MS))
-    .where("paidAt", "is", null)
     .where("paymentIntentId", "is not", null)
     .where(({ exists, selectFrom }) =>
       exists(
         selectFrom("bookings")
           .whereRef("bookings.paymentId", "=", "payments.id")
-          .where("statusReason", "in", ["hold_expired", "dentist_cancelled"]),
+          .where("confirmedAt", "is", null)
+          .where("statusReason", "in", ABANDONMENT_REASONS),
       ),
     )
     .orderBy("createdAt", "desc")
