@@ -51,7 +51,7 @@ const availabilityQuerySchema = z
 const ownBookingSchema = z.object({
   id: idSchema,
   status: z.enum(BOOKING_STATUSES),
-  slots: z.array(slotSchema),
+  slots: z.array(slotSchema).describe("Includes those that a reschedule request holds"),
 });
 
 export const availabilitySchema = z.object({

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { createPendingBooking, createPendingSeries } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
+import { createRescheduleRequest } from "../../support/factories/reschedules";
 import { createDentist } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
@@ -24,6 +25,14 @@ describe("ownBookings in an office's availability", () => {
           { date: "2027-03-15", period: "afternoon" },
         ],
       },
+    ]);
+  });
+
+  it("includes the slot that a reschedule request holds", async () => {
+    const { dentist, office } = await createRescheduleRequest(server);
+
+    expect(await fetchOwnBookings(dentist, office)).toMatchObject([
+      { slots: [{ date: "2027-03-08" }, { date: "2027-03-10", period: "morning" }] },
     ]);
   });
 

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { createPendingBooking } from "../../support/factories/bookings";
 import { createPublishedOffice } from "../../support/factories/offices";
+import { createRescheduleRequest } from "../../support/factories/reschedules";
 import { MANAUS } from "../../support/factories/search";
 import { createDentist } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
@@ -72,6 +73,13 @@ describe("overlappingSlots in a quote", () => {
     const { dentist } = await createPendingBooking(server, { ...ownedOffice, slots: [AFTERNOON] });
 
     expect(await fetchOverlappingSlots(dentist, "evening")).toMatchObject([AFTERNOON]);
+  });
+
+  it("has the slot that a reschedule request holds", async () => {
+    const newSlots = [{ ...AFTERNOON, period: "morning" }];
+    const { dentist } = await createRescheduleRequest(server, { newSlots });
+
+    expect(await fetchOverlappingSlots(dentist, "morning")).toMatchObject(newSlots);
   });
 
   it("omits a cancelled booking and another dentist's booking", async () => {

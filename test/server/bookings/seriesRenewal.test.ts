@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
 import { createConfirmedSeries } from "../../support/factories/bookings";
+import { requestReschedule, rescheduleBooking } from "../../support/factories/reschedules";
 import { setUpTestServer } from "../../support/server/testServer";
 
 describe("planRenewalSlots", () => {
@@ -28,7 +29,7 @@ describe("planRenewalSlots", () => {
   ])("continues %s", (_case, dates, expectedDates) => {
     const toSlot = (date) => ({ date: `2027-${date}`, period: "morning" as const });
 
-    expect(planRenewalSlots(dates.map(toSlot), window)).toEqual(expectedDates.map(toSlot));
+    expect(planRenewalSlots(dates.map(toSlot), window, [])).toEqual(expectedDates.map(toSlot));
   });
 
   it("returns no overlapping slots for a morning and a full day on one weekday", () => {
@@ -37,7 +38,7 @@ describe("planRenewalSlots", () => {
       { date: "2027-03-09", period: "full_day" as const },
     ];
 
-    expect(planRenewalSlots(slots, window)).toEqual([
+    expect(planRenewalSlots(slots, window, [])).toEqual([
       { date: "2027-03-16", period: "morning" },
       { date: "2027-03-23", period: "morning" },
     ]);
@@ -64,5 +65,20 @@ describe("GET /booking-series/:id/renewal", () => {
         { date: "2027-03-29", period: "afternoon" },
       ],
     });
+  });
+
+  it.each([
+    ["has moved", rescheduleBooking],
+    ["has a request to move", requestReschedule],
+  ])("starts on 29 March if the last date %s to 22 March", async (_case, moveBooking) => {
+    const parties = await createConfirmedSeries(server, { weekCount: 2 });
+    const { dentist, series } = parties;
+    await moveBooking({ ...parties, booking: series.bookings[1] }, [
+      { date: "2027-03-22", period: "afternoon" },
+    ]);
+
+    const response = await dentist.get(`/booking-series/${series.id}/renewal`);
+
+    expect(response.body.slots).toMatchObject([{ date: "2027-03-29" }, { date: "2027-04-05" }]);
   });
 });

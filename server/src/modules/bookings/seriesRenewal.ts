@@ -1,4 +1,5 @@
 import {
+  ACTIVE_BOOKING_STATUSES,
   addDays,
   areSlotsOverlapping,
   compareSlots,
@@ -40,16 +41,21 @@ function inferPattern(slots: Slot[]): SeriesPattern {
   };
 }
 
-/** Continues the pattern of `slots` after their last date, with at most as many slots. */
+/**
+ * Continues the pattern of `slots` after their last date, with at most as many slots. It skips
+ * `occupiedSlots`, which the series itself has or holds.
+ */
 export function planRenewalSlots(
   slots: Slot[],
   { firstDate, lastDate }: { firstDate: string; lastDate: string },
+  occupiedSlots: Slot[],
 ): Slot[] {
   const { lastSlots, intervalDays } = inferPattern(slots);
   const renewalSlots: Slot[] = [];
   for (const { date: startDate, period } of lastSlots) {
     for (let date = startDate; date <= lastDate; date = addDays(date, intervalDays)) {
       if (date < firstDate || slots.some((slot) => slot.date >= date)) continue;
+      if (occupiedSlots.some((slot) => areSlotsOverlapping(slot, { date, period }))) continue;
       // A manually selected series can have a morning and a full day on the same weekday.
       if (renewalSlots.some((slot) => areSlotsOverlapping(slot, { date, period }))) continue;
       renewalSlots.push({ date, period });
@@ -72,5 +78,9 @@ export async function getSeriesRenewal(
   const { officeId, timeZone } = records[0];
   // A rescheduled date is an exception to the pattern, so its `originalSlots` count instead.
   const slots = records.flatMap((record) => record.originalSlots ?? record.slots);
-  return { officeId, slots: planRenewalSlots(slots, getBookingWindow(clock.now(), timeZone)) };
+  const occupiedSlots = records
+    .filter((record) => ACTIVE_BOOKING_STATUSES.includes(record.status))
+    .flatMap((record) => [...record.slots, ...(record.rescheduleSlots ?? [])]);
+  const bookingWindow = getBookingWindow(clock.now(), timeZone);
+  return { officeId, slots: planRenewalSlots(slots, bookingWindow, occupiedSlots) };
 }

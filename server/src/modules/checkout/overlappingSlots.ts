@@ -1,29 +1,26 @@
-import { ACTIVE_BOOKING_STATUSES, type Quote } from "@meumocho/contracts";
+import { compareSlots, type Quote } from "@meumocho/contracts";
 
 import type { Database } from "../../db/database";
+import { selectOwnSlots } from "../availability/ownBookings";
+import { getSlotTimes, type TimeRange } from "../availability/slotTimes";
 
 /**
- * The slots of the dentist's active bookings that overlap `slots`, in chronological order.
+ * The dentist's booked and held slots that overlap `slots`, by date and period.
  * It compares instants, because the offices can be in different time zones.
  */
-export function listOverlappingSlots(
+export async function listOverlappingSlots(
   db: Database,
   dentistId: string,
-  slots: { startsAt: Date; endsAt: Date }[],
+  slots: (TimeRange & { date: string })[],
 ): Promise<Quote["overlappingSlots"]> {
-  return db
-    .selectFrom("bookings")
-    .innerJoin("bookingSlots", "bookingSlots.bookingId", "bookings.id")
-    .select(["date", "period", "officeTitle"])
-    .where("dentistId", "=", dentistId)
-    .where("status", "in", ACTIVE_BOOKING_STATUSES)
-    .where((builder) =>
-      builder.or(
-        slots.map(({ startsAt, endsAt }) =>
-          builder("bookingSlots.startsAt", "<", endsAt).and("bookingSlots.endsAt", ">", startsAt),
-        ),
-      ),
-    )
-    .orderBy("bookingSlots.startsAt")
+  // Brazil's time zones are at most 3 hours apart, so periods of different dates never overlap.
+  const dates = slots.map((slot) => slot.date);
+  const ownSlots = await selectOwnSlots(db, dentistId)
+    .select(["date", "period", "officeTitle", "timeZone"])
+    .where("date", "=", ({ fn, val }) => fn.any(val(dates)))
     .execute();
+  return ownSlots.toSorted(compareSlots).filter((ownSlot) => {
+    const { startsAt, endsAt } = getSlotTimes(ownSlot, ownSlot.timeZone);
+    return slots.some((slot) => slot.startsAt < endsAt && slot.endsAt > startsAt);
+  });
 }
