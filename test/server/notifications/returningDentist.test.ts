@@ -4,6 +4,7 @@ import { createConfirmedBooking, createConfirmedSeries } from "../../support/fac
 import { advanceClockTo } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
 import { blockDentist } from "../../support/factories/regularDentists";
+import { rescheduleBooking } from "../../support/factories/reschedules";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -36,6 +37,42 @@ describe("the renewal reminder of a series on 8, 15 and 22 March", () => {
     await dentist.post(`/bookings/${series.bookings[2].id}/cancel`);
 
     expect(await collectReminders(dentist)).toMatchObject([{ bookingId: series.bookings[1].id }]);
+  });
+
+  it("is sent on the next day if 22 March is cancelled on 10 March", async () => {
+    const { dentist, series } = await createConfirmedSeries(server);
+    await advanceThroughDates("2027-03-10");
+    await dentist.post(`/bookings/${series.bookings[2].id}/cancel`);
+
+    await advanceThroughDates("2027-03-11");
+
+    expect(await listNotifications(dentist, "renewal_reminder")).toMatchObject([
+      { bookingId: series.bookings[1].id },
+    ]);
+  });
+
+  it("is sent on the next day if the last date moves to less than 7 days ahead", async () => {
+    const parties = await createConfirmedSeries(server);
+    const booking = parties.series.bookings[2];
+    await advanceThroughDates("2027-03-12");
+    await rescheduleBooking({ ...parties, booking }, [{ date: "2027-03-17", period: "morning" }]);
+
+    await advanceThroughDates("2027-03-13");
+
+    expect(await listNotifications(parties.dentist, "renewal_reminder")).toMatchObject([
+      { bookingId: booking.id },
+    ]);
+  });
+
+  it("is sent on the day after a pause of the office ends", async () => {
+    const { dentist, owner, office } = await createConfirmedSeries(server);
+    await owner.patch(`/offices/${office.id}`, { status: "paused" });
+    await advanceThroughDates("2027-03-15");
+    await owner.patch(`/offices/${office.id}`, { status: "published" });
+
+    await advanceThroughDates("2027-03-16");
+
+    expect(await listNotifications(dentist, "renewal_reminder")).toHaveLength(1);
   });
 
   it("is not sent while the office is paused", async () => {

@@ -13,6 +13,7 @@ import {
   hasRenewalNotification,
   isSeriesContinued,
 } from "./reminderConditions";
+import { scheduleReminders } from "./reminderSchedule";
 
 const BATCH_SIZE = 1000;
 
@@ -99,10 +100,16 @@ const sendReviewReminder: ReminderSender = async (dependencies, transaction, rem
 };
 
 const sendRenewalReminder: ReminderSender = async (dependencies, transaction, reminder) => {
-  if (reminder.status !== "confirmed" || reminder.startsAt <= dependencies.clock.now()) return;
-  if (!(await canBookOffice(transaction, reminder))) return;
-  if (await isSeriesContinued(transaction, reminder)) return;
+  const now = dependencies.clock.now();
+  if (reminder.status !== "confirmed" || reminder.startsAt <= now) return;
   if (await hasRenewalNotification(transaction, reminder)) return;
+  // Both conditions can change before `startsAt`, so they are checked again on the next day.
+  if (
+    (await isSeriesContinued(transaction, reminder)) ||
+    !(await canBookOffice(transaction, reminder))
+  ) {
+    return scheduleReminders(transaction, "renewal_reminder", [reminder.bookingId], now);
+  }
 
   await createBookingNotification(dependencies, transaction, {
     type: "renewal_reminder",

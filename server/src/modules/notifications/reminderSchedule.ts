@@ -17,6 +17,7 @@ const RENEWAL_REMINDER_TIME = "10:00";
 type ReminderBuilder = (
   transaction: Transaction,
   bookingIds: string[],
+  now: Date,
 ) => Promise<{ bookingId: string; dueAt: Date; slotStartsAt?: Date }[]>;
 
 /** `deadlineAt` minus the lead time. A time at night moves back to `LATEST_REMINDER_TIME`. */
@@ -27,6 +28,13 @@ function getResponseReminderDueAt(deadlineAt: Date, timeZone: string): Date {
   if (time > LATEST_REMINDER_TIME) return toInstant(date, LATEST_REMINDER_TIME, timeZone);
   if (time >= EARLIEST_REMINDER_TIME) return dueAt;
   return toInstant(addDays(date, -1), LATEST_REMINDER_TIME, timeZone);
+}
+
+/** 7 days before `startsAt`, or on the day after `now` if that is later. */
+function getRenewalReminderDueAt(startsAt: Date, timeZone: string, now: Date): Date {
+  const date = addDays(toLocalDate(startsAt, timeZone), -7);
+  const tomorrow = addDays(toLocalDate(now, timeZone), 1);
+  return toInstant(date > tomorrow ? date : tomorrow, RENEWAL_REMINDER_TIME, timeZone);
 }
 
 /** One reminder for all of `bookingIds`, before their earliest deadline. */
@@ -72,10 +80,10 @@ const buildReviewReminders: ReminderBuilder = async (transaction, bookingIds) =>
 };
 
 /**
- * One reminder 7 days before each booking that is at least 7 days into its series. Cancellations
+ * One reminder for each booking that is at least 7 days into its series. Cancellations
  * can make any of them the last, so `reminderJob` decides which one is sent.
  */
-const buildRenewalReminders: ReminderBuilder = async (transaction, bookingIds) => {
+const buildRenewalReminders: ReminderBuilder = async (transaction, bookingIds, now) => {
   const bookings = await transaction
     .selectFrom("bookings")
     .select(["id", "startsAt", "timeZone"])
@@ -88,7 +96,7 @@ const buildRenewalReminders: ReminderBuilder = async (transaction, bookingIds) =
     .execute();
   return bookings.map(({ id, startsAt, timeZone }) => ({
     bookingId: id,
-    dueAt: toInstant(addDays(toLocalDate(startsAt, timeZone), -7), RENEWAL_REMINDER_TIME, timeZone),
+    dueAt: getRenewalReminderDueAt(startsAt, timeZone, now),
   }));
 };
 
@@ -109,7 +117,7 @@ export async function scheduleReminders(
   bookingIds: string[],
   now: Date,
 ): Promise<void> {
-  const reminders = await REMINDER_BUILDERS[type](transaction, bookingIds);
+  const reminders = await REMINDER_BUILDERS[type](transaction, bookingIds, now);
   // A reminder that is already due would only repeat the transition's notification.
   const futureReminders = reminders.filter(({ dueAt }) => dueAt > now);
   if (futureReminders.length === 0) return;
