@@ -9,8 +9,9 @@ import {
   createRequestedBooking,
   refundExternally,
 } from "../../support/factories/bookings";
-import { runDueJobs } from "../../support/factories/clock";
+import { advanceClockTo, runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
+import { MANAUS } from "../../support/factories/search";
 import { createDentist, createOwnerWithTaxId } from "../../support/factories/users";
 import { fetchReceiptText } from "../../support/server/receipts";
 import { setUpTestServer } from "../../support/server/testServer";
@@ -36,6 +37,15 @@ describe("GET /bookings/:id/receipt", () => {
     const { booking } = await createConfirmedBooking(server, { dentist });
 
     expect(await fetchReceiptText(dentist, booking)).toContain(expectedText);
+  });
+
+  it("dates a payment for an office in Manaus in Brasília time", async () => {
+    await advanceClockTo(server, "2027-04-01T00:20:00-03:00");
+    const ownedOffice = await createPublishedOffice(server, MANAUS);
+
+    const { dentist, booking } = await createConfirmedBooking(server, ownedOffice);
+
+    expect(await fetchReceiptText(dentist, booking)).toContain("Pix, 01/04/2027");
   });
 
   it("keeps the parties of the payment after their profiles change", async () => {

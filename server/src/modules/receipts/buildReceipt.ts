@@ -12,7 +12,7 @@ import {
 
 import type { Config } from "../../config";
 import { ProblemError } from "../../http/problem";
-import { toLocalDate } from "../../time/timeZones";
+import { BRASILIA_TIME_ZONE, toLocalDate } from "../../time/timeZones";
 import type { ReceiptPartiesRow } from "./receiptParties";
 import { RECEIPT_TEXT } from "./receiptText";
 import type { Receipt, ReceiptRow } from "./renderReceipt";
@@ -55,7 +55,10 @@ export function buildReceipt(
 
   const { office } = booking;
   const text = RECEIPT_TEXT[language];
-  const paymentDate = formatBrazilianDate(toLocalDate(new Date(booking.paidAt), office.timeZone));
+  // The statements use the same time zone, so a payment has one date and one tax year.
+  const paymentDate = formatBrazilianDate(
+    toLocalDate(new Date(booking.paidAt), BRASILIA_TIME_ZONE),
+  );
 
   // The owner and the address are disclosed at confirmation, and stay after a cancellation.
   const wasConfirmed = booking.confirmedAt !== null;
