@@ -10,6 +10,7 @@ import {
   listSlotAlerts,
 } from "../../support/factories/slotAlerts";
 import { createDentist } from "../../support/factories/users";
+import { runOperatorCommand } from "../../support/server/operator";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -64,6 +65,15 @@ describe("POST /offices/:id/slot-alerts", () => {
     const { dentist, path } = await createDentistAtLimit();
 
     expect((await dentist.post(path, SLOT)).body.code).toBe("slot_alert_limit_reached");
+  });
+
+  it("does not count the unlisted alerts of a suspended office", async () => {
+    const { dentist } = await createDentistAtLimit();
+    const [{ officeId }] = await listSlotAlerts(dentist);
+    await runOperatorCommand(server, "suspend-office", officeId);
+    const { office } = await createPublishedOffice(server);
+
+    expect((await dentist.post(`/offices/${office.id}/slot-alerts`, SLOT)).status).toBe(201);
   });
 
   it("accepts a 21st alert once the first has ended", async () => {

@@ -5,13 +5,30 @@ import {
   type Slot,
   type SlotAlert,
 } from "@meumocho/contracts";
+import type { SelectQueryBuilder } from "kysely";
 
+import type { Database } from "../../db/database";
 import { lockUser } from "../../db/locks";
+import type { DB } from "../../db/schema";
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, createValidationError, ProblemError } from "../../http/problem";
 import { toInstant } from "../../time/timeZones";
 import { DEFAULT_TIME_ZONE, getBookingWindow } from "../availability/bookingWindow";
 import { assertRowQuota } from "../rateLimits/rowQuota";
+
+/** The alerts that the user can list and remove. Only these count toward the limit. */
+function selectActiveAlerts(
+  db: Database,
+  userId: string,
+  now: Date,
+): SelectQueryBuilder<DB, "slotAlerts" | "offices", object> {
+  return db
+    .selectFrom("slotAlerts")
+    .innerJoin("offices", "offices.id", "slotAlerts.officeId")
+    .where("userId", "=", userId)
+    .where("expiresAt", ">", now)
+    .where("offices.suspendedAt", "is", null);
+}
 
 /**
  * Accepts a slot that is already bookable, because the caller's calendar can be stale: the job then
@@ -54,10 +71,7 @@ export function createSlotAlert(
       )
       .returning("id")
       .executeTakeFirstOrThrow();
-    const activeAlerts = transaction
-      .selectFrom("slotAlerts")
-      .where("userId", "=", userId)
-      .where("expiresAt", ">", now);
+    const activeAlerts = selectActiveAlerts(transaction, userId, now);
     await assertRowQuota(activeAlerts, MAX_SLOT_ALERTS_PER_USER, "slot_alert_limit_reached");
     return { id, officeId, officeTitle: office.title, date, period };
   });
@@ -67,13 +81,8 @@ export async function listSlotAlerts(
   { clock, db }: Dependencies,
   userId: string,
 ): Promise<Page<SlotAlert>> {
-  const alerts = await db
-    .selectFrom("slotAlerts")
-    .innerJoin("offices", "offices.id", "slotAlerts.officeId")
+  const alerts = await selectActiveAlerts(db, userId, clock.now())
     .select(["slotAlerts.id", "officeId", "title as officeTitle", "date", "period"])
-    .where("userId", "=", userId)
-    .where("expiresAt", ">", clock.now())
-    .where("offices.suspendedAt", "is", null)
     .orderBy("officeId")
     .execute();
   return { items: alerts.toSorted(compareSlots), nextCursor: null };
