@@ -4,7 +4,6 @@ import type { TextProps } from "react-native";
 
 /** react-native-web sets `dir` on every Text and TextInput, and renders a nested Text as a span. */
 const TEXT_SELECTOR = "[dir=auto], [dir=auto] span";
-const MIN_FITTED_FONT_SIZE = 4;
 
 interface ReactFiber {
   type: { displayName?: string } | null;
@@ -30,12 +29,13 @@ function getMultiplier(element: HTMLElement, fontScale: number): number {
   return allowFontScaling && !isIcon ? Math.min(fontScale, maxFontSizeMultiplier ?? Infinity) : 1;
 }
 
-function shrinkFontToFit(element: HTMLElement): void {
-  let fontSize = parseFloat(element.style.fontSize);
-  while (element.scrollWidth > element.clientWidth && fontSize > MIN_FITTED_FONT_SIZE) {
-    fontSize -= 0.5;
-    element.style.fontSize = `${fontSize}px`;
-  }
+/** Returns the font size at which the single line of `element` fits its width. */
+function getFittedFontSize(element: HTMLElement): number {
+  const range = document.createRange();
+  range.selectNodeContents(element);
+  const widthRatio = element.getBoundingClientRect().width / range.getBoundingClientRect().width;
+  const fontSize = parseFloat(element.style.fontSize);
+  return widthRatio < 1 ? Math.floor(fontSize * widthRatio) : fontSize;
 }
 
 export function resetFontScale(): void {
@@ -59,7 +59,9 @@ export function applyFontScale(fontScale: number): void {
     style.fontSize = `${parseFloat(fontSize) * multiplier}px`;
     if (lineHeight !== "normal") style.lineHeight = `${parseFloat(lineHeight) * multiplier}px`;
   }
-  for (const { element } of texts) {
-    if (getTextProps(element).adjustsFontSizeToFit) shrinkFontToFit(element);
-  }
+
+  const fittedTexts = texts
+    .filter(({ element }) => getTextProps(element).adjustsFontSizeToFit)
+    .map(({ element }) => ({ element, fontSize: getFittedFontSize(element) }));
+  for (const { element, fontSize } of fittedTexts) element.style.fontSize = `${fontSize}px`;
 }

@@ -14,7 +14,7 @@ export interface PreviewDriver {
   /** Presses the visible control with exactly this accessible name. The default role is `button`. */
   pressControl(
     name: string | RegExp,
-    role?: "button" | "tab" | "radio" | "checkbox",
+    role?: "button" | "tab" | "radio" | "checkbox" | "switch",
   ): Promise<void>;
   fillField(label: string, text: string): Promise<void>;
 }

@@ -47,8 +47,8 @@ export const clinicScenes: Scene[] = [
       await saveScreenshot("overview", page.getByText(t("reviews:open")));
       await pressControl(t("reviews:open"));
       await page.getByText(t("reviews:reply.action.create"), { exact: true }).first().click();
-      await page.getByLabel(t("reviews:reply.label")).fill("Obrigado pela visita. Volte sempre!");
       await saveScreenshot("form");
+      await page.getByLabel(t("reviews:reply.label")).fill("Obrigado pela visita. Volte sempre!");
       await pressControl(t("reviews:reply.submit"));
       await saveScreenshot("replied");
     },

@@ -3,16 +3,14 @@ import path from "node:path";
 import { SHARED_OFFICE_PATH_PREFIX } from "@meumocho/contracts";
 
 import type { Scene } from "../scene";
-import { openItem } from "./bookingsFixture";
 
 export const sharingScenes: Scene[] = [
   {
     name: "sharing-office",
     login: "owner",
-    async run(context) {
-      const { apiUrl, page, t, saveScreenshot } = context;
+    async run({ apiUrl, page, t, pressControl, saveScreenshot }) {
       await saveScreenshot("my-offices", page.getByLabel(t("office:share.label")).first());
-      await openItem(context, "Consultório completo com vista");
+      await pressControl(/^Paulista/);
       await page.waitForURL(/editor/);
       await page.goto(apiUrl + SHARED_OFFICE_PATH_PREFIX + path.posix.basename(page.url()));
       await saveScreenshot("page");

@@ -24,7 +24,7 @@ export const slotAlertScenes: Scene[] = [
       await page.goto(`/offices/${office.id}?date=${date}`);
       await saveScreenshot("row", page.getByText(t("slotAlerts:action")));
       await pressControl(t("slotAlerts:action"));
-      await page.getByRole("switch", { name: t("periods.afternoon") }).click();
+      await pressControl(t("periods.afternoon"), "switch");
       await saveScreenshot("periods");
       await pressControl(t("slotAlerts:date"));
       await saveScreenshot("calendar");
