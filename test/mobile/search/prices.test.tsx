@@ -49,7 +49,7 @@ it("names the cheapest free period of the searched date on the card", async () =
   await searchPartlyBlockedDate();
 
   expect(screen.getByRole("button", { name: "Sala Paulista" })).toHaveTextContent(
-    /from R\$250· Evening/,
+    /from R\$250 · Evening/,
   );
 });
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isOutcomeUnknown } from "@/api/ApiError";
-import { ErrorNotice, OptionRow } from "@/components/ui";
+import { CompactTextScope, ErrorNotice, OptionRow } from "@/components/ui";
 import type { BookingAction } from "@/helpers/bookings/actions";
 import type { BookingActions } from "@/hooks/bookings/useBookingActions";
 
@@ -12,8 +12,13 @@ import { DeclineDialog } from "./DeclineDialog";
 /** The dialog of `unconfirmedAction`, or else `error`. Render it directly under the header. */
 export function ActionFeedback({ actions }: { actions: BookingActions }): ReactNode {
   const { unconfirmedAction, error } = actions;
-  if (unconfirmedAction === null) return <ErrorNotice error={error} className="mx-4 my-2" />;
-  return <ActionDialog action={unconfirmedAction} actions={actions} />;
+  if (unconfirmedAction) return <ActionDialog action={unconfirmedAction} actions={actions} />;
+
+  return (
+    <CompactTextScope>
+      <ErrorNotice error={error} className="mx-4 my-2" />
+    </CompactTextScope>
+  );
 }
 
 function ActionDialog({

@@ -6,7 +6,7 @@ import { hasSeveralDates, type BookingGroup } from "@/helpers/bookings/groups";
 import { getCancellationTextKey } from "@/helpers/bookings/refunds";
 import { getCancellationScope } from "@/helpers/bookings/status";
 
-import { RefundSummary } from "./RefundSummary";
+import { RefundSummary, RefundTotal } from "./RefundSummary";
 
 export interface ActionDialogProps {
   group: BookingGroup;
@@ -31,6 +31,7 @@ export function CancelDialog({ group, children, ...dialogProps }: ActionDialogPr
       isOpen
       title={t(`cancel.title.${scope}`)}
       message={`${t(`cancel.scope.${scope}`, { dateCount })} ${t(`cancel.consequence.${textKey}`)}`}
+      total={booking.paidAt !== null && <RefundTotal group={group} />}
       confirmLabel={t("cancel.confirm")}
       tone="danger"
       requiresNetwork

@@ -5,7 +5,7 @@ import { ConfirmDialog } from "@/components/ui";
 import { hasSeveralDates } from "@/helpers/bookings/groups";
 
 import type { ActionDialogProps } from "./CancelDialog";
-import { RefundSummary } from "./RefundSummary";
+import { RefundSummary, RefundTotal } from "./RefundSummary";
 
 export function DeclineDialog({ group, children, ...dialogProps }: ActionDialogProps): ReactNode {
   const { t } = useTranslation("bookings");
@@ -19,6 +19,7 @@ export function DeclineDialog({ group, children, ...dialogProps }: ActionDialogP
           : t("decline.title")
       }
       message={t("decline.message")}
+      total={<RefundTotal group={group} />}
       confirmLabel={t("decline.confirm")}
       tone="danger"
       requiresNetwork

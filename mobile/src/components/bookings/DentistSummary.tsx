@@ -11,9 +11,9 @@ export function DentistSummary({ booking }: { booking: Booking }): ReactNode {
   const count = booking.dentistHistory?.completedBookingCount;
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row gap-3">
       <Avatar fullName={fullName} />
-      <View className="flex-1">
+      <View className="flex-1 justify-center">
         <Text className="font-semibold">{fullName ?? t("party.deleted")}</Text>
         {cro !== null && (
           <Text variant="label" color="muted">

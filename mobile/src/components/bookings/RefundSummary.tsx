@@ -12,14 +12,13 @@ import {
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
-/** The slots of `group`, and the refund that cancelling or declining it grants. */
+/** The slots of `group`, and what was paid and refunded for them. */
 export function RefundSummary({ group }: { group: BookingGroup }): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatMoney } = useFormatter();
   const { formatSlots } = useSlotFormatter();
   const [{ unassignedRefundCents, viewerRole }] = group.bookings;
   const earlierRefundCents = sumCents(group.bookings.map(({ refundCents }) => refundCents ?? 0));
-  const cancellationRefundCents = sumCancellationRefunds(group);
 
   return (
     <DetailSection>
@@ -31,16 +30,19 @@ export function RefundSummary({ group }: { group: BookingGroup }): ReactNode {
       {viewerRole === "dentist" && earlierRefundCents > 0 && (
         <DetailRow label={t("amounts.earlierRefunds")} value={formatMoney(earlierRefundCents)} />
       )}
-      <DetailRow
-        label={t("amounts.refund")}
-        value={formatMoney(cancellationRefundCents)}
-        isEmphasized
-      />
-      {unassignedRefundCents > 0 && cancellationRefundCents > 0 && (
+      {unassignedRefundCents > 0 && sumCancellationRefunds(group) > 0 && (
         <Text variant="label" color="muted" className="pt-2">
           {t("cancel.onHold")}
         </Text>
       )}
     </DetailSection>
   );
+}
+
+/** The refund that cancelling or declining `group` grants. */
+export function RefundTotal({ group }: { group: BookingGroup }): ReactNode {
+  const { t } = useTranslation("bookings");
+  const { formatMoney } = useFormatter();
+  const amount = formatMoney(sumCancellationRefunds(group));
+  return <DetailRow label={t("amounts.refund")} value={amount} isEmphasized />;
 }

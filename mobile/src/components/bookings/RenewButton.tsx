@@ -5,7 +5,10 @@ import { useTranslation } from "react-i18next";
 import { Button, ErrorNotice, Notice } from "@/components/ui";
 import { useSeriesRenewal } from "@/hooks/bookings/useSeriesRenewal";
 
-interface RenewButtonProps extends Pick<ComponentProps<typeof Button>, "variant" | "size"> {
+interface RenewButtonProps extends Pick<
+  ComponentProps<typeof Button>,
+  "variant" | "size" | "className"
+> {
   seriesId: string;
 }
 
@@ -15,8 +18,13 @@ export function RenewButton({ seriesId, ...buttonProps }: RenewButtonProps): Rea
 
   return (
     <>
-      <ErrorNotice error={error} />
-      {isTooEarly && <Notice message={t("series.renewTooEarly", { days: BOOKING_WINDOW_DAYS })} />}
+      <ErrorNotice error={error} className="w-full" />
+      {isTooEarly && (
+        <Notice
+          message={t("series.renewTooEarly", { days: BOOKING_WINDOW_DAYS })}
+          className="w-full"
+        />
+      )}
       <Button
         label={t("series.renew")}
         icon="calendarAdd"

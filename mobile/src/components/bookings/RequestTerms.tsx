@@ -18,14 +18,14 @@ export function RequestTerms({ group }: { group: BookingGroup }): ReactNode {
   const payoutTextKey = getPayoutTextKey(firstBooking);
 
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2">
-      <View>
+    <View className="gap-0.5">
+      <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-0.5">
         <Text variant="heading">{formatMoney(sumViewerAmounts(group))}</Text>
-        <Text variant="caption" color="muted">
-          {payoutTextKey && t(`hints.payout.${payoutTextKey}`)}
-        </Text>
+        {responseDeadlineAt && <ResponseCountdown deadlineAt={responseDeadlineAt} />}
       </View>
-      <View>{responseDeadlineAt && <ResponseCountdown deadlineAt={responseDeadlineAt} />}</View>
+      <Text variant="caption" color="muted">
+        {payoutTextKey && t(`hints.payout.${payoutTextKey}`)}
+      </Text>
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function SeriesDateRow({ booking }: { booking: Booking }): ReactNode {
       className="flex-row items-center gap-2 border-t border-divider py-3"
     >
       <View className="flex-1 gap-1.5">
-        <View className="flex-row justify-between gap-2">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text variant="label" className="shrink font-semibold">
             {formatSlots(booking.slots)}
           </Text>

@@ -86,7 +86,7 @@ export function DaySheet({
         accessibilityLabel={`${label} ${t(`common:periods.${slot.period}`)}`}
         variant={action === "block" || action === "close" ? "outline" : "tinted"}
         size="compact"
-        className="min-w-28 max-w-[40%]"
+        className="min-w-28"
         {...getButtonProps(action, [slot])}
       />
     );

@@ -57,7 +57,7 @@ export function OfficeCalendarView({ office, offices }: OfficeCalendarViewProps)
           ) : (
             <Text color="muted">{getOfficeName(office)}</Text>
           )}
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-3">
             <Button
               label={t("schedule.shortTitle")}
               accessibilityLabel={t("schedule.title")}

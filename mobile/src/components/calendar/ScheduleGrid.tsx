@@ -49,7 +49,7 @@ export function ScheduleGrid({ value, onChange }: ScheduleInputProps): ReactNode
               weekdays: ISO_WEEKDAYS,
               periods: [period],
             })}
-            className="flex-1 items-center justify-center"
+            className="flex-1 items-center justify-center px-1"
           >
             <Text {...HEADER_TEXT_PROPS} variant="label" className="font-semibold">
               {t(`periods.${period}`)}

@@ -1,9 +1,19 @@
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { OfficePicker } from "@/components/calendar/OfficePicker";
-import { EmptyState, MonthStepper, PagedList, Screen, StackHeader, Text } from "@/components/ui";
+import {
+  Button,
+  CompactTextScope,
+  EmptyState,
+  MonthStepper,
+  PagedList,
+  Screen,
+  StackHeader,
+  Text,
+} from "@/components/ui";
 import { useEarnings } from "@/hooks/earnings/useEarnings";
 import { useOwnOffices } from "@/hooks/editor/useOwnOffices";
 
@@ -52,7 +62,16 @@ export function EarningsScreen(): ReactNode {
 
   return (
     <Screen>
-      <StackHeader title={t("title")} />
+      <StackHeader title={t("title")}>
+        <CompactTextScope>
+          <Button
+            label={t("yearly.title")}
+            variant="ghost"
+            size="compact"
+            onPress={() => router.navigate("/yearly-statement")}
+          />
+        </CompactTextScope>
+      </StackHeader>
       <PagedList
         query={query}
         items={rows}

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -18,12 +17,6 @@ export function StatementBar(filter: StatementFilter): ReactNode {
         requiresNetwork
         isLoading={isPending}
         onPress={() => shareStatement(filter)}
-      />
-      <Button
-        label={t("yearly.title")}
-        variant="ghost"
-        size="compact"
-        onPress={() => router.navigate("/yearly-statement")}
       />
     </ActionBar>
   );

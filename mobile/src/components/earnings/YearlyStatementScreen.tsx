@@ -34,7 +34,7 @@ export function YearlyStatementScreen(): ReactNode {
     <Screen>
       <StackHeader title={t("yearly.title")} />
       <ScrollArea>
-        <Text>{t(`yearly.description.${role}`)}</Text>
+        <Text color="muted">{t(`yearly.description.${role}`)}</Text>
         <SettingsGroup>
           {years.map((year) => (
             <ActionRow

@@ -16,7 +16,7 @@ import { OfficeStateBadge } from "./OfficeStateBadge";
 
 export const OWN_OFFICE_SKELETON = (
   <Card className="flex-row gap-3 p-3">
-    <Skeleton className="size-24" />
+    <Skeleton className="size-20" />
     <View className="flex-1 gap-3">
       <Skeleton className="h-5 w-3/4" />
       <Skeleton className="h-4 w-1/2" />
@@ -53,10 +53,10 @@ export function OwnOfficeCard({ office, occupancy }: OwnOfficeCardProps): ReactN
           <RemoteImage
             url={office.coverUrl}
             thumbhash={office.coverThumbhash}
-            className="min-h-24 w-24 rounded-control"
+            className="size-20 rounded-control"
           />
           <View className="flex-1 justify-between gap-2">
-            <View>
+            <View className={office.isBookable ? "pr-7" : undefined}>
               <Text numberOfLines={3} className="font-semibold">
                 {getOfficeName(office)}
               </Text>
@@ -90,7 +90,7 @@ export function OwnOfficeCard({ office, occupancy }: OwnOfficeCardProps): ReactN
       </Card>
       {/* Outside the card, in which screen readers would not reach it. */}
       {office.isBookable && (
-        <View className="absolute left-3 top-3">
+        <View className="absolute right-0.5 top-0.5">
           <ShareOfficeButton office={office} />
         </View>
       )}

@@ -21,7 +21,13 @@ export function OfflineBannerFrame({ children }: { children: ReactNode }): React
         <View className="bg-warning-tint" style={{ paddingTop: insets.top }}>
           <View className="flex-row items-center justify-center gap-2 px-4 py-2">
             <Icon name="offline" size={16} color="warning-text" />
-            <Text role="alert" variant="label" color="warning-text" className="shrink font-medium">
+            <Text
+              role="alert"
+              variant="label"
+              color="warning-text"
+              maxFontSizeMultiplier={1.3}
+              className="shrink font-medium"
+            >
               {message}
             </Text>
           </View>

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import {
   Button,
+  CompactTextScope,
   EmptyState,
   ErrorNotice,
   IconButton,
@@ -38,7 +39,7 @@ export function NotificationsScreen({ Header = StackHeader }: NotificationsScree
         />
       </Header>
       {unreadNotificationCount > 0 && (
-        <>
+        <CompactTextScope>
           <View className="flex-row items-center justify-between pl-4 pr-1">
             <Text variant="label" color="muted">
               {t("unreadCount", { count: unreadNotificationCount })}
@@ -54,7 +55,7 @@ export function NotificationsScreen({ Header = StackHeader }: NotificationsScree
             />
           </View>
           <ErrorNotice error={markAllRead.error} onRetry={markAllRead.mutate} className="mx-4" />
-        </>
+        </CompactTextScope>
       )}
       <PagedList
         query={query}

@@ -3,7 +3,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SlotAlertRow } from "@/components/slotAlerts/SlotAlertRow";
+import { SlotAlertButton } from "@/components/slotAlerts/SlotAlertButton";
 import {
   DetailRow,
   DetailSection,
@@ -54,7 +54,7 @@ export function AvailabilitySection({
             }
           />
           {availability && !isPreview && (
-            <SlotAlertRow office={office} availability={availability} />
+            <SlotAlertButton office={office} availability={availability} />
           )}
         </>
       );

@@ -19,7 +19,7 @@ export function OfficeHeading({ office }: OfficeHeadingProps): ReactNode {
 
   return (
     <View className="gap-1.5">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
         {office.title}
       </Text>
       {locality !== "" && !office.hasMoved && <Text color="muted">{locality}</Text>}

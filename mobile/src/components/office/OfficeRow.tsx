@@ -28,7 +28,9 @@ export function OfficeRow({
         className="size-16 self-start rounded-card"
       />
       <View className="flex-1 gap-0.5">
-        <Text className="font-semibold">{title}</Text>
+        <Text numberOfLines={3} className="font-semibold">
+          {title}
+        </Text>
         {locality !== null && (
           <Text variant="label" color="muted">
             {locality}

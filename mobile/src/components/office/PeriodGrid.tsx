@@ -45,23 +45,29 @@ export function PeriodGrid({ role, prices, getState, onPress }: PeriodGridProps)
         hasHaptic
         onPress={() => onPress(period)}
         className={mergeClassNames(
-          "grow basis-2/5 rounded-card border px-3 py-2",
+          "min-w-[47%] grow rounded-card border px-3 py-2",
           isChecked ? "border-brand bg-brand-tint" : "border-divider bg-card",
+          // The cause of `isUnavailable` must stay readable, so the tile is not dimmed.
+          isUnavailable && "border-transparent bg-neutral-tint opacity-100",
         )}
       >
         <View className="flex-row items-center justify-between gap-1">
-          <Text className="shrink font-semibold">{t(`periods.${period}`)}</Text>
-          <Icon
-            name={isChecked ? `${role}On` : `${role}Off`}
-            color={isChecked ? "brand-text" : "outline"}
-          />
+          <Text color={isUnavailable ? "muted" : "foreground"} className="shrink font-semibold">
+            {t(`periods.${period}`)}
+          </Text>
+          {!isUnavailable && (
+            <Icon
+              name={isChecked ? `${role}On` : `${role}Off`}
+              color={isChecked ? "brand-text" : "outline"}
+            />
+          )}
         </View>
         <Text variant="label" color="muted">
           {formatPeriodHours(period)}
         </Text>
         <Text
           variant="label"
-          color={isUnavailable ? "foreground" : "brand-text"}
+          color={isUnavailable ? "muted" : "brand-text"}
           className="font-semibold"
         >
           {priceText}

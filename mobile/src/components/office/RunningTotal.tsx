@@ -14,12 +14,8 @@ export function RunningTotal({ amountText, caption, action }: RunningTotalProps)
   return (
     <View className="flex-row items-center gap-3">
       <View accessible role="summary" aria-live="polite" className="flex-1">
-        {amountText !== undefined && (
-          <Text variant="heading" maxFontSizeMultiplier={1.4}>
-            {amountText}
-          </Text>
-        )}
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
+        {amountText !== undefined && <Text variant="heading">{amountText}</Text>}
+        <Text variant="caption" color="muted">
           {caption}
         </Text>
       </View>

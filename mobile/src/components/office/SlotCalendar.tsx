@@ -93,9 +93,9 @@ export function SlotCalendar({
       />
       <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4">
         {LEGEND_MARKS.filter((mark) => usedMarks.has(mark)).map((mark) => (
-          <View key={mark} className="flex-row items-center gap-1">
+          <View key={mark} className="max-w-full flex-row items-center gap-1">
             <DayMarker marks={[mark]} />
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" className="shrink">
               {t(`availability.marks.${mark}`)}
             </Text>
           </View>

@@ -2,7 +2,7 @@ import { MAX_SLOTS_PER_CHECKOUT, type Availability, type Office } from "@meumoch
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SlotAlertRow } from "@/components/slotAlerts/SlotAlertRow";
+import { SlotAlertButton } from "@/components/slotAlerts/SlotAlertButton";
 import { ActionRow, Notice, SettingsGroup } from "@/components/ui";
 import { getInitialDate, type SlotFilter } from "@/helpers/office/availability";
 import { getPatternDefaults } from "@/helpers/office/seriesPlan";
@@ -56,7 +56,7 @@ export function SlotPicker({
         <Notice message={t("availability.limit", { limit: MAX_SLOTS_PER_CHECKOUT })} />
       )}
       {!isPreview && (
-        <SlotAlertRow office={office} availability={availability} date={markedDate.date} />
+        <SlotAlertButton office={office} availability={availability} date={markedDate.date} />
       )}
       <SettingsGroup>
         <ActionRow

@@ -38,6 +38,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
           color={isChecked ? "on-fill" : "foreground"}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
           className="font-medium"
         >
           {formatWeekday(weekday, "short")}

@@ -20,7 +20,7 @@ export function PendingPayment({ booking }: { booking: Booking }): ReactNode {
   return (
     <Card className="gap-4">
       <View className="items-center">
-        <Text role="heading" variant="label" color="muted" className="font-medium">
+        <Text role="heading" variant="label" color="muted" className="text-center font-medium">
           {t(`pending.title.${method}`)}
         </Text>
         <Text variant="display">{formatMoney((series ?? booking).totalCents)}</Text>

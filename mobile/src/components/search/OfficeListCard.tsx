@@ -39,7 +39,7 @@ export function OfficeListCard({
         <RemoteImage
           url={office.coverUrl}
           thumbhash={office.coverThumbhash}
-          className={isCompact ? "w-1/3" : "aspect-video w-full"}
+          className={isCompact ? "w-1/4" : "aspect-video w-full"}
         />
         <OfficeSummary office={office} isCompact={isCompact} />
       </Card>

@@ -51,20 +51,24 @@ function PriceSummary({ office, isCompact }: OfficeSummaryProps): ReactNode {
   const { t } = useTranslation(["search", "common"]);
   const { formatCompactMoney } = useFormatter();
   const { lowestPriceCents, lowestPricePeriod } = office;
+  const variant = isCompact ? "label" : "body";
 
   if (lowestPriceCents === null || ("isBookable" in office && !office.isBookable)) {
     return <StatusBadge tone="neutral" icon="pause" label={t("card.notBookable")} />;
   }
 
   return (
-    <View className="shrink flex-row flex-wrap items-baseline gap-x-1">
-      <Text variant={isCompact ? "label" : "body"} color="brand-text" className="font-semibold">
+    <Text variant={variant} className="shrink">
+      <Text variant={variant} color="brand-text" className="font-semibold">
         {t("common:lowestPrice", { price: formatCompactMoney(lowestPriceCents) })}
       </Text>
       {lowestPricePeriod && (
-        <Text variant="label" color="muted">{`· ${t(`common:periods.${lowestPricePeriod}`)}`}</Text>
+        <Text
+          variant="label"
+          color="muted"
+        >{`\u00a0·\u00a0${t(`common:periods.${lowestPricePeriod}`)}`}</Text>
       )}
-    </View>
+    </Text>
   );
 }
 

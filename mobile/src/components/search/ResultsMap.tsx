@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CompactTextScope } from "@/components/ui";
 import { clusterOffices, sortByPrice, type OfficeCluster } from "@/helpers/search/clusterOffices";
 import { useMapViewport } from "@/hooks/search/useMapViewport";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -64,18 +65,20 @@ export function ResultsMap({ search, bottomOffset }: ResultsProps): ReactNode {
         onMapPress={() => setSelection(null)}
         onUserMove={handleUserMove}
       />
-      <View pointerEvents="box-none" className="absolute inset-x-4 top-3 items-center">
-        <MapStatus search={search} movedBounds={movedBounds} />
-      </View>
-      {selectedCluster && (
-        <View className="absolute inset-x-0" style={{ bottom: bottomOffset }}>
-          <OfficeCarousel
-            key={selectedOfficeId}
-            offices={sortByPrice(selectedCluster)}
-            onOpen={search.openOffice}
-          />
+      <CompactTextScope>
+        <View pointerEvents="box-none" className="absolute inset-x-4 top-3 items-center">
+          <MapStatus search={search} movedBounds={movedBounds} />
         </View>
-      )}
+        {selectedCluster && (
+          <View className="absolute inset-x-0" style={{ bottom: bottomOffset }}>
+            <OfficeCarousel
+              key={selectedOfficeId}
+              offices={sortByPrice(selectedCluster)}
+              onOpen={search.openOffice}
+            />
+          </View>
+        )}
+      </CompactTextScope>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, IconButton, Screen, TabHeader } from "@/components/ui";
+import { Button, CompactTextScope, IconButton, Screen, TabHeader } from "@/components/ui";
 import { useOfficeSearch } from "@/hooks/search/useOfficeSearch";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 
@@ -36,7 +36,9 @@ export function SearchScreen(): ReactNode {
           onPress={() => router.navigate("/favourites")}
         />
       </TabHeader>
-      <SearchControls search={search} />
+      <CompactTextScope>
+        <SearchControls search={search} />
+      </CompactTextScope>
       <View className="flex-1">
         {unknownCity === null ? (
           <Results search={search} bottomOffset={TOGGLE_CLEARANCE} />
@@ -44,13 +46,15 @@ export function SearchScreen(): ReactNode {
           <UnknownCity city={unknownCity} uf={filters.uf} />
         )}
         {hasToggle && (
-          <Button
-            label={t(isMapShown ? "map.hide" : "map.show")}
-            icon={isMapShown ? "list" : "map"}
-            size="compact"
-            onPress={() => setIsMapShown(!isMapShown)}
-            className="absolute bottom-3 self-center rounded-full px-5"
-          />
+          <CompactTextScope>
+            <Button
+              label={t(isMapShown ? "map.hide" : "map.show")}
+              icon={isMapShown ? "list" : "map"}
+              size="compact"
+              onPress={() => setIsMapShown(!isMapShown)}
+              className="absolute bottom-3 self-center rounded-full px-5"
+            />
+          </CompactTextScope>
         )}
       </View>
     </Screen>

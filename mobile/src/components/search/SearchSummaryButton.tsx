@@ -39,7 +39,7 @@ export function SearchSummaryButton({
       aria-valuetext={`${locationText}, ${dateText}, ${periodText}`}
       disabled={isDisabled}
       onPress={onPress}
-      className="mx-4 flex-row items-center gap-3 rounded-card border border-outline bg-card px-3 py-2"
+      className="mx-4 flex-row items-center gap-2 rounded-card border border-outline bg-card px-3 py-2"
     >
       <Icon name="search" size={22} color="brand-text" />
       <View className="flex-1">

@@ -55,11 +55,11 @@ function OccupancyMeter({
 
   return (
     <View accessible aria-label={`${label}: ${value}`} className="flex-1 justify-between gap-1">
-      <View>
+      <View className="flex-row flex-wrap gap-x-1">
         <Text variant="caption" color="muted">
           {label}
         </Text>
-        <Text variant="label" className="font-semibold">
+        <Text variant="caption" className="font-semibold">
           {value}
         </Text>
       </View>

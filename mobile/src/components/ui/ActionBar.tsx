@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
 
+import { CompactTextScope } from "./CompactTextScope";
 import { SetFooterHeightContext } from "./Screen";
 
 /** The fixed footer of a stack screen or a sheet, clear of the home indicator. */
@@ -25,7 +26,9 @@ export function ActionBar({ className, children, onLayout, ...props }: ViewProps
       onLayout={handleLayout}
       {...props}
     >
-      <View className={mergeClassNames("gap-3 px-4 py-3", className)}>{children}</View>
+      <View className={mergeClassNames("gap-3 px-4 py-3", className)}>
+        <CompactTextScope>{children}</CompactTextScope>
+      </View>
     </View>
   );
 }

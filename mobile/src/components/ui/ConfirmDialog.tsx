@@ -16,6 +16,8 @@ interface ConfirmDialogProps {
   title: string;
   /** Describes the action's effect, including any amount that is charged or refunded. */
   message: string;
+  /** Shown above the buttons, and stays visible while `message` and `children` scroll. */
+  total?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   tone?: "brand" | "danger";
@@ -32,6 +34,7 @@ export function ConfirmDialog({
   isOpen,
   title,
   message,
+  total,
   confirmLabel,
   cancelLabel,
   tone,
@@ -55,6 +58,7 @@ export function ConfirmDialog({
 
   const footer = (
     <>
+      {total}
       <ErrorNotice error={error} />
       <Button
         label={confirmLabel}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useSinglePress } from "@/hooks/ui/useSinglePress";
 
+import { CompactTextScope } from "./CompactTextScope";
 import { Text } from "./Text";
 
 interface DialogFrameProps {
@@ -53,7 +54,11 @@ export function DialogFrame({
               </View>
               {children}
             </ScrollView>
-            {footer && <View className="gap-2 border-t border-divider px-5 py-3">{footer}</View>}
+            {footer && (
+              <View className="gap-2 border-t border-divider px-5 py-3">
+                <CompactTextScope>{footer}</CompactTextScope>
+              </View>
+            )}
           </View>
         </View>
       </KeyboardAvoidingView>

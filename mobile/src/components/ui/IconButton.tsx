@@ -40,7 +40,7 @@ export function IconButton({
       className={mergeClassNames("size-11 items-center justify-center rounded-full", className)}
     >
       <Icon name={icon} size={22} color={color} />
-      <View className="absolute right-0.5 top-0.5">
+      <View className="absolute right-0 top-0">
         <CountBadge count={badgeCount} />
       </View>
     </Touchable>

@@ -40,7 +40,7 @@ export function MonthStepper({
         isRepeatable
         onPress={() => addMonths(-1)}
       />
-      <Text role="heading" className="flex-1 text-center font-semibold">
+      <Text role="heading" maxFontSizeMultiplier={1.3} className="flex-1 text-center font-semibold">
         {formatMonth(month)}
       </Text>
       <IconButton

@@ -53,7 +53,7 @@ export function Notice({
           {message}
         </Text>
         {action && (
-          <Touchable onPress={action.onPress} className="-mb-3 -mt-1.5 justify-center self-start">
+          <Touchable onPress={action.onPress} className="-mb-3 -mt-1.5 self-start py-3">
             <Text variant="label" color={textColor} className="font-semibold underline">
               {action.label}
             </Text>

@@ -6,6 +6,7 @@ import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useErrorAction } from "@/hooks/ui/useErrorAction";
 import { useErrorMessages } from "@/hooks/ui/useErrorMessages";
 
+import { CompactTextScope } from "./CompactTextScope";
 import { EmptyState } from "./EmptyState";
 import { ErrorNotice } from "./ErrorNotice";
 import { SkeletonList } from "./Skeleton";
@@ -67,7 +68,11 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
   }
   return (
     <>
-      {isOnline && <ErrorNotice error={error} onRetry={refetch} className="mx-4 my-2" />}
+      {isOnline && (
+        <CompactTextScope>
+          <ErrorNotice error={error} onRetry={refetch} className="mx-4 my-2" />
+        </CompactTextScope>
+      )}
       {children(data)}
     </>
   );

@@ -23,7 +23,7 @@ export function QuickAction({ icon, label, onPress, isDisabled }: QuickActionPro
       className="flex-1 items-center gap-1.5"
     >
       <IconCircle icon={icon} />
-      <Text variant="caption" className="text-center font-medium">
+      <Text variant="caption" maxFontSizeMultiplier={1.2} className="text-center font-medium">
         {label}
       </Text>
     </Touchable>

@@ -45,6 +45,9 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="label"
                 color={isSelected ? "brand-text" : "muted"}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
                 className="shrink text-center font-semibold"
               >
                 {option.label}

@@ -143,7 +143,7 @@ function SheetContent({ title, onClose, footer, children }: SheetContentProps): 
       <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
         <View>
           <View className="flex-row items-center bg-card pb-1 pl-4 pr-1.5">
-            <Text role="heading" variant="heading" className="flex-1">
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4} className="flex-1">
               {title}
             </Text>
             <IconButton icon="close" label={t("actions.close")} color="muted" onPress={onClose} />

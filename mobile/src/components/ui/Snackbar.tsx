@@ -45,7 +45,7 @@ export function Snackbar({ message, bottomOffset }: SnackbarProps): ReactNode {
     >
       <View className="flex-row items-center gap-2.5 rounded-control border border-outline bg-card py-1 pl-4 pr-1">
         <Icon name="success" color="success-text" />
-        <Text role="status" variant="label" className="flex-1 py-2">
+        <Text role="status" variant="label" maxFontSizeMultiplier={1.3} className="flex-1 py-2">
           {message}
         </Text>
         <IconButton

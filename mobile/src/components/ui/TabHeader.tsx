@@ -12,7 +12,14 @@ interface TabHeaderProps {
 export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
   return (
     <View className="min-h-14 flex-row items-center pl-4 pr-1.5 pt-2">
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} className="flex-1">
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.4}
+        className="flex-1"
+      >
         {title}
       </Text>
       {children}

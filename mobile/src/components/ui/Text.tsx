@@ -1,8 +1,10 @@
 import { cva, type VariantProps } from "class-variance-authority";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { mergeClassNames } from "@/helpers/ui/mergeClassNames";
+
+import { MaxFontScaleContext } from "./CompactTextScope";
 
 const getTextClasses = cva("", {
   variants: {
@@ -32,7 +34,7 @@ type TextProps = NativeTextProps & VariantProps<typeof getTextClasses>;
 export function Text({ variant, color, className, ...props }: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       className={mergeClassNames(getTextClasses({ variant, color }), className)}
       {...props}
     />

@@ -4,6 +4,7 @@ export { Avatar } from "./Avatar";
 export { Button } from "./Button";
 export { Card } from "./Card";
 export { Chip } from "./Chip";
+export { CompactTextScope } from "./CompactTextScope";
 export { ConfirmDialog } from "./ConfirmDialog";
 export { CountBadge } from "./CountBadge";
 export { DetailRow, DetailSection } from "./DetailSection";

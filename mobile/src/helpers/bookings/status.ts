@@ -105,3 +105,7 @@ export function isActiveAtSuspendedOffice(booking: Booking): boolean {
 export function getViewerAmountCents(booking: Booking): number {
   return booking.viewerRole === "dentist" ? booking.totalCents : (booking.payoutCents ?? 0);
 }
+
+export function getRailTone(booking: Booking): Tone {
+  return isActiveAtSuspendedOffice(booking) ? "danger" : STATUS_TONES[booking.status];
+}

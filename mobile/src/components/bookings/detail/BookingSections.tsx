@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { DentistActions } from "@/components/dentists/DentistActions";
 import { PendingPayment } from "@/components/payment/PendingPayment";
 import { RemedyGroup } from "@/components/remedies/RemedyGroup";
 import { ReportNotice } from "@/components/remedies/ReportNotice";
@@ -11,7 +12,6 @@ import { canCancel } from "@/helpers/bookings/status";
 import type { BookingActions } from "@/hooks/bookings/useBookingActions";
 
 import { OfficeLink } from "../OfficeLink";
-import { RescheduleButton } from "../reschedule/RescheduleButton";
 import { RescheduleRequestCard } from "../reschedule/RescheduleRequestCard";
 import { SlotsSection } from "../SlotsSection";
 import { AddressSection } from "./AddressSection";
@@ -19,6 +19,7 @@ import { AmountsSection } from "./AmountsSection";
 import { CalendarUpdateNotice } from "./CalendarUpdateNotice";
 import { CancellationSection } from "./CancellationSection";
 import { ContactActions } from "./ContactActions";
+import { DateActions } from "./DateActions";
 import { ExportGroup } from "./ExportGroup";
 import { OfficeSnapshot } from "./OfficeSnapshot";
 import { PartySection } from "./PartySection";
@@ -45,7 +46,6 @@ export function BookingSections({ booking, actions }: BookingSectionsProps): Rea
         <StatusCard booking={booking} />
         <CalendarUpdateNotice booking={booking} />
         <RescheduleRequestCard booking={booking} actions={actions} />
-        <RescheduleButton booking={booking} />
         <ReportNotice report={booking.report} />
         <RefundNotices booking={booking} />
         <SeriesLink booking={booking} />
@@ -55,10 +55,12 @@ export function BookingSections({ booking, actions }: BookingSectionsProps): Rea
       )}
       <ReviewSection booking={booking} />
       {booking.viewerRole === "dentist" && <AddressSection booking={booking} />}
+      <DateActions booking={booking} />
       <PartySection booking={booking} />
       <SlotsSection title={t("slots.title")} slots={booking.slots} />
       <AmountsSection booking={booking} />
       <ExportGroup booking={booking} />
+      <DentistActions booking={booking} />
       <RemedyGroup booking={booking} />
       {canCancel(booking) && (
         <CancellationSection

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { DentistActions } from "@/components/dentists/DentistActions";
 import { DetailRow, DetailSection } from "@/components/ui";
 
 import { DentistSummary } from "../DentistSummary";
@@ -16,19 +15,16 @@ export function PartySection({ booking }: { booking: Booking }): ReactNode {
   if (isDentist && fullName === null) return null;
 
   return (
-    <View className="gap-2">
-      <DetailSection title={t(isDentist ? "common:roles.advertiser" : "common:roles.dentist")}>
-        {isDentist ? (
-          <DetailRow label={t("party.name")} value={fullName ?? ""} />
-        ) : (
-          <View className="py-2">
-            <DentistSummary booking={booking} />
-          </View>
-        )}
-        {phone !== null && <DetailRow label={t("party.phone")} value={formatPhone(phone)} />}
-        {email !== null && <DetailRow label={t("party.email")} value={email} />}
-      </DetailSection>
-      <DentistActions booking={booking} />
-    </View>
+    <DetailSection title={t(isDentist ? "common:roles.advertiser" : "common:roles.dentist")}>
+      {isDentist ? (
+        <DetailRow label={t("party.name")} value={fullName ?? ""} />
+      ) : (
+        <View className="py-2">
+          <DentistSummary booking={booking} />
+        </View>
+      )}
+      {phone !== null && <DetailRow label={t("party.phone")} value={formatPhone(phone)} />}
+      {email !== null && <DetailRow label={t("party.email")} value={email} />}
+    </DetailSection>
   );
 }

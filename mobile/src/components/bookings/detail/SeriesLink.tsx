@@ -4,11 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { ActionRow, SettingsGroup } from "@/components/ui";
 import { openSeries } from "@/helpers/bookings/navigation";
-import { canRenew } from "@/helpers/bookings/series";
 import { canAnswer } from "@/helpers/bookings/status";
 import { useFormatter } from "@/hooks/ui/useFormatter";
-
-import { RenewButton } from "../RenewButton";
 
 export function SeriesLink({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation("bookings");
@@ -22,17 +19,14 @@ export function SeriesLink({ booking }: { booking: Booking }): ReactNode {
     : t("series.paid", { amount: formatMoney(series.totalCents), dateCount: series.bookingCount });
 
   return (
-    <>
-      <SettingsGroup>
-        <ActionRow
-          icon="repeat"
-          label={t("series.title")}
-          valueText={t("series.position", series)}
-          description={booking.status === "requested" ? requestDescription : undefined}
-          onPress={() => openSeries(series.id)}
-        />
-      </SettingsGroup>
-      {canRenew(booking) && <RenewButton seriesId={series.id} variant="tinted" size="compact" />}
-    </>
+    <SettingsGroup>
+      <ActionRow
+        icon="repeat"
+        label={t("series.title")}
+        valueText={t("series.position", series)}
+        description={booking.status === "requested" ? requestDescription : undefined}
+        onPress={() => openSeries(series.id)}
+      />
+    </SettingsGroup>
   );
 }

@@ -2,7 +2,7 @@ import type { Booking } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 
 import { Card, Text } from "@/components/ui";
-import { isActiveAtSuspendedOffice, STATUS_TONES } from "@/helpers/bookings/status";
+import { getRailTone, isActiveAtSuspendedOffice } from "@/helpers/bookings/status";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { useStatusText } from "@/hooks/bookings/useStatusText";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
@@ -18,7 +18,7 @@ export function StatusCard({ booking }: { booking: Booking }): ReactNode {
   useAnnouncement(title);
 
   return (
-    <Card railTone={isSuspended ? "danger" : STATUS_TONES[booking.status]} className="gap-1">
+    <Card railTone={getRailTone(booking)} className="gap-1">
       <BookingStatusBadge status={booking.status} />
       <Text role="heading" variant="heading" className="pt-1">
         {title}

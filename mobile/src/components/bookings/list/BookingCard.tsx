@@ -10,7 +10,7 @@ import {
   type BookingGroup,
 } from "@/helpers/bookings/groups";
 import { openBooking } from "@/helpers/bookings/navigation";
-import { getNextSlot, STATUS_TONES } from "@/helpers/bookings/status";
+import { getNextSlot, getRailTone } from "@/helpers/bookings/status";
 import { useServerTime } from "@/hooks/api/useServerTime";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -32,7 +32,7 @@ export function BookingCard({ group }: { group: BookingGroup }): ReactNode {
   const titleSlots = hasPastDates ? slots.filter((slot) => slot.date === nextDate) : slots;
 
   return (
-    <Card railTone={STATUS_TONES[status]} onPress={() => openBooking(booking.id)} className="gap-2">
+    <Card railTone={getRailTone(booking)} onPress={() => openBooking(booking.id)} className="gap-2">
       <CardHeader booking={booking} title={formatSlots(titleSlots)} />
       <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">
         <BookingStatusBadge status={status} />

@@ -6,7 +6,7 @@ import { Button, Card } from "@/components/ui";
 import { listSlots, type BookingGroup } from "@/helpers/bookings/groups";
 import { openSeries } from "@/helpers/bookings/navigation";
 import { canRenew } from "@/helpers/bookings/series";
-import { STATUS_TONES } from "@/helpers/bookings/status";
+import { getRailTone } from "@/helpers/bookings/status";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 
 import { BookingHint } from "../BookingHint";
@@ -24,7 +24,7 @@ export function SeriesCard({ group }: { group: BookingGroup }): ReactNode {
   const slots = listSlots(group);
 
   return (
-    <Card railTone={STATUS_TONES[firstBooking.status]}>
+    <Card railTone={getRailTone(firstBooking)}>
       <View className="gap-2 pb-3">
         <CardHeader booking={firstBooking} title={formatWeeklyPattern(slots)} />
         {firstBooking.status === "requested" && <BookingHint booking={firstBooking} />}
@@ -32,16 +32,16 @@ export function SeriesCard({ group }: { group: BookingGroup }): ReactNode {
       {group.bookings.slice(0, PREVIEW_DATE_COUNT).map((booking) => (
         <SeriesDateRow key={booking.id} booking={booking} />
       ))}
-      <View className="gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label={t("series.open", { dateCount: firstBooking.series?.bookingCount })}
           variant="tinted"
           size="compact"
-          icon="repeat"
           onPress={() => openSeries(group.id)}
+          className="grow"
         />
         {group.bookings.some(canRenew) && (
-          <RenewButton seriesId={group.id} variant="ghost" size="compact" />
+          <RenewButton seriesId={group.id} variant="outline" size="compact" className="grow" />
         )}
       </View>
     </Card>

@@ -40,7 +40,13 @@ export function AgendaOfficeCard({ office, onSlotPress }: AgendaOfficeCardProps)
       <View aria-hidden className="flex-row gap-1">
         {showsDates && <View className="w-8" />}
         {BASE_PERIODS.map((period) => (
-          <Text key={period} variant="caption" color="muted" className="flex-1 text-center">
+          <Text
+            key={period}
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={1.3}
+            className="flex-1 text-center"
+          >
             {t(`periods.${period}`)}
           </Text>
         ))}

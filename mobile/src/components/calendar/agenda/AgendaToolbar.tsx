@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, IconButton, Text } from "@/components/ui";
+import { Button, CompactTextScope, IconButton, Text } from "@/components/ui";
 import { isDateInRange, type AgendaMode } from "@/helpers/agenda/ranges";
 import type { DateRange } from "@/helpers/search/dateRange";
 import { useToday } from "@/hooks/api/useToday";
@@ -33,18 +33,20 @@ export function AgendaToolbar({
 
   return (
     <View className="flex-row items-center pl-4 pr-1.5">
-      <Text role="heading" className="flex-1 font-semibold">
-        {rangeText}
-      </Text>
-      {!hasToday && (
-        <Button
-          label={t("agenda.today")}
-          variant="ghost"
-          size="compact"
-          className="px-1"
-          onPress={onTodayPress}
-        />
-      )}
+      <CompactTextScope>
+        <Text role="heading" className="flex-1 font-semibold">
+          {rangeText}
+        </Text>
+        {!hasToday && (
+          <Button
+            label={t("agenda.today")}
+            variant="ghost"
+            size="compact"
+            className="px-1"
+            onPress={onTodayPress}
+          />
+        )}
+      </CompactTextScope>
       <IconButton
         icon="chevronLeft"
         label={t(`agenda.previous.${mode}`)}

@@ -50,7 +50,7 @@ export function PeriodChip({ slot, contextLabel, onPress }: PeriodChipProps): Re
       aria-valuetext={[t(`states.${kind}`), dentistName].filter(Boolean).join(", ")}
       aria-busy={isBusy}
       onPress={handlePress}
-      className={`flex-1 justify-center overflow-hidden rounded-control border px-1 py-1 ${className}`}
+      className={`flex-1 justify-center overflow-hidden rounded-control border px-0.5 py-1 ${className}`}
     >
       {kind === "booked" && <View className="absolute inset-y-1.5 left-0 w-0.5 bg-brand" />}
       {isBusy ? (
@@ -63,6 +63,7 @@ export function PeriodChip({ slot, contextLabel, onPress }: PeriodChipProps): Re
               color={TONES[tone].textColor}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
               className="text-center"
             >
               {t(`states.${kind}`)}
@@ -72,7 +73,8 @@ export function PeriodChip({ slot, contextLabel, onPress }: PeriodChipProps): Re
             <Text
               variant="caption"
               numberOfLines={showsState ? 1 : 2}
-              className="text-center font-semibold"
+              maxFontSizeMultiplier={1.3}
+              className="text-center font-medium"
             >
               {dentistName}
             </Text>

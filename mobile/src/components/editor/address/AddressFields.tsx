@@ -73,7 +73,7 @@ export function AddressFields({ form }: { form: AddressForm }): ReactNode {
           label={t("address.complement")}
           placeholder={t("address.complementPlaceholder")}
           onNext={() => form.setFocus("neighbourhood")}
-          className="flex-1"
+          className="w-[55%]"
         />
       </View>
       <FormTextField

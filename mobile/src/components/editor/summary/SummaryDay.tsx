@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Icon, Skeleton, Text, Touchable } from "@/components/ui";
+import { CompactTextScope, Icon, Skeleton, Text, Touchable } from "@/components/ui";
 import { listEntries, type AgendaEntry } from "@/helpers/agenda/entries";
 import type { useAgenda } from "@/hooks/agenda/useAgenda";
 import { useToday } from "@/hooks/api/useToday";
@@ -45,9 +45,11 @@ export function SummaryDay({ name, date, query }: SummaryDayProps): ReactNode {
         </Text>
         <Icon name="chevronRight" size={16} color="muted" />
       </View>
-      {entries.slice(0, MAX_ENTRY_COUNT).map((entry) => (
-        <EntryRow key={entry.bookingId} entry={entry} />
-      ))}
+      <CompactTextScope>
+        {entries.slice(0, MAX_ENTRY_COUNT).map((entry) => (
+          <EntryRow key={entry.bookingId} entry={entry} />
+        ))}
+      </CompactTextScope>
       {renderFooter()}
     </Touchable>
   );

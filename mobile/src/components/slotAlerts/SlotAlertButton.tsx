@@ -2,12 +2,12 @@ import type { Availability, Office } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionRow, SettingsGroup, Sheet } from "@/components/ui";
+import { Button, Sheet } from "@/components/ui";
 import { listAlertableSlots } from "@/helpers/office/alertableSlots";
 
 import { SlotAlertForm } from "./SlotAlertForm";
 
-interface SlotAlertRowProps {
+interface SlotAlertButtonProps {
   office: Office;
   availability: Availability;
   /** The date that the office's calendar shows. */
@@ -15,11 +15,11 @@ interface SlotAlertRowProps {
 }
 
 /** The sheet has its own calendar, because the office's disables a date with no available period. */
-export function SlotAlertRow({
+export function SlotAlertButton({
   office,
   availability,
   date = availability.firstDate,
-}: SlotAlertRowProps): ReactNode {
+}: SlotAlertButtonProps): ReactNode {
   const { t } = useTranslation("slotAlerts");
   const [isOpen, setIsOpen] = useState(false);
   const slots = listAlertableSlots(availability, office.prices);
@@ -27,14 +27,14 @@ export function SlotAlertRow({
 
   return (
     <>
-      <SettingsGroup>
-        <ActionRow
-          icon="notifications"
-          label={t("action")}
-          description={t("description")}
-          onPress={() => setIsOpen(true)}
-        />
-      </SettingsGroup>
+      <Button
+        label={t("action")}
+        icon="notifications"
+        variant="ghost"
+        size="compact"
+        onPress={() => setIsOpen(true)}
+        className="-my-1"
+      />
       <Sheet title={t("action")} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <SlotAlertForm
           officeId={office.id}
