@@ -3,7 +3,15 @@ import { fireEventAsync, renderAsync, screen } from "@testing-library/react-nati
 import { View } from "react-native";
 
 import { ApiError } from "@/api/ApiError";
-import { Avatar, CountBadge, MonthCalendar, PagedList, Text, TextField } from "@/components/ui";
+import {
+  ActionBar,
+  Avatar,
+  CountBadge,
+  MonthCalendar,
+  PagedList,
+  Text,
+  TextField,
+} from "@/components/ui";
 import { SheetContainer, SheetHost } from "@/components/ui/SheetHost";
 import { usePagedQuery } from "@/hooks/api/usePagedQuery";
 
@@ -15,6 +23,22 @@ it("limits the font scale of CountBadge to 1.3", async () => {
 
   expect(await screen.findByText("99+")).toHaveProp("maxFontSizeMultiplier", 1.3);
 });
+
+it.each([
+  { Parent: View, name: "View", expectedLimit: 2 },
+  { Parent: ActionBar, name: "ActionBar", expectedLimit: 1.3 },
+])(
+  "limits the font scale of Text in $name to $expectedLimit",
+  async ({ Parent, expectedLimit }) => {
+    await renderComponent(
+      <Parent>
+        <Text>Total</Text>
+      </Parent>,
+    );
+
+    expect(await screen.findByText("Total")).toHaveProp("maxFontSizeMultiplier", expectedLimit);
+  },
+);
 
 describe("TextField", () => {
   it("counts an emoji as one character", async () => {
@@ -118,6 +142,16 @@ describe("PagedList", () => {
 
     await screen.findByText("last");
     expect(fetchPage).toHaveBeenLastCalledWith(expect.objectContaining({ pageParam: "2" }));
+  });
+
+  it("loads the next page without a scroll when the content is shorter than the window", async () => {
+    const fetchPage = jest.fn().mockResolvedValueOnce(FIRST_PAGE).mockResolvedValue(LAST_PAGE);
+    await renderComponent(<List fetchPage={fetchPage} />);
+    await screen.findByText("first");
+
+    await fireEventAsync(screen.getByLabelText("Items"), "contentSizeChange", 390, 200);
+
+    expect(await screen.findByText("last")).toBeOnTheScreen();
   });
 
   it("continues past a page that adds no row", async () => {

@@ -1,6 +1,6 @@
 import { useScrollToTop } from "expo-router";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { FlatList } from "react-native";
+import { FlatList, useWindowDimensions } from "react-native";
 
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import type { PagedQuery } from "@/hooks/api/usePagedQuery";
@@ -8,6 +8,7 @@ import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
 import { useScrollContentStyle } from "@/hooks/ui/useScrollContentStyle";
 import { SPACING } from "@/tokens/metrics";
 
+import { CompactTextScope } from "./CompactTextScope";
 import { ErrorNotice } from "./ErrorNotice";
 import { QueryFallback } from "./QueryState";
 import { SkeletonList } from "./Skeleton";
@@ -43,6 +44,7 @@ export function PagedList<Item extends { id: string }>({
   const isOnline = useIsOnline();
   const contentStyle = useScrollContentStyle(SPACING.item, bottomOffset);
   const refreshControl = useRefreshControl(query.refetch);
+  const { height: windowHeight } = useWindowDimensions();
   const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
 
@@ -56,6 +58,11 @@ export function PagedList<Item extends { id: string }>({
     if (needsNextPage) void fetchNextPage({ cancelRefetch: false });
   }, [needsNextPage, fetchNextPage, dataUpdatedAt]);
 
+  // FlatList can defer `onEndReached` to the first scroll event, which short content never causes.
+  function handleContentSizeChange(_width: number, height: number): void {
+    if (height <= windowHeight) setItemCountAtEnd(itemCount);
+  }
+
   function renderFooter(): ReactElement | null {
     if (!hasNextPage || !isOnline || isRefetchError) return null;
     if (isFetchNextPageError && !isFetching) {
@@ -67,7 +74,9 @@ export function PagedList<Item extends { id: string }>({
   return (
     <>
       {isRefetchError && isOnline && (
-        <ErrorNotice error={error} onRetry={query.refetch} className="mx-4 my-2" />
+        <CompactTextScope>
+          <ErrorNotice error={error} onRetry={query.refetch} className="mx-4 my-2" />
+        </CompactTextScope>
       )}
       <FlatList
         ref={listRef}
@@ -85,6 +94,7 @@ export function PagedList<Item extends { id: string }>({
         }
         ListFooterComponent={renderFooter()}
         onEndReached={() => setItemCountAtEnd(itemCount)}
+        onContentSizeChange={handleContentSizeChange}
         refreshControl={refreshControl}
         contentContainerStyle={{ ...contentStyle, flexGrow: itemCount === 0 ? 1 : 0 }}
         keyboardDismissMode="on-drag"
