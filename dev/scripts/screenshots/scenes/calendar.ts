@@ -1,6 +1,10 @@
+import { endpoints } from "@meumocho/contracts";
 import type { Locator } from "playwright-core";
 
+import { callEndpoint } from "../../../server/seed/seedClient";
+import { signIn } from "../../previewDriver";
 import type { Scene, SceneContext } from "../scene";
+import { createParties, pauseOffice } from "./bookingsFixture";
 
 const BLOCKS_URL_PATTERN = "**/offices/*/blocks";
 
@@ -87,6 +91,25 @@ export const calendarScenes: Scene[] = [
       await saveScreenshot("schedule");
       await pressControl(t("actions.back"));
       await saveScreenshot("unsaved-changes");
+    },
+  },
+  {
+    name: "calendar-many-offices",
+    async run(context) {
+      const { apiUrl, t, pressControl, saveScreenshot } = context;
+      const parties = await createParties(apiUrl);
+      await pauseOffice(parties);
+      for (let number = 1; number <= 12; number++) {
+        const body = { title: `Sala ${number} da clínica` };
+        await callEndpoint(parties.owner, endpoints.createOffice, { body });
+      }
+      await signIn(context, parties.logins.advertiser);
+      await pressControl(t("tabs.calendar"), "tab");
+      await pressControl(t("calendar:picker.title"));
+      await saveScreenshot("picker");
+      await pressControl(t("actions.close"));
+      await pressControl(t("calendar:modes.day"), "tab");
+      await saveScreenshot("day");
     },
   },
 ];

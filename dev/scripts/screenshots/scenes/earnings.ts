@@ -14,7 +14,7 @@ export const earningsScenes: Scene[] = [
       await saveScreenshot("month");
       await saveScreenshot(
         "rows",
-        page.getByText(t("earnings:rows.bookingDate", { date: "" })).last(),
+        page.getByText(t("earnings:rows.bookingDate", { date: "" })).first(),
       );
     },
   },

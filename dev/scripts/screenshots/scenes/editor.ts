@@ -162,7 +162,10 @@ export const editorScenes: Scene[] = [
       await page.getByText(t("editor:notices.noBookablePeriod")).waitFor();
       await saveScreenshot("no-bookable-period");
       await pressControl(t("editor:steps.prices.name"));
-      await saveScreenshot("unbookable-prices");
+      await saveScreenshot(
+        "unbookable-prices",
+        page.getByText(t("editor:prices.noBookablePeriod")),
+      );
 
       await page.goBack();
       await reloadWithOfficeFields(page, { status: "paused", isSuspended: true });

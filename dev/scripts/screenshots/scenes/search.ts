@@ -112,11 +112,13 @@ export const searchScenes: Scene[] = [
     async run({ page, t, pressControl, saveScreenshot }) {
       await pressControl(t("search:bar.label"));
       await pressControl(t("equipment.curing_light"), "checkbox");
-      await pressControl(t("equipment.vacuum_pump"), "checkbox");
+      await pressControl(t("equipment.microscope"), "checkbox");
       await saveScreenshot("sheet", page.getByText(t("search:filters.equipment"), { exact: true }));
       await pressControl(t("search:filters.apply"));
       await saveScreenshot("results");
-      await page.getByText(/^Consultório completo com vista/).click();
+      // A favourite can lack a searched item.
+      await pressControl(t("search:favourites.title"));
+      await pressControl(/^Sala cirúrgica/);
       await saveScreenshot("office", page.getByText(t("office:searchedEquipment.present")));
     },
   },

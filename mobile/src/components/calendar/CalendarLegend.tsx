@@ -13,7 +13,7 @@ export function CalendarLegend(): ReactNode {
     <View accessible className="gap-1.5 border-t border-divider p-3">
       <View className="flex-row flex-wrap gap-y-1">
         {CALENDAR_STATES.map((state) => (
-          <View key={state} className="min-w-[33%] flex-row items-center gap-1 pr-1">
+          <View key={state} className="min-w-[33%] flex-row items-center gap-1 pr-2">
             <StateMarkers states={[state]} />
             <Text variant="caption">{t(`states.${state}`)}</Text>
           </View>

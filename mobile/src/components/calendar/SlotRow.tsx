@@ -9,7 +9,8 @@ import { getSlotKind } from "@/helpers/calendar/slotKind";
 
 import { StateMarkers } from "./StateMarkers";
 
-const ROW_CLASSES = "min-h-[68px] flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 py-2";
+const ROW_CLASSES =
+  "min-h-[68px] flex-row flex-wrap content-center items-center justify-end gap-x-3 gap-y-2 py-2";
 
 interface SlotRowProps {
   slot: CalendarPeriod;
@@ -36,7 +37,7 @@ export function SlotRow({ slot, detail, onNavigate, children }: SlotRowProps): R
   const summary = (
     <>
       <StateMarkers states={[state]} size={18} />
-      <View accessible={bookingId === null} className="shrink grow basis-2/5">
+      <View accessible={bookingId === null} className="shrink grow basis-1/3">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text className="font-semibold">{t(`common:periods.${period}`)}</Text>
           <Text variant="caption" color="muted">

@@ -21,7 +21,7 @@ export function EarningsRowCard({ row }: { row: EarningsRow }): ReactNode {
       className="gap-0.5 py-3"
     >
       <View className="flex-row flex-wrap gap-x-3">
-        <Text numberOfLines={1} className="shrink grow basis-36 font-medium">
+        <Text numberOfLines={2} className="shrink grow basis-36 font-medium">
           {row.dentistName ?? t("rows.deletedAccount")}
         </Text>
         <Text color={isRefund ? "danger-text" : "foreground"} className="font-semibold">

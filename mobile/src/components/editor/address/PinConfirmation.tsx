@@ -41,10 +41,10 @@ export function PinConfirmation({ form, isWizard, onBack }: PinConfirmationProps
     <Screen>
       <StepHeader step="address" isWizard={isWizard} onBack={onBack} />
       <View className="gap-1 px-4 py-3">
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
           {t("pin.title")}
         </Text>
-        <Text variant="label" color="muted" maxFontSizeMultiplier={1.4}>
+        <Text variant="label" color="muted" maxFontSizeMultiplier={1.3}>
           {t("pin.message")}
         </Text>
       </View>

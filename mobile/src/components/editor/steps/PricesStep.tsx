@@ -38,11 +38,7 @@ export function PricesStep(props: StepProps): ReactNode {
     prices.length > 0 && schedule !== null && !hasBookablePeriod(schedule, prices);
 
   return (
-    <StepForm
-      {...props}
-      form={form}
-      warning={isUnbookable ? t("prices.noBookablePeriod") : undefined}
-    >
+    <StepForm {...props} form={form}>
       {PERIODS.map((period) => (
         <PriceField
           key={period}
@@ -51,6 +47,7 @@ export function PricesStep(props: StepProps): ReactNode {
           medianCents={medianPrices.find((price) => price.period === period)?.priceCents}
         />
       ))}
+      {isUnbookable && <Notice tone="warning" message={t("prices.noBookablePeriod")} />}
       <Notice icon="money" message={t("prices.fee", { percent: SERVICE_FEE_PERCENT })} />
     </StepForm>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, Notice } from "@/components/ui";
+import { Button } from "@/components/ui";
 import type { EditorStep } from "@/helpers/editor/steps";
 import type { PersistedForm } from "@/hooks/editor/usePersistedForm";
 
@@ -15,8 +15,6 @@ interface StepFormProps<Input extends FieldValues, Output> {
   form: PersistedForm<Input, Output>;
   /** Replaces the footer's default action, which submits `form`. */
   action?: { label: string; onPress(): unknown };
-  /** A warning about the current values, shown above the action. */
-  warning?: string;
   children: ReactNode;
 }
 
@@ -25,7 +23,6 @@ export function StepForm<Input extends FieldValues, Output>({
   isWizard,
   form,
   action,
-  warning,
   children,
 }: StepFormProps<Input, Output>): ReactNode {
   const { t } = useTranslation(["editor", "common"]);
@@ -37,7 +34,6 @@ export function StepForm<Input extends FieldValues, Output>({
       isWizard={isWizard}
       footer={
         <>
-          {warning !== undefined && <Notice tone="warning" message={warning} />}
           <SaveErrorNotice error={form.submitError} onRetry={action?.onPress ?? form.submit} />
           <Button
             label={action?.label ?? submitLabel}
