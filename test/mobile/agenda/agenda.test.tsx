@@ -92,6 +92,16 @@ describe("a chip", () => {
     expect(getChipText("Sala 1, Mon, Mar 1, Evening")).toBe("Blocked");
   });
 
+  it("explains that a booking stays if it was made after the agenda was read", async () => {
+    const ownedOffice = await createNicknamedOffice(server);
+    await openAgenda(server, ownedOffice, "Week");
+    await createConfirmedBooking(server, { ...ownedOffice, slots: buildTuesdaySlots("evening") });
+
+    await pressControl("Sala 1, Tue, Mar 2, Evening");
+
+    expect(await screen.findByText(/^A block cancels no booking or hold/)).toBeOnTheScreen();
+  });
+
   it("is blocked by Retry after a failed press", async () => {
     const device = await openAgenda(server, await createNicknamedOffice(server), "Day");
     const stopFailing = device.network.failRequests(/^PATCH /);

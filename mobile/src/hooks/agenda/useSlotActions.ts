@@ -35,10 +35,13 @@ export function useSlotActions(
   function changeBlocks(request: BlockRequest): Promise<void> {
     const description = [...request.offices.map(getOfficeName), describeRange(request)].join(" · ");
     setBlockError(null);
-    return mutateAsync(request).then(
-      () => showSnackbar(t(`agenda.result.${request.action}`, { description })),
-      setBlockError,
-    );
+    return mutateAsync(request).then((results) => {
+      // The slot can have been booked since the agenda was read.
+      const isOccupied = results.some(({ occupiedSlots }) => occupiedSlots.length > 0);
+      showSnackbar(
+        isOccupied ? t("bookingsStay") : t(`agenda.result.${request.action}`, { description }),
+      );
+    }, setBlockError);
   }
 
   async function pressSlot(

@@ -36,7 +36,8 @@ export function useEarnings(officeId: string | undefined): MonthEarnings {
     select: (data) => data.pages,
   });
   const summary = query.data?.[0];
-  const position = summary ?? selection;
+  // Another month may come from the saved cache, with the `currentMonth` in which it was read.
+  const position = isCurrentMonth && summary ? summary : selection;
 
   return {
     query,

@@ -28,7 +28,9 @@ export function useBadges(): Badges {
 /** Without push, an increase of `unreadNotificationCount` is the only signal of a booking change. */
 export function useRefetchOnNewNotification(): void {
   const queryClient = useQueryClient();
-  const unreadNotificationCount = useBadgesQuery({ enabled: true }).data?.unreadNotificationCount;
+  const { data, isFetchedAfterMount } = useBadgesQuery({ enabled: true });
+  // The persisted count is ignored, because a launch refetches every query anyway.
+  const unreadNotificationCount = isFetchedAfterMount ? data?.unreadNotificationCount : undefined;
   const previousCountRef = useRef(Infinity);
 
   useEffect(() => {
