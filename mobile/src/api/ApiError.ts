@@ -42,6 +42,11 @@ export function isOutcomeUnknown(error: unknown): boolean {
   );
 }
 
+/** For a deletion, which another phone or an attempt with a lost response may have done already. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, "not_found")) throw error;
+}
+
 // Does not use `problemSchema`, which would refuse a `code` that a newer server has added.
 function isProblem(body: unknown): body is Problem {
   return typeof body === "object" && body !== null && "code" in body && "status" in body;

@@ -5,21 +5,16 @@ import type {
   BookingDetail,
   BookingSegment,
   BookingSeries,
-  Page,
   Role,
 } from "@meumocho/contracts";
-import {
-  partialMatchKey,
-  type InfiniteData,
-  type QueryClient,
-  type QueryKey,
-} from "@tanstack/react-query";
+import { partialMatchKey, type QueryClient, type QueryKey } from "@tanstack/react-query";
 
 import { isInSegment } from "@/helpers/bookings/status";
 
+import { listItems, mapItems, type PagedData } from "./pagedData";
 import { queryKeys } from "./queryKeys";
 
-type BookingPages = InfiniteData<Page<Booking>>;
+type BookingPages = PagedData<Booking>;
 type BookingData = BookingPages | BookingSeries | BookingDetail;
 
 const { allLists, allSeries, allDetails } = queryKeys.bookings;
@@ -27,15 +22,12 @@ const BOOKING_QUERY_KEYS = [allLists, allSeries, allDetails];
 
 export function listBookings(data: BookingData | undefined): Booking[] {
   if (data === undefined) return [];
-  if ("pages" in data) return data.pages.flatMap((page) => page.items);
+  if ("pages" in data) return listItems(data);
   return "bookings" in data ? data.bookings : [data];
 }
 
 function mapBookings(data: BookingData, mapBooking: (booking: Booking) => Booking): BookingData {
-  if ("pages" in data) {
-    const pages = data.pages.map((page) => ({ ...page, items: page.items.map(mapBooking) }));
-    return { ...data, pages };
-  }
+  if ("pages" in data) return mapItems(data, mapBooking);
   if ("bookings" in data) return { ...data, bookings: data.bookings.map(mapBooking) };
   return { ...mapBooking(data), events: data.events };
 }

@@ -1,7 +1,6 @@
-import type { Page } from "@meumocho/contracts";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import type { DehydratedState, InfiniteData, QueryClient } from "@tanstack/react-query";
+import type { DehydratedState, QueryClient } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -9,6 +8,7 @@ import {
 } from "@tanstack/react-query-persist-client";
 
 import { migrateCache } from "./cacheMigration";
+import { listItems, type PagedData } from "./pagedData";
 
 /** A new value discards the saved cache. A change to a response belongs in `migrateCache` instead. */
 const CACHE_VERSION = 1;
@@ -56,7 +56,7 @@ function sortByRetention(queries: MeasuredQuery[]): MeasuredQuery[] {
   ];
 }
 
-function isPagedData(data: unknown): data is InfiniteData<Page<unknown>> {
+function isPagedData(data: unknown): data is PagedData<unknown> {
   return typeof data === "object" && data !== null && "pageParams" in data;
 }
 
@@ -85,7 +85,7 @@ function truncateToLength(
   if (length <= maxLength) return { query, length };
 
   const { state } = query;
-  const items = isPagedData(state.data) ? state.data.pages.flatMap((page) => page.items) : [];
+  const items = isPagedData(state.data) ? listItems(state.data) : [];
   if (items.length < 2) return null;
 
   const page = { items: items.slice(0, Math.floor(items.length / 2)), nextCursor: null };

@@ -3,10 +3,9 @@ import {
   compareSlots,
   PERIODS,
   type PeriodPrice,
+  type PricedSlot,
   type Slot,
 } from "@meumocho/contracts";
-
-export type PricedSlot = Slot & PeriodPrice;
 
 export function getSlotKey({ date, period }: Slot): string {
   return `${date} ${period}`;

@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { hasErrorCode } from "@/api/ApiError";
+import { ignoreNotFound } from "@/api/ApiError";
 import { queryKeys } from "@/api/queryKeys";
 import { usePasskeyCeremonies } from "@/hooks/auth/usePasskeyCeremonies";
 import { useApi } from "@/providers/ApiContext";
@@ -41,11 +41,7 @@ export function useAddPasskey(): UseMutationResult<void, Error, void> {
 export function useRemovePasskey(): UseMutationResult<void, Error, string> {
   const api = useApi();
   return useMutation({
-    mutationFn: (id) =>
-      api.removePasskey({ params: { id } }).catch((error: unknown) => {
-        // A retry, or another phone, finds the passkey already removed.
-        if (!hasErrorCode(error, "not_found")) throw error;
-      }),
+    mutationFn: (id) => api.removePasskey({ params: { id } }).catch(ignoreNotFound),
     onSettled: usePasskeyInvalidation(),
   });
 }

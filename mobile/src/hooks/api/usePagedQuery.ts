@@ -1,11 +1,12 @@
 import type { Page } from "@meumocho/contracts";
 import {
   useInfiniteQuery,
-  type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
+
+import { listItems } from "@/api/pagedData";
 
 type PagedQueryOptions<Item> = Omit<
   UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, string | undefined>,
@@ -14,16 +15,12 @@ type PagedQueryOptions<Item> = Omit<
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
-  return data.pages.flatMap((page) => page.items);
-}
-
 /** Reads a list endpoint. `queryFn` gets the cursor as `pageParam`, and `data` is the loaded items. */
 export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     ...options,
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
+    select: listItems,
   });
 }

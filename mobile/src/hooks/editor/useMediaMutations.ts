@@ -1,7 +1,7 @@
 import { endpoints } from "@meumocho/contracts";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
-import { hasErrorCode } from "@/api/ApiError";
+import { ignoreNotFound } from "@/api/ApiError";
 import { useApi, useFileTransfer } from "@/providers/ApiContext";
 import { removeUpload, setUploadAttempt, type Upload } from "@/stores/uploadsStore";
 
@@ -24,10 +24,7 @@ export function useDeleteMedia(officeId: string): UseMutationResult<void, Error,
   const { updateMedia, invalidateOffices } = useMediaCache(officeId);
   return useMutation({
     mutationFn: (mediaId) =>
-      api.deleteMedia({ params: { id: officeId, mediaId } }).catch((error) => {
-        // A retry after a lost response finds the item deleted.
-        if (!hasErrorCode(error, "not_found")) throw error;
-      }),
+      api.deleteMedia({ params: { id: officeId, mediaId } }).catch(ignoreNotFound),
     onSuccess: (_, mediaId) => updateMedia((media) => media.filter(({ id }) => id !== mediaId)),
     onSettled: invalidateOffices,
   });

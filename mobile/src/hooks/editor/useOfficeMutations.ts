@@ -1,7 +1,7 @@
 import type { NewOffice, Office, OfficeChanges } from "@meumocho/contracts";
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 
-import { hasErrorCode } from "@/api/ApiError";
+import { ignoreNotFound } from "@/api/ApiError";
 import { queryKeys } from "@/api/queryKeys";
 import { useIdempotencyKeys } from "@/hooks/api/useIdempotencyKeys";
 import { useApi } from "@/providers/ApiContext";
@@ -55,11 +55,7 @@ export function useDeleteDraft(officeId: string): UseMutationResult<void, Error,
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () =>
-      api.deleteOffice({ params: { id: officeId } }).catch((error: unknown) => {
-        // Another phone, or an attempt whose response was lost, has already deleted the draft.
-        if (!hasErrorCode(error, "not_found")) throw error;
-      }),
+    mutationFn: () => api.deleteOffice({ params: { id: officeId } }).catch(ignoreNotFound),
     onSuccess() {
       cancelOfficeUploads(officeId);
       deleteUnsavedEdits(officeId);

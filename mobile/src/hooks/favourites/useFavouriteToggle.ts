@@ -1,25 +1,9 @@
-import type { OfficeCard, Page } from "@meumocho/contracts";
-import {
-  useMutation,
-  useQueryClient,
-  type InfiniteData,
-  type UseMutationResult,
-} from "@tanstack/react-query";
+import type { OfficeCard } from "@meumocho/contracts";
+import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 
+import { mapItems, type PagedData } from "@/api/pagedData";
 import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/providers/ApiContext";
-
-type SearchPages = InfiniteData<Page<OfficeCard>>;
-
-function markFavourite(data: SearchPages, officeId: string, isFavourite: boolean): SearchPages {
-  const pages = data.pages.map((page) => ({
-    ...page,
-    items: page.items.map((office) =>
-      office.id === officeId ? { ...office, isFavourite } : office,
-    ),
-  }));
-  return { ...data, pages };
-}
 
 /** The mutation's variable is the new `isFavourite`. */
 export function useFavouriteToggle(officeId: string): UseMutationResult<void, Error, boolean> {
@@ -35,9 +19,11 @@ export function useFavouriteToggle(officeId: string): UseMutationResult<void, Er
     async onSuccess(_response, isFavourite) {
       const { searches, favourites, detail } = queryKeys.offices;
       // Refetching a search would repeat the request of every loaded page.
-      queryClient.setQueriesData<SearchPages>(
+      queryClient.setQueriesData<PagedData<OfficeCard>>(
         { queryKey: searches },
-        (data) => data && markFavourite(data, officeId, isFavourite),
+        (data) =>
+          data &&
+          mapItems(data, (card) => (card.id === officeId ? { ...card, isFavourite } : card)),
       );
       await Promise.all([
         // A fetch in flight would overwrite that update.

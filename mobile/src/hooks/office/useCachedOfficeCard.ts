@@ -1,7 +1,8 @@
-import type { FavouriteCard, OfficeCard, Page } from "@meumocho/contracts";
-import { useQueryClient, type InfiniteData } from "@tanstack/react-query";
+import type { FavouriteCard, OfficeCard } from "@meumocho/contracts";
+import { useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 
+import { listItems, type PagedData } from "@/api/pagedData";
 import { queryKeys } from "@/api/queryKeys";
 
 type Card = OfficeCard | FavouriteCard;
@@ -12,9 +13,8 @@ export function useCachedOfficeCard(officeId: string): Card | undefined {
   return useMemo(
     () =>
       [queryKeys.offices.searches, queryKeys.offices.favourites]
-        .flatMap((queryKey) => queryClient.getQueriesData<InfiniteData<Page<Card>>>({ queryKey }))
-        .flatMap(([, data]) => data?.pages ?? [])
-        .flatMap((page) => page.items)
+        .flatMap((queryKey) => queryClient.getQueriesData<PagedData<Card>>({ queryKey }))
+        .flatMap(([, data]) => (data ? listItems(data) : []))
         .find((card) => card.id === officeId),
     [officeId, queryClient],
   );
