@@ -60,3 +60,21 @@ it("downloads only the session and the badges at an owner's cold start without c
     "304 /me/statistics",
   ]);
 });
+
+it("reads the agenda once at a launch that finds a new notification", async () => {
+  const { owner } = await createConfirmedBooking(server);
+  const device = await renderApp(server, { signedInAs: owner });
+  await waitUntilIdle();
+  await createConfirmedBooking(server, { owner });
+  const { requests, pauseRequests, getPendingCount } = device.network;
+  const resumeBadges = pauseRequests("GET /me/badges");
+  requests.length = 0;
+  await restartApp(device);
+  await waitFor(() => expect(requests).toContain("GET /me/agenda"));
+  await waitFor(() => expect(getPendingCount()).toBe(1));
+
+  resumeBadges();
+  await waitUntilIdle();
+
+  expect(requests.filter((request) => request === "GET /me/agenda")).toHaveLength(1);
+});

@@ -1,6 +1,13 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
-import { pressControl, renderIdleApp, setUpAppTests, waitUntilIdle } from "../../support/app";
+import {
+  goOffline,
+  pressControl,
+  renderIdleApp,
+  restartApp,
+  setUpAppTests,
+  waitUntilIdle,
+} from "../../support/app";
 import { createRequestedBooking, createRequestedSeries } from "../../support/factories/bookings";
 import { advanceClock, advanceClockTo, runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
@@ -106,4 +113,18 @@ it("loads the 21st row at the end of the list", async () => {
 
   await waitUntilIdle();
   expect(screen.getByLabelText("Transactions").props.data).toHaveLength(21);
+});
+
+it("returns to April offline from a month that was saved in March", async () => {
+  const device = await openEarnings((await createRequestedBooking(server)).owner);
+  await pressControl("Previous month");
+  await waitUntilIdle();
+  await advanceClockTo(server, "2027-04-01T12:00:00-03:00");
+  await restartApp(device, { route: "/earnings" });
+  await waitUntilIdle();
+  await goOffline();
+
+  for (const step of ["Previous", "Previous", "Next", "Next"]) await pressControl(`${step} month`);
+
+  expect(screen.getByRole("heading", { name: "April 2027" })).toBeVisible();
 });

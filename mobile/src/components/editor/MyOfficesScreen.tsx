@@ -58,6 +58,8 @@ export function MyOfficesScreen(): ReactNode {
         </View>
       )}
       <PagedList
+        // A search starts at the top of the list.
+        key={String(isSearching)}
         query={query}
         items={filterOffices(offices, searchText)}
         label={t("common:tabs.offices")}

@@ -86,7 +86,13 @@ export function AgendaView({ mode, isSearchable }: AgendaViewProps): ReactNode {
         <QueryState query={query}>
           {({ length }) =>
             length > 0 ? (
-              <AgendaList offices={offices} onRefresh={query.refetch} onSlotPress={pressSlot} />
+              <AgendaList
+                // Another mode or a search changes every offset, so the list starts at the top.
+                key={`${mode} ${searchText === ""}`}
+                offices={offices}
+                onRefresh={query.refetch}
+                onSlotPress={pressSlot}
+              />
             ) : (
               <EmptyState
                 icon="calendar"
