@@ -9,11 +9,12 @@ import pg from "pg";
 import { startDevServer, type DevServerOptions } from "../devServer";
 import { TEST_LOGINS } from "../testLogins";
 import type { DevServer } from "../types";
+import { getCyclicItem } from "./cyclicItem";
 import { loadSeedData, type SeedData } from "./data/loadSeedData";
 import { insertSeedPhotos, storeSeedPhotos } from "./media/storeSeedPhotos";
 import { seedCurrentBookings, seedPastBookings, type SeedContext } from "./seedBookings";
 import { callEndpoint, signUp, type SeedClient } from "./seedClient";
-import { seedOffice, type SeededOffice } from "./seedOffice";
+import { seedOffice, uploadVideo, type SeededOffice } from "./seedOffice";
 import { seedOwnerWeek } from "./seedOwnerWeek";
 
 const TEST_DENTIST = {
@@ -35,7 +36,7 @@ async function seedOffices(
   const offices = await pLimit(OFFICE_CONCURRENCY).map(data.offices, (office, index) => {
     const ownerIndex = data.owners.findIndex(({ email }) => email === office.ownerEmail);
     const owner = owners[ownerIndex] ?? testOwner;
-    return seedOffice(owner, office, index, ({ id }) => insertSeedPhotos(db, id, index));
+    return seedOffice(owner, office, ({ id }) => insertSeedPhotos(db, id, index));
   });
   // Occupancy counts free periods from `created_at`, which must precede the past bookings. It also
   // orders an owner's offices.
@@ -60,17 +61,18 @@ async function insertSeedData(
   ]);
 
   await insertStreets(dependencies.db, data.streets);
-  const [offices] = await Promise.all([
-    seedOffices(dependencies, data, owners, testOwner),
-    storeSeedPhotos(dependencies.mediaStorage),
-  ]);
+  const offices = await seedOffices(dependencies, data, owners, testOwner);
   for (const office of offices.slice(4, 6)) {
     await callEndpoint(testDentist, endpoints.addFavourite, { params: office });
   }
 
   const today = toLocalDate(dependencies.clock.now(), "America/Sao_Paulo");
   const context = { testDentist, dentists, offices, today, rewindClock };
-  await seedPastBookings(context, data.reviews);
+  await Promise.all([
+    seedPastBookings(context, data.reviews),
+    storeSeedPhotos(dependencies.mediaStorage),
+    uploadVideo(getCyclicItem(offices, 0)),
+  ]);
   // The reminders of reviewed bookings send nothing, and each takes a transaction to process.
   await dependencies.db.deleteFrom("reminders").execute();
   await seedOwnerWeek(context);

@@ -15,7 +15,7 @@ function uploadFile({ id, owner }: SeededOffice, file: Buffer, subpath = ""): Pr
   return sendRequest(owner, "post", `/offices/${id}/media${subpath}`, form);
 }
 
-async function uploadVideo(office: SeededOffice): Promise<void> {
+export async function uploadVideo(office: SeededOffice): Promise<void> {
   const video = (await uploadFile(office, await readSeedVideo())) as Media;
   await uploadFile(office, await readSeedPhoto("treatment", 0), `/${video.id}/thumbnail`);
 }
@@ -24,18 +24,15 @@ async function uploadPhotos(office: SeededOffice): Promise<void> {
   for (const room of ROOMS) await uploadFile(office, await readSeedPhoto(room, 1));
 }
 
-/** Creates a published office. The one with `officeIndex` 0 also gets the video. */
+/** Creates a published office. */
 export async function seedOffice(
   owner: SeedClient,
   { fields, schedule }: SeedData["offices"][number],
-  officeIndex: number,
   addPhotos = uploadPhotos,
 ): Promise<SeededOffice> {
   const { id } = await callEndpoint(owner, endpoints.createOffice, { body: fields });
   const office = { id, owner };
   await addPhotos(office);
-  if (officeIndex === 0) await uploadVideo(office);
-
   if (schedule) {
     await callEndpoint(owner, endpoints.replaceSchedule, { params: { id }, body: schedule });
   }

@@ -67,7 +67,7 @@ export async function createParties(apiUrl: string): Promise<Parties> {
     { period: "afternoon" as const, priceCents: 20_000 },
   ];
   const fields = { ...template.fields, title: LONGEST_TITLE, prices };
-  const office = await seedOffice(owner, { ...template, fields, schedule: null }, 1);
+  const office = await seedOffice(owner, { ...template, fields, schedule: null });
   const { days } = await callEndpoint(dentist, endpoints.getAvailability, { params: office });
   return { logins, dentist, owner, office, firstDate: getCyclicItem(days, 0).date };
 }
