@@ -1,15 +1,18 @@
 import "dotenv/config";
 import { defineConfig } from "vitest/config";
 
+import { BrowserFirstSequencer } from "./support/BrowserFirstSequencer";
+
 export default defineConfig({
   test: {
     root: import.meta.dirname,
     include: ["contracts/**/*.test.ts", "server/**/*.test.ts", "browser/**/*.test.ts"],
     globalSetup: "support/server/globalSetup.ts",
-    // Each file has its own server and database, so workers can keep their loaded modules.
+    // Each file has its own server, so workers can keep their loaded modules.
     isolate: false,
     // Keeps the connection count under PostgreSQL's default limit of 100.
     maxWorkers: 4,
+    sequence: { sequencer: BrowserFirstSequencer },
     // .ci/run reads the report for its last line.
     reporters: ["default", ["json", { outputFile: "vitest-report.json" }]],
     restoreMocks: true,

@@ -15,7 +15,9 @@ export function getDatabaseName(databaseUrl: string): string {
 
 export class DatabaseConnectionError extends Error {}
 
-async function runAsAdministrator(run: (client: pg.Client) => Promise<unknown>): Promise<void> {
+async function runAsAdministrator<Result>(
+  run: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
   const client = new pg.Client({
     connectionString: getDatabaseUrl("postgres"),
     connectionTimeoutMillis: 10_000,
@@ -27,7 +29,7 @@ async function runAsAdministrator(run: (client: pg.Client) => Promise<unknown>):
     );
   });
   try {
-    await run(client);
+    return await run(client);
   } finally {
     await client.end();
   }
@@ -45,8 +47,15 @@ export function createDatabaseIfMissing(name: string, templateName = "template0"
   });
 }
 
-export function dropDatabase(name: string): Promise<void> {
-  return runAsAdministrator((client) =>
+export async function listDatabaseNames(prefix: string): Promise<string[]> {
+  const { rows } = await runAsAdministrator((client) =>
+    client.query("select datname from pg_database where starts_with(datname, $1)", [prefix]),
+  );
+  return rows.map(({ datname }) => datname);
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await runAsAdministrator((client) =>
     client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`),
   );
 }

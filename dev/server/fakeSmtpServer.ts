@@ -21,6 +21,7 @@ export async function startFakeSmtpServer(): Promise<FakeSmtpServer> {
   const smtpServer = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onMailFrom: (_address, _session, callback) =>
       callback(isAvailable ? null : new Error("isAvailable is false")),

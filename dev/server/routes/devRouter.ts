@@ -7,6 +7,7 @@ import { NoResultError } from "kysely";
 import { z } from "zod";
 
 import { runOperatorCommand } from "../operatorCommands";
+import { insertPlaceholderPhotos } from "../placeholderPhoto/insertPlaceholderPhotos";
 import type { DevServer } from "../types";
 import { renderDashboard } from "./dashboard";
 import { createHostedPageRouter } from "./hostedPages";
@@ -64,6 +65,11 @@ export function createDevRouter(devServer: DevServer): Router {
   router.post("/operator-commands", async (request, response) => {
     const { commandLine } = commandSchema.parse(request.body);
     response.json({ output: await runOperatorCommand(devServer, ...commandLine) });
+  });
+
+  router.post("/offices/:id/photos", async ({ params }, response) => {
+    await insertPlaceholderPhotos(dependencies, params.id);
+    response.status(204).end();
   });
 
   router.use(createProviderRouter(devServer), createHostedPageRouter(devServer));

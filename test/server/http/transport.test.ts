@@ -33,6 +33,7 @@ it("sends only the listed headers with JSON", async () => {
     "content-type",
     "date",
     "etag",
+    "keep-alive",
     "strict-transport-security",
     "vary",
     "x-content-type-options",

@@ -3,7 +3,7 @@ import { expect, it } from "vitest";
 
 import { searchBaseline } from "../../../benchmarks/baselineSearch";
 import { listAllPages } from "../../support/factories/search";
-import { setUpSeededServer } from "./seededServer";
+import { setUpSeededServer } from "../../support/server/seededServer";
 
 const OFFICE_COUNT = 400;
 

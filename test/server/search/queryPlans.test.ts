@@ -5,7 +5,7 @@ import { resolveSearchScope } from "@meumocho/server/modules/search/searchScope"
 import pg from "pg";
 import { describe, expect, it, vi } from "vitest";
 
-import { setUpSeededServer } from "./seededServer";
+import { setUpSeededServer } from "../../support/server/seededServer";
 
 const server = setUpSeededServer(1000);
 

@@ -1,10 +1,15 @@
+import { Agent } from "node:http";
+
 import supertest from "supertest";
 
 // The factories use HTTP alone, so that server tests and app tests share them.
 // Their first argument, `server`, needs only a `url`.
 
+const keepAliveAgent = new Agent({ keepAlive: true });
+
 function sendRequest(server, accessToken, method, path, { body, headers = {}, file } = {}) {
-  const request = supertest(server.url)[method](path).set(headers);
+  const request = supertest(server.url)[method](path);
+  request.agent(keepAliveAgent).set({ "accept-encoding": "identity", ...headers });
   if (accessToken) request.auth(accessToken, { type: "bearer" });
   return file ? request.attach("file", file.content, file.name) : request.send(body);
 }

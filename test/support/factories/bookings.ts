@@ -71,7 +71,8 @@ export async function createRequestedBooking(server, options = {}) {
 }
 
 export async function createConfirmedBooking(server, options = {}) {
-  const { booking, ...parties } = await createRequestedBooking(server, options);
+  const { booking, ...parties } = await createPendingBooking(server, options);
+  await payBooking(server, booking);
   await getSuccessBody(parties.owner.post(`/bookings/${booking.id}/accept`));
   return { ...parties, booking: await fetchBooking(parties.dentist, booking) };
 }
@@ -117,7 +118,8 @@ export async function createRequestedSeries(server, options = {}) {
 }
 
 export async function createConfirmedSeries(server, options = {}) {
-  const { series, ...parties } = await createRequestedSeries(server, options);
+  const { series, ...parties } = await createPendingSeries(server, options);
+  await payBooking(server, series.bookings[0]);
   await getSuccessBody(parties.owner.post(`/booking-series/${series.id}/accept`));
   return { ...parties, series: await fetchSeries(parties.dentist, series) };
 }

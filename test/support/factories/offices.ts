@@ -53,7 +53,7 @@ export async function createDraftOffice(server, { owner, ...fields } = {}) {
 
 export async function createPublishedOffice(server, options = {}) {
   const { owner, office: draft } = await createDraftOffice(server, options);
-  await uploadPhotos(owner, draft.id, 3);
+  await getSuccessBody(owner.post(`/dev/offices/${draft.id}/photos`));
   const office = await getSuccessBody(owner.patch(`/offices/${draft.id}`, { status: "published" }));
   return { owner, office };
 }

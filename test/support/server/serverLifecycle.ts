@@ -17,6 +17,9 @@ import { DEFAULT_BEHAVIOUR, setProviderBehaviour } from "../../fakes/paymentProv
 /** Monday 1 March 2027, 12:00 in São Paulo. The clock is fixed until a test advances it. */
 const START_TIME = new Date("2027-03-01T15:00:00Z");
 
+/** The databases of this process's stopped servers. The global teardown drops them. */
+const idleCloneNames: string[] = [];
+
 export interface TestServer extends DevServer {
   mediaDirectory: string;
   logLines: string[];
@@ -41,10 +44,13 @@ export async function resetTestServer(server: TestServer) {
   server.logLines.length = 0;
 }
 
-/** Starts the dev server in a clone of database `templateName`. Its `stop` drops the clone. */
-export async function startTestServer(templateName: string, settings = {}): Promise<TestServer> {
-  const databaseName = `meumocho_test_${randomUUID().slice(0, 8)}`;
-  await createDatabaseIfMissing(databaseName, templateName);
+async function cloneDatabase(templateName: string) {
+  const cloneName = `${templateName}_${randomUUID().slice(0, 8)}`;
+  await createDatabaseIfMissing(cloneName, templateName);
+  return cloneName;
+}
+
+async function startServer(databaseName: string, settings, releaseDatabase): Promise<TestServer> {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), "meumocho-media-"));
   const logLines: string[] = [];
   const devServer = await startDevServer({
@@ -56,9 +62,24 @@ export async function startTestServer(templateName: string, settings = {}): Prom
 
   async function stop() {
     await devServer.stop();
-    await dropDatabase(databaseName);
+    await releaseDatabase();
     await rm(mediaDirectory, { recursive: true });
   }
 
   return { ...devServer, mediaDirectory, logLines, stop };
+}
+
+/**
+ * Starts the dev server in a clone of database `templateName`, which can hold the rows of a stopped
+ * server until `resetTestServer`. Clones are reused, because each DROP DATABASE forces a checkpoint.
+ */
+export async function startTestServer(templateName: string, settings = {}) {
+  const cloneName = idleCloneNames.pop() ?? (await cloneDatabase(templateName));
+  return startServer(cloneName, settings, () => idleCloneNames.push(cloneName));
+}
+
+/** Starts the dev server in a new clone of database `templateName`. Its `stop` drops the clone. */
+export async function startServerInNewDatabase(templateName: string) {
+  const cloneName = await cloneDatabase(templateName);
+  return startServer(cloneName, {}, () => dropDatabase(cloneName));
 }

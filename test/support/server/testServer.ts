@@ -3,7 +3,7 @@ import { afterAll, beforeAll, beforeEach, inject } from "vitest";
 import { resetTestServer, startTestServer, type TestServer } from "./serverLifecycle";
 
 /**
- * Starts the dev server for a test file, in its own database, and empties it before each test.
+ * Starts the dev server for a test file, and empties its database before each test.
  * Jobs run only through `advanceClock` and `runDueJobs`.
  */
 export function setUpTestServer(settings = {}): TestServer {

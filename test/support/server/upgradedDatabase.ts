@@ -11,7 +11,7 @@ import {
   dropDatabase,
   getDatabaseUrl,
 } from "../../../dev/server/databases";
-import { startTestServer } from "./serverLifecycle";
+import { startServerInNewDatabase } from "./serverLifecycle";
 
 const FIXTURE_DIRECTORY = path.join(import.meta.dirname, "../../server/upgrade/fixtures/0.1.0");
 
@@ -49,9 +49,9 @@ export async function createUpgradedTemplate() {
   return templateName;
 }
 
-/** `startTestServer`, with the provider's rows and the media files of version 0.1.0. */
+/** `startServerInNewDatabase`, with the provider's rows and the media files of version 0.1.0. */
 export async function startUpgradedServer(templateName) {
-  const server = await startTestServer(templateName);
+  const server = await startServerInNewDatabase(templateName);
   await runSql(server.dependencies.config.DATABASE_URL, await readDump("provider.sql"));
   await cp(path.join(FIXTURE_DIRECTORY, "media"), server.mediaDirectory, { recursive: true });
   return server;
