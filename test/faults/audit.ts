@@ -3,6 +3,10 @@ import { isDeepStrictEqual } from "node:util";
 
 import { createApiClient } from "../support/factories/apiClient";
 import { findAuditViolations } from "../support/server/audit";
+import { findOwnerViolations } from "./ownerAudit";
+import { CLOSED_WEEKDAY } from "./population";
+
+const RESCHEDULE_ACCEPTANCES = ["reschedule_accepted", "reschedule_auto_accepted"];
 
 /** Rules that hold once the provider has recovered. Each returns the offending rows. */
 const RULE_QUERIES = {
@@ -30,6 +34,14 @@ const RULE_QUERIES = {
       except all
       select booking_id, owner_cents + platform_cents from refunds where settled_at is not null
     ) as extra`,
+  "closed period is booked without an opening": `
+    select booking_id as id from slot_occupancies left join openings using (office_id, date)
+    where booking_id is not null and extract(isodow from date) = ${CLOSED_WEEKDAY}
+      and (period = any(periods)) is not true`,
+  "untrusted dentist was accepted automatically": `
+    select booking_id as id from booking_events join bookings on bookings.id = booking_id
+    where type in ('auto_accepted', 'reschedule_auto_accepted')
+      and (owner_id, dentist_id) not in (select owner_id, dentist_id from trusted_dentists)`,
   "queue job is unfinished": `select name || ' ' || state as id from pgboss.job`,
 };
 
@@ -54,7 +66,8 @@ async function findBookingViolations(pool, acknowledged) {
 
   for (const { id, paymentIntentId, requestedSlots, slots, totalCents } of acknowledged.bookings) {
     const row = rowsById.get(id);
-    const expectedSlots = row?.events.includes("reschedule_accepted") ? requestedSlots : slots;
+    const isMoved = row?.events.some((event) => RESCHEDULE_ACCEPTANCES.includes(event));
+    const expectedSlots = isMoved ? requestedSlots : slots;
     const expected = [
       paymentIntentId,
       totalCents,
@@ -65,7 +78,7 @@ async function findBookingViolations(pool, acknowledged) {
     }
   }
   for (const { bookingIds, event, refundCents } of acknowledged.events) {
-    // An answer to a series applies to those of its bookings that were still requested.
+    // An action on a series applies only to the bookings whose status allows it.
     const isRecorded = bookingIds
       .map((id) => rowsById.get(id))
       .some((row) => row?.events.includes(event) && row.granted_refund_cents >= (refundCents ?? 0));
@@ -124,6 +137,7 @@ export async function auditRun({ acknowledged, deployment }) {
     ...(await findAuditViolations({ pool, now: clock.now() })),
     ...(await findRuleViolations(pool)),
     ...(await findBookingViolations(pool, acknowledged)),
+    ...(await findOwnerViolations(pool, acknowledged)),
     ...(await findMediaViolations(deployment, acknowledged)),
     ...(await findEmailViolations(deployment.devServer)),
   ];
@@ -133,6 +147,10 @@ export async function countTotals({ acknowledged, deployment: { devServer }, rep
   report.count("Audited", "acknowledged bookings", acknowledged.bookings.length);
   report.count("Audited", "acknowledged answers and cancellations", acknowledged.events.length);
   report.count("Audited", "acknowledged photos", acknowledged.media.length);
+  report.count("Audited", "acknowledged blocks", acknowledged.blocks.length);
+  report.count("Audited", "acknowledged openings", acknowledged.openings.length);
+  const trustedBookings = acknowledged.bookings.filter(({ isTrusted }) => isTrusted);
+  report.count("Audited", "bookings of trusted dentists", trustedBookings.length);
   report.count("Audited", "e-mails", devServer.smtpServer.emails.length);
   for (const [schema, side] of [
     ["public", "our records"],

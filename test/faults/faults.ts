@@ -1,8 +1,8 @@
 import { setTimeout } from "node:timers/promises";
 
 import { setProviderBehaviour } from "../fakes/paymentProvider/state";
-import { sendMessage, startInstance } from "./instances";
 import { createRandom } from "../support/random";
+import { sendMessage, startInstance } from "./instances";
 
 const GATEWAY_METHODS = ["createPayment", "createRefund", "getPayment", "cancelPayment"];
 /** Null is a kill at an arbitrary instant. */

@@ -62,7 +62,7 @@ const run = {
   population: undefined,
   instances: [],
   report: createReport(),
-  acknowledged: { bookings: [], events: [], media: [] },
+  acknowledged: { blocks: [], bookings: [], events: [], media: [], openings: [], trusts: [] },
   /** The `detail` of each 503 response, for `waitForFailures`. */
   failureDetails: [],
   operationCount: 0,

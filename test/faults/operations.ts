@@ -1,4 +1,4 @@
-import { addDays, PERIODS } from "@meumocho/contracts";
+import { addDays, getIsoWeekday, PERIODS } from "@meumocho/contracts";
 import { isDatabaseUnavailableError } from "@meumocho/server/db/errors";
 
 import { succeedPayment } from "../fakes/paymentProvider/payments";
@@ -6,7 +6,10 @@ import { createRefund, reverseLastRefund } from "../fakes/paymentProvider/refund
 import { createWebhook } from "../fakes/paymentProvider/webhooks";
 import { TINY_PHOTO } from "../support/factories/offices";
 import { runOperatorCommand } from "../support/server/operator";
-import { postOnce, postWithRetries } from "./retryingClient";
+import { openSlot } from "./ownerOperations";
+import { CLOSED_WEEKDAY } from "./population";
+import { countOperation } from "./report";
+import { sendOnce, sendWithRetries } from "./retryingClient";
 
 // Each function is one operation: it retries until it has an answer, and records an acknowledged write.
 
@@ -15,9 +18,8 @@ const DATE_COUNT = 160;
 /** Concurrent checkouts choose among this many office-days, so that they often collide. */
 const CONTENDED_DAY_COUNT = 6;
 
-function countOperation({ run }, name) {
-  run.operationCount += 1;
-  run.report.count("Operations", name);
+function listTrustedDentists({ acknowledged }, owner) {
+  return acknowledged.trusts.filter((trust) => trust.owner === owner).map(({ dentist }) => dentist);
 }
 
 /** Returns undefined if the checkout is refused. */
@@ -33,24 +35,34 @@ export async function createCheckout(client, { isSeries }) {
     date: addDays(date, days),
     period,
   }));
-  const dentist = random.sampleItem(dentists);
+  const trustedDentists = listTrustedDentists(run, owner);
+  const isTrusted = trustedDentists.length > 0 && random.sampleBoolean(0.2);
+  const dentist = random.sampleItem(isTrusted ? trustedDentists : dentists);
+  if (getIsoWeekday(date) === CLOSED_WEEKDAY && random.sampleBoolean(0.7)) {
+    await Promise.all(slots.map((slot) => openSlot(client, { office, owner }, slot)));
+  }
 
   const path = isSeries ? "/booking-series" : "/bookings";
   const request = { officeId: office.id, slots, method: random.sampleItem(["pix", "card"]) };
-  const { ok, body } = await postWithRetries(client, dentist.session, path, request);
+  const { ok, body } = await sendWithRetries(client, dentist, "POST", path, request);
   countOperation(client, isSeries ? "book a series" : "book");
   if (!ok) return undefined;
 
-  const bookings = isSeries ? body.bookings : [body];
+  const bookings = (isSeries ? body.bookings : [body]).map((booking) => ({
+    ...booking,
+    isTrusted,
+  }));
   run.acknowledged.bookings.push(...bookings);
-  return { bookings, dentist, owner, seriesId: isSeries ? body.id : null };
+  return { bookings, dentist, office, owner, seriesId: isSeries ? body.id : null };
 }
 
 /** No webhook is retried, so one that fails is lost too. */
 function sendWebhooks(client, paymentIntentId, webhookCount) {
   const webhook = createWebhook({ paymentIntentIds: [paymentIntentId] });
   return Promise.all(
-    Array.from({ length: webhookCount }, () => postOnce(client, "/webhooks/payments", webhook)),
+    Array.from({ length: webhookCount }, () =>
+      sendOnce(client, "POST", "/webhooks/payments", webhook),
+    ),
   );
 }
 
@@ -103,7 +115,7 @@ export async function runBookingCommand(client, checkout, commandName, ...option
 export async function refundAsOwner(client, { bookings, owner }) {
   const { id, subtotalCents } = client.random.sampleItem(bookings);
   const body = { amountCents: Math.floor(subtotalCents * 0.4) };
-  const { ok } = await postWithRetries(client, owner.session, `/bookings/${id}/refund`, body);
+  const { ok } = await sendWithRetries(client, owner, "POST", `/bookings/${id}/refund`, body);
   countOperation(client, "refund as the owner");
   if (ok) client.run.acknowledged.events.push({ bookingIds: [id], event: "owner_refunded" });
 }
@@ -119,7 +131,7 @@ export async function changeBooking(client, checkout, event: keyof typeof ACTION
   const { party, verb } = ACTIONS[event];
   const { id } = client.random.sampleItem(checkout.bookings);
   const path = `/bookings/${id}/${verb}`;
-  const { ok, body } = await postWithRetries(client, checkout[party].session, path);
+  const { ok, body } = await sendWithRetries(client, checkout[party], "POST", path);
   countOperation(client, verb);
   if (ok) {
     const refundCents = body.refunds.find(({ cause }) => cause === "booking_rules")?.amountCents;
@@ -127,44 +139,50 @@ export async function changeBooking(client, checkout, event: keyof typeof ACTION
   }
 }
 
-export async function answerCheckout(client, checkout, event: "owner_accepted" | "owner_declined") {
+/** `changeBooking` for the whole series, if the checkout is one. */
+export async function changeCheckout(client, checkout, event: keyof typeof ACTIONS) {
   if (!checkout.seriesId) return changeBooking(client, checkout, event);
 
-  const { verb } = ACTIONS[event];
+  const { party, verb } = ACTIONS[event];
   const path = `/booking-series/${checkout.seriesId}/${verb}`;
-  const { ok } = await postWithRetries(client, checkout.owner.session, path);
-  countOperation(client, verb);
-  if (ok) {
-    client.run.acknowledged.events.push({
-      bookingIds: checkout.bookings.map(({ id }) => id),
-      event,
-    });
-  }
+  const { ok, body } = await sendWithRetries(client, checkout[party], "POST", path);
+  countOperation(client, `${verb} a series`);
+  if (!ok) return;
+
+  // An owner's cancellation declines a series that is still unanswered.
+  const isDeclined = party === "owner" && body.bookings.some(({ status }) => status === "declined");
+  client.run.acknowledged.events.push({
+    bookingIds: checkout.bookings.map(({ id }) => id),
+    event: isDeclined ? "owner_declined" : event,
+  });
 }
 
+const RESCHEDULE_ACTIONS = {
+  reschedule_requested: { party: "dentist", method: "POST", subpath: "" },
+  reschedule_withdrawn: { party: "dentist", method: "DELETE", subpath: "" },
+  reschedule_accepted: { party: "owner", method: "POST", subpath: "/accept" },
+  reschedule_declined: { party: "owner", method: "POST", subpath: "/decline" },
+};
+
 /** Requests new slots for one booking, and sends `answers` concurrently. With none, it times out. */
-export async function rescheduleBooking(client, { bookings, dentist, owner }, answers) {
+export async function rescheduleBooking(client, checkout, answers) {
   const { random, run } = client;
-  const booking = random.sampleItem(bookings);
+  const booking = random.sampleItem(checkout.bookings);
   const date = addDays(booking.slots[0].date, random.sampleInteger(0, 2));
   const slots = [{ date, period: random.sampleItem(PERIODS) }];
   // The audit expects these slots if the timeline has an acceptance, acknowledged or not.
   booking.requestedSlots = slots;
 
-  async function sendStep(party, verb, body, event) {
-    const path = `/bookings/${booking.id}/${verb}`;
-    const { ok } = await postWithRetries(client, party.session, path, body);
-    countOperation(client, verb);
+  async function sendAction(event, body) {
+    const { party, method, subpath } = RESCHEDULE_ACTIONS[event];
+    const path = `/bookings/${booking.id}/reschedule${subpath}`;
+    const { ok } = await sendWithRetries(client, checkout[party], method, path, body);
+    countOperation(client, event);
     if (ok) run.acknowledged.events.push({ bookingIds: [booking.id], event });
   }
 
-  await sendStep(dentist, "reschedule", { slots }, "reschedule_requested");
-  await Promise.all(
-    answers.map((event) => {
-      const verb = event === "reschedule_accepted" ? "reschedule/accept" : "reschedule/decline";
-      return sendStep(owner, verb, { expectedSlots: slots }, event);
-    }),
-  );
+  await sendAction("reschedule_requested", { slots });
+  await Promise.all(answers.map((event) => sendAction(event, { expectedSlots: slots })));
 }
 
 export async function uploadPhoto(client) {
@@ -172,7 +190,7 @@ export async function uploadPhoto(client) {
   const form = new FormData();
   form.set("file", new Blob([TINY_PHOTO]), "photo.png");
   const path = `/offices/${office.id}/media`;
-  const { ok, body } = await postWithRetries(client, owner.session, path, form);
+  const { ok, body } = await sendWithRetries(client, owner, "POST", path, form);
   countOperation(client, "upload a photo");
   if (ok) client.run.acknowledged.media.push(body);
 }

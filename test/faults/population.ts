@@ -1,7 +1,13 @@
+import { ISO_WEEKDAYS } from "@meumocho/contracts";
+
+import { setSchedule } from "../support/factories/availability";
 import { getFutureDate } from "../support/factories/bookings";
 import { confirmEmail } from "../support/factories/emailCodes";
 import { createPublishedOffice } from "../support/factories/offices";
 import { createDentist } from "../support/factories/users";
+
+/** No office's schedule has this ISO weekday, so a booking on it needs an opening. */
+export const CLOSED_WEEKDAY = 7;
 
 const MIN_OFFICE_COUNT = 8;
 const OPERATIONS_PER_OFFICE = 400;
@@ -29,6 +35,11 @@ export async function createPopulation(devServer, { clients, operations }) {
         ],
       }),
   );
+  const weekdays = ISO_WEEKDAYS.filter((weekday) => weekday !== CLOSED_WEEKDAY).map((weekday) => ({
+    weekday,
+    periods: ["full_day"],
+  }));
+  for (const ownedOffice of ownedOffices) await setSchedule(ownedOffice, { weekdays });
   const dentists = await createItems(2 * clients + operations / OPERATIONS_PER_DENTIST, () =>
     createDentist(devServer),
   );

@@ -20,3 +20,8 @@ export function createReport() {
     },
   };
 }
+
+export function countOperation({ run }, name) {
+  run.operationCount += 1;
+  run.report.count("Operations", name);
+}

@@ -22,22 +22,24 @@ const EXPECTED_PROBLEM_CODES = [
   "unauthenticated",
 ];
 
-function recordProblem(run, instance, path, response, problem) {
+function recordProblem(run, instance, requestLine, response, problem) {
   if (response.status === 503) run.failureDetails.push(problem.detail);
   if (EXPECTED_PROBLEM_CODES.includes(problem.code)) return;
   const requestId = response.headers.get("x-request-id");
   const logLine = instance.logLines.find((line) => line.includes(requestId));
-  run.report.violations.push(`POST ${path} returned ${problem.code}: ${logLine ?? problem.detail}`);
+  run.report.violations.push(
+    `${requestLine} returned ${problem.code}: ${logLine ?? problem.detail}`,
+  );
 }
 
 /** One attempt, at a running instance as a load balancer would choose. Status 0 means no response. */
-export async function postOnce({ run, random }, path, { body, headers }) {
+export async function sendOnce({ run, random }, method, path, { body, headers }) {
   const instance = random.sampleItem(run.instances.filter(({ child }) => child.connected));
   let response;
   let text;
   try {
     const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    response = await fetch(instance.url + path, { method: "POST", body, headers, signal });
+    response = await fetch(instance.url + path, { method, body, headers, signal });
     text = await response.text();
   } catch (error) {
     run.report.count("Responses", error.name === "TimeoutError" ? "timeout" : "connection lost");
@@ -46,7 +48,7 @@ export async function postOnce({ run, random }, path, { body, headers }) {
 
   const responseBody = JSON.parse(text || "{}");
   run.report.count("Responses", response.ok ? "2xx" : `${response.status} ${responseBody.code}`);
-  if (!response.ok) recordProblem(run, instance, path, response, responseBody);
+  if (!response.ok) recordProblem(run, instance, `${method} ${path}`, response, responseBody);
   return { status: response.status, ok: response.ok, body: responseBody };
 }
 
@@ -54,28 +56,29 @@ export async function postOnce({ run, random }, path, { body, headers }) {
  * Retries as the app does: after a lost response or a 5xx with the same Idempotency-Key, and after a
  * 401 with a refreshed token. Returns the first 2xx or 4xx.
  */
-export async function postWithRetries(client, session, path, payload = {}) {
+export async function sendWithRetries(client, user, method, path, payload = {}) {
   const isJson = !(payload instanceof FormData);
   const body = isJson ? JSON.stringify(payload) : payload;
   const idempotencyKey = randomUUID();
   const deadline = Date.now() + RECOVERY_TIMEOUT_MS;
   while (Date.now() < deadline) {
     const headers = {
-      authorization: `Bearer ${session.accessToken}`,
+      authorization: `Bearer ${user.session.accessToken}`,
       "idempotency-key": idempotencyKey,
       ...(isJson && { "content-type": "application/json" }),
     };
-    const response = await postOnce(client, path, { body, headers });
-    if (response.body.code === "unauthenticated") await refreshTokens(client, session);
+    const response = await sendOnce(client, method, path, { body, headers });
+    if (response.body.code === "unauthenticated") await refreshTokens(client, user);
     else if (response.status === 0 || response.status >= 500) await setTimeout(RETRY_DELAY_MS);
     else return response;
   }
-  throw new Error(`POST ${path} still failed after ${RECOVERY_TIMEOUT_MS} ms`);
+  throw new Error(`${method} ${path} still failed after ${RECOVERY_TIMEOUT_MS} ms`);
 }
 
-async function refreshTokens(client, session) {
-  const { refreshToken } = session;
+async function refreshTokens(client, user) {
+  const { session } = user;
+  const body = { refreshToken: session.refreshToken };
   // Concurrent requests of a session share one refresh.
-  session.pendingRefresh ??= postWithRetries(client, session, "/auth/refresh", { refreshToken });
+  session.pendingRefresh ??= sendWithRetries(client, user, "POST", "/auth/refresh", body);
   Object.assign(session, (await session.pendingRefresh).body, { pendingRefresh: undefined });
 }

@@ -1,6 +1,7 @@
+import { createRandom } from "../support/random";
 import {
-  answerCheckout,
   changeBooking,
+  changeCheckout,
   createCheckout,
   payCheckout,
   refundAsOwner,
@@ -10,7 +11,7 @@ import {
   runBookingCommand,
   uploadPhoto,
 } from "./operations";
-import { createRandom } from "../support/random";
+import { blockBookedSlot, trustDentist } from "./ownerOperations";
 
 /** Polling finds a payment whose webhook was lost within about this long. */
 const POLLING_DELAY_MS = 20_000;
@@ -19,6 +20,7 @@ const RESCHEDULE_ANSWERS = [
   ["reschedule_accepted"],
   ["reschedule_accepted"],
   ["reschedule_accepted", "reschedule_declined"],
+  ["reschedule_accepted", "reschedule_withdrawn"],
   ["reschedule_declined"],
   [],
 ];
@@ -35,7 +37,7 @@ async function continueAfterPayment(client, checkout) {
   const { random } = client;
   const answer = random.sampleBoolean(0.7) ? "owner_accepted" : "owner_declined";
   await Promise.all([
-    answerCheckout(client, checkout, answer),
+    changeCheckout(client, checkout, answer),
     random.sampleBoolean(0.15) && changeBooking(client, checkout, "dentist_cancelled"),
   ]);
   if (answer === "owner_declined") return;
@@ -44,6 +46,11 @@ async function continueAfterPayment(client, checkout) {
       rescheduleBooking(client, checkout, random.sampleItem(RESCHEDULE_ANSWERS)),
     random.sampleBoolean(0.3) && changeBooking(client, checkout, "dentist_cancelled"),
     random.sampleBoolean(0.2) && changeBooking(client, checkout, "owner_cancelled"),
+    checkout.seriesId &&
+      random.sampleBoolean(0.3) &&
+      changeCheckout(client, checkout, random.sampleItem(["dentist_cancelled", "owner_cancelled"])),
+    random.sampleBoolean(0.15) && blockBookedSlot(client, checkout),
+    random.sampleBoolean(0.15) && trustDentist(client, checkout),
     random.sampleBoolean(0.15) && Promise.all([1, 2, 3].map(() => refundAsOwner(client, checkout))),
     random.sampleBoolean(0.15) &&
       runBookingCommand(

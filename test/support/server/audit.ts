@@ -74,7 +74,7 @@ const COMMON_TABLES = `
       from booking_events where slot_change is not null
     ) as events
     join bookings on bookings.id = booking_id
-    where type = 'reschedule_accepted' and requested_at + interval '48 hours' >= (
+    where type in ('reschedule_accepted', 'reschedule_auto_accepted') and requested_at + interval '48 hours' >= (
       (old_slot ->> 'date')::date
         + case old_slot ->> 'period' when 'afternoon' then time '13:00' when 'evening' then '18:00' else '07:00' end
     ) at time zone time_zone
