@@ -26,7 +26,7 @@ describe("the body of an office edit", () => {
     ]);
   });
 
-  it.each(["123-A", "s/n", "km 12"])("accepts the street number %s", (number) => {
+  it.each(["123-A", "s/n", "km 12", "1.578"])("accepts the street number %s", (number) => {
     expect(endpoints.updateOffice.body.parse({ number })).toEqual({ number });
   });
 

@@ -9,14 +9,14 @@ import {
   payBooking,
 } from "../../support/factories/bookings";
 import { listNotifications } from "../../support/factories/notifications";
-import { PASSWORD } from "../../support/factories/users";
+import { reauthenticate } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
 
 async function deleteOwnerAfter(createBooking) {
   const context = await createBooking(server);
-  await context.owner.post("/auth/reauthenticate", { password: PASSWORD });
+  await reauthenticate(context.owner);
   await getSuccessBody(context.owner.delete("/me"));
   return context;
 }

@@ -2,7 +2,7 @@ import { readdir } from "node:fs/promises";
 
 import { describe, expect, it } from "vitest";
 
-import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
+import { getSuccessBody } from "../../support/factories/apiClient";
 import { fetchBooking } from "../../support/factories/bookings";
 import { runDueJobs } from "../../support/factories/clock";
 import {
@@ -10,7 +10,7 @@ import {
   createPublishedOffice,
   uploadPhotos,
 } from "../../support/factories/offices";
-import { createDentist, createUser, PASSWORD } from "../../support/factories/users";
+import { createDentist, createUser, postLogin } from "../../support/factories/users";
 import { countRows, findTablesContaining } from "../../support/server/databaseScan";
 import { createFullAccount, PERSONAL_VALUES } from "../../support/server/fullAccount";
 import { setUpTestServer } from "../../support/server/testServer";
@@ -53,10 +53,7 @@ describe("DELETE /me", () => {
     const client = await createUser(server, { email: "ana@example.com" });
     await client.delete("/me");
 
-    const response = await createApiClient(server).post("/auth/login", {
-      email: "ana@example.com",
-      password: PASSWORD,
-    });
+    const response = await postLogin(server, "ana@example.com");
 
     expect(response.body.code).toBe("invalid_credentials");
   });

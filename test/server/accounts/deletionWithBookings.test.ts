@@ -11,7 +11,7 @@ import {
 } from "../../support/factories/bookings";
 import { advanceClock, runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
-import { createDentist, PASSWORD } from "../../support/factories/users";
+import { createDentist, reauthenticate } from "../../support/factories/users";
 import { countRows, findTablesContaining } from "../../support/server/databaseScan";
 import { raceForRowLock } from "../../support/server/lockQueue";
 import { setUpTestServer } from "../../support/server/testServer";
@@ -133,7 +133,7 @@ describe("a text in flight during its author's deletion", () => {
     ["report", ({ office }) => `/offices/${office.id}/report`, { reason: "other" }],
   ])("is not stored as a %s", async (_kind, buildPath, body) => {
     const { dentist, ...records } = await createCompletedBooking(server);
-    await dentist.post("/auth/reauthenticate", { password: PASSWORD });
+    await reauthenticate(dentist);
 
     await raceForRowLock(server, "offices", records.office.id, [
       () => dentist.delete("/me"),

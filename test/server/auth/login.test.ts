@@ -1,16 +1,11 @@
 import { describe, expect, it } from "vitest";
 
-import { createApiClient } from "../../support/factories/apiClient";
 import { advanceClock } from "../../support/factories/clock";
-import { createUser, PASSWORD } from "../../support/factories/users";
+import { createUser, PASSWORD, postLogin } from "../../support/factories/users";
 import { createPasskeyUser } from "../../support/server/passkeys";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
-
-function logIn(email, password) {
-  return createApiClient(server).post("/auth/login", { email, password });
-}
 
 function callProtectedEndpoint(client) {
   return client.post("/me/passkeys/options");
@@ -20,19 +15,19 @@ describe("POST /auth/login", () => {
   it("accepts the e-mail in another case and with a trailing space", async () => {
     const { id } = await createUser(server, { email: "ana@example.com" });
 
-    expect((await logIn("Ana@Example.com ", PASSWORD)).body.user.id).toBe(id);
+    expect((await postLogin(server, "Ana@Example.com ", PASSWORD)).body.user.id).toBe(id);
   });
 
   it("accepts an accented password in decomposed form", async () => {
     const { user } = await createUser(server, { password: "conceição" });
 
-    expect((await logIn(user.email, "conceição".normalize("NFD"))).status).toBe(200);
+    expect((await postLogin(server, user.email, "conceição".normalize("NFD"))).status).toBe(200);
   });
 
   it("refuses a wrong password with 401 invalid_credentials", async () => {
     const { user } = await createUser(server);
 
-    expect((await logIn(user.email, "wrong")).body).toMatchObject({
+    expect((await postLogin(server, user.email, "wrong")).body).toMatchObject({
       status: 401,
       code: "invalid_credentials",
     });
@@ -44,9 +39,9 @@ describe("POST /auth/login", () => {
   ])("refuses an account with %s exactly as an unknown e-mail", async (_name, createAccount) => {
     const { user } = await createAccount(server);
 
-    const response = await logIn(user.email, "wrong");
+    const response = await postLogin(server, user.email, "wrong");
 
-    expect(response.body).toEqual((await logIn("nobody@example.com", "wrong")).body);
+    expect(response.body).toEqual((await postLogin(server, "nobody@example.com", "wrong")).body);
   });
 });
 
@@ -93,7 +88,7 @@ describe("recent authentication", () => {
     const client = await createUser(server);
     await advanceClock(server, { minutes: 11 });
 
-    await logIn(client.user.email, PASSWORD);
+    await postLogin(server, client.user.email, PASSWORD);
 
     expect((await callProtectedEndpoint(client)).status).toBe(401);
   });

@@ -1,8 +1,7 @@
 import { describe, expect, it } from "vitest";
 
-import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
 import { advanceClock } from "../../support/factories/clock";
-import { createUser, PASSWORD } from "../../support/factories/users";
+import { createUser, logIn, PASSWORD, postLogin } from "../../support/factories/users";
 import { createPasskeyUser } from "../../support/server/passkeys";
 import { setUpTestServer } from "../../support/server/testServer";
 
@@ -10,23 +9,19 @@ const NEW_PASSWORD = "a new password";
 
 const server = setUpTestServer();
 
-function logIn({ user }, password) {
-  return createApiClient(server).post("/auth/login", { email: user.email, password });
-}
-
 describe("PUT /me/password", () => {
   it("replaces the password", async () => {
     const client = await createUser(server);
 
     await client.put("/me/password", { password: NEW_PASSWORD });
 
-    expect((await logIn(client, PASSWORD)).status).toBe(401);
-    expect((await logIn(client, NEW_PASSWORD)).status).toBe(200);
+    expect((await postLogin(server, client.user.email, PASSWORD)).status).toBe(401);
+    expect((await postLogin(server, client.user.email, NEW_PASSWORD)).status).toBe(200);
   });
 
   it("revokes every session but the caller's", async () => {
     const client = await createUser(server);
-    const otherClient = createApiClient(server, await getSuccessBody(logIn(client, PASSWORD)));
+    const otherClient = await logIn(server, client.user.email);
 
     await client.put("/me/password", { password: NEW_PASSWORD });
 
@@ -39,7 +34,7 @@ describe("PUT /me/password", () => {
 
     await client.put("/me/password", { password: NEW_PASSWORD });
 
-    expect((await logIn(client, NEW_PASSWORD)).body.user).toMatchObject({
+    expect((await postLogin(server, client.user.email, NEW_PASSWORD)).body.user).toMatchObject({
       hasPassword: true,
       hasPasskey: true,
     });

@@ -4,7 +4,7 @@ import { createAuthenticator } from "../../fakes/authenticator";
 import { createApiClient } from "../../support/factories/apiClient";
 import { runDueJobs } from "../../support/factories/clock";
 import { confirmEmail, readEmailCode, requestResetCode } from "../../support/factories/emailCodes";
-import { createUser, PASSWORD } from "../../support/factories/users";
+import { createUser, PASSWORD, postLogin } from "../../support/factories/users";
 import { countRows, findTablesContaining } from "../../support/server/databaseScan";
 import { raceForRowLock } from "../../support/server/lockQueue";
 import { addPasskey, postAssertion, postRegistration } from "../../support/server/passkeys";
@@ -27,7 +27,7 @@ function resetPassword(code, email = EMAIL) {
 }
 
 function logIn(password) {
-  return anonymous.post("/auth/login", { email: EMAIL, password });
+  return postLogin(server, EMAIL, password);
 }
 
 describe("password reset", () => {

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
 import { advanceClock } from "../../support/factories/clock";
-import { createUser, PASSWORD } from "../../support/factories/users";
+import { createUser, postLogin } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -133,9 +133,7 @@ describe("POST /auth/logout", () => {
 
   it("keeps the user's other session", async () => {
     const { session, user } = await createUser(server);
-    const otherSession = await getSuccessBody(
-      anonymous.post("/auth/login", { email: user.email, password: PASSWORD }),
-    );
+    const otherSession = await getSuccessBody(postLogin(server, user.email));
 
     await anonymous.post("/auth/logout", session);
 

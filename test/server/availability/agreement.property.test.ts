@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
-import { openPeriods, setSchedule } from "../../support/factories/availability";
+import { blockPeriods, openPeriods, setSchedule } from "../../support/factories/availability";
 import { createPendingBooking, payBooking } from "../../support/factories/bookings";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { searchOffices } from "../../support/factories/search";
@@ -80,8 +80,7 @@ async function occupyDay({ dentist, owner, office }, day) {
         slots: [{ date: day.date, period: day.booking.period }],
       })
     : {};
-  const days = [{ date: day.date, periods: day.blockedPeriods }];
-  await getSuccessBody(owner.put(`/offices/${office.id}/blocks`, { days, keepBookings: true }));
+  await blockPeriods({ owner, office }, day.date, day.blockedPeriods, { keepBookings: true });
   if (day.booking?.state === "booked") await payBooking(server, booking);
   if (day.booking?.state === "cancelled") await dentist.post(`/bookings/${booking.id}/cancel`);
 }

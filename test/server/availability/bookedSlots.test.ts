@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import {
   blockPeriods,
+  fetchCalendarPeriod,
   getAvailablePeriods,
   setSchedule,
 } from "../../support/factories/availability";
@@ -20,16 +21,11 @@ const server = setUpTestServer();
 
 const slots = [{ date: "2027-03-10", period: "afternoon" }];
 
-async function getCalendarAfternoon({ owner, office }) {
-  const { body } = await owner.get(`/offices/${office.id}/calendar?month=2027-03`);
-  return body.days[9].periods[1];
-}
-
 describe("a booking in the owner's calendar", () => {
   it("is held, with no booking id or name, until it is paid", async () => {
     const scenario = await createPendingBooking(server, { slots });
 
-    expect(await getCalendarAfternoon(scenario)).toEqual({
+    expect(await fetchCalendarPeriod(scenario, slots[0])).toEqual({
       period: "afternoon",
       state: "held",
       bookingId: null,
@@ -44,7 +40,7 @@ describe("a booking in the owner's calendar", () => {
   ])("is booked, with its id and the dentist's name, when %s", async (status, createBooking) => {
     const scenario = await createBooking(server, { slots });
 
-    expect(await getCalendarAfternoon(scenario)).toEqual({
+    expect(await fetchCalendarPeriod(scenario, slots[0])).toEqual({
       period: "afternoon",
       state: "booked",
       isRequested: status === "requested" || undefined,
@@ -58,7 +54,7 @@ describe("a booking in the owner's calendar", () => {
 
     await advanceClock(server, { minutes: 30 });
 
-    expect((await getCalendarAfternoon(scenario)).state).toBe("free");
+    expect((await fetchCalendarPeriod(scenario, slots[0])).state).toBe("free");
   });
 
   it("stays booked when the schedule closes its period", async () => {
@@ -66,7 +62,7 @@ describe("a booking in the owner's calendar", () => {
 
     await setSchedule(scenario, { weekdays: [] });
 
-    expect((await getCalendarAfternoon(scenario)).state).toBe("booked");
+    expect((await fetchCalendarPeriod(scenario, slots[0])).state).toBe("booked");
   });
 
   it("stays booked when the blocks of its date are replaced", async () => {
@@ -74,7 +70,7 @@ describe("a booking in the owner's calendar", () => {
 
     await blockPeriods(scenario, "2027-03-10", ["morning"]);
 
-    expect((await getCalendarAfternoon(scenario)).state).toBe("booked");
+    expect((await fetchCalendarPeriod(scenario, slots[0])).state).toBe("booked");
   });
 });
 

@@ -1,7 +1,11 @@
 import { describe, expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
-import { blockPeriods, getAvailablePeriods } from "../../support/factories/availability";
+import {
+  blockPeriods,
+  fetchCalendarPeriod,
+  getAvailablePeriods,
+} from "../../support/factories/availability";
 import {
   createConfirmedBooking,
   createPendingBooking,
@@ -18,14 +22,8 @@ const server = setUpTestServer();
 const DATE = "2027-03-10";
 const slots = [{ date: DATE, period: "afternoon" }];
 
-function blockAfternoon({ owner, office }) {
-  const body = { days: [{ date: DATE, periods: ["afternoon"] }], keepBookings: true };
-  return getSuccessBody(owner.put(`/offices/${office.id}/blocks`, body));
-}
-
-async function getCalendarAfternoon({ owner, office }) {
-  const { days } = await getSuccessBody(owner.get(`/offices/${office.id}/calendar?month=2027-03`));
-  return days[9].periods[1];
+function blockAfternoon(ownedOffice) {
+  return blockPeriods(ownedOffice, DATE, ["afternoon"], { keepBookings: true });
 }
 
 function postAction(client, booking, action, body) {
@@ -41,7 +39,10 @@ describe("a block with keepBookings", () => {
 
     await blockAfternoon(scenario);
 
-    expect(await getCalendarAfternoon(scenario)).toMatchObject({ state, isBlockedOnRelease: true });
+    expect(await fetchCalendarPeriod(scenario, slots[0])).toMatchObject({
+      state,
+      isBlockedOnRelease: true,
+    });
   });
 
   it.each([
@@ -65,7 +66,7 @@ describe("a block with keepBookings", () => {
 
     const body = { officeId: scenario.office.id, slots, method: "pix" };
     expect((await scenario.dentist.post("/bookings", body)).body.code).toBe("slot_unavailable");
-    expect((await getCalendarAfternoon(scenario)).state).toBe("blocked");
+    expect((await fetchCalendarPeriod(scenario, slots[0])).state).toBe("blocked");
   });
 
   it("lets the hold be paid", async () => {
@@ -95,7 +96,7 @@ describe("a block with keepBookings", () => {
     await blockPeriods(scenario, DATE, []);
     await postAction(scenario.dentist, scenario.booking, "cancel");
 
-    expect((await getCalendarAfternoon(scenario)).state).toBe("free");
+    expect((await fetchCalendarPeriod(scenario, slots[0])).state).toBe("free");
   });
 });
 
@@ -112,7 +113,7 @@ describe("blockSlots", () => {
 
       await postAction(scenario[party], scenario.booking, action, { blockSlots });
 
-      expect((await getCalendarAfternoon(scenario)).state).toBe(expectedState);
+      expect((await fetchCalendarPeriod(scenario, slots[0])).state).toBe(expectedState);
     },
   );
 
@@ -122,7 +123,7 @@ describe("blockSlots", () => {
 
     await scenario.owner.post(`/bookings/${scenario.booking.id}/cancel`, body);
 
-    expect(await getCalendarAfternoon(scenario)).not.toHaveProperty("isBlockedOnRelease");
+    expect(await fetchCalendarPeriod(scenario, slots[0])).not.toHaveProperty("isBlockedOnRelease");
   });
 
   it("blocks the declined dates of a series, and not the accepted one", async () => {

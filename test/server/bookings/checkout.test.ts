@@ -5,7 +5,9 @@ import { getSuccessBody } from "../../support/factories/apiClient";
 import { fetchBooking } from "../../support/factories/bookings";
 import { advanceClockTo } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
+import { MANAUS, RIO_BRANCO } from "../../support/factories/search";
 import { createDentist } from "../../support/factories/users";
+import { restrictPayoutAccount } from "../../support/server/payoutAccounts";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -61,12 +63,7 @@ describe("POST /bookings", () => {
   });
 
   it("computes the refund deadline in the office's time zone", async () => {
-    const { postBooking } = await createCheckoutScenario({
-      city: "Manaus",
-      uf: "AM",
-      lat: -3.1,
-      lng: -60.02,
-    });
+    const { postBooking } = await createCheckoutScenario(MANAUS);
 
     const response = await postBooking({ slots: [{ date: "2027-03-10", period: "morning" }] });
 
@@ -87,12 +84,7 @@ describe("POST /bookings", () => {
   });
 
   it("accepts 2 March in Rio Branco when it is already that date in São Paulo", async () => {
-    const { postBooking } = await createCheckoutScenario({
-      city: "Rio Branco",
-      uf: "AC",
-      lat: -9.97,
-      lng: -67.81,
-    });
+    const { postBooking } = await createCheckoutScenario(RIO_BRANCO);
     await advanceClockTo(server, "2027-03-02T04:59:00Z");
 
     const response = await postBooking({ slots: [{ date: "2027-03-02", period: "morning" }] });
@@ -180,7 +172,7 @@ describe("POST /bookings", () => {
 
   it("refuses an office whose owner lost verification", async () => {
     const { owner, postBooking } = await createCheckoutScenario();
-    await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);
+    await restrictPayoutAccount(server, owner);
 
     const response = await postBooking();
 

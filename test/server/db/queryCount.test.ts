@@ -1,13 +1,14 @@
 import { endpoints } from "@meumocho/contracts";
 import { expect, it } from "vitest";
 
-import { LARGE_OWNER_EMAIL, seedDatabase } from "../../../benchmarks/seed/seedDatabase";
+import { LARGE_OWNER_EMAIL } from "../../../benchmarks/seed/seedDatabase";
 import { TEST_LOGINS } from "../../../dev/server/testLogins";
-import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
+import { getSuccessBody } from "../../support/factories/apiClient";
+import { logIn } from "../../support/factories/users";
+import { setUpSeededServer } from "../../support/server/seededServer";
 import { collectSqlStatements } from "../../support/server/sqlStatements";
-import { setUpTestServer } from "../../support/server/testServer";
 
-const server = setUpTestServer();
+const server = setUpSeededServer(200);
 
 /** Each list reads the parameters that it knows. */
 const QUERY = { role: "advertiser", month: "2027-02", q: "sa", city: "São Paulo" };
@@ -18,11 +19,8 @@ const LIST_PATHS = Object.values(endpoints)
 
 /** Adds rows to the large owner's lists that the benchmark seed leaves empty. */
 async function seedFullLists() {
-  const { config, pool } = server.dependencies;
-  await seedDatabase(config.DATABASE_URL, 200, server.clock.now());
-  const credentials = { email: LARGE_OWNER_EMAIL, password: TEST_LOGINS.owner.password };
-  const session = await getSuccessBody(createApiClient(server).post("/auth/login", credentials));
-  const { rows } = await pool.query(
+  const owner = await logIn(server, LARGE_OWNER_EMAIL, TEST_LOGINS.owner.password);
+  const { rows } = await server.dependencies.pool.query(
     `with new_favourites as (insert into favourites select $1, id, now() from offices),
        new_users as (
          insert into users (full_name, email, phone, language, created_at)
@@ -38,9 +36,9 @@ async function seedFullLists() {
          select $1, n, '', 0, now() from generate_series(1, 20) as n
        )
      select office_id from reviews group by office_id order by count(*) desc limit 1`,
-    [session.user.id],
+    [owner.id],
   );
-  return { owner: createApiClient(server, session), officeId: rows[0].office_id };
+  return { owner, officeId: rows[0].office_id };
 }
 
 async function readPage(client, path, limit) {

@@ -1,9 +1,3 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-
-import { onTestFinished } from "vitest";
-
 const HEADER =
   "COD_UNICO_ENDERECO;COD_UF;COD_MUNICIPIO;COD_DISTRITO;COD_SUBDISTRITO;COD_SETOR;NUM_QUADRA;" +
   "NUM_FACE;CEP;DSC_LOCALIDADE;NOM_TIPO_SEGLOGR;NOM_TITULO_SEGLOGR;NOM_SEGLOGR;NUM_ENDERECO;" +
@@ -31,13 +25,4 @@ export function buildCnefeText(rows) {
       .join(";"),
   );
   return [HEADER, ...lines, ""].join("\r\n");
-}
-
-/** Returns the path of a file that is deleted after the test. */
-export async function writeTemporaryFile(content) {
-  const directory = await mkdtemp(path.join(tmpdir(), "meumocho-cnefe-"));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const filePath = path.join(directory, "addresses.csv");
-  await writeFile(filePath, content);
-  return filePath;
 }

@@ -1,8 +1,9 @@
 import { importStreetFile } from "@meumocho/server/modules/locations/import/importStreetFile";
 import { describe, expect, it } from "vitest";
 
+import { writeTemporaryFile } from "../../support/server/temporaryFile";
 import { setUpTestServer } from "../../support/server/testServer";
-import { buildCnefeText, writeTemporaryFile } from "./cnefeFiles";
+import { buildCnefeText } from "./cnefeFiles";
 
 const server = setUpTestServer();
 

@@ -1,22 +1,10 @@
 import { readFileSync } from "node:fs";
-import { mkdir, readdir, rm } from "node:fs/promises";
+import { readdir } from "node:fs/promises";
 
 import sharp from "sharp";
-import { beforeEach } from "vitest";
 
 import { createDraftOffice } from "../../support/factories/offices";
 import { createUnverifiedOwner } from "../../support/factories/users";
-import { setUpTestServer } from "../../support/server/testServer";
-
-/** A test server whose media directory is empty at the start of each test. */
-export function setUpMediaTestServer() {
-  const server = setUpTestServer();
-  beforeEach(async () => {
-    await rm(server.mediaDirectory, { recursive: true });
-    await mkdir(server.mediaDirectory);
-  });
-  return server;
-}
 
 export function readFixture(name) {
   return readFileSync(new URL(`fixtures/${name}`, import.meta.url));

@@ -11,14 +11,10 @@ import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { advanceClock, runDueJobs } from "../../support/factories/clock";
 import { TINY_PHOTO } from "../../support/factories/offices";
 import { createUnverifiedOwner } from "../../support/factories/users";
-import {
-  createUploadTarget,
-  listStoredFiles,
-  setUpMediaTestServer,
-  uploadToNewOffice,
-} from "./mediaFiles";
+import { setUpTestServer } from "../../support/server/testServer";
+import { createUploadTarget, listStoredFiles, uploadToNewOffice } from "./mediaFiles";
 
-const server = setUpMediaTestServer();
+const server = setUpTestServer();
 
 const WAIT_OPTIONS = { timeout: 10_000 };
 

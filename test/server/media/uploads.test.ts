@@ -3,9 +3,10 @@ import { describe, expect, it } from "vitest";
 import { runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice, TINY_PHOTO, uploadPhotos } from "../../support/factories/offices";
 import { createDentist } from "../../support/factories/users";
-import { createUploadTarget, listStoredFiles, setUpMediaTestServer } from "./mediaFiles";
+import { setUpTestServer } from "../../support/server/testServer";
+import { createUploadTarget, listStoredFiles } from "./mediaFiles";
 
-const server = setUpMediaTestServer();
+const server = setUpTestServer();
 
 const RETRY_HEADERS = { "Idempotency-Key": "upload-1" };
 

@@ -1,21 +1,16 @@
-import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
+import { readFile } from "node:fs/promises";
 
 import { remuxVideo } from "@meumocho/server/modules/media/video/remuxVideo";
 import { BufferSource, Input, MP4 } from "mediabunny";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { describe, expect, it } from "vitest";
 
+import { writeTemporaryFile } from "../../support/server/temporaryFile";
 import { readFixture } from "./mediaFiles";
 
 /** Calls `remuxVideo` in this process, and returns its result with the output's `content`. */
 async function remuxContent(video) {
-  const directory = await mkdtemp(path.join(tmpdir(), "meumocho-remux-"));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const sourcePath = path.join(directory, "source");
-  const outputPath = path.join(directory, "output");
-  await writeFile(sourcePath, video);
-
+  const sourcePath = await writeTemporaryFile(video);
+  const outputPath = `${sourcePath}.mp4`;
   const attributes = await remuxVideo({ sourcePath, outputPath, maxDurationSec: 60 });
   return { ...attributes, content: await readFile(outputPath) };
 }

@@ -3,18 +3,18 @@ import { describe, expect, it } from "vitest";
 import { runDueJobs } from "../../support/factories/clock";
 import { TINY_PHOTO, uploadPhotos } from "../../support/factories/offices";
 import { setCttsEntryCount } from "../../support/oversizedMedia";
+import { setUpTestServer } from "../../support/server/testServer";
 import {
   createImage,
   createUploadTarget,
   listStoredFiles,
   readFixture,
-  setUpMediaTestServer,
   uploadToNewOffice,
 } from "./mediaFiles";
 
 // Each upload here starts a child process. `videoRemux.test.ts` covers the formats without one.
 
-const server = setUpMediaTestServer();
+const server = setUpTestServer();
 
 async function createOfficeWithVideo() {
   const target = await createUploadTarget(server);

@@ -11,6 +11,7 @@ import { runDueJobs } from "../../support/factories/clock";
 import { blockDentist, createBlockedDentist } from "../../support/factories/regularDentists";
 import { createReviewedBooking } from "../../support/factories/reviews";
 import { searchOffices } from "../../support/factories/search";
+import { restrictPayoutAccount } from "../../support/server/payoutAccounts";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -99,7 +100,7 @@ describe("a blocked dentist", () => {
 
     const [block] = (await owner.get("/me/user-blocks")).body.items;
     await getSuccessBody(owner.delete(`/me/user-blocks/${block.id}`));
-    await getSuccessBody(owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`));
+    await restrictPayoutAccount(server, owner);
     await runDueJobs(server);
 
     expect(blockedResponses).toEqual(await readOfficeResponses(context));

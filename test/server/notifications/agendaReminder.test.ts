@@ -8,7 +8,8 @@ import { advanceClockTo } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { rescheduleBooking } from "../../support/factories/reschedules";
-import { createDentist, PASSWORD } from "../../support/factories/users";
+import { createDentist, reauthenticate } from "../../support/factories/users";
+import { setClock } from "../../support/server/setClock";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -78,7 +79,7 @@ describe("the agenda reminder", () => {
   it("is sent once when the reminders of 2 offices are processed concurrently", async () => {
     const { owner } = await createConfirmedBooking(server);
     await createConfirmedBooking(server, { owner });
-    await server.clock.advance(Date.parse(DUE_AT) - server.clock.now().getTime());
+    await setClock(server, DUE_AT);
 
     const reminders = await reminderJob.findDueIds(server.dependencies);
     await Promise.all(reminders.map(({ id }) => reminderJob.process(server.dependencies, id)));
@@ -91,7 +92,7 @@ describe("the agenda reminder", () => {
     await advanceClockTo(server, DUE_AT);
     await advanceClockTo(server, booking.endsAt);
 
-    await dentist.post("/auth/reauthenticate", { password: PASSWORD });
+    await reauthenticate(dentist);
     await getSuccessBody(dentist.delete("/me"));
 
     expect(await listBodiesAt(booking.endsAt, owner)).toEqual([

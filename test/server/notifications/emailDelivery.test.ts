@@ -12,7 +12,7 @@ const server = setUpTestServer();
 
 const slots = [{ date: "2027-03-09", period: "afternoon" }];
 
-async function createConfirmedDentist(overrides = {}) {
+async function createEmailRecipient(overrides = {}) {
   const dentist = await createDentist(server, overrides);
   await confirmEmail(server, dentist);
   return dentist;
@@ -30,7 +30,7 @@ describe("notification e-mail", () => {
     ["pt-BR", "Reserva confirmada (9 de março, tarde)", "Sua reserva de Consultório na Paulista"],
     ["en", "Booking confirmed (9 March, afternoon)", "Your booking of Consultório na Paulista"],
   ])("is sent in the recipient's language %s", async (language, subject, text) => {
-    const dentist = await createConfirmedDentist({ language });
+    const dentist = await createEmailRecipient({ language });
 
     await createConfirmedBooking(server, { dentist, slots });
     await runDueJobs(server);
@@ -41,7 +41,7 @@ describe("notification e-mail", () => {
   });
 
   it("is not sent when isEmailEnabled is false", async () => {
-    const dentist = await createConfirmedDentist();
+    const dentist = await createEmailRecipient();
     await dentist.patch("/me", { isEmailEnabled: false });
 
     await createConfirmedBooking(server, { dentist });
@@ -51,7 +51,7 @@ describe("notification e-mail", () => {
   });
 
   it("is not sent to a user who deleted the account while it was queued", async () => {
-    const dentist = await createConfirmedDentist();
+    const dentist = await createEmailRecipient();
     server.smtpServer.setAvailable(false);
     const { owner, booking } = await createConfirmedBooking(server, { dentist });
     await owner.post(`/bookings/${booking.id}/cancel`);
@@ -66,7 +66,7 @@ describe("notification e-mail", () => {
   it("keeps an office title that looks like a header as text, outside the subject", async () => {
     const title = "=?utf-8?B?VXJnZW50ZQ==?= Bcc: <b>x</b>";
     const { owner, office } = await createPublishedOffice(server, { title });
-    const dentist = await createConfirmedDentist();
+    const dentist = await createEmailRecipient();
 
     await createConfirmedBooking(server, { owner, office, dentist, slots });
     await runDueJobs(server);
@@ -77,7 +77,7 @@ describe("notification e-mail", () => {
   });
 
   it("holds no address, door code or contact in a confirmation or a reminder", async () => {
-    await createConfirmedBooking(server, { dentist: await createConfirmedDentist(), slots });
+    await createConfirmedBooking(server, { dentist: await createEmailRecipient(), slots });
 
     await advanceClockTo(server, "2027-03-08T18:00:00-03:00");
 
@@ -127,7 +127,7 @@ describe("an unconfirmed address", () => {
 
 describe("an SMTP outage", () => {
   async function confirmBookingDuringOutage() {
-    const dentist = await createConfirmedDentist();
+    const dentist = await createEmailRecipient();
     await registerDevice(dentist, "phone");
     server.smtpServer.setAvailable(false);
     const context = await createConfirmedBooking(server, { dentist, slots });

@@ -1,16 +1,11 @@
 import { describe, expect, it } from "vitest";
 
-import { getSuccessBody } from "../../support/factories/apiClient";
 import { runDueJobs } from "../../support/factories/clock";
 import { listNotifications, registerDevice } from "../../support/factories/notifications";
-import { createOwner } from "../../support/factories/users";
+import { changePayoutAccount, createOwner } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
-
-function changePayoutAccount(owner, action) {
-  return getSuccessBody(owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/${action}`));
-}
 
 describe("the payout_account_restricted notification", () => {
   it("is stored once for concurrent webhooks, without a booking or an office", async () => {

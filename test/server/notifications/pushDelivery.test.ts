@@ -1,11 +1,10 @@
 import { createJobRunner } from "@meumocho/server/jobs/jobRunner";
 import { describe, expect, it, vi } from "vitest";
 
-import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
 import { createConfirmedBooking, createPendingBooking } from "../../support/factories/bookings";
 import { advanceClock, runDueJobs } from "../../support/factories/clock";
 import { registerDevice } from "../../support/factories/notifications";
-import { createDentist, PASSWORD } from "../../support/factories/users";
+import { createDentist, logIn } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -17,9 +16,7 @@ async function createDentistWithDevice(pushId = "phone") {
 }
 
 async function signInOnDevice({ user }, pushId) {
-  const credentials = { email: user.email, password: PASSWORD };
-  const session = await getSuccessBody(createApiClient(server).post("/auth/login", credentials));
-  await registerDevice(createApiClient(server, session), pushId);
+  await registerDevice(await logIn(server, user.email), pushId);
 }
 
 async function deliverConfirmation(dentist) {

@@ -12,6 +12,7 @@ import { advanceClock, advanceClockTo } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { createReviewedBooking } from "../../support/factories/reviews";
+import { MANAUS } from "../../support/factories/search";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -88,8 +89,7 @@ describe("the response reminder", () => {
 
 describe("the booking reminder", () => {
   it("is sent at 18:00 on the day before, in the office's time zone", async () => {
-    const manaus = { city: "Manaus", uf: "AM", cep: "69010000", lat: -3.1303, lng: -60.0234 };
-    const { owner, office } = await createPublishedOffice(server, manaus);
+    const { owner, office } = await createPublishedOffice(server, MANAUS);
     const { dentist } = await createConfirmedBooking(server, { owner, office, slots });
 
     expect(

@@ -8,6 +8,8 @@ import {
 } from "../../support/factories/bookings";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { createDentist } from "../../support/factories/users";
+import { restrictPayoutAccount } from "../../support/server/payoutAccounts";
+import { setClock } from "../../support/server/setClock";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -80,7 +82,7 @@ describe("address privacy", () => {
   it("hides the arrival instructions at the booking's end, before any job has run", async () => {
     const { booking, dentist, office } = await createConfirmedBooking(server);
 
-    await server.clock.advance(Date.parse(booking.endsAt) - server.clock.now().getTime());
+    await setClock(server, booking.endsAt);
 
     expect((await fetchOffice(dentist, office)).arrivalInstructions).toBeNull();
   });
@@ -117,7 +119,7 @@ describe("GET /offices/:id as a dentist", () => {
   it("opens an unverified owner's office as not bookable", async () => {
     const { dentist, owner, office } = await createOfficeAndDentist();
 
-    await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);
+    await restrictPayoutAccount(server, owner);
 
     expect((await fetchOffice(dentist, office)).isBookable).toBe(false);
   });

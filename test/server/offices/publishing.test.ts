@@ -6,22 +6,21 @@ import {
   uploadPhotos,
 } from "../../support/factories/offices";
 import { createUnverifiedOwner } from "../../support/factories/users";
+import { runOperatorCommand } from "../../support/server/operator";
+import { restrictPayoutAccount } from "../../support/server/payoutAccounts";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
 
 async function createRestrictedOffice() {
   const { owner, office } = await createPublishedOffice(server);
-  await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);
+  await restrictPayoutAccount(server, owner);
   return { owner, office };
 }
 
 async function createSuspendedOffice() {
   const { owner, office } = await createPublishedOffice(server);
-  await server.dependencies.db
-    .updateTable("offices")
-    .set({ status: "paused", suspendedAt: server.clock.now() })
-    .execute();
+  await runOperatorCommand(server, "suspend-office", office.id);
   return { owner, office };
 }
 

@@ -100,9 +100,10 @@ describe("npm run operator:* with DATABASE_URL alone", () => {
     await runDueJobs(server);
     await registerDevice(dentist, "phone");
 
-    await spawnOperatorCommand(server, "suspend-user", owner.id);
+    const { code } = await spawnOperatorCommand(server, "suspend-user", owner.id).exit;
     await runDueJobs(server);
 
+    expect(code).toBe(0);
     expect(server.pushSender.messages.map(({ title }) => title).sort()).toEqual([
       "O Meu Mocho cancelou sua reserva",
       "Reembolso concluído",
@@ -119,10 +120,10 @@ describe("npm run operator:* with DATABASE_URL alone", () => {
       "--amount-cents=22001",
     );
 
-    await expect(command).rejects.toMatchObject({
+    expect(await command.exit).toMatchObject({
       code: 1,
-      stdout: "",
       stderr: `Booking ${booking.id} has 22000 cents left to refund\n`,
     });
+    expect(command.logLines).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { createApiClient, getSuccessBody } from "../../support/factories/apiClient";
+import { getSuccessBody } from "../../support/factories/apiClient";
 import {
   createCompletedBooking,
   createConfirmedBooking,
@@ -15,7 +15,7 @@ import { advanceClock, runDueJobs } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { createRescheduleRequest } from "../../support/factories/reschedules";
-import { createDentist, logIn, PASSWORD } from "../../support/factories/users";
+import { createDentist, logIn, PASSWORD, postLogin } from "../../support/factories/users";
 import { findAuditViolations } from "../../support/server/audit";
 import { raceForRowLock } from "../../support/server/lockQueue";
 import { runOperatorCommand } from "../../support/server/operator";
@@ -25,10 +25,6 @@ const server = setUpTestServer({ SUPPORT_EMAIL: "support@example.com" });
 
 function suspendUser(user) {
   return runOperatorCommand(server, "suspend-user", user.id);
-}
-
-function postLogin({ user }, password) {
-  return createApiClient(server).post("/auth/login", { email: user.email, password });
 }
 
 describe("a suspended user", () => {
@@ -45,7 +41,9 @@ describe("a suspended user", () => {
   });
 
   it("is refused at sign-in with the support address", async () => {
-    const response = await postLogin(await createSuspendedUser(), PASSWORD);
+    const { user } = await createSuspendedUser();
+
+    const response = await postLogin(server, user.email, PASSWORD);
 
     expect(response.body).toMatchObject({
       status: 403,
@@ -55,7 +53,9 @@ describe("a suspended user", () => {
   });
 
   it("is not disclosed by a sign-in with a wrong password", async () => {
-    const response = await postLogin(await createSuspendedUser(), "wrong password");
+    const { user } = await createSuspendedUser();
+
+    const response = await postLogin(server, user.email, "wrong password");
 
     expect(response.body.code).toBe("invalid_credentials");
   });

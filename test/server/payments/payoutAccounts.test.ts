@@ -6,7 +6,11 @@ import { getSuccessBody } from "../../support/factories/apiClient";
 import { createPendingBooking } from "../../support/factories/bookings";
 import { runDueJobs } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
-import { createUnverifiedOwner, createOwner } from "../../support/factories/users";
+import {
+  changePayoutAccount,
+  createOwner,
+  createUnverifiedOwner,
+} from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -71,7 +75,7 @@ describe("payout onboarding", () => {
   it("records a withdrawn verification on its webhook", async () => {
     const owner = await createOwner(server);
 
-    await owner.post(`/dev/payout-accounts/${owner.user.payoutAccountId}/restrict`);
+    await changePayoutAccount(owner, "restrict");
 
     expect((await owner.get("/me")).body).toMatchObject({
       payoutAccountStatus: "restricted",

@@ -1,4 +1,5 @@
 import { createJobRunner } from "@meumocho/server/jobs/jobRunner";
+import { DAY_MS, MINUTE_MS } from "@meumocho/server/time/durations";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { getPayment } from "../../fakes/paymentProvider/payments";
@@ -12,11 +13,10 @@ import {
   payBooking,
 } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
+import { setClock } from "../../support/server/setClock";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
-
-const MINUTE_MS = 60_000;
 
 function spyOnGateway(method) {
   return vi.spyOn(server.dependencies.paymentGateway, method);
@@ -47,14 +47,14 @@ async function startPollingWithHangingRead() {
 
 /** Runs every poll of the only payment that falls due within `dayCount` days. */
 async function runPolls(dayCount) {
-  const endTime = server.clock.now().getTime() + dayCount * 24 * 60 * MINUTE_MS;
+  const endTime = server.clock.now().getTime() + dayCount * DAY_MS;
   for (;;) {
     const { nextPollAt } = await server.dependencies.db
       .selectFrom("payments")
       .select("nextPollAt")
       .executeTakeFirstOrThrow();
     if (nextPollAt === null || nextPollAt > endTime) return;
-    await server.clock.advance(nextPollAt - server.clock.now());
+    await setClock(server, nextPollAt);
     await server.jobRunner.runDueJobs();
   }
 }

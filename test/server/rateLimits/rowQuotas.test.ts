@@ -1,8 +1,7 @@
 import { describe, expect, it } from "vitest";
 
-import { createApiClient } from "../../support/factories/apiClient";
 import { createPublishedOffice } from "../../support/factories/offices";
-import { createDentist, PASSWORD } from "../../support/factories/users";
+import { createDentist, logIn } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -78,8 +77,7 @@ describe("the quota of 50 sessions", () => {
       [oldestClient.id, count - 2],
     );
 
-    const { email } = oldestClient.user;
-    await createApiClient(server).post("/auth/login", { email, password: PASSWORD });
+    await logIn(server, oldestClient.user.email);
 
     expect((await oldestClient.get("/me")).status).toBe(status);
   });

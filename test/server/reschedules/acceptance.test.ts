@@ -1,7 +1,11 @@
 import { describe, expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
-import { getAvailablePeriods } from "../../support/factories/availability";
+import {
+  blockPeriods,
+  fetchCalendarPeriod,
+  getAvailablePeriods,
+} from "../../support/factories/availability";
 import {
   createConfirmedBooking,
   createConfirmedSeries,
@@ -79,13 +83,14 @@ describe("POST /bookings/:id/reschedule/accept", () => {
 
   it("turns an old period that was blocked with keepBookings into a block", async () => {
     const { owner, office, booking } = await createRescheduleRequest(server);
-    const days = [{ date: "2027-03-08", periods: ["afternoon"] }];
-    await getSuccessBody(owner.put(`/offices/${office.id}/blocks`, { days, keepBookings: true }));
+    await blockPeriods({ owner, office }, "2027-03-08", ["afternoon"], { keepBookings: true });
 
     await acceptReschedule({ owner, booking });
 
-    const { body } = await owner.get(`/offices/${office.id}/calendar`);
-    expect(body.days[7].periods[1]).toMatchObject({ state: "blocked", bookingId: null });
+    expect(await fetchCalendarPeriod({ owner, office }, booking.slots[0])).toMatchObject({
+      state: "blocked",
+      bookingId: null,
+    });
   });
 
   it("accepts a request that was made before the office was paused", async () => {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
-import { getAvailablePeriods } from "../../support/factories/availability";
+import { blockPeriods, getAvailablePeriods } from "../../support/factories/availability";
 import { fetchBooking, refundExternally } from "../../support/factories/bookings";
 import { advanceClock, advanceClockTo, runDueJobs } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
@@ -89,10 +89,7 @@ describe("an open request", () => {
 
   it("leaves a held period blocked if the owner blocked it with keepBookings", async () => {
     const context = await createRescheduleRequest(server);
-    const days = [{ date: "2027-03-10", periods: ["morning"] }];
-    await getSuccessBody(
-      context.owner.put(`/offices/${context.office.id}/blocks`, { days, keepBookings: true }),
-    );
+    await blockPeriods(context, "2027-03-10", ["morning"], { keepBookings: true });
 
     await declineRequest(context);
 

@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { getSuccessBody } from "../../support/factories/apiClient";
 import {
   blockPeriods,
+  fetchCalendarPeriod,
   getAvailablePeriods,
   setSchedule,
 } from "../../support/factories/availability";
@@ -185,9 +186,10 @@ describe("the owner's view of a request", () => {
   it("shows the new period as held by the booking in the office calendar", async () => {
     const { owner, office, booking } = await createRescheduleRequest(server);
 
-    const { body } = await owner.get(`/offices/${office.id}/calendar`);
-
-    expect(body.days[9].periods[0]).toMatchObject({ state: "held", bookingId: booking.id });
+    expect(await fetchCalendarPeriod({ owner, office }, NEW_SLOT)).toMatchObject({
+      state: "held",
+      bookingId: booking.id,
+    });
   });
 });
 

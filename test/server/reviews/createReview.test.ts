@@ -10,6 +10,7 @@ import {
 import { advanceClockTo } from "../../support/factories/clock";
 import { createReviewedBooking } from "../../support/factories/reviews";
 import { createDentist } from "../../support/factories/users";
+import { setClock } from "../../support/server/setClock";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -62,7 +63,7 @@ describe("POST /bookings/:id/review", () => {
     ["2027-04-08T18:00:00.000-03:00", 409, "review_window_closed"],
   ])("at %s answers %i, although no job has run", async (instant, status, code) => {
     const { dentist, booking } = await createConfirmedBooking(server, { slots });
-    await server.clock.advance(new Date(instant).getTime() - server.clock.now().getTime());
+    await setClock(server, instant);
 
     const response = await dentist.post(`/bookings/${booking.id}/review`, { stars: 4 });
 

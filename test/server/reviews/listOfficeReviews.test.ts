@@ -4,7 +4,7 @@ import { createConfirmedSeries } from "../../support/factories/bookings";
 import { advanceClockTo } from "../../support/factories/clock";
 import { createDraftOffice } from "../../support/factories/offices";
 import { createReviewedBooking } from "../../support/factories/reviews";
-import { createDentist, PASSWORD } from "../../support/factories/users";
+import { createDentist, reauthenticate } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -39,7 +39,7 @@ describe("GET /offices/:id/reviews", () => {
 
   it("keeps the review of a deleted author, without a name", async () => {
     const { dentist, owner, office } = await createReviewedBooking(server, { stars: 4 });
-    await dentist.post("/auth/reauthenticate", { password: PASSWORD });
+    await reauthenticate(dentist);
     await dentist.delete("/me");
 
     const response = await owner.get(`/offices/${office.id}/reviews`);

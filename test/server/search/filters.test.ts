@@ -75,9 +75,8 @@ describe("search visibility", () => {
   });
 
   it("omits the offices of a blocked owner for the blocker alone", async () => {
-    const { owner } = await createPublishedOffice(server);
-    const block = { blockerId: dentist.id, blockedId: owner.id, createdAt: server.clock.now() };
-    await server.dependencies.db.insertInto("userBlocks").values(block).execute();
+    const { office } = await createPublishedOffice(server);
+    await dentist.post(`/offices/${office.id}/block-owner`);
 
     expect(await searchOffices(dentist)).toEqual([]);
     expect(await searchOffices(await createDentist(server))).toHaveLength(1);

@@ -1,7 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { getSuccessBody } from "../../support/factories/apiClient";
-import { openPeriods, setSchedule } from "../../support/factories/availability";
+import { blockPeriods, openPeriods, setSchedule } from "../../support/factories/availability";
 import { runDueJobs } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
 import { createPublishedOffice } from "../../support/factories/offices";
@@ -50,8 +49,7 @@ describe("alerts on both slots of a reschedule request", () => {
   it("do not notify of a released slot that was blocked with keepBookings", async () => {
     const context = await createRequest();
     const dentist = await createDentistWithAlerts(context.office, [OLD_SLOT, NEW_SLOT]);
-    const blocks = { days: [{ date: OLD_SLOT.date, periods: ["afternoon"] }], keepBookings: true };
-    await getSuccessBody(context.owner.put(`/offices/${context.office.id}/blocks`, blocks));
+    await blockPeriods(context, OLD_SLOT.date, ["afternoon"], { keepBookings: true });
 
     await acceptReschedule(context);
 

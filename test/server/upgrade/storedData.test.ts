@@ -1,8 +1,7 @@
 import { beforeAll, describe, expect, it } from "vitest";
 
-import { createApiClient } from "../../support/factories/apiClient";
 import { getAvailablePeriods } from "../../support/factories/availability";
-import { PASSWORD } from "../../support/factories/users";
+import { postLogin } from "../../support/factories/users";
 import { officeIds } from "./fixtures/0.1.0/ids.json";
 import { setUpUpgradedServer } from "./upgradedServer";
 
@@ -33,9 +32,7 @@ describe("an account of 0.1.0", () => {
   });
 
   it("signs in with its password", async () => {
-    const body = { email: "carlos@example.com", password: PASSWORD };
-
-    const response = await createApiClient(server).post("/auth/login", body);
+    const response = await postLogin(server, "carlos@example.com");
 
     expect(response.body.user).toMatchObject({ fullName: "Carlos Lima", payoutVerified: true });
   });
@@ -51,9 +48,7 @@ describe("an account of 0.1.0", () => {
   });
 
   it("stays deleted", async () => {
-    const body = { email: "davi@example.com", password: PASSWORD };
-
-    const response = await createApiClient(server).post("/auth/login", body);
+    const response = await postLogin(server, "davi@example.com");
 
     expect(response.status).toBe(401);
   });

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from "vitest";
 
 import { createApiClient } from "../../support/factories/apiClient";
 import { confirmEmail, readEmailCode, requestResetCode } from "../../support/factories/emailCodes";
-import { createUser, PASSWORD } from "../../support/factories/users";
+import { createUser, postLogin } from "../../support/factories/users";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const OLD_EMAIL = "ana@example.com";
@@ -18,7 +18,6 @@ beforeEach(async () => {
   await client.patch("/me", { email: NEW_EMAIL });
 });
 
-const logIn = (email) => anonymous.post("/auth/login", { email, password: PASSWORD });
 const submitCode = (code) => client.post("/me/email-confirmation", { code });
 
 async function resetPassword(email) {
@@ -39,7 +38,7 @@ describe("a pending e-mail", () => {
     [OLD_EMAIL, 200],
     [NEW_EMAIL, 401],
   ])("answers a login as %s with %i", async (email, expectedStatus) => {
-    expect((await logIn(email)).status).toBe(expectedStatus);
+    expect((await postLogin(server, email)).status).toBe(expectedStatus);
   });
 
   it.each([
@@ -93,7 +92,7 @@ describe("a confirmed change", () => {
   ])("answers a login as %s with %i", async (email, expectedStatus) => {
     await confirmEmail(server, client, NEW_EMAIL);
 
-    expect((await logIn(email)).status).toBe(expectedStatus);
+    expect((await postLogin(server, email)).status).toBe(expectedStatus);
   });
 
   it("answers a retry of the confirmation with the changed user", async () => {

@@ -25,12 +25,19 @@ export async function createUser(server, { roles, ...overrides } = {}) {
   return { ...client, id: session.user.id, user: session.user, session };
 }
 
+export function postLogin(server, email, password = PASSWORD) {
+  return createApiClient(server).post("/auth/login", { email, password });
+}
+
 /** Returns an API client with a new session of an existing user, and that user's `id`. */
-export async function logIn(server, email) {
-  const session = await getSuccessBody(
-    createApiClient(server).post("/auth/login", { email, password: PASSWORD }),
-  );
+export async function logIn(server, email, password = PASSWORD) {
+  const session = await getSuccessBody(postLogin(server, email, password));
   return { ...createApiClient(server, session), id: session.user.id };
+}
+
+/** Permits the calls that require recent authentication. */
+export function reauthenticate(user) {
+  return getSuccessBody(user.post("/auth/reauthenticate", { password: PASSWORD }));
 }
 
 export function createDentist(server, overrides = {}) {

@@ -3,7 +3,7 @@ import { createCompletedBooking, getFutureDate } from "../factories/bookings";
 import { createDraftOffice, createPublishedOffice, uploadPhotos } from "../factories/offices";
 import { createRepliedReview } from "../factories/reviews";
 import { createSlotAlert } from "../factories/slotAlerts";
-import { createOwner, PASSWORD } from "../factories/users";
+import { createOwner, PASSWORD, reauthenticate } from "../factories/users";
 import { addPasskey } from "./passkeys";
 
 const PROFILE = {
@@ -77,7 +77,7 @@ export async function createFullAccount(server) {
   await addPasskey(client, { deviceName: "iPhone de Zuleica" });
   const asOwner = await createOwnerRecords(server, client);
   const asDentist = await createDentistRecords(server, client);
-  await getSuccessBody(client.post("/auth/reauthenticate", { password: PASSWORD }));
+  await reauthenticate(client);
   await getSuccessBody(client.patch("/me", { email: "zuleica@example.com" }));
   await getSuccessBody(client.put("/me/password", { password: PASSWORD }));
   return { client, asOwner, asDentist };

@@ -1,22 +1,14 @@
-import { execFile } from "node:child_process";
-import path from "node:path";
-import { promisify } from "node:util";
-
 import { runOperatorCommand } from "../../../dev/server/operatorCommands";
 import { runDueJobs } from "../factories/clock";
+import { spawnProcess } from "../production/serverProcess";
 
 export { runOperatorCommand };
 
 /** Runs an operator command through npm, with DATABASE_URL as its only setting. */
 export function spawnOperatorCommand({ dependencies }, name, ...commandArguments) {
-  return promisify(execFile)(
-    "npm",
-    ["run", "--silent", "--no-update-notifier", `operator:${name}`, "--", ...commandArguments],
-    {
-      cwd: path.join(import.meta.dirname, "../../.."),
-      env: { PATH: process.env.PATH, DATABASE_URL: dependencies.config.DATABASE_URL },
-    },
-  );
+  const command = ["npm", "run", "--silent", "--no-update-notifier", `operator:${name}`, "--"];
+  const { DATABASE_URL } = dependencies.config;
+  return spawnProcess({ DATABASE_URL }, [...command, ...commandArguments]);
 }
 
 export async function selectOperatorView(server, viewName) {

@@ -8,11 +8,11 @@ import { buildOfficeBody } from "../factories/offices";
 import { createRepliedReview } from "../factories/reviews";
 import { createSlotAlert } from "../factories/slotAlerts";
 import {
-  PASSWORD,
   buildSignUpBody,
   createDentist,
   createOwner,
   createUser,
+  reauthenticate,
 } from "../factories/users";
 import { addPasskey } from "./passkeys";
 
@@ -25,7 +25,7 @@ export async function createSampleResources(server) {
   const { office, review } = await createRepliedReview(server, { owner, dentist });
   const { series } = await createRequestedSeries(server, { owner, dentist, office });
   for (const user of [owner, dentist]) {
-    await getSuccessBody(user.post("/auth/reauthenticate", { password: PASSWORD }));
+    await reauthenticate(user);
   }
   await getSuccessBody(dentist.post(`/offices/${office.id}/block-owner`));
   const slotAlert = await createSlotAlert(dentist, office, series.bookings[0].slots[0]);

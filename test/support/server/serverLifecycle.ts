@@ -13,6 +13,7 @@ import {
 import { startDevServer } from "../../../dev/server/devServer";
 import type { DevServer } from "../../../dev/server/types";
 import { DEFAULT_BEHAVIOUR, setProviderBehaviour } from "../../fakes/paymentProvider/state";
+import { setClock } from "./setClock";
 
 /** Monday 1 March 2027, 12:00 in São Paulo. The clock is fixed until a test advances it. */
 const START_TIME = new Date("2027-03-01T15:00:00Z");
@@ -36,7 +37,7 @@ async function deleteAllRows({ dependencies: { pool } }: TestServer) {
 
 export async function resetTestServer(server: TestServer) {
   await deleteAllRows(server);
-  await server.clock.advance(START_TIME.getTime() - server.clock.now().getTime());
+  await setClock(server, START_TIME);
   await setProviderBehaviour(server.provider, DEFAULT_BEHAVIOUR);
   server.smtpServer.setAvailable(true);
   server.smtpServer.emails.length = 0;
