@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import {
   pressControl,
@@ -76,6 +76,19 @@ it("lists tomorrow's dentist under Today after midnight", async () => {
   await waitUntilIdle();
 
   expect(getDayRow("Today")).toHaveTextContent(/Ana Souza/);
+});
+
+it("lists a new booking after a pull to refresh", async () => {
+  const ownedOffice = await createNicknamedOffice(server);
+  await renderIdleApp(server, { signedInAs: ownedOffice.owner });
+  const slots = [{ date: "2027-03-02", period: "afternoon" }];
+  await createConfirmedBooking(server, { ...ownedOffice, slots });
+
+  const [list] = screen.getAllByLabelText("My offices");
+  await act(async () => list.props.refreshControl.props.onRefresh());
+  await waitUntilIdle();
+
+  expect(getDayRow("Tomorrow")).toHaveTextContent(/Ana Souza/);
 });
 
 it("is absent while every office is a draft", async () => {

@@ -15,6 +15,7 @@ import {
 } from "@/components/ui";
 import { filterOffices, MAX_OFFICE_COUNT_WITHOUT_SEARCH } from "@/helpers/calendar/officeChoice";
 import { getOfficeState } from "@/helpers/editor/officeState";
+import { useRefetchAll } from "@/hooks/api/useRefetchAll";
 import { useOwnOffices } from "@/hooks/editor/useOwnOffices";
 import { useOccupancyLookup } from "@/hooks/statistics/useOfficeStatistics";
 
@@ -30,6 +31,7 @@ export function MyOfficesScreen(): ReactNode {
   const { t } = useTranslation(["editor", "common", "calendar"]);
   const query = useOwnOffices();
   const findOccupancy = useOccupancyLookup();
+  const refetchAll = useRefetchAll();
   const [searchText, setSearchText] = useState("");
   const offices = query.data ?? [];
   const isSearching = searchText !== "";
@@ -67,6 +69,7 @@ export function MyOfficesScreen(): ReactNode {
         renderItem={(office) => (
           <OwnOfficeCard office={office} occupancy={findOccupancy(office.id)} />
         )}
+        onRefresh={refetchAll}
         itemSkeleton={OWN_OFFICE_SKELETON}
         emptyState={
           isSearching ? (

@@ -26,6 +26,8 @@ interface PagedListProps<Item> {
   itemSkeleton?: ReactNode;
   /** Extra padding after the last item, for a control that floats over the list. */
   bottomOffset?: number;
+  /** Replaces `query.refetch` on a pull, for a `header` that shows other queries. */
+  onRefresh?(): Promise<unknown>;
 }
 
 /** The body of a list screen, with every state of its query, pull to refresh and endless paging. */
@@ -38,12 +40,13 @@ export function PagedList<Item extends { id: string }>({
   header,
   itemSkeleton,
   bottomOffset,
+  onRefresh,
 }: PagedListProps<Item>): ReactNode {
   const { data, dataUpdatedAt, error, isFetching, isRefetchError } = query;
   const { hasNextPage, fetchNextPage, isFetchNextPageError } = query;
   const isOnline = useIsOnline();
   const contentStyle = useScrollContentStyle(SPACING.item, bottomOffset);
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
   const { height: windowHeight } = useWindowDimensions();
   const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
