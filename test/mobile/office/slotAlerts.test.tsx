@@ -82,6 +82,19 @@ describe("Office detail", () => {
     await screen.findByRole("checkbox", { name: "Morning" });
     expect(screen.queryByText(ALERT_ACTION)).toBeNull();
   });
+
+  it("offers no alert under the dentist's own booking although another date is blocked", async () => {
+    const { dentist, owner, office } = await createConfirmedBooking(server);
+    await blockPeriods({ owner, office }, SLOT.date, [SLOT.period]);
+
+    await renderApp(server, {
+      signedInAs: dentist,
+      route: `/offices/${office.id}?date=2027-03-08`,
+    });
+
+    await screen.findByRole("heading", { name: "Monday, March 8, 2027" });
+    expect(screen.queryByText(ALERT_ACTION)).toBeNull();
+  });
 });
 
 describe("a slot_available notification", () => {

@@ -15,15 +15,15 @@ interface SlotAlertButtonProps {
 }
 
 /** The sheet has its own calendar, because the office's disables a date with no available period. */
-export function SlotAlertButton({
-  office,
-  availability,
-  date = availability.firstDate,
-}: SlotAlertButtonProps): ReactNode {
+export function SlotAlertButton({ office, availability, date }: SlotAlertButtonProps): ReactNode {
   const { t } = useTranslation("slotAlerts");
   const [isOpen, setIsOpen] = useState(false);
   const slots = listAlertableSlots(availability, office.prices);
-  if (slots.length === 0) return null;
+  const ownSlots = availability.ownBookings.flatMap((booking) => booking.slots);
+  // Under such a date, the button would seem to refer to the dentist's own booking.
+  const isOnlyOwnBookingUnavailable =
+    ownSlots.some((slot) => slot.date === date) && !slots.some((slot) => slot.date === date);
+  if (slots.length === 0 || isOnlyOwnBookingUnavailable) return null;
 
   return (
     <>
@@ -40,7 +40,7 @@ export function SlotAlertButton({
           officeId={office.id}
           availability={availability}
           slots={slots}
-          initialDate={date}
+          initialDate={date ?? availability.firstDate}
         />
       </Sheet>
     </>
