@@ -97,6 +97,16 @@ it("deselects a slot that was taken while the form was open", async () => {
   expect(screen.getByRole("checkbox", { name: "Afternoon" })).not.toBeChecked();
 });
 
+it("names midnight as the cause if a request for tomorrow is sent after it", async () => {
+  await openForm();
+  await pressControl(/March 2\b/);
+  await advanceClockTo(server, "2027-03-02T00:00:00-03:00");
+
+  await pressControl("Request reschedule");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/closed at midnight/);
+});
+
 it("returns to Booking detail if a second phone has opened another request", async () => {
   const context = await openForm();
   await pressControl(/March 10/);

@@ -121,4 +121,33 @@ describe("after the owner accepts, the dentist's app", () => {
     expect(await screen.findByRole("alert")).toBeOnTheScreen();
     expect(screen.getByText("Booking rescheduled")).toBeOnTheScreen();
   });
+
+  it("clears the error of a withdrawal once another screen has opened", async () => {
+    const context = await createRescheduleRequest(server);
+    await openBooking(server, context.dentist, context.booking);
+    await waitUntilIdle();
+    await acceptReschedule(context);
+    await pressControl("Withdraw request");
+    await screen.findByRole("alert");
+
+    await pressControl("Reschedule");
+    await screen.findByText(/^Current booking/);
+    await pressControl("Back");
+
+    await screen.findByText("Timeline");
+    expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+  });
+});
+
+it("names the exported date to delete after a moved booking is cancelled", async () => {
+  const context = await createRescheduleRequest(server);
+  const device = await openBooking(server, context.dentist, context.booking);
+  await pressControl("Add to calendar");
+  await waitUntilIdle();
+  await acceptReschedule(context);
+  await context.owner.post(`/bookings/${context.booking.id}/cancel`);
+
+  await firePushMessage(device, { wasTapped: false, bookingId: context.booking.id });
+
+  expect(await screen.findByText(/delete it there: Mon, Mar 8 · Afternoon/)).toBeOnTheScreen();
 });

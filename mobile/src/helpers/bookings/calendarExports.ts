@@ -13,7 +13,7 @@ export interface CalendarChanges {
   booking: Booking;
   /** The slots of `booking` that the phone's calendar lacks. */
   missingSlots: BookingSlot[];
-  /** The exported slots that a reschedule has replaced. */
+  /** The exported slots that a reschedule has replaced or a cancellation has released. */
   outdatedSlots: Slot[];
 }
 
@@ -32,9 +32,10 @@ export function getCalendarChanges(
 ): CalendarChanges {
   const savedSlots = slotsByBookingId[booking.id];
   const exportedSlots = savedSlots === null ? getOriginalSlots(booking) : (savedSlots ?? []);
+  const slots = booking.status === "cancelled" ? [] : booking.slots;
   return {
     booking,
-    missingSlots: excludeSlots(booking.slots, exportedSlots),
-    outdatedSlots: excludeSlots(exportedSlots, booking.slots),
+    missingSlots: excludeSlots(slots, exportedSlots),
+    outdatedSlots: excludeSlots(exportedSlots, slots),
   };
 }

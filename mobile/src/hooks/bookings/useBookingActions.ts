@@ -15,6 +15,7 @@ import {
 import { createGroup, hasSeveralDates, sumCancellationRefunds } from "@/helpers/bookings/groups";
 import { groupRemainingDates } from "@/helpers/bookings/series";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
+import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
 import { useApi } from "@/providers/ApiContext";
 import { getServerTime } from "@/services/serverClock";
 import { showSnackbar } from "@/stores/snackbarStore";
@@ -109,6 +110,9 @@ export function useBookingActions(
       else onSuccess?.(action);
     },
   });
+
+  // Otherwise `error` would still be shown after a later change, made on another screen.
+  useDismissOnBlur(error !== null, reset);
 
   function replaceDialog(action: BookingAction | null): void {
     reset();

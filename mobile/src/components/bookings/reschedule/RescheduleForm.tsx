@@ -8,9 +8,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { hasErrorCode } from "@/api/ApiError";
 import { SelectedSlots } from "@/components/office/SelectedSlots";
 import { SlotCalendar } from "@/components/office/SlotCalendar";
-import { ActionBar, Button, ErrorNotice, ScrollArea, Text } from "@/components/ui";
+import { ActionBar, Button, ErrorNotice, Notice, ScrollArea, Text } from "@/components/ui";
 import { exceedsPixRefundWindow } from "@/helpers/bookings/reschedule";
 import { isBeforeRefundDeadline } from "@/helpers/bookings/status";
 import { includesSlot } from "@/helpers/office/slots";
@@ -29,7 +30,7 @@ interface RescheduleFormProps {
 }
 
 export function RescheduleForm({ booking, options, onSent }: RescheduleFormProps): ReactNode {
-  const { t } = useTranslation("reschedule");
+  const { t } = useTranslation(["reschedule", "checkout"]);
   const { formatSlots } = useSlotFormatter();
   const now = useServerTime(10_000);
   const form = useRescheduleForm(booking, options);
@@ -80,7 +81,12 @@ export function RescheduleForm({ booking, options, onSent }: RescheduleFormProps
         </View>
       </ScrollArea>
       <ActionBar>
-        <ErrorNotice error={form.error} />
+        {/* The form can fail validation only for a date that has left the booking window. */}
+        {hasErrorCode(form.error, "validation_failed") ? (
+          <Notice tone="danger" message={t("checkout:taken.bookingClosed")} />
+        ) : (
+          <ErrorNotice error={form.error} />
+        )}
         {form.isComplete ? (
           <View className="gap-0.5">
             <Text className="font-semibold">{formatSlots(slots)}</Text>
