@@ -7,7 +7,7 @@ interface CheckoutState {
   selections: Record<string, Slot[]>;
   /** The request that the Checkout screen quotes. */
   request: QuoteRequest | null;
-  /** `request` continues a series, so its slots were not checked for availability. */
+  /** `request` continues or repeats a series, so its slots were not checked for availability. */
   isRenewal: boolean;
 }
 

@@ -6,6 +6,7 @@ import { blockPeriods } from "../../support/factories/availability";
 import {
   createCompletedBooking,
   createConfirmedSeries,
+  createPendingSeries,
   fetchSeries,
 } from "../../support/factories/bookings";
 import { advanceClockTo, runDueJobs } from "../../support/factories/clock";
@@ -31,6 +32,29 @@ describe("Renew", () => {
     await screen.findByLabelText("Pix QR code");
     const dates = (await fetchUpcomingBookings(dentist)).map(({ slots }) => slots[0].date);
     expect(dates.slice(3)).toEqual(["2027-03-29", "2027-04-05", "2027-04-12"]);
+  });
+
+  it("is in the list when only the last date remains", async () => {
+    const { dentist } = await createConfirmedSeries(server);
+    await advanceClockTo(server, "2027-03-16T10:00:00-03:00");
+
+    await renderApp(server, { signedInAs: dentist, route: "/dentist/bookings" });
+
+    expect(await screen.findByRole("button", { name: "Renew" })).toBeOnTheScreen();
+  });
+
+  it("leads to the office's calendar if every date is taken", async () => {
+    const { dentist, series, ...ownedOffice } = await createConfirmedSeries(server, {
+      weekCount: 2,
+    });
+    await blockPeriods(ownedOffice, "2027-03-22", ["afternoon"]);
+    await blockPeriods(ownedOffice, "2027-03-29", ["afternoon"]);
+    await openSeries(dentist, series);
+    await pressControl("Renew");
+
+    await pressControl("Choose another period");
+
+    expect(await screen.findByRole("heading", { name: "Availability" })).toBeOnTheScreen();
   });
 
   it("opens Checkout from the booking of the reminder, without a taken date", async () => {
@@ -102,6 +126,16 @@ it("shows a series' paid, refunded and pending amounts", async () => {
   expect(screen.getByLabelText("Net cost: R$240.00")).toBeOnTheScreen();
 });
 
+it("labels a date that was cancelled without a refund", async () => {
+  const { dentist, series } = await createConfirmedSeries(server);
+  await advanceClockTo(server, series.bookings[0].refundDeadlineAt);
+  await dentist.post(`/bookings/${series.bookings[0].id}/cancel`);
+
+  await openSeries(dentist, series);
+
+  expect(await screen.findByRole("button", { name: /Mon, Mar 8/ })).toHaveTextContent(/No refund/);
+});
+
 it("selects the next free Monday afternoon after Book again", async () => {
   const { booking, dentist, ...ownedOffice } = await createCompletedBooking(server);
   await blockPeriods(ownedOffice, "2027-03-15", ["afternoon"]);
@@ -110,6 +144,20 @@ it("selects the next free Monday afternoon after Book again", async () => {
   await pressControl("Book again");
 
   expect(await screen.findByText("Mon, Mar 22 · Afternoon Fee included")).toBeOnTheScreen();
+});
+
+it.each([
+  ["Booking detail", (series) => `/bookings/${series.bookings[0].id}`],
+  ["Series", (series) => `/series/${series.id}`],
+])("quotes all 3 dates of an expired series after Book again on %s", async (_screen, getRoute) => {
+  const { dentist, series } = await createPendingSeries(server);
+  await advanceClockTo(server, series.bookings[0].holdExpiresAt);
+  await renderApp(server, { signedInAs: dentist, route: getRoute(series) });
+  await screen.findByRole("button", { name: "Book again", disabled: false });
+
+  await pressControl("Book again");
+
+  expect(await screen.findByLabelText("Total: R$660.00")).toBeOnTheScreen();
 });
 
 it("prompts for a review of only the latest booking of each office", async () => {

@@ -38,6 +38,16 @@ describe("the selection", () => {
       await screen.findByText("Wed, Mar 17 · Morning, Evening Fee included"),
     ).toBeOnTheScreen();
   });
+
+  it("is the slot of a hold that was cancelled unpaid after Book again", async () => {
+    const { booking, dentist } = await createPendingBooking(server, { method: "card" });
+    await dentist.post(`/bookings/${booking.id}/cancel`);
+    await renderApp(server, { signedInAs: dentist, route: `/bookings/${booking.id}` });
+
+    await pressControl("Book again");
+
+    expect(await screen.findByText("Mon, Mar 8 · Afternoon Fee included")).toBeOnTheScreen();
+  });
 });
 
 describe("a searched slot that is unavailable", () => {

@@ -38,6 +38,7 @@ export function BookingHint({ booking }: { booking: Booking }): ReactNode {
         amount: formatMoney(refund.amountCents),
       });
     }
+    if (booking.refundCents === 0) return t("refund.title.none");
     return hasReviewPrompt(booking, listedBookings, now) ? t("hints.review") : null;
   }
 

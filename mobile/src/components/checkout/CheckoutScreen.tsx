@@ -60,6 +60,7 @@ function CheckoutContent({ request, isRenewal }: CheckoutContentProps): ReactNod
               // A change of slot count resets the scroll position, so that the notice is visible.
               key={quote.slots.length}
               quote={quote}
+              officeId={request.officeId}
               office={office}
               checkout={checkout}
               isModeSelectable={!request.isSeries}

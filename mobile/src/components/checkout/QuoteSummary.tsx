@@ -9,6 +9,7 @@ import { UnavailableSlotsNotice } from "@/components/office/UnavailableSlotsNoti
 import { EmptyState, ScrollArea } from "@/components/ui";
 import { formatLocality } from "@/helpers/office/address";
 import { findCover } from "@/helpers/office/cover";
+import { openOffice } from "@/helpers/office/navigation";
 import type { Checkout } from "@/hooks/checkout/useCheckout";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 
@@ -18,6 +19,7 @@ import { OverlapNotice } from "./OverlapNotice";
 
 interface QuoteSummaryProps {
   quote: Quote;
+  officeId: string;
   office: Office | undefined;
   checkout: Checkout;
   /** Offers one booking per date if `quote` has several dates. */
@@ -27,6 +29,7 @@ interface QuoteSummaryProps {
 
 export function QuoteSummary({
   quote,
+  officeId,
   office,
   checkout,
   isModeSelectable,
@@ -38,6 +41,12 @@ export function QuoteSummary({
   const hasSeveralDates = new Set(quote.slots.map((slot) => slot.date)).size > 1;
   const hasSlots = quote.slots.length > 0;
   const countText = t("periodCount", { count: quote.slots.length });
+
+  function handleChooseOthers(): void {
+    // A renewal starts from a booking, so the previous screen has no calendar.
+    if (isRenewal) openOffice(officeId);
+    else goBack();
+  }
 
   return (
     <ScrollArea>
@@ -66,7 +75,7 @@ export function QuoteSummary({
           icon="calendar"
           title={t("taken.emptyTitle")}
           message={t("taken.emptyMessage")}
-          action={{ label: t("taken.chooseOthers"), onPress: goBack }}
+          action={{ label: t("taken.chooseOthers"), onPress: handleChooseOthers }}
         />
       )}
     </ScrollArea>

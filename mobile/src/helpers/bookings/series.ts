@@ -22,6 +22,11 @@ export function canRenew(booking: Booking): boolean {
   return status === "confirmed" || status === "completed";
 }
 
+/** False if `bookings` is only the cached part of its series. */
+export function hasAllDates(bookings: readonly Booking[]): boolean {
+  return bookings.length === bookings[0]?.series?.bookingCount;
+}
+
 /** The active bookings of a series that have not started at `now`. */
 export function groupRemainingDates(
   bookings: readonly Booking[],

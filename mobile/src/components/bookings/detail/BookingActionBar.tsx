@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ActionBar, Button } from "@/components/ui";
 import { createGroup } from "@/helpers/bookings/groups";
+import { canRebookSeries, isEndedHold } from "@/helpers/bookings/rebooking";
 import { canAnswer, canBookAgain, canReview } from "@/helpers/bookings/status";
 import { getSelectionKey } from "@/helpers/office/availability";
 import { openOffice } from "@/helpers/office/navigation";
@@ -12,6 +13,7 @@ import type { BookingActions } from "@/hooks/bookings/useBookingActions";
 import { setSelectedSlots } from "@/stores/checkoutStore";
 
 import { AnswerButtons } from "../AnswerButtons";
+import { RebookSeriesButton } from "../RebookSeriesButton";
 import { RequestTerms } from "../RequestTerms";
 
 interface BookingActionBarProps {
@@ -20,7 +22,7 @@ interface BookingActionBarProps {
 }
 
 /**
- * Opens the office with a selection: the future slots of an expired hold, or else the next free
+ * Opens the office with a selection: the future slots of an ended hold, or else the next free
  * date with the weekday and period of the booking's last slot.
  */
 function openOfficeToRebook(booking: Booking, now: number): void {
@@ -28,7 +30,7 @@ function openOfficeToRebook(booking: Booking, now: number): void {
     .filter(({ startsAt }) => Date.parse(startsAt) > now)
     .map(({ date, period }) => ({ date, period }));
   const [firstSlot] = slots;
-  if (booking.status === "expired" && firstSlot) {
+  if (isEndedHold(booking) && firstSlot) {
     setSelectedSlots(getSelectionKey(booking.officeId, firstSlot), slots);
     openOffice(booking.officeId, firstSlot);
   } else {
@@ -47,6 +49,13 @@ export function BookingActionBar({ booking, actions }: BookingActionBarProps): R
       <ActionBar>
         <RequestTerms group={group} />
         <AnswerButtons group={group} actions={actions} />
+      </ActionBar>
+    );
+  }
+  if (booking.series && canRebookSeries(booking)) {
+    return (
+      <ActionBar>
+        <RebookSeriesButton seriesId={booking.series.id} officeId={booking.officeId} />
       </ActionBar>
     );
   }
