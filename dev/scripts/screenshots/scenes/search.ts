@@ -112,7 +112,7 @@ export const searchScenes: Scene[] = [
     async run({ page, t, pressControl, saveScreenshot }) {
       await pressControl(t("search:bar.label"));
       await pressControl(t("equipment.curing_light"), "checkbox");
-      await pressControl(t("equipment.microscope"), "checkbox");
+      await pressControl(t("equipment.operating_microscope"), "checkbox");
       await saveScreenshot("sheet", page.getByText(t("search:filters.equipment"), { exact: true }));
       await pressControl(t("search:filters.apply"));
       await saveScreenshot("results");
