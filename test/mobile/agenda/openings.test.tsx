@@ -81,3 +81,26 @@ it("offers no opening for a period without a price", async () => {
 
   expect(screen.getAllByText("Open only on this day")).toHaveLength(1);
 });
+
+it("clears the error of a failed opening after a block succeeds", async () => {
+  const ownedOffice = await createClosedOffice();
+  await openPeriods(ownedOffice, SATURDAY, ["evening"]);
+  const { network } = await openCalendar(server, ownedOffice);
+  await pressControl("Saturday, March 6, 2027");
+  network.failRequests(/openings$/);
+  await pressControl("Open only on this day Morning");
+  await screen.findByRole("alert");
+
+  await pressControl("Block full day");
+  await waitUntilIdle();
+
+  expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+});
+
+it("says why a period of today cannot be opened", async () => {
+  await openCalendar(server, await createClosedOffice());
+
+  await pressControl(/Monday, March 1, 2027/);
+
+  expect(screen.getByText(/because bookings start tomorrow/)).toBeOnTheScreen();
+});

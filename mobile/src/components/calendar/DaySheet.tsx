@@ -64,10 +64,16 @@ export function DaySheet({
       // The booking window starts tomorrow, so an opening of today would have no effect.
       isDisabled: pendingChange !== undefined || (action === "open" && date === today),
       isLoading: pendingChange?.periods.join() === periods.join(),
-      onPress: () =>
-        action === "open" || action === "close"
-          ? openingMutation.mutate({ officeId: office.id, action, date, periods })
-          : blockMutation.mutate({ offices: [office], action, range, periods }),
+      onPress() {
+        // Clears the previous change's error, which would read as this one's.
+        blockMutation.reset();
+        openingMutation.reset();
+        if (action === "open" || action === "close") {
+          openingMutation.mutate({ officeId: office.id, action, date, periods });
+        } else {
+          blockMutation.mutate({ offices: [office], action, range, periods });
+        }
+      },
     };
   }
 
@@ -142,7 +148,7 @@ export function DaySheet({
         {!isPast && day.periods.some((slot) => slot.state === "closed") && (
           <Notice
             tone="neutral"
-            message={t("day.closedReason")}
+            message={t(date === today ? "day.closedToday" : "day.closedReason")}
             action={{ label: t("day.editSchedule"), onPress: handleSchedulePress }}
           />
         )}
