@@ -50,6 +50,18 @@ describe("Always accept", () => {
     expect(await screen.findByRole("button", { name: "Reschedule now" })).toBeOnTheScreen();
   });
 
+  it("is shown as on after a lost response", async () => {
+    const { owner, booking } = await createConfirmedBooking(server);
+    const { network } = await openBooking(server, owner, booking);
+    network.failRequests(/^PUT /, "lost_response");
+
+    await pressControl("Always accept", "switch");
+
+    expect(
+      await screen.findByRole("switch", { name: "Always accept", checked: true }),
+    ).toBeOnTheScreen();
+  });
+
   it("is disabled offline", async () => {
     const { owner, booking } = await createConfirmedBooking(server);
     await openBooking(server, owner, booking);

@@ -22,7 +22,8 @@ export function useSetTrust(dentistId: string): UseMutationResult<void, Error, b
   return useMutation({
     mutationFn: (isTrusted) =>
       isTrusted ? api.trustDentist(request) : api.untrustDentist(request),
-    onSuccess: useRelationshipRefetch(),
+    // Also after a failure: the response may be lost, or another phone has blocked the dentist.
+    onSettled: useRelationshipRefetch(),
   });
 }
 
