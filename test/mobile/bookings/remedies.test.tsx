@@ -11,9 +11,11 @@ import { submitCredentials } from "../../support/app/accountFlows";
 import {
   createCompletedBooking,
   createConfirmedBooking,
+  createRequestedBooking,
   fetchBooking,
 } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
+import { createRescheduleRequest } from "../../support/factories/reschedules";
 import { createDentist } from "../../support/factories/users";
 import { openBooking } from "./openBooking";
 
@@ -45,8 +47,8 @@ describe("Refund the dentist, for three dates of R$200", () => {
     const dates = ["2027-03-08", "2027-03-09", "2027-03-10"];
     const slots = dates.map((date) => ({ date, period: "afternoon" }));
     const { owner, booking } = await createConfirmedBooking(server, { slots });
-    await openBooking(server, owner, booking);
-    return { owner, booking };
+    const { network } = await openBooking(server, owner, booking);
+    return { owner, booking, network };
   }
 
   it("refunds R$400 through the shortcuts of two dates", async () => {
@@ -60,6 +62,22 @@ describe("Refund the dentist, for three dates of R$200", () => {
     }
 
     expect((await fetchBooking(owner, booking)).refundCents).toBe(40_000);
+  });
+
+  it("refuses a corrected R$60 after the response to R$50 was lost", async () => {
+    const { owner, booking, network } = await openAsOwner();
+    await pressControl("Refund the dentist");
+    await fillFields({ "Refund amount": "50" });
+    const stopFailing = network.failRequests(/refund$/, "lost_response");
+    await pressControl("Refund R$50.00");
+    await waitUntilIdle();
+    stopFailing();
+
+    await fillFields({ "Refund amount": "60" });
+    await pressControl("Refund R$60.00");
+
+    expect(await screen.findByText(/has just had another refund/)).toBeOnTheScreen();
+    expect((await fetchBooking(owner, booking)).refundCents).toBe(5_000);
   });
 
   it("shows what the owner keeps of a typed amount", async () => {
@@ -102,6 +120,19 @@ describe("a confirmed booking at a suspended office", () => {
 
     expect(screen.getByText(/cancel and get R\$220\.00 back/)).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ["request", createRequestedBooking],
+  ["reschedule", createRescheduleRequest],
+])("offers only Decline for a %s at a suspended office", async (_kind, createRequest) => {
+  const { owner, office } = await createRequest(server);
+  await server.runOperatorCommand("suspend-office", office.id);
+
+  await renderApp(server, { signedInAs: owner, route: "/advertiser/bookings" });
+
+  expect(await screen.findByRole("button", { name: "Decline" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Accept" })).not.toBeOnTheScreen();
 });
 
 it("tells a suspended user at sign-in to write to support", async () => {

@@ -6,6 +6,8 @@ import { Button } from "@/components/ui";
 import { hasSeveralDates, type BookingGroup } from "@/helpers/bookings/groups";
 import type { BookingActions } from "@/hooks/bookings/useBookingActions";
 
+import { AcceptanceUnavailable } from "./AcceptanceUnavailable";
+
 interface AnswerButtonsProps {
   group: BookingGroup;
   actions: BookingActions;
@@ -32,14 +34,18 @@ export function AnswerButtons({ group, actions }: AnswerButtonsProps): ReactNode
         onPress={() => actions.openDialog({ type: "decline", group })}
         className="flex-1 px-1"
       />
-      <Button
-        label={t(`accept.action.${scope}`)}
-        isDisabled={runningAction !== null}
-        isLoading={runningAction?.type === "accept" && runningAction.group.id === group.id}
-        requiresNetwork
-        onPress={() => actions.runAction({ type: "accept", group })}
-        className="flex-1 px-1"
-      />
+      {group.bookings[0].isOfficeSuspended ? (
+        <AcceptanceUnavailable />
+      ) : (
+        <Button
+          label={t(`accept.action.${scope}`)}
+          isDisabled={runningAction !== null}
+          isLoading={runningAction?.type === "accept" && runningAction.group.id === group.id}
+          requiresNetwork
+          onPress={() => actions.runAction({ type: "accept", group })}
+          className="flex-1 px-1"
+        />
+      )}
     </View>
   );
 }

@@ -4,7 +4,8 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Chip, FormTextField, Sheet, SubmitButton, Text } from "@/components/ui";
+import { hasErrorCode } from "@/api/ApiError";
+import { Chip, FormTextField, Notice, Sheet, SubmitButton, Text } from "@/components/ui";
 import { listDatePrices, parseRefundAmount } from "@/helpers/remedies/ownerRefund";
 import { useRefundForm } from "@/hooks/remedies/useRefundForm";
 import { useFormatter } from "@/hooks/ui/useFormatter";
@@ -19,7 +20,7 @@ export function RefundSheet({ booking, isOpen, onClose }: RefundSheetProps): Rea
   const { t } = useTranslation("remedies");
   const { formatCompactMoney, formatDate, formatDecimal, formatMoney } = useFormatter();
   const payoutCents = booking.payoutCents ?? 0;
-  const form = useRefundForm(booking.id, payoutCents, onClose);
+  const form = useRefundForm(booking, onClose);
   const amount = parseRefundAmount(
     useWatch({ control: form.control, name: "amount" }),
     payoutCents,
@@ -36,17 +37,22 @@ export function RefundSheet({ booking, isOpen, onClose }: RefundSheetProps): Rea
     ? t("refund.submitAmount", { amount: formatMoney(amountCents) })
     : t("refund.submit");
 
+  const footer = hasErrorCode(form.submitError, "idempotency_key_reused") ? (
+    <Notice
+      tone="danger"
+      message={t("refund.alreadyRefunded")}
+      action={{ label: t("refund.showBooking"), onPress: onClose }}
+    />
+  ) : (
+    <SubmitButton label={submitLabel} form={form} />
+  );
+
   function setAmount(cents: number): void {
     form.setValue("amount", formatDecimal(cents / 100, 2), { shouldValidate: true });
   }
 
   return (
-    <Sheet
-      title={t("refund.action")}
-      isOpen={isOpen}
-      onClose={onClose}
-      footer={<SubmitButton label={submitLabel} form={form} />}
-    >
+    <Sheet title={t("refund.action")} isOpen={isOpen} onClose={onClose} footer={footer}>
       <Text color="muted">{t("refund.consequence", { context: booking.status })}</Text>
       <FormTextField
         control={form.control}

@@ -1,3 +1,4 @@
+import type { Booking } from "@meumocho/contracts";
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
@@ -10,10 +11,9 @@ import { useValidatedForm, type FormOf } from "@/hooks/ui/useValidatedForm";
 import { useApi } from "@/providers/ApiContext";
 import { showSnackbar } from "@/stores/snackbarStore";
 
-/** `payoutCents` is the share that the owner saw when the form opened. */
+/** The booking is the one that the owner saw when the form opened. */
 export function useRefundForm(
-  bookingId: string,
-  payoutCents: number,
+  { id: bookingId, payoutCents, refunds }: Booking,
   onRefunded: () => void,
 ): FormOf<RefundFormSchema> {
   const { t } = useTranslation("remedies");
@@ -28,12 +28,12 @@ export function useRefundForm(
   }
 
   return useValidatedForm({
-    schema: createRefundFormSchema(payoutCents),
+    schema: createRefundFormSchema(payoutCents ?? 0),
     defaultValues: { amount: "" },
     async onSubmit({ amount: amountCents }) {
-      // Each refund lowers `payoutCents`, so an equal key is a repeat, also after a restart or on
-      // a second phone.
-      const headers = { "idempotency-key": `${bookingId}:${payoutCents}:${amountCents}` };
+      // One key per state of the booking, also after a restart or on a second phone. With a used key,
+      // the same `amountCents` is a repeat and another is refused. A reversal restores `payoutCents`.
+      const headers = { "idempotency-key": `${bookingId}:${payoutCents}:${refunds.length}` };
       const booking = await api
         .refundBooking({ params: { id: bookingId }, headers, body: { amountCents } })
         .catch(refetchAndRethrow);

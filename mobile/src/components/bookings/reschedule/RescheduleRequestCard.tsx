@@ -12,6 +12,7 @@ import type { BookingActions } from "@/hooks/bookings/useBookingActions";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 import { ResponseCountdown } from "../ResponseCountdown";
+import { AcceptanceUnavailable } from "../AcceptanceUnavailable";
 import { PriceDifference } from "./PriceDifference";
 import { SlotChangeRows } from "./SlotChangeRows";
 
@@ -82,7 +83,11 @@ export function RescheduleRequestCard({
           <ResponseCountdown deadlineAt={request.expiresAt} />
           <View className="flex-row gap-3">
             {renderButton("declineReschedule")}
-            {renderButton("acceptReschedule")}
+            {booking.isOfficeSuspended ? (
+              <AcceptanceUnavailable />
+            ) : (
+              renderButton("acceptReschedule")
+            )}
           </View>
         </>
       )}
