@@ -79,7 +79,7 @@ export const bookingScenes: Scene[] = [
       await saveScreenshot("series");
       await pressControl(t("bookings:decline.action.series"));
       await saveScreenshot("decline");
-      await pressControl(t("bookings:decline.dismiss"));
+      await pressControl(t("common:actions.notNow"));
       await pressControl(t("actions.back"));
       await pressControl(t("bookings:segments.past"), "tab");
       await saveScreenshot("past");

@@ -35,7 +35,7 @@ function ActionDialog({
 
   const isCancellation = action.type === "cancel";
   const Dialog = isCancellation ? CancelDialog : DeclineDialog;
-  const keepLabel = t(isCancellation ? "cancel.dismiss" : "decline.dismiss");
+  const keepLabel = t(isCancellation ? "cancel.dismiss" : "common:actions.notNow");
 
   return (
     <Dialog

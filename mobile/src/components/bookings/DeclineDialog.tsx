@@ -18,7 +18,7 @@ export function DeclineDialog({ group, children, ...dialogProps }: ActionDialogP
           ? t("decline.seriesTitle", { dateCount: group.bookings.length })
           : t("decline.title")
       }
-      message={t("decline.message")}
+      message={t("cancel.consequence.advertiser")}
       total={<RefundTotal group={group} />}
       confirmLabel={t("decline.confirm")}
       tone="danger"

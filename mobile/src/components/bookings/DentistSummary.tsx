@@ -1,4 +1,4 @@
-import type { Booking } from "@meumocho/contracts";
+import { formatCro, type Booking } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Avatar, Text } from "@/components/ui";
 
 export function DentistSummary({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useTranslation(["bookings", "dentists"]);
+  const { t } = useTranslation(["bookings", "dentists", "common"]);
   const { fullName, cro, croUf } = booking.dentist;
   const count = booking.dentistHistory?.completedBookingCount;
 
@@ -14,10 +14,10 @@ export function DentistSummary({ booking }: { booking: Booking }): ReactNode {
     <View className="flex-row gap-3">
       <Avatar fullName={fullName} />
       <View className="flex-1 justify-center">
-        <Text className="font-semibold">{fullName ?? t("party.deleted")}</Text>
-        {cro !== null && (
+        <Text className="font-semibold">{fullName ?? t("common:deletedAccount")}</Text>
+        {cro !== null && croUf !== null && (
           <Text variant="label" color="muted">
-            {t("party.cro", { cro, croUf })}
+            {formatCro({ cro, croUf })}
           </Text>
         )}
         {count !== undefined && (

@@ -30,7 +30,7 @@ export function OwnerBookingsScreen(): ReactNode {
 
   // The message names the request, because its card leaves the list.
   function handleAnswered({ type, group }: BookingAction): void {
-    const name = group.bookings[0].dentist.fullName ?? t("party.deleted");
+    const name = group.bookings[0].dentist.fullName ?? t("common:deletedAccount");
     const slots = formatSlots(listSlots(group));
     showSnackbar(t(type === "accept" ? "accept.done" : "decline.done", { name, slots }));
   }

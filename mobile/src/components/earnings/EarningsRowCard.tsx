@@ -8,7 +8,7 @@ import { openBooking, openSeries } from "@/helpers/bookings/navigation";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 export function EarningsRowCard({ row }: { row: EarningsRow }): ReactNode {
-  const { t } = useTranslation("earnings");
+  const { t } = useTranslation(["earnings", "common"]);
   const { formatDate, formatMoney } = useFormatter();
   const isRefund = row.kind === "refund";
 
@@ -22,7 +22,7 @@ export function EarningsRowCard({ row }: { row: EarningsRow }): ReactNode {
     >
       <View className="flex-row flex-wrap gap-x-3">
         <Text numberOfLines={2} className="shrink grow basis-36 font-medium">
-          {row.dentistName ?? t("rows.deletedAccount")}
+          {row.dentistName ?? t("common:deletedAccount")}
         </Text>
         <Text color={isRefund ? "danger-text" : "foreground"} className="font-semibold">
           {formatMoney(row.amountCents)}

@@ -25,11 +25,11 @@ export function BlockedUserList({ emptyMessage }: { emptyMessage: string }): Rea
 }
 
 function BlockedUserCard({ block }: { block: UserBlock }): ReactNode {
-  const { t } = useTranslation("moderation");
+  const { t } = useTranslation(["moderation", "common"]);
   const deleteBlock = useDeleteUserBlock();
   const name =
     block.officeTitle === null
-      ? (block.dentistName ?? block.authorName ?? t("deletedAccount"))
+      ? (block.dentistName ?? block.authorName ?? t("common:deletedAccount"))
       : t("blocked.owner", { title: block.officeTitle });
 
   return (

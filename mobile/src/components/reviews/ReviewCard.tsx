@@ -18,9 +18,9 @@ interface ReviewCardProps {
 }
 
 export function ReviewCard({ review, isOwnOffice }: ReviewCardProps): ReactNode {
-  const { t } = useTranslation(["office", "moderation", "reviews"]);
+  const { t } = useTranslation(["office", "reviews", "common"]);
   const { formatMonth } = useFormatter();
-  const name = review.authorName ?? t("moderation:deletedAccount");
+  const name = review.authorName ?? t("common:deletedAccount");
 
   return (
     <Card className="gap-2">

@@ -7,14 +7,14 @@ import { useFormatter } from "@/hooks/ui/useFormatter";
 
 /** The returned function gives the bookings of `range` as plain text, one paragraph a date. */
 export function useAgendaText(): (offices: AgendaOffice[], range: DateRange) => string {
-  const { t } = useTranslation(["calendar", "common", "bookings"]);
+  const { t } = useTranslation(["calendar", "common"]);
   const { formatDate, formatPeriodHours } = useFormatter();
 
   function formatEntry({ periods, officeName, dentistName, isRequested }: AgendaEntry): string {
     const hours = periods.map(
       (period) => `${t(`common:periods.${period}`)} ${formatPeriodHours(period)}`,
     );
-    const line = `${hours.join(", ")} · ${officeName} · ${dentistName || t("bookings:party.deleted")}`;
+    const line = `${hours.join(", ")} · ${officeName} · ${dentistName || t("common:deletedAccount")}`;
     return isRequested ? t("agenda.unconfirmedLine", { line }) : line;
   }
 

@@ -13,7 +13,7 @@ interface CardHeaderProps {
 }
 
 export function CardHeader({ booking, title }: CardHeaderProps): ReactNode {
-  const { t } = useTranslation("bookings");
+  const { t } = useTranslation(["bookings", "common"]);
   const { office, dentist, viewerRole } = booking;
 
   return (
@@ -26,7 +26,7 @@ export function CardHeader({ booking, title }: CardHeaderProps): ReactNode {
         <Text variant="label" color="muted" numberOfLines={1}>
           {viewerRole === "dentist"
             ? formatLocality(office)
-            : (dentist.fullName ?? t("party.deleted"))}
+            : (dentist.fullName ?? t("common:deletedAccount"))}
         </Text>
       </View>
       <RemoteImage

@@ -64,14 +64,14 @@ function FooterText({ text }: { text: string }): ReactNode {
 }
 
 function EntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
-  const { t } = useTranslation(["common", "bookings"]);
+  const { t } = useTranslation();
   return (
     <View className="flex-row gap-2">
       <Text variant="label" color="brand-text" className="min-w-12 font-medium">
         {entry.periods.map((period) => t(`periods.${period}`)).join(", ")}
       </Text>
       <Text variant="label" numberOfLines={1} className="flex-1">
-        {entry.dentistName || t("bookings:party.deleted")}
+        {entry.dentistName || t("deletedAccount")}
       </Text>
       <Text variant="label" color="muted" numberOfLines={1} className="max-w-[35%]">
         {entry.officeName}
