@@ -66,7 +66,7 @@ export const englishTemplates: Templates = {
     agenda_reminder: ({ agenda }) => ({ title: "Who comes tomorrow", body: `${agenda}.` }),
     payout_account_restricted: () => ({
       title: "Your payout account needs attention",
-      body: "Our payment partner restricted your account. Your offices are hidden from search and take no new bookings until you resolve it.",
+      body: "The payment provider restricted your account. Your offices are hidden from search and take no new bookings until you resolve it.",
     }),
     payout_refunded: ({ office, dates, amount }) => ({
       title: "Refund taken from your payout",

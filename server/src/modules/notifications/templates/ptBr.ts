@@ -67,7 +67,7 @@ export const portugueseTemplates: Templates = {
     agenda_reminder: ({ agenda }) => ({ title: "Quem vem amanhã", body: `${agenda}.` }),
     payout_account_restricted: () => ({
       title: "Sua conta de recebimento tem uma pendência",
-      body: "Nosso parceiro de pagamentos restringiu sua conta. Seus consultórios ficam fora da busca e sem novas reservas até você resolver a pendência.",
+      body: "O provedor de pagamento restringiu sua conta. Seus consultórios ficam fora da busca e sem novas reservas até você resolver a pendência.",
     }),
     payout_refunded: ({ office, dates, amount }) => ({
       title: "Reembolso descontado do seu repasse",
