@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isOutcomeUnknown } from "@/api/ApiError";
-import { CompactTextScope, ErrorNotice, OptionRow } from "@/components/ui";
+import { ErrorBanner, OptionRow } from "@/components/ui";
 import type { BookingAction } from "@/helpers/bookings/actions";
 import type { BookingActions } from "@/hooks/bookings/useBookingActions";
 
@@ -14,11 +14,7 @@ export function ActionFeedback({ actions }: { actions: BookingActions }): ReactN
   const { unconfirmedAction, error } = actions;
   if (unconfirmedAction) return <ActionDialog action={unconfirmedAction} actions={actions} />;
 
-  return (
-    <CompactTextScope>
-      <ErrorNotice error={error} className="mx-4 my-2" />
-    </CompactTextScope>
-  );
+  return <ErrorBanner error={error} />;
 }
 
 function ActionDialog({

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useErrorAction } from "@/hooks/ui/useErrorAction";
 import { useErrorMessages } from "@/hooks/ui/useErrorMessages";
 
+import { CompactTextScope } from "./CompactTextScope";
 import { Notice } from "./Notice";
 
 interface ErrorNoticeProps {
@@ -20,5 +21,14 @@ export function ErrorNotice({ error, onRetry, className }: ErrorNoticeProps): Re
 
   return (
     <Notice tone="danger" message={getErrorMessage(error)} action={action} className={className} />
+  );
+}
+
+/** An ErrorNotice between a screen's header and its scrolling body. */
+export function ErrorBanner(props: Omit<ErrorNoticeProps, "className">): ReactNode {
+  return (
+    <CompactTextScope>
+      <ErrorNotice {...props} className="mx-4 my-2" />
+    </CompactTextScope>
   );
 }

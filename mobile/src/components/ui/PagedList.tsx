@@ -8,8 +8,7 @@ import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
 import { useScrollContentStyle } from "@/hooks/ui/useScrollContentStyle";
 import { SPACING } from "@/tokens/metrics";
 
-import { CompactTextScope } from "./CompactTextScope";
-import { ErrorNotice } from "./ErrorNotice";
+import { ErrorBanner, ErrorNotice } from "./ErrorNotice";
 import { QueryFallback } from "./QueryState";
 import { SkeletonList } from "./Skeleton";
 
@@ -76,11 +75,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <>
-      {isRefetchError && isOnline && (
-        <CompactTextScope>
-          <ErrorNotice error={error} onRetry={query.refetch} className="mx-4 my-2" />
-        </CompactTextScope>
-      )}
+      {isRefetchError && isOnline && <ErrorBanner error={error} onRetry={query.refetch} />}
       <FlatList
         ref={listRef}
         accessibilityLabel={label}

@@ -6,9 +6,8 @@ import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useErrorAction } from "@/hooks/ui/useErrorAction";
 import { useErrorMessages } from "@/hooks/ui/useErrorMessages";
 
-import { CompactTextScope } from "./CompactTextScope";
 import { EmptyState } from "./EmptyState";
-import { ErrorNotice } from "./ErrorNotice";
+import { ErrorBanner } from "./ErrorNotice";
 import { SkeletonList } from "./Skeleton";
 
 interface Query<Data> {
@@ -68,11 +67,7 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
   }
   return (
     <>
-      {isOnline && (
-        <CompactTextScope>
-          <ErrorNotice error={error} onRetry={refetch} className="mx-4 my-2" />
-        </CompactTextScope>
-      )}
+      {isOnline && <ErrorBanner error={error} onRetry={refetch} />}
       {children(data)}
     </>
   );

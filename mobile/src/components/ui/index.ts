@@ -10,7 +10,7 @@ export { CountBadge } from "./CountBadge";
 export { DetailRow, DetailSection } from "./DetailSection";
 export { DialogFrame } from "./DialogFrame";
 export { EmptyState } from "./EmptyState";
-export { ErrorNotice } from "./ErrorNotice";
+export { ErrorBanner, ErrorNotice } from "./ErrorNotice";
 export { FigureCard } from "./FigureCard";
 export { FormPasswordField } from "./FormPasswordField";
 export { FormScreen } from "./FormScreen";
