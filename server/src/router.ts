@@ -50,7 +50,7 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
     router[endpoint.method](endpoint.path, ...middleware, async (request, response) => {
       const user = await authorizeRequest(dependencies, endpoint, request);
       const origin = `${request.protocol}://${request.host}`;
-      const context = { ...parseRequest(endpoint, request), user, origin, request, response };
+      const context = { user, origin, request, response, ...parseRequest(endpoint, request) };
       const result = await limitCall(user, request, () => handle(dependencies, context));
 
       if (responseSchema) response.status(endpoint.status).json(responseSchema.parse(result));

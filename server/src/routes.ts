@@ -30,10 +30,16 @@ import { trustedDentistRoutes } from "./modules/trustedDentists/routes";
 import { userRoutes } from "./modules/users/routes";
 
 export const routes: Route[] = [
-  ...accountRoutes,
-  ...authRoutes,
+  // Express tries each route in turn, so the most requested ones come first.
+  ...searchRoutes,
+  ...mediaRoutes,
+  ...officeRoutes,
   ...availabilityRoutes,
   ...bookingRoutes,
+  ...notificationRoutes,
+
+  ...accountRoutes,
+  ...authRoutes,
   ...calendarFeedRoutes,
   ...checkoutRoutes,
   ...diagnosticRoutes,
@@ -41,11 +47,8 @@ export const routes: Route[] = [
   ...earningsRoutes,
   ...receiptRoutes,
   ...healthRoutes,
-  ...mediaRoutes,
-  ...officeRoutes,
   ...officeStatisticsRoutes,
   ...moderationRoutes,
-  ...notificationRoutes,
   ...locationRoutes,
   ...openApiRoutes,
   ...legalRoutes,
@@ -54,7 +57,6 @@ export const routes: Route[] = [
   ...reconciliationRoutes,
   ...rescheduleRoutes,
   ...reviewRoutes,
-  ...searchRoutes,
   ...sharingRoutes,
   ...slotAlertRoutes,
   ...trustedDentistRoutes,
