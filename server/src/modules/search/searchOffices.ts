@@ -42,17 +42,17 @@ export async function searchOffices(
   if (!scope) return { items: [], nextCursor: null, isCityUnknown };
 
   const { rows } = await buildSearchQuery({
+    viewerId,
+    now,
     ...query,
     ...scope,
     sort,
-    viewerId,
     lastKey: key && [key[1], key[2]],
     rowCount: query.limit + 1,
-    now,
   }).execute(db);
   const cards = rows.map((row) => toCard(row, origin, row.chord && toMeters(row.chord)));
   return {
-    ...toPage(cards, query.limit, (card) => [sort, card.sortValue, card.id]),
     isCityUnknown,
+    ...toPage(cards, query.limit, (card) => [sort, card.sortValue, card.id]),
   };
 }

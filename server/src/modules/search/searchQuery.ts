@@ -33,6 +33,11 @@ type Condition = RawBuilder<SqlBool>;
 // planned for its first rows. So the outer query reads only as many candidates as the page needs.
 const CANDIDATE_LIMIT = Number.MAX_SAFE_INTEGER;
 
+/** Has no row for an unverified owner. It is planned faster than a join, and uses assumption 3. */
+const VERIFIED_OWNER = sql`(
+  select from users as owners where owners.id = offices.owner_id and ${IS_OWNER_VERIFIED} limit 1
+)`;
+
 export function buildSearchQuery(search: Search): RawBuilder<SearchRow> {
   const { selectCandidates, direction } = SORTS[search.sort];
   return sql`
@@ -41,9 +46,9 @@ export function buildSearchQuery(search: Search): RawBuilder<SearchRow> {
       ${selectChord(search)} as chord,
       offices.sort_value
     from (${selectCandidates(search)} limit ${CANDIDATE_LIMIT}) as offices
-    join users as owners on owners.id = offices.owner_id
     cross join lateral ${selectCardPrice(search)} as lowest_price
-    where ${IS_OWNER_VERIFIED} and not ${hasBlockWithOwner(search.viewerId)}
+    cross join lateral ${VERIFIED_OWNER} as owners
+    where not ${hasBlockWithOwner(search.viewerId)}
     order by offices.sort_value ${direction}, offices.id ${direction}
     limit ${search.rowCount}`;
 }
