@@ -3,7 +3,11 @@ import type { Request, Response } from "express";
 
 import type { Dependencies } from "../dependencies";
 
-export interface CurrentUser extends User {
+/** Read on every request. `getUser` reads the whole profile. */
+export interface CurrentUser extends Pick<
+  User,
+  "id" | "authSubject" | "email" | "roles" | "language"
+> {
   sessionId: string;
   /** The session's last password or passkey check. */
   authenticatedAt: Date;

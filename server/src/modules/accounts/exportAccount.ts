@@ -11,6 +11,7 @@ import type { Viewer } from "../bookings/bookingView";
 import { toMedia } from "../media/mediaRows";
 import { OWN_OFFICE_COLUMNS } from "../offices/officeColumns";
 import { listReceiptIdentities } from "../receipts/receiptParties";
+import { getUser } from "../users/userRows";
 import { listOperatorActions } from "./auditLog";
 import { iterateBookings, iterateNotifications } from "./exportHistory";
 
@@ -136,7 +137,7 @@ export async function exportAccount(
   const { clock, db } = dependencies;
   const accountData = {
     exportedAt: clock.now(),
-    user: userSchema.parse(user),
+    user: userSchema.parse(await getUser(db, user.id)),
     ...(await exportAccess(db, user.id)),
     ...(await exportOffices(db, { user, origin })),
     ...(await exportActivity(db, user.id)),

@@ -1,7 +1,8 @@
+import { sql } from "kysely";
+
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import type { CurrentUser } from "../../http/route";
-import { toUser } from "../users/userRows";
 import { verifyAccessToken } from "./accessTokens";
 
 /** Reads the session on every request, so that revoking it takes effect at once. */
@@ -15,15 +16,13 @@ export async function authenticateRequest(
     throw new ProblemError("unauthenticated", "The access token is missing, invalid or expired");
   }
 
-  const row = await dependencies.db
-    .selectFrom("sessions")
-    .innerJoin("users", "users.id", "sessions.userId")
-    .selectAll("users")
-    .select("sessions.authenticatedAt")
-    .where("sessions.id", "=", claims.sessionId)
-    .where("users.authSubject", "=", claims.authSubject)
-    .where("users.deletedAt", "is", null)
-    .executeTakeFirst();
-  if (!row) throw new ProblemError("unauthenticated", "The session has ended");
-  return { ...toUser(row), sessionId: claims.sessionId, authenticatedAt: row.authenticatedAt };
+  const { rows } = await sql<CurrentUser>`
+    select users.id, auth_subject, email, roles, language, sessions.id as session_id, authenticated_at
+    from sessions
+    join users on users.id = sessions.user_id
+    where sessions.id = ${claims.sessionId} and auth_subject = ${claims.authSubject}
+      and deleted_at is null`.execute(dependencies.db);
+  const [user] = rows;
+  if (!user) throw new ProblemError("unauthenticated", "The session has ended");
+  return user;
 }

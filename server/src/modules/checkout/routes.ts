@@ -21,12 +21,12 @@ export const checkoutRoutes = [
   ),
   defineRoute(endpoints.createBooking, async (dependencies, context) => {
     const checkout = { ...toCheckout(context), isSeries: false };
-    const paymentId = await startCheckout(dependencies, context.user, checkout);
+    const paymentId = await startCheckout(dependencies, checkout);
     return getBookingOfPayment(dependencies, context, paymentId);
   }),
   defineRoute(endpoints.createBookingSeries, async (dependencies, context) => {
     const checkout = { ...toCheckout(context), isSeries: true };
-    const paymentId = await startCheckout(dependencies, context.user, checkout);
+    const paymentId = await startCheckout(dependencies, checkout);
     return getSeries(dependencies, context, paymentId);
   }),
 ];

@@ -1,17 +1,17 @@
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { releaseUnpayableHold } from "../bookings/unpayableHold";
-import type { Customer } from "../payments/paymentGateway";
 import { registerPayment } from "../payments/registerPayment";
+import { getUser } from "../users/userRows";
 import { holdSlots } from "./holdSlots";
 import type { Checkout } from "./insertCheckout";
 
 /** Holds the slots, then creates the payment at the provider. Returns the payment's id. */
 export async function startCheckout(
   dependencies: Dependencies,
-  payer: Customer,
   checkout: Checkout,
 ): Promise<string> {
+  const payer = await getUser(dependencies.db, checkout.dentistId);
   const payment = await holdSlots(dependencies, checkout);
   const isExpired = payment.expiresAt <= dependencies.clock.now();
   if (payment.paymentIntentId !== null || isExpired) return payment.id;

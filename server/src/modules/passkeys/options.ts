@@ -2,7 +2,8 @@ import type { SignUpProfile, User, WebAuthnJson } from "@meumocho/contracts";
 import { generateAuthenticationOptions, generateRegistrationOptions } from "@simplewebauthn/server";
 
 import type { Dependencies } from "../../dependencies";
-import { createEmailTakenError, findUserByEmail } from "../users/userRows";
+import type { CurrentUser } from "../../http/route";
+import { createEmailTakenError, findUserByEmail, getUser } from "../users/userRows";
 import { CHALLENGE_LIFETIME_MS, createChallenge, type Ceremony } from "./challenges";
 import { assertBelowPasskeyLimit, findCredentialIds, type CredentialId } from "./passkeyRows";
 import { SUPPORTED_ALGORITHM_IDS } from "./relyingParty";
@@ -59,8 +60,9 @@ export async function createSignUpOptions(
 
 export async function createRegistrationOptions(
   dependencies: Dependencies,
-  user: User,
+  userId: string,
 ): Promise<WebAuthnJson> {
+  const user = await getUser(dependencies.db, userId);
   const credentialIds = await findCredentialIds(dependencies.db, user.id);
   assertBelowPasskeyLimit(credentialIds);
   const ceremony = { purpose: "registration", authSubject: user.authSubject } as const;
@@ -73,7 +75,7 @@ export function createLoginOptions(dependencies: Dependencies): Promise<WebAuthn
 
 export async function createReauthenticationOptions(
   dependencies: Dependencies,
-  user: User,
+  user: CurrentUser,
 ): Promise<WebAuthnJson> {
   const credentialIds = await findCredentialIds(dependencies.db, user.id);
   const ceremony = { purpose: "reauthentication", authSubject: user.authSubject } as const;

@@ -30,7 +30,7 @@ export const passkeyRoutes = [
     reauthenticateWithPasskey(dependencies, user, body.credential),
   ),
   defineRoute(endpoints.createPasskeyRegistrationOptions, (dependencies, { user }) =>
-    createRegistrationOptions(dependencies, user),
+    createRegistrationOptions(dependencies, user.id),
   ),
   defineRoute(endpoints.addPasskey, (dependencies, { user, body }) =>
     addPasskey(dependencies, user, body),

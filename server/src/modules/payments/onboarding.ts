@@ -6,6 +6,7 @@ import type { Dependencies } from "../../dependencies";
 import type { CurrentUser } from "../../http/route";
 import { enqueueJob } from "../../jobs/jobQueue";
 import { addMilliseconds, HOUR_MS } from "../../time/durations";
+import { getUser } from "../users/userRows";
 import { syncPayoutAccountJob } from "./payoutAccounts";
 import { callProvider } from "./providerCall";
 import { buildPayoutReturnUrl, type OnboardingFailure } from "./returnPage";
@@ -22,12 +23,13 @@ export async function createPayoutLink(
   origin: string,
 ): Promise<{ url: string }> {
   const { clock, db, paymentGateway } = dependencies;
-  const { id, fullName, email, phone, taxId, sessionId } = user;
+  const owner = await getUser(db, user.id);
+  const { id, fullName, email, phone, taxId } = owner;
   const state = randomUUID();
   const link = await callProvider(dependencies, (gateway) =>
     gateway.createOnboardingLink({
       owner: { id, fullName, email, phone, taxId },
-      payoutAccountId: user.payoutAccountId,
+      payoutAccountId: owner.payoutAccountId,
       returnUrl: buildPayoutReturnUrl(origin),
       state,
     }),
@@ -39,11 +41,11 @@ export async function createPayoutLink(
     };
     await db
       .insertInto("onboardingStates")
-      .values({ sessionId, ...values })
+      .values({ sessionId: user.sessionId, ...values })
       .onConflict((conflict) => conflict.column("sessionId").doUpdateSet(values))
       .execute();
   }
-  if (user.payoutAccountId !== null || link.payoutAccountId === null) return link;
+  if (owner.payoutAccountId !== null || link.payoutAccountId === null) return link;
 
   const { payoutAccountId } = await db
     .updateTable("users")
@@ -57,7 +59,7 @@ export async function createPayoutLink(
   // Two concurrent first requests create two accounts. The link must be for the stored one.
   return payoutAccountId === link.payoutAccountId
     ? link
-    : createPayoutLink(dependencies, { ...user, payoutAccountId }, origin);
+    : createPayoutLink(dependencies, user, origin);
 }
 
 /** Consumes `state` and replaces the owner's account. Returns false if `state` no longer exists. */

@@ -1,6 +1,7 @@
 import { endpoints } from "@meumocho/contracts";
 
 import { defineRoute } from "../../http/route";
+import { getUser } from "../users/userRows";
 import { completeOnboarding, createPayoutLink } from "./onboarding";
 import { syncPayoutAccount } from "./payoutAccounts";
 import { renderReturnPage } from "./returnPage";
@@ -9,7 +10,8 @@ export const paymentRoutes = [
   defineRoute(endpoints.createPayoutLink, (dependencies, { user, origin }) =>
     createPayoutLink(dependencies, user, origin),
   ),
-  defineRoute(endpoints.syncPayoutAccount, async (dependencies, { user }) => {
+  defineRoute(endpoints.syncPayoutAccount, async (dependencies, context) => {
+    const user = await getUser(dependencies.db, context.user.id);
     if (user.payoutAccountId === null) return user;
     const status = await syncPayoutAccount(dependencies, user.payoutAccountId);
     return { ...user, payoutAccountStatus: status, payoutVerified: status === "verified" };

@@ -6,7 +6,7 @@ import { hasValidConfirmationCode, issueConfirmationCode } from "../emailCodes/i
 import { redeemEmailCode } from "../emailCodes/redeemCode";
 import { replaceEmail } from "./emailChange";
 import { lockCurrentUser } from "./lockCurrentUser";
-import { toUser, updateUserRow } from "./userRows";
+import { getUser, toUser, updateUserRow } from "./userRows";
 
 export function requestEmailConfirmationCode(
   dependencies: Dependencies,
@@ -36,9 +36,10 @@ export function ensureEmailConfirmationCode(
 
 export async function confirmEmail(
   dependencies: Dependencies,
-  user: CurrentUser,
+  userId: string,
   code: string,
 ): Promise<User> {
+  const user = await getUser(dependencies.db, userId);
   // A retry after a lost response succeeds, although `code` has been redeemed.
   if (getUnconfirmedEmail(user) === null) return user;
 

@@ -9,9 +9,10 @@ import {
 } from "./emailConfirmation";
 import { addRole, removeRole } from "./roles";
 import { updateUser } from "./updateUser";
+import { getUser } from "./userRows";
 
 export const userRoutes = [
-  defineRoute(endpoints.getCurrentUser, async (_dependencies, { user }) => user),
+  defineRoute(endpoints.getCurrentUser, ({ db }, { user }) => getUser(db, user.id)),
   defineRoute(endpoints.updateCurrentUser, (dependencies, { user, body }) =>
     updateUser(dependencies, user, body),
   ),
@@ -31,6 +32,6 @@ export const userRoutes = [
     requestEmailConfirmationCode(dependencies, user),
   ),
   defineRoute(endpoints.confirmEmail, (dependencies, { user, body }) =>
-    confirmEmail(dependencies, user, body.code),
+    confirmEmail(dependencies, user.id, body.code),
   ),
 ];

@@ -13,12 +13,11 @@ export async function updateUser(
   user: CurrentUser,
   { email, ...changes }: UserChanges,
 ): Promise<User> {
-  if (changes.croUf && !changes.cro && !user.cro) {
-    throw createValidationError([{ field: "cro", code: "cro_required" }]);
-  }
-
   return dependencies.db.transaction().execute(async (transaction) => {
     let userRow = await lockCurrentUser(transaction, user);
+    if (changes.croUf && !changes.cro && !userRow.cro) {
+      throw createValidationError([{ field: "cro", code: "cro_required" }]);
+    }
     if (email !== undefined && email !== userRow.email && email !== userRow.pendingEmail) {
       assertRecentAuthentication(dependencies, user);
       userRow = await startEmailChange(dependencies, transaction, user.id, email);

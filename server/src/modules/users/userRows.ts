@@ -20,6 +20,16 @@ export function toUser(row: UserRow): User {
   };
 }
 
+export async function getUser(db: Database, userId: string): Promise<User> {
+  const row = await db
+    .selectFrom("users")
+    .selectAll()
+    .where("id", "=", userId)
+    .where("deletedAt", "is", null)
+    .executeTakeFirstOrThrow(() => createNotFoundError("user", userId));
+  return toUser(row);
+}
+
 export function updateUserRow(
   transaction: Transaction,
   userId: string,
