@@ -9,7 +9,6 @@ import { createCrashReporter, type CrashReporter } from "./crashReporter";
 import { createFileTransfer, type FileTransfer } from "./fileTransfer";
 import { createHttpClient } from "./httpClient";
 import { createQueryPersistence, type QueryPersistence } from "./queryPersistence";
-import { createResponseCache } from "./responseCache";
 import { createSessionManager, type SessionManager } from "./sessionManager";
 
 export interface ApiClient {
@@ -32,14 +31,13 @@ export function createApiClient(services: Services): ApiClient {
   });
   subscribeToBookingQueries(queryClient);
   const queryPersistence = createQueryPersistence(queryClient);
-  const responseCache = createResponseCache();
-  const httpClient = createHttpClient(services, responseCache);
+  const httpClient = createHttpClient(services);
   const sessionManager = createSessionManager({
     httpClient,
     tokenStorage: services.tokenStorage,
     async clearAccountData() {
+      httpClient.clearResponses();
       await Promise.all([clearAccountStorage(), queryPersistence.clearCache()]);
-      responseCache.clear();
       services.clearCachedFiles();
       await services.dismissNotifications();
     },

@@ -13,10 +13,10 @@ import { recordUpdateRequirement } from "@/stores/appUpdateStore";
 
 import { ApiError, createResponseError } from "./ApiError";
 import {
+  createResponseCache,
   readSavedResponse,
   saveResponse,
   type CachedResponse,
-  type ResponseCache,
 } from "./responseCache";
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -44,6 +44,8 @@ export interface HttpClient {
     endpoint: Declaration,
     request: HttpRequest,
   ): Promise<EndpointResponse<Declaration>>;
+  /** Empties the memory cache. No request in flight stores its response afterwards. */
+  clearResponses(): void;
 }
 
 function throwTransportError(error: unknown): never {
@@ -63,10 +65,8 @@ export function throwResponseError(status: number, body: unknown): never {
   throw error;
 }
 
-export function createHttpClient(
-  { apiUrl, httpAdapter }: Services,
-  responseCache: ResponseCache,
-): HttpClient {
+export function createHttpClient({ apiUrl, httpAdapter }: Services): HttpClient {
+  let responseCache = createResponseCache();
   const instance = axios.create({
     adapter: httpAdapter,
     // The server ignores `accept`, and axios's default adds 30 bytes to every request.
@@ -103,6 +103,7 @@ export function createHttpClient(
   const sendRequest: HttpClient["sendRequest"] = async (endpoint, request) => {
     const url = buildUrl(endpoint, request);
     const isRead = endpoint.method === "get";
+    const cacheAtRequest = responseCache;
     const cachedResponse = isRead ? await findResponse(url, request) : undefined;
     const response = await instance
       .request({
@@ -120,9 +121,15 @@ export function createHttpClient(
     if (response.status >= 300) throwResponseError(response.status, response.data);
     // A captive portal answers 200 without `SERVER_TIME_HEADER`. Its body must not be cached.
     if (!serverInstant) throw new ApiError("network");
-    if (isRead) storeResponse(url, request, { etag: response.headers.etag, body: response.data });
+    if (isRead && responseCache === cacheAtRequest) {
+      storeResponse(url, request, { etag: response.headers.etag, body: response.data });
+    }
     return response.status === 204 ? undefined : response.data;
   };
 
-  return { buildUrl, sendRequest };
+  function clearResponses(): void {
+    responseCache = createResponseCache();
+  }
+
+  return { buildUrl, sendRequest, clearResponses };
 }

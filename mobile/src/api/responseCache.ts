@@ -11,10 +11,9 @@ export interface CachedResponse {
 }
 
 /** Responses by URL, in memory. It evicts the least recently used one. */
-export interface ResponseCache {
+interface ResponseCache {
   get(url: string): CachedResponse | undefined;
   set(url: string, response: CachedResponse): void;
-  clear(): void;
 }
 
 export function createResponseCache(): ResponseCache {
@@ -35,7 +34,6 @@ export function createResponseCache(): ResponseCache {
       return response;
     },
     set: setResponse,
-    clear: () => responses.clear(),
   };
 }
 

@@ -1,3 +1,6 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { waitFor } from "@testing-library/react-native";
+
 import { createApiClient } from "@/api/apiClient";
 import { createResponseCache } from "@/api/responseCache";
 
@@ -10,14 +13,14 @@ const server = setUpAppTests();
 /** Signs in, and reads GET /me once. */
 async function createClientWithCachedUser(options = {}) {
   const dentist = await createDentist(server);
-  const { services } = createFakeDevice(server.url, {});
+  const { services, network } = createFakeDevice(server.url, {});
   const httpAdapter = jest.fn(services.httpAdapter);
   const createClient = () => createApiClient({ ...services, httpAdapter });
   const client = createClient();
   await client.sessionManager.startSession(dentist.session);
   await client.api.getCurrentUser(options);
   const getLastStatus = async () => (await httpAdapter.mock.results.at(-1).value).status;
-  return { ...client, dentist, createClient, getLastStatus };
+  return { ...client, dentist, network, createClient, getLastStatus };
 }
 
 it("returns the previous body for a 304 response", async () => {
@@ -62,6 +65,21 @@ it.each([{}, { storageKey: "user" }])(
     expect(await getLastStatus()).toBe(200);
   },
 );
+
+it("does not save a response that arrives after sign-out", async () => {
+  const { api, sessionManager, network } = await createClientWithCachedUser();
+  // The session stays valid on the server, so the paused request succeeds.
+  network.failRequests("POST /auth/logout", "network");
+  const resumeRequest = network.pauseRequests("GET /me/badges");
+  const request = api.getBadges({ storageKey: "badges" });
+  await waitFor(() => expect(network.requests).toContain("GET /me/badges"));
+  await sessionManager.signOut();
+
+  resumeRequest();
+  await Promise.allSettled([request]);
+
+  expect(await AsyncStorage.getItem("response:badges")).toBeNull();
+});
 
 it("evicts the least recently read of 51 responses", () => {
   const cache = createResponseCache();
