@@ -12,7 +12,6 @@ import {
 
 import type { Config } from "../../config";
 import { ProblemError } from "../../http/problem";
-import { BRASILIA_TIME_ZONE, toLocalDate } from "../../time/timeZones";
 import type { ReceiptPartiesRow } from "./receiptParties";
 import { RECEIPT_TEXT } from "./receiptText";
 import type { Receipt, ReceiptRow } from "./renderReceipt";
@@ -49,16 +48,13 @@ export function buildReceipt(
   if (booking.viewerRole !== "dentist") {
     throw new ProblemError("wrong_party", "Only the booking's dentist can download its receipt");
   }
-  if (booking.paidAt === null || !parties) {
+  if (!parties) {
     throw new ProblemError("booking_not_paid", `Booking ${booking.id} is not paid`);
   }
 
   const { office } = booking;
   const text = RECEIPT_TEXT[language];
-  // The statements use the same time zone, so a payment has one date and one tax year.
-  const paymentDate = formatBrazilianDate(
-    toLocalDate(new Date(booking.paidAt), BRASILIA_TIME_ZONE),
-  );
+  const paymentDate = formatBrazilianDate(parties.paymentDate);
 
   // The owner and the address are disclosed at confirmation, and stay after a cancellation.
   const wasConfirmed = booking.confirmedAt !== null;

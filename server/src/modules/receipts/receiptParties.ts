@@ -2,6 +2,7 @@ import type { Selectable } from "kysely";
 
 import type { Database, Transaction } from "../../db/database";
 import type { ReceiptParties } from "../../db/schema";
+import { BRASILIA_TIME_ZONE, toLocalDate } from "../../time/timeZones";
 
 export type ReceiptPartiesRow = Selectable<ReceiptParties>;
 
@@ -9,7 +10,10 @@ export type ReceiptPartiesRow = Selectable<ReceiptParties>;
 export async function storeReceiptParties(
   transaction: Transaction,
   paymentId: string,
+  paidAt: Date,
 ): Promise<void> {
+  // The statements use the same time zone, so a payment has one date and one tax year.
+  const paymentDate = toLocalDate(paidAt, BRASILIA_TIME_ZONE);
   const parties = transaction
     .selectFrom("payments")
     .innerJoin("offices", "offices.id", "payments.officeId")
@@ -22,10 +26,11 @@ export async function storeReceiptParties(
     )
     .select(["payments.id", "payers.fullName", "payers.taxId"])
     .select(["owners.fullName as ownerName", "owners.taxId as ownerTaxId"])
+    .select(({ val }) => val(paymentDate).as("paymentDate"))
     .where("payments.id", "=", paymentId);
   await transaction
     .insertInto("receiptParties")
-    .columns(["paymentId", "payerName", "payerTaxId", "ownerName", "ownerTaxId"])
+    .columns(["paymentId", "payerName", "payerTaxId", "ownerName", "ownerTaxId", "paymentDate"])
     .expression(parties)
     .execute();
 }

@@ -47,7 +47,7 @@ async function recordCapture(
 ): Promise<void> {
   await markPaymentPaid(transaction, paymentId, paidAt);
   await markBookingsPaid(transaction, bookings, paidAt);
-  await storeReceiptParties(transaction, paymentId);
+  await storeReceiptParties(transaction, paymentId, paidAt);
 
   // The payment was made during the hold, which expired while the provider was unreachable.
   if (paidAt < expiresAt && bookings.every((booking) => booking.statusReason === "hold_expired")) {
