@@ -24,7 +24,7 @@ export function AnswerButtons({ group, actions }: AnswerButtonsProps): ReactNode
   const scope = getAnswerScope(group);
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label={t(`decline.action.${scope}`)}
         variant="outline"
@@ -32,7 +32,7 @@ export function AnswerButtons({ group, actions }: AnswerButtonsProps): ReactNode
         isDisabled={runningAction !== null}
         requiresNetwork
         onPress={() => actions.openDialog({ type: "decline", group })}
-        className="flex-1 px-1"
+        className="min-w-[47%] shrink grow px-1"
       />
       {group.bookings[0].isOfficeSuspended ? (
         <AcceptanceUnavailable />
@@ -43,7 +43,7 @@ export function AnswerButtons({ group, actions }: AnswerButtonsProps): ReactNode
           isLoading={runningAction?.type === "accept" && runningAction.group.id === group.id}
           requiresNetwork
           onPress={() => actions.runAction({ type: "accept", group })}
-          className="flex-1 px-1"
+          className="min-w-[47%] shrink grow px-1"
         />
       )}
     </View>

@@ -76,6 +76,13 @@ export function PaymentSheet({ checkout, quote }: PaymentSheetProps): ReactNode 
           <TaxIdField control={taxIdForm.control} name="taxId" hint={t("payment.taxIdHint")} />
         </>
       )}
+      {checkout.method === "pix" && quote.exceedsPixRefundWindow && (
+        <Notice
+          tone="warning"
+          title={t("payment.pixRefundTitle", { days: PIX_REFUND_WINDOW_DAYS })}
+          message={t("payment.pixRefundMessage", { days: PIX_REFUND_WINDOW_DAYS })}
+        />
+      )}
       <DetailSection>
         <OptionList
           options={PAYMENT_METHODS.map((method) => ({
@@ -89,13 +96,6 @@ export function PaymentSheet({ checkout, quote }: PaymentSheetProps): ReactNode 
         />
         <DetailRow label={t("bookings:amounts.total")} value={amount} isEmphasized />
       </DetailSection>
-      {checkout.method === "pix" && quote.exceedsPixRefundWindow && (
-        <Notice
-          tone="warning"
-          title={t("payment.pixRefundTitle", { days: PIX_REFUND_WINDOW_DAYS })}
-          message={t("payment.pixRefundMessage", { days: PIX_REFUND_WINDOW_DAYS })}
-        />
-      )}
     </Sheet>
   );
 }

@@ -5,9 +5,8 @@ import { View } from "react-native";
 
 import { OfficePicker } from "@/components/calendar/OfficePicker";
 import {
-  Button,
-  CompactTextScope,
   EmptyState,
+  IconButton,
   MonthStepper,
   PagedList,
   Screen,
@@ -63,14 +62,11 @@ export function EarningsScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title={t("title")}>
-        <CompactTextScope>
-          <Button
-            label={t("yearly.title")}
-            variant="ghost"
-            size="compact"
-            onPress={() => router.navigate("/yearly-statement")}
-          />
-        </CompactTextScope>
+        <IconButton
+          icon="receipt"
+          label={t("yearly.title")}
+          onPress={() => router.navigate("/yearly-statement")}
+        />
       </StackHeader>
       <PagedList
         query={query}

@@ -17,7 +17,7 @@ export function ProfileCard(): ReactNode {
       <Avatar fullName={fullName} />
       <View className="flex-1 gap-0.5">
         <Text variant="heading">{fullName}</Text>
-        <Text variant="label" color="muted" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="label" color="muted">
           {email}
         </Text>
         <View className="flex-row flex-wrap gap-2 pt-2">

@@ -51,7 +51,7 @@ export function RescheduleRequestCard({
         isLoading={runningAction?.type === type && runningAction.group.id === booking.id}
         requiresNetwork
         onPress={() => actions.runAction({ type, group: createSingleGroup(booking) })}
-        className="flex-1 px-1"
+        className="min-w-[47%] shrink grow px-1"
       />
     );
   }
@@ -81,7 +81,7 @@ export function RescheduleRequestCard({
       ) : (
         <>
           <ResponseCountdown deadlineAt={request.expiresAt} />
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-2">
             {renderButton("declineReschedule")}
             {booking.isOfficeSuspended ? (
               <AcceptanceUnavailable />
