@@ -5,7 +5,7 @@ import { getSuccessBody } from "../../support/factories/apiClient";
 import { blockPeriods } from "../../support/factories/availability";
 import { createConfirmedBooking, fetchBooking } from "../../support/factories/bookings";
 import { advanceClockTo } from "../../support/factories/clock";
-import { requestReschedule } from "../../support/factories/reschedules";
+import { requestReschedule, rescheduleBooking } from "../../support/factories/reschedules";
 import { openBooking } from "./openBooking";
 
 const server = setUpAppTests();
@@ -133,4 +133,16 @@ it("has no Reschedule button once the booking has started", async () => {
   await openBooking(server, dentist, booking);
 
   expect(screen.queryByRole("button", { name: "Reschedule" })).not.toBeOnTheScreen();
+});
+
+it("names the refund deadline after a non-refundable booking is moved and cancelled 9 days ahead", async () => {
+  const context = await createConfirmedBooking(server, {
+    slots: [{ date: "2027-03-02", period: "afternoon" }],
+  });
+  await rescheduleBooking(context, [{ date: "2027-03-10", period: "afternoon" }]);
+  await context.dentist.post(`/bookings/${context.booking.id}/cancel`);
+
+  await openBooking(server, context.dentist, context.booking);
+
+  expect(screen.getByText("You cancelled after this booking's refund deadline.")).toBeOnTheScreen();
 });
