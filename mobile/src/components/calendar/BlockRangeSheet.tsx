@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, DetailSection, Notice, Sheet, Text } from "@/components/ui";
-import type { BlockChange } from "@/helpers/calendar/blockPlan";
+import type { BlockChange } from "@/helpers/calendar/slotActions";
 import { useBlockRangeForm } from "@/hooks/calendar/useBlockRangeForm";
 import type {
   BlockMutation,

@@ -16,7 +16,7 @@ import {
   type BlockAction,
   type NamedOffice,
   type OpeningAction,
-} from "@/helpers/calendar/blockPlan";
+} from "@/helpers/calendar/slotActions";
 import type { BlockMutation } from "@/hooks/calendar/useChangeBlocks";
 import { useChangeOpening } from "@/hooks/calendar/useChangeOpening";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";

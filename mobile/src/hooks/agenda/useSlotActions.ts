@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { openBooking } from "@/helpers/bookings/navigation";
-import { getSlotAction, type NamedOffice } from "@/helpers/calendar/blockPlan";
+import { getSlotAction, type NamedOffice } from "@/helpers/calendar/slotActions";
 import { useIsOnline } from "@/hooks/api/useIsOnline";
 import { useToday } from "@/hooks/api/useToday";
 import {

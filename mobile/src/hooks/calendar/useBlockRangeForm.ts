@@ -7,7 +7,7 @@ import {
 } from "@meumocho/contracts";
 import { useState } from "react";
 
-import type { BlockAction, BlockChange } from "@/helpers/calendar/blockPlan";
+import type { BlockAction, BlockChange } from "@/helpers/calendar/slotActions";
 import { selectDate, type DateRange } from "@/helpers/search/dateRange";
 
 type RangeIssue = "too_many_dates" | "no_periods";

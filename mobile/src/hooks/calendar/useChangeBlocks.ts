@@ -6,7 +6,7 @@ import {
   type BlockChange,
   type NamedOffice,
   type OccupiedSlot,
-} from "@/helpers/calendar/blockPlan";
+} from "@/helpers/calendar/slotActions";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useApi } from "@/providers/ApiContext";
 

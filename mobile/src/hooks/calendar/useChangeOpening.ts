@@ -2,7 +2,7 @@ import type { BasePeriod } from "@meumocho/contracts";
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 
 import { CALENDAR_MUTATION_SCOPE, refetchCalendars, storeChangedDays } from "@/api/calendarCache";
-import type { OpeningAction } from "@/helpers/calendar/blockPlan";
+import type { OpeningAction } from "@/helpers/calendar/slotActions";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useApi } from "@/providers/ApiContext";
 

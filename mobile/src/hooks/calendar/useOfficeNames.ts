@@ -1,7 +1,7 @@
 import { getOfficeName } from "@meumocho/contracts";
 import { useTranslation } from "react-i18next";
 
-import type { NamedOffice } from "@/helpers/calendar/blockPlan";
+import type { NamedOffice } from "@/helpers/calendar/slotActions";
 
 const MAX_NAME_COUNT = 3;
 

@@ -1,7 +1,7 @@
 import { BASE_PERIODS, countDaysBetween } from "@meumocho/contracts";
 import { useTranslation } from "react-i18next";
 
-import type { BlockChange } from "@/helpers/calendar/blockPlan";
+import type { BlockChange } from "@/helpers/calendar/slotActions";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 /** The returned function gives `Feb 6 to Feb 19 · 14 days · Morning, Evening`. */

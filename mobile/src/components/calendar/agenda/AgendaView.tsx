@@ -6,7 +6,7 @@ import { Share, View } from "react-native";
 
 import { EmptyState, ErrorNotice, QueryState, SearchField } from "@/components/ui";
 import { getAgendaRange, type AgendaMode } from "@/helpers/agenda/ranges";
-import type { NamedOffice } from "@/helpers/calendar/blockPlan";
+import type { NamedOffice } from "@/helpers/calendar/slotActions";
 import { filterOffices } from "@/helpers/calendar/officeChoice";
 import { useAgenda } from "@/hooks/agenda/useAgenda";
 import { useAgendaText } from "@/hooks/agenda/useAgendaText";
