@@ -5,15 +5,10 @@ import {
   createPageSchema,
   idempotencyHeadersSchema,
   idParamsSchema,
-  idSchema,
   pageQuerySchema,
-  slotSchema,
 } from "./common";
 import type { EndpointTable } from "./endpoint";
 import { ROLES } from "./roles";
-
-/** `slots` are within the booking window, and can be unavailable. */
-const seriesRenewalSchema = z.object({ officeId: idSchema, slots: z.array(slotSchema) });
 
 const bookingListQuerySchema = pageQuerySchema.extend({
   role: z.enum(ROLES).default("dentist"),
@@ -31,7 +26,6 @@ const cancellationBodySchema = declineBodySchema.extend({
 
 export type DeclineBody = z.output<typeof declineBodySchema>;
 export type CancellationBody = z.output<typeof cancellationBodySchema>;
-export type SeriesRenewal = z.output<typeof seriesRenewalSchema>;
 export type BookingListQuery = z.output<typeof bookingListQuerySchema>;
 export type BookingSegment = NonNullable<BookingListQuery["segment"]>;
 
@@ -121,12 +115,5 @@ export const bookingEndpoints = {
     path: "/booking-series/:id/cancel",
     summary: "Cancel every date of a series that has not started",
     body: cancellationBodySchema,
-  },
-  getSeriesRenewal: {
-    ...bookingCall,
-    method: "get",
-    path: "/booking-series/:id/renewal",
-    summary: "List the slots that continue a series, as its dentist",
-    response: seriesRenewalSchema,
   },
 } as const satisfies EndpointTable;

@@ -9,6 +9,8 @@ import { bookingDetailSchema, bookingSeriesSchema, bookingSlotSchema } from "./b
 import {
   centsSchema,
   idempotencyHeadersSchema,
+  idParamsSchema,
+  idSchema,
   instantSchema,
   slotField,
   slotSchema,
@@ -54,6 +56,15 @@ const quoteSchema = z.object({
   exceedsPixRefundWindow: z.boolean(),
 });
 
+const seriesRenewalSchema = z.object({
+  officeId: idSchema,
+  /** They are within the booking window, and can be unavailable. */
+  slots: z.array(slotSchema),
+  /** Null if `slots` is empty. */
+  quote: quoteSchema.nullable(),
+});
+
+export type SeriesRenewal = z.output<typeof seriesRenewalSchema>;
 export type QuoteRequest = z.output<typeof quoteRequestSchema>;
 export type CheckoutRequest = z.output<typeof checkoutRequestSchema>;
 export type Quote = z.output<typeof quoteSchema>;
@@ -75,6 +86,15 @@ export const checkoutEndpoints = {
     body: quoteRequestSchema,
     status: 200,
     response: quoteSchema,
+  },
+  getSeriesRenewal: {
+    method: "get",
+    path: "/booking-series/:id/renewal",
+    summary: "List and price the slots that continue a series, as its dentist",
+    access: "user",
+    params: idParamsSchema,
+    status: 200,
+    response: seriesRenewalSchema,
   },
   createBooking: {
     ...checkoutCall,

@@ -1,4 +1,4 @@
-import type { QuoteRequest, Slot } from "@meumocho/contracts";
+import type { Quote, QuoteRequest, Slot } from "@meumocho/contracts";
 
 import { createMemoryStore } from "@/storage/persistedStore";
 
@@ -9,9 +9,16 @@ interface CheckoutState {
   request: QuoteRequest | null;
   /** `request` continues or repeats a series, so its slots were not checked for availability. */
   isRenewal: boolean;
+  /** The quote of `request`, if the server sent both together. */
+  quote: Quote | undefined;
 }
 
-const INITIAL_STATE: CheckoutState = { selections: {}, request: null, isRenewal: false };
+const INITIAL_STATE: CheckoutState = {
+  selections: {},
+  request: null,
+  isRenewal: false,
+  quote: undefined,
+};
 
 export const useCheckoutStore = createMemoryStore(INITIAL_STATE);
 
@@ -21,8 +28,11 @@ export function setSelectedSlots(selectionKey: string, slots: Slot[]): void {
   }));
 }
 
-export function setCheckoutRequest(request: QuoteRequest, { isRenewal = false } = {}): void {
-  useCheckoutStore.setState({ request, isRenewal });
+export function setCheckoutRequest(
+  request: QuoteRequest,
+  { isRenewal = false, quote }: Partial<Pick<CheckoutState, "isRenewal" | "quote">> = {},
+): void {
+  useCheckoutStore.setState({ request, isRenewal, quote });
 }
 
 export function clearCheckout(): void {

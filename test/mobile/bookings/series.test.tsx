@@ -68,6 +68,16 @@ describe("Renew", () => {
     expect(screen.getByText("Unavailable, so left out")).toBeOnTheScreen();
   });
 
+  it("shows the total after one round trip", async () => {
+    const { dentist } = await createConfirmedSeries(server);
+    const device = await renderApp(server, { signedInAs: dentist, route: "/dentist/bookings" });
+    device.network.pauseRequests(/^(POST \/booking-quotes|GET \/offices)/);
+
+    await pressControl("Renew");
+
+    expect(await screen.findByLabelText("Total: R$660.00")).toBeOnTheScreen();
+  });
+
   it("names the booking window if the series already reaches its end", async () => {
     const { dentist, series } = await createConfirmedSeries(server, { weekCount: 25 });
     await openBooking(server, dentist, series.bookings[0]);

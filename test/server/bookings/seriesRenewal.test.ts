@@ -1,4 +1,4 @@
-import { planRenewalSlots } from "@meumocho/server/modules/bookings/seriesRenewal";
+import { planRenewalSlots } from "@meumocho/server/modules/checkout/seriesRenewal";
 import { describe, expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
@@ -60,6 +60,7 @@ describe("GET /booking-series/:id/renewal", () => {
 
     expect(response.body).toEqual({
       officeId: office.id,
+      quote: expect.objectContaining({ totalCents: 44_000 }),
       slots: [
         { date: "2027-03-22", period: "afternoon" },
         { date: "2027-03-29", period: "afternoon" },

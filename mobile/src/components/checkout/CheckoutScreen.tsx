@@ -1,4 +1,4 @@
-import type { QuoteRequest } from "@meumocho/contracts";
+import type { Quote, QuoteRequest } from "@meumocho/contracts";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,20 +17,25 @@ import { QuoteSummary } from "./QuoteSummary";
 
 export function CheckoutScreen(): ReactNode {
   // Read once, because a successful checkout clears the store during the exit transition.
-  const [{ request, isRenewal }] = useState(useCheckoutStore.getState);
-  return request ? <CheckoutContent request={request} isRenewal={isRenewal} /> : <HomeRedirect />;
+  const [{ request, isRenewal, quote }] = useState(useCheckoutStore.getState);
+  return request ? (
+    <CheckoutContent request={request} isRenewal={isRenewal} initialQuote={quote} />
+  ) : (
+    <HomeRedirect />
+  );
 }
 
 interface CheckoutContentProps {
   request: QuoteRequest;
   isRenewal: boolean;
+  initialQuote: Quote | undefined;
 }
 
-function CheckoutContent({ request, isRenewal }: CheckoutContentProps): ReactNode {
+function CheckoutContent({ request, isRenewal, initialQuote }: CheckoutContentProps): ReactNode {
   const { t } = useTranslation(["checkout", "common", "office"]);
   const { formatMoney } = useFormatter();
   const { data: office } = useOffice(request.officeId);
-  const checkout = useCheckout(request);
+  const checkout = useCheckout(request, initialQuote);
 
   if (hasErrorCode(checkout.quoteQuery.error, "office_unavailable")) {
     return (

@@ -22,17 +22,17 @@ export function useSeriesRenewal(seriesId: string): Renewal {
     mutationFn: () => api.getSeriesRenewal({ params: { id: seriesId } }),
   });
 
-  function handleSuccess(renewal: SeriesRenewal): void {
+  function handleSuccess({ officeId, slots, quote }: SeriesRenewal): void {
     // On a slow network, the dentist may have opened another screen meanwhile.
-    if (renewal.slots.length === 0 || !navigation.isFocused()) return;
-    setCheckoutRequest({ ...renewal, isSeries: true }, { isRenewal: true });
+    if (quote === null || !navigation.isFocused()) return;
+    setCheckoutRequest({ officeId, slots, isSeries: true }, { isRenewal: true, quote });
     openCheckout();
   }
 
   return {
     startRenewal: () => mutate(undefined, { onSuccess: handleSuccess }),
     isLoading: isPending,
-    isTooEarly: data?.slots.length === 0,
+    isTooEarly: data?.quote === null,
     error,
   };
 }

@@ -40,9 +40,9 @@ function haveSameSlots(first: Quote, second: Quote): boolean {
   return first.slots.map(getSlotKey).join() === second.slots.map(getSlotKey).join();
 }
 
-export function useCheckout(request: QuoteRequest): Checkout {
+export function useCheckout(request: QuoteRequest, initialQuote?: Quote): Checkout {
   const [isSeries, setIsSeries] = useState(request.isSeries);
-  const quoteQuery = useQuote({ ...request, isSeries });
+  const quoteQuery = useQuote({ ...request, isSeries }, initialQuote);
   const creation = useCreateBooking(isSeries);
   const { mutate: openCardPage } = useCardPage();
   const [method, setMethod] = useState<PaymentMethod>("pix");

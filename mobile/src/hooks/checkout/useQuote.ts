@@ -5,14 +5,15 @@ import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/providers/ApiContext";
 
 /**
- * Fetched once per mount. A background refetch could change the total unnoticed or, after a lost
- * checkout response, report the dentist's own hold as unavailable slots.
+ * Fetched once per mount at most. A background refetch could change the total unnoticed or, after
+ * a lost checkout response, report the dentist's own hold as unavailable slots.
  */
-export function useQuote(request: QuoteRequest): UseQueryResult<Quote> {
+export function useQuote(request: QuoteRequest, initialData?: Quote): UseQueryResult<Quote> {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.checkoutQuote(request),
     queryFn: ({ signal }) => api.quoteCheckout({ body: request, signal }),
+    initialData,
     staleTime: Infinity,
     gcTime: 0,
     placeholderData: keepPreviousData,

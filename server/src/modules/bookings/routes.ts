@@ -3,7 +3,6 @@ import { endpoints } from "@meumocho/contracts";
 import { defineRoute } from "../../http/route";
 import { answerBooking, answerSeries, cancelBooking, cancelSeries } from "./bookingActions";
 import { getBooking, getSeries, listBookings } from "./bookingQueries";
-import { getSeriesRenewal } from "./seriesRenewal";
 import { refundAsOwner } from "./discretionaryRefunds";
 
 export const bookingRoutes = [
@@ -46,7 +45,4 @@ export const bookingRoutes = [
     await cancelSeries(dependencies, viewer.user.id, params.id, body);
     return getSeries(dependencies, viewer, params.id);
   }),
-  defineRoute(endpoints.getSeriesRenewal, (dependencies, { params, user }) =>
-    getSeriesRenewal(dependencies, user.id, params.id),
-  ),
 ];

@@ -4,6 +4,7 @@ import { defineRoute, type RouteContext } from "../../http/route";
 import { getBookingOfPayment, getSeries } from "../bookings/bookingQueries";
 import type { Checkout } from "./insertCheckout";
 import { quoteCheckout } from "./quote";
+import { getSeriesRenewal } from "./seriesRenewal";
 import { startCheckout } from "./startCheckout";
 
 function toCheckout({
@@ -18,6 +19,9 @@ function toCheckout({
 export const checkoutRoutes = [
   defineRoute(endpoints.quoteCheckout, (dependencies, { user, body }) =>
     quoteCheckout(dependencies, user.id, body),
+  ),
+  defineRoute(endpoints.getSeriesRenewal, (dependencies, { params, user }) =>
+    getSeriesRenewal(dependencies, user.id, params.id),
   ),
   defineRoute(endpoints.createBooking, async (dependencies, context) => {
     const checkout = { ...toCheckout(context), isSeries: false };

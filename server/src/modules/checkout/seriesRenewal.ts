@@ -12,8 +12,9 @@ import {
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError } from "../../http/problem";
 import { getBookingWindow } from "../availability/bookingWindow";
-import { selectBookingRecords } from "./bookingRecords";
-import { isVisibleInRole } from "./visibility";
+import { selectBookingRecords } from "../bookings/bookingRecords";
+import { isVisibleInRole } from "../bookings/visibility";
+import { quoteCheckout } from "./quote";
 
 interface SeriesPattern {
   /** The last slot of each weekday and period. */
@@ -65,10 +66,11 @@ export function planRenewalSlots(
 }
 
 export async function getSeriesRenewal(
-  { clock, db }: Dependencies,
+  dependencies: Dependencies,
   dentistId: string,
   seriesId: string,
 ): Promise<SeriesRenewal> {
+  const { clock, db } = dependencies;
   const records = await selectBookingRecords(db)
     .where("bookings.paymentId", "=", seriesId)
     .where(isVisibleInRole(dentistId, "dentist"))
@@ -77,10 +79,14 @@ export async function getSeriesRenewal(
 
   const { officeId, timeZone } = records[0];
   // A rescheduled date is an exception to the pattern, so its `originalSlots` count instead.
-  const slots = records.flatMap((record) => record.originalSlots ?? record.slots);
+  const patternSlots = records.flatMap((record) => record.originalSlots ?? record.slots);
   const occupiedSlots = records
     .filter((record) => ACTIVE_BOOKING_STATUSES.includes(record.status))
     .flatMap((record) => [...record.slots, ...(record.rescheduleSlots ?? [])]);
   const bookingWindow = getBookingWindow(clock.now(), timeZone);
-  return { officeId, slots: planRenewalSlots(slots, bookingWindow, occupiedSlots) };
+  const slots = planRenewalSlots(patternSlots, bookingWindow, occupiedSlots);
+  if (slots.length === 0) return { officeId, slots, quote: null };
+
+  const quote = await quoteCheckout(dependencies, dentistId, { officeId, slots, isSeries: true });
+  return { officeId, slots, quote };
 }
