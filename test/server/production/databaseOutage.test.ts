@@ -26,12 +26,20 @@ afterEach(endOutage);
 describe("while the database is down", () => {
   it.each([
     ["/health", { status: 503, code: "service_unavailable" }],
-    ["/offices", { status: 503, code: "service_unavailable" }],
     ["/health/live", { status: "ok" }],
   ])("GET %s answers %j", async (path, expected) => {
     deployment.databaseProxy.setMode("reset");
 
     expect((await anonymous.get(path)).body).toMatchObject(expected);
+  });
+
+  it("answers a signed-in user's search with 503", async () => {
+    const { session } = await createDentist(deployment.devServer);
+    deployment.databaseProxy.setMode("reset");
+
+    const response = await createApiClient(instance, session).get("/offices");
+
+    expect(response.body).toMatchObject({ status: 503, code: "service_unavailable" });
   });
 
   it("reports meumocho_database_up as 0", async () => {

@@ -17,6 +17,7 @@ import {
 import { addPasskey } from "./passkeys";
 
 const BOTH_ROLES = { roles: ["dentist", "advertiser"], cro: "123456", croUf: "SP" };
+const CREDENTIAL = createAuthenticator().createAssertion({ challenge: "Y2hhbGxlbmdl" });
 
 /** One of every resource, shared by an owner and a dentist, and a user unrelated to both. */
 export async function createSampleResources(server) {
@@ -80,7 +81,7 @@ function buildFieldValues({ office }) {
     refreshToken: "family.secret",
     token: "unknown",
     code: "12345678",
-    credential: createAuthenticator().createAssertion({ challenge: "Y2hhbGxlbmdl" }),
+    credential: CREDENTIAL,
     deviceName: "iPhone",
     pushId: "push-1",
     platform: "ios",
