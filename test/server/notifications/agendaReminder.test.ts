@@ -9,6 +9,7 @@ import { listNotifications } from "../../support/factories/notifications";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { rescheduleBooking } from "../../support/factories/reschedules";
 import { createDentist, reauthenticate } from "../../support/factories/users";
+import { runOperatorCommand } from "../../support/server/operator";
 import { setClock } from "../../support/server/setClock";
 import { setUpTestServer } from "../../support/server/testServer";
 
@@ -33,6 +34,15 @@ describe("the agenda reminder", () => {
 
     expect(await listBodiesAt(DUE_AT, owner)).toEqual([
       "8 de março: Bruno Reis (Sala 2, manhã e noite); Ana Souza (Consultório na Paulista, tarde).",
+    ]);
+  });
+
+  it("lists a booking that stands at a suspended office", async () => {
+    const { owner, office } = await createConfirmedBooking(server);
+    await runOperatorCommand(server, "suspend-office", office.id);
+
+    expect(await listBodiesAt(DUE_AT, owner)).toEqual([
+      "8 de março: Ana Souza (Consultório na Paulista, tarde).",
     ]);
   });
 

@@ -162,7 +162,8 @@ async function isReminderEnabled(transaction: Transaction, recipientId: string):
 
 const sendReminder: ReminderSender = async (dependencies, transaction, reminder) => {
   const { dentistId, ownerId, slotStartsAt, timeZone, type } = reminder;
-  if (await isReminderEnabled(transaction, type === "response_reminder" ? ownerId : dentistId)) {
+  const recipientId = type === "response_reminder" ? ownerId : dentistId;
+  if (!reminder.isOfficeSuspended && (await isReminderEnabled(transaction, recipientId))) {
     await REMINDER_SENDERS[type](dependencies, transaction, reminder);
   }
   if (!slotStartsAt) return;
@@ -188,8 +189,6 @@ export const reminderJob: PollingJob = {
   process: (dependencies, reminderId) =>
     dependencies.db.transaction().execute(async (transaction) => {
       const reminder = await claimReminder(transaction, reminderId);
-      if (reminder && !reminder.isOfficeSuspended) {
-        await sendReminder(dependencies, transaction, reminder);
-      }
+      if (reminder) await sendReminder(dependencies, transaction, reminder);
     }),
 };
