@@ -11,6 +11,7 @@ import {
 } from "../../support/factories/bookings";
 import { advanceClock, runDueJobs } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
+import { rescheduleBooking } from "../../support/factories/reschedules";
 import { assignRefund, selectOperatorView } from "../../support/server/operator";
 import { setUpTestServer } from "../../support/server/testServer";
 
@@ -47,9 +48,19 @@ describe("a partial external refund of a series", () => {
       {
         amount_cents: 22_000,
         cause: "dashboard",
-        booking_id_by_date: { "2027-03-15": bookings[1].id },
+        booking_id_by_date: { "2027-03-15 13:00": bookings[1].id },
       },
     ]);
+  });
+
+  it("is listed with all 3 bookings after one moves to the date of another", async () => {
+    const { dentist, owner, bookings } = await createRefundedSeries(ONE_DATE);
+    const slots = [{ date: "2027-03-15", period: "morning" }];
+    await rescheduleBooking({ dentist, owner, booking: bookings[0] }, slots);
+
+    const [refund] = await selectOperatorView(server, "unassigned_refunds");
+
+    expect(Object.keys(refund.booking_id_by_date)).toHaveLength(3);
   });
 
   it("is counted in the owner's earnings", async () => {
