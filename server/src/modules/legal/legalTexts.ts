@@ -4,8 +4,11 @@ import type { Config } from "../../config";
 import * as english from "./texts/en";
 import * as portuguese from "./texts/ptBr";
 
-/** Set this to the current date whenever a text changes, or a constant that a text quotes. */
-export const LEGAL_TEXTS_VERSION = "2027-01-08";
+/**
+ * Identifies the texts in `terms_acceptances`, so it must be a later date after each change to a
+ * text, or to a constant that a text quotes.
+ */
+export const LEGAL_TEXTS_VERSION = "2027-01-09";
 
 const TRANSLATIONS = { "pt-BR": portuguese, en: english };
 
