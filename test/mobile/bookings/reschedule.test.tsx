@@ -1,6 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl, renderApp, setUpAppTests } from "../../support/app";
+import {
+  pressControl,
+  renderApp,
+  returnToForeground,
+  setUpAppTests,
+  waitUntilIdle,
+} from "../../support/app";
 import { getSuccessBody } from "../../support/factories/apiClient";
 import { blockPeriods } from "../../support/factories/availability";
 import { createConfirmedBooking, fetchBooking } from "../../support/factories/bookings";
@@ -145,4 +151,17 @@ it("names the refund deadline after a non-refundable booking is moved and cancel
   await openBooking(server, context.dentist, context.booking);
 
   expect(screen.getByText("You cancelled after this booking's refund deadline.")).toBeOnTheScreen();
+});
+
+it("closes the cancellation dialog of a booking that a second phone has moved", async () => {
+  const context = await createConfirmedBooking(server);
+  await openBooking(server, context.dentist, context.booking);
+  await pressControl("Cancel booking");
+  await waitUntilIdle();
+  await rescheduleBooking(context, [{ date: "2027-03-10", period: "afternoon" }]);
+
+  await returnToForeground();
+  await waitUntilIdle();
+
+  expect(screen.queryByText("Yes, cancel")).not.toBeOnTheScreen();
 });

@@ -51,13 +51,14 @@ export function hasTakenEffect(
   );
 }
 
-/** True if a booking of `group` is absent from `bookings`, or its status or request differs. */
+/** True if a booking of `group` is absent from `bookings`, or its status, slots or request differ. */
 export function isOutdated({ group }: BookingAction, bookings: readonly Booking[]): boolean {
-  return !group.bookings.every(({ id, status, rescheduleRequest }) =>
+  return !group.bookings.every(({ id, status, slots, rescheduleRequest }) =>
     bookings.some(
       (booking) =>
         booking.id === id &&
         booking.status === status &&
+        areSameSlots(booking.slots, slots) &&
         booking.rescheduleRequest?.expiresAt === rescheduleRequest?.expiresAt,
     ),
   );
