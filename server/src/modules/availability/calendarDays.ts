@@ -78,8 +78,8 @@ function toCalendarDay(date: string, day: DayState): CalendarDay {
   const periods = BASE_PERIODS.map((period) => {
     const occupancy = day.occupancies.find((row) => row.period === period);
     return {
-      ...(occupancy ? toOccupiedPeriod(occupancy) : toUnoccupiedPeriod(period, day)),
       hasOpening: day.openedPeriods.includes(period) || undefined,
+      ...(occupancy ? toOccupiedPeriod(occupancy) : toUnoccupiedPeriod(period, day)),
     };
   });
   return { date, holidayName: getHolidayName(date), periods };

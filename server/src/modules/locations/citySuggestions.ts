@@ -56,9 +56,9 @@ async function rankNameMatches(db: Database, { q, uf, limit }: CityQuery): Promi
   const codesWithOffices = await findCityCodesWithOffices(db, cityCodes, limit);
   return cities
     .map((city) => ({
-      ...city,
       isExact: exactMatches.includes(city),
       hasOffices: codesWithOffices.has(city.ibgeCode),
+      ...city,
     }))
     .sort((left, right) => getScore(right) - getScore(left))
     .slice(0, limit);

@@ -17,12 +17,14 @@ export async function listMedianPrices(
   if (cityCode === null) return [];
 
   const medianCents = sql`percentile_cont(0.5) within group (order by price_cents)`;
+  // Both tables have an index on `cityCode`, so both are filtered by it.
   return db
     .selectFrom("offices")
     .innerJoin("users as owners", "owners.id", "offices.ownerId")
     .innerJoin("periodPrices", "periodPrices.officeId", "offices.id")
     .select(["period", sql<number>`ceil(${medianCents})::integer`.as("priceCents")])
     .where("offices.cityCode", "=", cityCode)
+    .where("periodPrices.cityCode", "=", cityCode)
     .where(IS_ACCEPTING_BOOKINGS)
     .where("ownerId", "<>", ownerId)
     .groupBy("period")
