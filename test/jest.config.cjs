@@ -70,6 +70,7 @@ module.exports = {
   globalTeardown: "<rootDir>/test/support/app/server/globalTeardown.cjs",
   // Keeps the connection count under PostgreSQL's default limit of 100.
   maxWorkers: Math.min(availableParallelism(), 4),
+  testSequencer: "<rootDir>/test/support/app/ProjectSequencer.cjs",
   testTimeout: 120_000,
   projects: [
     createProject("ios", ["acceptance", "mobile"]),
