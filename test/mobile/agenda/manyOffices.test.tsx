@@ -4,10 +4,9 @@ import {
   fillFields,
   goOffline,
   pressControl,
-  renderApp,
+  renderIdleApp,
   restartApp,
   setUpAppTests,
-  waitUntilIdle,
 } from "../../support/app";
 import { getSuccessBody } from "../../support/factories/apiClient";
 import { createConfirmedBooking } from "../../support/factories/bookings";
@@ -81,8 +80,7 @@ describe("the agenda", () => {
 
 it("finds an office of the second page on My offices", async () => {
   const { owner } = await createOffices(101);
-  await renderApp(server, { signedInAs: owner });
-  await waitUntilIdle();
+  await renderIdleApp(server, { signedInAs: owner });
 
   await fillFields({ "Search by name or place": "sala z" });
 
