@@ -38,8 +38,8 @@ jest.mock("expo-web-browser", () => ({
   openBrowserAsync: jest.fn(async () => ({ type: "dismiss" })),
 }));
 jest.mock("expo-video", () => require("./mocks/video"));
-// The real chart starts a timer that it does not clear on unmount.
-jest.mock("react-native-gifted-charts", () => ({ BarChart: "BarChart" }));
+// The real chart starts an 800 ms timer that it does not clear on unmount.
+jest.mock("react-native-gifted-charts/dist/BarChart", () => ({ BarChart: "BarChart" }));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );

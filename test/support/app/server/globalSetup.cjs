@@ -7,8 +7,6 @@ module.exports = async function startServerHost() {
   const serverHost = fork(SERVER_HOST_PATH, { execArgv: ["--import", "tsx"] });
   globalThis.serverHost = serverHost;
   // Jest's workers inherit the environment.
-  const exitWorkerPath = JSON.stringify(require.resolve("../exitWorker.cjs"));
-  process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ""} --require ${exitWorkerPath}`;
   process.env.SERVER_HOST_URL = await new Promise((resolve, reject) => {
     serverHost.once("message", resolve);
     serverHost.once("exit", (code) => reject(new Error(`serverHost exited with code ${code}`)));
