@@ -31,10 +31,10 @@ export const sharingScenes: Scene[] = [
   {
     name: "sharing-statement-owner",
     login: "owner",
-    async run({ page, t, saveScreenshot }) {
+    async run({ page, t, pressControl, saveScreenshot }) {
       await page.goto("/earnings");
-      await page.getByText(t("earnings:yearly.title")).waitFor();
-      await saveScreenshot("earnings");
+      await pressControl(t("earnings:yearly.title"));
+      await saveScreenshot("years");
       await page.goto("/account/personal-data");
       await saveScreenshot("tax-id", page.getByText(t("account:personalData.ownerTaxIdNote")));
     },
