@@ -37,7 +37,7 @@ export function SlotRow({ slot, detail, onNavigate, children }: SlotRowProps): R
   const summary = (
     <>
       <StateMarkers states={[state]} size={18} />
-      <View accessible={bookingId === null} className="shrink grow basis-1/3">
+      <View accessible={bookingId === null} className="shrink grow basis-[38%]">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text className="font-semibold">{t(`common:periods.${period}`)}</Text>
           <Text variant="caption" color="muted">
