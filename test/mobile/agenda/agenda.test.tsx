@@ -1,5 +1,4 @@
 import { act, screen } from "@testing-library/react-native";
-import { Share } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import {
@@ -8,6 +7,7 @@ import {
   renderApp,
   restartApp,
   setUpAppTests,
+  shareMessage,
   waitUntilIdle,
 } from "../../support/app";
 import { blockPeriods } from "../../support/factories/availability";
@@ -142,13 +142,6 @@ it("shows tomorrow offline, although Calendar was never opened", async () => {
 });
 
 describe("sharing", () => {
-  async function getSharedMessage(buttonName) {
-    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
-    await pressControl(buttonName);
-    await waitUntilIdle();
-    return share.mock.lastCall[0].message;
-  }
-
   it("lists a day by period across offices, and marks a request", async () => {
     const first = await createNicknamedOffice(server);
     const second = await createNicknamedOffice(server, { owner: first.owner, nickname: "Sala 2" });
@@ -157,7 +150,7 @@ describe("sharing", () => {
     await openAgenda(server, first, "Day");
     await pressControl("Next day");
 
-    expect((await getSharedMessage("Share this day")).split("\n")).toEqual([
+    expect((await shareMessage("Share this day")).split("\n")).toEqual([
       "Tuesday, March 2, 2027",
       "Full day 07:00–22:00 · Sala 2 · Ana Souza",
       "Evening 18:00–22:00 · Sala 1 · Ana Souza (not confirmed yet)",
@@ -167,7 +160,7 @@ describe("sharing", () => {
   it("ends a week with its Sunday, also without bookings", async () => {
     await openAgenda(server, await createNicknamedOffice(server), "Week");
 
-    const paragraphs = (await getSharedMessage("Share this week")).split("\n\n");
+    const paragraphs = (await shareMessage("Share this week")).split("\n\n");
 
     expect(paragraphs.slice(6)).toEqual(["Sunday, March 7, 2027\nNo bookings"]);
   });

@@ -9,18 +9,12 @@ async function registerPasskey() {
   const { passkeys } = createFakeDevice(server.url, {}).services;
   const dentist = await createDentist(server, { email: "ana@example.com" });
   const options = await getSuccessBody(dentist.post("/me/passkeys/options"));
-  const response = await dentist.post("/me/passkeys", await passkeys.createCredential(options));
-  return { passkeys, response };
+  await getSuccessBody(dentist.post("/me/passkeys", await passkeys.createCredential(options)));
+  return passkeys;
 }
 
-it("creates a credential that the server accepts", async () => {
-  const { response } = await registerPasskey();
-
-  expect(response.status).toBe(201);
-});
-
 it("signs an assertion that starts the session of the passkey's user", async () => {
-  const { passkeys } = await registerPasskey();
+  const passkeys = await registerPasskey();
   const client = createApiClient(server);
   const options = await getSuccessBody(client.post("/auth/passkey/login/options"));
 
@@ -30,7 +24,7 @@ it("signs an assertion that starts the session of the passkey's user", async () 
 });
 
 it("cancels when allowCredentials lists no stored passkey", async () => {
-  const { passkeys } = await registerPasskey();
+  const passkeys = await registerPasskey();
 
   const result = await passkeys.getCredential({
     challenge: "Y2hhbGxlbmdl",

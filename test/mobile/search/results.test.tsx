@@ -8,25 +8,19 @@ import {
   setUpAppTests,
   waitUntilIdle,
 } from "../../support/app";
-import { applyFilters, getCardTitles, openSearch, typeLocation } from "../../support/app/search";
+import {
+  applyFilters,
+  createOfficesInTwoCities,
+  getCardTitles,
+  openSearch,
+  typeLocation,
+} from "../../support/app/search";
 import { getFutureDate } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
-import { CAMPINAS } from "../../support/factories/search";
 import { createOwner } from "../../support/factories/users";
 
 const server = setUpAppTests();
-
-async function createTwoOffices() {
-  const ownedOffice = await createPublishedOffice(server, { title: "Sala Paulista" });
-  await createPublishedOffice(server, {
-    ...CAMPINAS,
-    owner: ownedOffice.owner,
-    title: "Sala Cambuí",
-    equipment: ["operating_microscope"],
-  });
-  return ownedOffice;
-}
 
 describe("filters", () => {
   it("fills in the state from the suggestion for `sao paulo`", async () => {
@@ -40,7 +34,7 @@ describe("filters", () => {
   });
 
   it("keeps the equipment filter after a restart", async () => {
-    await createTwoOffices();
+    await createOfficesInTwoCities(server);
     const { device } = await openSearch(server);
     await applyFilters({ equipment: ["Microscope"] });
 
@@ -51,7 +45,7 @@ describe("filters", () => {
   });
 
   it("removes one filter with its chip and keeps the others", async () => {
-    await createTwoOffices();
+    await createOfficesInTwoCities(server);
     await openSearch(server);
     await applyFilters({ city: "sao paulo", equipment: ["Microscope"] });
 
@@ -61,7 +55,7 @@ describe("filters", () => {
   });
 
   it("offers to clear the filters when nothing matches", async () => {
-    await createTwoOffices();
+    await createOfficesInTwoCities(server);
     await openSearch(server);
     await applyFilters({ city: "Recife" });
 
@@ -79,7 +73,7 @@ describe("filters", () => {
   });
 
   it("drops a saved date that has passed", async () => {
-    await createTwoOffices();
+    await createOfficesInTwoCities(server);
     const { device } = await openSearch(server);
     await applyFilters({ dates: [await getFutureDate(server, 3)] });
     await advanceClock(server, { days: 5 });
@@ -94,7 +88,7 @@ describe("filters", () => {
 
 describe("results", () => {
   it("opens an office with the searched dates and period", async () => {
-    const { office } = await createTwoOffices();
+    const { office } = await createOfficesInTwoCities(server);
     const date = await getFutureDate(server, 3);
     const endDate = await getFutureDate(server, 6);
     await openSearch(server);
@@ -142,7 +136,7 @@ describe("results", () => {
   });
 
   it("shows the last results with the search disabled after an offline restart", async () => {
-    await createTwoOffices();
+    await createOfficesInTwoCities(server);
     const { device } = await openSearch(server);
 
     await restartApp(device, { isOffline: true });
@@ -152,7 +146,7 @@ describe("results", () => {
   });
 
   it("refetches the search on reconnection", async () => {
-    await createTwoOffices();
+    await createOfficesInTwoCities(server);
     await openSearch(server, { isOffline: true });
 
     await goOnline();

@@ -2,7 +2,7 @@ const { default: DefaultSequencer } = require("@jest/test-sequencer");
 
 /**
  * Starts with one file of each project, and then follows Jest's order. Each project has its own
- * transform cache, and workers that start on a cold cache concurrently all transform the same modules.
+ * transform cache, and concurrent workers on a cold cache all transform the same modules.
  */
 module.exports = class ProjectSequencer extends DefaultSequencer {
   sort(tests) {

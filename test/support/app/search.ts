@@ -71,7 +71,12 @@ export async function selectSort(option: string) {
   await waitUntilIdle();
 }
 
+/** Returns the office in São Paulo. Only the one in Campinas has a microscope. */
 export async function createOfficesInTwoCities(server) {
-  const { owner } = await createPublishedOffice(server, { title: "Sala Cambuí", ...CAMPINAS });
-  await createPublishedOffice(server, { owner, title: "Sala Paulista" });
+  const { owner } = await createPublishedOffice(server, {
+    ...CAMPINAS,
+    title: "Sala Cambuí",
+    equipment: ["operating_microscope"],
+  });
+  return createPublishedOffice(server, { owner, title: "Sala Paulista" });
 }
