@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { FlatList } from "react-native";
 
 import {
   fillFields,
@@ -85,6 +86,16 @@ it("finds an office of the second page on My offices", async () => {
   await fillFields({ "Search by name or place": "sala z" });
 
   expect(screen.getByText(/^Sala \w+$/)).toHaveTextContent("Sala Z");
+});
+
+it("sets no gap on My offices or the agenda, because it would defeat virtualization", async () => {
+  await renderIdleApp(server, { signedInAs: (await createOffices(1)).owner });
+
+  await pressControl(/^Tomorrow/);
+  await screen.findAllByText("Free");
+
+  const lists = screen.UNSAFE_getAllByType(FlatList);
+  expect(lists.map(({ props }) => props.contentContainerStyle.gap)).toEqual([0, 0]);
 });
 
 describe("the office picker", () => {

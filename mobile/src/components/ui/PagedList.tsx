@@ -6,9 +6,9 @@ import { useIsOnline } from "@/hooks/api/useIsOnline";
 import type { PagedQuery } from "@/hooks/api/usePagedQuery";
 import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
 import { useScrollContentStyle } from "@/hooks/ui/useScrollContentStyle";
-import { SPACING } from "@/tokens/metrics";
 
 import { ErrorBanner, ErrorNotice } from "./ErrorNotice";
+import { LIST_SPACING } from "./listSpacing";
 import { QueryFallback } from "./QueryState";
 import { SkeletonList } from "./Skeleton";
 
@@ -44,7 +44,7 @@ export function PagedList<Item extends { id: string }>({
   const { data, dataUpdatedAt, error, isFetching, isRefetchError } = query;
   const { hasNextPage, fetchNextPage, isFetchNextPageError } = query;
   const isOnline = useIsOnline();
-  const contentStyle = useScrollContentStyle(SPACING.item, bottomOffset);
+  const contentStyle = useScrollContentStyle(0, bottomOffset);
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
   const { height: windowHeight } = useWindowDimensions();
   const listRef = useRef<FlatList<Item>>(null);
@@ -78,6 +78,7 @@ export function PagedList<Item extends { id: string }>({
       {isRefetchError && isOnline && <ErrorBanner error={error} onRetry={query.refetch} />}
       <FlatList
         ref={listRef}
+        {...LIST_SPACING}
         accessibilityLabel={label}
         data={items}
         keyExtractor={(item) => item.id}

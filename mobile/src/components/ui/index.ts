@@ -21,6 +21,7 @@ export { IconButton } from "./IconButton";
 export { IconCircle } from "./IconCircle";
 export { IconRow } from "./IconRow";
 export { LinkRow } from "./LinkRow";
+export { LIST_SPACING } from "./listSpacing";
 export { MonthCalendar } from "./MonthCalendar";
 export type { DayAppearance } from "./MonthCalendarDay";
 export { MonthStepper } from "./MonthStepper";

@@ -4,10 +4,9 @@ import { useRef, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
-import { Text } from "@/components/ui";
+import { LIST_SPACING, Text } from "@/components/ui";
 import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
 import { useScrollContentStyle } from "@/hooks/ui/useScrollContentStyle";
-import { SPACING } from "@/tokens/metrics";
 
 import { HolidayList } from "../HolidayList";
 import { AgendaOfficeCard } from "./AgendaOfficeCard";
@@ -23,7 +22,7 @@ interface AgendaListProps extends Pick<ComponentProps<typeof AgendaOfficeCard>, 
 export function AgendaList({ offices, onRefresh, onSlotPress }: AgendaListProps): ReactNode {
   const { t } = useTranslation("calendar");
   const holidays = offices[0]?.days.filter((day) => day.holidayName !== null) ?? [];
-  const contentStyle = useScrollContentStyle(SPACING.item);
+  const contentStyle = useScrollContentStyle(0);
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlatList<AgendaOffice>>(null);
   useScrollToTop(listRef);
@@ -32,6 +31,7 @@ export function AgendaList({ offices, onRefresh, onSlotPress }: AgendaListProps)
     <FlatList
       ref={listRef}
       {...VIRTUALIZATION}
+      {...LIST_SPACING}
       data={offices}
       keyExtractor={(office) => office.officeId}
       renderItem={({ item }) => <AgendaOfficeCard office={item} onSlotPress={onSlotPress} />}
