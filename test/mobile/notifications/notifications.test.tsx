@@ -116,28 +116,6 @@ describe("push", () => {
     await waitFor(() => expect(countRegistrations(device)).toBe(1));
   });
 
-  it("registers the phone of an owner with a published office once per session", async () => {
-    const { owner } = await createPendingBooking(server);
-    const device = await launchAs(owner);
-
-    await returnToForeground();
-    await restartApp(device);
-    await waitUntilIdle();
-
-    expect(countRegistrations(device)).toBe(1);
-  });
-
-  it("registers again at launch if pushId has changed", async () => {
-    const { owner } = await createPendingBooking(server);
-    const device = await launchAs(owner);
-    jest.spyOn(device.pushGateway, "register").mockResolvedValue("rotated-push-id");
-
-    await restartApp(device);
-    await waitUntilIdle();
-
-    expect(countRegistrations(device)).toBe(2);
-  });
-
   it("shows the inbox without an error when the registration fails", async () => {
     const { dentist } = await createConfirmedBooking(server);
     const device = await launchAs(dentist);

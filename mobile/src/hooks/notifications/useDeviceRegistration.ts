@@ -7,14 +7,14 @@ import { useApi } from "@/providers/ApiContext";
 import { useServices } from "@/providers/ServicesContext";
 import { PushPermissionError } from "@/services/PushPermissionError";
 import {
-  getRegisteredPushId,
-  setRegisteredPushId,
+  recordSentPushId,
   setRegistrationStatus,
   useIsPushActivated,
   useRegistrationStatus,
+  wasPushIdSentRecently,
 } from "@/stores/pushStore";
 
-/** Reads `pushId` at each launch and sends a new one, retrying in the foreground and on reconnection. */
+/** Registers the phone for push at launch, retrying in the foreground and on reconnection. */
 export function useDeviceRegistration(): void {
   const api = useApi();
   const { pushGateway } = useServices();
@@ -25,9 +25,9 @@ export function useDeviceRegistration(): void {
   const { mutate: registerDevice, isPending } = useMutation({
     async mutationFn() {
       const pushId = await pushGateway.register();
-      if (pushId === getRegisteredPushId()) return;
+      if (wasPushIdSentRecently(pushId)) return;
       await api.registerDevice({ body: { pushId, platform: Platform.OS } });
-      setRegisteredPushId(pushId);
+      recordSentPushId(pushId);
     },
     onSuccess: () => setRegistrationStatus("registered"),
     onError: (error) =>
