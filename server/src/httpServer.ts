@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { createServer, type RequestListener, type Server, type ServerOptions } from "node:http";
+import { createServer, type RequestListener, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
 
 import { HOUR_MS, MINUTE_MS } from "./time/durations";
@@ -33,10 +33,9 @@ export async function startHttpServer(
   listener: RequestListener,
   port: number,
   address?: string,
-  options?: ServerOptions,
 ): Promise<HttpServer> {
-  const timeouts = { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
-  const server = createServer({ ...timeouts, ...options }, listener).setTimeout(SOCKET_TIMEOUT_MS);
+  const options = { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
+  const server = createServer(options, listener).setTimeout(SOCKET_TIMEOUT_MS);
   await once(server.listen(port, address), "listening");
   return { port: (server.address() as AddressInfo).port, stop: () => drainServer(server) };
 }

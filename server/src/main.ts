@@ -2,7 +2,6 @@ import pTimeout from "p-timeout";
 
 import { createApp } from "./app";
 import { closeDependencies } from "./dependencies";
-import { createMessageClasses } from "./http/messageClasses";
 import { startHttpServer } from "./httpServer";
 import { createJobRunner } from "./jobs/jobRunner";
 import { createMetrics } from "./metrics/metrics";
@@ -21,13 +20,8 @@ async function runServer(): Promise<void> {
   const stopSignal = waitForStopSignal();
 
   const metrics = createMetrics(dependencies);
-  const app = createApp(dependencies);
-  const httpServer = await startHttpServer(
-    metrics.measureRequests(app),
-    config.PORT,
-    config.LISTEN_ADDRESS,
-    createMessageClasses(app),
-  );
+  const app = metrics.measureRequests(createApp(dependencies));
+  const httpServer = await startHttpServer(app, config.PORT, config.LISTEN_ADDRESS);
   const metricsServer =
     config.METRICS_PORT === undefined
       ? undefined
