@@ -30,8 +30,9 @@ async function assertNotBlocked(db: Database, { ownerId, dentistId }: Parties): 
     .select("id")
     .where(({ and }) => and({ blockerId: ownerId, blockedId: dentistId }))
     .executeTakeFirst();
-  if (block)
+  if (block) {
     throw new ProblemError("dentist_blocked", `The owner has blocked dentist ${dentistId}`);
+  }
 }
 
 export async function isTrusted(db: Database, { ownerId, dentistId }: Parties): Promise<boolean> {
