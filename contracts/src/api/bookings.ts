@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { bookingDetailSchema, bookingSchema, bookingSeriesSchema } from "./bookingSchemas";
+import { slotListField } from "./checkout";
 import {
   createPageSchema,
   idempotencyHeadersSchema,
@@ -22,6 +23,9 @@ const declineBodySchema = z.object({
 
 const cancellationBodySchema = declineBodySchema.extend({
   expectedRefundCents: z.int().min(0).optional(),
+  expectedSlots: slotListField
+    .optional()
+    .describe("The slots on the caller's screen. A booking with any other is not cancelled"),
 });
 
 export type DeclineBody = z.output<typeof declineBodySchema>;

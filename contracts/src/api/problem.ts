@@ -53,6 +53,7 @@ export const PROBLEM_STATUS = {
   own_office: 403,
   office_unavailable: 409,
   price_changed: 409,
+  booking_changed: 409,
   refund_changed: 409,
   refund_exceeds_balance: 422,
   refund_blocked: 409,

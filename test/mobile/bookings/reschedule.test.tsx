@@ -165,3 +165,20 @@ it("closes the cancellation dialog of a booking that a second phone has moved", 
 
   expect(screen.queryByText("Yes, cancel")).not.toBeOnTheScreen();
 });
+
+it.each(["dentist", "owner"])(
+  "shows the %s the new date instead of cancelling a booking that moved after its last read",
+  async (party) => {
+    const context = await createConfirmedBooking(server);
+    await openBooking(server, context[party], context.booking);
+    await pressControl("Cancel booking");
+    await waitUntilIdle();
+    await rescheduleBooking(context, [{ date: "2027-03-10", period: "afternoon" }]);
+
+    await pressControl("Yes, cancel");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(/^The booking was rescheduled/);
+    expect(screen.getByText("Wed, Mar 10")).toBeOnTheScreen();
+    expect(screen.queryByText("Yes, cancel")).not.toBeOnTheScreen();
+  },
+);

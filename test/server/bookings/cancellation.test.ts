@@ -7,6 +7,7 @@ import {
   fetchLedger,
 } from "../../support/factories/bookings";
 import { advanceClockTo, runDueJobs } from "../../support/factories/clock";
+import { rescheduleBooking } from "../../support/factories/reschedules";
 import { setClock } from "../../support/server/setClock";
 import { setUpTestServer } from "../../support/server/testServer";
 
@@ -115,5 +116,34 @@ describe("cancellation by the owner", () => {
       statusReason: "owner_cancelled",
       refundCents: 22_000,
     });
+  });
+});
+
+describe.each(["dentist", "owner"])("cancellation of a moved booking by the %s", (party) => {
+  const newSlots = [{ date: "2027-03-10", period: "afternoon" }];
+
+  async function cancelMovedBooking(expectedSlots) {
+    const context = await createConfirmedBooking(server);
+    await rescheduleBooking(context, newSlots);
+    const path = `/bookings/${context.booking.id}/cancel`;
+    return { ...context, response: await context[party].post(path, { expectedSlots }) };
+  }
+
+  it("answers booking_changed and keeps the booking if expectedSlots has the old date", async () => {
+    const oldSlots = [{ date: "2027-03-08", period: "afternoon" }];
+
+    const { response, dentist, booking } = await cancelMovedBooking(oldSlots);
+
+    expect(response.body).toMatchObject({ status: 409, code: "booking_changed" });
+    expect((await fetchBooking(dentist, booking)).status).toBe("confirmed");
+  });
+
+  it.each([
+    ["has the new date", newSlots],
+    ["is absent", undefined],
+  ])("cancels if expectedSlots %s", async (_description, expectedSlots) => {
+    const { response } = await cancelMovedBooking(expectedSlots);
+
+    expect(response.body.status).toBe("cancelled");
   });
 });

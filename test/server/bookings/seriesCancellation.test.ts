@@ -10,6 +10,7 @@ import {
 } from "../../support/factories/bookings";
 import { advanceClockTo, runDueJobs } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
+import { rescheduleBooking } from "../../support/factories/reschedules";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -72,6 +73,27 @@ describe("POST /booking-series/:id/cancel", () => {
 
     expect(body).toMatchObject({ status: 409, code: "refund_changed" });
     expect(await fetchSeries(dentist, series)).toEqual(series);
+  });
+
+  it("answers booking_changed if a date has moved out of expectedSlots", async () => {
+    const { dentist, owner, series } = await createConfirmedSeries(server);
+    const expectedSlots = series.bookings.flatMap((booking) => booking.slots);
+    const newSlots = [{ date: "2027-03-17", period: "afternoon" }];
+    await rescheduleBooking({ dentist, owner, booking: series.bookings[1] }, newSlots);
+
+    const { body } = await cancelSeries(dentist, series, { expectedSlots });
+
+    expect(body).toMatchObject({ status: 409, code: "booking_changed" });
+  });
+
+  it("cancels the later dates if the first of expectedSlots has started", async () => {
+    const { dentist, series } = await createConfirmedSeries(server);
+    const expectedSlots = series.bookings.flatMap((booking) => booking.slots);
+    await advanceClockTo(server, series.bookings[0].startsAt);
+
+    const { body } = await cancelSeries(dentist, series, { expectedSlots });
+
+    expect(listOutcomes(body)).toEqual(["confirmed null", "cancelled 20000", "cancelled 20000"]);
   });
 
   it("refunds and notifies once for two simultaneous requests", async () => {

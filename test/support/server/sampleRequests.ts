@@ -41,6 +41,7 @@ export async function createSampleResources(server) {
       phone: "+5521998760000",
     }),
     office,
+    booking: series.bookings[0],
     /** By the path segment that precedes the parameter. */
     parameterValues: {
       "offices/:id": office.id,
@@ -61,7 +62,7 @@ export async function createSampleResources(server) {
 }
 
 /** A valid value for every request field, by field name. */
-function buildFieldValues({ office }) {
+function buildFieldValues({ office, booking }) {
   const date = "2027-04-06";
   return {
     ...buildSignUpBody({ ...BOTH_ROLES, fullName: "Beatriz Rocha", phone: "+5521998760000" }),
@@ -103,7 +104,7 @@ function buildFieldValues({ office }) {
     closedOnHolidays: true,
     officeId: office.id,
     slots: [{ date, period: "morning" }],
-    expectedSlots: [{ date, period: "morning" }],
+    expectedSlots: booking.slots.map((slot) => ({ date: slot.date, period: slot.period })),
     method: "pix",
     isSeries: false,
     expectedTotalCents: 22_000,

@@ -12,7 +12,12 @@ import {
   isRescheduleAction,
   type BookingAction,
 } from "@/helpers/bookings/actions";
-import { createGroup, hasSeveralDates, sumCancellationRefunds } from "@/helpers/bookings/groups";
+import {
+  createGroup,
+  hasSeveralDates,
+  listSlots,
+  sumCancellationRefunds,
+} from "@/helpers/bookings/groups";
 import { groupRemainingDates } from "@/helpers/bookings/series";
 import { playSuccessHaptic } from "@/helpers/ui/haptics";
 import { useDismissOnBlur } from "@/hooks/ui/useDismissOnBlur";
@@ -46,7 +51,11 @@ async function sendAction(
   const seriesParams = { id: group.id };
   const body = { blockSlots };
   if (type === "cancel") {
-    const cancellationBody = { ...body, expectedRefundCents: sumCancellationRefunds(group) };
+    const cancellationBody = {
+      ...body,
+      expectedRefundCents: sumCancellationRefunds(group),
+      expectedSlots: listSlots(group).map(({ date, period }) => ({ date, period })),
+    };
     return hasSeveralDates(group)
       ? (await api.cancelBookingSeries({ params: seriesParams, body: cancellationBody })).bookings
       : [await api.cancelBooking({ params, body: cancellationBody })];

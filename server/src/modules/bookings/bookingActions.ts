@@ -1,7 +1,9 @@
 import {
   ACTIVE_BOOKING_STATUSES,
+  excludeSlots,
   type CancellationBody,
   type DeclineBody,
+  type Slot,
 } from "@meumocho/contracts";
 
 import type { Transaction } from "../../db/database";
@@ -10,7 +12,7 @@ import { createNotFoundError, ProblemError } from "../../http/problem";
 import { blockSlotsOnRelease } from "../availability/occupancies";
 import { applyTransition } from "./applyTransition";
 import { applyDueDeadlines, lockOwnBooking } from "./bookingLock";
-import { listBookingRows, type BookingRow } from "./bookingRows";
+import { listBookingRows, listBookingSlots, type BookingRow } from "./bookingRows";
 import { isVisibleTo } from "./visibility";
 
 type Answer = "owner_accepted" | "owner_declined";
@@ -91,14 +93,30 @@ function assertExpectedRefund(refundCents: number, expectedRefundCents: number |
   }
 }
 
+/** `expectedSlots` can have more slots than `bookings`, such as a series' date that has started. */
+async function assertExpectedSlots(
+  transaction: Transaction,
+  bookings: BookingRow[],
+  expectedSlots: Slot[] | undefined,
+): Promise<void> {
+  if (!expectedSlots) return;
+  for (const { id } of bookings) {
+    const slots = await listBookingSlots(transaction, id);
+    if (excludeSlots(slots, expectedSlots).length > 0) {
+      throw new ProblemError("booking_changed", `Booking ${id} has a slot outside expectedSlots`);
+    }
+  }
+}
+
 export function cancelBooking(
   dependencies: Dependencies,
   userId: string,
   bookingId: string,
-  { expectedRefundCents, blockSlots }: CancellationBody,
+  { expectedRefundCents, expectedSlots, blockSlots }: CancellationBody,
 ): Promise<void> {
   return dependencies.db.transaction().execute(async (transaction) => {
     const booking = await lockOwnBooking(dependencies, transaction, userId, bookingId);
+    await assertExpectedSlots(transaction, [booking], expectedSlots);
     // The amount of an unpaid series is fixed at the provider, so it is cancelled as a whole.
     const bookings =
       booking.status === "pending_payment"
@@ -119,7 +137,7 @@ export function cancelSeries(
   dependencies: Dependencies,
   userId: string,
   seriesId: string,
-  { expectedRefundCents, blockSlots }: CancellationBody,
+  { expectedRefundCents, expectedSlots, blockSlots }: CancellationBody,
 ): Promise<void> {
   return dependencies.db.transaction().execute(async (transaction) => {
     const bookings = await lockOwnSeries(dependencies, transaction, userId, seriesId);
@@ -133,6 +151,7 @@ export function cancelSeries(
         `Series ${seriesId} has no active booking that has not started`,
       );
     }
+    await assertExpectedSlots(transaction, remainingBookings, expectedSlots);
     const isOwner = remainingBookings[0].ownerId === userId;
     if (blockSlots && isOwner) {
       await blockSlotsOnRelease(
