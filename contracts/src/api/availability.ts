@@ -62,6 +62,11 @@ export const availabilitySchema = z.object({
     .array(dateSchema)
     .describe("The dates with an available period and a blocked, held or booked one"),
   ownBookings: z.array(ownBookingSchema).describe("The caller's active bookings, latest first"),
+  offersSlotAlerts: z
+    .boolean()
+    .describe(
+      "False for a draft or suspended office, and a deleted owner or one whom the caller blocked",
+    ),
 });
 
 const blocksBodySchema = z.object({

@@ -74,6 +74,17 @@ describe("Office detail", () => {
     expect(await listSlotAlerts(dentist)).toEqual([]);
   });
 
+  it("offers no alert at a suspended office", async () => {
+    const { dentist, office } = await createConfirmedBooking(server);
+    await server.runOperatorCommand("suspend-office", office.id);
+
+    await renderApp(server, { signedInAs: dentist, route: `/offices/${office.id}` });
+
+    await screen.findByRole("heading", { name: "Availability" });
+    await waitUntilIdle();
+    expect(screen.queryByText(ALERT_ACTION)).toBeNull();
+  });
+
   it("offers no alert for the dentist's own booking", async () => {
     const { dentist, office } = await createConfirmedBooking(server);
 

@@ -2,8 +2,10 @@ import { listDates } from "@meumocho/contracts";
 import { describe, expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
+import { createCompletedBooking } from "../../support/factories/bookings";
 import { advanceClockTo } from "../../support/factories/clock";
 import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
+import { blockDentist } from "../../support/factories/regularDentists";
 import {
   createBlockedSlotAlert,
   createSlotAlert,
@@ -82,6 +84,40 @@ describe("POST /offices/:id/slot-alerts", () => {
     await advanceClockTo(server, "2027-03-02T03:00:00Z");
 
     expect((await dentist.post(path, SLOT)).status).toBe(201);
+  });
+});
+
+describe("offersSlotAlerts in an office's availability", () => {
+  const changes = {
+    "a pause": ({ owner, office }) =>
+      getSuccessBody(owner.patch(`/offices/${office.id}`, { status: "paused" })),
+    "a block by the owner": blockDentist,
+    "a block by the dentist": ({ dentist, office }) =>
+      dentist.post(`/offices/${office.id}/block-owner`),
+    "a suspension": ({ office }) => runOperatorCommand(server, "suspend-office", office.id),
+  };
+
+  it.each([
+    [true, "a pause"],
+    [true, "a block by the owner"],
+    [false, "a block by the dentist"],
+    [false, "a suspension"],
+  ])("is %s after %s", async (expected, changeName) => {
+    const context = await createCompletedBooking(server);
+
+    await changes[changeName](context);
+
+    const { body } = await context.dentist.get(`/offices/${context.office.id}/availability`);
+    expect(body.offersSlotAlerts).toBe(expected);
+  });
+
+  it("is false after the owner deletes the account", async () => {
+    const { dentist, owner, office } = await createBlockedSlotAlert(server, SLOT);
+
+    await getSuccessBody(owner.delete("/me"));
+
+    const { body } = await dentist.get(`/offices/${office.id}/availability`);
+    expect(body.offersSlotAlerts).toBe(false);
   });
 });
 

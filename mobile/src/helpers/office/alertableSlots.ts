@@ -5,9 +5,10 @@ import { sortPrices } from "./slots";
 
 /** The priced slots that are unavailable, except those that overlap the dentist's own bookings. */
 export function listAlertableSlots(
-  { days, ownBookings }: Availability,
+  { days, ownBookings, offersSlotAlerts }: Availability,
   prices: PeriodPrice[],
 ): Slot[] {
+  if (!offersSlotAlerts) return [];
   const periods = sortPrices(prices).map((price) => price.period);
   return days
     .flatMap(({ date, availablePeriods }) =>

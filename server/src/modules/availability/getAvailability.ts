@@ -8,8 +8,8 @@ import {
 
 import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, createValidationError } from "../../http/problem";
-import { hasBlockWithOwner } from "../officeAccess/blockConditions";
-import { IS_ACCEPTING_BOOKINGS } from "../officeAccess/bookingConditions";
+import { hasBlockWithOwner, isOwnerBlockedBy } from "../officeAccess/blockConditions";
+import { IS_ACCEPTING_BOOKINGS, IS_ACCEPTING_SLOT_ALERTS } from "../officeAccess/bookingConditions";
 import { isOfficeVisibleTo } from "../officeAccess/visibility";
 import { getAvailablePeriodsByDate } from "./availableSlots";
 import { DEFAULT_TIME_ZONE, getBookingWindow } from "./bookingWindow";
@@ -30,8 +30,10 @@ export async function getAvailability(
       "offices.ownerId",
       "offices.timeZone",
       IS_ACCEPTING_BOOKINGS.as("isAcceptingBookings"),
+      IS_ACCEPTING_SLOT_ALERTS.as("isAcceptingSlotAlerts"),
+      hasBlockWithOwner(viewerId).as("hasUserBlock"),
+      isOwnerBlockedBy(viewerId).as("isOwnerBlocked"),
     ])
-    .select(hasBlockWithOwner(viewerId).as("hasUserBlock"))
     .where("offices.id", "=", officeId)
     .where(isOfficeVisibleTo(viewerId))
     .executeTakeFirst();
@@ -66,5 +68,7 @@ export async function getAvailability(
     days,
     partlyBookedDates: await listOccupiedDates(db, officeId, availableDates),
     ownBookings: await listOwnBookings(db, viewerId, officeId),
+    // `hasUserBlock` would reveal a block by the owner.
+    offersSlotAlerts: office.isAcceptingSlotAlerts && !office.isOwnerBlocked,
   };
 }

@@ -14,6 +14,7 @@ import type { Dependencies } from "../../dependencies";
 import { createNotFoundError, createValidationError, ProblemError } from "../../http/problem";
 import { toInstant } from "../../time/timeZones";
 import { DEFAULT_TIME_ZONE, getBookingWindow } from "../availability/bookingWindow";
+import { IS_ACCEPTING_SLOT_ALERTS } from "../officeAccess/bookingConditions";
 import { assertRowQuota } from "../rateLimits/rowQuota";
 
 /** The alerts that the user can list and remove. Only these count toward the limit. */
@@ -47,9 +48,7 @@ export function createSlotAlert(
       .innerJoin("users as owners", "owners.id", "offices.ownerId")
       .select(["ownerId", "title", "timeZone"])
       .where("offices.id", "=", officeId)
-      .where("offices.suspendedAt", "is", null)
-      .where("status", "<>", "draft")
-      .where("owners.deletedAt", "is", null)
+      .where(IS_ACCEPTING_SLOT_ALERTS)
       .executeTakeFirstOrThrow(() => createNotFoundError("office", officeId));
     if (office.ownerId === userId) {
       throw new ProblemError("own_office", `Office ${officeId} belongs to the caller`);
