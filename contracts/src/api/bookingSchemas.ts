@@ -55,6 +55,8 @@ export const bookingSchema = z.object({
   status: z.enum(BOOKING_STATUSES),
   statusReason: z.enum(BOOKING_STATUS_REASONS).nullable(),
   slots: z.array(bookingSlotSchema),
+  /** The slots that were paid for. Null until a reschedule replaces them. */
+  originalSlots: z.array(slotSchema).nullable(),
   /** `subtotalCents` is the price of its `slots` when it was made. Nobody is charged it. */
   rescheduleRequest: z
     .object({

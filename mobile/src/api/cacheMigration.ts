@@ -22,6 +22,7 @@ function migrateBooking(booking: Partial<Booking>): object {
     isOfficeSuspended: false,
     report: null,
     reportDeadlineAt: null,
+    originalSlots: null,
     rescheduleRequest: null,
     ...booking,
     office: migrateOffice(booking.office),

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   pressControl,
@@ -182,3 +182,14 @@ it.each(["dentist", "owner"])(
     expect(screen.queryByText("Yes, cancel")).not.toBeOnTheScreen();
   },
 );
+
+it("names the receipt of a moved booking after the date that was paid for", async () => {
+  const context = await createConfirmedBooking(server);
+  await rescheduleBooking(context, [{ date: "2027-03-10", period: "afternoon" }]);
+  const device = await openBooking(server, context.dentist, context.booking);
+
+  await pressControl("Share receipt");
+
+  await waitFor(() => expect(device.sharedFiles).toHaveLength(1));
+  expect(device.sharedFiles[0].fileName).toBe("meu-mocho-receipt-2027-03-08.pdf");
+});

@@ -10,6 +10,7 @@ import {
   fetchSeries,
 } from "../../support/factories/bookings";
 import { advanceClockTo, runDueJobs } from "../../support/factories/clock";
+import { rescheduleBooking } from "../../support/factories/reschedules";
 import { openBooking } from "./openBooking";
 
 const server = setUpAppTests();
@@ -18,6 +19,31 @@ const server = setUpAppTests();
 function openSeries(signedInAs, series) {
   return renderApp(server, { signedInAs, route: `/series/${series.id}` });
 }
+
+describe("the title of a series with a date moved to a Thursday morning", () => {
+  async function createMovedSeries() {
+    const { dentist, owner, series } = await createConfirmedSeries(server);
+    const newSlots = [{ date: "2027-03-18", period: "morning" }];
+    await rescheduleBooking({ dentist, owner, booking: series.bookings[1] }, newSlots);
+    return { dentist, series };
+  }
+
+  it("is unchanged in the list", async () => {
+    const { dentist } = await createMovedSeries();
+
+    await renderApp(server, { signedInAs: dentist, route: "/dentist/bookings" });
+
+    expect(await screen.findByText("Mondays · Afternoon")).toBeOnTheScreen();
+  });
+
+  it("is unchanged on the series' screen", async () => {
+    const { dentist, series } = await createMovedSeries();
+
+    await openSeries(dentist, series);
+
+    expect(await screen.findByText("Mondays · Afternoon")).toBeOnTheScreen();
+  });
+});
 
 describe("Renew", () => {
   it("reaches Pix for the next three Mondays in 4 taps from Search", async () => {

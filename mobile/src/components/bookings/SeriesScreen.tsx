@@ -15,7 +15,7 @@ import {
   StackHeader,
   Text,
 } from "@/components/ui";
-import { groupBookings, listSlots } from "@/helpers/bookings/groups";
+import { groupBookings } from "@/helpers/bookings/groups";
 import { canRebookSeries } from "@/helpers/bookings/rebooking";
 import {
   canCancelTogether,
@@ -101,7 +101,7 @@ function SeriesContent({
         <Card className="pb-1">
           <View className="gap-1 pb-3">
             <Text role="heading" className="font-semibold">
-              {formatWeeklyPattern(listSlots({ bookings }))}
+              {formatWeeklyPattern(bookings)}
             </Text>
             {isDentist && waitingBooking && <BookingHint booking={waitingBooking} />}
             {(request || confirmedBookings.length > 0) && (

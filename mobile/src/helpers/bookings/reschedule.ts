@@ -16,6 +16,11 @@ export function canReschedule(booking: Booking, now: number): boolean {
   return rescheduleRequest === null && now < Date.parse(startsAt);
 }
 
+/** The slots of the receipt and of a series' pattern, which a reschedule does not change. */
+export function listPaidSlots({ originalSlots, slots }: Booking): Slot[] {
+  return originalSlots ?? slots;
+}
+
 export function exceedsPixRefundWindow(
   { method, paidAt }: Booking,
   slots: readonly Slot[],

@@ -1,6 +1,7 @@
-import { getIsoWeekday, ISO_WEEKDAYS, PERIODS, type Slot } from "@meumocho/contracts";
+import { getIsoWeekday, ISO_WEEKDAYS, PERIODS, type Booking, type Slot } from "@meumocho/contracts";
 import { useTranslation } from "react-i18next";
 
+import { listPaidSlots } from "@/helpers/bookings/reschedule";
 import { useFormatter } from "@/hooks/ui/useFormatter";
 
 interface SlotFormatter {
@@ -8,8 +9,8 @@ interface SlotFormatter {
   formatSlots(slots: readonly Slot[]): string;
   /** `Tue, Mar 2 · Afternoon; Tue, Mar 16 · Morning`: every slot is named. */
   formatSlotList(slots: readonly Slot[]): string;
-  /** `Tuesdays, Thursdays · Afternoon` */
-  formatWeeklyPattern(slots: readonly Slot[]): string;
+  /** `Tuesdays, Thursdays · Afternoon`, from the slots that were paid for. */
+  formatWeeklyPattern(bookings: readonly Booking[]): string;
 }
 
 export function useSlotFormatter(): SlotFormatter {
@@ -35,7 +36,8 @@ export function useSlotFormatter(): SlotFormatter {
     },
     formatSlotList: (slots) =>
       slots.map((slot) => `${formatDate(slot.date)} · ${formatPeriods([slot])}`).join("; "),
-    formatWeeklyPattern(slots) {
+    formatWeeklyPattern(bookings) {
+      const slots = bookings.flatMap(listPaidSlots);
       const weekdays = ISO_WEEKDAYS.filter((weekday) =>
         slots.some((slot) => getIsoWeekday(slot.date) === weekday),
       );

@@ -80,6 +80,7 @@ export function toBooking(record: BookingRecord, viewer: Viewer, now: Date): Boo
       startsAt: new Date(slot.startsAt).toISOString(),
       endsAt: new Date(slot.endsAt).toISOString(),
     })),
+    originalSlots: record.originalSlots,
     rescheduleRequest: toRescheduleRequest(record),
 
     subtotalCents: record.subtotalCents,

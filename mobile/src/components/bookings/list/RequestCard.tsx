@@ -41,7 +41,7 @@ export function RequestCard({ group, actions }: RequestCardProps): ReactNode {
         </View>
         <View className="gap-0.5 border-t border-divider pt-3">
           <Text className="font-semibold">{formatSlots(slots)}</Text>
-          {isSeries && <Text variant="label">{formatWeeklyPattern(slots)}</Text>}
+          {isSeries && <Text variant="label">{formatWeeklyPattern(group.bookings)}</Text>}
           <Text variant="label" color="muted" numberOfLines={2}>
             {getOfficeName(booking.office)}
           </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Card } from "@/components/ui";
-import { listSlots, type BookingGroup } from "@/helpers/bookings/groups";
+import type { BookingGroup } from "@/helpers/bookings/groups";
 import { openSeries } from "@/helpers/bookings/navigation";
 import { canRenew } from "@/helpers/bookings/series";
 import { getRailTone } from "@/helpers/bookings/status";
@@ -21,12 +21,11 @@ export function SeriesCard({ group }: { group: BookingGroup }): ReactNode {
   const { t } = useTranslation("bookings");
   const { formatWeeklyPattern } = useSlotFormatter();
   const [firstBooking] = group.bookings;
-  const slots = listSlots(group);
 
   return (
     <Card railTone={getRailTone(firstBooking)}>
       <View className="gap-2 pb-3">
-        <CardHeader booking={firstBooking} title={formatWeeklyPattern(slots)} />
+        <CardHeader booking={firstBooking} title={formatWeeklyPattern(group.bookings)} />
         {firstBooking.status === "requested" && <BookingHint booking={firstBooking} />}
       </View>
       {group.bookings.slice(0, PREVIEW_DATE_COUNT).map((booking) => (
