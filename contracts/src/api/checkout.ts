@@ -38,6 +38,8 @@ const checkoutRequestSchema = selectionSchema.extend({
   expectedTotalCents: z.int().min(0).optional(),
 });
 
+export const overlappingSlotSchema = slotSchema.extend({ officeTitle: z.string() });
+
 /** The amounts and the deadline cover `slots`, which are the available ones. */
 const quoteSchema = z.object({
   slots: z.array(bookingSlotSchema),
@@ -46,7 +48,7 @@ const quoteSchema = z.object({
   firstDate: availabilitySchema.shape.firstDate,
   ownBookings: availabilitySchema.shape.ownBookings,
   /** The slots of the caller's active bookings that overlap `slots`. */
-  overlappingSlots: z.array(slotSchema.extend({ officeTitle: z.string() })),
+  overlappingSlots: z.array(overlappingSlotSchema),
   subtotalCents: centsSchema,
   feeCents: centsSchema,
   totalCents: centsSchema,

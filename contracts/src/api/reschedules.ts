@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { availabilitySchema } from "./availability";
 import { bookingCall } from "./bookings";
-import { slotListField } from "./checkout";
+import { overlappingSlotSchema, slotListField } from "./checkout";
 import { periodPriceSchema, slotSchema } from "./common";
 import type { EndpointTable } from "./endpoint";
 
@@ -15,6 +15,9 @@ const rescheduleOptionsSchema = availabilitySchema.extend({
   nonRefundableSlots: z
     .array(slotSchema)
     .describe("The available slots whose refund deadline has already passed"),
+  overlappingSlots: z
+    .array(overlappingSlotSchema.extend({ overlappedSlots: z.array(slotSchema) }))
+    .describe("The slots of the caller's other bookings, each with the available ones it overlaps"),
 });
 
 export type RescheduleOptions = z.output<typeof rescheduleOptionsSchema>;

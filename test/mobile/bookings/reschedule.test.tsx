@@ -92,6 +92,31 @@ it.each([
   },
 );
 
+describe("with another booking on the afternoon of 10 March", () => {
+  async function selectOverlappingSlot() {
+    const slots = [{ date: "2027-03-10", period: "afternoon" }];
+    const { dentist } = await createConfirmedBooking(server, { slots });
+    await openForm({ dentist });
+    await pressControl(/March 10/);
+  }
+
+  it("warns of that booking when its period is selected", async () => {
+    await selectOverlappingSlot();
+
+    expect(
+      screen.getByText("Wed, Mar 10 · Afternoon, at Consultório na Paulista"),
+    ).toBeOnTheScreen();
+  });
+
+  it("removes the warning when the morning is selected instead", async () => {
+    await selectOverlappingSlot();
+
+    await pressControl("Morning", "checkbox");
+
+    expect(screen.queryByText("You have another booking at this time")).not.toBeOnTheScreen();
+  });
+});
+
 it("deselects a slot that was taken while the form was open", async () => {
   const context = await openForm();
   await pressControl(/March 10/);

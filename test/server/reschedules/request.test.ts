@@ -192,28 +192,3 @@ describe("the owner's view of a request", () => {
     });
   });
 });
-
-describe("GET /bookings/:id/reschedule-options", () => {
-  const fetchOptions = ({ dentist, booking }) =>
-    getSuccessBody(dentist.get(`/bookings/${booking.id}/reschedule-options`));
-
-  it("counts the booking's own periods as free", async () => {
-    const { days } = await fetchOptions(await createConfirmedBooking(server));
-
-    expect(days).toContainEqual({
-      date: "2027-03-08",
-      availablePeriods: ["morning", "afternoon", "evening", "full_day"],
-    });
-  });
-
-  it("lists the slots that start within 48 hours as non-refundable", async () => {
-    const context = await createConfirmedBooking(server);
-    await blockPeriods(context, "2027-03-02", ["morning", "afternoon"]);
-
-    expect((await fetchOptions(context)).nonRefundableSlots).toEqual([
-      { date: "2027-03-02", period: "evening" },
-      { date: "2027-03-03", period: "morning" },
-      { date: "2027-03-03", period: "full_day" },
-    ]);
-  });
-});

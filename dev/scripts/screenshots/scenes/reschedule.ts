@@ -40,6 +40,25 @@ export const rescheduleScenes: Scene[] = [
     },
   },
   {
+    name: "reschedule-overlap",
+    async run(context) {
+      const { apiUrl, page, t, pressControl, saveScreenshot } = context;
+      const parties = await createParties(apiUrl);
+      const otherParties = await createParties(apiUrl);
+      const booking = await createConfirmedBooking(parties, [7]);
+      const slots = booking.slots.map(({ date }) => ({ date, period: "morning" as const }));
+      await callEndpoint(parties.dentist, endpoints.createBooking, {
+        body: { officeId: otherParties.office.id, slots, method: "pix" },
+      });
+      await openBookingsTab(context, parties.logins.dentist);
+      await openItem(context, t("bookingStatuses.confirmed"));
+      await pressControl(t("reschedule:title"));
+      await page.getByRole("checkbox", { name: t("periods.morning") }).click();
+      await saveScreenshot("warning", page.getByText(t("checkout:overlap.title")).first());
+      await Promise.all([parties, otherParties].map(pauseOffice));
+    },
+  },
+  {
     name: "reschedule-calendar",
     async run(context) {
       const { apiUrl, page, t, pressControl, saveScreenshot } = context;

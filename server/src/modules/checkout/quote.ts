@@ -18,6 +18,7 @@ export async function quoteCheckout(
   const plan = await planCheckout(db, office, request, now);
   const pixRefundWindowEnd = addMilliseconds(now, PIX_REFUND_WINDOW_DAYS * DAY_MS);
   const slots = plan.slotGroups.flat();
+  const { timeZone } = office.snapshot;
   return {
     ...plan,
     slots: slots.map((slot) => ({
@@ -27,7 +28,7 @@ export async function quoteCheckout(
     })),
     unavailableSlots: [...plan.slotsOutsideWindow, ...plan.unavailableSlots],
     ownBookings: await listOwnBookings(db, dentistId, office.id),
-    overlappingSlots: await listOverlappingSlots(db, dentistId, slots),
+    overlappingSlots: await listOverlappingSlots(db, dentistId, { slots, timeZone }),
     exceedsPixRefundWindow: slots.some(({ endsAt }) => endsAt > pixRefundWindowEnd),
     refundDeadlineAt: slots[0] ? getRefundDeadline(slots[0].startsAt).toISOString() : null,
   };

@@ -8,7 +8,14 @@ import { getRefundDeadline } from "../bookings/refundRules";
 import { canRescheduleImmediately } from "../bookings/rescheduleRequests";
 import { isVisibleTo } from "../bookings/visibility";
 import { getBookableOffice } from "../checkout/bookableOffice";
+import { listOverlappingSlots } from "../checkout/overlappingSlots";
 import { assertReschedulable } from "./requestReschedule";
+
+function listAvailableSlots(days: RescheduleOptions["days"]): Slot[] {
+  return days.flatMap(({ date, availablePeriods }) =>
+    availablePeriods.map((period) => ({ date, period })),
+  );
+}
 
 function listNonRefundableSlots(
   days: RescheduleOptions["days"],
@@ -20,10 +27,9 @@ function listNonRefundableSlots(
   const firstRefundableIndex = days.findIndex(({ date }) =>
     isRefundable({ date, period: "full_day" }),
   );
-  return days
-    .slice(0, firstRefundableIndex)
-    .flatMap(({ date, availablePeriods }) => availablePeriods.map((period) => ({ date, period })))
-    .filter((slot) => !isRefundable(slot));
+  return listAvailableSlots(days.slice(0, firstRefundableIndex)).filter(
+    (slot) => !isRefundable(slot),
+  );
 }
 
 export async function getRescheduleOptions(
@@ -50,5 +56,10 @@ export async function getRescheduleOptions(
     prices: office.prices,
     isImmediate: await canRescheduleImmediately(db, booking, now),
     nonRefundableSlots: listNonRefundableSlots(availability.days, booking.timeZone, now),
+    overlappingSlots: await listOverlappingSlots(db, userId, {
+      slots: listAvailableSlots(availability.days),
+      timeZone: booking.timeZone,
+      ignoredBookingId: bookingId,
+    }),
   };
 }

@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { hasErrorCode } from "@/api/ApiError";
+import { OverlapNotice } from "@/components/checkout/OverlapNotice";
 import { SelectedSlots } from "@/components/office/SelectedSlots";
 import { SlotCalendar } from "@/components/office/SlotCalendar";
 import { ActionBar, Button, ErrorNotice, Notice, ScrollArea, Text } from "@/components/ui";
@@ -38,6 +39,9 @@ export function RescheduleForm({ booking, options, onSent }: RescheduleFormProps
   const count = booking.slots.length;
   const subtotalCents = calculateRescheduleSubtotal(slots, booking.slots, options.prices);
   const isImmediate = options.isImmediate && subtotalCents <= booking.subtotalCents;
+  const overlappingSlots = options.overlappingSlots.filter(({ overlappedSlots }) =>
+    slots.some((slot) => includesSlot(overlappedSlots, slot)),
+  );
 
   function getRefundWarning(): string | null {
     if (!isBeforeRefundDeadline(booking, now)) return t("form.staysNonRefundable");
@@ -78,6 +82,7 @@ export function RescheduleForm({ booking, options, onSent }: RescheduleFormProps
             onDateChange={form.changeDate}
           />
           {count > 1 && slots.length > 0 && <SelectedSlots selection={form.selection} />}
+          <OverlapNotice slots={overlappingSlots} />
         </View>
       </ScrollArea>
       <ActionBar>
@@ -90,6 +95,12 @@ export function RescheduleForm({ booking, options, onSent }: RescheduleFormProps
         {form.isComplete ? (
           <View className="gap-0.5">
             <Text className="font-semibold">{formatSlots(slots)}</Text>
+            {/* `OverlapNotice` can be scrolled out of view, and is too tall for this footer. */}
+            {overlappingSlots.length > 0 && (
+              <Text variant="label" color="warning-text" className="font-semibold">
+                {t("checkout:overlap.title")}
+              </Text>
+            )}
             <PriceDifference booking={booking} subtotalCents={subtotalCents} />
             {refundWarning !== null && (
               <Text variant="label" color="warning-text">
