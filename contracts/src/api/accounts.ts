@@ -21,7 +21,7 @@ export const accountEndpoints = {
   deleteAccount: {
     method: "delete",
     path: "/me",
-    summary: "Delete the account, unless it has a confirmed future booking or a suspended office",
+    summary: "Delete the account, unless it has a confirmed future booking",
     access: "user",
     requiresRecentAuthentication: true,
     status: 204,

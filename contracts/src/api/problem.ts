@@ -30,7 +30,6 @@ export const PROBLEM_STATUS = {
   too_many_codes: 429,
   too_many_code_attempts: 429,
   has_confirmed_bookings: 409,
-  has_suspension: 409,
   dentist_blocked: 409,
   has_active_bookings: 409,
   has_published_offices: 409,

@@ -31,7 +31,7 @@ describe("a suspended user's deletion on the website", () => {
     const response = await submitDeletion(await createSuspendedUser());
 
     expect(response).toMatchObject({
-      status: 409,
+      status: 403,
       text: expect.stringContaining("Ask support to delete it"),
     });
   });
@@ -43,25 +43,11 @@ describe("a suspended user's deletion on the website", () => {
   });
 });
 
-describe("DELETE /me by the owner of a suspended office", () => {
-  async function createSuspendedOffice() {
-    const context = await createPublishedOffice(server);
-    await runOperatorCommand(server, "suspend-office", context.office.id);
-    return context;
-  }
+it("lets the owner of a suspended office delete their account", async () => {
+  const { owner, office } = await createPublishedOffice(server);
+  await runOperatorCommand(server, "suspend-office", office.id);
 
-  it("is refused with has_suspension", async () => {
-    const { owner } = await createSuspendedOffice();
-
-    expect((await owner.delete("/me")).body).toMatchObject({ status: 409, code: "has_suspension" });
-  });
-
-  it("succeeds after lift-suspension", async () => {
-    const { owner, office } = await createSuspendedOffice();
-    await runOperatorCommand(server, "lift-suspension", office.id);
-
-    expect((await owner.delete("/me")).status).toBe(204);
-  });
+  expect((await owner.delete("/me")).status).toBe(204);
 });
 
 describe("delete-user", () => {

@@ -12,7 +12,7 @@ import { lockCurrentUser } from "../users/lockCurrentUser";
 import { anonymizeBookings } from "../bookings/anonymizeBookings";
 import { anonymizePayments } from "../payments/personalData";
 import { anonymizeReceipts } from "../receipts/receiptParties";
-import { findUserByEmail, lockUserRow } from "../users/userRows";
+import { assertNotSuspended, findUserByEmail, lockUserRow } from "../users/userRows";
 import { anonymizeOffices, anonymizeUser, deletePrivateRows } from "./anonymization";
 import { anonymizeAuditLog } from "./auditLog";
 
@@ -33,20 +33,6 @@ async function deleteAccount(
   await anonymizeUser(transaction, user.id, dependencies.clock.now());
 }
 
-/** Deletion erases the audit reasons and the receipts' tax id, which are the operator's evidence. */
-async function assertNoSuspension(transaction: Transaction, userId: string): Promise<void> {
-  const suspension = await transaction
-    .selectFrom("users")
-    .leftJoin("offices", "offices.ownerId", "users.id")
-    .select("users.id")
-    .where("users.id", "=", userId)
-    .where(({ fn }) => fn.coalesce("users.suspendedAt", "offices.suspendedAt"), "is not", null)
-    .executeTakeFirst();
-  if (suspension) {
-    throw new ProblemError("has_suspension", "The account or one of its offices is suspended");
-  }
-}
-
 export async function deleteSuspendedAccount(
   dependencies: TransactionDependencies,
   transaction: Transaction,
@@ -60,7 +46,6 @@ export async function deleteSuspendedAccount(
 export function deleteOwnAccount(dependencies: Dependencies, user: CurrentUser): Promise<void> {
   return dependencies.db.transaction().execute(async (transaction) => {
     const userRow = await lockCurrentUser(transaction, user);
-    await assertNoSuspension(transaction, user.id);
     await deleteAccount(dependencies, transaction, userRow);
   });
 }
@@ -88,8 +73,10 @@ export async function deleteAccountWithCode(
   const emailCode: EmailCode = { purpose: "account_deletion", email, code };
   try {
     await redeemEmailCode(dependencies, emailCode, async (transaction, userId) => {
-      await assertNoSuspension(transaction, userId);
-      await deleteAccount(dependencies, transaction, { id: userId, email });
+      const user = await lockUserRow(transaction, userId);
+      // Deletion erases the audit reasons and the receipts' tax id, which are the operator's evidence.
+      assertNotSuspended(dependencies.config, user);
+      await deleteAccount(dependencies, transaction, user);
       await transaction
         .insertInto("emailCodes")
         .values({

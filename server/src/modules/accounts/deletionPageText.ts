@@ -48,8 +48,8 @@ export const DELETION_PAGE_TEXT: Record<Language, DeletionPageText> = {
       too_many_code_attempts: "Muitas tentativas com este código. Peça um novo.",
       has_confirmed_bookings:
         "Sua conta não foi excluída, porque você tem reservas confirmadas. Cancele-as no aplicativo ou aguarde até que terminem:",
-      has_suspension:
-        "A conta não foi excluída, porque ela ou um consultório seu está sob suspensão. Peça a exclusão ao suporte.",
+      account_suspended:
+        "A conta não foi excluída, porque está suspensa. Peça a exclusão ao suporte.",
     },
   },
   en: {
@@ -77,8 +77,8 @@ export const DELETION_PAGE_TEXT: Record<Language, DeletionPageText> = {
       too_many_code_attempts: "Too many attempts with this code. Ask for a new one.",
       has_confirmed_bookings:
         "Your account was not deleted, because you have confirmed bookings. Cancel them in the app or wait until they end:",
-      has_suspension:
-        "The account was not deleted, because it or one of your offices is suspended. Ask support to delete it.",
+      account_suspended:
+        "The account was not deleted, because it is suspended. Ask support to delete it.",
     },
   },
 };

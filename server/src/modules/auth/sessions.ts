@@ -7,7 +7,7 @@ import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
 import { computeKeyedHash } from "../../keyedHash";
 import { addMilliseconds, DAY_MS } from "../../time/durations";
-import { toUser, type UserRow } from "../users/userRows";
+import { assertNotSuspended, toUser, type UserRow } from "../users/userRows";
 import { signAccessToken } from "./accessTokens";
 
 const SESSION_LIFETIME_MS = SESSION_LIFETIME_DAYS * DAY_MS;
@@ -45,11 +45,7 @@ export async function createSession(
   db: Database,
   userRow: UserRow,
 ): Promise<Session> {
-  if (userRow.suspendedAt !== null) {
-    throw new ProblemError("account_suspended", "The operator has suspended the account", {
-      supportEmail: dependencies.config.SUPPORT_EMAIL,
-    });
-  }
+  assertNotSuspended(dependencies.config, userRow);
   const now = dependencies.clock.now();
   const sessionId = randomUUID();
   const familyKey = randomBytes(16).toString("base64url");

@@ -1,6 +1,7 @@
 import type { User } from "@meumocho/contracts";
 import type { Selectable, Updateable } from "kysely";
 
+import type { Config } from "../../config";
 import { pickColumns } from "../../db/columnPolicy";
 import type { Database, Transaction } from "../../db/database";
 import { isConstraintViolation } from "../../db/errors";
@@ -62,6 +63,14 @@ export function findUserByEmail(db: Database, email: string): Promise<UserRow | 
     .where("email", "=", email)
     .where("deletedAt", "is", null)
     .executeTakeFirst();
+}
+
+export function assertNotSuspended(config: Config, { suspendedAt }: UserRow): void {
+  if (suspendedAt !== null) {
+    throw new ProblemError("account_suspended", "The operator has suspended the account", {
+      supportEmail: config.SUPPORT_EMAIL,
+    });
+  }
 }
 
 export function createEmailTakenError(): ProblemError {

@@ -83,7 +83,7 @@ export function buildTerms(config: Config): LegalDocument {
       heading: "Suspension",
       paragraphs: [
         "We may suspend an account for fraud, a false CRO, danger to others or another breach of these terms. It can then no longer sign in, its offices are hidden, and its open and future bookings, in both roles, are cancelled with a full refund to the dentist. Of a booking that has started, a suspended dentist gets back only the rent of its future periods. Refunds that the account is owed are still paid.",
-        "While an account or one of its offices is suspended, its deletion must be requested from support.",
+        "While an account is suspended, its deletion must be requested from support.",
         `If we suspend only an office, its paid bookings stand, and their dentists can cancel them with a full refund. We tell you of a suspension. To learn why or to appeal, write to ${config.SUPPORT_EMAIL}.`,
       ],
     },

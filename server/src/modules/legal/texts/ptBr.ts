@@ -83,7 +83,7 @@ export function buildTerms(config: Config): LegalDocument {
       heading: "Suspensão",
       paragraphs: [
         "Podemos suspender uma conta por fraude, CRO falso, risco a terceiros ou outra violação destes termos. A conta perde o acesso, seus consultórios deixam de aparecer, e suas reservas em aberto e futuras, como dentista ou anunciante, são canceladas com reembolso integral ao dentista. De uma reserva que já começou, o dentista suspenso recebe de volta só o aluguel dos períodos futuros. Os reembolsos devidos à conta continuam sendo pagos.",
-        "Enquanto a conta ou um de seus consultórios estiver sob suspensão, a exclusão da conta deve ser pedida ao suporte.",
+        "Enquanto a conta estiver suspensa, sua exclusão deve ser pedida ao suporte.",
         `Se suspendermos apenas um consultório, as reservas pagas continuam valendo, e os dentistas podem cancelá-las com reembolso integral. Avisamos você da suspensão. Para saber o motivo ou contestar, escreva para ${config.SUPPORT_EMAIL}.`,
       ],
     },
