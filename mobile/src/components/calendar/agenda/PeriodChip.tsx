@@ -17,7 +17,7 @@ const APPEARANCES: Record<SlotKind, { tone: Tone; className: string }> = {
   held: { tone: "warning", className: "border-transparent bg-warning-tint" },
   requested: { tone: "warning", className: UNANSWERED_CLASSES },
   reschedule: { tone: "warning", className: UNANSWERED_CLASSES },
-  booked: { tone: "brand", className: "border-transparent bg-brand-tint" },
+  booked: { tone: "brand", className: "border-transparent bg-brand-tint pl-1" },
 };
 
 interface PeriodChipProps {
