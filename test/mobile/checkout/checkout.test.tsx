@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl, setUpAppTests } from "../../support/app";
+import { pressControl, renderApp, setUpAppTests } from "../../support/app";
 import {
   bookPeriods,
   fetchUpcomingBookings,
@@ -10,8 +10,24 @@ import {
 import { blockPeriods } from "../../support/factories/availability";
 import { createRequestedBooking } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
+import { createPublishedOffice } from "../../support/factories/offices";
+import { createDentist } from "../../support/factories/users";
 
 const server = setUpAppTests();
+
+it("reaches Pix for a first booking in 6 taps from a search result", async () => {
+  const { office } = await createPublishedOffice(server);
+  await renderApp(server, { signedInAs: await createDentist(server) });
+
+  await pressControl(new RegExp(`^${office.title}`));
+  await pressControl("Tuesday, March 9, 2027");
+  await pressControl("Afternoon", "checkbox");
+  await pressControl("Book");
+  await pressControl("Continue to payment");
+  await pressControl("Pay R$220.00");
+
+  expect(await screen.findByLabelText("Pix QR code")).toBeOnTheScreen();
+});
 
 describe("terms", () => {
   it("shows the refund deadline of a date eight days ahead", async () => {
