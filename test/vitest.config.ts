@@ -1,7 +1,7 @@
 import "dotenv/config";
 import { defineConfig } from "vitest/config";
 
-import { BrowserFirstSequencer } from "./support/BrowserFirstSequencer";
+import { BrowserFirstSequencer } from "./support/BrowserFirstSequencer.ts";
 
 export default defineConfig({
   test: {

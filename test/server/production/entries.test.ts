@@ -5,7 +5,7 @@ import { createApiClient } from "../../support/factories/apiClient";
 import { createRequestedBooking, fetchBooking } from "../../support/factories/bookings";
 import { runDueJobs } from "../../support/factories/clock";
 import { registerDevice } from "../../support/factories/notifications";
-import { spawnProcess } from "../../support/production/serverProcess";
+import { NPM_RUN_COMMAND, spawnProcess } from "../../support/production/serverProcess";
 import { setUpDeployment, setUpInstance } from "../../support/production/setUpDeployment";
 
 const deployment = setUpDeployment();
@@ -71,7 +71,7 @@ describe("npm run operator:settle-refund", () => {
   }
 
   function settleRefund(booking) {
-    const command = ["npm", "run", "--no-update-notifier", "operator:settle-refund", "--"];
+    const command = [...NPM_RUN_COMMAND, "operator:settle-refund", "--"];
     return spawnProcess(deployment.settings, [...command, booking.id, "--reason", "Pix E123"]).exit;
   }
 

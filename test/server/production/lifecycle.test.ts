@@ -11,7 +11,11 @@ import {
 } from "../../../dev/server/databases";
 import { createApiClient } from "../../support/factories/apiClient";
 import { buildSignUpBody } from "../../support/factories/users";
-import { spawnProcess, startServerProcess } from "../../support/production/serverProcess";
+import {
+  NPM_RUN_COMMAND,
+  spawnProcess,
+  startServerProcess,
+} from "../../support/production/serverProcess";
 import { setUpDeployment } from "../../support/production/setUpDeployment";
 
 const deployment = setUpDeployment();
@@ -63,7 +67,7 @@ describe("start-up", () => {
 
 describe("shutdown", () => {
   it("finishes a request in flight and exits with code 0 when npm start gets SIGTERM", async () => {
-    const instance = await startInstance({}, ["npm", "start", "--no-update-notifier"]);
+    const instance = await startInstance({}, [...NPM_RUN_COMMAND, "start"]);
     const signUpRequest = await openSignUpRequest(instance);
 
     instance.child.kill("SIGTERM");

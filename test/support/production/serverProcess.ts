@@ -5,6 +5,9 @@ import { createInterface } from "node:readline";
 
 export const PROJECT_ROOT = path.join(import.meta.dirname, "../../..");
 
+/** `--silent` keeps npm's own warnings out of `stderr`. */
+export const NPM_RUN_COMMAND = ["npm", "run", "--silent", "--no-update-notifier"];
+
 const SERVER_COMMAND = [process.execPath, "--import", "tsx", "server/src/main.ts"];
 const START_TIMEOUT_MS = 55_000;
 

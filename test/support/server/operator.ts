@@ -1,12 +1,12 @@
 import { runOperatorCommand } from "../../../dev/server/operatorCommands";
 import { runDueJobs } from "../factories/clock";
-import { spawnProcess } from "../production/serverProcess";
+import { NPM_RUN_COMMAND, spawnProcess } from "../production/serverProcess";
 
 export { runOperatorCommand };
 
 /** Runs an operator command through npm, with DATABASE_URL as its only setting. */
 export function spawnOperatorCommand({ dependencies }, name, ...commandArguments) {
-  const command = ["npm", "run", "--silent", "--no-update-notifier", `operator:${name}`, "--"];
+  const command = [...NPM_RUN_COMMAND, `operator:${name}`, "--"];
   const { DATABASE_URL } = dependencies.config;
   return spawnProcess({ DATABASE_URL }, [...command, ...commandArguments]);
 }
