@@ -2,6 +2,7 @@ import type { Office, Quote } from "@meumocho/contracts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OverlapNotice } from "@/components/bookings/OverlapNotice";
 import { PriceSection } from "@/components/bookings/PriceSection";
 import { SlotsSection } from "@/components/bookings/SlotsSection";
 import { OfficeRow } from "@/components/office/OfficeRow";
@@ -15,7 +16,6 @@ import { useGoBack } from "@/hooks/navigation/useGoBack";
 
 import { BookingModeOptions } from "./BookingModeOptions";
 import { CheckoutTerms, NoRefundWarning } from "./CheckoutTerms";
-import { OverlapNotice } from "./OverlapNotice";
 
 interface QuoteSummaryProps {
   quote: Quote;

@@ -9,7 +9,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { hasErrorCode } from "@/api/ApiError";
-import { OverlapNotice } from "@/components/checkout/OverlapNotice";
 import { SelectedSlots } from "@/components/office/SelectedSlots";
 import { SlotCalendar } from "@/components/office/SlotCalendar";
 import { ActionBar, Button, ErrorNotice, Notice, ScrollArea, Text } from "@/components/ui";
@@ -22,6 +21,7 @@ import { useRescheduleForm } from "@/hooks/bookings/useRescheduleForm";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 import { showSnackbar } from "@/stores/snackbarStore";
 
+import { OverlapNotice } from "../OverlapNotice";
 import { PriceDifference } from "./PriceDifference";
 
 interface RescheduleFormProps {

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui";
 import { useSlotFormatter } from "@/hooks/bookings/useSlotFormatter";
 
-/** One line per office. It does not prevent the checkout. */
+/** One line per office. It does not prevent the checkout or the reschedule. */
 export function OverlapNotice({ slots }: { slots: Quote["overlappingSlots"] }): ReactNode {
   const { t } = useTranslation("checkout");
   const { formatSlots } = useSlotFormatter();
