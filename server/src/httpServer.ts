@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer, type RequestListener, type Server } from "node:http";
-import type { AddressInfo } from "node:net";
+import type { AddressInfo, Socket } from "node:net";
 
 import { HOUR_MS, MINUTE_MS } from "./time/durations";
 
@@ -18,11 +18,13 @@ export interface HttpServer {
   stop(): Promise<void>;
 }
 
-async function drainServer(server: Server): Promise<void> {
+async function drainServer(server: Server, sockets: Set<Socket>): Promise<void> {
   // `close` ends only the connections that are idle at that instant. The others stay in keep-alive.
   server.prependListener("request", (_request, response) =>
     response.setHeader("connection", "close"),
   );
+  // Node does not count a connection as idle before its first request, and browsers open spare ones.
+  for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
   const timer = setInterval(() => server.closeIdleConnections(), DRAIN_INTERVAL_MS);
   await once(server.close(), "close");
   clearInterval(timer);
@@ -36,6 +38,11 @@ export async function startHttpServer(
 ): Promise<HttpServer> {
   const options = { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
   const server = createServer(options, listener).setTimeout(SOCKET_TIMEOUT_MS);
+  const sockets = new Set<Socket>();
+  server.on("connection", (socket) => {
+    sockets.add(socket);
+    socket.on("close", () => sockets.delete(socket));
+  });
   await once(server.listen(port, address), "listening");
-  return { port: (server.address() as AddressInfo).port, stop: () => drainServer(server) };
+  return { port: (server.address() as AddressInfo).port, stop: () => drainServer(server, sockets) };
 }

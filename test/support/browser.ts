@@ -1,4 +1,4 @@
-import { beforeAll, beforeEach } from "vitest";
+import { afterAll, beforeAll, beforeEach } from "vitest";
 
 import { launchChromium } from "../../dev/scripts/chromium";
 
@@ -8,8 +8,10 @@ export function setUpBrowser() {
 
   beforeAll(async () => {
     browser.chromium = await launchChromium();
-    return () => browser.chromium.close();
   });
+
+  // Runs before the `afterAll` of a server that was set up earlier, unlike a `beforeAll` clean-up.
+  afterAll(() => browser.chromium.close());
 
   beforeEach(async () => {
     browser.page = await browser.chromium.newPage({ locale: "pt-BR" });
