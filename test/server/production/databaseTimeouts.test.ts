@@ -2,12 +2,19 @@ import { createDatabase, createPool } from "@meumocho/server/db/database";
 import { isDatabaseUnavailableError } from "@meumocho/server/db/errors";
 import { createLogger } from "@meumocho/server/logger";
 import { sql } from "kysely";
-import { describe, expect, it } from "vitest";
+import { beforeAll, describe, expect, inject, it } from "vitest";
 
 import { startDatabaseProxy } from "../../support/production/databaseProxy";
+import { startTestServer } from "../../support/server/serverLifecycle";
 import { setUpTestServer } from "../../support/server/testServer";
 
-const server = setUpTestServer();
+// Not `setUpTestServer`, whose reset before each test cannot run concurrently.
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer(inject("templateName"));
+  return () => server.stop();
+});
 
 /** With a single connection, a query can succeed only if the dead connection was discarded. */
 async function openProxiedDatabase(onTestFinished) {
