@@ -6,7 +6,6 @@ import { beforeAll, describe, expect, inject, it } from "vitest";
 
 import { startDatabaseProxy } from "../../support/production/databaseProxy";
 import { startTestServer } from "../../support/server/serverLifecycle";
-import { setUpTestServer } from "../../support/server/testServer";
 
 // Not `setUpTestServer`, whose reset before each test cannot run concurrently.
 let server;
