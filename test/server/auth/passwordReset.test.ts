@@ -220,6 +220,12 @@ describe("a request that races with a password reset", () => {
     expect(await countRows(server, "passkeys")).toBe(0);
   });
 
+  it("cannot create a calendar link", async () => {
+    await sendDuringReset(() => client.post("/me/calendar-feed"));
+
+    expect(await countRows(server, "calendar_feeds")).toBe(0);
+  });
+
   it("cannot change the password", async () => {
     await sendDuringReset(() => client.put("/me/password", { password: "another password" }));
 

@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { getSuccessBody } from "../../support/factories/apiClient";
 import { createConfirmedBooking, createRequestedBooking } from "../../support/factories/bookings";
 import { advanceClockTo } from "../../support/factories/clock";
+import { requestResetCode } from "../../support/factories/emailCodes";
 import { createPublishedOffice } from "../../support/factories/offices";
 import { rescheduleBooking } from "../../support/factories/reschedules";
 import { MANAUS } from "../../support/factories/search";
@@ -122,6 +123,17 @@ describe("the feed's link", () => {
     const url = await createFeedUrl(dentist);
 
     await dentist[method]("/me/calendar-feed");
+
+    expect((await fetch(url)).status).toBe(404);
+  });
+
+  it("answers 404 after a password reset", async () => {
+    const dentist = await createDentist(server);
+    const url = await createFeedUrl(dentist);
+    const { email } = dentist.user;
+    const code = await requestResetCode(server, email);
+
+    await dentist.post("/auth/password-reset", { email, code, password: "a new password" });
 
     expect((await fetch(url)).status).toBe(404);
   });

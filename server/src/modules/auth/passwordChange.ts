@@ -56,7 +56,10 @@ export async function setPassword(
   });
 }
 
-/** Also discards the passkeys and `pendingEmail`, which a holder of the old password could have set. */
+/**
+ * Also discards the passkeys, the calendar link and `pendingEmail`, which a holder of the old
+ * password could have created.
+ */
 export async function resetPassword(
   dependencies: Dependencies,
   { email, code, password }: PasswordReset,
@@ -65,8 +68,9 @@ export async function resetPassword(
   const passwordHash = await argon2.hash(password);
   const emailCode = { purpose: "password_reset", email, code } as const;
   return redeemEmailCode(dependencies, emailCode, async (transaction, userId) => {
-    await transaction.deleteFrom("sessions").where("userId", "=", userId).execute();
-    await transaction.deleteFrom("passkeys").where("userId", "=", userId).execute();
+    for (const table of ["sessions", "passkeys", "calendarFeeds"] as const) {
+      await transaction.deleteFrom(table).where("userId", "=", userId).execute();
+    }
     await resetRateLimit(dependencies, transaction, buildFailedLoginLimit(email, clientAddress));
     await updateUserRow(transaction, userId, {
       hasPasskey: false,

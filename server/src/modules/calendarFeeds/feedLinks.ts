@@ -8,9 +8,10 @@ import {
 } from "@meumocho/contracts";
 
 import type { Database } from "../../db/database";
-import { lockUser } from "../../db/locks";
 import type { Dependencies } from "../../dependencies";
 import { ProblemError } from "../../http/problem";
+import type { CurrentUser } from "../../http/route";
+import { lockCurrentUser } from "../users/lockCurrentUser";
 
 export interface FeedUser {
   id: string;
@@ -33,16 +34,16 @@ export async function getFeedStatus(db: Database, userId: string): Promise<Calen
 /** Replaces the user's previous link. */
 export async function createFeedLink(
   { clock, db }: Dependencies,
-  userId: string,
+  user: CurrentUser,
   origin: string,
 ): Promise<CalendarFeedLink> {
   const token = randomBytes(32).toString("base64url");
   const feed = { tokenHash: hashFeedToken(token), createdAt: clock.now() };
   await db.transaction().execute(async (transaction) => {
-    await lockUser(transaction, userId);
+    await lockCurrentUser(transaction, user);
     await transaction
       .insertInto("calendarFeeds")
-      .values({ userId, ...feed })
+      .values({ userId: user.id, ...feed })
       .onConflict((conflict) => conflict.column("userId").doUpdateSet(feed))
       .execute();
   });

@@ -7,7 +7,7 @@ import { renderFeed } from "./renderFeed";
 export const calendarFeedRoutes = [
   defineRoute(endpoints.getCalendarFeedStatus, ({ db }, { user }) => getFeedStatus(db, user.id)),
   defineRoute(endpoints.createCalendarFeed, (dependencies, { user, origin }) =>
-    createFeedLink(dependencies, user.id, origin),
+    createFeedLink(dependencies, user, origin),
   ),
   defineRoute(endpoints.deleteCalendarFeed, ({ db }, { user }) => deleteFeedLink(db, user.id)),
   defineRoute(endpoints.getCalendarFeed, async (dependencies, { query, response }) => {
