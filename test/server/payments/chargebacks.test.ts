@@ -70,6 +70,18 @@ describe("a reversed chargeback", () => {
     ]);
   });
 
+  it("is in operator.booking_history with the booking that it leaves cancelled", async () => {
+    const { booking } = await createChargeback(createConfirmedBooking);
+
+    await reverseRefund(server, booking);
+
+    expect((await selectOperatorView(server, "booking_history")).at(-1)).toMatchObject({
+      event: "chargeback_reversed",
+      current_status: "cancelled",
+      amount_cents: 22_000,
+    });
+  });
+
   it("notifies the owner of the amount returned to them", async () => {
     const { owner, booking } = await createChargeback();
 
