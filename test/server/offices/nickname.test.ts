@@ -2,8 +2,11 @@ import { describe, expect, it } from "vitest";
 
 import { getSuccessBody } from "../../support/factories/apiClient";
 import { createConfirmedBooking, fetchBooking } from "../../support/factories/bookings";
+import { advanceClockTo } from "../../support/factories/clock";
 import { listNotifications } from "../../support/factories/notifications";
 import { createDraftOffice, createPublishedOffice } from "../../support/factories/offices";
+import { reauthenticate } from "../../support/factories/users";
+import { findTablesContaining } from "../../support/server/databaseScan";
 import { setUpTestServer } from "../../support/server/testServer";
 
 const server = setUpTestServer();
@@ -63,6 +66,34 @@ describe("an office's nickname", () => {
 
     const [notification] = await listNotifications(owner, "booking_requested");
     expect(notification.body).toContain("Sala Azul");
+  });
+
+  it("stays in the owner's statement as it was at payment", async () => {
+    const { owner, office } = await bookNicknamedOffice();
+
+    await getSuccessBody(owner.patch(`/offices/${office.id}`, { nickname: "Sala 2" }));
+
+    const statement = await owner.get("/me/earnings/statement");
+    expect(statement.text).toContain(";Sala Azul · Consultório na Paulista;");
+  });
+
+  it("is not in the dentist's statement", async () => {
+    const { dentist } = await bookNicknamedOffice();
+
+    const statement = await dentist.get("/me/expenses/statement");
+
+    expect(statement.text).toContain(";Consultório na Paulista;");
+    expect(statement.text).not.toContain("Sala Azul");
+  });
+
+  it("is in no table after its owner deletes their account", async () => {
+    const { owner, booking } = await bookNicknamedOffice();
+    await advanceClockTo(server, booking.endsAt);
+    await reauthenticate(owner);
+
+    await getSuccessBody(owner.delete("/me"));
+
+    expect(await findTablesContaining(server, ["Sala Azul"])).toEqual([]);
   });
 
   it("is in no response to a dentist with a confirmed booking", async () => {

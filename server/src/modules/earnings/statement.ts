@@ -10,6 +10,7 @@ import {
 } from "@meumocho/contracts";
 
 import type { Database } from "../../db/database";
+import type { ReceiptPartiesRow } from "../receipts/receiptParties";
 import { renderCsvHeader, renderCsvRecords, toAmountCell, toTextCell } from "./csv";
 import {
   getMovementDates,
@@ -22,15 +23,13 @@ import { STATEMENT_TEXT } from "./statementText";
 /** The rows rendered in one turn of the event loop, during which other requests wait. */
 const ROWS_PER_CHUNK = 100;
 
-type StatementRow = MovementRecord & { ownerName: string | null; ownerTaxId: string | null };
+type StatementRow = MovementRecord &
+  Pick<ReceiptPartiesRow, "ownerName" | "ownerTaxId" | "officeNickname">;
 
 function listStatementRows(db: Database, filter: MovementFilter): Promise<StatementRow[]> {
-  // The owner is disclosed at confirmation, as on the receipt.
   return selectMovementRecords(db, filter)
-    .leftJoin("receiptParties as parties", (join) =>
-      join.onRef("parties.paymentId", "=", "bookings.paymentId").on("confirmedAt", "is not", null),
-    )
-    .select(["ownerName", "ownerTaxId"])
+    .leftJoin("receiptParties as parties", "parties.paymentId", "bookings.paymentId")
+    .select(["ownerName", "ownerTaxId", "officeNickname"])
     .orderBy("movedAt")
     .orderBy("kind")
     .orderBy("position")
@@ -61,7 +60,7 @@ function toEarningsRecord(row: StatementRow, language: Language): string[] {
   return [
     formatBrazilianDate(date),
     row.kind === "payment" ? text.payout : text[getMovementType(row)],
-    toTextCell(row.officeTitle),
+    toTextCell(row.officeNickname ? `${row.officeNickname} · ${row.officeTitle}` : row.officeTitle),
     toTextCell(row.dentistName ?? text.deletedAccount),
     row.unassignedSeriesId ? text.unassignedDate : formatBrazilianDate(bookingDate),
     row.unassignedSeriesId ?? row.bookingId,
@@ -76,8 +75,9 @@ function toExpenseRecord(row: StatementRow, language: Language): string[] {
     formatBrazilianDate(date),
     text[getMovementType(row)],
     toTextCell(row.officeTitle),
+    // The owner is disclosed at confirmation, as on the receipt.
     row.confirmedAt ? toTextCell(row.ownerName ?? text.deletedAccount) : "",
-    row.ownerTaxId ? formatTaxId(row.ownerTaxId) : "",
+    row.confirmedAt && row.ownerTaxId ? formatTaxId(row.ownerTaxId) : "",
     row.unassignedSeriesId ? text.unassignedDate : formatBrazilianDate(bookingDate),
     row.unassignedSeriesId ?? row.bookingId,
     toAmountCell(row.amountCents),

@@ -26,11 +26,19 @@ export async function storeReceiptParties(
     )
     .select(["payments.id", "payers.fullName", "payers.taxId"])
     .select(["owners.fullName as ownerName", "owners.taxId as ownerTaxId"])
-    .select(({ val }) => val(paymentDate).as("paymentDate"))
+    .select(({ val }) => [val(paymentDate).as("paymentDate"), "offices.nickname"])
     .where("payments.id", "=", paymentId);
   await transaction
     .insertInto("receiptParties")
-    .columns(["paymentId", "payerName", "payerTaxId", "ownerName", "ownerTaxId", "paymentDate"])
+    .columns([
+      "paymentId",
+      "payerName",
+      "payerTaxId",
+      "ownerName",
+      "ownerTaxId",
+      "paymentDate",
+      "officeNickname",
+    ])
     .expression(parties)
     .execute();
 }
@@ -77,7 +85,7 @@ export async function anonymizeReceipts(transaction: Transaction, userId: string
     .execute();
   await transaction
     .updateTable("receiptParties")
-    .set({ ownerName: null, ownerTaxId: null })
+    .set({ ownerName: null, ownerTaxId: null, officeNickname: null })
     .where("paymentId", "in", paymentIds.where("ownerId", "=", userId))
     .execute();
 }
