@@ -29,6 +29,7 @@ const agendaOfficeSchema = z.object({
   nickname: z.string().nullable(),
   title: z.string(),
   status: officeStatusSchema,
+  isSuspended: z.boolean(),
   days: z.array(calendarDaySchema),
 });
 

@@ -128,6 +128,24 @@ it.each([
   expect(await screen.findByRole("heading", { name: expected })).toBeOnTheScreen();
 });
 
+it("labels an office that its owner paused Paused", async () => {
+  const { owner, office } = await createNicknamedOffice(server);
+  await owner.patch(`/offices/${office.id}`, { status: "paused" });
+
+  await openAgenda(server, { owner }, "Day");
+
+  expect(screen.getByText("Paused")).toBeOnTheScreen();
+});
+
+it("labels an office that the operator suspended Suspended", async () => {
+  const { owner, office } = await createNicknamedOffice(server);
+  await server.runOperatorCommand("suspend-office", office.id);
+
+  await openAgenda(server, { owner }, "Day");
+
+  expect(screen.getByText("Suspended")).toBeOnTheScreen();
+});
+
 it("shows tomorrow offline, although Calendar was never opened", async () => {
   const ownedOffice = await createNicknamedOffice(server);
   await createConfirmedBooking(server, { ...ownedOffice, slots: buildTuesdaySlots("afternoon") });

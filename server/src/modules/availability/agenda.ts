@@ -21,6 +21,7 @@ export async function getAgenda(
   const offices = await db
     .selectFrom("offices")
     .select(["id as officeId", "nickname", "title", "status"])
+    .select(({ eb }) => eb("suspendedAt", "is not", null).$castTo<boolean>().as("isSuspended"))
     .where("ownerId", "=", ownerId)
     .orderBy("createdAt")
     .orderBy("id")

@@ -35,7 +35,9 @@ export function AgendaOfficeCard({ office, onSlotPress }: AgendaOfficeCardProps)
         <Text role="heading" numberOfLines={2} className="flex-1 font-semibold">
           {officeName}
         </Text>
-        {office.status === "paused" && <OfficeStateBadge state="paused" />}
+        {office.status === "paused" && (
+          <OfficeStateBadge state={office.isSuspended ? "suspended" : "paused"} />
+        )}
       </View>
       <View aria-hidden className="flex-row gap-1">
         {showsDates && <View className="w-8" />}
