@@ -9,9 +9,7 @@ import {
   restartApp,
   setUpAppTests,
 } from "../../support/app";
-import { getSuccessBody } from "../../support/factories/apiClient";
 import { createConfirmedBooking } from "../../support/factories/bookings";
-import { advanceClock } from "../../support/factories/clock";
 import { openCalendar } from "../calendar/openCalendar";
 import { createNicknamedOffice, getChipText, openAgenda } from "./openAgenda";
 
@@ -20,12 +18,7 @@ const server = setUpAppTests();
 /** Returns the oldest office, "Sala Z", which is the last by name too. The others are numbered. */
 async function createOffices(officeCount) {
   const { owner, office } = await createNicknamedOffice(server, { nickname: "Sala Z" });
-  await advanceClock(server, { minutes: 1 });
-  for (let number = 1; number < officeCount; number += 1) {
-    const body = { nickname: `Sala ${number}` };
-    const copy = await getSuccessBody(owner.post(`/offices/${office.id}/duplicate`, body));
-    await getSuccessBody(owner.patch(`/offices/${copy.id}`, { status: "published" }));
-  }
+  await server.insertOfficeCopies(office.id, officeCount - 1);
   return { owner, office };
 }
 

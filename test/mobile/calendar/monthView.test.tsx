@@ -68,10 +68,8 @@ it("shows a hold that started while another tab was open", async () => {
 });
 
 it("finds the oldest of 200 offices by a word without its accent", async () => {
-  const { owner } = await createDraftOffice(server, { title: "Sala Ipê" });
-  for (let index = 1; index < 200; index++) {
-    await owner.post("/offices", { title: `Sala ${index}` });
-  }
+  const { owner, office } = await createDraftOffice(server, { title: "Sala Ipê" });
+  await server.insertOfficeCopies(office.id, 199);
   await openCalendar(server, { owner });
 
   await pressControl("Office");

@@ -14,6 +14,8 @@ export function setUpAppTests(settings: Record<string, string> = {}) {
     getLogLines: (): Promise<string[]> => getSuccessBody(host.get(`${serverPath}/log-lines`)),
     insertStreets: (streets: object[]) =>
       getSuccessBody(host.post(`${serverPath}/streets`, streets)),
+    insertOfficeCopies: (officeId: string, copyCount: number) =>
+      getSuccessBody(host.post(`${serverPath}/office-copies`, { officeId, copyCount })),
     runOperatorCommand: (...commandLine: string[]) =>
       getSuccessBody(createApiClient(server).post("/dev/operator-commands", { commandLine })),
   };

@@ -8,6 +8,7 @@ import express from "express";
 
 import { dropDatabase } from "../../../dev/server/databases";
 import createTemplateDatabase from "./globalSetup";
+import { insertOfficeCopies } from "./officeCopies";
 import { resetTestServer, startTestServer, type TestServer } from "./serverLifecycle";
 import { createUpgradedTemplate, startUpgradedServer } from "./upgradedDatabase";
 
@@ -51,6 +52,11 @@ app.get("/servers/:id/log-lines", (request, response) => {
 
 app.post("/servers/:id/streets", async (request, response) => {
   await insertStreets(servers.get(request.params.id).dependencies.db, request.body);
+  response.end();
+});
+
+app.post("/servers/:id/office-copies", async ({ params, body }, response) => {
+  await insertOfficeCopies(servers.get(params.id), body.officeId, body.copyCount);
   response.end();
 });
 
