@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { openOffice } from "@/helpers/office/navigation";
 
-import { pressControl, renderApp, setUpAppTests } from "../../support/app";
+import { pressControl, renderApp, renderIdleApp, setUpAppTests } from "../../support/app";
 import { createConfirmedBooking, createPendingBooking } from "../../support/factories/bookings";
 import { advanceClock } from "../../support/factories/clock";
 import { createPublishedOffice } from "../../support/factories/offices";
@@ -16,7 +16,7 @@ const SEARCH_QUERY = "date=2027-03-08&period=afternoon";
 describe("the selection", () => {
   it("is the searched slot, not the one selected after an earlier search", async () => {
     const { office } = await createPublishedOffice(server);
-    await renderApp(server, { signedInAs: await createDentist(server) });
+    await renderIdleApp(server, { signedInAs: await createDentist(server) });
     await act(async () => openOffice(office.id, { date: "2027-03-09" }));
     await pressControl("Morning", "checkbox");
     await pressControl("Back");

@@ -103,7 +103,8 @@ export async function firePushMessage(device: FakeDevice, message: PushMessage) 
   await act(async () => device.pushGateway.fireMessage(message));
 }
 
-/** Delivers `url` to the running app, as the operating system does. */
+/** Delivers `url` as the operating system does, once the app has finished its launch redirect. */
 export async function receiveLink(url: string) {
+  await waitUntilIdle();
   await act(() => emitUrl(url));
 }
