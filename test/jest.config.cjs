@@ -4,7 +4,7 @@ const { availableParallelism } = require("node:os");
 const path = require("node:path");
 
 const rootDir = path.join(__dirname, "..");
-const SOURCE_FILE_PATTERN = "\\.[jt]sx?$";
+const SUPPORT_DIRECTORY = "<rootDir>/test/support/app/jest";
 
 // Prefixes of the packages that publish untranspiled sources.
 const TRANSFORMED_PACKAGES = [
@@ -17,27 +17,20 @@ const TRANSFORMED_PACKAGES = [
   "@gorhom",
   "@noble",
 ];
+const FLOW_PARSER = { syntax: "flow", all: true, components: true, enums: true, jsx: true };
+const TYPESCRIPT_PARSER = { syntax: "typescript", tsx: true };
+
+/** For packages and tests, which need no Babel plugin. `setup.ts` mocks the worklet runtime. */
+function createSwcTransform(parser) {
+  // As in React Native's Babel preset, a class field is an assignment.
+  const transform = { useDefineForClassFields: false, react: { runtime: "automatic" } };
+  return ["@swc/jest", { jsc: { parser, transform, target: "es2022" }, inputSourceMap: false }];
+}
 
 function createProject(platform, testDirectories) {
   const preset = { ...require(`jest-expo/${platform}/jest-preset`) };
   // Watch plugins are not a project option.
   delete preset.watchPlugins;
-  const { [SOURCE_FILE_PATTERN]: sourceTransform, ...assetTransforms } = preset.transform;
-  // Metro passes the same `engine`, which leaves classes and async functions untransformed.
-  const caller = { ...sourceTransform[1].caller, engine: "hermes" };
-  const appOptions = {
-    configFile: path.join(rootDir, "mobile/babel.config.js"),
-    // The shipped app is compiled, and memoisation changes when a component renders.
-    caller: { ...caller, supportsReactCompiler: true },
-  };
-  // Metro does not run React Compiler on packages, and `setup.ts` mocks the worklet runtime.
-  const packageOptions = {
-    babelrc: false,
-    configFile: false,
-    inputSourceMap: false,
-    presets: [["babel-preset-expo", { worklets: false, reanimated: false }]],
-    caller,
-  };
 
   return {
     ...preset,
@@ -47,9 +40,11 @@ function createProject(platform, testDirectories) {
     roots: ["<rootDir>/test"],
     testMatch: testDirectories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts?(x)`),
     transform: {
-      ...assetTransforms,
-      [`/node_modules/.+${SOURCE_FILE_PATTERN}`]: ["babel-jest", packageOptions],
-      [SOURCE_FILE_PATTERN]: ["babel-jest", appOptions],
+      "/(mobile|contracts)/src/.+\\.[jt]sx?$": `${SUPPORT_DIRECTORY}/appTransformer.cjs`,
+      "\\.tsx?$": createSwcTransform(TYPESCRIPT_PARSER),
+      "\\.jsx?$": createSwcTransform(FLOW_PARSER),
+      // The first match applies, so the preset transforms only assets.
+      ...preset.transform,
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
@@ -59,6 +54,8 @@ function createProject(platform, testDirectories) {
     moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/mobile/src/$1" },
     // Reading a global is slow in Jest's sandbox, and React reads these for every element.
     sandboxInjectedGlobals: ["Array", "Error", "Object"],
+    globals: { PLATFORM: platform },
+    setupFiles: [`${SUPPORT_DIRECTORY}/setPlatform.cjs`, ...preset.setupFiles],
     setupFilesAfterEnv: ["<rootDir>/test/support/app/setup.ts"],
   };
 }
@@ -66,11 +63,11 @@ function createProject(platform, testDirectories) {
 /** @type {import("jest").Config} */
 module.exports = {
   rootDir,
-  globalSetup: "<rootDir>/test/support/app/server/globalSetup.cjs",
-  globalTeardown: "<rootDir>/test/support/app/server/globalTeardown.cjs",
-  // Keeps the connection count under PostgreSQL's default limit of 100.
-  maxWorkers: Math.min(availableParallelism(), 4),
-  testSequencer: "<rootDir>/test/support/app/ProjectSequencer.cjs",
+  globalSetup: `${SUPPORT_DIRECTORY}/globalSetup.cjs`,
+  globalTeardown: `${SUPPORT_DIRECTORY}/globalTeardown.cjs`,
+  // A worker often waits for its server. Five stay under PostgreSQL's default of 100 connections.
+  maxWorkers: Math.min(availableParallelism() + 1, 5),
+  testSequencer: `${SUPPORT_DIRECTORY}/LostResponsesFirstSequencer.cjs`,
   testTimeout: 120_000,
   projects: [
     createProject("ios", ["acceptance", "mobile"]),

@@ -10,8 +10,8 @@ export default defineConfig({
     globalSetup: "support/server/globalSetup.ts",
     // Each file has its own server, so workers can keep their loaded modules.
     isolate: false,
-    // Keeps the connection count under PostgreSQL's default limit of 100.
-    maxWorkers: 4,
+    // A worker often waits for PostgreSQL. Five stay under its default of 100 connections.
+    maxWorkers: 5,
     sequence: { sequencer: BrowserFirstSequencer },
     // .ci/run reads the report for its last line.
     reporters: ["default", ["json", { outputFile: "vitest-report.json" }]],

@@ -21,6 +21,8 @@ import { startFakeSmtpServer } from "./fakeSmtpServer";
 import { createDevRouter } from "./routes/devRouter";
 import type { DevServer } from "./types";
 
+const FAKES_POOL_SIZE = 4;
+
 export interface DevServerOptions {
   /** Environment variables. `DATABASE_URL` must name a migrated database. */
   settings: NodeJS.ProcessEnv;
@@ -35,7 +37,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const config = readSettings(configSchema, { ...DEV_SETTINGS, ...settings });
 
   // The fakes simulate external services, so they must not use the application's connection pool.
-  const fakesPool = createPool(config.DATABASE_URL, logger);
+  const fakesPool = createPool(config.DATABASE_URL, logger, FAKES_POOL_SIZE);
   const clock = await openFakeClock(fakesPool, baseClock);
   const provider = await openFakeProvider(fakesPool, clock);
   const pushSender = createFakePushSender();

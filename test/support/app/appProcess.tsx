@@ -13,8 +13,6 @@ import type { FakeDevice } from "./fakes/createFakeDevice";
 import { clearQueryTimeouts } from "./queryTimers";
 
 const routeContext = getMockContext(path.join(__dirname, "../../../mobile/src/app"));
-// With a cold cache, transforming the routes inside a test would use up its timeout.
-for (const key of routeContext.keys()) routeContext(key);
 
 let runningApp: { device: FakeDevice; queryClient?: QueryClient } | null = null;
 

@@ -3,10 +3,16 @@ import "@testing-library/react-native/dont-cleanup-after-each";
 import "react-native-gesture-handler/jestSetup";
 
 import { cleanupAsync, configure } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
-// Babel inlines this variable, but does not transform expo-router's build.
-process.env.EXPO_OS = Platform.OS;
+// The preset's mock records each call, and React's scheduler makes one for every component.
+performance.now = Date.now;
+
+// These getters call require(), which is slow in Jest, for every element that is created or queried.
+Object.defineProperties(require("react-native"), {
+  Platform: { value: Platform },
+  StyleSheet: { value: StyleSheet },
+});
 
 // A wait ends as soon as its condition holds, so only a failing test takes this long.
 configure({ asyncUtilTimeout: 20_000 });
