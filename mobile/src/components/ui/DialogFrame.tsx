@@ -47,10 +47,13 @@ export function DialogFrame({
               contentContainerClassName="gap-4 p-5"
             >
               <View className="gap-2">
-                <Text role="heading" variant="heading">
+                <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
                   {title}
                 </Text>
-                <Text color="muted">{message}</Text>
+                {/* The control that opens a dialog can be inside a CompactTextScope. */}
+                <Text color="muted" maxFontSizeMultiplier={2}>
+                  {message}
+                </Text>
               </View>
               {children}
             </ScrollView>
