@@ -1,9 +1,10 @@
 import { addDays, endpoints, type Role } from "@meumocho/contracts";
 
-import { callEndpoint, sendRequest } from "../../../server/seed/seedClient";
+import { callEndpoint } from "../../../server/seed/seedClient";
 import type { Scene, SceneContext } from "../scene";
 import {
   createConfirmedBooking,
+  createConfirmedSeries,
   createLimitBookings,
   createParties,
   openBookingsTab,
@@ -17,20 +18,9 @@ async function openLimitBookings(context: SceneContext, role: Role): Promise<voi
 
 /** Opens Bookings with three confirmed fortnightly dates. Returns the office's id. */
 async function openFortnightlySeries(context: SceneContext): Promise<string> {
-  const { logins, dentist, owner, office, firstDate } = await createParties(context.apiUrl);
-  const slots = [0, 14, 28].map((dayCount) => ({
-    date: addDays(firstDate, dayCount),
-    period: "afternoon" as const,
-  }));
-  const series = await callEndpoint(dentist, endpoints.createBookingSeries, {
-    body: { officeId: office.id, slots, method: "pix" },
-  });
-  await sendRequest(
-    dentist,
-    "post",
-    `/dev/payments/${series.bookings[0]?.paymentIntentId}/succeed`,
-  );
-  await callEndpoint(owner, endpoints.acceptBookingSeries, { params: series });
+  const parties = await createParties(context.apiUrl);
+  const { logins, owner, office, firstDate } = parties;
+  await createConfirmedSeries(parties, [0, 14, 28]);
   const days = [2, 3, 56].map((dayCount) => ({
     date: addDays(firstDate, dayCount),
     periods: ["afternoon" as const],

@@ -1,6 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import { addDays, endpoints, type Booking, type Period, type Role } from "@meumocho/contracts";
+import {
+  addDays,
+  endpoints,
+  type Booking,
+  type BookingSeries,
+  type Period,
+  type Role,
+  type Slot,
+} from "@meumocho/contracts";
 
 import { getCyclicItem } from "../../../server/seed/cyclicItem";
 import { loadSeedData } from "../../../server/seed/data/loadSeedData";
@@ -72,20 +80,48 @@ export async function createParties(apiUrl: string): Promise<Parties> {
   return { logins, dentist, owner, office, firstDate: getCyclicItem(days, 0).date };
 }
 
+function listAfternoons(firstDate: string, dayOffsets: number[]): Slot[] {
+  return dayOffsets.map((offset) => ({ date: addDays(firstDate, offset), period: "afternoon" }));
+}
+
 /** Books the afternoons that are `dayOffsets` after `firstDate`, pays by Pix and accepts. */
 export async function createConfirmedBooking(
   { dentist, owner, office, firstDate }: Parties,
   dayOffsets: number[],
 ): Promise<Booking> {
-  const slots = dayOffsets.map((offset) => ({
-    date: addDays(firstDate, offset),
-    period: "afternoon" as const,
-  }));
+  const slots = listAfternoons(firstDate, dayOffsets);
   const booking = await callEndpoint(dentist, endpoints.createBooking, {
     body: { officeId: office.id, slots, method: "pix" },
   });
   await sendRequest(dentist, "post", `/dev/payments/${booking.paymentIntentId}/succeed`);
   return callEndpoint(owner, endpoints.acceptBooking, { params: booking });
+}
+
+/** As `createConfirmedBooking`, with one booking for each date. */
+export async function createConfirmedSeries(
+  { dentist, owner, office, firstDate }: Parties,
+  dayOffsets: number[],
+): Promise<BookingSeries> {
+  const slots = listAfternoons(firstDate, dayOffsets);
+  const series = await callEndpoint(dentist, endpoints.createBookingSeries, {
+    body: { officeId: office.id, slots, method: "pix" },
+  });
+  const { paymentIntentId } = getCyclicItem(series.bookings, 0);
+  await sendRequest(dentist, "post", `/dev/payments/${paymentIntentId}/succeed`);
+  return callEndpoint(owner, endpoints.acceptBookingSeries, { params: series });
+}
+
+/** Moves a booking of one slot to the morning that is `dayOffset` after `firstDate`. */
+export async function rescheduleBooking(
+  { dentist, owner, firstDate }: Parties,
+  booking: Booking,
+  dayOffset: number,
+): Promise<void> {
+  await callEndpoint(dentist, endpoints.requestReschedule, {
+    params: booking,
+    body: { slots: [{ date: addDays(firstDate, dayOffset), period: "morning" }] },
+  });
+  await callEndpoint(owner, endpoints.acceptReschedule, { params: booking, body: {} });
 }
 
 /** Keeps the office out of the scenes of Search. */

@@ -70,8 +70,11 @@ export const clinicScenes: Scene[] = [
       await saveScreenshot("empty");
       await pressControl(t("calendarFeed:create"));
       await saveScreenshot("link");
+      await pressControl(t("calendarFeed:replace.action"));
+      await saveScreenshot("replace");
+      await pressControl(t("calendarFeed:replace.confirm"));
       await pressControl(t("calendarFeed:revoke.action"));
-      await saveScreenshot("dialog");
+      await saveScreenshot("revoke");
       await pressControl(t("calendarFeed:revoke.confirm"));
       await saveScreenshot("revoked");
     },

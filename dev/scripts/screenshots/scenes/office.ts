@@ -56,6 +56,10 @@ export const officeScenes: Scene[] = [
       await saveScreenshot("equipment", locateHeading(context, t("office:equipment")));
       await saveScreenshot("terms", locateHeading(context, t("office:location.title")));
       await saveScreenshot("reviews", locateHeading(context, t("office:reviews.title")));
+      await pressControl(new RegExp(`^${t("office:reviews.options", { name: "" })}`));
+      await saveScreenshot("review-menu");
+      await pressControl(t("moderation:review.block"));
+      await saveScreenshot("review-block");
     },
   },
   {

@@ -6,6 +6,7 @@ import {
   openBookingsTab,
   openItem,
   pauseOffice,
+  type Logins,
 } from "./bookingsFixture";
 
 /** A confirmed booking of six dates, at a paused office. */
@@ -16,15 +17,19 @@ async function createSixDateBooking(apiUrl: string): ReturnType<typeof createPar
   return parties;
 }
 
+async function createSuspendedBooking(apiUrl: string): Promise<Logins> {
+  const { logins, dentist, office } = await createSixDateBooking(apiUrl);
+  const commandLine = ["suspend-office", office.id];
+  await sendRequest(dentist, "post", "/dev/operator-commands", { commandLine });
+  return logins;
+}
+
 export const remedyScenes: Scene[] = [
   {
     name: "remedies-dentist",
     async run(context) {
       const { apiUrl, t, pressControl, saveScreenshot } = context;
-      const { logins, dentist, office } = await createSixDateBooking(apiUrl);
-      const commandLine = ["suspend-office", office.id];
-      await sendRequest(dentist, "post", "/dev/operator-commands", { commandLine });
-      await openBookingsTab(context, logins.dentist);
+      await openBookingsTab(context, (await createSuspendedBooking(apiUrl)).dentist);
       await saveScreenshot("list");
       await openItem(context, t("bookingStatuses.confirmed"));
       await pressControl(t("remedies:report.action"));
@@ -36,6 +41,16 @@ export const remedyScenes: Scene[] = [
         "suspended-office",
         context.page.getByText(t("bookings:status.office_suspended.title")),
       );
+    },
+  },
+  {
+    name: "remedies-agenda",
+    async run(context) {
+      const { apiUrl, t, pressControl, saveScreenshot } = context;
+      await openBookingsTab(context, (await createSuspendedBooking(apiUrl)).advertiser);
+      await pressControl(t("tabs.calendar"), "tab");
+      await pressControl(t("calendar:modes.day"), "tab");
+      await saveScreenshot("suspended-office");
     },
   },
   {

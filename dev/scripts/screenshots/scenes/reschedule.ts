@@ -1,13 +1,16 @@
 import { endpoints } from "@meumocho/contracts";
 
+import { getCyclicItem } from "../../../server/seed/cyclicItem";
 import { callEndpoint } from "../../../server/seed/seedClient";
 import type { Scene } from "../scene";
 import {
   createConfirmedBooking,
+  createConfirmedSeries,
   createParties,
   openBookingsTab,
   openItem,
   pauseOffice,
+  rescheduleBooking,
 } from "./bookingsFixture";
 
 export const rescheduleScenes: Scene[] = [
@@ -56,6 +59,35 @@ export const rescheduleScenes: Scene[] = [
       await page.getByRole("checkbox", { name: t("periods.morning") }).click();
       await saveScreenshot("warning", page.getByText(t("checkout:overlap.title")).first());
       await Promise.all([parties, otherParties].map(pauseOffice));
+    },
+  },
+  {
+    name: "reschedule-series",
+    async run(context) {
+      const { apiUrl, t, pressControl, saveScreenshot } = context;
+      const parties = await createParties(apiUrl);
+      const { bookings } = await createConfirmedSeries(parties, [7, 14, 21]);
+      await rescheduleBooking(parties, getCyclicItem(bookings, 0), 8);
+      await openBookingsTab(context, parties.logins.dentist);
+      await saveScreenshot("list");
+      await pressControl(t("bookings:series.open", { dateCount: 3 }));
+      await saveScreenshot("dates");
+      await pauseOffice(parties);
+    },
+  },
+  {
+    name: "reschedule-during-cancellation",
+    async run(context) {
+      const { apiUrl, t, pressControl, saveScreenshot } = context;
+      const parties = await createParties(apiUrl);
+      const booking = await createConfirmedBooking(parties, [7]);
+      await openBookingsTab(context, parties.logins.dentist);
+      await openItem(context, t("bookingStatuses.confirmed"));
+      await pressControl(t("bookings:cancel.action.booking"));
+      await rescheduleBooking(parties, booking, 8);
+      await pressControl(t("bookings:cancel.confirm"));
+      await saveScreenshot("refused");
+      await pauseOffice(parties);
     },
   },
   {

@@ -123,6 +123,17 @@ export const searchScenes: Scene[] = [
     },
   },
   {
+    name: "search-location-failure",
+    login: "dentist",
+    async run({ page, t, pressControl, saveScreenshot }) {
+      await page.context().grantPermissions(["geolocation"]);
+      // Null emulates an unavailable position.
+      await page.context().setGeolocation(null);
+      await pressControl(t("search:nearMe.label"), "checkbox");
+      await saveScreenshot("dialog", page.getByText(t("search:nearMe.failedTitle")));
+    },
+  },
+  {
     name: "search-failures",
     login: "dentist",
     async run({ page, t, pressControl, saveScreenshot }) {

@@ -10,6 +10,10 @@ export const sharingScenes: Scene[] = [
     login: "owner",
     async run({ apiUrl, page, t, pressControl, saveScreenshot }) {
       await saveScreenshot("my-offices", page.getByLabel(t("office:share.label")).first());
+      await page.evaluate("navigator.share = undefined");
+      await pressControl(t("office:share.label"));
+      await saveScreenshot("share-failed");
+      await pressControl(t("actions.cancel"));
       await pressControl(/^Paulista/);
       await page.waitForURL(/editor/);
       await page.goto(apiUrl + SHARED_OFFICE_PATH_PREFIX + path.posix.basename(page.url()));
