@@ -45,7 +45,7 @@ jest.mock("expo-web-browser", () => ({
 }));
 jest.mock("expo-video", () => require("./mocks/video"));
 // The real chart starts an 800 ms timer that it does not clear on unmount.
-jest.mock("react-native-gifted-charts/dist/BarChart", () => ({ BarChart: "BarChart" }));
+jest.mock("react-native-gifted-charts", () => ({ BarChart: "BarChart" }));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );

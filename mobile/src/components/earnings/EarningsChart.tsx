@@ -2,8 +2,7 @@ import type { MonthTotals } from "@meumocho/contracts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-// The package's root module also imports every other chart type.
-import { BarChart } from "react-native-gifted-charts/dist/BarChart";
+import { BarChart } from "react-native-gifted-charts";
 
 import { Card, Text } from "@/components/ui";
 import { getChartScale } from "@/helpers/earnings/chartScale";
