@@ -14,6 +14,7 @@ export function startExportedPreview(): Promise<HttpServer> {
   mkdirSync(CACHE_DIRECTORY, { recursive: true });
   runExpo(
     path.join(REPOSITORY_DIRECTORY, "dev/preview"),
+    // Each further worker would load and optimise Babel again, while the tests use every core.
     ["export", "--no-minify", "--output-dir", OUTPUT_DIRECTORY, "--max-workers", "1"],
     // Metro caches in TMPDIR, and cannot write to a cache that another user made in the system's.
     { TMPDIR: CACHE_DIRECTORY },
