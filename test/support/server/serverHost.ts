@@ -69,9 +69,12 @@ app.delete("/servers/:id", async (request, response) => {
 
 const listener = app.listen(0, "127.0.0.1");
 await once(listener, "listening");
-if (process.connected) process.send(`http://127.0.0.1:${listener.address().port}`);
+// Jest can exit while this module is loading, before the "disconnect" listener exists.
+if (process.connected) {
+  process.send(`http://127.0.0.1:${listener.address().port}`);
+  await shutdownRequest;
+}
 
-await shutdownRequest;
 await once(listener.close(), "close");
 await Promise.all([...servers.values()].map((server) => server.stop()));
 await dropTemplateDatabase();
